@@ -1,0 +1,88 @@
+const hardware = [
+  '@bam.tech/*',
+  '@dr.pogodin/*',
+  '@react-native-async-storage/*',
+  '@react-native-community/*',
+  'react-native-camera-kit',
+  'react-native-device-info',
+  'react-native-get-random-values',
+  'react-native-haptic-feedback',
+  'react-native-image-picker',
+  'react-native-keychain',
+  'react-native-modal-datetime-picker',
+  'react-native-permissions',
+  'react-native-share',
+  'react-native-sqlite-storage',
+  'react-native-webview',
+];
+const views = ['screens', 'components', 'navigation'];
+const react = ['react', 'react-*', '@react-*', 'recoil'];
+
+const mayNotImport = (files, folders, packages) => ({
+  files,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            group: [
+              ...folders.flatMap(name => [`**/../${name}`, `**/src/${name}`]),
+              ...packages,
+            ],
+            message: 'Imports run one way: see docs/architecture.md.',
+          },
+        ],
+      },
+    ],
+  },
+});
+
+module.exports = {
+  root: true,
+  extends: ['eslint:recommended', '@react-native'],
+  env: { es2022: true },
+  ignorePatterns: ['web/dist/', '*.generated.js'],
+  overrides: [
+    { files: ['*.web.js', 'web/**', 'e2e/**'], env: { browser: true } },
+    {
+      files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', '*.mjs'],
+      env: { node: true },
+    },
+    { files: ['__tests__/**'], env: { node: true, jest: true } },
+    mayNotImport(
+      views.map(folder => `src/${folder}/**`),
+      ['sync', 'db', 'api'],
+      hardware,
+    ),
+    mayNotImport(['src/store/**'], views, hardware),
+    mayNotImport(['src/sync/**'], [...views, 'store'], hardware),
+    mayNotImport(
+      ['src/db/**', 'src/api/**'],
+      [...views, 'store', 'sync'],
+      hardware,
+    ),
+    mayNotImport(
+      ['src/device/**'],
+      [...views, 'store', 'sync', 'db', 'api'],
+      [],
+    ),
+    mayNotImport(
+      ['src/domain/**', 'server/**'],
+      [...views, 'store', 'db', 'device', 'config', 'theme', 'utils'],
+      react,
+    ),
+    {
+      files: ['src/domain/**'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'ImportDeclaration[source.value=/^node:/]',
+            message: 'The domain also runs on phones, which have no Node.',
+          },
+        ],
+      },
+    },
+  ],
+};
