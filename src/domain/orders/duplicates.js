@@ -1,0 +1,54 @@
+import { compact, wordsOf } from '../search/text.js';
+import { streetOf } from './addresses.js';
+import { lastName } from './names.js';
+import { STREET_TYPES } from './places.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const SAME_MOVE_DAYS = 14;
+const PHONE_DIGITS = 10;
+
+const nameKey = name => wordsOf(name).sort().join(' ');
+const surnameKey = name => compact(lastName(name));
+const phoneKey = phone => (phone ?? '').replace(/\D/g, '').slice(-PHONE_DIGITS);
+const streetKey = address =>
+  wordsOf(streetOf(address))
+    .map(word => STREET_TYPES.get(word) ?? word)
+    .join(' ');
+
+/** A test for shipments whose `field` reads the same as the order's. */
+function sameAs(order, field, keyOf) {
+  const key = keyOf(order[field]);
+  return other => key !== '' && key === keyOf(other[field]);
+}
+
+/**
+ * The candidates that are probably the same move as `order`, nearest date
+ * first: they share its reference, or its customer within two weeks.
+ */
+export function likelyDuplicates(order, candidates) {
+  const sameReference = sameAs(order, 'reference', compact);
+  const sameName = sameAs(order, 'customerName', nameKey);
+  const sameSurname = sameAs(order, 'customerName', surnameKey);
+  const samePhone = sameAs(order, 'phone', phoneKey);
+  const sameOrigin = sameAs(order, 'originAddress', streetKey);
+  const sameDestination = sameAs(order, 'destAddress', streetKey);
+  const moveTime = Date.parse(order.moveDate);
+  // A missing date cannot rule a duplicate out.
+  const daysApart = other =>
+    Math.abs(Date.parse(other.moveDate) - moveTime) / DAY_MS || 0;
+  const sameCustomer = other =>
+    sameName(other) ||
+    samePhone(other) ||
+    (sameSurname(other) && (sameOrigin(other) || sameDestination(other)));
+
+  return candidates
+    .filter(
+      other =>
+        !other.deleted &&
+        (order.id === undefined || other.id !== order.id) &&
+        (other.source === 'training') === (order.source === 'training') &&
+        (sameReference(other) ||
+          (daysApart(other) <= SAME_MOVE_DAYS && sameCustomer(other))),
+    )
+    .sort((a, b) => daysApart(a) - daysApart(b));
+}
