@@ -1,0 +1,15 @@
+// Crockford's base 32: no I, L, O or U, so an id survives being read aloud,
+// and no two ids differ only by case on a file system that ignores it.
+const ALPHABET = '0123456789abcdefghjkmnpqrstvwxyz';
+
+export const randomCode = length => {
+  let code = '';
+  for (const byte of globalThis.crypto.getRandomValues(
+    new Uint8Array(length),
+  )) {
+    code += ALPHABET[byte % ALPHABET.length];
+  }
+  return code;
+};
+
+export const newId = () => randomCode(20);

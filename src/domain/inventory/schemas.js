@@ -1,0 +1,63 @@
+import * as v from 'valibot';
+import { limits } from '../limits.js';
+import {
+  flag,
+  id,
+  instant,
+  listOf,
+  optionalText,
+  orNull,
+  requiredText,
+  sha256,
+  text,
+  wholeNumber,
+} from '../records/fields.js';
+import { tagFields } from '../tags/schemas.js';
+
+export const itemFields = {
+  shipmentId: id,
+  ...tagFields,
+  formerTags: listOf(text(12), 50),
+  catalogItemId: orNull(text()),
+  name: requiredText('Pick or name the item'),
+  room: requiredText('Choose a room', limits.code),
+  quantity: v.optional(wholeNumber('Quantity', 1, limits.quantity), 1),
+  cubicFeet: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(9999)), 0),
+  packedBy: v.optional(v.picklist(['carrier', 'owner']), 'carrier'),
+  carton: flag,
+  contents: optionalText(limits.address),
+  highValue: flag,
+  makeModel: optionalText(),
+  serial: optionalText(),
+  barcode: orNull(text(limits.barcode)),
+  // The parts of a piece that came apart share a set.
+  setId: orNull(id),
+  partNo: orNull(wholeNumber('A part number', 1, 99)),
+  partCount: orNull(wholeNumber('The number of parts', 1, 99)),
+  notes: optionalText(limits.note),
+  deleted: flag,
+};
+
+export const damageFields = {
+  shipmentId: id,
+  itemId: id,
+  locationCodes: listOf(text(20), 30),
+  conditionCodes: listOf(text(20), 30),
+  note: optionalText(limits.note),
+  phase: v.optional(v.picklist(['origin', 'transfer', 'delivery']), 'origin'),
+  // Set for a finding of a hand-off; null for the item's own description.
+  handOffId: orNull(id),
+  deleted: flag,
+};
+
+export const photoFields = {
+  shipmentId: id,
+  ownerType: v.picklist(['damage', 'item']),
+  ownerId: id,
+  hash: sha256,
+  width: wholeNumber('The width', 1, limits.photoLongEdge),
+  height: wholeNumber('The height', 1, limits.photoLongEdge),
+  source: v.picklist(['camera', 'gallery']),
+  takenAt: instant,
+  deleted: flag,
+};

@@ -1,0 +1,25 @@
+const MB = 1024 * 1024;
+
+export const limits = {
+  itemsPerShipment: 2000,
+  photosPerOwner: 6,
+  quantity: 99,
+  tagNumber: 999999,
+  photoLongEdge: 1600,
+
+  // Text, in characters.
+  code: 60,
+  name: 200,
+  address: 400,
+  barcode: 500,
+  note: 4000,
+  strokes: 60000,
+
+  changesPerPush: 2000,
+  recordsPerPull: 5000,
+  nesting: 16,
+  pushBytes: 48 * MB,
+  snapshotBytes: 12 * MB,
+  photoBytes: 8 * MB,
+  pdfBytes: 400 * MB,
+};

@@ -1,0 +1,5 @@
+export const isOwnShipment = (shipment, userId) =>
+  shipment.createdBy === userId ||
+  shipment.custodianUserId === userId ||
+  shipment.loadDriverId === userId ||
+  shipment.assignedUserIds.includes(userId);

@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+import { limits } from '../limits.js';
+import {
+  calendarDate,
+  flag,
+  id,
+  listOf,
+  optionalText,
+  requiredText,
+} from '../records/fields.js';
+
+// What a person types on the order form.
+export const orderFields = {
+  customerName: requiredText('Enter the customer’s name'),
+  originAddress: requiredText('Enter the origin address', limits.address),
+  destAddress: requiredText('Enter the destination address', limits.address),
+  originCity: optionalText(),
+  destCity: optionalText(),
+  moveDate: calendarDate,
+  phone: optionalText(limits.code),
+  reference: optionalText(limits.code),
+  notes: optionalText(limits.note),
+};
+
+export const shipmentFields = {
+  ...orderFields,
+  number: requiredText('A shipment needs a number', limits.code),
+  source: v.picklist(['assigned', 'local', 'training']),
+  assignedUserIds: listOf(id, 200),
+  rooms: listOf(requiredText('Name the room', limits.code), 200),
+  deleted: flag,
+  // The items that the deleter saw. Any other item brings the order back.
+  seenItemIds: listOf(id, limits.itemsPerShipment * 2),
+};

@@ -1,0 +1,46 @@
+import { parseChangedFields, parseNewFields } from './types.js';
+
+// An edit is `{ type, id, fields }`. It makes the record if there is none.
+
+const sameValue = (a, b) =>
+  a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
+
+// The checked fields of an edit that differ from the record.
+export const changedFields = (record, { type, fields }) =>
+  record
+    ? Object.fromEntries(
+        Object.entries(parseChangedFields(type, fields)).filter(
+          ([name, value]) =>
+            value !== undefined && !sameValue(record[name], value),
+        ),
+      )
+    : parseNewFields(type, fields);
+
+// A sitting is one change that writes several records; any other writes one.
+export const editsOf = ({ type, recordId, fields }) => {
+  if (type !== 'sittings') {
+    return [{ type, id: recordId, fields }];
+  }
+  const asEdits = (recordType, records) =>
+    records.map(({ id, ...rest }) => ({ type: recordType, id, fields: rest }));
+  return [
+    ...asEdits('documents', fields.documents),
+    ...asEdits('signatures', fields.signatures),
+    ...asEdits('handOffs', fields.handOff ? [fields.handOff] : []),
+  ];
+};
+
+export const applyEdit = (record, { id, fields }, { updatedAt, user }) => {
+  const base = record ?? {
+    id,
+    orgId: user.orgId,
+    createdAt: updatedAt,
+    createdBy: user.id,
+  };
+  const isLatest = !record || updatedAt >= record.updatedAt;
+  return {
+    ...base,
+    ...fields,
+    ...(isLatest && { updatedAt, updatedBy: user.id }),
+  };
+};

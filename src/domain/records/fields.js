@@ -1,0 +1,63 @@
+import * as v from 'valibot';
+import { limits } from '../limits.js';
+
+// Ids name files, so they hold nothing that a path could use.
+export const id = v.pipe(
+  v.string('An id must be text'),
+  v.regex(/^[A-Za-z0-9_-]{1,64}$/, 'An id is 1 to 64 letters, digits, - or _'),
+);
+
+export const sha256 = v.pipe(
+  v.string(),
+  v.regex(/^[0-9a-f]{64}$/, 'A hash is 64 hexadecimal digits'),
+);
+
+export const instant = v.pipe(
+  v.string(),
+  v.regex(
+    /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$/,
+    'A time is written like 2027-01-06T09:30:00.000Z',
+  ),
+  v.check(value => !Number.isNaN(Date.parse(value)), 'No such time exists'),
+);
+
+export const calendarDate = v.pipe(
+  v.string('Choose a date'),
+  v.isoDate('Choose a date'),
+  v.check(
+    value => new Date(`${value}T00:00:00Z`).toJSON()?.startsWith(value),
+    'No such date exists',
+  ),
+);
+
+export const text = (max = limits.name) =>
+  v.pipe(
+    v.string('This must be text'),
+    v.trim(),
+    v.maxLength(max, `Use at most ${max} characters`),
+  );
+
+export const requiredText = (whenEmpty, max) =>
+  v.pipe(text(max), v.nonEmpty(whenEmpty));
+
+export const optionalText = max => v.optional(text(max), '');
+
+export const wholeNumber = (name, min, max) => {
+  const message = `${name} must be a whole number from ${min} to ${max}`;
+  return v.pipe(
+    v.number(message),
+    v.integer(message),
+    v.minValue(min, message),
+    v.maxValue(max, message),
+  );
+};
+
+export const flag = v.optional(v.boolean(), false);
+
+export const orNull = schema => v.optional(v.nullable(schema), null);
+
+export const listOf = (schema, max) =>
+  v.optional(
+    v.pipe(v.array(schema), v.maxLength(max, `List at most ${max}`)),
+    () => [],
+  );

@@ -1,0 +1,76 @@
+import * as v from 'valibot';
+import { checkFields, extraFields, handOffFields } from '../custody/schemas.js';
+import { damageFields, itemFields, photoFields } from '../inventory/schemas.js';
+import { shipmentFields } from '../orders/schemas.js';
+import { RuleError } from '../RuleError.js';
+import { rollFields, voidFields } from '../tags/schemas.js';
+
+// Every phone holds these for the whole organisation.
+export const directoryTypes = [
+  'organisations',
+  'crew',
+  'shipments',
+  'tagRolls',
+  'loadLinks',
+];
+
+// A phone holds these only for the shipments that it has downloaded.
+export const contentTypes = [
+  'items',
+  'tagVoids',
+  'damages',
+  'photos',
+  'handOffs',
+  'checks',
+  'extras',
+  'documents',
+  'signatures',
+];
+
+export const recordTypes = [...directoryTypes, ...contentTypes];
+
+export const isContentType = type => contentTypes.includes(type);
+
+export const shipmentIdOf = (type, record) =>
+  (type === 'shipments' ? record.id : record.shipmentId) ?? null;
+
+// The fields that a phone may write. All others follow from these.
+export const writableFields = {
+  shipments: shipmentFields,
+  tagRolls: rollFields,
+  items: itemFields,
+  tagVoids: voidFields,
+  damages: damageFields,
+  photos: photoFields,
+  handOffs: handOffFields,
+  checks: checkFields,
+  extras: extraFields,
+};
+
+const explainKey = issue =>
+  issue.expected === 'never'
+    ? `${issue.received} cannot be written`
+    : `${issue.expected} is missing`;
+
+const schemas = Object.fromEntries(
+  Object.entries(writableFields).map(([type, fields]) => {
+    const whole = v.strictObject(fields, explainKey);
+    return [type, { whole, part: v.partial(whole) }];
+  }),
+);
+
+export const parseOrThrow = (schema, input) => {
+  const result = v.safeParse(schema, input, { abortEarly: true });
+  if (!result.success) {
+    const [issue] = result.issues;
+    throw new RuleError('invalid', issue.message, v.getDotPath(issue));
+  }
+  return result.output;
+};
+
+// A new record's fields, with the defaults filled in.
+export const parseNewFields = (type, fields) =>
+  parseOrThrow(schemas[type].whole, fields);
+
+export const parseChangedFields = (type, fields) =>
+  parseOrThrow(schemas[type].part, fields);

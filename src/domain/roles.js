@@ -1,0 +1,5 @@
+export const roles = ['packer', 'driver', 'admin'];
+
+export const isAdmin = user => user.role === 'admin';
+
+export const canManageRolls = user => user.role !== 'packer';
