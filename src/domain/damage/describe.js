@@ -1,0 +1,22 @@
+import { conditionWords, locationNumbers } from './codes.js';
+
+const joinPresent = (parts, separator) => parts.filter(Boolean).join(separator);
+
+/** "Scratched, dented: top left front". The note is not included. */
+export const describeDamage = ({ conditionCodes = [], locationCodes = [] }) => {
+  const what = conditionCodes
+    .map(code => conditionWords.get(code)?.toLowerCase() ?? code)
+    .join(', ');
+  const text = joinPresent([what, locationCodes.join(' ')], ': ');
+  return text.charAt(0).toUpperCase() + text.slice(1);
+};
+
+/** "SC, D 10, 5, 4", as on a paper inventory. */
+export const damageShorthand = ({ conditionCodes = [], locationCodes = [] }) =>
+  joinPresent(
+    [
+      conditionCodes.join(', '),
+      locationCodes.map(word => locationNumbers.get(word) ?? word).join(', '),
+    ],
+    ' ',
+  );

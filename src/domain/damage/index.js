@@ -1,0 +1,3 @@
+export { conditions, locations } from './codes.js';
+export { damageShorthand, describeDamage } from './describe.js';
+export { parseDamage } from './parse.js';
