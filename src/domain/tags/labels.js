@@ -1,0 +1,33 @@
+const TAG = /^([A-Z]{0,3})[\s._#-]*0*(\d{1,6})$/;
+const LONGEST_TYPED_TAG = 24;
+
+export const labelOf = (roll, tagNo) => `${roll.prefix}${tagNo}`;
+
+// "b5", "B 005" and "B-5" all give B5. Any other text gives null.
+export const parseTag = text => {
+  const typed = text.trim();
+  const match =
+    typed.length <= LONGEST_TYPED_TAG && TAG.exec(typed.toUpperCase());
+  if (!match) {
+    return null;
+  }
+  const tag = { prefix: match[1], tagNo: Number(match[2]) };
+  return { ...tag, tagLabel: labelOf(tag, tag.tagNo) };
+};
+
+const compareText = (a, b) => (a < b ? -1 : Number(a > b));
+
+// By prefix, then by number, so that B9 comes before B10.
+export const sortByTag = records =>
+  records
+    .map(record => ({
+      record,
+      prefix: record.tagLabel.slice(0, -String(record.tagNo).length),
+    }))
+    .sort(
+      (a, b) =>
+        compareText(a.prefix, b.prefix) ||
+        a.record.tagNo - b.record.tagNo ||
+        compareText(a.record.id, b.record.id),
+    )
+    .map(({ record }) => record);

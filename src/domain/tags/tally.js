@@ -1,0 +1,60 @@
+import { sortByTag } from './labels.js';
+
+export { labelOf, sortByTag } from './labels.js';
+
+// The rolls on this job now, and those that have since gone on to another.
+export const rollsOfJob = ({ shipment, directory, contents }) => {
+  const ids = new Set(
+    directory.where('tagRolls', 'shipmentId', shipment.id).map(roll => roll.id),
+  );
+  for (const type of ['items', 'tagVoids']) {
+    contents.all(type).forEach(record => ids.add(record.tagRollId));
+  }
+  return Array.from(ids, id => directory.get('tagRolls', id))
+    .filter(Boolean)
+    .sort(
+      (a, b) =>
+        Number(a.prefix > b.prefix) - Number(a.prefix < b.prefix) ||
+        a.startNo - b.startNo ||
+        (a.id < b.id ? -1 : 1),
+    );
+};
+
+// Accounts for every number from the first to the last that this job took
+// from the roll. Both are null when it took none.
+export const tallyRoll = ({ contents }, roll) => {
+  const numbersOf = type =>
+    new Set(contents.where(type, 'tagRollId', roll.id).map(tag => tag.tagNo));
+  const used = numbersOf('items');
+  const voided = Array.from(numbersOf('tagVoids')).filter(no => !used.has(no));
+  const taken = [...used, ...voided].sort((a, b) => a - b);
+  const unaccounted = [];
+  for (let at = 1; at < taken.length; at += 1) {
+    for (let no = taken[at - 1] + 1; no < taken[at]; no += 1) {
+      unaccounted.push(no);
+    }
+  }
+  return {
+    roll,
+    firstNo: taken[0] ?? null,
+    lastNo: taken[taken.length - 1] ?? null,
+    used: used.size,
+    voided: voided.length,
+    unaccounted,
+  };
+};
+
+// Groups of items that carry one label, as two offline phones can make.
+export const duplicateTags = ({ contents }) => {
+  const seen = new Set();
+  const repeated = new Map();
+  for (const item of contents.all('items')) {
+    if (seen.has(item.tagLabel)) {
+      repeated.set(item.tagLabel, item);
+    }
+    seen.add(item.tagLabel);
+  }
+  return sortByTag(Array.from(repeated.values())).map(({ tagLabel }) =>
+    sortByTag(contents.where('items', 'tagLabel', tagLabel)),
+  );
+};
