@@ -1,0 +1,21 @@
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { colors } from '../theme';
+import ToastHost from './ToastHost';
+
+const AppFrame = ({ children }) => (
+  <GestureHandlerRootView style={styles.frame}>
+    <SafeAreaProvider>
+      <StatusBar barStyle="light-content" />
+      {children}
+      <ToastHost />
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.page },
+});
+
+export default AppFrame;

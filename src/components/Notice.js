@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, size, space, tones } from '../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import LinkButton from './LinkButton';
+
+const ICONS = {
+  neutral: 'information-outline',
+  info: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  error: 'alert-circle-outline',
+};
+
+const Notice = ({ tone = 'info', icon, title, message, action, style }) => {
+  const { fill, ink } = tones[tone];
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[styles.notice, { backgroundColor: fill }, style]}
+    >
+      <View style={styles.main}>
+        <Icon name={icon ?? ICONS[tone]} size={22} color={ink} />
+        <View style={styles.words}>
+          {title ? (
+            <AppText variant="strong" color={ink}>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? <AppText color={ink}>{message}</AppText> : null}
+        </View>
+      </View>
+      {action && <LinkButton color={ink} {...action} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+  },
+  main: {
+    flexGrow: 1,
+    flexBasis: 200,
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingVertical: 13,
+  },
+  words: { flex: 1 },
+});
+
+export default Notice;

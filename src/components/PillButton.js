@@ -1,0 +1,54 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, radius, size, space } from '../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+const PillButton = ({ label, icon, variant = 'primary', style, ...rest }) => {
+  const ink = variant === 'outline' ? colors.navy : colors.onDark;
+  return (
+    <Touchable
+      label={label}
+      style={[styles.pill, styles[variant], style]}
+      {...rest}
+    >
+      {({ busy }) => (
+        <>
+          {icon && <Icon name={icon} size={20} color={ink} />}
+          <AppText variant="title" color={ink} center>
+            {label}
+          </AppText>
+          {busy && (
+            <ActivityIndicator
+              aria-hidden
+              size="small"
+              color={ink}
+              style={styles.spinner}
+            />
+          )}
+        </>
+      )}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: size.footer,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.navy,
+  },
+  primary: { backgroundColor: colors.navy },
+  outline: { backgroundColor: colors.card },
+  danger: { backgroundColor: colors.danger, borderColor: colors.danger },
+  spinner: { position: 'absolute', right: space.sm },
+});
+
+export default PillButton;

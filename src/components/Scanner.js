@@ -1,0 +1,112 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { buzz } from '../device/haptics';
+import { requestCamera } from '../device/permissions';
+import { colors, space } from '../theme';
+import { createScanGate } from '../utils/scanGate';
+import CameraRefused from './CameraRefused';
+import LinkButton from './LinkButton';
+import TextField from './TextField';
+import { errorMessage, showError } from './toasts';
+import Viewfinder from './Viewfinder';
+
+const Scanner = ({
+  onCode,
+  caption = 'Point at a barcode',
+  manualLabel = 'Tag number',
+  active = true,
+  paused = false,
+  children,
+}) => {
+  const [permission, setPermission] = useState('asking');
+  const [typed, setTyped] = useState('');
+  const [typedError, setTypedError] = useState();
+  const [gate] = useState(createScanGate);
+  const handling = useRef(false);
+
+  const ask = () => requestCamera().then(setPermission, showError);
+
+  useEffect(() => {
+    if (active) {
+      gate.resume(Date.now());
+      ask();
+    }
+  }, [active, gate]);
+
+  const handle = async (code, source, onFailure) => {
+    handling.current = true;
+    try {
+      await onCode(code, source);
+    } catch (error) {
+      buzz('error');
+      onFailure(error);
+    }
+    handling.current = false;
+  };
+
+  const onFrame = code => {
+    const ready = !paused && !handling.current;
+    if (gate.admit(code, { ready, now: Date.now() })) {
+      buzz('scan');
+      handle(code, 'scanned', showError);
+    }
+  };
+
+  const enterTyped = () => {
+    if (!typed.trim()) {
+      return setTypedError('Type a code first.');
+    }
+    setTyped('');
+    return handle(typed.trim(), 'typed', error => {
+      setTyped(typed);
+      setTypedError(errorMessage(error));
+    });
+  };
+
+  return (
+    <View style={styles.scanner}>
+      {permission === 'denied' || permission === 'unavailable' ? (
+        <CameraRefused reason={permission} onRetry={ask} />
+      ) : (
+        <Viewfinder
+          live={active && permission === 'granted'}
+          caption={caption}
+          onCode={onFrame}
+        />
+      )}
+      <View style={styles.panel}>
+        {children}
+        <TextField
+          label={manualLabel}
+          kind="code"
+          placeholder="Type it instead"
+          enterKeyHint="go"
+          submitBehavior="submit"
+          value={typed}
+          error={typedError}
+          onChange={text => {
+            setTyped(text);
+            setTypedError(undefined);
+          }}
+          onSubmit={enterTyped}
+          right={
+            <LinkButton
+              label="Enter"
+              icon="keyboard-return"
+              onPress={enterTyped}
+              style={styles.enter}
+            />
+          }
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  scanner: { flex: 1 },
+  panel: { gap: space.sm, padding: space.md, backgroundColor: colors.page },
+  enter: { paddingHorizontal: space.md },
+});
+
+export default Scanner;

@@ -1,0 +1,47 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import Overlay from './Overlay';
+import PillFooter from './PillFooter';
+import Scanner from './Scanner';
+import Screen from './Screen';
+
+const ScannerModal = ({
+  visible,
+  title = 'Scan',
+  continuous,
+  training,
+  onCode,
+  onClose,
+  ...scanner
+}) => {
+  if (!visible) {
+    return null;
+  }
+  const handle = async (code, source) => {
+    await onCode(code, source);
+    if (!continuous) {
+      onClose();
+    }
+  };
+  return (
+    <Overlay label={title} onClose={onClose}>
+      {/* It covers the tab bar, so it must clear the home bar itself. */}
+      <BottomTabBarHeightContext.Provider value={undefined}>
+        <Screen
+          title={title}
+          training={training}
+          scroll={false}
+          onBack={onClose}
+          footer={
+            continuous && (
+              <PillFooter primary={{ label: 'Done', onPress: onClose }} />
+            )
+          }
+        >
+          <Scanner onCode={handle} {...scanner} />
+        </Screen>
+      </BottomTabBarHeightContext.Provider>
+    </Overlay>
+  );
+};
+
+export default ScannerModal;

@@ -1,0 +1,72 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, readableWidth, space } from '../theme';
+import Header from './Header';
+import TrainingBanner from './TrainingBanner';
+
+const Screen = ({
+  training,
+  scroll = true,
+  scrollRef,
+  footer,
+  children,
+  ...header
+}) => {
+  const insets = useSafeAreaInsets();
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottom = aboveTabs ? 0 : insets.bottom;
+  const clearance = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: bottom,
+  };
+  return (
+    // Edge-to-edge Android no longer resizes the window, so both platforms pad.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.screen}
+    >
+      {header.title !== undefined && <Header {...header} />}
+      {training && <TrainingBanner />}
+      <View style={[styles.fill, clearance]}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.body}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  body: { ...readableWidth, flex: 1 },
+  content: { ...readableWidth, flexGrow: 1, padding: space.md, gap: space.sm },
+  footer: {
+    ...readableWidth,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
+});
+
+export default Screen;

@@ -1,0 +1,39 @@
+import { colors } from '../theme';
+import IconButton from './IconButton';
+import TextField from './TextField';
+
+const SearchField = ({ label, value, onChange, onScan, ...rest }) => (
+  <TextField
+    filled
+    kind="plain"
+    icon="magnify"
+    enterKeyHint="search"
+    label={label}
+    placeholder={label}
+    value={value}
+    onChange={onChange}
+    right={
+      <>
+        {value ? (
+          <IconButton
+            icon="close-circle"
+            size={20}
+            label="Clear search"
+            color={colors.muted}
+            onPress={() => onChange('')}
+          />
+        ) : null}
+        {onScan && (
+          <IconButton
+            icon="barcode-scan"
+            label="Scan a barcode"
+            onPress={onScan}
+          />
+        )}
+      </>
+    }
+    {...rest}
+  />
+);
+
+export default SearchField;

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius } from '../theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import { showError } from './toasts';
+
+const Stepper = ({ label, value, onChange, min = 1, max = 99 }) => (
+  <View role="group" aria-label={label} style={styles.stepper}>
+    <IconButton
+      icon="minus"
+      size={20}
+      label={`Decrease ${label.toLowerCase()}`}
+      color={colors.onDark}
+      disabled={value <= min}
+      onPress={() => onChange(value - 1)}
+    />
+    <AppText
+      variant="title"
+      color={colors.onDark}
+      center
+      aria-live="polite"
+      style={styles.value}
+    >
+      {value}
+    </AppText>
+    <IconButton
+      icon="plus"
+      size={20}
+      label={`Increase ${label.toLowerCase()}`}
+      color={colors.onDark}
+      onPress={() =>
+        value < max
+          ? onChange(value + 1)
+          : showError(`${label} can be at most ${max}.`)
+      }
+    />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.sm,
+    backgroundColor: colors.slate,
+  },
+  value: { minWidth: 36 },
+});
+
+export default Stepper;

@@ -1,0 +1,48 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { size } from '../theme';
+import useAction from './useAction';
+
+const Touchable = ({
+  onPress,
+  onLongPress,
+  label,
+  role = 'button',
+  selected,
+  disabled = false,
+  restMs,
+  style,
+  children,
+  ...rest
+}) => {
+  const [run, busy] = useAction(handler => handler?.(), { restMs });
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-busy={busy || undefined}
+      // Browsers read the first and phones the second.
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      disabled={disabled || busy}
+      onPress={() => run(onPress)}
+      onLongPress={onLongPress && (() => run(onLongPress))}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...rest}
+    >
+      {typeof children === 'function' ? children({ busy }) : children}
+    </Pressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  target: { minWidth: size.target, minHeight: size.target },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});
+
+export default Touchable;

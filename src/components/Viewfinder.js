@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import BarcodeCamera from '../device/BarcodeCamera';
+import { colors, radius, space } from '../theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+const Viewfinder = ({ live, caption, onCode }) => {
+  const [torch, setTorch] = useState(false);
+  return (
+    <View style={styles.view}>
+      {live && (
+        <BarcodeCamera
+          onCode={onCode}
+          torch={torch}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View style={styles.frame} />
+      <View style={styles.caption}>
+        <AppText variant="strong" color={colors.onDark} center>
+          {caption}
+        </AppText>
+        <AppText variant="label" color={colors.onDark} center>
+          Code 128, Code 39, QR or EAN
+        </AppText>
+      </View>
+      <IconButton
+        icon={torch ? 'flashlight' : 'flashlight-off'}
+        label="Torch"
+        selected={torch}
+        color={torch ? colors.text : colors.onDark}
+        onPress={() => setTorch(!torch)}
+        style={[styles.torch, torch && styles.lit]}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  view: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    padding: space.lg,
+    overflow: 'hidden',
+    backgroundColor: colors.camera,
+  },
+  frame: {
+    width: '85%',
+    maxWidth: 360,
+    height: 190,
+    flexShrink: 1,
+    borderRadius: radius.sheet,
+    borderWidth: 3,
+    borderColor: colors.onDark,
+  },
+  caption: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+    backgroundColor: colors.navy,
+  },
+  torch: {
+    position: 'absolute',
+    top: space.md,
+    right: space.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.navy,
+  },
+  lit: { backgroundColor: colors.amber },
+});
+
+export default Viewfinder;

@@ -1,0 +1,35 @@
+@font-face {
+  font-family: 'NotoSans-Regular';
+  src: url('../src/assets/fonts/NotoSans-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'NotoSans-Bold';
+  src: url('../src/assets/fonts/NotoSans-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+  touch-action: manipulation;
+  background: #dde2e8;
+}
+
+#root {
+  display: flex;
+  max-width: 720px;
+  margin: 0 auto;
+  overflow: hidden;
+}
