@@ -1,7 +1,4 @@
-/**
- * @format
- */
-
+import './src/device/polyfills';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name as appName } from './app.json';

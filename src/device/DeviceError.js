@@ -1,0 +1,21 @@
+const messages = {
+  camera_denied:
+    'Camera access is off. Allow it in Settings, or choose a photo from the gallery.',
+  camera_unavailable:
+    'No camera is available. Choose a photo from the gallery instead.',
+  disk_full: 'This device is out of storage. Free some space and try again.',
+  in_use:
+    'Moving Inventory is open in another tab. Close that tab, then reload this one.',
+  insecure_page:
+    'Browsers keep data only for secure pages. Open this address with https.',
+  not_an_image: 'That file is not a photo that this device can read.',
+};
+
+/** A failure whose message is written for the person holding the device. */
+export class DeviceError extends Error {
+  constructor(code, cause) {
+    super(messages[code], { cause });
+    this.name = 'DeviceError';
+    this.code = code;
+  }
+}

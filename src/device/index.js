@@ -1,0 +1,22 @@
+import { appVersion } from './appInfo';
+import { openFolder } from './files';
+import { readSecret, removeSecret, writeSecret } from './keystore';
+import { pickPhotos, resizePhoto } from './photos';
+import { readSetting, removeSetting, writeSetting } from './settings';
+import { deleteDatabase, openDatabase } from './sqlite';
+
+/** Passed to storage, sync and actions, so that they also run under Node. */
+export const device = {
+  openDatabase,
+  deleteDatabase,
+  openFolder,
+  pickPhotos,
+  resizePhoto,
+  readSecret,
+  writeSecret,
+  removeSecret,
+  readSetting,
+  writeSetting,
+  removeSetting,
+  appVersion,
+};

@@ -1,0 +1,4 @@
+import { askPosition } from './position';
+
+export const readPosition = () =>
+  askPosition(navigator.geolocation, { precise: true });

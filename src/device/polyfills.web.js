@@ -1,0 +1,2 @@
+// Browsers already have everything that Hermes lacks.
+export {};

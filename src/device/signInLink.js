@@ -1,0 +1,46 @@
+import { Linking } from 'react-native';
+
+export const redirectUri = 'movinginventory://signed-in';
+
+// The system repeats the launch link for as long as the app runs.
+let usedLaunchLink = null;
+
+export async function openSignInPage(url) {
+  await Linking.openURL(url);
+}
+
+function readParams(url) {
+  const [, address, query] = /^([^?#]*?)\/?\?([^#]*)/.exec(url ?? '') ?? [];
+  if (address !== redirectUri) {
+    return null;
+  }
+  try {
+    return Object.fromEntries(new URLSearchParams(query));
+  } catch {
+    // Any app can open this link, and a broken escape must not crash ours.
+    return null;
+  }
+}
+
+export function watchSignInLink(listener) {
+  let watching = true;
+  const receive = url => {
+    const params = readParams(url);
+    if (params) {
+      listener(params);
+    }
+  };
+  Linking.getInitialURL().then(url => {
+    if (watching && url !== usedLaunchLink) {
+      usedLaunchLink = url;
+      receive(url);
+    }
+  });
+  const subscription = Linking.addEventListener('url', ({ url }) =>
+    receive(url),
+  );
+  return () => {
+    watching = false;
+    subscription.remove();
+  };
+}

@@ -1,0 +1,5 @@
+import { TextDecoder, TextEncoder } from '@exodus/bytes/encoding-lite.js';
+
+// pdfkit decodes ASCII and UTF-16 font tables, and Hermes has no TextDecoder.
+globalThis.TextDecoder = TextDecoder;
+globalThis.TextEncoder ??= TextEncoder;
