@@ -4,7 +4,8 @@ const TITLES = wordSet(`mr mrs ms miss mx dr prof rev fr sir dame hon sr sra
   pvt spc cpl sgt ssg ssgt sfc msgt tsgt lt capt cpt maj col ltc gen cdr adm`);
 const SUFFIXES = wordSet(`jr sr junior senior ii iii iv 2nd 3rd esq phd md dds
   dvm rn cpa ret usa usaf usn usmc`);
-const PARTICLES = wordSet(`de del dela della der den di da das do dos du la las
+export const PARTICLES =
+  wordSet(`de del dela della der den di da das do dos du la las
   le los van von ter ten st saint san santa bin ibn al el mac mc`);
 // These are given names too, so they count as particles only in mid-name.
 const GIVEN_NAMES = wordSet('al van della mac le do di el bin da san santa');

@@ -48,3 +48,8 @@ export const wordsOf = text => splitWords(fold(String(text ?? '')));
 export const compact = text => wordsOf(text).join('');
 
 export const wordSet = words => new Set(words.trim().split(/\s+/));
+
+export const hasDigit = text => /\d/.test(text);
+
+/** Chinese, Japanese, Korean and Thai put no spaces between words. */
+export const isUnspaced = word => /[\u0e00-\u11ff\u3040-\ud7ff]/.test(word);
