@@ -42,6 +42,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: { es2022: true },
+  globals: { TextDecoder: 'readonly', TextEncoder: 'readonly' },
   ignorePatterns: ['web/dist/', '*.generated.js'],
   overrides: [
     { files: ['*.web.js', 'web/**', 'e2e/**'], env: { browser: true } },

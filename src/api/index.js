@@ -1,0 +1,76 @@
+import { timeouts } from '../config/index.js';
+import { createClient } from './client.js';
+
+export { ApiError } from './client.js';
+
+export const createApi = options => {
+  const client = createClient(options);
+
+  const upload = (path, fields, file, params) => {
+    const form = new FormData();
+    Object.entries(fields).forEach(([name, value]) => form.append(name, value));
+    form.append('file', file);
+    return client.post(path, form, {
+      params,
+      timeout: timeouts.file,
+      headers: { 'Content-Type': 'multipart/form-data' },
+    });
+  };
+
+  const download = async (path, params) =>
+    new Uint8Array(
+      await client.get(path, {
+        params,
+        responseType: 'arraybuffer',
+        timeout: timeouts.file,
+      }),
+    );
+
+  return {
+    health: () => client.get('/health', { timeout: timeouts.probe }),
+
+    startSignIn: request => client.post('/auth/start', request),
+    finishSignIn: request => client.post('/auth/token', request),
+    signOut: () =>
+      client.post('/auth/signout', {}, { timeout: timeouts.probe }),
+    me: () => client.get('/me'),
+
+    pull: params => client.get('/sync', { params }),
+    push: body => client.post('/sync', body, { timeout: timeouts.file }),
+    handIn: changes => client.post('/sync/hand-in', { changes }),
+    catalog: since => client.get('/catalog', { params: { since } }),
+
+    uploadPhoto: (id, hash, file) => upload('/photos', { id, hash }, file),
+    downloadPhoto: id => download(`/photos/${id}`),
+    uploadPdf: (id, hash, file) =>
+      upload(`/documents/${id}/pdf`, { hash }, file),
+    downloadPdf: id => download(`/documents/${id}/pdf`),
+    downloadSnapshot: id =>
+      client.get(`/documents/${id}/snapshot`, {
+        responseType: 'text',
+        timeout: timeouts.file,
+      }),
+
+    loads: () => client.get('/loads'),
+    linkLoad: (shipmentId, loadId) =>
+      client.post(`/shipments/${shipmentId}/link`, { loadId }),
+    closeShipment: id => client.post(`/shipments/${id}/close`, {}),
+
+    saveOrganisation: details => client.put('/organisation', details),
+    crew: () => client.get('/crew'),
+    invite: member => client.post('/crew', member),
+    resetMember: id => client.post(`/crew/${id}/reset`, {}),
+    changeRole: (id, role) => client.patch(`/crew/${id}`, { role }),
+    removeMember: id => client.delete(`/crew/${id}`),
+    handIns: () => client.get('/hand-ins'),
+    acceptHandIn: id => client.post(`/hand-ins/${id}/accept`, {}),
+    discardHandIn: id => client.post(`/hand-ins/${id}/discard`, {}),
+    keys: () => client.get('/keys'),
+    createKey: name => client.post('/keys', { name }),
+    revokeKey: id => client.delete(`/keys/${id}`),
+    importFile: (kind, file, dateOrder) =>
+      upload(`/import/${kind}`, {}, file, { dateOrder }),
+    shipmentReport: (from, to) =>
+      download('/reports/shipments.csv', { from, to }),
+  };
+};

@@ -1,0 +1,120 @@
+import { letOthersRun } from '../domain/turns.js';
+import { createClock } from './clock.js';
+import { openDrafts } from './drafts.js';
+import { openHoldings } from './holdings.js';
+import { openMedia } from './media.js';
+import { openMeta } from './meta.js';
+import { migrate } from './migrations.js';
+import { openQueue } from './queue.js';
+import { receiveReply } from './receiveReply.js';
+import { openRecords } from './records.js';
+import { saveEdits } from './saveEdits.js';
+import { createTransactions } from './transactions.js';
+
+// One user's copy of the organisation's records, and their unsent work.
+export const openReplica = async ({ database, user, phoneTime }) => {
+  await migrate(database);
+  const { transact, subscribe, close } = createTransactions(database);
+  const meta = await openMeta(database);
+  const records = await openRecords(database);
+  const queue = await openQueue(database);
+  const holdings = await openHoldings(database);
+  const media = openMedia(database, transact);
+  const drafts = openDrafts(database, transact);
+  const clock = createClock(meta, phoneTime);
+  const parts = { records, queue, holdings, media, clock, user };
+  const { directory } = records;
+
+  // The sets in a job are live, and so is its shipment.
+  const jobOf = (shipmentId, contents) => ({
+    get shipment() {
+      return directory.get('shipments', shipmentId);
+    },
+    get downloaded() {
+      return holdings.isDownloaded(shipmentId);
+    },
+    directory,
+    contents,
+  });
+
+  const loadJob = async shipmentId =>
+    jobOf(shipmentId, shipmentId && (await records.loadContents(shipmentId)));
+
+  const loadWholeDirectory = async () => {
+    for (const type of ['shipments', 'tagRolls', 'loadLinks']) {
+      for (let afterId = ''; afterId !== null;) {
+        afterId = await transact(transaction =>
+          records.loadSlice(transaction, type, afterId),
+        );
+        if (afterId !== null) {
+          await letOthersRun();
+        }
+      }
+    }
+  };
+
+  // `decide(job)` gives the edits. It runs with no other write in between, so
+  // two quick saves cannot take one tag.
+  const save = (shipmentId, decide, { drafts: draftsAfter = {} } = {}) =>
+    transact(async transaction => {
+      const edits = await decide(await loadJob(shipmentId));
+      await saveEdits(parts, transaction, shipmentId, edits);
+      Object.entries(draftsAfter).forEach(([key, value]) =>
+        drafts.set(transaction, key, value),
+      );
+      return edits;
+    });
+
+  const receive = (reply, { shipmentId } = {}) =>
+    transact(async transaction => {
+      if (reply.epoch && !meta.get('epoch')) {
+        meta.set(transaction, 'epoch', reply.epoch);
+      }
+      await receiveReply(parts, transaction, reply);
+      if (shipmentId) {
+        holdings.set(transaction, shipmentId, {
+          cursor: reply.cursor,
+          complete: holdings.isDownloaded(shipmentId) || !reply.more,
+        });
+      }
+    });
+
+  // The server was restored from a backup: send everything again, and pull
+  // from the start. It knows the changes that it already has.
+  const startEpoch = epoch =>
+    transact(async transaction => {
+      await queue.requeue(transaction, 'sent');
+      for (const id of holdings.ids()) {
+        holdings.set(transaction, id, { ...holdings.get(id), cursor: 0 });
+      }
+      meta.set(transaction, 'epoch', epoch);
+    });
+
+  return {
+    directory,
+    queue,
+    holdings,
+    media,
+    drafts,
+    now: clock.now,
+    epoch: () => meta.get('epoch'),
+    instance: meta.get('instance'),
+    subscribe,
+    close,
+    loadWholeDirectory,
+    save,
+    receive,
+    startEpoch,
+
+    loadedJob: shipmentId => {
+      const contents = records.loadedContents(shipmentId);
+      return contents ? jobOf(shipmentId, contents) : null;
+    },
+    loadJob: shipmentId => transact(() => loadJob(shipmentId)),
+    hold: shipment =>
+      transact(transaction => holdings.hold(transaction, shipment)),
+    retryRefused: () =>
+      transact(transaction => queue.requeue(transaction, 'refused')),
+    dismissRefused: () => transact(queue.dismissRefused),
+  };
+};

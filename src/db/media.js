@@ -1,0 +1,105 @@
+import { forIds, insertRows } from './sql.js';
+
+const INSERT =
+  'INSERT OR IGNORE INTO media (kind, id, shipment_id, hash, state)';
+const UNSENT = `('unrendered', 'pending', 'failed')`;
+
+// Where each photo and PDF stands. One made here goes (unrendered →) pending →
+// uploaded, or failed when its retries run out. Others go wanted → fetched.
+export const openMedia = (database, transact) => {
+  const write = (transaction, statements) => {
+    if (statements.length > 0) {
+      transaction.add(statements);
+      transaction.afterCommit(() => {
+        transaction.news.media = true;
+      });
+    }
+  };
+
+  const noteMadeHere = (transaction, writes) => {
+    const rows = [];
+    for (const { type, record, isNew } of writes) {
+      if (isNew && type === 'photos') {
+        rows.push([
+          'photo',
+          record.id,
+          record.shipmentId,
+          record.hash,
+          'pending',
+        ]);
+      } else if (isNew && type === 'documents') {
+        rows.push(['pdf', record.id, record.shipmentId, null, 'unrendered']);
+      }
+    }
+    write(transaction, insertRows(INSERT, rows));
+  };
+
+  // A file that the server has is wanted here. One that it lacks, as after a
+  // restore, is sent again by a phone that has it.
+  const noteOnServer = (transaction, { photos = [], documents = [] }) =>
+    write(transaction, [
+      ...insertRows(INSERT, [
+        ...photos
+          .filter(photo => photo.remoteKey)
+          .map(one => ['photo', one.id, one.shipmentId, one.hash, 'wanted']),
+        ...documents
+          .filter(document => document.pdfKey)
+          .map(one => ['pdf', one.id, one.shipmentId, one.pdfHash, 'wanted']),
+      ]),
+      ...forIds(
+        `UPDATE media SET state = 'pending', attempts = 0, retry_at = ''
+          WHERE kind = 'photo' AND state IN ('uploaded', 'fetched') AND id IN`,
+        photos.filter(photo => !photo.remoteKey).map(photo => photo.id),
+      ),
+      ...forIds(
+        `UPDATE media SET state = 'pending', attempts = 0, retry_at = ''
+          WHERE kind = 'pdf' AND state = 'uploaded' AND id IN`,
+        documents.filter(one => !one.pdfKey).map(one => one.id),
+      ),
+    ]);
+
+  const update = ({ kind, id, hash, state, attempts = 0, retryAt = '' }) =>
+    transact(transaction =>
+      write(transaction, [
+        [
+          `UPDATE media SET hash = ?, state = ?, attempts = ?, retry_at = ?
+            WHERE kind = ? AND id = ?`,
+          [hash, state, attempts, retryAt, kind, id],
+        ],
+      ]),
+    );
+
+  const retryNow = () =>
+    transact(transaction =>
+      write(transaction, [
+        [
+          `UPDATE media SET state = 'pending', attempts = 0, retry_at = ''
+            WHERE state IN ('pending', 'failed')`,
+          [],
+        ],
+        [`UPDATE media SET retry_at = '' WHERE state = 'wanted'`, []],
+      ]),
+    );
+
+  const select = (where, params) =>
+    database.query(
+      `SELECT kind, id, shipment_id AS shipmentId, hash, state, attempts,
+        retry_at AS retryAt FROM media WHERE ${where} ORDER BY rowid`,
+      params,
+    );
+
+  return {
+    noteMadeHere,
+    noteOnServer,
+    update,
+    retryNow,
+    inState: state => select('state = ?', [state]),
+    find: async (kind, id) =>
+      (await select('kind = ? AND id = ?', [kind, id]))[0],
+    unsentCounts: () =>
+      database.query(
+        `SELECT kind, state, shipment_id AS shipmentId, COUNT(*) AS count
+          FROM media WHERE state IN ${UNSENT} GROUP BY kind, state, shipment_id`,
+      ),
+  };
+};

@@ -1,0 +1,59 @@
+// Migration N brings a database from version N - 1 to N. A released one is
+// never edited. All SQL here and beside it must run on SQLite 3.9.
+export const migrations = [
+  [
+    `CREATE TABLE meta (key TEXT PRIMARY KEY, value TEXT NOT NULL)`,
+    `CREATE TABLE records (
+      type TEXT NOT NULL,
+      id TEXT NOT NULL,
+      shipment_id TEXT,
+      data TEXT NOT NULL,
+      PRIMARY KEY (type, id)
+    )`,
+    `CREATE INDEX records_by_shipment ON records (shipment_id, type)`,
+    // Sent changes stay, to be sent again if the server is ever restored.
+    `CREATE TABLE changes (
+      position INTEGER PRIMARY KEY,
+      id TEXT NOT NULL UNIQUE,
+      shipment_id TEXT,
+      state TEXT NOT NULL,
+      data TEXT NOT NULL,
+      refusal TEXT
+    )`,
+    `CREATE INDEX changes_by_state ON changes (state, position)`,
+    `CREATE TABLE holdings (
+      shipment_id TEXT PRIMARY KEY,
+      cursor TEXT NOT NULL,
+      complete INTEGER NOT NULL
+    )`,
+    `CREATE TABLE media (
+      kind TEXT NOT NULL,
+      id TEXT NOT NULL,
+      shipment_id TEXT NOT NULL,
+      hash TEXT,
+      state TEXT NOT NULL,
+      attempts INTEGER NOT NULL DEFAULT 0,
+      retry_at TEXT NOT NULL DEFAULT '',
+      PRIMARY KEY (kind, id)
+    )`,
+    `CREATE INDEX media_by_state ON media (state, kind)`,
+    `CREATE TABLE drafts (key TEXT PRIMARY KEY, data TEXT NOT NULL)`,
+  ],
+];
+
+export const migrate = async (database, steps = migrations) => {
+  const [{ user_version: version }] = await database.query(
+    'PRAGMA user_version',
+  );
+  if (version > steps.length) {
+    throw new Error(
+      'This phone’s records were saved by a newer version of the app. Update the app to open them.',
+    );
+  }
+  for (let next = version; next < steps.length; next += 1) {
+    await database.batch([
+      ...steps[next].map(sql => [sql, []]),
+      [`PRAGMA user_version = ${next + 1}`, []],
+    ]);
+  }
+};

@@ -1,0 +1,127 @@
+import { laterStatus } from '../domain/custody/summary.js';
+import { isOwnShipment } from '../domain/orders/ownership.js';
+import { recordTypes, shipmentIdOf } from '../domain/records/types.js';
+import { summarised } from './summaries.js';
+
+// The server has yet to get something that this change rests on.
+const WAITING = 424;
+
+const answersOf = ({ queue, records }, results) =>
+  results
+    .map(result => ({ result, entry: queue.entry(result.id) }))
+    .filter(({ result, entry }) => {
+      // With its shipment refused, a waiting change would wait for ever.
+      const isOrphan = () =>
+        entry.shipmentId &&
+        !records.directory.get('shipments', entry.shipmentId);
+      return entry && (result.status !== WAITING || isOrphan());
+    });
+
+// A refused new record leaves the lists; its fields stay with the refusal.
+// Signed documents stay whatever the server says.
+const removalsOf = (answers, writes) => {
+  const refusals = answers.filter(
+    ({ result, entry }) =>
+      result.status !== 200 &&
+      !result.unjudged &&
+      entry.change.type !== 'sittings',
+  );
+  const returned = new Set(
+    refusals.length > 0 ? writes.map(({ type, id }) => `${type}/${id}`) : [],
+  );
+  return refusals
+    .map(({ entry: { change, shipmentId } }) => ({
+      type: change.type,
+      id: change.recordId,
+      shipmentId,
+    }))
+    .filter(({ type, id }) => !returned.has(`${type}/${id}`));
+};
+
+const ownerOf = ({ type, record, shipmentId }) =>
+  record ? shipmentIdOf(type, record) : shipmentId;
+
+// Where unsent work remains, or was just refused, the server's header does not
+// count what the phone shows, so the phone works it out.
+const summariseLocalWork = async (parts, writes, answers) => {
+  const { records, queue, holdings } = parts;
+  const owners = new Set(writes.map(ownerOf));
+  for (const shipmentId of owners) {
+    if (!shipmentId || queue.countFor(shipmentId) === 0) {
+      continue;
+    }
+    const own = writes.filter(write => ownerOf(write) === shipmentId);
+    const header = own.find(write => write.type === 'shipments');
+    const shipment = header
+      ? header.record
+      : records.directory.get('shipments', shipmentId);
+    const settled = answers.filter(one => one.entry.shipmentId === shipmentId);
+    if (
+      !shipment ||
+      (header && settled.length === queue.countFor(shipmentId))
+    ) {
+      continue;
+    }
+    const record = summarised(shipment, {
+      contents: await records.loadContents(shipmentId),
+      writes: own,
+      isCurrent: holdings.isCurrent(shipment),
+    });
+    if (header) {
+      header.record = record;
+    } else {
+      writes.push({ type: 'shipments', id: shipmentId, record });
+    }
+  }
+};
+
+// Stores a reply to a push or a pull: the server's records replace the phone's,
+// and unsent edits are replayed over them.
+export const receiveReply = async (parts, transaction, reply) => {
+  const { records, queue, holdings, media, clock, user } = parts;
+  const answers = answersOf(parts, reply.results ?? []);
+  const except = new Set(answers.map(({ result }) => result.id));
+
+  const writes = [];
+  for (const type of recordTypes) {
+    for (const sent of reply[type] ?? []) {
+      const record = queue.replay(type, sent, { user, except });
+      writes.push({ type, id: record.id, record });
+    }
+  }
+
+  for (const write of writes) {
+    if (write.type === 'shipments') {
+      const { record } = write;
+      // A restored server may be behind for a while; status never moves back.
+      const known = records.directory.get('shipments', write.id)?.status;
+      if (laterStatus(known, record.status) !== record.status) {
+        write.record = { ...record, status: known };
+      }
+      const isOpen = !record.deleted && record.status !== 'closed';
+      if (isOpen && isOwnShipment(record, user.id)) {
+        holdings.hold(transaction, record);
+      }
+    }
+  }
+
+  removalsOf(answers, writes).forEach(removal => writes.push(removal));
+  await summariseLocalWork(parts, writes, answers);
+
+  // The reply holds all that the push changed, so it need not be pulled back.
+  for (const { shipmentId, from, to } of reply.advanced ?? []) {
+    const holding = holdings.get(shipmentId);
+    if (holding?.complete && holding.cursor >= from) {
+      holdings.set(transaction, shipmentId, { ...holding, cursor: to });
+    }
+  }
+
+  records.write(transaction, writes);
+  media.noteOnServer(transaction, reply);
+  queue.settle(transaction, answers);
+  if (reply.serverTime) {
+    clock.correct(transaction, reply.serverTime, {
+      allSent: queue.count() === answers.length,
+    });
+  }
+};

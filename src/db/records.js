@@ -1,0 +1,122 @@
+import { createRecordSet } from '../domain/records/recordSet.js';
+import {
+  contentTypes,
+  isContentType,
+  shipmentIdOf,
+} from '../domain/records/types.js';
+import { forIds, insertRows } from './sql.js';
+
+const SLICE = 400;
+const quoted = types => types.map(type => `'${type}'`).join(', ');
+
+// The records table and its copy in memory: the organisation's directory, and
+// the contents of each shipment that has been opened since the app started.
+// A write is `{ type, id, record }`, with no record to take one away.
+export const openRecords = async database => {
+  const directory = createRecordSet();
+  const contentsById = new Map();
+
+  const readInto = async (set, [sql, params]) => {
+    const rows = await database.query(sql, params);
+    return rows.map(({ type, data }) => {
+      const record = JSON.parse(data);
+      set.put(type, record);
+      return { type, id: record.id, record };
+    });
+  };
+
+  // The user's own work is read first, so that a large organisation does not
+  // hold up the first screen.
+  await readInto(directory, [
+    `SELECT type, data FROM records WHERE type IN ('organisations', 'crew')`,
+  ]);
+  await readInto(directory, [
+    `SELECT type, data FROM records
+      WHERE shipment_id IN (SELECT shipment_id FROM holdings)
+      AND type IN ('shipments', 'tagRolls', 'loadLinks')`,
+  ]);
+
+  // Gives the last id read, or null at the end.
+  const loadSlice = async (transaction, type, afterId) => {
+    const writes = await readInto(directory, [
+      `SELECT type, data FROM records WHERE type = ? AND id > ?
+        ORDER BY id LIMIT ${SLICE}`,
+      [type, afterId],
+    ]);
+    transaction.afterCommit(() => transaction.news.directory.push(...writes));
+    return writes.length === SLICE ? writes[SLICE - 1].id : null;
+  };
+
+  const loadContents = async shipmentId => {
+    if (!contentsById.has(shipmentId)) {
+      const contents = createRecordSet();
+      await readInto(contents, [
+        `SELECT type, data FROM records
+          WHERE shipment_id = ? AND type IN (${quoted(contentTypes)})`,
+        [shipmentId],
+      ]);
+      const rollIds = new Set(contents.all('items').map(tag => tag.tagRollId));
+      for (const statement of forIds(
+        `SELECT type, data FROM records WHERE type = 'tagRolls' AND id IN`,
+        Array.from(rollIds).filter(id => !directory.get('tagRolls', id)),
+      )) {
+        await readInto(directory, statement);
+      }
+      contentsById.set(shipmentId, contents);
+    }
+    return contentsById.get(shipmentId);
+  };
+
+  const remember = ({ type, id, record, shipmentId }, news) => {
+    const owner = record ? shipmentIdOf(type, record) : shipmentId;
+    const set = isContentType(type) ? contentsById.get(owner) : directory;
+    if (!isContentType(type)) {
+      news.directory.push({ type, id, record });
+      // A roll that moves on leaves its old job too.
+      news.shipmentIds.add(directory.get(type, id)?.shipmentId);
+    }
+    news.shipmentIds.add(owner);
+    if (record) {
+      set?.put(type, record);
+    } else {
+      set?.drop(type, id);
+    }
+  };
+
+  const write = (transaction, writes) => {
+    transaction.add(
+      insertRows(
+        'INSERT OR REPLACE INTO records (type, id, shipment_id, data)',
+        writes
+          .filter(({ record }) => record)
+          .map(({ type, id, record }) => [
+            type,
+            id,
+            shipmentIdOf(type, record),
+            JSON.stringify(record),
+          ]),
+      ),
+    );
+    transaction.add(
+      writes
+        .filter(({ record }) => !record)
+        .map(({ type, id }) => [
+          'DELETE FROM records WHERE type = ? AND id = ?',
+          [type, id],
+        ]),
+    );
+    if (writes.length > 0) {
+      transaction.afterCommit(() =>
+        writes.forEach(one => remember(one, transaction.news)),
+      );
+    }
+  };
+
+  return {
+    directory,
+    loadedContents: shipmentId => contentsById.get(shipmentId),
+    loadSlice,
+    loadContents,
+    write,
+  };
+};

@@ -1,0 +1,33 @@
+import { factsOf, summarise } from '../domain/custody/summary.js';
+
+const isLive = record => Number(record !== undefined && !record.deleted);
+
+const factsAfter = (contents, writes) => {
+  const facts = factsOf(contents);
+  for (const { type, id, record } of writes) {
+    if (type === 'items') {
+      facts.itemCount += isLive(record) - isLive(contents.get(type, id));
+      facts.everHadItems ||= record !== undefined;
+    } else if (type === 'documents' || type === 'handOffs') {
+      facts[type] = facts[type]
+        .filter(other => other.id !== id)
+        .concat(record ?? []);
+    }
+  }
+  return facts;
+};
+
+// The shipment as it will stand once the server has this phone's work. While
+// the phone lacks some of the contents, the server's figures are a floor.
+export const summarised = (shipment, { contents, writes, isCurrent }) => {
+  const facts = factsAfter(contents, writes);
+  const summary = summarise(shipment, facts);
+  return isCurrent
+    ? { ...shipment, ...summary }
+    : {
+        ...shipment,
+        ...(summary.signed && summary),
+        status: summary.status,
+        itemCount: Math.max(shipment.itemCount, summary.itemCount),
+      };
+};

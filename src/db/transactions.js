@@ -1,0 +1,48 @@
+import { createTurns } from '../domain/turns.js';
+
+// A transaction cannot span an await on a phone, so its statements are
+// gathered and written as one batch. Memory changes only once that is on disk,
+// and listeners then hear what changed.
+export const createTransactions = database => {
+  const inTurn = createTurns();
+  const listeners = new Set();
+  let closed = false;
+
+  const transact = work =>
+    inTurn(async () => {
+      if (closed) {
+        throw new Error('You were signed out. Sign in again to go on.');
+      }
+      const statements = [];
+      const effects = [];
+      const news = { directory: [], shipmentIds: new Set() };
+      const result = await work({
+        add: more => more.forEach(statement => statements.push(statement)),
+        afterCommit: effect => effects.push(effect),
+        news,
+      });
+      if (statements.length > 0) {
+        await database.batch(statements);
+      }
+      effects.forEach(effect => effect());
+      if (effects.length > 0) {
+        listeners.forEach(listener => listener(news));
+      }
+      return result;
+    });
+
+  return {
+    transact,
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () =>
+      inTurn(async () => {
+        if (!closed) {
+          closed = true;
+          await database.close();
+        }
+      }),
+  };
+};

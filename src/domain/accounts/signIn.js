@@ -1,0 +1,42 @@
+import { sha256 } from 'js-sha256';
+import * as v from 'valibot';
+import { limits } from '../limits.js';
+
+const ORIGIN = /^(https?):\/\/([a-z0-9.-]+|\[[0-9a-f:]+\])(:\d{1,5})?$/;
+const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
+
+// "Moves.Example.com/" and a pasted invite link both give the server's origin.
+const originOf = typed => {
+  const [, scheme = 'https://', host] = /^(\w+:\/\/)?([^/?#]*)/.exec(typed);
+  return `${scheme}${host}`;
+};
+
+export const signInSchema = ({ allowHttp }) =>
+  v.object({
+    email: v.pipe(
+      v.string(),
+      v.trim(),
+      v.toLowerCase(),
+      v.maxLength(limits.name, 'That e-mail address is too long'),
+      v.rfcEmail('Enter your work e-mail address'),
+    ),
+    serverUrl: v.pipe(
+      v.string(),
+      v.trim(),
+      v.toLowerCase(),
+      v.transform(originOf),
+      v.regex(ORIGIN, 'Enter your carrier’s server, such as moves.example.com'),
+      v.check(origin => {
+        const [, scheme, host] = ORIGIN.exec(origin) ?? [];
+        return scheme !== 'http' || allowHttp || LOOPBACK.test(host);
+      }, 'The address must start with https://'),
+    ),
+  });
+
+// PKCE's S256 challenge (RFC 7636).
+export const challengeOf = verifier =>
+  globalThis
+    .btoa(String.fromCharCode(...sha256.array(verifier)))
+    .replace(/\+/g, '-')
+    .replace(/\//g, '_')
+    .replace(/[=]/g, '');

@@ -1,0 +1,50 @@
+import { photoSizes } from '../../config/index.js';
+import { photoPath } from '../../db/paths.js';
+import { newId } from '../../domain/ids.js';
+import { createTurns } from '../../domain/turns.js';
+
+// One at a time: a decoded photo takes tens of megabytes.
+const inTurn = createTurns();
+
+const storeCopy = async ({ device, folder }, uri, id, size) => {
+  const copy = await device.resizePhoto(uri, photoSizes[size]);
+  await folder.adopt(copy.uri, photoPath(id, size));
+  return copy;
+};
+
+// The path of a photo in one of the sizes, which is made when first asked for.
+// Null when the photo has not reached this phone.
+export const photoFile = async (workspace, id, size) => {
+  const { folder } = workspace;
+  const path = photoPath(id, size);
+  if (await folder.exists(path)) {
+    return path;
+  }
+  return inTurn(async () => {
+    if (!(await folder.exists(photoPath(id)))) {
+      return null;
+    }
+    if (!(await folder.exists(path))) {
+      await storeCopy(workspace, await folder.uri(photoPath(id)), id, size);
+    }
+    return path;
+  });
+};
+
+// Moves a picked photo to durable storage and gives the facts of its record.
+export const keepPhoto = (workspace, uri, source) =>
+  inTurn(async () => {
+    const id = newId();
+    const { width, height } = await storeCopy(workspace, uri, id, 'full');
+    const hash = await workspace.folder.hash(photoPath(id));
+    return { id, hash, width, height, source, takenAt: workspace.now() };
+  });
+
+// Only for a photo that was never saved to a record.
+export const discardPhoto = async ({ folder }, id) => {
+  for (const size of Object.keys(photoSizes)) {
+    if (await folder.exists(photoPath(id, size))) {
+      await folder.remove(photoPath(id, size));
+    }
+  }
+};

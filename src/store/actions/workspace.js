@@ -1,0 +1,83 @@
+import { sha256 } from 'js-sha256';
+import { createApi } from '../../api/index.js';
+import { openReplica } from '../../db/index.js';
+import { createSync } from '../../sync/index.js';
+
+// Each server, organisation and user has its own database and media folder.
+export const storageNameOf = ({ serverUrl, user }) =>
+  `crew-${sha256(`${serverUrl} ${user.orgId} ${user.id}`).slice(0, 24)}`;
+
+// All that one signed-in user works with. Once it is closed, a reply that is
+// still on its way has nowhere to be stored, and is dropped.
+export const openWorkspace = async ({
+  device,
+  session,
+  onAccessLost,
+  adapter,
+  phoneTime = Date.now,
+}) => {
+  const name = storageNameOf(session);
+  const api = createApi({
+    serverUrl: session.serverUrl,
+    getToken: () => session.token,
+    appVersion: device.appVersion,
+    onAccessLost,
+    adapter,
+  });
+  const database = await device.openDatabase(name);
+  const folder = await device.openFolder(name);
+  const replica = await openReplica({
+    database,
+    user: session.user,
+    phoneTime,
+  });
+  const cursorKey = `${name}/cursor`;
+  const sync = createSync({ api, replica, folder, device, cursorKey });
+  const { directory } = replica;
+
+  const directoryLoaded = replica.loadWholeDirectory();
+  // Closing ends the loading, and nobody need be waiting for it.
+  directoryLoaded.catch(() => {});
+
+  const close = async () => {
+    sync.stop();
+    await replica.close();
+  };
+
+  return {
+    device,
+    api,
+    folder,
+    replica,
+    sync,
+    directory,
+    directoryLoaded,
+    serverUrl: session.serverUrl,
+    drafts: replica.drafts,
+    save: replica.save,
+    loadJob: replica.loadJob,
+    now: () => new Date(replica.now()).toISOString(),
+    close,
+
+    // An admin may have changed the name or role since the sign-in.
+    get user() {
+      const { name: userName, role } =
+        directory.get('crew', session.user.id) ?? session.user;
+      return { ...session.user, name: userName, role };
+    },
+
+    get organisation() {
+      return (
+        directory.get('organisations', session.user.orgId) ??
+        session.organisation
+      );
+    },
+
+    erase: async () => {
+      await close();
+      await device.deleteDatabase(name);
+      await folder.clear();
+      await device.removeSetting(cursorKey);
+    },
+  };
+};

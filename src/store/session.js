@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import { atom, useRecoilValue, useSetRecoilState } from 'recoil';
+import { device } from '../device';
+import { defaultServerUrl } from '../device/appInfo';
+import {
+  openSignInPage,
+  redirectUri,
+  watchSignInLink,
+} from '../device/signInLink';
+import { createSessionControl } from './actions/session';
+import { beginSignIn, readLastSignIn } from './actions/signIn';
+
+const sessionState = atom({
+  key: 'session',
+  default: { phase: 'starting' },
+  dangerouslyAllowMutability: true,
+});
+
+// Mounted once, above the navigator.
+export const useSessionLifecycle = () => {
+  const setSession = useSetRecoilState(sessionState);
+  useEffect(() => {
+    const control = createSessionControl(device, state =>
+      setSession({ ...state, retry: control.resume, signOut: control.signOut }),
+    );
+    control.resume();
+    const unwatch = watchSignInLink(control.followLink);
+    return () => {
+      unwatch();
+      control.stop();
+    };
+  }, [setSession]);
+};
+
+// `{ phase, workspace, notice, canRetry, retry, signOut }`
+export const useSession = () => useRecoilValue(sessionState);
+
+export const signIn = async ({ serverUrl, email }) =>
+  openSignInPage(await beginSignIn(device, { serverUrl, email, redirectUri }));
+
+// What the sign-in form starts with; null while it is being read.
+export const useLastSignIn = () => {
+  const [last, setLast] = useState(null);
+  useEffect(() => {
+    readLastSignIn(device).then(saved =>
+      setLast(saved ?? { email: '', serverUrl: defaultServerUrl }),
+    );
+  }, []);
+  return last;
+};

@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
+import { atomFamily, useRecoilCallback, useRecoilValue } from 'recoil';
+import { watchForeground, watchNetwork } from '../device/network';
+
+// Screens keep their workspace until they are gone, even after a sign-out.
+export const WorkspaceContext = createContext(null);
+
+export const useWorkspace = () => useContext(WorkspaceContext);
+
+// Records live in the workspace, where a write costs the same however large
+// the job. Recoil holds a count of the writes to each topic, which is what
+// screens watch: 'directory', 'queue', 'media', 'sync' or a shipment's id.
+const revisionState = atomFamily({ key: 'revision', default: 0 });
+
+// A covered screen does no work for changes until it is shown again.
+export const useRevision = topic => {
+  const isFocused = useIsFocused();
+  const revision = useRecoilValue(revisionState(isFocused ? topic : 'covered'));
+  const shown = useRef(revision);
+  if (isFocused) {
+    shown.current = revision;
+  }
+  return shown.current;
+};
+
+// The organisation's records, in a wrapper that is new after each change.
+export const useDirectory = () => {
+  const { directory } = useWorkspace();
+  const revision = useRevision('directory');
+  return useMemo(() => ({ ...directory, revision }), [directory, revision]);
+};
+
+export const useUser = () => {
+  useRevision('crew');
+  return useWorkspace().user;
+};
+
+const topicsOf = news => {
+  const topics = new Set(news.shipmentIds);
+  for (const { type } of news.directory) {
+    topics.add('directory');
+    if (type === 'crew' || type === 'organisations') {
+      topics.add('crew');
+    }
+  }
+  return [...topics, news.queue && 'queue', news.media && 'media'];
+};
+
+// Mounted once for a signed-in user.
+export const useWorkspaceLifecycle = ({ replica, sync }) => {
+  const revise = useRecoilCallback(
+    ({ set }) =>
+      topics =>
+        topics.forEach(topic => set(revisionState(topic), count => count + 1)),
+    [],
+  );
+
+  useEffect(() => {
+    // Only a shipment in memory can be on a screen, and a pull may name 5,000.
+    const isWatched = topic =>
+      ['directory', 'crew', 'queue', 'media'].includes(topic) ||
+      replica.loadedJob(topic) !== null;
+    const stops = [
+      replica.subscribe(news => revise(topicsOf(news).filter(isWatched))),
+      sync.subscribe(() => revise(['sync'])),
+      watchNetwork(online => online && sync.soon()),
+      watchForeground(sync.soon),
+    ];
+    revise(['directory']);
+    return () => stops.forEach(stop => stop());
+  }, [replica, sync, revise]);
+};

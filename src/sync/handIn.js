@@ -1,0 +1,17 @@
+import { inBatches, withSnapshots } from './push.js';
+import { checkHandInReply } from './replies.js';
+import { uploadFile } from './transfers.js';
+
+// A removed user's unsent work goes to an admin. This resolves only when the
+// server has all of it, so the caller may then clear the phone.
+export const handInWork = async link => {
+  const { api, replica, folder } = link;
+  await replica.retryRefused();
+  for (const changes of inBatches(replica.queue.entries())) {
+    checkHandInReply(await api.handIn(await withSnapshots(folder, changes)));
+  }
+  await replica.media.retryNow();
+  for (const file of await replica.media.inState('pending')) {
+    await uploadFile(link, file);
+  }
+};

@@ -1,0 +1,128 @@
+import { syncTiming } from '../config/index.js';
+import { createTurns } from '../domain/turns.js';
+import { handInWork } from './handIn.js';
+import { pullContents, pullDirectory, pullHeldShipments } from './pull.js';
+import { pushChanges } from './push.js';
+import { downloadFiles, uploadFiles } from './transfers.js';
+
+// Calls made while the task runs share one further run, which starts after it.
+const coalesced = task => {
+  const inTurn = createTurns();
+  let next = null;
+  return () => {
+    next ??= inTurn(() => {
+      next = null;
+      return task();
+    });
+    return next;
+  };
+};
+
+const ignore = () => {};
+
+export const createSync = ({ api, replica, folder, device, cursorKey }) => {
+  // Requests for records take turns, so no reply overtakes a newer one. Files
+  // go beside them, and never hold them up.
+  const inTurn = createTurns();
+  const link = { api, replica, folder, device, cursorKey, inTurn };
+  const listeners = new Set();
+  let status = { running: false, error: null, lastSyncedAt: null };
+  let timer = null;
+  let dueAt = Infinity;
+  let unsubscribe = null;
+
+  const report = change => {
+    status = { ...status, ...change };
+    listeners.forEach(listener => listener(status));
+  };
+
+  const exchangeRecords = async () => {
+    try {
+      await pushChanges(link);
+      await pullDirectory(link);
+      await pullHeldShipments(link);
+    } catch (error) {
+      if (error.code !== 'epoch_changed') {
+        throw error;
+      }
+      await inTurn(() => replica.startEpoch(error.body.epoch));
+      await exchangeRecords();
+    }
+  };
+
+  const syncRecords = coalesced(async () => {
+    report({ running: true });
+    try {
+      await exchangeRecords();
+      report({ running: false, error: null, lastSyncedAt: replica.now() });
+    } catch (error) {
+      report({ running: false, error });
+      throw error;
+    }
+  });
+
+  const upload = coalesced(() => uploadFiles(link));
+  const download = coalesced(() => downloadFiles(link));
+
+  const run = async () => {
+    await syncRecords();
+    await upload();
+    await download();
+  };
+
+  // Brings the next automatic sync forward, never back.
+  const runIn = delay => {
+    if (unsubscribe && Date.now() + delay < dueAt) {
+      clearTimeout(timer);
+      dueAt = Date.now() + delay;
+      timer = setTimeout(() => {
+        dueAt = Infinity;
+        run().catch(ignore);
+        runIn(syncTiming.poll);
+      }, delay);
+    }
+  };
+
+  return {
+    run,
+    syncRecords,
+    soon: () => runIn(0),
+    status: () => status,
+    handIn: () => handInWork(link),
+
+    // "Sync now" also wakes the uploads whose retries have run out.
+    now: async () => {
+      await replica.media.retryNow();
+      await run();
+    },
+
+    downloadShipment: async shipment => {
+      await replica.hold(shipment);
+      await pullContents(link, shipment.id);
+      if (unsubscribe) {
+        download().catch(ignore);
+      }
+    },
+
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    start: () => {
+      unsubscribe = replica.subscribe(news => {
+        if (news.edited) {
+          runIn(syncTiming.afterEdit);
+        }
+      });
+      runIn(0);
+    },
+
+    stop: () => {
+      unsubscribe?.();
+      unsubscribe = null;
+      clearTimeout(timer);
+      dueAt = Infinity;
+    },
+  };
+};

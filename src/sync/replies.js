@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+import { recordTypes } from '../domain/records/types.js';
+
+const isRecord = record => typeof record?.id === 'string';
+
+const records = v.optional(
+  v.custom(list => Array.isArray(list) && list.every(isRecord)),
+);
+
+const common = {
+  epoch: v.string(),
+  serverTime: v.number(),
+  ...Object.fromEntries(recordTypes.map(type => [type, records])),
+};
+
+// A hotel's sign-in page answers 200 too, so every reply is checked.
+const checker = schema => reply => {
+  if (!v.is(schema, reply)) {
+    throw new Error(
+      'The server’s answer made no sense. This network may need a sign-in of its own.',
+    );
+  }
+  return reply;
+};
+
+export const checkPage = checker(
+  v.object({ ...common, cursor: v.number(), more: v.boolean() }),
+);
+
+export const checkPushReply = checker(
+  v.object({
+    ...common,
+    results: v.array(v.object({ id: v.string(), status: v.number() })),
+  }),
+);
+
+export const checkHandInReply = checker(v.object({ kept: v.number() }));
+
+export const checkUploadReply = checker(
+  v.union([
+    v.object({ remoteKey: v.string() }),
+    v.object({ pdfKey: v.string() }),
+  ]),
+);

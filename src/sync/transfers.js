@@ -1,0 +1,103 @@
+import { syncTiming } from '../config/index.js';
+import { pdfPath, photoPath } from '../db/paths.js';
+import { checkUploadReply } from './replies.js';
+
+const { uploadRetries } = syncTiming;
+const LONGEST_WAIT = uploadRetries[uploadRetries.length - 1];
+
+const kinds = {
+  photo: {
+    type: 'photos',
+    pathOf: photoPath,
+    mimeType: 'image/jpeg',
+    upload: 'uploadPhoto',
+    download: 'downloadPhoto',
+  },
+  pdf: {
+    type: 'documents',
+    pathOf: pdfPath,
+    mimeType: 'application/pdf',
+    upload: 'uploadPdf',
+    download: 'downloadPdf',
+  },
+};
+
+// A wait longer than any that we set means that the clock was put back.
+const isDue = ({ replica }, { retryAt }) => {
+  const wait = retryAt ? Date.parse(retryAt) - replica.now() : 0;
+  return wait <= 0 || wait > LONGEST_WAIT;
+};
+
+// Having no signal, or no session, is not the file's fault: it ends the run
+// and uses up no retry.
+const rethrowUnlessOwnFault = async ({ api }, error) => {
+  if (error.status === 401 || error.code === 'no_org') {
+    throw error;
+  }
+  if (error.status === 0) {
+    await api.health();
+  }
+};
+
+const retryLater = ({ replica }, file, wait) =>
+  replica.media.update({
+    ...file,
+    attempts: file.attempts + 1,
+    retryAt: new Date(replica.now() + wait).toISOString(),
+  });
+
+export const uploadFile = async ({ api, folder, replica }, file) => {
+  const { pathOf, mimeType, upload } = kinds[file.kind];
+  const part = await folder.formPart(pathOf(file.id), mimeType);
+  checkUploadReply(await api[upload](file.id, file.hash, part));
+  await replica.media.update({ ...file, state: 'uploaded' });
+};
+
+const tryUpload = async (link, file) => {
+  try {
+    await uploadFile(link, file);
+  } catch (error) {
+    await rethrowUnlessOwnFault(link, error);
+    const wait = uploadRetries[file.attempts];
+    await (wait
+      ? retryLater(link, file, wait)
+      : link.replica.media.update({ ...file, state: 'failed' }));
+  }
+};
+
+const tryDownload = async (link, file) => {
+  const { api, folder, replica } = link;
+  const { pathOf, download } = kinds[file.kind];
+  const path = pathOf(file.id);
+  try {
+    await folder.writeBytes(path, await api[download](file.id));
+    if ((await folder.hash(path)) !== file.hash) {
+      await folder.remove(path);
+      throw new Error('The file arrived damaged.');
+    }
+    await replica.media.update({ ...file, state: 'fetched', attempts: 0 });
+  } catch (error) {
+    await rethrowUnlessOwnFault(link, error);
+    await retryLater(link, file, uploadRetries[file.attempts] ?? LONGEST_WAIT);
+  }
+};
+
+// A file follows its record.
+export const uploadFiles = async link => {
+  const { media, queue } = link.replica;
+  const due = (await media.inState('pending')).filter(
+    file => isDue(link, file) && !queue.touches(kinds[file.kind].type, file.id),
+  );
+  for (const file of due) {
+    await tryUpload(link, file);
+  }
+};
+
+// Newest first: they belong to the shipment that was opened last.
+export const downloadFiles = async link => {
+  for (const file of (await link.replica.media.inState('wanted')).reverse()) {
+    if (isDue(link, file)) {
+      await tryDownload(link, file);
+    }
+  }
+};
