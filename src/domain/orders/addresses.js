@@ -5,16 +5,15 @@ import {
   DIRECTIONS,
   KNOWN_CITIES,
   NUMBERED_ROADS,
-  RARE_STREET_TYPES,
+  RARE_STREET_WORDS,
   REGIONS,
   REGIONS_THAT_ARE_CITIES,
-  STREET_TYPES,
+  STREET_WORDS,
   UNITS,
 } from './places.js';
 
 const LONGEST_ADDRESS = 1000;
 const LONGEST_PLACE = 4;
-const STREET_WORDS = new Set([...STREET_TYPES].flat());
 const POSTCODE =
   /^(\d{5}( ?\d{4})?|[a-z]\d[a-z] ?\d[a-z]\d|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2})$/;
 const PHONE =
@@ -116,7 +115,7 @@ function cityStart(tokens) {
     after(
       (token, at) => STREET_WORDS.has(token.key) || isRoadNumber(token, at),
     ) ||
-    after(token => RARE_STREET_TYPES.has(token.key)) ||
+    after(token => RARE_STREET_WORDS.has(token.key)) ||
     after((token, at) => skipUnit(tokens, at) > at && hasDigit(token)) ||
     tokens.findIndex(token => token.key === 'broadway') + 1;
   if (streetEnd) {

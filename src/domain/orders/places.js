@@ -45,6 +45,8 @@ export const STREET_TYPES = new Map(
   ),
 );
 
+export const STREET_WORDS = new Set([...STREET_TYPES].flat());
+
 /** These end a street's name only where no usual street type follows. */
 export const RARE_STREET_TYPES = wordSet(`broadway loop pike row alley path
   walk run pass trace bend close real mall`);

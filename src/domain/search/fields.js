@@ -1,10 +1,9 @@
 import { PARTICLES } from '../orders/names.js';
-import { STREET_TYPES } from '../orders/places.js';
+import { STREET_WORDS } from '../orders/places.js';
 import { fold, isUnspaced, splitWords, wordSet, wordsOf } from './text.js';
 
 const LONGEST_TEXT = 500;
 const LONGEST_UNSPACED_WORD = 30;
-const STREET_WORDS = new Set([...STREET_TYPES].flat());
 const STREET_LINE = /^[^\d]*\d[^,\n]*[,\n]/;
 const HOUSE_AND_STREET = /\d[^,\n]{0,40}/;
 const SPLIT_CODES = /\b\d+-[a-z\d]+|\b[a-z]\d[a-z] \d[a-z]\d\b/g;
@@ -36,19 +35,16 @@ export const NUMBER = source('number', {
   start: 62,
   inside: 60,
 });
+const OTHER_CODES = ['reference', 'loadNumber', 'rollLots'].map(field =>
+  source(field, CODE),
+);
 export const PHONE = source('phone', {
   whole: 92,
   part: 56,
   start: 42,
   inside: 40,
 });
-export const CODES = [
-  NUMBER,
-  source('reference', CODE),
-  source('loadNumber', CODE),
-  source('rollLots', CODE),
-  PHONE,
-];
+export const CODES = [NUMBER, ...OTHER_CODES, PHONE];
 export const FULL_NAME = source('customerName', { whole: 85, start: 48 });
 export const SURNAME = source('customerName', {
   whole: 80,

@@ -33,8 +33,14 @@ const NEAR = Array.from({ length: EXACT }, (_, score) =>
 const TWO_LETTERS = marksBy((source, id) =>
   isName(id) ? source.whole : source.start + 2,
 );
-const synonymMarks = marks =>
-  marks.map((mark, id) => (isName(id) ? 0 : mark - SOURCE_COUNT));
+
+// "Street" stands for the St of Oak St, but not for that of St. Louis.
+const synonymMarks = (marks, term) =>
+  marks.map((mark, id) =>
+    isName(id) || (term === 'street' && !STREETS.includes(id))
+      ? 0
+      : mark - SOURCE_COUNT,
+  );
 
 function marksForWhole(term) {
   if (term.length > 2 || hasDigit(term)) {
@@ -124,7 +130,7 @@ export function matchTerm({ vocabulary, columns, size }, term, joined) {
   for (const word of synonymsOf(term)) {
     const entry = vocabulary.get(word);
     if (entry) {
-      markWord(entry, synonymMarks(wholeMarks));
+      markWord(entry, synonymMarks(wholeMarks, term));
     }
   }
   if (!joined) {
