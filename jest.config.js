@@ -1,4 +1,33 @@
+const { existsSync, readFileSync } = require('node:fs');
+const { packages } = require('./package-lock.json');
+
 const inNode = ['domain', 'server', 'db', 'sync', 'contract', 'formats'];
+const inApp = ['acceptance', 'screens', 'components', 'store', 'device'];
+
+const testsIn = folders =>
+  folders.map(folder => `<rootDir>/__tests__/${folder}/**/*.test.js`);
+
+// Jest runs CommonJS, so these must go through Babel.
+const esModulePackages = Object.keys(packages)
+  .filter(folder => {
+    const manifest = `${__dirname}/${folder}/package.json`;
+    return (
+      existsSync(manifest) &&
+      JSON.parse(readFileSync(manifest)).type === 'module'
+    );
+  })
+  .map(folder => folder.split('node_modules/').pop());
+const reactNativePackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  'recoil',
+];
+const allPackagesBut = names => [
+  `node_modules/(?!(.*/node_modules/)?(${names.join('|')})/).*(?<!\\.mjs)$`,
+];
 
 module.exports = {
   testTimeout: 30000,
@@ -6,9 +35,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: inNode.map(
-        folder => `<rootDir>/__tests__/${folder}/**/*.test.js`,
-      ),
+      testMatch: testsIn(inNode),
       transform: {
         '\\.m?js$': [
           'babel-jest',
@@ -19,6 +46,23 @@ module.exports = {
           },
         ],
       },
+      transformIgnorePatterns: allPackagesBut(esModulePackages),
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: testsIn(inApp),
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/native/setup.js'],
+      moduleNameMapper: { '^recoil$': 'recoil/native/index.js' },
+      transform: {
+        '\\.m?js$': 'babel-jest',
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
+      transformIgnorePatterns: allPackagesBut([
+        ...esModulePackages,
+        ...reactNativePackages,
+      ]),
     },
   ],
 };

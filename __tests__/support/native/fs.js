@@ -1,0 +1,86 @@
+import { createHash } from 'node:crypto';
+import * as fs from 'node:fs';
+import { Platform } from 'react-native';
+import { currentPhone } from './state';
+
+const onIos = () => Platform.OS === 'ios';
+const failure = (code, message) => Object.assign(new Error(message), { code });
+
+function needSpace(path) {
+  if (currentPhone().diskFull) {
+    throw onIos()
+      ? failure('ENOENT', `ENOENT: no such file or directory, open '${path}'`)
+      : failure('RNFS', 'write failed: ENOSPC (No space left on device)');
+  }
+}
+
+function needNoFile(path) {
+  if (onIos() && fs.existsSync(path)) {
+    throw failure('NSCocoaErrorDomain:516', 'An item with that name exists.');
+  }
+}
+
+const calls = {
+  exists: path => fs.existsSync(path),
+  mkdir(path, options) {
+    fs.mkdirSync(path, { recursive: true });
+    if (options?.NSURLIsExcludedFromBackupKey) {
+      currentPhone().excludedFromBackup.push(path);
+    }
+  },
+  writeFile(path, contents, encoding) {
+    if (!onIos()) {
+      // Android empties the file before it writes.
+      fs.writeFileSync(path, '');
+    }
+    needSpace(path);
+    fs.writeFileSync(path, contents, encoding);
+  },
+  appendFile(path, contents, encoding) {
+    needSpace(path);
+    fs.appendFileSync(path, contents, encoding);
+  },
+  readFile: (path, encoding) => fs.readFileSync(path, encoding),
+  read: (path, length, position, encoding) =>
+    fs
+      .readFileSync(path)
+      .subarray(position, position + length)
+      .toString(encoding),
+  copyFile(from, to) {
+    needNoFile(to);
+    needSpace(to);
+    fs.copyFileSync(from, to);
+  },
+  moveFile(from, to) {
+    needNoFile(to);
+    fs.renameSync(from, to);
+  },
+  unlink: path => fs.rmSync(path, { recursive: true }),
+  stat: path => ({ size: fs.statSync(path).size }),
+  hash: (path, algorithm) =>
+    createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),
+  getFSInfo: () => ({ freeSpace: currentPhone().diskFull ? 0 : 8e9 }),
+};
+
+const promised =
+  call =>
+  async (...args) => {
+    try {
+      return call(...args);
+    } catch ({ code, message }) {
+      throw failure(code, message);
+    }
+  };
+
+export const fakeFs = {
+  __esModule: true,
+  get DocumentDirectoryPath() {
+    return currentPhone().documents;
+  },
+  get CachesDirectoryPath() {
+    return currentPhone().cache;
+  },
+  ...Object.fromEntries(
+    Object.entries(calls).map(([name, call]) => [name, promised(call)]),
+  ),
+};

@@ -1,0 +1,61 @@
+// Puts a fake under each native library; the app's own adapters run for real.
+import 'react-native-gesture-handler/jestSetup';
+import { PhoneFormData, PhoneXMLHttpRequest } from './http';
+import { discardPhones } from './state';
+
+jest.mock('react-native-sqlite-storage', () => {
+  const { NativeModules } = require('react-native');
+  NativeModules.SQLite = require('./sqliteModule').sqliteModule;
+  return jest.requireActual('react-native-sqlite-storage');
+});
+jest.mock('@dr.pogodin/react-native-fs', () => require('./fs').fakeFs);
+jest.mock('react-native-camera-kit', () => require('./camera').fakeCameraKit);
+jest.mock(
+  'react-native-image-picker',
+  () => require('./camera').fakeImagePicker,
+);
+jest.mock(
+  '@bam.tech/react-native-image-resizer',
+  () => require('./camera').fakeImageResizer,
+);
+jest.mock(
+  'react-native-permissions',
+  () => require('./services').fakePermissions,
+);
+jest.mock(
+  '@react-native-community/geolocation',
+  () => require('./services').fakeGeolocation,
+);
+jest.mock(
+  'react-native-haptic-feedback',
+  () => require('./services').fakeHaptics,
+);
+jest.mock('react-native-share', () => require('./services').fakeShare);
+jest.mock('react-native-keychain', () => require('./services').fakeKeychain);
+jest.mock(
+  '@react-native-async-storage/async-storage',
+  () => require('./services').fakeAsyncStorage,
+);
+jest.mock(
+  '@react-native-community/netinfo',
+  () => require('./services').fakeNetInfo,
+);
+jest.mock('react-native/Libraries/Linking/Linking', () => ({
+  default: require('./services').fakeLinking,
+}));
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  default: require('./services').fakeAppState,
+}));
+jest.mock('react-native-webview', () => require('./WebView'));
+jest.mock('react-native-device-info', () => ({ getVersion: () => '0.1.0' }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+globalThis.FormData = PhoneFormData;
+globalThis.XMLHttpRequest = PhoneXMLHttpRequest;
+
+// Before, and not after, so that a test's own clean-up still has its phone.
+beforeEach(discardPhones);
+afterAll(discardPhones);
