@@ -33,3 +33,9 @@ body {
   margin: 0 auto;
   overflow: hidden;
 }
+
+/* Focusing a field while the sheet slides in would scroll these boxes and leave it afloat. */
+[data-testid='sheet'] > div,
+[data-testid='sheet'] > div > div > div {
+  overflow: clip !important;
+}

@@ -25,7 +25,7 @@ export default defineConfig({
       // React Native code keeps JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
       transform: { jsx: { runtime: 'automatic' } },
-      checks: { pluginTimings: false },
+      checks: { pluginTimings: false, moduleLevelDirective: false },
     },
   },
 });

@@ -17,7 +17,12 @@ const AppText = ({ variant = 'body', color, center, style, ...rest }) => (
 
 const styles = StyleSheet.create({
   ...type,
-  text: { flexShrink: 1, maxWidth: '100%', includeFontPadding: false },
+  text: {
+    flexShrink: 1,
+    minWidth: 0,
+    maxWidth: '100%',
+    includeFontPadding: false,
+  },
   center: { textAlign: 'center' },
 });
 

@@ -9,8 +9,8 @@ import Icon from './Icon';
 import ListRow from './ListRow';
 import useAction from './useAction';
 
-// Half a row shows at the foot, as a sign that the list scrolls.
-const LIST_HEIGHT = 5.5 * (size.footer + 1);
+// Part of a row shows at the foot, as a sign that the list scrolls.
+const LIST_HEIGHT = 5.7 * (size.footer + 1);
 
 const arrowDown = () => <Icon name="chevron-down" />;
 const arrowUp = () => <Icon name="chevron-up" />;

@@ -35,7 +35,7 @@ const Sheet = ({ visible, title, onClose, footer, children }) => {
         style={styles.scrim}
         onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
       />
-      <View style={styles.column}>
+      <View testID="sheet" style={styles.column}>
         <BottomSheet
           ref={sheet}
           accessible={false}

@@ -55,6 +55,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     borderWidth: 3,
     borderColor: colors.onDark,
+    // Dims everything outside the frame.
+    boxShadow: `0 0 0 1000px ${colors.scrim}`,
   },
   caption: {
     paddingHorizontal: space.lg,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { getDotPath, safeParse } from 'valibot';
-import { showError } from './toasts';
+import { hideToast, showError } from './toasts';
 
 const useForm = (schema, initial) => {
   const [start, setStart] = useState(initial);
@@ -42,6 +42,7 @@ const useForm = (schema, initial) => {
       return showIssues(issues);
     }
     setErrors({});
+    hideToast();
     try {
       return await onValid(output);
     } catch (error) {
