@@ -5,7 +5,7 @@ import {
   DIRECTIONS,
   KNOWN_CITIES,
   NUMBERED_ROADS,
-  RARE_STREET_WORDS,
+  RARE_STREET_TYPES,
   REGIONS,
   REGIONS_THAT_ARE_CITIES,
   STREET_WORDS,
@@ -115,7 +115,7 @@ function cityStart(tokens) {
     after(
       (token, at) => STREET_WORDS.has(token.key) || isRoadNumber(token, at),
     ) ||
-    after(token => RARE_STREET_WORDS.has(token.key)) ||
+    after(token => RARE_STREET_TYPES.has(token.key)) ||
     after((token, at) => skipUnit(tokens, at) > at && hasDigit(token)) ||
     tokens.findIndex(token => token.key === 'broadway') + 1;
   if (streetEnd) {
