@@ -64,7 +64,8 @@ const Dropdown = ({
         scrollViewProps={{ keyboardShouldPersistTaps: 'handled' }}
         labelProps={{ numberOfLines: 1, maxFontSizeMultiplier: 1.5 }}
         props={{
-          role: 'button',
+          // TouchableOpacity does not pass `role` on.
+          accessibilityRole: 'button',
           'aria-label': `${label}: ${shown ?? placeholder}`,
           'aria-expanded': open,
         }}
