@@ -1,0 +1,92 @@
+import { itemFields } from '../inventory/schemas.js';
+import { parseOrThrow } from '../records/types.js';
+import { RuleError } from '../RuleError.js';
+import { fold } from '../search/text.js';
+
+const keyOf = name => fold(name).replace(/\s+/g, ' ').trim();
+
+export const roomsOfJob = ({ shipment, contents }) => {
+  const rooms = new Set(shipment.rooms);
+  contents.all('items').forEach(item => rooms.add(item.room));
+  return Array.from(rooms);
+};
+
+const checkedName = typed => {
+  if (typed.trim() === '') {
+    throw new RuleError('invalid', 'Name the room');
+  }
+  return parseOrThrow(itemFields.room, typed.replace(/\s+/g, ' '));
+};
+
+// The job's own spelling of a room, so that "kitchen" joins "Kitchen".
+export const roomNamed = (job, typed) => {
+  const name = checkedName(typed);
+  const rooms = roomsOfJob(job);
+  return rooms.includes(name)
+    ? name
+    : (rooms.find(room => keyOf(room) === keyOf(name)) ?? name);
+};
+
+// "Bedroom", or "Bedroom 2" when `rooms` has one already.
+export const unusedRoomName = (rooms, kind) => {
+  const taken = new Set(rooms.map(keyOf));
+  let name = kind;
+  for (let number = 2; taken.has(keyOf(name)); number += 1) {
+    name = `${kind} ${number}`;
+  }
+  return name;
+};
+
+const listRooms = ({ shipment }, rooms) => ({
+  type: 'shipments',
+  id: shipment.id,
+  fields: { rooms },
+});
+
+export const addRoom = (job, typed) => {
+  const name = roomNamed(job, typed);
+  const { rooms } = job.shipment;
+  return rooms.includes(name) ? [] : [listRooms(job, [...rooms, name])];
+};
+
+const placeIn = room => item => ({
+  type: 'items',
+  id: item.id,
+  fields: { room },
+});
+
+export const renameRoom = (job, room, typed) => {
+  const name = checkedName(typed);
+  const twin = roomsOfJob(job).find(
+    other => other !== room && keyOf(other) === keyOf(name),
+  );
+  if (twin) {
+    throw new RuleError(
+      'room_exists',
+      `${twin} already exists. To join the two, move the items there.`,
+    );
+  }
+  return [
+    listRooms(
+      job,
+      job.shipment.rooms.map(other => (other === room ? name : other)),
+    ),
+    ...job.contents.where('items', 'room', room).map(placeIn(name)),
+  ];
+};
+
+export const removeRoom = (job, room) => {
+  if (job.contents.where('items', 'room', room).length > 0) {
+    throw new RuleError('room_in_use', `Move the items out of ${room} first`);
+  }
+  const rooms = job.shipment.rooms.filter(other => other !== room);
+  return [listRooms(job, rooms)];
+};
+
+export const moveItems = (job, itemIds, typed) => {
+  const room = roomNamed(job, typed);
+  return itemIds
+    .map(id => job.contents.get('items', id))
+    .filter(item => item && !item.deleted && item.room !== room)
+    .map(placeIn(room));
+};

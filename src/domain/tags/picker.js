@@ -1,0 +1,118 @@
+import { newId } from '../ids.js';
+import { RuleError } from '../RuleError.js';
+import { prefixOfColour } from './rollForm.js';
+import {
+  currentRoll,
+  rollEdit,
+  rollName,
+  rollRange,
+  rollsOnJob,
+  storedNextNo,
+} from './rolls.js';
+import { rollColours } from './schemas.js';
+import { rollsOfJob, tallyRoll } from './tally.js';
+
+export const isBeingTagged = shipment =>
+  Boolean(shipment) &&
+  !shipment.deleted &&
+  ['draft', 'inventorying'].includes(shipment.status);
+
+// The numbers that a roll claims on this job: all of them while it stays, and
+// only those that it gave once it has left.
+const claimOf = (job, roll, leaving) => {
+  if (roll.shipmentId === job.shipment.id && !leaving.includes(roll)) {
+    return roll;
+  }
+  const { firstNo, lastNo } = tallyRoll(job, roll);
+  return firstNo === null ? null : { ...roll, startNo: firstNo, endNo: lastNo };
+};
+
+// Refuses a roll whose labels another roll of the job already claims.
+export const checkNoOverlap = (job, roll, leaving = []) => {
+  const clash = rollsOfJob(job)
+    .filter(other => other.id !== roll.id && other.prefix === roll.prefix)
+    .map(other => claimOf(job, other, leaving))
+    .find(
+      claim =>
+        claim && claim.startNo <= roll.endNo && roll.startNo <= claim.endNo,
+    );
+  if (clash) {
+    throw new RuleError(
+      'roll_overlap',
+      `${rollRange(clash)} is already on this shipment (${rollName(clash)}). Use another prefix or other numbers.`,
+      'prefix',
+    );
+  }
+};
+
+// A crew member works from one roll at a time, and keeps the others.
+const switchTo = (job, user, roll, fields) => {
+  const leaving = rollsOnJob(job).filter(
+    other => other.holderUserId === user.id && other.id !== roll.id,
+  );
+  checkNoOverlap(job, roll, leaving);
+  return [
+    ...leaving.map(other => rollEdit(other, { shipmentId: null })),
+    rollEdit(roll, {
+      ...fields,
+      shipmentId: job.shipment.id,
+      holderUserId: user.id,
+    }),
+  ];
+};
+
+// `fields` are what `rollFormSchema` gives.
+export const startRoll = (job, user, fields) =>
+  switchTo(
+    job,
+    user,
+    { ...fields, id: newId() },
+    { ...fields, nextNo: fields.startNo },
+  );
+
+const isBusyElsewhere = (job, user, roll) =>
+  roll.holderUserId !== user.id &&
+  roll.shipmentId !== job.shipment.id &&
+  isBeingTagged(job.directory.get('shipments', roll.shipmentId));
+
+export const takeRoll = (job, user, rollId) => {
+  const roll = job.directory.get('tagRolls', rollId);
+  if (!roll || roll.deleted) {
+    throw new RuleError('not_found', 'That roll was deleted');
+  }
+  if (isBusyElsewhere(job, user, roll)) {
+    throw new RuleError('roll_busy', 'That roll is in use on another shipment');
+  }
+  return switchTo(job, user, roll);
+};
+
+// Rolls with stickers left: the user's own, then nobody's, then a colleague's.
+export const rollsToTake = (job, user) => {
+  const current = currentRoll(job, user);
+  const rankOf = ({ holderUserId }) =>
+    holderUserId ? Number(holderUserId !== user.id) * 2 : 1;
+  return job.directory
+    .all('tagRolls')
+    .filter(
+      roll =>
+        roll.id !== current?.id &&
+        storedNextNo(roll) <= roll.endNo &&
+        !isBusyElsewhere(job, user, roll),
+    )
+    .sort(
+      (a, b) => rankOf(a) - rankOf(b) || (a.updatedAt > b.updatedAt ? -1 : 1),
+    );
+};
+
+// A new roll whose labels clash with nothing on the job.
+export const suggestRoll = job => {
+  const rolls = rollsOfJob(job);
+  const endsOf = colour =>
+    rolls
+      .filter(roll => roll.prefix === prefixOfColour(colour))
+      .map(roll => roll.endNo);
+  const colour =
+    rollColours.find(candidate => endsOf(candidate).length === 0) ??
+    rollColours[0];
+  return { colour, startNo: Math.max(0, ...endsOf(colour)) + 1 };
+};

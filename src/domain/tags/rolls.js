@@ -1,0 +1,111 @@
+import { RuleError } from '../RuleError.js';
+import { labelOf } from './labels.js';
+
+export const tagOf = (roll, tagNo) => ({
+  tagRollId: roll.id,
+  tagNo,
+  tagLabel: labelOf(roll, tagNo),
+});
+
+export const rollEdit = (roll, fields) => ({
+  type: 'tagRolls',
+  id: roll.id,
+  fields,
+});
+
+export const colourName = colour => colour[0].toUpperCase() + colour.slice(1);
+
+// "Blue roll B · lot 48213"
+export const rollName = ({ colour, prefix, lotNo }) =>
+  [`${colourName(colour)} roll ${prefix}`.trim(), lotNo && `lot ${lotNo}`]
+    .filter(Boolean)
+    .join(' · ');
+
+export const rollRange = roll =>
+  `${labelOf(roll, roll.startNo)}–${labelOf(roll, roll.endNo)}`;
+
+export const rollSize = roll => roll.endNo - roll.startNo + 1;
+
+// A merge can leave `nextNo` behind a start that someone else has raised.
+export const storedNextNo = roll => Math.max(roll.nextNo, roll.startNo);
+
+const isTaken = ({ contents }, label) =>
+  contents.where('items', 'tagLabel', label).length > 0 ||
+  contents.where('tagVoids', 'tagLabel', label).length > 0;
+
+// One past the roll's end when nothing is free.
+const firstFreeFrom = (job, roll, from) => {
+  let tagNo = from;
+  while (tagNo <= roll.endNo && isTaken(job, labelOf(roll, tagNo))) {
+    tagNo += 1;
+  }
+  return tagNo;
+};
+
+export const nextFreeNo = (job, roll) => {
+  const tagNo = firstFreeFrom(job, roll, storedNextNo(roll));
+  return tagNo <= roll.endNo ? tagNo : null;
+};
+
+export const nextTag = (job, roll) => {
+  const tagNo = roll ? nextFreeNo(job, roll) : null;
+  return tagNo === null ? null : tagOf(roll, tagNo);
+};
+
+export const tagsLeft = (job, roll) => {
+  const from = storedNextNo(roll);
+  const takenAhead = new Set();
+  for (const type of ['items', 'tagVoids']) {
+    for (const { tagNo, tagLabel } of job.contents.all(type)) {
+      const isAhead = tagNo >= from && tagNo <= roll.endNo;
+      if (isAhead && tagLabel === labelOf(roll, tagNo)) {
+        takenAhead.add(tagNo);
+      }
+    }
+  }
+  return Math.max(0, roll.endNo - from + 1 - takenAhead.size);
+};
+
+export const rollsOnJob = ({ shipment, directory }) =>
+  directory
+    .where('tagRolls', 'shipmentId', shipment.id)
+    .sort((a, b) =>
+      `${a.createdAt} ${a.id}` < `${b.createdAt} ${b.id}` ? -1 : 1,
+    );
+
+// The user's own roll on this job, or else one put on it for anyone. An ended
+// roll is given only when no other is left.
+export const currentRoll = (job, user) => {
+  const rolls = rollsOnJob(job);
+  const own = rolls.filter(roll => roll.holderUserId === user.id);
+  const usable =
+    own.length > 0 ? own : rolls.filter(roll => !roll.holderUserId);
+  return (
+    usable.find(roll => nextFreeNo(job, roll) !== null) ??
+    usable[usable.length - 1] ??
+    null
+  );
+};
+
+// Stores the next free number, since the roll's next job cannot see which
+// labels this one took.
+export const advancePast = (job, roll, tagNo) =>
+  rollEdit(roll, { nextNo: firstFreeFrom(job, roll, tagNo + 1) });
+
+export const takeTags = (job, roll, count = 1) => {
+  const tags = [];
+  let tagNo = storedNextNo(roll) - 1;
+  while (tags.length < count) {
+    tagNo = firstFreeFrom(job, roll, tagNo + 1);
+    if (tagNo > roll.endNo) {
+      throw new RuleError(
+        'roll_ended',
+        tags.length === 0
+          ? 'This roll has ended. Start a new roll.'
+          : `This needs ${count} tags, and the roll has ${tags.length} left. Start a new roll.`,
+      );
+    }
+    tags.push(tagOf(roll, tagNo));
+  }
+  return { tags, edits: [advancePast(job, roll, tagNo)] };
+};

@@ -1,0 +1,64 @@
+import { StyleSheet } from 'react-native';
+import { PillButton, Row, TextField, useForm } from '../../components';
+import {
+  prefixOfColour,
+  rollFormSchema,
+  rollFormValues,
+} from '../../domain/tags/rollForm';
+import ColourPicker from './ColourPicker';
+
+// `onSubmit` gets `{ colour, prefix, startNo, endNo, lotNo }`, checked.
+const RollForm = ({ roll, submitLabel, onSubmit, children }) => {
+  const form = useForm(rollFormSchema, rollFormValues(roll));
+  const { colour, prefix } = form.values;
+  // A saved roll's prefix is on its items, so it never follows the colour.
+  const prefixFollows = !roll?.id && prefix === prefixOfColour(colour);
+
+  const chooseColour = chosen =>
+    form.setValues({
+      colour: chosen,
+      ...(prefixFollows && { prefix: prefixOfColour(chosen) }),
+    });
+
+  return (
+    <>
+      <ColourPicker value={colour} onChange={chooseColour} />
+      <Row top>
+        <TextField
+          label="Prefix"
+          kind="code"
+          style={styles.half}
+          {...form.field('prefix')}
+        />
+        <TextField
+          label="Lot (optional)"
+          kind="code"
+          style={styles.half}
+          {...form.field('lotNo')}
+        />
+      </Row>
+      <Row top>
+        <TextField
+          label="First number"
+          kind="number"
+          style={styles.half}
+          {...form.field('startNo')}
+        />
+        <TextField
+          label="Last number"
+          kind="number"
+          style={styles.half}
+          {...form.field('endNo')}
+        />
+      </Row>
+      {children}
+      <PillButton label={submitLabel} onPress={form.submit(onSubmit)} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+});
+
+export default RollForm;

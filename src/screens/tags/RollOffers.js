@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  LinkButton,
+  ListRow,
+  SectionHeading,
+  TagSticker,
+} from '../../components';
+import { labelOf } from '../../domain/tags/labels';
+import { rollsToTake } from '../../domain/tags/picker';
+import { rollName, storedNextNo } from '../../domain/tags/rolls';
+
+const SHOWN_AT_FIRST = 2;
+const SHOWN_PER_TAP = 20;
+
+const whereabouts = ({ directory, shipment }, user, roll) => {
+  const holder = directory.get('crew', roll.holderUserId);
+  const other =
+    roll.shipmentId !== shipment.id &&
+    directory.get('shipments', roll.shipmentId);
+  return [
+    `${roll.endNo - storedNextNo(roll) + 1} left`,
+    holder && (holder.id === user.id ? 'yours' : `${holder.name} has it`),
+    other && `last on ${other.number}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+};
+
+const RollOffers = ({ job, user, onTake }) => {
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const rolls = rollsToTake(job, user);
+  if (rolls.length === 0) {
+    return null;
+  }
+  return (
+    <View>
+      <SectionHeading title="Take a roll" />
+      {rolls.slice(0, shown).map(roll => (
+        <ListRow
+          key={roll.id}
+          plain
+          chevron
+          label={`Take ${rollName(roll)}, ${whereabouts(job, user, roll)}`}
+          title={rollName(roll)}
+          subtitle={whereabouts(job, user, roll)}
+          left={
+            <TagSticker
+              label={labelOf(roll, storedNextNo(roll))}
+              colour={roll.colour}
+            />
+          }
+          onPress={() => onTake(roll)}
+        />
+      ))}
+      {rolls.length > shown && (
+        <LinkButton
+          label={`More rolls (${rolls.length - shown})`}
+          icon="chevron-down"
+          onPress={() => setShown(shown + SHOWN_PER_TAP)}
+        />
+      )}
+    </View>
+  );
+};
+
+export default RollOffers;
