@@ -14,8 +14,41 @@ export const signedHandOffs = handOffs => {
     }
     return depth;
   };
-  return signed.sort((a, b) => depthOf(a) - depthOf(b) || byTime(a, b));
+  // A found-later receipt belongs before the next change of custody.
+  return signed.sort(
+    (a, b) =>
+      depthOf(a) - depthOf(b) ||
+      Number(!a.followUp) - Number(!b.followUp) ||
+      byTime(a, b),
+  );
 };
 
 export const custodyChain = handOffs =>
   signedHandOffs(handOffs).filter(handOff => !handOff.followUp);
+
+// Each item's latest signed check, as `{ check, handOff }` by item id.
+export const latestChecks = orderedHandOffs => {
+  const latest = new Map();
+  for (const handOff of orderedHandOffs) {
+    for (const check of handOff.checks) {
+      latest.set(check.itemId, { check, handOff });
+    }
+  }
+  return latest;
+};
+
+const statusOf = ({ check, handOff }) => {
+  if (check.result === 'missing') {
+    return 'missing';
+  }
+  return handOff.event === 'delivery' ? 'delivered' : 'present';
+};
+
+// An item that no signed hand-off names is left out: it is present.
+export const itemStatuses = handOffs =>
+  new Map(
+    Array.from(latestChecks(signedHandOffs(handOffs)), ([itemId, latest]) => [
+      itemId,
+      statusOf(latest),
+    ]),
+  );

@@ -1,0 +1,324 @@
+import fc from 'fast-check';
+import { ana, ben, createMove } from '../../../scripts/sample/move.js';
+import {
+  addExtra,
+  cancelHandOff,
+  chainOfCustody,
+  checkItem,
+  checklistOf,
+  checkOffGrid,
+  currentHandOff,
+  custodianOf,
+  hasShortages,
+  itemStatuses,
+  itemTimeline,
+  markRestPresent,
+  matchExtra,
+  missingPieceFacts,
+  openEvents,
+  reconcile,
+  removeFinding,
+  saveFinding,
+  startFoundLater,
+  startHandOff,
+  uncheckItem,
+} from '../../../src/domain/custody/index.js';
+
+const toAna = { kind: 'crew', userId: ana.id };
+const toBen = { kind: 'crew', userId: ben.id };
+const toWarehouse = {
+  kind: 'outside',
+  name: 'Lee Park',
+  company: 'Mesa Storage',
+};
+
+const house = () => {
+  const move = createMove();
+  ['B1', 'B2', 'B3'].forEach(tag => move.addItem(tag));
+  move.addItem('B4', { quantity: 6, room: 'Garage' });
+  return move;
+};
+
+const loaded = () => {
+  const move = house();
+  move.sign({ purpose: 'inventoryAndPickup' });
+  return move;
+};
+
+const listOf = ({ job }) => checklistOf(job, currentHandOff(job));
+const lineOf = (move, id) =>
+  listOf(move).lines.find(line => line.item.id === id);
+const statusesOf = ({ job }) =>
+  Object.fromEntries(itemStatuses(job.contents.all('handOffs')));
+
+const finish = move => {
+  const handOffId = currentHandOff(move.job).id;
+  move.save(markRestPresent(move.job, { handOffId }));
+  return move.sign({ purpose: 'handOff', handOffId });
+};
+
+test('events open in order, and custody follows each signature', () => {
+  expect(openEvents(createMove().job)).toEqual([]);
+  const move = house();
+  expect(openEvents(move.job)).toEqual(['pickup']);
+  expect(() => move.start('transfer', toBen)).toThrow('Sign the pickup first');
+  move.start('pickup', toAna);
+  expect(custodianOf(move.job).name).toBe('Maria Schmidt');
+  finish(move);
+  expect(move.job.shipment).toMatchObject({
+    status: 'in_transit',
+    custodianUserId: 'ana',
+  });
+  expect(() => move.start('transfer', toAna)).toThrow('already has custody');
+  move.start('transfer', toWarehouse);
+  finish(move);
+  expect(move.job.shipment.custodianUserId).toBeNull();
+  move.start('delivery', { kind: 'customer' });
+  const [{ signatures }] = finish(move);
+  expect(signatures.map(({ signerRole }) => signerRole)).toEqual([
+    'customer',
+    'receiver',
+  ]);
+  expect(move.job.shipment.status).toBe('delivered');
+  expect(openEvents(move.job)).toEqual([]);
+  expect(chainOfCustody(move.job).map(({ to }) => to.name)).toEqual([
+    'Ana Ruiz',
+    'Lee Park',
+    'Maria Schmidt',
+  ]);
+});
+
+test('an outside party needs a name and a company', () => {
+  expect(() =>
+    house().start('pickup', { ...toWarehouse, company: ' ' }),
+  ).toThrow('Name their company');
+});
+
+test('two offline phones that start one hand-off check one list', () => {
+  const [first, second] = [house(), house()];
+  second.user = ben;
+  expect(second.start('pickup', toBen)).toBe(first.start('pickup', toAna));
+  expect(second.check('B1')).toBe(first.check('B1'));
+});
+
+test('a cancelled hand-off takes no checks, and the next starts clean', () => {
+  const move = house();
+  const handOffId = move.start('pickup', toAna);
+  move.check('B1');
+  move.save(cancelHandOff(move.job, handOffId));
+  expect(() => checkItem(move.job, { handOffId, itemId: 'B2' })).toThrow(
+    'cancelled',
+  );
+  expect(move.start('pickup', toAna)).not.toBe(handOffId);
+  expect(listOf(move).counts.checked).toBe(0);
+});
+
+test('only one hand-off is open at a time', () => {
+  const move = loaded();
+  move.start('transfer', toBen);
+  expect(() =>
+    startHandOff(
+      move.job,
+      { event: 'delivery', to: { kind: 'customer' } },
+      ana,
+    ),
+  ).toThrow('Finish or cancel');
+});
+
+test('an unchecked item blocks signing', () => {
+  const move = house();
+  const handOffId = move.start('pickup', toAna);
+  move.save(markRestPresent(move.job, { handOffId }));
+  move.save(uncheckItem(move.job, { handOffId, itemId: 'B2' }));
+  expect(() => move.prepare({ purpose: 'handOff', handOffId })).toThrow(
+    '1 item not checked',
+  );
+});
+
+test('marking a room in bulk leaves other rooms and earlier marks alone', () => {
+  const move = house();
+  const handOffId = move.start('pickup', toAna);
+  move.check('B1', { result: 'missing' });
+  move.save(markRestPresent(move.job, { handOffId, room: 'Dining room' }));
+  expect(
+    listOf(move).lines.map(({ result, method }) => [result, method]),
+  ).toEqual([
+    ['missing', 'tapped'],
+    ['present', 'bulk'],
+    ['present', 'bulk'],
+    [null, null],
+  ]);
+});
+
+test('the next checklist expects what was received, with shortages apart', () => {
+  const move = loaded();
+  move.start('transfer', toBen);
+  move.check('B2', { result: 'missing' });
+  move.check('B4', { shortBy: 2 });
+  move.check('B4', { method: 'scanned' });
+  expect(lineOf(move, 'B4').shortBy).toBe(2);
+  finish(move);
+
+  move.start('delivery', { kind: 'customer' });
+  expect(lineOf(move, 'B2')).toMatchObject({
+    expected: false,
+    wasMissing: true,
+  });
+  const documents = finish(move);
+  expect(documents).toHaveLength(1);
+  expect(JSON.parse(documents[0].snapshotText).handOff).toMatchObject({
+    reconciliation: '3 listed = 3 received',
+    noted: [
+      { tag: 'B2', text: 'Missing since an earlier hand-off' },
+      { tag: 'B4', text: '2 of 6 short since an earlier hand-off' },
+    ],
+  });
+  expect(statusesOf(move)).toMatchObject({ B1: 'delivered', B2: 'missing' });
+});
+
+test('deleting a line does not take a received piece off the checklist', () => {
+  const move = loaded();
+  move.edit('items', 'B2', { deleted: true });
+  move.start('transfer', toBen);
+  expect(lineOf(move, 'B2').expected).toBe(true);
+});
+
+test('a finding survives another phone’s tap, and goes when removed', () => {
+  const move = loaded();
+  const handOffId = move.start('transfer', toBen);
+  const damageId = move.save(
+    saveFinding(move.job, { handOffId, itemId: 'B1', conditionCodes: ['G'] }),
+  );
+  move.check('B1');
+  expect(lineOf(move, 'B1').result).toBe('damaged');
+  move.save(removeFinding(move.job, damageId));
+  expect(lineOf(move, 'B1').result).toBe('present');
+});
+
+test('matching an extra piece clears the missing tag, and can be undone', () => {
+  const move = loaded();
+  const handOffId = move.start('transfer', toBen);
+  move.check('B1');
+  move.check('B2', { result: 'missing' });
+  const extraId = move.save(
+    addExtra(move.job, { handOffId, description: 'Chair' }),
+  );
+  expect(() => matchExtra(move.job, { extraId, itemId: 'B1' })).toThrow(
+    'not missing',
+  );
+  move.save(matchExtra(move.job, { extraId, itemId: 'B2' }));
+  expect(lineOf(move, 'B2')).toMatchObject({
+    result: 'present',
+    method: 'matched',
+  });
+  move.save(matchExtra(move.job, { extraId, itemId: null }));
+  expect(lineOf(move, 'B2').result).toBe('missing');
+});
+
+test('a piece found later gets its own receipt, and the first one stands', () => {
+  const move = loaded();
+  expect(() => startFoundLater(move.job, ana)).toThrow('No piece is missing');
+  const deliveryId = move.start('delivery', { kind: 'customer' });
+  move.check('B2', { result: 'missing' });
+  finish(move);
+  const delivery = move.job.contents.get('handOffs', deliveryId);
+
+  const handOffId = move.save(startFoundLater(move.job, ana));
+  expect(listOf(move).lines.map(({ item }) => item.id)).toEqual(['B2']);
+  expect(() => move.prepare({ purpose: 'handOff', handOffId })).toThrow(
+    'Check the pieces',
+  );
+  move.check('B2');
+  const [receipt] = move.sign({ purpose: 'handOff', handOffId });
+
+  expect(receipt.document.title).toBe('Hand-off receipt: found after delivery');
+  expect(move.job.contents.get('handOffs', deliveryId)).toBe(delivery);
+  expect(statusesOf(move).B2).toBe('delivered');
+  expect(hasShortages(move.job)).toBe(false);
+  expect(move.job.shipment.contested).toBe(false);
+});
+
+test('a timeline shows in whose custody each damage first appeared', () => {
+  const move = house();
+  move.addDamage('B1', { conditionCodes: ['SC'] });
+  move.sign({ purpose: 'inventoryAndPickup' });
+  const find = (handOffId, code) =>
+    move.save(
+      saveFinding(move.job, {
+        handOffId,
+        itemId: 'B1',
+        conditionCodes: [code],
+      }),
+    );
+  find(move.start('transfer', toWarehouse), 'G');
+  finish(move);
+  move.addDamage('B1', { conditionCodes: ['T'] });
+  find(move.start('delivery', { kind: 'customer' }), 'BR');
+  finish(move);
+
+  expect(
+    itemTimeline(move.job, 'B1').flatMap(({ title, custody, damages }) =>
+      damages.map(({ conditionCodes }) => [conditionCodes[0], title, custody]),
+    ),
+  ).toEqual([
+    ['SC', 'Listed', 'Maria Schmidt'],
+    ['G', 'Transfer', 'Ana Ruiz'],
+    ['T', 'Added after signing', 'Lee Park (Mesa Storage)'],
+    ['BR', 'Delivery', 'Lee Park (Mesa Storage)'],
+  ]);
+});
+
+test('a missing piece shows its photo, neighbours and last checker', () => {
+  const move = loaded();
+  const photoId = move.addPhoto('B2');
+  move.start('transfer', toBen);
+  move.user = ben;
+  move.check('B2');
+  move.user = ana;
+  finish(move);
+  const facts = missingPieceFacts(move.job, 'B2');
+  expect(facts.photos.map(({ id }) => id)).toEqual([photoId]);
+  expect(facts.neighbours.map(({ id }) => id)).toEqual(['B1', 'B3', 'B4']);
+  expect(facts.lastSeen).toMatchObject({ title: 'Transfer', by: ben.name });
+});
+
+test('the grid shows voids and short gaps, but not a long unused run', () => {
+  const move = house();
+  move.addVoid('B6', 'Torn');
+  move.addItem('B400');
+  move.start('pickup', toAna);
+  const [{ cells }] = checkOffGrid(
+    move.job,
+    currentHandOff(move.job),
+    listOf(move),
+  );
+  expect(
+    cells.slice(3).map(({ no, voided, unused }) => [no, voided, unused]),
+  ).toEqual([
+    [4, undefined, undefined],
+    [5, undefined, true],
+    [6, true, undefined],
+    [400, undefined, undefined],
+  ]);
+});
+
+test('the counts reconcile whatever is marked', () => {
+  const mark = fc.record({
+    itemId: fc.constantFrom('B1', 'B2', 'B3', 'B4'),
+    result: fc.constantFrom('present', 'missing', 'damaged'),
+    shortBy: fc.constantFrom(undefined, 0, 1),
+  });
+  fc.assert(
+    fc.property(fc.array(mark), marks => {
+      const move = house();
+      move.start('pickup', toAna);
+      marks.forEach(({ itemId, ...fields }) => move.check(itemId, fields));
+      const [listed, ...terms] = reconcile(listOf(move).counts)
+        .match(/\d+/g)
+        .map(Number);
+      expect(listed).toBe(4);
+      expect(terms.reduce((sum, term) => sum + term)).toBe(4);
+    }),
+    { seed: 1, numRuns: 60 },
+  );
+});

@@ -1,0 +1,49 @@
+// The check-off sheet: one section per roll, whose cells run in number order.
+// `entries` have `rollId` and `no`. Long runs of unused numbers are left out,
+// so a stray tag far down a roll cannot make the sheet endless.
+const LONGEST_GAP = 10;
+
+const gridSections = entries => {
+  const byRoll = new Map();
+  for (const entry of entries) {
+    if (!byRoll.has(entry.rollId)) {
+      byRoll.set(entry.rollId, []);
+    }
+    byRoll.get(entry.rollId).push(entry);
+  }
+  return Array.from(byRoll, ([rollId, ofRoll]) => {
+    const cells = [];
+    for (const entry of ofRoll.sort((a, b) => a.no - b.no)) {
+      const next = (cells[cells.length - 1]?.no ?? entry.no) + 1;
+      if (entry.no - next <= LONGEST_GAP) {
+        for (let no = next; no < entry.no; no += 1) {
+          cells.push({ rollId, no, unused: true });
+        }
+      }
+      cells.push(entry);
+    }
+    return { rollId, cells };
+  });
+};
+
+// Each cell has `no`, and `line`, `voided` or `unused`.
+export const checkOffGrid = (job, handOff, { lines }) => {
+  const voids = handOff.followUp ? [] : job.contents.all('tagVoids');
+  return gridSections([
+    ...lines.map(line => ({
+      rollId: line.item.tagRollId,
+      no: line.item.tagNo,
+      line,
+    })),
+    ...voids.map(({ tagRollId, tagNo, tagLabel }) => ({
+      rollId: tagRollId,
+      no: tagNo,
+      tag: tagLabel,
+      voided: true,
+    })),
+  ]).map(({ rollId, cells }) => ({
+    rollId,
+    roll: job.directory.get('tagRolls', rollId),
+    cells,
+  }));
+};

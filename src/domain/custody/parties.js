@@ -1,0 +1,83 @@
+import { RuleError } from '../RuleError.js';
+import { custodyChain } from './chain.js';
+
+// A party is `{ kind, name, company, userId }`.
+
+export const receiverKinds = {
+  pickup: ['crew', 'outside'],
+  transfer: ['crew', 'outside'],
+  delivery: ['customer', 'outside'],
+};
+
+export const customerParty = shipment => ({
+  kind: 'customer',
+  name: shipment.customerName,
+  company: '',
+  userId: null,
+});
+
+export const crewParty = member => ({
+  kind: 'crew',
+  name: member.name,
+  company: '',
+  userId: member.id,
+});
+
+export const receiverOf = handOff => ({
+  kind: handOff.toKind,
+  name: handOff.toParty,
+  company: handOff.toCompany,
+  userId: handOff.toUserId,
+});
+
+export const giverOf = (job, handOff) => {
+  if (handOff.fromUserId) {
+    return crewParty({ id: handOff.fromUserId, name: handOff.fromParty });
+  }
+  const previous = job.contents.get('handOffs', handOff.previousId);
+  if (!previous) {
+    return { ...customerParty(job.shipment), name: handOff.fromParty };
+  }
+  return handOff.followUp ? giverOf(job, previous) : receiverOf(previous);
+};
+
+export const partyName = ({ name, company }) =>
+  company ? `${name} (${company})` : name;
+
+export const lastHandOff = job =>
+  custodyChain(job.contents.all('handOffs')).pop() ?? null;
+
+export const custodianOf = job => {
+  const last = lastHandOff(job);
+  return last ? receiverOf(last) : customerParty(job.shipment);
+};
+
+export const crewName = (job, userId) =>
+  job.directory.get('crew', userId)?.name ?? 'A crew member';
+
+// Turns what the user chose into the party that receives the shipment.
+export const chosenReceiver = (job, event, to, user) => {
+  if (!receiverKinds[event].includes(to.kind)) {
+    throw new RuleError('invalid', 'Choose the receiving party', 'kind');
+  }
+  if (to.kind === 'crew') {
+    const member =
+      to.userId === user.id ? user : job.directory.get('crew', to.userId);
+    if (!member || member.removed) {
+      throw new RuleError('invalid', 'Choose a crew member', 'userId');
+    }
+    return crewParty(member);
+  }
+  const name = to.name?.trim();
+  if (to.kind === 'customer') {
+    return { ...customerParty(job.shipment), ...(name && { name }) };
+  }
+  const company = to.company?.trim();
+  if (!name) {
+    throw new RuleError('invalid', 'Name the receiving party', 'name');
+  }
+  if (!company) {
+    throw new RuleError('invalid', 'Name their company', 'company');
+  }
+  return { kind: 'outside', name, company, userId: null };
+};

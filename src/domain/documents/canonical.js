@@ -1,0 +1,38 @@
+import canonicalize from 'canonicalize';
+import { sha256 } from 'js-sha256';
+import { limits } from '../limits.js';
+
+// RFC 8785: one text for one value, whichever program writes it.
+export const canonicalText = value => canonicalize(value);
+
+export const hashOf = textOrBytes => sha256(textOrBytes);
+
+// A character takes at most three bytes, so most texts need no counting.
+export const isTooLarge = text =>
+  text.length * 3 > limits.snapshotBytes &&
+  new TextEncoder().encode(text).length > limits.snapshotBytes;
+
+const bySide = (a, b) => (a.side < b.side ? -1 : 1);
+
+export const signatureOnly = signature => ({
+  id: signature.id,
+  shipmentId: signature.shipmentId,
+  documentId: signature.documentId,
+  side: signature.side,
+  signerName: signature.signerName,
+  signerRole: signature.signerRole,
+  strokes: signature.strokes,
+  signedAt: signature.signedAt,
+  utcOffset: signature.utcOffset,
+  gps: signature.gps,
+  consent: signature.consent,
+});
+
+// What the seal covers. The server's own fields on a signature stay out.
+export const sealOf = (contentHash, signatures) => ({
+  contentHash,
+  signatures: signatures.map(signatureOnly).sort(bySide),
+});
+
+export const sealHashOf = (contentHash, signatures) =>
+  hashOf(canonicalText(sealOf(contentHash, signatures)));

@@ -1,0 +1,164 @@
+import * as v from 'valibot';
+import { id, sha256 } from '../records/fields.js';
+import { parseOrThrow } from '../records/types.js';
+import { RuleError } from '../RuleError.js';
+import { canonicalText, hashOf, isTooLarge } from './canonical.js';
+import { sittingFields } from './seal.js';
+import { snapshotSchema } from './snapshotSchema.js';
+
+const requireThat = (holds, message) => {
+  if (!holds) {
+    throw new RuleError('invalid', message);
+  }
+};
+
+const changeSchema = v.object(
+  {
+    fields: v.object(
+      {
+        shipmentId: id,
+        documents: v.pipe(
+          v.array(v.looseObject({ id, contentHash: sha256, sealHash: sha256 })),
+          v.minLength(1, 'A sitting needs a document'),
+          v.maxLength(3, 'A sitting holds at most 3 documents'),
+        ),
+        signatures: v.pipe(
+          v.array(v.looseObject({ documentId: id })),
+          v.maxLength(6, 'A sitting holds at most 6 signatures'),
+        ),
+        handOff: v.nullable(v.looseObject({ id })),
+      },
+      issue => `The sitting lacks ${issue.expected}`,
+    ),
+    snapshots: v.record(v.string(), v.string()),
+  },
+  issue => `The sitting lacks ${issue.expected}`,
+);
+
+const parseJson = text => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new RuleError('invalid', 'A snapshot is not JSON');
+  }
+};
+
+const mainSections = {
+  inventory: 'inventory',
+  handoff_receipt: 'handOff',
+  exception: 'exceptions',
+};
+
+// The snapshot that a text holds, if the text is the one that was hashed.
+export const readSnapshot = (text, contentHash) => {
+  requireThat(text !== undefined, 'A document came without its snapshot');
+  requireThat(!isTooLarge(text), 'A snapshot is too large');
+  requireThat(
+    hashOf(text) === contentHash,
+    'A snapshot does not match its content hash',
+  );
+  const snapshot = parseJson(text);
+  const { issues } = v.safeParse(snapshotSchema, snapshot, {
+    abortEarly: true,
+  });
+  requireThat(
+    !issues,
+    issues &&
+      `A snapshot is malformed at ${v.getDotPath(issues[0])}: ${issues[0].message}`,
+  );
+  requireThat(
+    canonicalText(snapshot) === text,
+    'A snapshot is not canonical JSON',
+  );
+  requireThat(
+    snapshot[mainSections[snapshot.kind]],
+    'A snapshot lacks the content of its kind',
+  );
+  requireThat(
+    snapshot.signers.map(({ side }) => side).join() ===
+      (snapshot.refusal ? 'crew' : 'receiving,giving'),
+    'A snapshot names the wrong signers',
+  );
+  requireThat(
+    !snapshot.refusal || snapshot.kind === 'exception',
+    'Only an exception report can record a refusal',
+  );
+  return snapshot;
+};
+
+const checkTogether = snapshots => {
+  const sharedPart = ({ sittingId, shipment, signers, signedTogether }) =>
+    canonicalText({ sittingId, shipment, signers, signedTogether });
+  const distinct = read => new Set(snapshots.map(read)).size;
+  requireThat(
+    distinct(sharedPart) === 1 &&
+      distinct(({ kind }) => kind) === snapshots.length &&
+      distinct(({ documentId }) => documentId) === snapshots.length,
+    'These documents were not signed in one sitting',
+  );
+  requireThat(
+    snapshots.map(({ title }) => title).join() ===
+      snapshots[0].signedTogether.join(),
+    'A document of the sitting is missing',
+  );
+  const receipt = snapshots.find(({ kind }) => kind === 'handoff_receipt');
+  if (!receipt) {
+    return;
+  }
+  const marks = new Set(
+    receipt.handOff.sheets.flatMap(({ cells }) => cells.map(cell => cell.mark)),
+  );
+  requireThat(
+    receipt.handOffId === receipt.handOff.id,
+    'The receipt names another hand-off',
+  );
+  requireThat(!marks.has('unchecked'), 'An item was not checked');
+  requireThat(
+    !(marks.has('missing') || marks.has('damaged')) ||
+      snapshots.some(({ kind }) => kind === 'exception'),
+    'Missing or damaged items need an exception report',
+  );
+};
+
+// Compares without descending further than `expected` does.
+const matches = (actual, expected) =>
+  expected === null || typeof expected !== 'object'
+    ? actual === expected
+    : actual !== null &&
+      typeof actual === 'object' &&
+      Object.keys(actual).length === Object.keys(expected).length &&
+      Object.keys(expected).every(key => matches(actual[key], expected[key]));
+
+// The fields of a 'sittings' change, once they are shown to follow from the
+// signed texts and the signatures.
+export const checkSitting = change => {
+  const { fields, snapshots } = parseOrThrow(changeSchema, change);
+  const documents = fields.documents.map(({ contentHash }) => ({
+    contentHash,
+    snapshot: readSnapshot(snapshots[contentHash], contentHash),
+  }));
+  checkTogether(documents.map(({ snapshot }) => snapshot));
+  requireThat(
+    Object.keys(snapshots).length === documents.length,
+    'A snapshot belongs to no document',
+  );
+  const expected = sittingFields(
+    documents,
+    fields.signatures.filter(
+      ({ documentId }) => documentId === fields.documents[0].id,
+    ),
+  );
+  requireThat(
+    fields.documents.every(
+      ({ sealHash }, index) => sealHash === expected.documents[index].sealHash,
+    ),
+    'The signatures do not match the seal',
+  );
+  for (const part of Object.keys(expected)) {
+    requireThat(
+      matches(fields[part], expected[part]),
+      `The sitting's ${part} must match what was signed`,
+    );
+  }
+  return expected;
+};

@@ -1,0 +1,181 @@
+import { crewName } from '../custody/parties.js';
+import { RuleError } from '../RuleError.js';
+import { sortByTag } from '../tags/tally.js';
+import { lineOf, withoutBlanks } from './lines.js';
+import { damageText } from './wording.js';
+
+// `sequence` counts the documents that the signing phone had seen, so the order
+// holds even when the phones' clocks disagree.
+export const inSigningOrder = documents =>
+  [...documents].sort(
+    (a, b) =>
+      a.sequence - b.sequence ||
+      Date.parse(a.signedAt) - Date.parse(b.signedAt) ||
+      a.position - b.position ||
+      (a.id < b.id ? -1 : 1),
+  );
+
+// The documents whose snapshots say what the items were when last signed for.
+export const lockingDocuments = job =>
+  inSigningOrder(job.contents.where('documents', 'locksItems', true));
+
+export const hasSnapshots = (job, snapshots) =>
+  lockingDocuments(job).every(({ contentHash }) => snapshots[contentHash]);
+
+// The signed line of each item, by id. `snapshots` holds parsed snapshots by
+// content hash.
+export const signedLines = (job, snapshots) => {
+  if (!hasSnapshots(job, snapshots)) {
+    throw new RuleError(
+      'snapshot_missing',
+      'The signed inventory has not reached this phone. Sync, then try again.',
+    );
+  }
+  const lines = new Map();
+  for (const { contentHash } of lockingDocuments(job)) {
+    const { inventory, exceptions } = snapshots[contentHash];
+    if (inventory) {
+      lines.clear();
+      inventory.lines
+        .filter(line => !line.voided)
+        .forEach(line => lines.set(line.id, line));
+    }
+    for (const { itemId, line } of exceptions?.changes ?? []) {
+      if (line) {
+        lines.set(itemId, line);
+      } else {
+        lines.delete(itemId);
+      }
+    }
+  }
+  return lines;
+};
+
+const plain = value => value ?? '';
+const yesOrNo = value => (value ? 'Yes' : 'No');
+
+const printedFields = [
+  ['tag', 'Tag', plain],
+  ['name', 'Article', plain],
+  ['room', 'Room', plain],
+  ['quantity', 'Quantity', value => String(value ?? 1)],
+  ['ownerPacked', 'Packed by', value => (value ? 'Owner' : 'Carrier')],
+  ['carton', 'Carton', yesOrNo],
+  ['contents', 'Contents', plain],
+  ['highValue', 'High value', yesOrNo],
+  ['makeModel', 'Make and model', plain],
+  ['serial', 'Serial', plain],
+  ['part', 'Part', plain],
+  ['notes', 'Notes', plain],
+  ['formerTags', 'Former tags', plain],
+];
+
+const pairsById = (before = [], after = []) =>
+  [...new Set([...before, ...after].map(({ id }) => id))].map(id => [
+    id,
+    before.find(entry => entry.id === id),
+    after.find(entry => entry.id === id),
+  ]);
+
+const photosIn = line => [
+  ...(line.photos ?? []),
+  ...(line.damages ?? []).flatMap(damage => damage.photos ?? []),
+];
+
+const photoText = photo => (photo ? `Photo ${photo.hash.slice(0, 12)}` : '');
+
+const lineText = line =>
+  [
+    `${line.quantity ? `${line.quantity} × ` : ''}${line.name}`,
+    line.room,
+    line.highValue && 'High value',
+    line.contents,
+    line.makeModel,
+    line.serial && `Serial ${line.serial}`,
+    line.notes,
+    ...(line.damages ?? []).map(damageText),
+  ]
+    .filter(Boolean)
+    .join('; ');
+
+const differencesOf = (job, item, before, after) => {
+  const differences = [];
+  const note = (label, was, is, record = item, photos = []) =>
+    differences.push({
+      label,
+      before: was,
+      after: is,
+      by: crewName(job, record.updatedBy),
+      at: record.updatedAt,
+      ...withoutBlanks({ photos }),
+    });
+
+  if (!before) {
+    const creation = { updatedBy: item.createdBy, updatedAt: item.createdAt };
+    note('Item', '', lineText(after), creation, photosIn(after));
+    return differences;
+  }
+  if (!after) {
+    note('Item', lineText(before), '');
+    return differences;
+  }
+  for (const [field, label, show] of printedFields) {
+    if (before[field] !== after[field]) {
+      note(label, show(before[field]), show(after[field]));
+    }
+  }
+  if (!before.damages && !after.damages && !before.photos && !after.photos) {
+    return differences;
+  }
+  const recordOf = (type, id) => job.contents.get(type, id);
+  for (const [id, was, is] of pairsById(before.damages, after.damages)) {
+    // Codes are compared, as a later release may word them differently.
+    if (!was || !is || was.codes !== is.codes || was.note !== is.note) {
+      const [from, to] = [was, is].map(side => (side ? damageText(side) : ''));
+      note('Damage', from, to, recordOf('damages', id));
+    }
+  }
+  for (const [id, was, is] of pairsById(photosIn(before), photosIn(after))) {
+    if (was?.hash !== is?.hash) {
+      const photo = recordOf('photos', id);
+      const owner = recordOf('damages', photo?.ownerId);
+      const cause = owner?.deleted ? owner : photo;
+      note('Photo', photoText(was), photoText(is), cause, [is ?? was]);
+    }
+  }
+  return differences;
+};
+
+const kindOf = (before, after) => {
+  if (before && after) {
+    return 'edited';
+  }
+  return after ? 'added' : 'removed';
+};
+
+// One record for each item that differs from what was last signed. It follows
+// from the records as they are, so the order of their arrival does not matter.
+export const exceptionRecords = (job, snapshots) => {
+  if (lockingDocuments(job).length === 0) {
+    return [];
+  }
+  const signed = signedLines(job, snapshots);
+  return sortByTag(job.contents.everything('items')).flatMap(item => {
+    const before = signed.get(item.id);
+    const after = item.deleted ? undefined : lineOf(job, item);
+    const differences =
+      before || after ? differencesOf(job, item, before, after) : [];
+    if (differences.length === 0) {
+      return [];
+    }
+    const { tag, name } = after ?? before;
+    return {
+      itemId: item.id,
+      tag,
+      name,
+      kind: kindOf(before, after),
+      differences,
+      line: after ?? null,
+    };
+  });
+};

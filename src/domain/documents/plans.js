@@ -1,0 +1,201 @@
+import { checklistOf, countLines, signingBlock } from '../custody/checklist.js';
+import {
+  currentHandOff,
+  handOffName,
+  requireOpen,
+  startHandOff,
+} from '../custody/handOffs.js';
+import {
+  crewParty,
+  customerParty,
+  giverOf,
+  receiverOf,
+} from '../custody/parties.js';
+import { RuleError } from '../RuleError.js';
+import {
+  exceptionRecords,
+  hasSnapshots,
+  lockingDocuments,
+  signedLines,
+} from './exceptions.js';
+import {
+  chainSection,
+  findingsSection,
+  handOffSection,
+  inventorySection,
+  legendSection,
+} from './sections.js';
+import { duplicateWarning } from './warnings.js';
+import { kindNames, statements } from './wording.js';
+
+// Which documents a sitting holds, and who signs them.
+
+const signerRoles = { customer: 'customer', crew: 'crew', outside: 'receiver' };
+
+const signer = (side, label, { kind, name, company }) => ({
+  side,
+  label,
+  role: signerRoles[kind],
+  name,
+  company,
+});
+
+// In signing order: the receiver, then the giver.
+const partiesOf = (job, handOff, user) =>
+  handOff
+    ? [
+        signer('receiving', 'Receiving party', receiverOf(handOff)),
+        signer('giving', 'Giving party', giverOf(job, handOff)),
+      ]
+    : [
+        signer('receiving', 'For the carrier', crewParty(user)),
+        signer('giving', 'Customer', customerParty(job.shipment)),
+      ];
+
+const pickupFor = (job, user) => {
+  const open = currentHandOff(job);
+  if (open?.event === 'pickup' && !open.followUp) {
+    return open;
+  }
+  const to = { kind: 'crew', userId: user.id };
+  const [{ id, fields }] = startHandOff(job, { event: 'pickup', to }, user);
+  return { id, ...fields };
+};
+
+// The crew has just handled every piece to list it, so none is walked again.
+const withInventoryAsCheck = checklist => {
+  const lines = checklist.lines.map(line =>
+    line.result ? line : { ...line, result: 'present', method: 'inventoried' },
+  );
+  return { ...checklist, lines, counts: countLines(lines) };
+};
+
+const handOffOf = (job, { purpose, handOffId, refusal }, user) => {
+  if (purpose === 'handOff') {
+    const handOff = requireOpen(job, handOffId);
+    return { handOff, checklist: checklistOf(job, handOff) };
+  }
+  if (purpose !== 'inventoryAndPickup') {
+    return {};
+  }
+  // A refusal can name only a hand-off that was really started.
+  const handOff = pickupFor(job, user);
+  return refusal && !job.contents.get('handOffs', handOff.id)
+    ? {}
+    : { handOff, checklist: withInventoryAsCheck(checklistOf(job, handOff)) };
+};
+
+export const hasSignedInventory = job =>
+  job.contents.where('documents', 'kind', 'inventory').length > 0;
+
+const requireListable = job => {
+  if (hasSignedInventory(job)) {
+    throw new RuleError('already_signed', 'The inventory is already signed');
+  }
+  if (job.contents.count('items') === 0) {
+    throw new RuleError('no_items', 'Add an item before signing');
+  }
+};
+
+const exceptionsOf = (job, { purpose }, { handOff, checklist }, snapshots) => {
+  // A hand-off never waits for a download: the changes stay open meanwhile.
+  const canCompare = purpose !== 'handOff' || hasSnapshots(job, snapshots);
+  const signed = canCompare ? signedLines(job, snapshots) : new Map();
+  return {
+    missing: [],
+    damaged: [],
+    extras: [],
+    ...(handOff && findingsSection(job, handOff, checklist, signed)),
+    changes: canCompare ? exceptionRecords(job, snapshots) : [],
+  };
+};
+
+const report = (job, title, parts) => ({
+  kind: 'exception',
+  title: `${kindNames.exception}: ${title.toLowerCase()}`,
+  statement: statements.exception,
+  chain: chainSection(job),
+  legend: legendSection(),
+  ...parts,
+});
+
+export const planSitting = (job, request, { user, snapshots }) => {
+  const { purpose, refusal } = request;
+  const listsItems = purpose.startsWith('inventory');
+  if (listsItems) {
+    requireListable(job);
+  }
+  const { handOff, checklist } = handOffOf(job, request, user);
+  const parties = partiesOf(job, handOff, user);
+  const exceptions = exceptionsOf(
+    job,
+    request,
+    { handOff, checklist },
+    snapshots,
+  );
+  const checks = handOff && handOffSection(job, handOff, checklist);
+  const listing = () => ({
+    inventory: inventorySection(job),
+    legend: legendSection(),
+  });
+
+  if (refusal) {
+    const { side, reason, note = '' } = refusal;
+    const { name, company, label } = parties.find(p => p.side === side);
+    const subject = handOff
+      ? handOffName(handOff)
+      : purpose.replace(/And.*/, '');
+    return {
+      parties,
+      signers: [signer('crew', 'Recorded by the crew', crewParty(user))],
+      bodies: [
+        report(job, `${subject} not signed`, {
+          refusal: { name, company, label, reason, note: note.trim() },
+          exceptions,
+          handOff: checks,
+          ...(listsItems && listing()),
+        }),
+      ],
+    };
+  }
+
+  const duplicates = duplicateWarning(job);
+  if (duplicates) {
+    throw new RuleError(duplicates.code, duplicates.message);
+  }
+  const block = handOff && signingBlock(handOff, checklist.counts);
+  if (block) {
+    throw new RuleError('not_checked', block);
+  }
+  const hasExceptions = Object.values(exceptions).some(list => list.length > 0);
+  if (purpose === 'changes' && !hasExceptions) {
+    throw new RuleError('no_changes', 'Nothing has changed since signing');
+  }
+  const carriesItems = !listsItems && lockingDocuments(job).length === 0;
+  const bodies = [
+    listsItems && {
+      kind: 'inventory',
+      title: kindNames.inventory,
+      statement: statements.inventory,
+      ...listing(),
+    },
+    handOff && {
+      kind: 'handoff_receipt',
+      title: `${kindNames.handoff_receipt}: ${handOffName(handOff).toLowerCase()}`,
+      statement: statements.receipt,
+      chain: chainSection(job),
+      handOff: checks,
+      ...(carriesItems && listing()),
+    },
+    hasExceptions &&
+      report(job, handOff ? handOffName(handOff) : 'Changes after signing', {
+        exceptions,
+      }),
+  ];
+  return {
+    parties,
+    signers: parties,
+    handOffId: handOff?.id,
+    bodies: bodies.filter(Boolean),
+  };
+};

@@ -1,0 +1,211 @@
+import {
+  countLines,
+  isFound,
+  isNewlyShort,
+  reconcile,
+} from '../custody/checklist.js';
+import { checkOffGrid } from '../custody/grid.js';
+import {
+  chainOfCustody,
+  itemTimeline,
+  lastSighting,
+} from '../custody/history.js';
+import { giverOf, partyName } from '../custody/parties.js';
+import { conditions, locations } from '../damage/codes.js';
+import { labelOf, rollsOfJob, sortByTag, tallyRoll } from '../tags/tally.js';
+import { damageOf, lineOf, withoutBlanks } from './lines.js';
+import { damageText, rollName } from './wording.js';
+
+// The parts of a snapshot. Each holds what it prints, already in words.
+
+export const legendSection = () => ({
+  conditions: conditions.map(({ code, word }) => [code, word]).sort(),
+  locations: [...locations]
+    .sort((a, b) => a.number - b.number)
+    .map(({ number, word }) => [String(number), word]),
+  other: [
+    ['CP', 'Carrier packed'],
+    ['PBO', 'Packed by owner'],
+    ['HV', 'High value'],
+  ],
+});
+
+// "B3–B7, B9"
+export const tagRanges = (roll, numbers) => {
+  const runs = [];
+  for (const no of numbers) {
+    const run = runs[runs.length - 1];
+    if (run?.[1] === no - 1) {
+      run[1] = no;
+    } else {
+      runs.push([no, no]);
+    }
+  }
+  return runs.map(run =>
+    [...new Set(run)].map(no => labelOf(roll, no)).join('–'),
+  );
+};
+
+export const inventorySection = job => ({
+  lines: sortByTag([
+    ...job.contents.all('items'),
+    ...job.contents.all('tagVoids'),
+  ]).map(record =>
+    record.reason
+      ? { tag: record.tagLabel, voided: record.reason }
+      : lineOf(job, record),
+  ),
+  rolls: rollsOfJob(job)
+    .map(roll => tallyRoll(job, roll))
+    .filter(({ used, voided }) => used + voided > 0)
+    .map(({ roll, firstNo, lastNo, used, voided, unaccounted }) => ({
+      name: rollName(roll),
+      first: labelOf(roll, firstNo),
+      last: labelOf(roll, lastNo),
+      used,
+      voided,
+      unaccounted: tagRanges(roll, unaccounted).join(', '),
+    })),
+});
+
+const isMissing = line => line.expected && line.result === 'missing';
+
+const isStillMissing = line =>
+  !line.expected && (line.result === null || line.result === 'missing');
+
+const cellOf = line => {
+  const tag = line.item.tagLabel;
+  if (isStillMissing(line)) {
+    return { tag, mark: 'earlier' };
+  }
+  return withoutBlanks({
+    tag,
+    mark: line.result ?? 'unchecked',
+    itemId: line.item.id,
+    method: line.method,
+    shortBy: line.shortBy,
+    damageIds: line.findings.map(({ id }) => id),
+  });
+};
+
+// What is out of the ordinary about a line, in plain words.
+const notesOn = (job, line) => {
+  const shortage = count => `${count} of ${line.item.quantity} short`;
+  if (isStillMissing(line)) {
+    const text = line.wasMissing ? 'Missing' : shortage(line.shortBefore);
+    return [['earlier', `${text} since an earlier hand-off`]];
+  }
+  const isOldShortage = line.shortBy > 0 && !isNewlyShort(line);
+  return [
+    isMissing(line) && ['missing', 'Missing'],
+    isNewlyShort(line) && ['short', shortage(line.shortBy)],
+    isFound(line) && ['found', 'Found after an earlier shortage'],
+    isOldShortage && [
+      'earlier',
+      `${shortage(line.shortBy)} since an earlier hand-off`,
+    ],
+    line.method === 'matched' && ['matched', 'Matched to an untagged piece'],
+    line.result === 'damaged' && [
+      'damaged',
+      `New damage: ${
+        line.findings
+          .map(finding => damageText(damageOf(job, finding)))
+          .join('; ') || 'not described'
+      }`,
+    ],
+  ].filter(Boolean);
+};
+
+const extrasOf = (job, { extras }) =>
+  extras.map(({ id, description, matchedItemId }) =>
+    withoutBlanks({
+      id,
+      description,
+      matchedItemId,
+      tag: job.contents.get('items', matchedItemId)?.tagLabel,
+    }),
+  );
+
+export const handOffSection = (job, handOff, checklist) => {
+  const counts = countLines(checklist.lines);
+  return {
+    id: handOff.id,
+    event: handOff.event,
+    followUp: handOff.followUp,
+    previousId: handOff.previousId,
+    fromParty: handOff.fromParty,
+    fromUserId: handOff.fromUserId,
+    toKind: handOff.toKind,
+    toParty: handOff.toParty,
+    toCompany: handOff.toCompany,
+    toUserId: handOff.toUserId,
+    counts,
+    reconciliation: reconcile(counts),
+    sheets: checkOffGrid(job, handOff, checklist).map(({ roll, cells }) => ({
+      roll: rollName(roll),
+      cells: cells
+        .filter(cell => !cell.unused)
+        .map(({ line, tag }) => (line ? cellOf(line) : { tag, mark: 'void' })),
+    })),
+    noted: checklist.lines.flatMap(line =>
+      notesOn(job, line).map(([kind, text]) => ({
+        itemId: line.item.id,
+        tag: line.item.tagLabel,
+        name: line.item.name,
+        kind,
+        text,
+      })),
+    ),
+    extras: extrasOf(job, checklist),
+  };
+};
+
+export const chainSection = job =>
+  chainOfCustody(job).map(({ title, from, to, at }) => ({
+    title,
+    from: partyName(from),
+    to: partyName(to),
+    at,
+  }));
+
+// The origin condition is the signed one, not what the item says today.
+export const findingsSection = (job, handOff, checklist, signed) => {
+  const chain = chainOfCustody(job);
+  const giver = partyName(giverOf(job, handOff));
+  const entryOf = (line, finding) => {
+    const { item } = line;
+    const origin = signed.get(item.id) ?? lineOf(job, item);
+    const timeline = itemTimeline(job, item.id, chain);
+    const handOffs = timeline.filter(step => step.kind === 'handOff');
+    const { title, by, at } = lastSighting(timeline);
+    return withoutBlanks({
+      itemId: item.id,
+      tag: item.tagLabel,
+      name: item.name,
+      room: item.room,
+      custody: line.wasMissing ? handOffs[handOffs.length - 1].custody : giver,
+      lastSeen: finding && { title, by, at },
+      origin: origin.damages,
+      photos: origin.photos,
+      earlier: handOffs.flatMap(step =>
+        step.damages.map(damage => ({
+          ...damageOf(job, damage),
+          title: step.title,
+          at: step.at,
+          custody: step.custody,
+        })),
+      ),
+      finding,
+      findings: !finding && line.findings.map(found => damageOf(job, found)),
+    });
+  };
+  return {
+    missing: checklist.lines
+      .filter(line => isMissing(line) || isNewlyShort(line))
+      .map(line => entryOf(line, notesOn(job, line)[0][1])),
+    damaged: checklist.lines
+      .filter(line => line.result === 'damaged')
+      .map(line => entryOf(line)),
+    extras: extrasOf(job, checklist).filter(extra => !extra.matchedItemId),
+  };
+};

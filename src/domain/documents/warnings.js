@@ -1,0 +1,101 @@
+import { crewName } from '../custody/parties.js';
+import { counted } from '../plural.js';
+import {
+  duplicateTags,
+  rollsOfJob,
+  sortByTag,
+  tallyRoll,
+} from '../tags/tally.js';
+import { tagRanges } from './sections.js';
+import { rollName, someTags } from './wording.js';
+
+// A warning is `{ code, blocks, message, itemIds }`.
+
+export const duplicateWarning = job => {
+  const groups = duplicateTags(job);
+  return groups.length === 0
+    ? null
+    : {
+        code: 'duplicate_tags',
+        blocks: true,
+        message: `Retag before signing. Used twice: ${someTags(groups.map(([item]) => item.tagLabel))}`,
+        itemIds: groups.flat().map(item => item.id),
+      };
+};
+
+const warning = (code, message, items = []) => ({
+  code,
+  blocks: false,
+  message,
+  itemIds: items.map(item => item.id),
+});
+
+const aboutItems = (code, items, noun, lack) =>
+  items.length > 0 &&
+  warning(
+    code,
+    `${counted(items.length, noun)} with no ${lack}: ${someTags(items.map(item => item.tagLabel))}`,
+    items,
+  );
+
+const rollWarnings = (job, roll, user) => {
+  const { used, unaccounted } = tallyRoll(job, roll);
+  const isAnothers = roll.holderUserId && roll.holderUserId !== user.id;
+  return [
+    unaccounted.length > 0 &&
+      warning(
+        'unaccounted_tags',
+        `${counted(unaccounted.length, 'tag')} neither used nor void: ${someTags(tagRanges(roll, unaccounted))}`,
+      ),
+    isAnothers &&
+      warning(
+        'other_roll',
+        `${crewName(job, roll.holderUserId)} holds ${rollName(roll)}. This phone has ${counted(used, 'item')} from it. Check that none is still on theirs.`,
+      ),
+  ];
+};
+
+// What the crew should hear before the customer is handed the phone.
+// `absentPhotos` counts the sitting's photos that are not on this phone.
+export const signingWarnings = (job, { user, purpose, absentPhotos = 0 }) => {
+  const { contents } = job;
+  const listsItems =
+    purpose.startsWith('inventory') ||
+    contents.where('documents', 'locksItems', true).length === 0;
+  const items = listsItems ? sortByTag(contents.all('items')) : [];
+  const rolls = listsItems ? rollsOfJob(job) : [];
+  const valuables = items.filter(item => item.highValue);
+  const hasPhoto = item =>
+    [item, ...contents.where('damages', 'itemId', item.id)].some(
+      owner => contents.where('photos', 'ownerId', owner.id).length > 0,
+    );
+  const isDescribed = item =>
+    item.makeModel || item.serial || item.notes || item.contents;
+  return [
+    duplicateWarning(job),
+    ...rolls.flatMap(roll => rollWarnings(job, roll, user)),
+    aboutItems(
+      'high_value_description',
+      valuables.filter(item => !isDescribed(item)),
+      'high-value item',
+      'description',
+    ),
+    aboutItems(
+      'high_value_photo',
+      valuables.filter(item => !hasPhoto(item)),
+      'high-value item',
+      'photo',
+    ),
+    aboutItems(
+      'carton_contents',
+      items.filter(item => item.carton && !item.contents),
+      'carton',
+      'contents',
+    ),
+    absentPhotos > 0 &&
+      warning(
+        'absent_photos',
+        `${counted(absentPhotos, 'photo')} not on this phone. Each prints as a placeholder with its hash.`,
+      ),
+  ].filter(Boolean);
+};
