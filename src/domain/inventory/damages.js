@@ -1,0 +1,130 @@
+import * as v from 'valibot';
+import { inCreationOrder } from '../custody/checklist.js';
+import { parseDamage } from '../damage/index.js';
+import { newId } from '../ids.js';
+import { changedFields } from '../records/edits.js';
+import { parseOrThrow } from '../records/types.js';
+import { RuleError } from '../RuleError.js';
+import { deletion, photoEdits, photosOf, without } from './photos.js';
+import { damageFields } from './schemas.js';
+
+const wording = v.pick(v.object(damageFields), [
+  'conditionCodes',
+  'locationCodes',
+  'note',
+]);
+
+const wordingOf = ({ conditionCodes, locationCodes, note }) => ({
+  conditionCodes,
+  locationCodes,
+  note,
+});
+
+export const blankDamage = () => ({
+  id: newId(),
+  conditionCodes: [],
+  locationCodes: [],
+  note: '',
+  photos: [],
+});
+
+const saysWhat = damage =>
+  damage.conditionCodes.length > 0 || damage.note.trim() !== '';
+
+export const isBlankDamage = damage =>
+  !saysWhat(damage) &&
+  damage.locationCodes.length === 0 &&
+  damage.photos.length === 0;
+
+export const checkDamage = damage => {
+  if (!saysWhat(damage)) {
+    throw new RuleError('invalid', 'Say what the damage is', 'conditionCodes');
+  }
+  return parseOrThrow(wording, damage);
+};
+
+// An item's own damage, or with `handOffId` the findings of that hand-off.
+export const damagesOf = (job, itemId, handOffId = null) =>
+  inCreationOrder(job.contents.where('damages', 'itemId', itemId))
+    .filter(damage => (damage.handOffId ?? null) === handOffId)
+    .map(damage => ({
+      id: damage.id,
+      ...wordingOf(damage),
+      photos: photosOf(job, damage.id),
+    }));
+
+// Writes only what differs from `before`, which is what the form started with.
+export const damageEdits = (
+  job,
+  { itemId, damages, before = [], phase = 'origin', handOffId = null },
+) => [
+  ...without(before, damages).map(({ id }) => deletion('damages', id)),
+  ...damages.flatMap(damage => {
+    const old = before.find(({ id }) => id === damage.id);
+    const words = checkDamage(damage);
+    const fields = old
+      ? changedFields(old, { type: 'damages', fields: words })
+      : { shipmentId: job.shipment.id, itemId, phase, handOffId, ...words };
+    return [
+      { type: 'damages', id: damage.id, fields },
+      ...photoEdits(job, {
+        ownerType: 'damage',
+        ownerId: damage.id,
+        photos: damage.photos,
+        before: old?.photos,
+      }),
+    ];
+  }),
+];
+
+// A damage form is `{ line, damages, openId, startedWith }`: the typed line,
+// the piece's damages, and the one that the chips act on.
+export const startDamageForm = (damages = [], openId) => {
+  const form = { line: '', damages, openId, startedWith: damages };
+  return openId ? form : openAnother(form);
+};
+
+export const openDamageOf = form =>
+  form.damages.find(damage => damage.id === form.openId);
+
+const written = form => form.damages.filter(damage => !isBlankDamage(damage));
+
+export const openAnother = form => {
+  const damage = blankDamage();
+  return { ...form, damages: [...written(form), damage], openId: damage.id };
+};
+
+export const changeDamage = (form, id, change) => ({
+  ...form,
+  damages: form.damages.map(damage =>
+    damage.id === id ? { ...damage, ...change(damage) } : damage,
+  ),
+});
+
+export const removeDamage = (form, id) =>
+  openAnother({ ...form, damages: without(form.damages, [{ id }]) });
+
+const union = (first, second) => [...new Set([...first, ...second])];
+
+// The line's first spot completes the open damage if that does not yet say
+// what is wrong, so a photo taken first stays with it.
+export const confirmLine = form => {
+  const spots = parseDamage(form.line);
+  let next = { ...form, line: '' };
+  for (const spot of spots) {
+    if (spot !== spots[0] || saysWhat(openDamageOf(next))) {
+      next = openAnother(next);
+    }
+    next = changeDamage(next, next.openId, damage => ({
+      ...spot,
+      locationCodes: union(damage.locationCodes, spot.locationCodes),
+    }));
+  }
+  return next;
+};
+
+export const damagesIn = form => written(confirmLine(form));
+
+export const isDamageFormChanged = form =>
+  form.line.trim() !== '' ||
+  JSON.stringify(written(form)) !== JSON.stringify(form.startedWith);

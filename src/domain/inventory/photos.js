@@ -1,0 +1,57 @@
+import { inCreationOrder } from '../custody/checklist.js';
+import { limits } from '../limits.js';
+import { RuleError } from '../RuleError.js';
+
+export const tooManyPhotos = () =>
+  new RuleError(
+    'photo_limit',
+    `At most ${limits.photosPerOwner} photos fit here. Remove one to add another.`,
+  );
+
+// Those of `records` that `others` does not hold.
+export const without = (records, others) =>
+  records.filter(({ id }) => !others.some(other => other.id === id));
+
+export const deletion = (type, id) => ({ type, id, fields: { deleted: true } });
+
+// A damage's or an item's photos, as a form holds them.
+export const photosOf = (job, ownerId) =>
+  inCreationOrder(job.contents.where('photos', 'ownerId', ownerId))
+    .sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt))
+    .map(({ id, hash, width, height, source, takenAt, createdBy }) => ({
+      id,
+      hash,
+      width,
+      height,
+      source,
+      takenAt,
+      createdBy,
+    }));
+
+// `before` is what the form started with, so another phone's photos stay.
+export const photoEdits = (
+  job,
+  { ownerType, ownerId, photos, before = [] },
+) => {
+  const added = without(photos, before);
+  if (added.length > 0 && photos.length > limits.photosPerOwner) {
+    throw tooManyPhotos();
+  }
+  return [
+    ...without(before, photos).map(({ id }) => deletion('photos', id)),
+    ...added.map(({ id, hash, width, height, source, takenAt }) => ({
+      type: 'photos',
+      id,
+      fields: {
+        shipmentId: job.shipment.id,
+        ownerType,
+        ownerId,
+        hash,
+        width,
+        height,
+        source,
+        takenAt,
+      },
+    })),
+  ];
+};

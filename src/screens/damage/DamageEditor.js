@@ -1,0 +1,157 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import {
+  Card,
+  ConfirmDialog,
+  Overlay,
+  PillFooter,
+  Screen,
+  TextField,
+} from '../../components';
+import {
+  changeDamage,
+  checkDamage,
+  confirmLine,
+  damagesIn,
+  isBlankDamage,
+  isDamageFormChanged,
+  openAnother,
+  openDamageOf,
+  removeDamage,
+} from '../../domain/inventory/damages';
+import DamageFields from './DamageFields';
+import DamageRow from './DamageRow';
+import LinePreview from './LinePreview';
+import usePhotoTaking from './usePhotoTaking';
+
+// Covers the screen while it is mounted. Its owner holds `value`, a damage
+// form from startDamageForm, and can store that in `beforePick`.
+const DamageEditor = ({
+  title,
+  training,
+  parts = [],
+  value,
+  onChange,
+  beforePick,
+  onDone,
+  onCancel,
+  children,
+}) => {
+  const [error, setError] = useState(null);
+  const [asking, setAsking] = useState(false);
+  const photos = usePhotoTaking(beforePick);
+  // Photos arrive after the render that asked for them.
+  const latest = useRef(value);
+  latest.current = value;
+
+  const update = change => {
+    setError(null);
+    latest.current = change(latest.current);
+    onChange(latest.current);
+  };
+
+  const open = openDamageOf(value);
+  const others = value.damages.filter(
+    damage => damage !== open && !isBlankDamage(damage),
+  );
+  const show = openId => update(form => ({ ...form, openId }));
+  const changeOpen = change =>
+    update(form => changeDamage(form, open.id, change));
+
+  const confirm = () => {
+    Keyboard.dismiss();
+    update(confirmLine);
+  };
+
+  const checked = async () => {
+    await photos.settled();
+    confirm();
+    const damages = damagesIn(latest.current);
+    for (const damage of damages) {
+      try {
+        checkDamage(damage);
+      } catch (problem) {
+        show(damage.id);
+        setError(problem);
+        throw problem;
+      }
+    }
+    return damages;
+  };
+
+  const leave = () =>
+    isDamageFormChanged(value) ? setAsking(true) : onCancel();
+
+  return (
+    <Overlay label={title} onClose={leave}>
+      <Screen
+        title={title}
+        training={training}
+        onBack={leave}
+        footer={
+          <PillFooter
+            secondary={{
+              label: 'Add another',
+              onPress: () => checked().then(() => update(openAnother)),
+            }}
+            primary={{ label: 'Done', onPress: () => checked().then(onDone) }}
+          />
+        }
+      >
+        {children}
+        <TextField
+          filled
+          icon="microphone-outline"
+          label="Say or type the damage"
+          placeholder="Say or type it: “chipped left leg”"
+          value={value.line}
+          onChange={line => update(form => ({ ...form, line }))}
+          onSubmit={confirm}
+        />
+        {value.line.trim() ? (
+          <LinePreview line={value.line} onConfirm={confirm} />
+        ) : (
+          <DamageFields
+            key={open.id}
+            damage={open}
+            parts={parts}
+            error={error}
+            onChange={fields => changeOpen(() => fields)}
+            onRemove={() => update(form => removeDamage(form, open.id))}
+            onTake={source =>
+              photos.take({
+                source,
+                held: open.photos.length,
+                onPhoto: photo =>
+                  changeOpen(damage => ({ photos: [...damage.photos, photo] })),
+              })
+            }
+          />
+        )}
+        {others.length > 0 && (
+          <Card title="Also on this piece">
+            {others.map(damage => (
+              <DamageRow
+                key={damage.id}
+                damage={damage}
+                onPress={() => show(damage.id)}
+              />
+            ))}
+          </Card>
+        )}
+        <ConfirmDialog
+          visible={asking}
+          danger
+          title="Discard these changes?"
+          message="The damage stays as it was before you opened it."
+          cancelLabel="Keep editing"
+          confirmLabel="Discard"
+          onConfirm={onCancel}
+          onClose={() => setAsking(false)}
+        />
+      </Screen>
+    </Overlay>
+  );
+};
+
+export default DamageEditor;
