@@ -18,6 +18,8 @@ export const openHoldings = async database => {
       ],
     ]);
     transaction.afterCommit(() => {
+      transaction.news.holdings ||=
+        holdings.get(shipmentId)?.complete !== holding.complete;
       holdings.set(shipmentId, holding);
       transaction.news.shipmentIds.add(shipmentId);
     });

@@ -43,7 +43,9 @@ export const openRecords = async database => {
         ORDER BY id LIMIT ${SLICE}`,
       [type, afterId],
     ]);
-    transaction.afterCommit(() => transaction.news.directory.push(...writes));
+    transaction.afterCommit(() =>
+      Object.assign(transaction.news, { directory: writes, loading: true }),
+    );
     return writes.length === SLICE ? writes[SLICE - 1].id : null;
   };
 

@@ -10,7 +10,7 @@ export const useWorkspace = () => useContext(WorkspaceContext);
 
 // Records live in the workspace, where a write costs the same however large
 // the job. Recoil holds a count of the writes to each topic, which is what
-// screens watch: 'directory', 'queue', 'media', 'sync' or a shipment's id.
+// screens watch, such as 'directory', 'queue', 'media' or a shipment's id.
 const revisionState = atomFamily({ key: 'revision', default: 0 });
 
 // A covered screen does no work for changes until it is shown again.
@@ -36,19 +36,19 @@ export const useUser = () => {
   return useWorkspace().user;
 };
 
-const topicsOf = news => {
-  const topics = new Set(news.shipmentIds);
-  for (const { type } of news.directory) {
-    topics.add('directory');
-    if (type === 'crew' || type === 'organisations') {
-      topics.add('crew');
-    }
-  }
-  return [...topics, news.queue && 'queue', news.media && 'media'];
+const topicsOf = (news, replica) => {
+  const types = new Set(news.directory.map(({ type }) => type));
+  return [
+    // Only a shipment in memory can be on a screen, and a pull may name 5,000.
+    ...Array.from(news.shipmentIds).filter(id => replica.loadedJob(id)),
+    ...['queue', 'media', 'holdings'].filter(topic => news[topic]),
+    ...(types.size > 0 ? ['directory'] : []),
+    ...(types.has('crew') || types.has('organisations') ? ['crew'] : []),
+  ];
 };
 
 // Mounted once for a signed-in user.
-export const useWorkspaceLifecycle = ({ replica, sync }) => {
+export const useWorkspaceLifecycle = (workspace, backgroundWork) => {
   const revise = useRecoilCallback(
     ({ set }) =>
       topics =>
@@ -57,17 +57,20 @@ export const useWorkspaceLifecycle = ({ replica, sync }) => {
   );
 
   useEffect(() => {
-    // Only a shipment in memory can be on a screen, and a pull may name 5,000.
-    const isWatched = topic =>
-      ['directory', 'crew', 'queue', 'media'].includes(topic) ||
-      replica.loadedJob(topic) !== null;
+    const { replica, sync } = workspace;
     const stops = [
-      replica.subscribe(news => revise(topicsOf(news).filter(isWatched))),
+      replica.subscribe(
+        news => news.loading || revise(topicsOf(news, replica)),
+      ),
       sync.subscribe(() => revise(['sync'])),
       watchNetwork(online => online && sync.soon()),
       watchForeground(sync.soon),
+      ...backgroundWork.map(start => start(workspace, revise)),
     ];
-    revise(['directory']);
-    return () => stops.forEach(stop => stop());
-  }, [replica, sync, revise]);
+    workspace.directoryLoaded.then(
+      () => revise(['directory']),
+      () => {},
+    );
+    return () => stops.forEach(stop => stop?.());
+  }, [workspace, backgroundWork, revise]);
 };

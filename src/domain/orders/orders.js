@@ -1,0 +1,86 @@
+import * as v from 'valibot';
+import { randomCode } from '../ids.js';
+import { RuleError } from '../RuleError.js';
+import { cityOf } from './addresses.js';
+import { orderFields } from './schemas.js';
+
+const NUMBER_PREFIXES = { local: 'L', training: 'T' };
+
+export const orderFormSchema = v.object({
+  ...orderFields,
+  source: v.picklist(['assigned', 'local', 'training']),
+});
+
+// Forty random bits, so that numbers made on offline phones do not collide.
+const newOrderNumber = source =>
+  `${NUMBER_PREFIXES[source]}-${randomCode(4)}-${randomCode(4)}`.toUpperCase();
+
+export const blankOrder = today => ({
+  ...Object.fromEntries(Object.keys(orderFields).map(name => [name, ''])),
+  source: 'local',
+  moveDate: today,
+});
+
+export const orderOf = shipment =>
+  Object.fromEntries(
+    Object.keys(orderFormSchema.entries).map(name => [name, shipment[name]]),
+  );
+
+// A city is stored only as a correction, so a new address gives a new city.
+const withCorrectedCities = order => ({
+  ...order,
+  originCity:
+    order.originCity === cityOf(order.originAddress) ? '' : order.originCity,
+  destCity: order.destCity === cityOf(order.destAddress) ? '' : order.destCity,
+});
+
+const refuseIfSigned = ({ shipment }) => {
+  if (shipment.signed) {
+    throw new RuleError(
+      'signed',
+      'This order has signed paperwork, so it can no longer be changed or deleted.',
+    );
+  }
+};
+
+export const newOrderEdits = (id, order) => [
+  {
+    type: 'shipments',
+    id,
+    fields: {
+      ...withCorrectedCities(order),
+      number: newOrderNumber(order.source),
+    },
+  },
+];
+
+// Only what the user changed since the form opened, so that another phone's
+// edits to other fields stand.
+export const changedOrderEdits = (job, before, order) => {
+  refuseIfSigned(job);
+  const after = withCorrectedCities(order);
+  const fields = Object.fromEntries(
+    Object.keys(orderFields)
+      .filter(name => after[name] !== before[name])
+      .map(name => [name, after[name]]),
+  );
+  return [{ type: 'shipments', id: job.shipment.id, fields }];
+};
+
+export const deleteOrderEdits = job => {
+  refuseIfSigned(job);
+  if (!job.downloaded) {
+    throw new RuleError(
+      'not_downloaded',
+      'This order’s items are not on this phone yet. Connect, and see them before you delete it.',
+    );
+  }
+  const seenItemIds = job.contents.all('items').map(item => item.id);
+  return [
+    {
+      type: 'shipments',
+      id: job.shipment.id,
+      fields: { deleted: true, seenItemIds },
+    },
+  ];
+};

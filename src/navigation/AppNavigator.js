@@ -1,0 +1,33 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useWorkspace, useWorkspaceLifecycle } from '../store/workspace';
+import { colors } from '../theme';
+import { backgroundWork, stackScreens } from './routes';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page },
+};
+
+const documentTitle = { formatter: () => 'Moving Inventory' };
+
+const AppNavigator = () => {
+  const workspace = useWorkspace();
+  useWorkspaceLifecycle(workspace, backgroundWork);
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={documentTitle}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {stackScreens.map(screen => (
+          <Stack.Screen key={screen.name} {...screen} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default AppNavigator;

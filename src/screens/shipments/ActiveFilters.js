@@ -1,0 +1,36 @@
+import { Chip, Row } from '../../components';
+import { noFilters } from '../../domain/orders/listing';
+import { formatShortDate } from '../../utils/dates';
+import { ownerOptions, sourceOptions, whenOptions } from './filterOptions';
+
+const OPTIONS = {
+  everyone: ownerOptions,
+  source: sourceOptions,
+  when: whenOptions,
+};
+
+const ActiveFilters = ({ filters, onChange }) => {
+  const active = Object.keys(OPTIONS).filter(
+    name => filters[name] !== noFilters[name],
+  );
+  return active.length === 0 ? null : (
+    <Row wrap>
+      {active.map(name => {
+        const label =
+          OPTIONS[name].find(option => option.value === filters[name])?.label ??
+          formatShortDate(filters.date);
+        return (
+          <Chip
+            key={name}
+            icon="close"
+            label={label}
+            aria-label={`Remove the filter ${label}`}
+            onPress={() => onChange({ ...filters, [name]: noFilters[name] })}
+          />
+        );
+      })}
+    </Row>
+  );
+};
+
+export default ActiveFilters;

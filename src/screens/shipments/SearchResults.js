@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, EmptyState, Loading } from '../../components';
+import { counted } from '../../domain/plural';
+import { space } from '../../theme';
+import ShipmentList from './ShipmentList';
+
+const SearchResults = ({ query, search, onOpen, onClearFilters }) => {
+  const { results, nearNumbers, isCut, isComplete } = search;
+  const [nearQuery, setNearQuery] = useState(null);
+  const rows =
+    results.length === 0 && nearQuery === query ? nearNumbers : results;
+
+  if (rows.length > 0) {
+    return (
+      <ShipmentList
+        rows={rows}
+        view={query}
+        query={query}
+        onOpen={onOpen}
+        footer={
+          isCut ? (
+            <AppText variant="label" center style={styles.cut}>
+              These are the best {results.length}. Add a word to narrow them.
+            </AppText>
+          ) : null
+        }
+      />
+    );
+  }
+  if (!isComplete) {
+    return <Loading label="Searching…" />;
+  }
+
+  const showNear = nearNumbers.length > 0 && {
+    label: `Show ${counted(nearNumbers.length, 'similar number')}`,
+    onPress: () => setNearQuery(query),
+  };
+  const clear = onClearFilters && {
+    label: 'Clear filters',
+    onPress: onClearFilters,
+  };
+  return (
+    <EmptyState
+      icon="magnify"
+      title="No shipment matches"
+      message="Try the last name, the city or any four digits of the number."
+      action={clear || showNear || undefined}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  cut: { paddingTop: space.md },
+});
+
+export default SearchResults;

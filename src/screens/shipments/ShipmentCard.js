@@ -1,0 +1,100 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Card,
+  Icon,
+  LabelValue,
+  Row,
+  StatusChip,
+} from '../../components';
+import { citiesOf } from '../../domain/orders/addresses';
+import { lastName } from '../../domain/orders/names';
+import { colors, space } from '../../theme';
+import { formatShortDate } from '../../utils/dates';
+import Highlighted from './Highlighted';
+
+// Fields that search covers and the card does not otherwise show whole.
+const FIELD_LABELS = {
+  customerName: 'Customer',
+  originAddress: 'From',
+  destAddress: 'To',
+  reference: 'Reference',
+  phone: 'Phone',
+  rollLots: 'Roll lot',
+  loadNumber: 'Load',
+};
+
+const syncLookOf = ({ unsent, onPhone }) => {
+  if (unsent) {
+    return ['cloud-upload-outline', colors.warning, 'Waiting to sync'];
+  }
+  return onPhone
+    ? ['cloud-check-outline', colors.success, 'Synced and ready offline']
+    : ['cloud-download-outline', colors.muted, 'Not on this phone'];
+};
+
+const ShipmentCard = ({ shipment, query, field, near, onOpen, ...sync }) => {
+  const name = lastName(shipment.customerName);
+  const { origin, dest } = citiesOf(shipment);
+  const [icon, color, syncLabel] = syncLookOf(sync);
+  const matchedText = [shipment[field]].flat().join(', ');
+
+  return (
+    <Card
+      training={shipment.source === 'training'}
+      onPress={() => onOpen(shipment)}
+    >
+      <View>
+        <Row spread>
+          <Highlighted
+            variant="title"
+            text={name}
+            query={query}
+            numberOfLines={2}
+            style={styles.shrink}
+          />
+          <StatusChip status={shipment.status} />
+        </Row>
+        <Row gap={space.xs} wrap>
+          <Highlighted text={origin || shipment.originAddress} query={query} />
+          <Icon name="arrow-right" size={16} color={colors.muted} label="to" />
+          <Highlighted text={dest || shipment.destAddress} query={query} />
+        </Row>
+      </View>
+      <Row>
+        <View style={styles.number}>
+          <AppText variant="label">Number</AppText>
+          <Highlighted variant="strong" text={shipment.number} query={query} />
+        </View>
+        <LabelValue
+          grow={3}
+          label="Move date"
+          value={formatShortDate(shipment.moveDate)}
+        />
+        <LabelValue grow={2} label="Items" value={shipment.itemCount} />
+        <Icon name={icon} color={color} label={syncLabel} />
+      </Row>
+      {FIELD_LABELS[field] && matchedText !== name && (
+        <AppText variant="label" numberOfLines={2}>
+          {FIELD_LABELS[field]}:{' '}
+          <Highlighted variant="labelStrong" text={matchedText} query={query} />
+        </AppText>
+      )}
+      {(near || !sync.onPhone) && (
+        <Row wrap>
+          {near && <StatusChip tone="warning" label="Near match" />}
+          {!sync.onPhone && (
+            <AppText variant="label">Open it online to use it offline</AppText>
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
+  number: { flex: 5 },
+});
+
+export default ShipmentCard;

@@ -1,0 +1,38 @@
+import { Notice, PillButton, TextField, useForm } from '../../components';
+import { isBrowser } from '../../device/appInfo';
+import { signInSchema } from '../../domain/accounts/signIn';
+import { signIn, useSession } from '../../store/session';
+
+const schema = signInSchema({ allowHttp: __DEV__ });
+
+const SignInForm = ({ last }) => {
+  const { notice } = useSession();
+  const form = useForm(schema, last);
+  const submit = form.submit(signIn);
+
+  return (
+    <>
+      {notice ? <Notice tone="warning" message={notice} /> : null}
+      <TextField
+        label="Work e-mail"
+        kind="email"
+        onSubmit={submit}
+        {...form.field('email')}
+      />
+      {/* A browser can only use the server that it was loaded from. */}
+      {!isBrowser && (
+        <TextField
+          label="Carrier’s server"
+          kind="plain"
+          placeholder="moves.example.com"
+          hint="You can paste your invite link here."
+          onSubmit={submit}
+          {...form.field('serverUrl')}
+        />
+      )}
+      <PillButton label="Sign in" onPress={submit} />
+    </>
+  );
+};
+
+export default SignInForm;

@@ -1,0 +1,18 @@
+import { newId } from '../../domain/ids.js';
+import {
+  changedOrderEdits,
+  deleteOrderEdits,
+  newOrderEdits,
+} from '../../domain/orders/orders.js';
+
+export const createOrder = async (workspace, order) => {
+  const id = newId();
+  await workspace.save(id, () => newOrderEdits(id, order));
+  return id;
+};
+
+export const changeOrder = (workspace, shipmentId, before, order) =>
+  workspace.save(shipmentId, job => changedOrderEdits(job, before, order));
+
+export const deleteOrder = (workspace, shipmentId) =>
+  workspace.save(shipmentId, deleteOrderEdits);
