@@ -1,0 +1,116 @@
+import { compact } from '../../src/domain/search/text.js';
+
+const LONGEST_HEADER = 200;
+
+/** "Order #", "order_no" and "ORDERNUMBER" all give "ordernumber". */
+const headerKey = header =>
+  compact(header.slice(0, LONGEST_HEADER).replace(/#|№|n[°º]/gi, 'number'))
+    .replace(/(no|nr|nbr|num)$/, 'number')
+    .replace(/addr(?!ess)/, 'address')
+    .replace(/^cust(?!om)/, 'customer')
+    .replace(/dest(?!in)/, 'destination')
+    .replace(/orig(?!in)/, 'origin')
+    .replace(/^ref(?!er)/, 'reference');
+
+const withoutRemark = header => header.replace(/[([].*/s, '');
+
+export const names = list => list.split(',').map(name => name.trim());
+
+/** Each of `owners` before each of `parts`: "origin zip", "pickup zip"… */
+export const combined = (owners, parts) =>
+  names(owners).flatMap(owner => names(parts).map(part => `${owner} ${part}`));
+
+const ADDRESS_PARTS = {
+  Street:
+    'address, full address, street, street address, address 1, address line 1, street 1',
+  Unit: 'address 2, address line 2, street 2, unit, apt',
+  City: 'city, town, city state',
+  State: 'state, province, state province, st',
+  Postcode: 'zip, zip code, postcode, postal code, postal, zip postal code',
+  Country: 'country',
+};
+const ENDS = {
+  origin: 'origin, pickup, from, moving from, move from, ship from, loading',
+  dest: 'destination, delivery, to, moving to, move to, ship to, deliver to, drop off, unloading',
+};
+
+/** Columns for both addresses, whether in one cell or spread over several. */
+export const addressColumns = Object.fromEntries(
+  Object.entries(ENDS).flatMap(([end, owners]) =>
+    Object.entries(ADDRESS_PARTS).map(([part, words]) => [
+      end + part,
+      [
+        ...combined(owners, words),
+        ...combined(words, owners),
+        ...(part === 'Street'
+          ? [...names(owners), ...combined(owners, 'location')]
+          : []),
+      ],
+    ]),
+  ),
+);
+
+export const addressParts = end =>
+  Object.keys(ADDRESS_PARTS).map(part => end + part);
+
+// A spreadsheet drops the zero that starts these states' ZIP codes.
+const ZERO_ZIP_STATES = /^(ct|ma|me|nh|nj|pr|ri|vt)$/i;
+
+/** The address at one end of a row, or undefined when no column holds it. */
+export function addressOf(cells, end) {
+  const parts = addressParts(end).map(part => cells[part]);
+  if (parts.every(part => part === undefined)) {
+    return undefined;
+  }
+  const [street, unit, city, state, postcode, country] = parts.map(
+    part => part ?? '',
+  );
+  const zip = ZERO_ZIP_STATES.test(state)
+    ? postcode.replace(/^\d{4}$/, '0$&')
+    : postcode;
+  // Some exports give the whole address and repeat its city beside it.
+  const lastParts = street
+    .toLowerCase()
+    .split(/[,\n] */)
+    .slice(1);
+  if (
+    city &&
+    lastParts.some(part => part === city.toLowerCase()) &&
+    street.includes(zip)
+  ) {
+    return street;
+  }
+  return [street, unit, city, `${state} ${zip}`.trim(), country]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/**
+ * Gives a function from a header row to `{ positions, repeated }`. `columns`
+ * lists each column's names, and an earlier name wins over a later one.
+ */
+export function createHeaderMatcher(columns) {
+  const keysByColumn = Object.entries(columns).map(([column, headers]) => [
+    column,
+    headers.map(headerKey),
+  ]);
+  return headers => {
+    const keys = headers.map(headerKey);
+    const bareKeys = headers.map(header => headerKey(withoutRemark(header)));
+    const positions = {};
+    let repeated;
+    for (const [column, known] of keysByColumn) {
+      const key = known.find(
+        each => keys.includes(each) || bareKeys.includes(each),
+      );
+      if (key) {
+        const at = (keys.includes(key) ? keys : bareKeys).indexOf(key);
+        positions[column] = at;
+        if (keys.lastIndexOf(keys[at]) !== at) {
+          repeated = headers[at];
+        }
+      }
+    }
+    return { positions, repeated };
+  };
+}

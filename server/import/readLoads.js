@@ -1,0 +1,49 @@
+import { limits } from '../../src/domain/limits.js';
+import { requiredText, text } from '../../src/domain/records/fields.js';
+import { addressColumns, addressOf, combined, names } from './readHeaders.js';
+import { email, readRows, unrounded } from './readRows.js';
+
+const layout = {
+  columns: {
+    loadNumber: [
+      ...combined('load, trip', 'number'),
+      ...names('load, trip, number'),
+    ],
+    loadId: names('load id, trip id, id'),
+    driverEmail: [
+      ...combined('driver, drivers, van operator', 'email, email address'),
+      ...names('email, email address, assigned to, driver'),
+    ],
+    ...addressColumns,
+    pickupDate: [
+      ...combined('pickup, load, loading, ship, move, start', 'date'),
+      'date',
+    ],
+  },
+  required: [{ header: 'Load #', anyOf: ['loadNumber', 'loadId'] }],
+  fields: {
+    loadId: ['Load id', unrounded(text(limits.code))],
+    loadNumber: [
+      'Load number',
+      unrounded(requiredText('This is empty', limits.code)),
+    ],
+    driverEmail: ['Driver e-mail', email],
+    origin: ['Origin', text(limits.address)],
+    destination: ['Destination', text(limits.address)],
+    pickupDate: ['Pickup date', text()],
+  },
+  keyField: 'loadId',
+  dateField: 'pickupDate',
+  toRow: cells => ({
+    loadId: cells.loadId || cells.loadNumber || '',
+    loadNumber: cells.loadNumber ?? cells.loadId,
+    driverEmail: cells.driverEmail || undefined,
+    origin: addressOf(cells, 'origin') || undefined,
+    destination: addressOf(cells, 'dest') || undefined,
+    pickupDate: cells.pickupDate || undefined,
+  }),
+};
+
+/** Loads from a CSV or TSV file. Empty optional cells are left out of a row. */
+export const readLoadFile = (buffer, { dateOrder } = {}) =>
+  readRows(buffer, layout, dateOrder);
