@@ -5,6 +5,7 @@ import {
   DIRECTIONS,
   KNOWN_CITIES,
   NUMBERED_ROADS,
+  NUMBER_WORDS,
   RARE_STREET_TYPES,
   REGIONS,
   REGIONS_THAT_ARE_CITIES,
@@ -27,6 +28,9 @@ const textOf = tokens => tokens.map(token => token.text).join(' ');
 function tokenise(address) {
   return (address ?? '')
     .slice(0, LONGEST_ADDRESS)
+    .replace(/ comma /gi, ', ')
+    .replace(/\b\d( \d){4}\b/, digits => digits.replace(/ /g, ''))
+    .replace(/,[^,\d]{1,30} (county|parish)(?=,)/i, '')
     .replace(PHONE, '')
     .replace(/\([^()]*\)/g, ' ')
     .replace(/\b([A-Z]{2})(\d{5})\b/g, '$1 $2')
@@ -64,6 +68,12 @@ function skipUnit(tokens, at) {
   if (UNITS.has(token.key) && next && (hasDigit(next) || !next.key[1])) {
     return at + 2;
   }
+  if (UNITS.has(token.key) && NUMBER_WORDS.has(next?.key)) {
+    const end = tokens.findIndex(
+      (word, index) => index > at && !NUMBER_WORDS.has(word.key),
+    );
+    return end < 0 ? tokens.length : end;
+  }
   if (next?.key === 'floor' || (UNITS.has(token.key) && UNITS.has(next?.key))) {
     return at + 1;
   }
@@ -91,7 +101,7 @@ function skipStreetTail(tokens, from) {
     const ambiguous = COMPASS_WORDS.has(key) || key === 'st';
     const trails = ambiguous
       ? !startsCity(tokens, at)
-      : DIRECTIONS.has(key) || STREET_WORDS.has(key);
+      : DIRECTIONS.has(key) || STREET_WORDS.has(key) || key === 'in';
     const next = trails ? at + 1 : skipUnit(tokens, at);
     if (next === at) {
       break;
@@ -204,7 +214,19 @@ function withoutRegion(tokens) {
   return stays ? place : rest;
 }
 
-const parse = address => splitAtCity(withoutRegion(tokenise(address)));
+/** A state with its ZIP code ends the address; a note may follow. */
+function untilZip(tokens) {
+  const zip = tokens.findIndex(
+    (token, at) =>
+      at > 1 &&
+      /^(\d{5}|\d{9})$/.test(token.key) &&
+      REGIONS.has(tokens[at - 1].key),
+  );
+  return zip < 0 ? tokens : tokens.slice(0, zip + 1);
+}
+
+const parse = address =>
+  splitAtCity(withoutRegion(untilZip(tokenise(address))));
 
 /** Dictation gives "austin" and labels give "AUSTIN"; mixed case is kept. */
 function tidyCase(name) {

@@ -16,6 +16,7 @@ const COMPANY_WORDS = wordSet(`inc incorporated llc llp lp ltd limited plc pllc
   insurance agency university college school academy hospital clinic dental
   medical foundation institute museum library department office offices studio
   studios labs supply restaurant cafe bakery hotel center centre trust estate
+  software electric plumbing auto market store shop law
   firm manufacturing construction furniture motors of`);
 // Surnames as well: "Charlotte Church" is a person, "First Baptist Church" is not.
 const LONG_NAME_ENDINGS = wordSet('church bank temple');
@@ -73,7 +74,7 @@ function surnamesOf(text) {
 /** The name that a card shows: a person's surname, or a company's whole name. */
 export function lastName(customerName) {
   const whole = (customerName ?? '').replace(/\s+/g, ' ').trim();
-  const name = whole.replace(/ ?\([^()]*\)| c\/o .*/gi, '').trim() || whole;
+  const name = whole.replace(/ ?\([^()]*\)| (c\/o|-) .*/gi, '').trim() || whole;
   const words = wordsIn(name);
   if (isCompany(words)) {
     return name;

@@ -23,7 +23,9 @@ export const REGION_NAMES = new Map(
 export const REGIONS = new Set([
   ...REGION_NAMES.keys(),
   ...REGION_NAMES.values(),
-  ...phrases('newfoundland, calif, fla, mass, tex, ariz, ae, ap, aa'),
+  ...phrases(`newfoundland, ala, ariz, ark, calif, colo, conn, fla, ill, ind, kan,
+  mass, mich, minn, miss, mont, neb, nev, okla, ore, penn, tenn, tex, wash, wis,
+  wyo, ont, ae, ap, aa`),
 ]);
 
 export const REGIONS_THAT_ARE_CITIES = new Set(
@@ -32,7 +34,8 @@ export const REGIONS_THAT_ARE_CITIES = new Set(
 
 export const COUNTRIES = new Set(
   phrases(`us, usa, united states, united states of america, canada, uk,
-  united kingdom`),
+  united kingdom, england, scotland, ireland, germany, france, spain, italy,
+  netherlands, switzerland, japan, australia`),
 );
 
 /** Words that end a street's name, by their postal abbreviations. */
@@ -55,6 +58,11 @@ export const NUMBERED_ROADS = wordSet('highway hwy route rte rt fm cr sr rr');
 
 export const UNITS = wordSet(`apt apartment unit suite ste floor fl flr bldg
   building room rm lot space spc trlr box pmb number no`);
+
+export const NUMBER_WORDS =
+  wordSet(`one two three four five six seven eight nine
+  ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen
+  twenty thirty forty fifty sixty seventy eighty ninety hundred`);
 
 export const DIRECTIONS = wordSet(`n s e w ne nw se sw northeast northwest
   southeast southwest`);

@@ -1,4 +1,5 @@
 const SPELLINGS = {
+  mps: 'ms',
   sch: 's',
   tch: 'C',
   chr: 'kr',
@@ -34,6 +35,9 @@ const OPENINGS = {
   pf: 'f',
   gh: 'g',
   nguy: 'wi',
+  newy: 'wi',
+  nw: 'w',
+  x: 's',
   mac: 'mc',
   sea: 'sha',
 };
