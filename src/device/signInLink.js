@@ -2,8 +2,8 @@ import { Linking } from 'react-native';
 
 export const redirectUri = 'movinginventory://signed-in';
 
-// The system repeats the launch link for as long as the app runs.
-let usedLaunchLink = null;
+// getInitialURL repeats a link for as long as the app runs.
+const received = new Set();
 
 export async function openSignInPage(url) {
   await Linking.openURL(url);
@@ -25,14 +25,14 @@ function readParams(url) {
 export function watchSignInLink(listener) {
   let watching = true;
   const receive = url => {
+    received.add(url);
     const params = readParams(url);
     if (params) {
       listener(params);
     }
   };
   Linking.getInitialURL().then(url => {
-    if (watching && url !== usedLaunchLink) {
-      usedLaunchLink = url;
+    if (watching && !received.has(url)) {
       receive(url);
     }
   });

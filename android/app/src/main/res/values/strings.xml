@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">MovingInventory</string>
+    <string name="app_name">Moving Inventory</string>
 </resources>
