@@ -57,6 +57,37 @@ const deny = span =>
     }
   });
 
+// "scratch-free" and "scratches: none"
+const denyBefore = (tokens, at) => {
+  const from = tokens[at - 1]?.kind === 'link' ? at - 2 : at - 1;
+  if (tokens[from]?.kind === 'condition') {
+    deny(tokens.slice(from, at + 1));
+  }
+};
+
+// "not on the side" and "no legs" name no damaged spot, and "no top scratches" no damage.
+const denyPlace = (tokens, at) => {
+  let end = at;
+  for (
+    let next = at + 1;
+    next <= at + reach &&
+    ['link', 'article', 'location'].includes(tokens[next]?.kind);
+    next += 1
+  ) {
+    end = tokens[next].kind === 'location' ? next : end;
+  }
+  const after = tokens[end + 1];
+  if (
+    end > at &&
+    after?.kind === 'condition' &&
+    /(s|damage)$/.test(after.text)
+  ) {
+    deny(tokens.slice(at, end + 2));
+  } else {
+    tokens.slice(at, end + 1).forEach(token => (token.kind = 'other'));
+  }
+};
+
 /** Marks the conditions that the line says are absent. */
 export const markDenials = tokens =>
   tokens.forEach((token, at) => {
@@ -65,11 +96,12 @@ export const markDenials = tokens =>
       token.kind = 'other';
       if (first >= 0) {
         deny(tokens.slice(at, endOfList(tokens, first) + 1));
+      } else if (token.text === 'none') {
+        denyBefore(tokens, at);
+      } else {
+        denyPlace(tokens, at);
       }
-    } else if (/^free$/.test(token.text)) {
-      const from = tokens[at - 1]?.kind === 'link' ? at - 2 : at - 1;
-      if (tokens[from]?.kind === 'condition') {
-        deny(tokens.slice(from, at + 1));
-      }
+    } else if (token.text === 'free') {
+      denyBefore(tokens, at);
     }
   });

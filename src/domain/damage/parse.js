@@ -10,6 +10,7 @@ const distinctValues = terms => [
 // "top and left side" is two spots; "top, left, front" is one. Numbers stay as the crew wrote them.
 const splitSpots = where => {
   const spots = [];
+  const isList = where.some((term, at) => at > 0 && term.afterAnd);
   let spot;
   for (const term of where) {
     const contradicts =
@@ -20,7 +21,7 @@ const splitSpots = where => {
       !spot ||
       term.separator === 'and' ||
       contradicts ||
-      (term.separator === 'comma' && spot.part)
+      (term.separator === 'comma' && (spot.part || isList))
     ) {
       spot = { terms: [], values: new Set() };
       spots.push(spot);

@@ -13,6 +13,7 @@ export const isPart = term =>
 const readTerms = tokens => {
   const terms = [];
   let separator = 'stop';
+  let afterAnd = false;
   let links = [];
   let loose = [];
   const giveToLast = () => {
@@ -32,14 +33,17 @@ const readTerms = tokens => {
       terms.push({
         ...token,
         separator,
+        afterAnd,
         links,
         words: token.noted ? [...loose, token] : loose,
       });
       separator = undefined;
+      afterAnd = false;
       links = [];
       loose = [];
     } else if (token.kind in strength) {
       giveToLast();
+      afterAnd ||= token.kind === 'and';
       separator =
         strength[token.kind] > strength[separator] ? token.kind : separator;
       links = [];
@@ -145,6 +149,20 @@ const absorb = (phrase, next) => {
   next.where.forEach(term => phrase.where.push(term));
 };
 
+// Whether half a phrase is the start of what follows it, as "CH" is in "SC 10 CH, D 5".
+const leadsInto = (half, next) => {
+  if (!next || next.separator === 'stop' || standsAlone(next)) {
+    return false;
+  }
+  if (next.whatFirst !== half.whatFirst) {
+    return !isWhole(next);
+  }
+  return (
+    !half.separator ||
+    (isWhole(next) && strength[next.separator] < strength[half.separator])
+  );
+};
+
 // Whether two neighbours speak of one thing: "scratched | and dented top", "top | and side rubbed".
 const belongTogether = (phrase, next, afterNext) => {
   if (standsAlone(next) && phrase.what.length > 0) {
@@ -164,16 +182,7 @@ const belongTogether = (phrase, next, afterNext) => {
     return false;
   }
   const continues = next.whatFirst !== phrase.whatFirst || !next.separator;
-  const wantedByNext =
-    afterNext &&
-    ((afterNext.whatFirst === next.whatFirst &&
-      isWhole(afterNext) &&
-      strength[afterNext.separator] < strength[next.separator]) ||
-      (afterNext.whatFirst !== next.whatFirst &&
-        !isWhole(afterNext) &&
-        afterNext.separator !== 'stop' &&
-        !standsAlone(afterNext)));
-  return continues && !wantedByNext;
+  return continues && !leadsInto(next, afterNext);
 };
 
 /** Pairs each condition with its locations. `loose` holds the words of a line with neither. */

@@ -138,7 +138,7 @@ const settleWords = tokens =>
     }
   });
 
-// A number counts things in "2 scratches", "one deep chip" and "two broken legs".
+// A number counts things in "2 scratches", "one deep chip" and "two broken legs", and names one in "drawer 2".
 const markCounts = tokens => {
   const before = neighbours(
     tokens,
@@ -161,7 +161,13 @@ const markCounts = tokens => {
         !/^(so|be)$/.test(before[at].text) &&
         !(next.kind === 'condition' && next.text.endsWith('s'))) ||
       (inList && !next.text.endsWith('s'));
-    if (!locationsByNumber.has(token.value) || (countsNext && !inShorthand)) {
+    const namesOne = /^(drawer|shelf|door|leg|number|#)$/.test(
+      tokens[at - 1]?.text,
+    );
+    if (
+      !locationsByNumber.has(token.value) ||
+      ((countsNext || namesOne) && !inShorthand)
+    ) {
       token.kind = 'other';
     }
   });

@@ -68,8 +68,8 @@ const uncodedParts = `glass mirror lid cushion cushions fabric upholstery frame 
 
 const grammar = {
   and: 'and & + or nor as_well_as',
-  comma: ', /',
-  stop: '; ! ? but however also plus then another except just only though although while',
+  comma: ', / comma',
+  stop: '; ! ? period full_stop but however also plus then another except just only though although while',
   not: 'no not non never without none neither isnt arent wasnt doesnt dont cant didnt hasnt free_of free_from zero',
   link: `on at in to of along across near by around is are was were has have had with shows looks
     its it there theres got been : - – — ( ) . " ' #`,
@@ -87,10 +87,43 @@ const allMeanings = (table, toMeaning) =>
     meaningsOf(text, toMeaning(key)),
   );
 
+// Slips of the thumb: a letter dropped, doubled or swapped. A changed letter is left alone,
+// since it often makes another word ("rubber", "burner", "stairs").
+const realWords = ['peeing', 'soled'];
+const slipsOf = word =>
+  [...word.slice(1)]
+    .flatMap((letter, at) => {
+      const [before, after] = [word.slice(0, at + 1), word.slice(at + 2)];
+      return [
+        before + after,
+        before + letter + letter + after,
+        before + after.slice(0, 1) + letter + after.slice(1),
+      ];
+    })
+    .filter(slip => !realWords.includes(slip));
+const withSlips = table =>
+  Object.fromEntries(
+    Object.entries(table).map(([key, text]) => [
+      key,
+      list(text)
+        .slice(0, 3)
+        .filter(word => word.length > 5)
+        .flatMap(slipsOf)
+        .concat(text)
+        .join(' '),
+    ]),
+  );
+
 /** What each word or phrase can mean, before its neighbours are considered. */
 export const meanings = new Map([
-  ...allMeanings(conditionForms, value => ({ kind: 'condition', value })),
-  ...allMeanings(locationForms, value => ({ kind: 'location', value })),
+  ...allMeanings(withSlips(conditionForms), value => ({
+    kind: 'condition',
+    value,
+  })),
+  ...allMeanings(withSlips(locationForms), value => ({
+    kind: 'location',
+    value,
+  })),
   ...allMeanings(grammar, kind => ({ kind })),
   ...meaningsOf(uncodedFaults, { kind: 'condition', noted: true }),
   ...meaningsOf(uncodedParts, { kind: 'location', noted: true }),
