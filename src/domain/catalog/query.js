@@ -14,7 +14,17 @@ const mostWords = 12;
 
 // How well a term stands for a typed word, where the word itself counts 1.
 const likeness = { near: 0.85, prefix: 0.85, longerWord: 0.5, typo: 0.8 };
-const weights = { describer: 0.35, number: 0.5, aside: 0.45 };
+const weights = { describer: 0.35, number: 0.5, screenSize: 0.9, aside: 0.45 };
+
+const weightOf = (term, termBefore = 'none', isScreen) => {
+  if (isNumber(term)) {
+    return isScreen ? weights.screenSize : weights.number;
+  }
+  const isCounted =
+    isNumber(termBefore) &&
+    /^(door|drawer|cushion|seat|seater|shelf|tier|leg)$/.test(term);
+  return isCounted || describers.has(term) ? weights.describer : 1;
+};
 
 const splitCompound = ({ postings }, word) => {
   for (let cut = word.length - 3; cut >= 2; cut -= 1) {
@@ -26,7 +36,23 @@ const splitCompound = ({ postings }, word) => {
   return undefined;
 };
 
-const numberMatches = ({ ranges }, term) => {
+// Crews call a carton by its volume alone: "4.5 cube", "3 cu ft".
+const nameCarton = words => {
+  const isVolume = word => /^(cubes?|cu|cubic|cuft|cf)$/.test(word);
+  const saysNothingElse = word =>
+    isVolume(word) ||
+    isNumber(word) ||
+    fillers.has(word) ||
+    describers.has(word) ||
+    /^f(oo|ee)t$/.test(word);
+  return words.some(isVolume) &&
+    words.some(isNumber) &&
+    words.every(saysNothingElse)
+    ? ['carton', ...words.filter(isNumber)]
+    : words;
+};
+
+const numberMatches = (ranges, term) => {
   const size = Number(term);
   const inRange = ranges.filter(({ from, to }) => size >= from && size <= to);
   return new Map([[term, 1], ...inRange.map(range => [range.term, 1])]);
@@ -38,8 +64,11 @@ const wordMatches = (vocabulary, term, unfinished) => {
   const isKnown = vocabulary.postings.has(term);
   if (unfinished || (!isKnown && term.length > 2 && !describers.has(term))) {
     const prefix = unfinished ?? term;
+    // "bed" is a piece already, where "dress" is most likely on its way to "dresser".
     const base =
-      isKnown && prefix.length > 2 ? likeness.longerWord : likeness.prefix;
+      vocabulary.wholeNames.has(term) && prefix.length > 2
+        ? likeness.longerWord
+        : likeness.prefix;
     for (const longer of termsStartingWith(vocabulary, prefix)) {
       matches.set(longer, base + (0.1 * prefix.length) / longer.length);
     }
@@ -53,15 +82,16 @@ const wordMatches = (vocabulary, term, unfinished) => {
 /** Reads text into wanted words: { matches: Map of term to likeness, weight, isHead }. */
 export const readQuery = (vocabulary, findTypos, text) => {
   const start = text.trimStart().slice(0, mostCharacters);
-  const words = joinSpokenNumbers(splitWords(start)).slice(0, mostWords);
+  const words = nameCarton(
+    joinSpokenNumbers(splitWords(start)).slice(0, mostWords),
+  );
+  const isScreen = words.some(word =>
+    /^(tvs?|televisions?|screen|inch|inches|in)$/.test(word),
+  );
   const wanted = [];
   let isAside = false;
   const want = (term, matches) => {
-    const weight = isNumber(term)
-      ? weights.number
-      : describers.has(term)
-        ? weights.describer
-        : 1;
+    const weight = weightOf(term, wanted[wanted.length - 1]?.term, isScreen);
     if (!wanted.some(earlier => earlier.term === term)) {
       wanted.push({
         term,
@@ -80,12 +110,19 @@ export const readQuery = (vocabulary, findTypos, text) => {
       wanted.length > 0 &&
       /^(with|w|without|from|incl|including)$/.test(word) &&
       !unfinished;
+    // A "2 pc" sectional has two pieces and is no computer.
+    if (word === 'pc' && at > 0 && isNumber(words[at - 1])) {
+      return;
+    }
     if (fillers.has(word) && unfinished && wanted.length === 0) {
       want(word, wordMatches(vocabulary, word, unfinished));
     }
     termsOf(word).forEach((term, place) => {
       if (isNumber(term) && isNumber(word)) {
-        return want(term, numberMatches(vocabulary, term));
+        return want(
+          term,
+          numberMatches(isScreen ? vocabulary.ranges : [], term),
+        );
       }
       const matches = wordMatches(
         vocabulary,
@@ -95,16 +132,18 @@ export const readQuery = (vocabulary, findTypos, text) => {
       if (matches.size > 0 || term.length < 4 || describers.has(term)) {
         return want(term, matches);
       }
-      const parts = splitCompound(vocabulary, word);
-      if (parts) {
-        return parts.forEach(part => want(part, wordMatches(vocabulary, part)));
-      }
-      return want(
-        term,
-        new Map(
-          findTypos(term).map(([meant, fit]) => [meant, fit * likeness.typo]),
-        ),
+      const typos = findTypos(term);
+      // "labtop" is nearer to "laptop" than to "lab top".
+      const isSlip = typos.some(
+        ([meant, fit]) => fit > 0.8 && meant.length >= term.length,
       );
+      const parts = !isSlip && splitCompound(vocabulary, word);
+      return parts
+        ? parts.forEach(part => want(part, wordMatches(vocabulary, part)))
+        : want(
+            term,
+            new Map(typos.map(([meant, fit]) => [meant, fit * likeness.typo])),
+          );
     });
 
     // "book case" also asks for "bookcase", and both words count as found in it.
@@ -113,7 +152,7 @@ export const readQuery = (vocabulary, findTypos, text) => {
     if (compound && wanted.length > 1 && !fillers.has(word)) {
       const joined =
         unfinished && word.length > 1
-          ? termsStartingWith(vocabulary, compound)
+          ? [compound, ...termsStartingWith(vocabulary, words[at - 1] + word)]
           : [compound];
       for (const term of joined.filter(each => vocabulary.postings.has(each))) {
         wanted

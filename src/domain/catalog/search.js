@@ -3,16 +3,18 @@ import { createTypoFinder } from './typos.js';
 import { buildVocabulary } from './vocabulary.js';
 
 const mostResults = 30;
-const weakestShare = 0.45;
+const weakestShare = 0.5;
 
 // An entry's score is the share of the query that it holds anywhere, plus its best single phrase.
+// `kind` goes to entries named for the thing asked for: a "cabinet" before a "bedside cabinet".
 const points = {
   entry: 3,
   phrase: 1.5,
   wholePhrase: 1.5,
   head: 0.7,
   anyHead: 0.3,
-  name: 0.12,
+  name: 0.15,
+  kind: 0.4,
   common: 0.45,
 };
 
@@ -31,6 +33,7 @@ const rank = (vocabulary, entries, wanted) => {
   const phraseShare = new Float32Array(owners.length);
   const phraseFound = new Float32Array(owners.length);
   const headPoints = new Float32Array(owners.length);
+  const kindPoints = new Float32Array(entries.length);
   const touched = [];
   const weights = wanted.map(word => word.weight * rarity(vocabulary, word));
   const total = weights.reduce((sum, weight) => sum + weight, 0);
@@ -63,6 +66,9 @@ const rank = (vocabulary, entries, wanted) => {
           headValue * likeness > headPoints[phrase]
         ) {
           headPoints[phrase] = headValue * likeness;
+          if (isName[phrase]) {
+            kindPoints[owners[phrase]] = points.kind * likeness * weight;
+          }
         }
       }
     });
@@ -82,6 +88,7 @@ const rank = (vocabulary, entries, wanted) => {
         (whole < 1 ? whole : 1) *
         (0.5 + phraseShare[phrase] / 2) +
       headPoints[phrase] +
+      kindPoints[owner] +
       (isName[phrase] ? points.name : 0) +
       points.common * vocabulary.commonness[owner];
     if (scores[owner] === 0) {

@@ -55,6 +55,10 @@ export const createTypoFinder = terms => {
         term.length >= word.length &&
         (isSwap(word, term) || isSkeleton(word, term)),
     );
+    const firstTwoSwapped = word[1] + word[0] + word.slice(2);
+    if (termsByPair.get(`^${word[1]}`)?.includes(firstTwoSwapped)) {
+      slips.push(firstTwoSwapped);
+    }
     if (slips.length > 0) {
       return slips.map(term => [term, term.length === word.length ? 1 : 0.85]);
     }

@@ -13,6 +13,7 @@ export const buildVocabulary = entries => {
   const postings = new Map();
   const phrases = { owners: [], lengths: [], heads: [], isName: [] };
   const ranges = [];
+  const wholeNames = new Set();
   const knownWords = new Map();
 
   const termsIn = text => {
@@ -39,6 +40,9 @@ export const buildVocabulary = entries => {
         list.push(phrase);
       }
     }
+    if (naming.length === 1) {
+      wholeNames.add(naming[0]);
+    }
     phrases.owners.push(owner);
     phrases.lengths.push(terms.length);
     phrases.heads.push(naming[naming.length - 1]);
@@ -62,6 +66,7 @@ export const buildVocabulary = entries => {
     postings,
     phrases,
     ranges,
+    wholeNames,
     sortedTerms: [...postings.keys()].filter(term => !isNumber(term)).sort(),
     commonness: entries.map(({ id }) => commonness.get(id) ?? 0),
   };

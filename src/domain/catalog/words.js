@@ -1,3 +1,4 @@
+import { fold } from '../search/text.js';
 import { abbreviations, fillers } from './data/wording.js';
 
 const irregular = new Map([
@@ -32,14 +33,10 @@ export const isNumber = word => word[0] <= '9';
 
 /** Lower-case words and numbers, without accents or signs. "O/S" is one word and "3.0" is 3. */
 export const splitWords = text => {
-  let plain = text.toLowerCase();
-  if (/[^a-z ,]/.test(plain)) {
-    plain = plain
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f'’]/g, '')
-      .replace(/\b([a-z])[/.]([a-z])\b/g, '$1$2')
-      .replace(/(\d)\.0\b/g, '$1');
-  }
+  const plain = fold(text)
+    .replace(/\b(cu|cubic) cap\b/, '$1')
+    .replace(/\b([a-z])[/.]([a-z])\b/g, '$1$2')
+    .replace(/(\d)\.0\b/g, '$1');
   return plain.match(/\d+(?:\.\d+)?|[a-z\u0370-\u1fff\u3040-\ud7ff]+/g) ?? [];
 };
 

@@ -6,6 +6,7 @@ Bed, California king | 75 | cal king bed, western king | parts: bed
 Bed, canopy | 80 | four poster bed, 4 post bed, poster bed | parts: headboard, footboard, rails, posts, mattress, box spring
 Bed, sleigh | 75 | scroll bed | parts: bed
 Bed, platform | 50 | low bed, slat bed | parts: headboard, platform, rails, slats, mattress
+Bed, divan | 55 | divan base | parts: base, mattress, headboard
 Bed, adjustable | 60 | adjustable base, power bed, electric bed, sleep number | parts: base, mattress, headboard
 Bed, storage | 70 | captain's bed, bed with drawers, ottoman bed | parts: headboard, footboard, drawer base, slats, mattress
 Bed, water | 40 | waterbed, waterbed base | parts: headboard, frame, pedestal, bladder
@@ -41,14 +42,15 @@ Dresser, single | 25 | small dresser, 3 drawer dresser, 4 drawer dresser
 Dresser, triple | 50 | large dresser, 9 drawer dresser
 Dresser, with mirror | 50 | mirrored dresser | parts: dresser, mirror, mirror supports
 Chest of drawers | 25 | chest, drawers, tallboy, tall dresser, 5 drawer chest, chiffonier, bureau | short: Chest
-Chest, highboy | 35 | chest on chest, gentleman's chest, door chest
+Chest, highboy | 35 | stacked chest, gentleman's chest, door chest
 Chest, bachelor | 12 | small chest, 3 drawer chest
 Chest, lingerie | 12 | semainier, narrow chest
+Chest, media | 20 | TV chest, TV dresser
 Chest, cedar | 15 | hope chest, blanket chest, dowry chest | icon: treasure-chest
 Nightstand | 5 | night table, bedside table, night stand, bedside cabinet, bedside chest | icon: dresser-outline
-Armoire | 45 | wardrobe, large wardrobe, wardrobe cabinet, clothes cupboard, linen press | icon: wardrobe
+Armoire | 45 | wardrobe, large wardrobe, double wardrobe, 2 door wardrobe, 3 door wardrobe, wardrobe cabinet, clothes cupboard, linen press | icon: wardrobe
 Wardrobe, small | 22 | chifforobe, single wardrobe, portable closet, small armoire | icon: wardrobe
-Armoire, jewelry | 6 | jewelry chest, jewelry cabinet, jewelry stand
+Armoire, jewelry | 6 | jewelry chest, jewelry cabinet, jewelry stand | short: Jewelry chest
 Jewelry box | 1 | jewel case, watch box, jewelry | value
 Vanity | 18 | dressing table, makeup table, vanity dresser, vanity table
 Bench, vanity | 3 | vanity stool, vanity chair, dressing stool
@@ -56,25 +58,29 @@ Bench, bedroom | 8 | bed bench, end of bed bench | short: Bench
 Chair, boudoir | 10 | bedroom chair | icon: seat
 Mirror, dresser | 6 | bureau mirror, vanity mirror | icon: mirror
 Mirror, floor | 7 | cheval mirror, full length mirror, standing mirror | short: Floor mirror; icon: mirror
-Valet stand | 3 | clothes valet, suit stand, trouser press
+Valet stand | 3 | clothes valet, suit stand
+Trouser press | 3 | pants press
 Washstand | 10 | dry sink, basin stand
 Bed steps | 3 | bedside steps
-Bedding | 4 | comforter, duvet, quilt, blankets, pillows, linens
+Bedding | 4 | comforter, duvet, quilt, blankets, linens
+Pillows | 3 | bed pillows, bolster
 # Storage | Closet | hanger
 Rack, shoe | 4 | shoe shelf, shoe organizer, shoe tower | short: Shoe rack
 Rack, garment | 6 | clothes rack, clothing rail, rolling rack | short: Clothes rack
-Closet organizer | 15 | closet system, closet shelves
-Drawers, plastic | 6 | plastic drawer unit, storage tower, rolling drawers
+Closet organizer | 15 | closet system, closet shelves | short: Organizer
+Drawers, plastic | 6 | plastic drawer unit, storage tower, rolling drawers | short: Plastic drawers
 Bin, under-bed | 3 | underbed storage, underbed drawer
 Garment bag | 3 | suit bag, hanging clothes
 Fur coat | 2 | furs, mink, stole | value
-Wedding dress, boxed | 3 | bridal gown, wedding gown | value
+Wedding gown, boxed | 3 | bridal gown, wedding dress | value
 Hat box | 2 | hatbox
 Rack, luggage | 2 | suitcase stand
 # Storage | Closet | bag-suitcase
 Suitcase | 5 | luggage, large suitcase, valise, travel bag
-Suitcase, carry-on | 2 | small suitcase, roller bag, overnight bag, briefcase
+Suitcase, carry-on | 2 | small suitcase, roller bag, overnight bag | short: Carry-on
+Briefcase | 1 | attache case, laptop bag
 Bag, duffel | 4 | duffle bag, sea bag, gym bag, kit bag
+Bag, travel | 2 | flight bag, weekender, holdall, tote bag
 Backpack | 2 | rucksack, hiking pack, knapsack
 Footlocker | 6 | foot locker, army trunk, tough box, gorilla box
 Military gear | 6 | pro gear, professional equipment, uniforms, body armor, field gear
@@ -82,7 +88,7 @@ Bag, soft goods | 4 | bag, bag of clothes, trash bag, vacuum bag, laundry bag
 # Nursery | Nursery | cradle
 Crib | 15 | baby bed, baby crib, cot, convertible crib | parts: headboard, footboard, sides, spring, mattress
 Mattress, crib | 4 | baby mattress, toddler mattress
-Bassinet | 5 | cradle, moses basket, co-sleeper, bedside sleeper
+Bassinet | 5 | bassinette, cradle, moses basket, co-sleeper, bedside sleeper
 Bed, toddler | 15 | youth bed, child's bed, kid's bed, race car bed, junior bed | short: Toddler bed
 Table, changing | 12 | baby changer, diaper station, bathinette | short: Changing table
 Chair, glider | 18 | glider, nursing chair, glider rocker | short: Glider
@@ -92,7 +98,8 @@ Stroller | 6 | baby carriage, pram, buggy, pushchair, umbrella stroller | icon: 
 Stroller, double | 10 | jogging stroller, twin stroller, stroller wagon | icon: baby-carriage
 Car seat | 4 | child seat, infant seat, booster seat, baby carrier | icon: car-child-seat
 Swing, baby | 6 | infant swing
-Bouncer, baby | 4 | jumper, exersaucer, activity center, baby walker, bouncy seat | short: Bouncer
+Bouncer, baby | 4 | jumper, exersaucer, activity center, bouncy seat | short: Bouncer
+Walker, baby | 3 | push walker
 Gate, baby | 2 | safety gate, pet gate, stair gate | short: Baby gate
 Bathtub, baby | 2 | baby bath, infant tub
 Diaper pail | 2 | diaper genie, nappy bin
@@ -111,9 +118,11 @@ Rocking horse | 6 | hobby horse, spring horse
 Easel, child's | 4 | kid's easel, chalkboard easel
 Table, train | 12 | model railroad, train set, train layout
 Play tent | 3 | teepee, play tunnel, ball pit
-Play mat | 2 | foam tiles, baby gym
+Play mat | 2 | foam tiles
+Play gym, baby | 2 | baby gym, activity mat
 Stuffed animal, large | 5 | plush toy, teddy bear
-Climber, toddler | 10 | climbing triangle, play couch, learning tower
+Climber, toddler | 10 | climbing triangle, play couch
+Learning tower | 5 | kitchen helper, toddler stool
 Toy, large | 5 | big toy, toy truck, remote control car
 Board games | 3 | games, puzzles
 # Bathroom | Bathroom | shower
@@ -125,7 +134,8 @@ Rack, towel | 2 | towel stand, towel warmer | short: Towel rack
 Scale, bathroom | 1 | scale, weighing scales | short: Scale
 Shower caddy | 2 | shower rod, toilet paper stand
 Wastebasket | 1 | waste paper basket, small trash can, waste bin | icon: trash-can
-Hair dryer, salon | 10 | hood dryer, salon chair, barber chair
+Hair dryer, salon | 10 | hood dryer
+Chair, barber | 22 | salon chair, styling chair, dental chair
 Foot spa | 1 | foot massager, foot bath
 # Medical | Bedroom | wheelchair
 Bed, hospital | 50 | medical bed, home care bed | serial; parts: head end, foot end, spring, side rails, mattress

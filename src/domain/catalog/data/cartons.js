@@ -1,6 +1,6 @@
 export default `
 # Cartons | Other | package-variant-closed | carton
-Carton, 3.0 cu ft | 3 | carton, box, medium carton, medium box, linen carton, moving box, cardboard box | short: Carton 3.0
+Carton, 3.0 cu ft | 3 | carton, box, medium carton, medium box, linen carton, moving box, cardboard box, corrugated container, box of clothes, box of linens, box of toys | short: Carton 3.0
 Carton, 1.5 cu ft | 1.5 | small carton, small box, book carton, book box, box of books | short: Carton 1.5
 Carton, 4.5 cu ft | 4.5 | large carton, large box | short: Carton 4.5
 Carton, dish pack | 5.2 | dishpack, dish barrel, china barrel, dish box, kitchen box, box of dishes, glassware, 5.2 carton | short: Dish pack
@@ -17,6 +17,7 @@ Carton, electronics | 5 | computer box, double wall carton | short: Electronics 
 Carton, wine | 1.5 | wine shipper, bottle box, case of wine, cell pack | short: Wine ctn
 Carton, parts | 1 | parts box, hardware box, set-up box | short: Parts box
 Carton, original | 4 | factory box, manufacturer's carton, retail box | short: Original box
+Carton, tea chest | 4.5 | tea carton | short: Tea chest
 Carton, bicycle | 8 | bike box | short: Bicycle ctn
 Carton, mattress, crib | 4 | crib carton | short: Crib ctn
 Carton, mattress, twin | 18 | single mattress box | short: Twin ctn

@@ -21,24 +21,27 @@ Bar, home | 35 | bar, portable bar, dry bar, bar counter
 Rack, wine | 6 | wine holder, bottle rack | short: Wine rack; icon: bottle-wine
 Silver chest | 1 | silverware, flatware chest, sterling, silver tea service | value
 China set | 6 | fine china, dinnerware, crystal, stemware | value
-Humidor | 2 | cigar box, cigar cabinet, smoking stand
+Humidor | 2 | cigar box, cigar cabinet
+Stand, smoking | 2 | ashtray stand, pipe stand
 # Kitchen furniture | Kitchen | table-chair
 Table, kitchen | 15 | breakfast table, dinette table | short: Kitchen table
 Chair, kitchen | 5 | breakfast chair | short: Kitchen chair; icon: seat
 Stool, bar | 4 | barstool, counter stool, kitchen stool, bar chair, high stool | short: Bar stool; icon: stool
-Table, pub | 12 | bar table, high top table, counter height table, bistro table
+Table, pub | 12 | bar table, high top table, counter height table
 Breakfast nook | 40 | banquette, corner bench, booth | parts: table, long bench, corner, short bench
 Island, kitchen | 25 | island, rolling island | short: Island
 Butcher block | 12 | chopping block, prep table, stainless work table
 Cart, microwave | 10 | kitchen cart, microwave stand, kitchen trolley | short: Kitchen cart
 Rack, baker's | 18 | bakers shelf, kitchen rack, kitchen shelves | short: Baker's rack
 Cabinet, pantry | 25 | pantry, kitchen cabinet, kitchen cupboard, larder
+Bin, produce | 3 | potato bin, vegetable rack, bread box, flour bin
 Cabinet, Hoosier | 35 | pie safe, jelly cupboard
 Rack, pot | 4 | pan rack, hanging pot rack
 Trash can, kitchen | 3 | trash can, garbage can, step can, kitchen bin | short: Trash can; icon: trash-can
 Stool, step | 2 | stepstool, kick stool, kitchen steps | short: Step stool; icon: ladder
 Pots and pans | 4 | cookware, stock pot, dutch oven, cast iron, wok
-Rack, dish | 1 | dish drainer, cutting board
+Rack, dish | 1 | dish drainer
+Cutting board | 1 | knife block, serving tray
 # Appliances | Kitchen | fridge | serial
 Refrigerator | 45 | fridge, icebox, fridge freezer, top freezer refrigerator, standard refrigerator
 Refrigerator, side by side | 60 | large refrigerator, double door fridge, american fridge
@@ -59,7 +62,8 @@ Range | 28 | stove, oven, cooker, gas range, electric range, 30 inch range, kitc
 Range, wide | 42 | 36 inch range, 48 inch range, double oven range, commercial stove
 Range, apartment | 14 | 20 inch range, 24 inch range, small stove
 Oven, wall | 18 | built-in oven, double oven
-Cooktop | 5 | hob, stove top, hot plate, induction burner
+Cooktop | 5 | hob, stove top
+Hot plate | 1 | induction burner, warming tray
 Range hood | 6 | vent hood, extractor hood
 Microwave | 4 | microwave oven | icon: microwave
 # Small appliances | Kitchen | toaster-oven | serial
@@ -77,11 +81,14 @@ Pressure cooker | 2 | instant pot, multi cooker, canner
 Rice cooker | 1 | food steamer
 Bread maker | 2 | bread machine
 Roaster oven | 3 | electric roaster, rotisserie
-Griddle, electric | 1 | waffle maker, panini press, electric skillet, waffle iron
+Griddle, electric | 1 | panini press, electric skillet
+Waffle maker | 1 | waffle iron, sandwich maker
 Kettle, electric | 1 | tea kettle | icon: kettle
 Dehydrator | 2 | food dryer, freeze dryer
-Meat slicer | 2 | meat grinder, vacuum sealer
-Ice cream maker | 2 | soda maker, sodastream
+Meat slicer | 2 | meat grinder
+Vacuum sealer | 1 | food saver
+Ice cream maker | 2 | gelato machine
+Soda maker | 1 | sodastream
 Popcorn machine | 8 | popcorn cart, popper
 # Appliances | Laundry | washing-machine | serial
 Washer | 25 | washing machine, clothes washer, top load washer, automatic washer
@@ -92,12 +99,14 @@ Washer, portable | 10 | mini washer, wringer washer, spin dryer
 Steam closet | 22 | clothing care cabinet
 Water heater | 18 | hot water tank, boiler
 Water softener | 10 | brine tank, water filter system
+Furnace | 25 | heat pump, air handler
 # Laundry and cleaning | Laundry | broom
 Pedestal, laundry | 8 | washer pedestal, dryer pedestal, laundry drawer | short: Pedestal
 Ironing board | 2 | iron board | icon: iron-board
 Iron | 1 | steam iron, clothes iron | icon: iron
-Steamer, garment | 3 | clothes steamer, ironing press, mangle
-Rack, drying | 2 | clothes airer, clothes horse, laundry rack | short: Drying rack
+Steamer, garment | 3 | clothes steamer
+Ironing press | 10 | mangle, steam press, rotary iron
+Rack, drying | 2 | clothes airer, clothes drying rack, dryer rack, clothes horse, laundry rack | short: Drying rack
 Basket, laundry | 3 | clothes basket, wash basket | short: Laundry basket; icon: basket
 Sorter, laundry | 6 | laundry cart
 Sink, utility | 10 | laundry tub, wash tub

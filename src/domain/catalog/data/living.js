@@ -17,7 +17,7 @@ Cushions, sofa | 6 | couch cushions, seat cushions, throw pillows
 # Seating | Living room | seat
 Chair, arm | 12 | armchair, chair, lounge chair, living room chair, elbow chair | short: Armchair
 Chair, overstuffed | 25 | easy chair, club chair, upholstered chair, stuffed chair, big chair, sofa chair | short: Easy chair
-Chair, occasional | 15 | accent chair, slipper chair, armless chair
+Chair, occasional | 15 | accent chair, slipper chair, armless chair | short: Accent chair
 Chair, recliner | 30 | recliner, reclining chair, lazy boy, la-z-boy, rocker recliner, barcalounger | short: Recliner
 Chair, rocking | 12 | rocker, rocking chair, platform rocker | short: Rocker
 Chair, wingback | 20 | wing chair, high back chair, fireside chair
@@ -61,11 +61,12 @@ Bookcase, barrister | 22 | lawyer's bookcase, glass door bookcase
 Bookshelf, section | 5 | sectional bookshelves, stacking shelf, modular bookcase
 Shelf, ladder | 10 | leaning shelf, leaning bookcase
 Shelf, cube | 12 | cube organizer, cubby, cubbies, storage cubes, kallax
-Shelf, wall | 2 | floating shelf, hanging shelf, ledge, spice rack
+Shelf, wall | 2 | floating shelf, hanging shelf, ledge
+Rack, spice | 1 | spice shelf
 Shelf, corner | 7 | whatnot, knick knack shelf
 Shelves, loose | 2 | shelf boards, glass shelves, bundle of shelves
 Etagere | 18 | display shelf, open shelving
-Cabinet, curio | 20 | curio, display cabinet, display case, glass cabinet, vitrine, trophy case | short: Curio
+Cabinet, curio | 20 | curio, display cabinet, display case, display unit, glass cabinet, vitrine, trophy case | short: Curio
 Cabinet, accent | 14 | cabinet, small cabinet, bombe chest, commode, cupboard
 Cabinet, apothecary | 15 | card catalog, tansu, spice chest
 Cabinet, record | 10 | album cabinet, vinyl storage, music cabinet
@@ -78,6 +79,7 @@ Rack, magazine | 2 | magazine holder, newspaper rack
 Rack, quilt | 4 | blanket ladder, blanket rack
 Room divider | 6 | folding screen, privacy screen, shoji screen, dressing screen
 Trunk | 8 | steamer trunk, storage trunk, sea chest
+Chest, storage | 12 | wooden chest, camphor chest, coffer
 # Cabinets and shelves | Hall | coat-rack
 Hall tree | 18 | hall stand, entryway organizer, mudroom locker
 Rack, coat | 4 | coat stand, hat rack, coat tree, clothes tree, hat stand | short: Coat rack
@@ -91,7 +93,8 @@ Lamp, arc | 8 | arch lamp, overhanging lamp
 Lamp, stained glass | 4 | tiffany lamp, leaded glass lamp | value
 Lampshade | 2 | lamp shade, light shade
 Chandelier | 10 | crystal chandelier, hanging light
-Light fixture | 3 | pendant light, ceiling light, sconce, wall light, track light
+Light fixture | 3 | pendant light, ceiling light, track light
+Sconce | 1 | wall light, wall lamp
 Lantern | 1 | oil lamp, hurricane lamp
 Sign, neon | 3 | bar sign, lighted sign, metal sign
 # Art and decor | Living room | image-frame
@@ -102,6 +105,7 @@ Mirror, wall | 4 | mirror, hanging mirror, small mirror, looking glass | short: 
 Mirror, large | 8 | mantel mirror, leaner mirror, oversized mirror | icon: mirror
 Tapestry | 2 | wall hanging, macrame, banner
 Shadow box | 2 | flag case, medal case, framed jersey
+Diploma, framed | 1 | certificate, award, trophies
 Wall decor | 2 | metal wall art, plaque, wall sculpture
 Sculpture | 6 | statue, bust, bronze, carving | value
 Figurines | 2 | collectibles, ornaments, knick knacks, bric-a-brac
@@ -116,7 +120,7 @@ Spinning wheel | 10 | wool wheel
 Plant, artificial | 6 | fake plant, silk tree, faux tree, artificial tree, silk flowers | short: Faux plant; icon: flower
 Plant, potted | 5 | plant, houseplant, live plant, indoor tree | icon: flower
 # Art and decor | Living room | clock-outline
-Clock, grandfather | 20 | tall case clock, floor clock, longcase clock | value; parts: case, pendulum, weights
+Clock, grandfather | 20 | tall case clock, floor clock, longcase clock | value; parts: case, pendulum, weights; short: Tall clock
 Clock, grandmother | 12 | granddaughter clock
 Clock, wall | 2 | clock, cuckoo clock, regulator
 Clock, mantel | 1 | table clock, carriage clock, anniversary clock

@@ -5,11 +5,13 @@ Bicycle, child's | 5 | kid's bike, small bike, BMX, balance bike | short: Child'
 Bicycle, electric | 12 | e-bike, ebike | serial; icon: bicycle-electric
 Bicycle, tandem | 18 | cargo bike, adult tricycle | serial
 Bicycle, folding | 5 | fold up bike | serial
-Unicycle | 2 | pogo stick | icon: unicycle
+Unicycle | 2 | one wheel cycle | icon: unicycle
+Pogo stick | 1 | stilts
 Trailer, bicycle | 8 | bike trailer, child trailer
 Rack, bicycle | 5 | bike rack, bike carrier, bike stand
 Scooter, kick | 2 | scooter, kid's scooter, razor | icon: scooter
-Scooter, electric | 4 | e-scooter, hoverboard, segway | serial; icon: scooter-electric
+Scooter, electric | 4 | e-scooter | serial; icon: scooter-electric
+Hoverboard | 2 | segway, onewheel | serial
 Skateboard | 1 | longboard | icon: skateboard
 Skates | 1 | rollerblades, ice skates, roller skates | icon: roller-skate
 Helmet | 1 | bike helmet, motorcycle helmet
@@ -32,7 +34,8 @@ Bench, weight | 10 | workout bench, bench press, exercise bench, sit up bench | 
 Dumbbells | 1 | weights, free weights, hand weights
 Weight plates | 2 | barbell weights, bumper plates, weight set
 Barbell | 1 | weight bar, curl bar, olympic bar
-Kettlebell | 1 | medicine ball | icon: kettlebell
+Kettlebell | 1 | kettle bell | icon: kettlebell
+Ball, medicine | 1 | slam ball
 Rack, weight | 7 | dumbbell rack, plate tree | short: Weight rack
 Leg press | 40 | leg machine, hack squat
 Power tower | 20 | pull up bar, dip station
@@ -58,12 +61,14 @@ Pinball machine | 35 | pin ball | serial
 Arcade cabinet | 35 | arcade game, video arcade machine | serial
 Slot machine | 10 | pachinko | serial; icon: slot-machine
 Jukebox | 30 | juke box | serial
-Vending machine | 50 | soda machine, gumball machine
+Vending machine | 50 | soda machine
+Gumball machine | 4 | candy machine
 # Sport | Garage | basketball
 Golf clubs | 4 | golf bag, set of clubs | icon: golf
 Cart, golf push | 4 | golf trolley, golf caddy, pull cart | icon: golf
 Net, practice | 5 | golf net, batting net, pitchback, putting green
 Basketball hoop | 22 | basketball goal, backboard, basketball stand
+Wrestling mat | 12 | gymnastics mat, landing mat
 Goal, soccer | 8 | hockey net, lacrosse goal, soccer net | icon: soccer
 Sports equipment | 5 | sports bag, sporting goods, balls, sports gear, football gear | short: Sports gear
 Hockey gear | 6 | hockey bag, hockey sticks, lacrosse sticks | icon: hockey-sticks
@@ -71,10 +76,12 @@ Baseball gear | 2 | bats, softball bag, cricket bag | icon: baseball-bat
 Rackets | 1 | tennis racquet, pickleball paddles, badminton set | icon: tennis
 Ball machine | 5 | pitching machine
 Bowling ball | 1 | bowling bag | icon: bowling
-Lawn games | 4 | cornhole boards, croquet set, bocce, horseshoes, volleyball set
+Lawn games | 4 | croquet set, bocce, horseshoes, volleyball set
+Cornhole boards | 5 | bean bag toss
 Skis | 2 | snow skis, ski bag, ski poles, cross country skis | icon: ski
 Snowboard | 2 | snow board | icon: snowboard
-Ski boots | 1 | boot bag, snowshoes | icon: ski
+Ski boots | 1 | boot bag | icon: ski
+Snowshoes | 1 | crampons | icon: snowshoeing
 Sled | 3 | toboggan, sledge, snow tube | icon: sledding
 Saddle | 6 | horse tack, saddle stand, tack trunk | icon: horse
 Climbing gear | 4 | crash pad, climbing ropes
@@ -89,7 +96,8 @@ Cabinet, gun | 16 | gun rack, rifle cabinet
 # Boating | Garage | kayaking
 Kayak | 28 | sit on top kayak, fishing kayak
 Canoe | 50 | open canoe
-Boat, small | 90 | boat, rowboat, dinghy, jon boat, sailboat, pedal boat | serial; icon: sail-boat
+Boat, small | 90 | boat, rowboat, dinghy, jon boat, pedal boat | serial; icon: sail-boat
+Sailboat | 130 | sailing dinghy, catamaran | serial; icon: sail-boat
 Boat, inflatable | 8 | raft, rubber boat, towable tube
 Paddleboard | 12 | SUP, stand up paddle board
 Surfboard | 7 | surf board, boogie board, bodyboard | icon: surfing

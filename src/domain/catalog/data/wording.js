@@ -23,7 +23,7 @@ export const abbreviations = new Map(
     fldg=folding str=straight strt=straight stnd=stand bd=board brd=board ext=extension alum=aluminum
     mtl=metal pl=plastic port=portable adj=adjustable exec=executive conf=conference sec=secretary
     kid=child kids=child children=child childrens=child filing=file jewellery=jewelry theatre=theater
-    drier=dryer gal=gallon one=1 two=2 three=3 four=4 five=5 six=6 seven=7 eight=8 nine=9 ten=10
+    pwr=power hdtv=tv drier=dryer gal=gallon one=1 two=2 three=3 four=4 five=5 six=6 seven=7 eight=8 nine=9 ten=10
   `).map(([short, meaning]) => [short, meaning.split('_')]),
 );
 
@@ -41,8 +41,8 @@ export const nearWords = new Map(
 
 export const fillers = new Set(
   `a an the of and or with w without for in to on from by per each ea my our his her their this that is it its
-  there um uh please add some inch inches ft cu cubic cuft cf pc pcs incl inc including x lb lbs
-  pbo cp dbo approx about`.split(/\s+/),
+  there um uh please add some inch inches ft cu cubic cuft cf pcs incl inc including x lb lbs
+  pbo cp dbo approx about etc than capacity`.split(/\s+/),
 );
 
 /** Words that describe a piece and seldom say what it is. */
@@ -52,5 +52,7 @@ export const describers = new Set(
   fabric cloth velvet suede vinyl upholstered wicker rattan painted black white brown gray grey red blue green
   yellow orange pink purple tan beige cream gold silver dark small medium large tall short long wide narrow low
   round square oval rectangular size sized set pair piece unit type style regular standard room ikea mid
-  century portable electric over under less more up`.split(/\s+/),
+  century smart led lcd oled plasma hd portable electric over under less more up`.split(
+    /\s+/,
+  ),
 );
