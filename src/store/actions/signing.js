@@ -1,0 +1,113 @@
+import { photoPath, snapshotPath } from '../../db/paths.js';
+import {
+  contentChanged,
+  draftSitting,
+  parseSigning,
+  prepareSitting,
+  sealSitting,
+  signingWarnings,
+  snapshotPhotos,
+} from '../../domain/documents/index.js';
+import { RuleError } from '../../domain/RuleError.js';
+import { loadSnapshots } from './snapshots.js';
+
+// One sitting may be under way for each thing that a shipment has to sign.
+export const sittingKey = (shipmentId, { purpose, handOffId }) =>
+  `sitting/${shipmentId}/${handOffId ?? (purpose === 'changes' ? purpose : 'inventory')}`;
+
+export const signable = async (workspace, shipmentId) => {
+  const job = await workspace.loadJob(shipmentId);
+  if (!job.downloaded) {
+    throw new RuleError(
+      'not_downloaded',
+      'This shipment has not fully reached this phone. Sync, then try again.',
+    );
+  }
+  const snapshots = await loadSnapshots(workspace, job);
+  const options = { user: workspace.user, now: workspace.now(), snapshots };
+  return { job, options };
+};
+
+const requireSame = (job, sitting, snapshots) => {
+  if (contentChanged(job, sitting, snapshots)) {
+    throw new RuleError(
+      'content_changed',
+      'The paperwork changed after it was reviewed. Please review it again.',
+    );
+  }
+};
+
+export const requireUnchanged = async (workspace, shipmentId, sitting) => {
+  const { job, options } = await signable(workspace, shipmentId);
+  requireSame(job, sitting, options.snapshots);
+};
+
+// The documents as they stand, for both parties to read.
+export const startSitting = async (workspace, shipmentId, request) => {
+  const { job, options } = await signable(workspace, shipmentId);
+  return draftSitting(job, request, options);
+};
+
+export const countAbsentPhotos = async ({ folder }, sitting) => {
+  const photos = sitting.documents.flatMap(one => snapshotPhotos(one.snapshot));
+  let absent = 0;
+  for (const id of new Set(photos.map(photo => photo.id))) {
+    absent += Number(!(await folder.exists(photoPath(id))));
+  }
+  return absent;
+};
+
+// What the crew must hear first. `draft` is null when a warning blocks signing.
+export const briefCrew = async (workspace, shipmentId, request) => {
+  const { job, options } = await signable(workspace, shipmentId);
+  const warn = absentPhotos =>
+    signingWarnings(job, { ...options, ...request, absentPhotos });
+  try {
+    const draft = draftSitting(job, request, options);
+    return { draft, warnings: warn(await countAbsentPhotos(workspace, draft)) };
+  } catch (error) {
+    if (error.code !== 'duplicate_tags') {
+      throw error;
+    }
+    return { draft: null, warnings: warn(0) };
+  }
+};
+
+// Fixes the text to be signed: what was reviewed, with `remarks` or a `refusal`.
+export const freezeSitting = async (workspace, shipmentId, reviewed, added) => {
+  const { job, options } = await signable(workspace, shipmentId);
+  requireSame(job, reviewed, options.snapshots);
+  return prepareSitting(job, { ...reviewed.request, ...added }, options);
+};
+
+// One party's act of signing, from `{ signerName, consent, strokes }`.
+export const signingOf = (workspace, entry, gps = null) =>
+  parseSigning({
+    ...entry,
+    gps,
+    signedAt: workspace.now(),
+    utcOffset: 0 - new Date().getTimezoneOffset(),
+  });
+
+// Saves the signed documents and gives their records. No sync can come between
+// the last look at the content and the save.
+export const finishSitting = async (
+  workspace,
+  shipmentId,
+  sitting,
+  signings,
+) => {
+  const { fields, snapshots: texts } = sealSitting(sitting, signings);
+  await workspace.save(
+    shipmentId,
+    async job => {
+      requireSame(job, sitting, await loadSnapshots(workspace, job));
+      for (const [contentHash, text] of Object.entries(texts)) {
+        await workspace.folder.writeText(snapshotPath(contentHash), text);
+      }
+      return [{ type: 'sittings', id: sitting.id, fields }];
+    },
+    { drafts: { [sittingKey(shipmentId, sitting.request)]: null } },
+  );
+  return fields.documents;
+};
