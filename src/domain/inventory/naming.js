@@ -1,0 +1,42 @@
+import { abbreviations, describers, fillers } from '../catalog/data/wording.js';
+import { fold } from '../search/text.js';
+
+const partsOf = text => fold(text).match(/[a-z]+|\d+(\.\d+)?/g) ?? [];
+
+const isMeasure = word => /^(inch|inches|ft|lbs?)$/.test(fold(word));
+
+const sameWord = (typed, known) =>
+  /\d/.test(typed)
+    ? Number(typed) === Number(known)
+    : known.startsWith(typed) || typed.replace(/e?s$/, '') === known;
+
+// The entry's name, then the typed words that it does not already say:
+// "old oak nightstand" becomes "Nightstand (old oak)".
+export const nameWithTypedWords = (entry, typed, search) => {
+  const inName = partsOf(entry.name);
+  const inSynonyms = entry.synonyms.flatMap(partsOf);
+  const isAmong = (known, part) =>
+    known.some(
+      word => sameWord(part, word) || abbreviations.get(part)?.includes(word),
+    );
+  const isSaid = part =>
+    isAmong(inName, part) ||
+    (!/\d/.test(part) &&
+      !describers.has(part) &&
+      !fillers.has(part) &&
+      (isAmong(inSynonyms, part) || search(part).includes(entry)));
+
+  const kept = typed
+    .split(/[\s,]+/)
+    .filter(word => /[^\s.!?-]/.test(word))
+    .filter(word => partsOf(word).length === 0 || !partsOf(word).every(isSaid));
+  const isSmall = word => fillers.has(fold(word));
+  const first = kept.findIndex(word => !isSmall(word));
+  let end = kept.length;
+  while (end > 0 && isSmall(kept[end - 1]) && !isMeasure(kept[end - 1])) {
+    end -= 1;
+  }
+  return first < 0
+    ? entry.name
+    : `${entry.name} (${kept.slice(first, end).join(' ')})`;
+};

@@ -1,0 +1,35 @@
+import { rooms as standardRooms, usualInRoom } from '../catalog/index.js';
+import { roomsOfJob } from '../rooms/index.js';
+
+const PICKS_KEPT = 40;
+const USUAL_FIRST = 7;
+const LATELY_SHOWN = 3;
+
+// Newest first. Cartons have a tile of their own.
+export const withPick = (picks, { catalogItemId: id, carton, room }) =>
+  id && !carton
+    ? [
+        { id, room },
+        ...picks.filter(one => one.id !== id || one.room !== room),
+      ].slice(0, PICKS_KEPT)
+    : picks;
+
+// The room's likeliest furniture keeps its place, so that thumbs learn it. Then
+// come the user's latest picks, those made in this room first.
+export const tilesFor = (room, picks, entryOf) => {
+  const usual = usualInRoom(room).map(entry => entry.id);
+  const lately = [...picks.filter(one => one.room === room), ...picks]
+    .map(one => one.id)
+    .filter(id => !usual.includes(id));
+  const ids = new Set([
+    ...usual.slice(0, USUAL_FIRST),
+    ...Array.from(new Set(lately)).slice(0, LATELY_SHOWN),
+    ...usual,
+  ]);
+  return Array.from(ids, entryOf).filter(Boolean);
+};
+
+export const roomChoices = (job, current) =>
+  Array.from(new Set([...roomsOfJob(job), current, ...standardRooms])).filter(
+    Boolean,
+  );

@@ -1,0 +1,45 @@
+import { Card } from '../../components';
+import { usualContents } from '../../domain/catalog';
+import { contentsList, withEntry } from '../../domain/inventory/itemForm';
+import ShortChipGroup from '../damage/ShortChipGroup';
+
+const CartonChoices = ({ form, catalog, change }) => {
+  const contents = contentsList(form);
+  const offered = new Set([...usualContents(form.room), ...contents]);
+  const chooseSize = id =>
+    change(now => {
+      const sized = withEntry(now, catalog.entryOf(id));
+      const before = catalog.entryOf(now.catalogItemId);
+      // A name that says what is inside, such as "Lamp", is kept.
+      return now.name === '' || (before?.carton && before.name === now.name)
+        ? sized
+        : { ...sized, name: now.name };
+    });
+
+  return (
+    <Card>
+      <ShortChipGroup
+        label="Size"
+        moreLabel="More sizes"
+        first={6}
+        options={catalog.cartonSizes.map(entry => ({
+          value: entry.id,
+          label: (entry.short ?? entry.name).replace(/^Carton | ctn$/, ''),
+        }))}
+        value={form.catalogItemId}
+        onChange={chooseSize}
+      />
+      <ShortChipGroup
+        multiple
+        label="Contents"
+        moreLabel="More contents"
+        first={9}
+        options={Array.from(offered, word => ({ value: word, label: word }))}
+        value={contents}
+        onChange={words => change({ contents: words.join(', ') })}
+      />
+    </Card>
+  );
+};
+
+export default CartonChoices;

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { errorMessage, Notice, showError } from '../../components';
+import { buzz } from '../../device/haptics';
+import { hasUnsavedWork } from '../../domain/inventory/itemForm';
+import { tagRange } from '../../domain/inventory/wording';
+import { fieldsOfCode } from '../../store/actions/items';
+import { useWorkspace } from '../../store/workspace';
+
+const EditorNotices = ({ job, item, scanned, editor, state }) => {
+  const { form, undone, error, draftError, wasRestored } = state;
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const [refusal, setRefusal] = useState(null);
+  const shipmentId = job.shipment.id;
+  const isNew = !item;
+
+  // A code from the Scan tab is used once.
+  useEffect(() => {
+    if (isNew && scanned) {
+      navigation.setParams({ scanned: undefined });
+      fieldsOfCode(workspace, shipmentId, scanned).then(
+        editor.change,
+        showError,
+      );
+    }
+  }, [isNew, scanned, navigation, workspace, shipmentId, editor]);
+
+  const addWithScanned = () =>
+    fieldsOfCode(workspace, shipmentId, scanned).then(
+      () => navigation.setParams({ itemId: undefined }),
+      problem => {
+        buzz('error');
+        setRefusal(errorMessage(problem));
+      },
+    );
+
+  return (
+    <>
+      {refusal && <Notice tone="error" message={refusal} />}
+      {item && scanned && !refusal ? (
+        <Notice
+          tone="neutral"
+          icon="barcode-scan"
+          message={`Scanned ${scanned}`}
+          action={{ label: 'Add item', onPress: addWithScanned }}
+        />
+      ) : null}
+      {isNew && undone && (
+        <Notice
+          tone="neutral"
+          icon="undo"
+          message={`Removed ${tagRange(undone.items)} ${undone.name}`}
+          action={{ label: 'Redo', onPress: editor.redo }}
+        />
+      )}
+      {wasRestored && hasUnsavedWork(form) && (
+        <Notice icon="history" message="This draft is not saved yet." />
+      )}
+      {error?.code === 'roll_ended' && (
+        <Notice tone="warning" message="Not saved yet: the roll ran out." />
+      )}
+      {draftError && (
+        <Notice
+          tone="error"
+          title="The draft is not being kept"
+          message={errorMessage(draftError)}
+        />
+      )}
+      {job.contents.where('documents', 'locksItems', true).length > 0 && (
+        <Notice
+          tone="warning"
+          icon="lock-outline"
+          message="The inventory is signed. A change becomes an exception record."
+        />
+      )}
+    </>
+  );
+};
+
+export default EditorNotices;

@@ -1,0 +1,163 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { ConfirmDialog, PillFooter, Screen } from '../../components';
+import { startDamageForm } from '../../domain/inventory/damages';
+import { tagRange } from '../../domain/inventory/wording';
+import { currentRoll, nextTag } from '../../domain/tags/rolls';
+import { useCatalog } from '../../store/itemEditor';
+import { useUser } from '../../store/workspace';
+import DamageEditor from '../damage/DamageEditor';
+import usePhotoTaking from '../damage/usePhotoTaking';
+import RollSheet from '../tags/RollSheet';
+import CartonChoices from './CartonChoices';
+import CatalogSearch from './CatalogSearch';
+import EditorNotices from './EditorNotices';
+import ItemCard from './ItemCard';
+import ItemMenu from './ItemMenu';
+import RoomField from './RoomField';
+import SuggestionTiles from './SuggestionTiles';
+import TagPager from './TagPager';
+import useLeaving from './useLeaving';
+import useSaving from './useSaving';
+
+const ItemForm = ({ job, item, scanned, editor, state }) => {
+  const { form, saved, error } = state;
+  const navigation = useNavigation();
+  const user = useUser();
+  const catalog = useCatalog();
+  const scroll = useRef(null);
+  const nextOnRoll = () => nextTag(job, currentRoll(job, user));
+  const tag = item ?? form.tag ?? nextOnRoll();
+  const [over, setOver] = useState(tag ? null : 'rolls');
+  const close = () => setOver(null);
+  const askForRoll = () => setOver('rolls');
+
+  const photos = usePhotoTaking(editor.flush);
+  const { turnTo, dialog } = useLeaving(editor, form);
+  const saving = useSaving({
+    job,
+    editor,
+    photos,
+    turnTo,
+    onNeedsRoll: askForRoll,
+    onSaved: () => {
+      scroll.current?.scrollTo({ y: 0, animated: false });
+      if (!nextOnRoll()) {
+        askForRoll();
+      }
+    },
+  });
+
+  const training = job.shipment.source === 'training';
+  const isSearching = form.query !== '';
+  const lastSaved = item ? null : saved[saved.length - 1];
+  const shared = { form, catalog, change: editor.change };
+
+  return (
+    <Screen
+      title={item ? 'Item' : 'New item'}
+      training={training}
+      scrollRef={scroll}
+      onBack={navigation.goBack}
+      actions={[
+        lastSaved && {
+          icon: 'undo',
+          label: `Undo ${tagRange(lastSaved.items)}`,
+          showLabel: true,
+          onPress: saving.undo,
+        },
+        item && {
+          icon: 'dots-vertical',
+          label: 'More actions',
+          onPress: () => setOver('menu'),
+        },
+      ]}
+      footer={
+        <PillFooter
+          secondary={{ label: 'Save', onPress: saving.saveAndClose }}
+          primary={{ label: 'Save & next', onPress: saving.saveAndNext }}
+        />
+      }
+    >
+      {/* While searching, the matches need the space above the keyboard. */}
+      {!isSearching && (
+        <>
+          <TagPager
+            {...shared}
+            job={job}
+            item={item}
+            tag={tag}
+            onTurn={turnTo}
+            onNeedsRoll={askForRoll}
+          />
+          <RoomField {...shared} job={job} error={error} />
+        </>
+      )}
+      <EditorNotices
+        job={job}
+        item={item}
+        scanned={scanned}
+        editor={editor}
+        state={state}
+      />
+      <CatalogSearch {...shared} error={error} />
+      {!isSearching && (
+        <>
+          {form.carton && <CartonChoices {...shared} />}
+          {!form.carton && !item && (
+            <SuggestionTiles
+              {...shared}
+              key={form.roomIsGuess ? '' : form.room}
+              picks={state.picks}
+              onSameAgain={saving.sameAgain}
+            />
+          )}
+          <ItemCard
+            {...shared}
+            key={`card ${saved.length}`}
+            item={item}
+            error={error}
+            lastSaved={lastSaved}
+            training={training}
+            photos={photos}
+            onDamage={openId =>
+              editor.change(now => ({
+                ...now,
+                damageForm: startDamageForm(now.damages, openId),
+              }))
+            }
+          />
+        </>
+      )}
+      {form.damageForm && (
+        <DamageEditor
+          title={`Damage · ${tag?.tagLabel ?? ''} ${form.name}`.trim()}
+          training={training}
+          parts={form.parts}
+          value={form.damageForm}
+          onChange={damageForm => editor.change({ damageForm })}
+          beforePick={editor.flush}
+          onDone={damages => editor.change({ damages, damageForm: null })}
+          onCancel={() => editor.change({ damageForm: null })}
+        />
+      )}
+      {item && (
+        <ItemMenu
+          item={item}
+          editor={editor}
+          visible={over === 'menu'}
+          onClose={close}
+        />
+      )}
+      <RollSheet
+        job={job}
+        visible={over === 'rolls'}
+        ended={currentRoll(job, user) !== null}
+        onClose={close}
+      />
+      <ConfirmDialog {...dialog} />
+    </Screen>
+  );
+};
+
+export default ItemForm;

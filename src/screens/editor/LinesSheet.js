@@ -1,0 +1,41 @@
+import {
+  AppText,
+  ChipGroup,
+  PillButton,
+  Row,
+  Sheet,
+  Stepper,
+} from '../../components';
+
+const options = [1, 2, 3, 4, 5, 6, 8, 10].map(count => ({
+  value: count,
+  label: `×${count}`,
+}));
+
+const LinesSheet = ({ visible, value, onChange, onClose }) => (
+  <Sheet
+    visible={visible}
+    title="Tagged lines"
+    onClose={onClose}
+    footer={<PillButton label="Done" onPress={onClose} />}
+  >
+    <AppText>
+      Each line gets its own tag. Damage, photos, serial and notes go on the
+      first.
+    </AppText>
+    <ChipGroup
+      options={options}
+      value={value}
+      onChange={count => {
+        onChange(count);
+        onClose();
+      }}
+    />
+    <Row spread>
+      <AppText variant="strong">Another number</AppText>
+      <Stepper label="Lines" value={value} onChange={onChange} />
+    </Row>
+  </Sheet>
+);
+
+export default LinesSheet;

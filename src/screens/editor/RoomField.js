@@ -1,0 +1,50 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Dropdown, IconButton, Row } from '../../components';
+import { roomChoices } from '../../domain/inventory/suggestions';
+import { space } from '../../theme';
+import RoomNameSheet from './RoomNameSheet';
+
+const RoomField = ({ job, form, change, error }) => {
+  const [naming, setNaming] = useState(false);
+  const options = useMemo(
+    () =>
+      roomChoices(job, form.room).map(room => ({ value: room, label: room })),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- reading every item after each save would slow a large job
+    [form.room, job.shipment.rooms],
+  );
+  const choose = room => change({ room, roomIsGuess: false });
+
+  return (
+    <Row gap={space.xs} style={styles.row}>
+      <Dropdown
+        label="Room"
+        options={options}
+        value={form.room}
+        error={error?.field === 'room' ? error.message : undefined}
+        onChange={choose}
+        style={styles.room}
+      />
+      <IconButton
+        icon="home-edit-outline"
+        label="Add or rename a room"
+        onPress={() => setNaming(true)}
+      />
+      {naming && (
+        <RoomNameSheet
+          job={job}
+          room={form.room}
+          onChoose={choose}
+          onClose={() => setNaming(false)}
+        />
+      )}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  room: { flex: 1 },
+});
+
+export default RoomField;

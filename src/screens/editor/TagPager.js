@@ -1,0 +1,141 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Card,
+  IconButton,
+  LinkButton,
+  Row,
+  ScannerModal,
+  TagSticker,
+  Touchable,
+} from '../../components';
+import { tagsNeeded } from '../../domain/inventory/itemForm';
+import { barcodeForItem, neighboursOf } from '../../domain/inventory/items';
+import { currentRoll } from '../../domain/tags/rolls';
+import { fieldsOfCode } from '../../store/actions/items';
+import { useUser, useWorkspace } from '../../store/workspace';
+import { colors, size, space } from '../../theme';
+import TagSheet from '../tags/TagSheet';
+import LinesSheet from './LinesSheet';
+
+const TagPager = ({ job, item, tag, form, change, onTurn, onNeedsRoll }) => {
+  const workspace = useWorkspace();
+  const user = useUser();
+  const [over, setOver] = useState(null);
+  const close = () => setOver(null);
+  const more = tagsNeeded(form) - 1;
+
+  // Sorting waits for the tap when adding, so that a save costs no more late in a job.
+  const hasPrevious = useMemo(
+    () =>
+      item
+        ? Boolean(neighboursOf(job, item.id).previous)
+        : job.contents.count('items') > 0,
+    [job, item],
+  );
+  const turn = way => {
+    const last = !item && job.contents.get('items', form.last?.itemId);
+    onTurn(last && !last.deleted ? last : neighboursOf(job, item?.id)[way]);
+  };
+
+  const takeCode = async code =>
+    change(
+      item
+        ? { barcode: barcodeForItem(job, user, item.id, code) }
+        : await fieldsOfCode(workspace, job.shipment.id, code),
+    );
+
+  const holdTag = chosen => {
+    const isOwn = chosen?.tagRollId === currentRoll(job, user)?.id;
+    change({ tag: isOwn ? null : chosen });
+  };
+
+  return (
+    <Card flush>
+      <Row spread gap={0} style={styles.pager}>
+        <IconButton
+          icon="chevron-left"
+          label="Previous item"
+          disabled={!hasPrevious}
+          onPress={() => turn('previous')}
+        />
+        <Row gap={space.xs} style={styles.middle}>
+          {item ? (
+            <View style={styles.lines} />
+          ) : (
+            <Touchable
+              label={`Tagged lines: ×${form.lines}`}
+              style={styles.lines}
+              onPress={() => setOver('lines')}
+            >
+              <AppText variant="title" color={colors.navy}>
+                ×{form.lines}
+              </AppText>
+            </Touchable>
+          )}
+          {tag ? (
+            <Touchable
+              label={`Tag ${tag.tagLabel}`}
+              style={styles.sticker}
+              onPress={() => setOver('tag')}
+            >
+              <TagSticker
+                large
+                label={more > 0 ? `${tag.tagLabel} +${more}` : tag.tagLabel}
+                colour={job.directory.get('tagRolls', tag.tagRollId)?.colour}
+              />
+            </Touchable>
+          ) : (
+            <LinkButton label="Choose a roll" onPress={onNeedsRoll} />
+          )}
+          <IconButton
+            icon="barcode-scan"
+            label="Scan a tag or barcode"
+            onPress={() => setOver('scanner')}
+          />
+        </Row>
+        <IconButton
+          icon="chevron-right"
+          label="Next item"
+          disabled={!item}
+          onPress={() => turn('next')}
+        />
+      </Row>
+      <LinesSheet
+        visible={over === 'lines'}
+        value={form.lines}
+        onChange={lines => change({ lines })}
+        onClose={close}
+      />
+      <TagSheet
+        job={job}
+        visible={over === 'tag'}
+        item={item}
+        tag={tag}
+        onUseTag={item ? undefined : holdTag}
+        onClose={close}
+      />
+      <ScannerModal
+        visible={over === 'scanner'}
+        caption="Point at the sticker, or at any barcode on the piece"
+        training={job.shipment.source === 'training'}
+        onCode={takeCode}
+        onClose={close}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  pager: { paddingVertical: space.xs },
+  middle: { flexShrink: 1 },
+  lines: {
+    width: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  sticker: { flexShrink: 1, justifyContent: 'center' },
+});
+
+export default TagPager;

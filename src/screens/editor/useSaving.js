@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { Keyboard } from 'react-native';
+import { hideToast, useAction } from '../../components';
+import { buzz } from '../../device/haptics';
+import { hasUnsavedWork } from '../../domain/inventory/itemForm';
+import { neighboursOf } from '../../domain/inventory/items';
+
+const DOUBLE_TAP_MS = 350;
+const ECHO_MS = 800;
+
+const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
+
+const useSaving = ({ job, editor, photos, turnTo, onSaved, onNeedsRoll }) => {
+  const navigation = useNavigation();
+  const savedAt = useRef(-Infinity);
+  const isBlank = () => !hasUnsavedWork(editor.read().form);
+
+  // Gives false when a roll is needed first. The item in hand is kept.
+  const saveBy = async save => {
+    await photos.settled();
+    Keyboard.dismiss();
+    try {
+      await save();
+    } catch (error) {
+      buzz('error');
+      if (error.code !== 'roll_ended' && error.code !== 'no_roll') {
+        throw error;
+      }
+      onNeedsRoll();
+      return false;
+    }
+    savedAt.current = Date.now();
+    hideToast();
+    buzz('saved');
+    return true;
+  };
+
+  const saveAndClose = async () => {
+    await photos.settled();
+    const hasNothingLeft = isBlank() && editor.read().saved.length > 0;
+    if (hasNothingLeft || (await saveBy(editor.save))) {
+      navigation.goBack();
+    }
+  };
+
+  const saveAndNext = async () => {
+    // A change made during the last save is applied first.
+    await editor.flush().catch(() => {});
+    const { itemId } = editor.read().form;
+    // The second half of a double tap meets a blank form, which is no mistake.
+    const isEcho = isBlank() && Date.now() - savedAt.current < ECHO_MS;
+    if (!isEcho && (await saveBy(editor.save))) {
+      return itemId ? turnTo(neighboursOf(job, itemId).next) : onSaved();
+    }
+  };
+
+  // A tile is disabled until its promise settles, which outlasts a double tap.
+  const sameAgain = () =>
+    Promise.all([
+      saveBy(editor.saveSameAgain).then(saved => saved && onSaved()),
+      pause(DOUBLE_TAP_MS),
+    ]);
+
+  // Undo's button is a new one after each use, so the guard is kept here.
+  const [undo] = useAction(editor.undo, { restMs: DOUBLE_TAP_MS });
+
+  return { saveAndClose, saveAndNext, sameAgain, undo };
+};
+
+export default useSaving;

@@ -1,0 +1,193 @@
+import {
+  blankForm,
+  hasUnsavedWork,
+  photoIdsIn,
+  withFreeText,
+  withLastKind,
+} from '../../domain/inventory/itemForm.js';
+import { createTurns } from '../../domain/turns.js';
+import { discardUnsavedPhotos } from './damagePhotos.js';
+import {
+  deleteItem,
+  openForm,
+  readPicks,
+  restoreItems,
+  saveItemChanges,
+  saveNewItems,
+  storeDraft,
+  undoItems,
+} from './items.js';
+
+const idsOf = batch => batch.items.map(item => item.id);
+
+// The item in hand. Saves and draft writes take turns, and a change made while
+// a save runs applies to the form that follows it, so no fast tap is lost and
+// no saved form comes back as a draft.
+export const createItemEditor = (workspace, shipmentId) => {
+  const inTurn = createTurns();
+  const listeners = new Set();
+  const photosTaken = new Set();
+  let state = { form: null, picks: [], saved: [], undone: null };
+  let storedForm = null;
+  let waiting = 0;
+
+  const set = changes => {
+    state = { ...state, ...changes };
+    photoIdsIn(state.form).forEach(id => photosTaken.add(id));
+    listeners.forEach(listener => listener());
+  };
+
+  const exclusively = task => {
+    waiting += 1;
+    return inTurn(async () => {
+      try {
+        return await task();
+      } finally {
+        waiting -= 1;
+      }
+    });
+  };
+
+  const storeNow = async () => {
+    const { form } = state;
+    if (form !== storedForm) {
+      await storeDraft(workspace, shipmentId, form);
+      storedForm = form;
+    }
+  };
+
+  const flush = () => inTurn(storeNow);
+
+  const keepDraft = () =>
+    flush().then(
+      () => state.draftError && set({ draftError: null }),
+      draftError => set({ draftError }),
+    );
+
+  // Takes fields, or a function from the form to the next form.
+  const change = how => {
+    const apply = () => {
+      const { form } = state;
+      set({
+        form: typeof how === 'function' ? how(form) : { ...form, ...how },
+        error: null,
+      });
+    };
+    if (waiting > 0) {
+      exclusively(apply);
+    } else {
+      apply();
+    }
+    keepDraft();
+  };
+
+  // A file that cannot be removed only wastes space.
+  const freePhotos = () => {
+    const held = photoIdsIn(state.form);
+    const ids = Array.from(photosTaken).filter(id => !held.includes(id));
+    photosTaken.clear();
+    held.forEach(id => photosTaken.add(id));
+    if (ids.length > 0) {
+      discardUnsavedPhotos(workspace, shipmentId, ids).catch(() => {});
+    }
+  };
+
+  const show = (form, more) => {
+    storedForm = form;
+    set({ form, error: null, draftError: null, wasRestored: false, ...more });
+  };
+
+  const open = itemId =>
+    exclusively(async () => {
+      const form = await openForm(workspace, shipmentId, itemId);
+      const picks = await readPicks(workspace);
+      // The form that is left keeps its photos in its draft.
+      photosTaken.clear();
+      show(form, { picks, wasRestored: hasUnsavedWork(form) });
+    });
+
+  const saveForm = async form => {
+    if (form.itemId) {
+      await saveItemChanges(workspace, shipmentId, form);
+      show(await openForm(workspace, shipmentId, form.itemId));
+    } else {
+      const next = await saveNewItems(workspace, shipmentId, form, state.picks);
+      const saved = [...state.saved, next.batch];
+      show(next.form, { picks: next.picks, saved, undone: null });
+    }
+    freePhotos();
+  };
+
+  // Words still in the search field name the item.
+  const named = form => (form.query.trim() ? withFreeText(form) : form);
+
+  const save = (complete = named) =>
+    exclusively(async () => {
+      const form = complete(state.form);
+      try {
+        await saveForm(form);
+      } catch (error) {
+        set({ form, error });
+        keepDraft();
+        throw error;
+      }
+    });
+
+  const discard = () =>
+    exclusively(async () => {
+      const { form } = state;
+      const clean = form.itemId
+        ? { ...form, ...form.startedWith, damageForm: null }
+        : blankForm({ ...form, room: form.roomIsGuess ? '' : form.room });
+      await storeDraft(workspace, shipmentId, clean);
+      show(clean);
+      freePhotos();
+    });
+
+  const undo = () =>
+    exclusively(async () => {
+      const undone = state.saved[state.saved.length - 1];
+      await undoItems(workspace, shipmentId, idsOf(undone));
+      set({
+        saved: state.saved.slice(0, -1),
+        undone,
+        form: { ...state.form, last: undone.lastBefore },
+      });
+      keepDraft();
+    });
+
+  const redo = () =>
+    exclusively(async () => {
+      const { undone, saved } = state;
+      await restoreItems(workspace, shipmentId, idsOf(undone));
+      set({ saved: [...saved, undone], undone: null });
+    });
+
+  const remove = () =>
+    exclusively(async () => {
+      const { itemId, startedWith } = state.form;
+      await deleteItem(workspace, shipmentId, itemId);
+      show(
+        { ...state.form, ...startedWith },
+        { saved: state.saved.filter(batch => !idsOf(batch).includes(itemId)) },
+      );
+      freePhotos();
+    });
+
+  return {
+    read: () => state,
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    open,
+    change,
+    flush,
+    save: () => save(),
+    saveSameAgain: () => save(withLastKind),
+    discard,
+    undo,
+    redo,
+    remove,
+  };
+};
