@@ -2,6 +2,7 @@ import { RuleError } from '../RuleError.js';
 import { labelOf, parseTag, sortByTag } from './labels.js';
 import {
   advancePast,
+  claimOf,
   currentRoll,
   rollEdit,
   rollsOnJob,
@@ -10,6 +11,11 @@ import {
 import { rollsOfJob } from './tally.js';
 
 const covers = (roll, tagNo) => tagNo >= roll.startNo && tagNo <= roll.endNo;
+
+const claimsOf = job =>
+  rollsOfJob(job)
+    .map(roll => claimOf(job, roll))
+    .filter(Boolean);
 
 const firstItem = ({ contents }, field, value) =>
   sortByTag(contents.where('items', field, value))[0];
@@ -44,7 +50,7 @@ const findTaken = (job, label) => {
 
 const findFree = (job, { prefix, tagNo }) => {
   const fits = roll => roll.prefix === prefix && covers(roll, tagNo);
-  const roll = rollsOnJob(job).find(fits) ?? rollsOfJob(job).find(fits);
+  const roll = rollsOnJob(job).find(fits) ?? claimsOf(job).find(fits);
   return roll && { tag: tagOf(roll, tagNo) };
 };
 
@@ -55,7 +61,7 @@ const findByLabel = (job, tag) =>
 // only roll that it can mean.
 const findByNumber = (job, tagNo, inHand) => {
   const rolls = (
-    inHand && covers(inHand, tagNo) ? [inHand] : rollsOfJob(job)
+    inHand && covers(inHand, tagNo) ? [inHand] : claimsOf(job)
   ).filter(roll => covers(roll, tagNo));
   const prefixes = new Set(rolls.map(roll => roll.prefix));
   return (

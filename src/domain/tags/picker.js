@@ -2,6 +2,7 @@ import { newId } from '../ids.js';
 import { RuleError } from '../RuleError.js';
 import { prefixOfColour } from './rollForm.js';
 import {
+  claimOf,
   currentRoll,
   rollEdit,
   rollName,
@@ -10,28 +11,18 @@ import {
   storedNextNo,
 } from './rolls.js';
 import { rollColours } from './schemas.js';
-import { rollsOfJob, tallyRoll } from './tally.js';
+import { rollsOfJob } from './tally.js';
 
 export const isBeingTagged = shipment =>
   Boolean(shipment) &&
   !shipment.deleted &&
   ['draft', 'inventorying'].includes(shipment.status);
 
-// The numbers that a roll claims on this job: all of them while it stays, and
-// only those that it gave once it has left.
-const claimOf = (job, roll, leaving) => {
-  if (roll.shipmentId === job.shipment.id && !leaving.includes(roll)) {
-    return roll;
-  }
-  const { firstNo, lastNo } = tallyRoll(job, roll);
-  return firstNo === null ? null : { ...roll, startNo: firstNo, endNo: lastNo };
-};
-
 // Refuses a roll whose labels another roll of the job already claims.
 export const checkNoOverlap = (job, roll, leaving = []) => {
   const clash = rollsOfJob(job)
     .filter(other => other.id !== roll.id && other.prefix === roll.prefix)
-    .map(other => claimOf(job, other, leaving))
+    .map(other => claimOf(job, other, leaving.includes(other)))
     .find(
       claim =>
         claim && claim.startNo <= roll.endNo && roll.startNo <= claim.endNo,

@@ -1,5 +1,6 @@
 import { RuleError } from '../RuleError.js';
 import { labelOf } from './labels.js';
+import { tallyRoll } from './tally.js';
 
 export const tagOf = (roll, tagNo) => ({
   tagRollId: roll.id,
@@ -72,6 +73,16 @@ export const rollsOnJob = ({ shipment, directory }) =>
     .sort((a, b) =>
       `${a.createdAt} ${a.id}` < `${b.createdAt} ${b.id}` ? -1 : 1,
     );
+
+// A roll cut to the numbers that it claims on this job: all of them while it
+// stays, and once it has left, those from the first to the last that it gave.
+export const claimOf = (job, roll, isLeaving = false) => {
+  if (roll.shipmentId === job.shipment.id && !isLeaving) {
+    return roll;
+  }
+  const { firstNo, lastNo } = tallyRoll(job, roll);
+  return firstNo === null ? null : { ...roll, startNo: firstNo, endNo: lastNo };
+};
 
 // The user's own roll on this job, or else one put on it for anyone. An ended
 // roll is given only when no other is left.

@@ -1,0 +1,103 @@
+import { describeDamage } from '../damage/describe.js';
+import { compact, wordsOf } from '../search/text.js';
+import { parseTag, sortByTag } from '../tags/labels.js';
+import { limits } from '../limits.js';
+
+export const cubicFeetOf = items =>
+  Math.round(
+    items.reduce((sum, item) => sum + item.cubicFeet * item.quantity, 0),
+  );
+
+// Rooms in the order of their first tag, which is how the house was walked.
+export const groupByRoom = items => {
+  const byRoom = new Map();
+  for (const item of sortByTag(items)) {
+    if (!byRoom.has(item.room)) {
+      byRoom.set(item.room, []);
+    }
+    byRoom.get(item.room).push(item);
+  }
+  return Array.from(byRoom, ([room, inRoom]) => ({
+    room,
+    items: inRoom,
+    cubicFeet: cubicFeetOf(inRoom),
+  }));
+};
+
+const damagesOf = ({ contents }, item) =>
+  contents.where('damages', 'itemId', item.id);
+
+export const itemFilters = {
+  all: () => true,
+  damaged: (job, item) => damagesOf(job, item).length > 0,
+  highValue: (job, item) => item.highValue,
+  missing: (job, item) => item.status === 'missing',
+};
+
+// A changed item is a new object, so an entry never goes stale.
+const searchable = new WeakMap();
+
+const searchableOf = item => {
+  if (!searchable.has(item)) {
+    const { name, contents, makeModel, room, notes, serial, barcode } = item;
+    searchable.set(item, {
+      words: wordsOf([name, contents, makeModel, room, notes].join(' ')).join(
+        ' ',
+      ),
+      codes: `${compact(serial)} ${compact(barcode)}`,
+    });
+  }
+  return searchable.get(item);
+};
+
+const SHORTEST_CODE_PART = 3;
+
+// Finds by tag or former tag, by words of the description in any order, or by
+// part of a serial or barcode.
+export const itemMatcher = typed => {
+  const query = typed.slice(0, limits.barcode);
+  if (query.trim() === '') {
+    return () => true;
+  }
+  const tag = parseTag(query);
+  const words = wordsOf(query);
+  const code = words.join('');
+  const hasTag = item =>
+    item.tagLabel === tag.tagLabel ||
+    item.formerTags.includes(tag.tagLabel) ||
+    (tag.prefix === '' && item.tagNo === tag.tagNo);
+  return item => {
+    const text = searchableOf(item);
+    return (
+      (tag !== null && hasTag(item)) ||
+      (words.length > 0 && words.every(word => text.words.includes(word))) ||
+      (code.length >= SHORTEST_CODE_PART && text.codes.includes(code))
+    );
+  };
+};
+
+// What a list shows of an item besides its tag and name.
+export const itemSummary = (job, item) => {
+  const damages = damagesOf(job, item);
+  const photosOf = ({ id }) =>
+    job.contents.where('photos', 'ownerId', id).length;
+  const [first, ...others] = damages;
+  const parts = [
+    item.partCount && `${item.partNo} of ${item.partCount}`,
+    item.contents,
+    item.carton && `${item.packedBy} packed`,
+    item.serial && `Serial ${item.serial}`,
+    first && (describeDamage(first) || 'Damage noted'),
+    others.length > 0 && `${others.length} more`,
+  ];
+  const text = parts.filter(Boolean).join(' · ');
+  return {
+    text: text.charAt(0).toUpperCase() + text.slice(1),
+    photoCount: [item, ...damages].reduce(
+      (sum, owner) => sum + photosOf(owner),
+      0,
+    ),
+    sharesTag:
+      job.contents.where('items', 'tagLabel', item.tagLabel).length > 1,
+  };
+};

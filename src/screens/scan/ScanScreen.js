@@ -1,0 +1,86 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { ListRow, Scanner, Screen } from '../../components';
+import { identifyCode } from '../../domain/tags/scan';
+import { useCurrentShipmentId } from '../../store/currentShipment';
+import { useDirectory, useWorkspace } from '../../store/workspace';
+import { shipmentTitle } from '../shipment/shipmentTitle';
+import ScanResult from './ScanResult';
+import ShipmentChooser from './ShipmentChooser';
+
+const ScanScreen = ({ navigation }) => {
+  const workspace = useWorkspace();
+  const directory = useDirectory();
+  const isFocused = useIsFocused();
+  const [currentId, setCurrentId] = useCurrentShipmentId();
+  // `{ code? }` while the user is asked which shipment.
+  const [asking, setAsking] = useState(null);
+  const [result, setResult] = useState(null);
+  const stored = directory.get('shipments', currentId);
+  const current = stored && !stored.deleted ? stored : null;
+
+  // The job may change while another screen is in front.
+  useFocusEffect(useCallback(() => () => setResult(null), []));
+
+  const follow = async (code, shipmentId) => {
+    const job = shipmentId ? await workspace.loadJob(shipmentId) : null;
+    const found = identifyCode({ directory, job, user: workspace.user }, code);
+    setResult(null);
+    if (!found) {
+      setAsking({ code });
+    } else if (found.shipment) {
+      navigation.navigate('Shipment', { shipmentId: found.shipment.id });
+    } else if (found.item) {
+      const itemId = found.item.id;
+      navigation.navigate('ItemEditor', { shipmentId, itemId, scanned: code });
+    } else {
+      setResult({ ...found, shipmentId, code, downloaded: job.downloaded });
+    }
+  };
+
+  const choose = async shipment => {
+    setAsking(null);
+    setResult(null);
+    setCurrentId(shipment.id);
+    await workspace.replica.hold(shipment);
+    workspace.sync.soon();
+    if (asking.code) {
+      await follow(asking.code, shipment.id);
+    }
+  };
+
+  return (
+    <Screen
+      title="Scan"
+      training={current?.source === 'training'}
+      scroll={false}
+    >
+      <ListRow
+        chevron
+        icon="truck-outline"
+        title={current ? shipmentTitle(current) : 'Which shipment?'}
+        subtitle={
+          current ? 'Change shipment' : 'Choose one, or scan its barcode'
+        }
+        onPress={() => setAsking({})}
+      />
+      <Scanner
+        active={isFocused}
+        paused={asking !== null}
+        caption="Point at a tag or a shipment’s barcode"
+        onCode={code => follow(code, current?.id)}
+      >
+        {result && <ScanResult result={result} />}
+      </Scanner>
+      {asking && (
+        <ShipmentChooser
+          code={asking.code}
+          onChoose={choose}
+          onClose={() => setAsking(null)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default ScanScreen;

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  AppText,
+  ListRow,
+  SearchField,
+  Sheet,
+  StatusChip,
+} from '../../components';
+import { noFilters } from '../../domain/orders/listing';
+import { useShipmentList, useShipmentSearch } from '../../store/shipmentSearch';
+import { colors } from '../../theme';
+import { formatShortDate } from '../../utils/dates';
+import { shipmentTitle } from '../shipment/shipmentTitle';
+
+const MOST_SHOWN = 8;
+
+const ShipmentChooser = ({ code, onChoose, onClose }) => {
+  const [query, setQuery] = useState('');
+  const own = useShipmentList('all', noFilters).shipments;
+  const found = useShipmentSearch(query, 'all', noFilters);
+  const shipments = found ? found.results.map(one => one.shipment) : own;
+
+  return (
+    <Sheet
+      visible
+      title={code ? `Which shipment is ${code} on?` : 'Which shipment?'}
+      onClose={onClose}
+    >
+      <SearchField label="Find a shipment" value={query} onChange={setQuery} />
+      <View>
+        {shipments.slice(0, MOST_SHOWN).map(shipment => (
+          <ListRow
+            key={shipment.id}
+            plain
+            title={shipmentTitle(shipment)}
+            subtitle={[
+              shipment.source === 'training' && 'TRAINING',
+              formatShortDate(shipment.moveDate),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            right={<StatusChip status={shipment.status} />}
+            onPress={() => onChoose(shipment)}
+          />
+        ))}
+      </View>
+      {shipments.length === 0 && (
+        <AppText color={colors.muted} center>
+          {found
+            ? 'No shipment matches.'
+            : 'You have no shipments yet. Search for one by number or customer.'}
+        </AppText>
+      )}
+    </Sheet>
+  );
+};
+
+export default ShipmentChooser;

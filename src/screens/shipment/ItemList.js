@@ -1,0 +1,79 @@
+import { useImperativeHandle, useMemo, useRef } from 'react';
+import { LinkButton, List, SectionHeading } from '../../components';
+import { counted } from '../../domain/plural';
+import { groupByRoom } from '../../domain/rooms/listing';
+import ItemRow from './ItemRow';
+
+const kindOf = row => (row.group ? 'room' : 'item');
+
+const rowsOf = items =>
+  groupByRoom(items).flatMap(group => [
+    { id: `room/${group.room}`, group },
+    ...group.items,
+  ]);
+
+// `chosen` is a set of item ids while items are being chosen, or else null.
+const ItemList = ({ ref, job, items, chosen, onChoose, onOpen, ...list }) => {
+  const scroller = useRef(null);
+  const rows = useMemo(() => rowsOf(items), [items]);
+
+  useImperativeHandle(ref, () => ({
+    showTop: () => scroller.current.scrollToOffset({ offset: 0 }),
+    showFirstRoom: () => scroller.current.scrollToIndex({ index: 0 }),
+    showRoom: room =>
+      scroller.current.scrollToIndex({
+        index: rows.findIndex(row => row.group?.room === room),
+      }),
+  }));
+
+  const renderRoom = ({ room, items: inRoom, cubicFeet }) => {
+    const isWhole = chosen && inRoom.every(item => chosen.has(item.id));
+    return (
+      <SectionHeading
+        title={room}
+        detail={
+          chosen
+            ? undefined
+            : `${counted(inRoom.length, 'item')} · ${cubicFeet} cu ft`
+        }
+        action={
+          chosen && (
+            <LinkButton
+              label={isWhole ? 'None' : 'All'}
+              aria-label={`${isWhole ? 'None' : 'All'} in ${room}`}
+              onPress={() => onChoose(inRoom, !isWhole)}
+            />
+          )
+        }
+      />
+    );
+  };
+
+  const renderItem = item => {
+    const toggle = () => onChoose([item], !chosen?.has(item.id));
+    return (
+      <ItemRow
+        job={job}
+        item={item}
+        selected={chosen?.has(item.id)}
+        onPress={chosen ? toggle : () => onOpen(item)}
+        onLongPress={toggle}
+      />
+    );
+  };
+
+  return (
+    <List
+      ref={scroller}
+      data={rows}
+      extraData={chosen}
+      getItemType={kindOf}
+      renderItem={({ item: row }) =>
+        row.group ? renderRoom(row.group) : renderItem(row)
+      }
+      {...list}
+    />
+  );
+};
+
+export default ItemList;

@@ -1,0 +1,23 @@
+import { Chip, Row } from '../../components';
+import { rooms as standardRooms } from '../../domain/catalog/rooms';
+import { unusedRoomName } from '../../domain/rooms';
+import EntryField from '../tags/EntryField';
+
+// A house has several of these, so they are offered again as "Bedroom 2".
+const REPEATED = ['Bedroom', 'Bathroom', 'Closet'];
+
+const NewRoom = ({ rooms, button, onName }) => (
+  <>
+    <EntryField label="Room name" button={button} onEnter={onName} />
+    <Row wrap gap={6}>
+      {standardRooms
+        .filter(kind => REPEATED.includes(kind) || !rooms.includes(kind))
+        .map(kind => {
+          const name = unusedRoomName(rooms, kind);
+          return <Chip key={kind} label={name} onPress={() => onName(name)} />;
+        })}
+    </Row>
+  </>
+);
+
+export default NewRoom;

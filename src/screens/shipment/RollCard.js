@@ -1,0 +1,42 @@
+import { AppText, Card, ListRow } from '../../components';
+import { isBeingTagged } from '../../domain/tags/picker';
+import { currentRoll, rollName, rollsOnJob } from '../../domain/tags/rolls';
+import { useDirectory, useUser } from '../../store/workspace';
+import RollProgress from '../tags/RollProgress';
+
+const RollCard = ({ job, onPress }) => {
+  const user = useUser();
+  const directory = useDirectory();
+  const roll = currentRoll(job, user);
+  if (!roll && !isBeingTagged(job.shipment)) {
+    return null;
+  }
+  const others = rollsOnJob(job)
+    .filter(other => other !== roll)
+    .map(other => {
+      const holder = directory.get('crew', other.holderUserId);
+      return holder ? `${rollName(other)} (${holder.name})` : rollName(other);
+    });
+  const alsoHere =
+    others.length > 0 ? `Also on this job: ${others.join(', ')}` : null;
+
+  return roll ? (
+    <Card onPress={onPress}>
+      <RollProgress job={job} roll={roll} />
+      {alsoHere && <AppText variant="label">{alsoHere}</AppText>}
+    </Card>
+  ) : (
+    <Card flush>
+      <ListRow
+        chevron
+        icon="tag-plus-outline"
+        label="Choose a tag roll"
+        title="Choose a tag roll"
+        subtitle={alsoHere ?? 'Take a part-used roll or start a new one'}
+        onPress={onPress}
+      />
+    </Card>
+  );
+};
+
+export default RollCard;

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, LabelValue, Row, StatusChip } from '../../components';
+import { counted } from '../../domain/plural';
+import { cubicFeetOf } from '../../domain/rooms/listing';
+import { space } from '../../theme';
+import { formatDate } from '../../utils/dates';
+
+const totalOf = ({ shipment, contents, downloaded }) => {
+  if (!downloaded) {
+    return counted(shipment.itemCount, 'item');
+  }
+  const items = contents.all('items');
+  return `${counted(items.length, 'item')} · ${cubicFeetOf(items)} cu ft`;
+};
+
+const ShipmentFacts = ({ job }) => {
+  const { shipment, directory } = job;
+  const crew = shipment.assignedUserIds
+    .map(id => directory.get('crew', id)?.name)
+    .filter(Boolean);
+  const facts = [
+    ['From', shipment.originAddress],
+    ['To', shipment.destAddress],
+    ['Custody', shipment.custodianName ?? 'Customer'],
+    ['Total', totalOf(job)],
+    ['Move date', formatDate(shipment.moveDate)],
+    ['Phone', shipment.phone],
+    ['Reference', shipment.reference],
+    ['Load', shipment.loadNumber],
+    ['Crew', crew.join(', ')],
+  ].filter(([, value]) => value);
+
+  return (
+    <Card>
+      <Row>
+        <AppText variant="title" style={styles.customer}>
+          {shipment.customerName}
+        </AppText>
+        <StatusChip status={shipment.status} />
+      </Row>
+      <View style={styles.grid}>
+        {facts.map(([label, value]) => (
+          <LabelValue
+            key={label}
+            label={label}
+            value={value}
+            grow={0}
+            style={styles.fact}
+          />
+        ))}
+      </View>
+      {shipment.notes ? (
+        <View>
+          <AppText variant="label">Notes</AppText>
+          <AppText>{shipment.notes}</AppText>
+        </View>
+      ) : null}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  customer: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
+  fact: { width: '50%', paddingRight: space.sm },
+});
+
+export default ShipmentFacts;

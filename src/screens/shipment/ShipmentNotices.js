@@ -1,0 +1,53 @@
+import { Notice } from '../../components';
+import { duplicateTags } from '../../domain/tags/tally';
+
+const DUPLICATES_SHOWN = 3;
+
+// Offers the item that was saved last.
+const latestOf = items =>
+  items.reduce((a, b) => (a.createdAt > b.createdAt ? a : b));
+
+const ShipmentNotices = ({ job, onRetag }) => {
+  const { restored, contested } = job.shipment;
+  const duplicates = duplicateTags(job);
+  const unshown = duplicates.length - DUPLICATES_SHOWN;
+  return (
+    <>
+      {restored && (
+        <Notice
+          icon="restore"
+          title="This order was deleted, and is back"
+          message="Work arrived that the person who deleted it had not seen."
+        />
+      )}
+      {contested && (
+        <Notice
+          tone="warning"
+          title="Signed twice"
+          message="Two phones signed for the same step. Both copies are kept in Paperwork; tell the office."
+        />
+      )}
+      {duplicates.slice(0, DUPLICATES_SHOWN).map(items => (
+        <Notice
+          key={items[0].tagLabel}
+          tone="warning"
+          icon="tag-multiple-outline"
+          title={`${items[0].tagLabel} is on ${items.length} items`}
+          message={`${items.map(item => item.name).join('; ')}. Give one a new sticker.`}
+          action={{
+            label: `Retag ${latestOf(items).name}`,
+            onPress: () => onRetag(latestOf(items)),
+          }}
+        />
+      ))}
+      {unshown > 0 && (
+        <Notice
+          tone="warning"
+          message={`${unshown} more to retag after these`}
+        />
+      )}
+    </>
+  );
+};
+
+export default ShipmentNotices;

@@ -1,0 +1,4 @@
+import { lastName } from '../../domain/orders/names';
+
+export const shipmentTitle = ({ customerName, number }) =>
+  `${lastName(customerName)} · ${number}`;
