@@ -1,0 +1,40 @@
+// Writes one of each document, signed and rendered by the product's own code.
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { hashOf } from '../src/domain/documents/canonical.js';
+import { renderPdf } from '../src/domain/pdf/index.js';
+import { createHouse, deliver } from './sample/house.js';
+import { atPrintSize, drawPhotos } from './sample/pictures.js';
+
+const [name] = process.argv.slice(2);
+if (!name) {
+  console.error('Name a folder: npm run samples -- DIR');
+  process.exit(2);
+}
+// npm runs scripts in the project's root, not where the user stands.
+const folder = resolve(process.env.INIT_CWD ?? '.', name);
+await mkdir(folder, { recursive: true });
+
+const photos = await drawPhotos(11);
+const { inventory, exception, receipt } = deliver(
+  createHouse({
+    items: 120,
+    photos: 9,
+    photoHash: id => hashOf(photos.get(id)),
+  }),
+);
+const [large] = createHouse({ items: 2000 }).sign({ purpose: 'inventory' });
+
+for (const [file, signed] of Object.entries({
+  'inventory.pdf': inventory,
+  'exception.pdf': exception,
+  'handoff-receipt.pdf': receipt,
+  'inventory-2000.pdf': large,
+})) {
+  const loadPhoto = ({ id }) => atPrintSize(photos.get(id));
+  await writeFile(
+    join(folder, file),
+    await renderPdf({ ...signed, loadPhoto }),
+  );
+  console.log(join(folder, file));
+}

@@ -1,0 +1,184 @@
+import { createPage } from './page.js';
+import { greys, MARGIN, RIGHT, styles, WIDTH } from './styles.js';
+import { wrap } from './wrap.js';
+
+const PAD_X = 4;
+const PAD_Y = 2;
+const SECTION_GAP = 14;
+// A heading keeps at least this much of its section on its own page.
+const KEEP_WITH_HEADING = 40;
+
+const heightOf = pieces => {
+  let height = 0;
+  for (const piece of pieces) {
+    height += piece.height;
+  }
+  return height;
+};
+
+// Runs content down the pages. A cell is a list of paragraphs `{ text, style }`
+// and of blocks `{ height, photo?, ink? }`; false entries are skipped.
+export const createFlow = ({ typesetter, pace, frame }) => {
+  const flow = { pages: [], page: null, y: 0, typesetter };
+
+  flow.addPage = () => {
+    flow.page = createPage();
+    flow.pages.push(flow.page);
+    flow.y = flow.pages.length === 1 ? frame.firstTop : frame.top;
+  };
+
+  flow.makeRoom = height => {
+    const fits = flow.y + height <= frame.bottom;
+    if (!fits) {
+      flow.addPage();
+    }
+    return fits;
+  };
+
+  const piecesOf = (cell, width) => {
+    const pieces = [];
+    for (const part of cell) {
+      if (part?.style) {
+        const { style } = part;
+        for (const text of wrap(typesetter, part.text, style, width)) {
+          pieces.push({ text, style, height: style.leading });
+        }
+      } else if (part) {
+        pieces.push(part);
+      }
+    }
+    return pieces;
+  };
+
+  const place = (pieces, x, top, width) => {
+    let y = top;
+    for (const piece of pieces) {
+      if (piece.text) {
+        flow.page.text(piece.text, x, y, piece.style);
+      } else if (piece.photo) {
+        flow.page.photos.push({ ...piece, x, y, width });
+      } else if (piece.ink) {
+        flow.page.inks.push({ ...piece, x, y });
+      }
+      y += piece.height;
+    }
+  };
+
+  const takeFitting = (pieces, room) => {
+    let count = 0;
+    for (let used = 0; count < pieces.length; count += 1) {
+      used += pieces[count].height;
+      if (used > room) {
+        break;
+      }
+    }
+    return pieces.splice(0, count);
+  };
+
+  flow.skip = height => {
+    flow.y += height;
+  };
+
+  flow.paragraphs = (cell, width = WIDTH) => {
+    for (const piece of piecesOf(cell, width)) {
+      flow.makeRoom(piece.height);
+      place([piece], MARGIN, flow.y, width);
+      flow.y += piece.height;
+    }
+  };
+
+  const drawHeading = title => {
+    flow.paragraphs([{ text: title, style: styles.heading }]);
+    flow.skip(3);
+  };
+
+  flow.heading = (title, keep = KEEP_WITH_HEADING) => {
+    flow.skip(SECTION_GAP);
+    flow.makeRoom(styles.heading.leading + 3 + keep);
+    drawHeading(title);
+  };
+
+  // Columns are `[title, width]`; with no titles there is no header row. A row
+  // stays on one page unless it is taller than a page.
+  flow.table = async ({ title, columns, rows, cellsOf, padding = PAD_Y }) => {
+    const edges = [MARGIN];
+    columns.forEach(([, width], at) => edges.push(edges[at] + width));
+    const widths = columns.map(([, width]) => width - 2 * PAD_X);
+    const headerHeight = columns[0][0] ? styles.column.leading + 6 : 0;
+    const tallestRow = frame.bottom - frame.top - headerHeight - 20;
+    let top = null;
+
+    const open = () => {
+      top = flow.y;
+      if (headerHeight > 0) {
+        flow.page.fill(MARGIN, top, WIDTH, headerHeight, greys.shade);
+        columns.forEach(([name], at) =>
+          flow.page.text(name, edges[at] + PAD_X, top + 3, styles.column),
+        );
+        flow.y += headerHeight;
+      }
+      flow.page.fill(MARGIN, top - 0.4, WIDTH, 0.8, greys.ink);
+    };
+    const close = () =>
+      edges.forEach(x => flow.page.hairline(x, top, x, flow.y));
+    const turnPage = () => {
+      close();
+      flow.addPage();
+      if (title) {
+        drawHeading(`${title}, continued`);
+      }
+      open();
+    };
+    const drawRow = (cells, height) => {
+      for (let at = 0; at < cells.length; at += 1) {
+        place(cells[at], edges[at] + PAD_X, flow.y + padding, widths[at]);
+      }
+      flow.y += height;
+      flow.page.hairline(MARGIN, flow.y, RIGHT, flow.y);
+    };
+    const rowHeight = cells => Math.max(...cells.map(heightOf)) + 2 * padding;
+
+    for (const row of rows) {
+      const cells = cellsOf(row).map((cell, at) => piecesOf(cell, widths[at]));
+      let height = rowHeight(cells);
+      const needed = height > tallestRow ? KEEP_WITH_HEADING : height;
+      if (top === null) {
+        if (title) {
+          flow.heading(title, headerHeight + needed);
+        } else {
+          flow.makeRoom(headerHeight + needed);
+        }
+        open();
+      } else if (flow.y + needed > frame.bottom) {
+        turnPage();
+      }
+      while (flow.y + height > frame.bottom) {
+        const room = frame.bottom - flow.y - 2 * padding;
+        const part = cells.map(pieces => takeFitting(pieces, room));
+        drawRow(part, rowHeight(part));
+        turnPage();
+        height = rowHeight(cells);
+      }
+      drawRow(cells, height);
+      if (pace.isDue()) {
+        await pace.rest();
+      }
+    }
+    if (top !== null) {
+      close();
+    }
+  };
+
+  // One row of boxes, each `[width, ...paragraphs]`.
+  flow.boxes = (boxes, options) =>
+    flow.table({
+      columns: boxes.map(([width]) => ['', width]),
+      rows: [boxes],
+      cellsOf: row => row.map(box => box.slice(1)),
+      padding: 4,
+      ...options,
+    });
+
+  flow.addPage();
+  return flow;
+};

@@ -1,0 +1,19 @@
+/* global atob */
+
+const bytesOf = base64 => {
+  const binary = atob(base64);
+  const bytes = new Uint8Array(binary.length);
+  for (let at = 0; at < binary.length; at += 1) {
+    bytes[at] = binary.charCodeAt(at);
+  }
+  return bytes;
+};
+
+let loaded;
+
+// `npm install` writes the generated module from src/assets/fonts.
+export const bundledFonts = async () => {
+  const { regular, bold } = await import('./fonts.generated.js');
+  loaded ??= { regular: bytesOf(regular), bold: bytesOf(bold) };
+  return loaded;
+};

@@ -1,0 +1,103 @@
+import { parseStrokes, signatureBox } from '../documents/strokes.js';
+import { shapesOf } from './page.js';
+import { greys, PAGE, styles } from './styles.js';
+
+const PEN_WIDTH = 3.5;
+
+const inkOperators = strokes => {
+  const point = (x, y) => `${x.toFixed(1)} ${y.toFixed(1)}`;
+  let [penX, penY] = [0, 0];
+  let path = '';
+  for (const [letter, ...numbers] of parseStrokes(strokes)) {
+    const [x, y] = numbers.slice(-2);
+    if (letter === 'Q') {
+      // PDF has only cubic curves.
+      const toward = (fromX, fromY) =>
+        point((fromX + 2 * numbers[0]) / 3, (fromY + 2 * numbers[1]) / 3);
+      path += `${toward(penX, penY)} ${toward(x, y)} ${point(x, y)} c\n`;
+    } else {
+      path += `${point(x, y)} ${letter.toLowerCase()}\n`;
+    }
+    [penX, penY] = [x, y];
+  }
+  return `0 G ${PEN_WIDTH} w 1 J 1 j\n${path}S`;
+};
+
+// A signature is stored once, however many pages show it.
+const createInkPainter = doc => {
+  const forms = new Map();
+  const { width, height } = signatureBox;
+  return ({ ink, x, y, height: printed }) => {
+    if (!forms.has(ink.side)) {
+      const BBox = [
+        -PEN_WIDTH,
+        -PEN_WIDTH,
+        width + PEN_WIDTH,
+        height + PEN_WIDTH,
+      ];
+      const form = doc.ref({
+        Type: 'XObject',
+        Subtype: 'Form',
+        BBox,
+        Resources: {},
+      });
+      form.end(inkOperators(ink.strokes));
+      forms.set(ink.side, form);
+    }
+    const scale = printed / height;
+    doc.page.xobjects[ink.side] = forms.get(ink.side);
+    doc.addContent(`q ${scale} 0 0 ${scale} ${x} ${y} cm /${ink.side} Do Q`);
+  };
+};
+
+const drawPlaceholder = (page, { photo, x, y, width, height }) => {
+  page.fill(x, y, width, height, greys.shade);
+  const top = y + height / 2 - 20;
+  page.text('Photo not on this device', x + 5, top, styles.strong);
+  ['SHA-256', photo.hash.slice(0, 32), photo.hash.slice(32)].forEach(
+    (text, at) =>
+      page.text(
+        text,
+        x + 5,
+        top + 13 + at * styles.small.leading,
+        styles.small,
+      ),
+  );
+};
+
+export const paintPages = async (
+  doc,
+  pages,
+  { typesetter, pace, loadPhoto, onProgress },
+) => {
+  const paintInk = createInkPainter(doc);
+  const images = new Map();
+  const steps = pages.reduce((sum, page) => sum + 1 + page.photos.length, 0);
+  let done = 0;
+  const advance = () => {
+    done += 1;
+    onProgress(done / steps);
+    return pace.rest();
+  };
+
+  for (const page of pages) {
+    doc.addPage({ size: [PAGE.width, PAGE.height], margin: 0 });
+    for (const placed of page.photos) {
+      const { photo, x, y, width, height } = placed;
+      if (!images.has(photo.id)) {
+        const bytes = await loadPhoto({ id: photo.id, hash: photo.hash });
+        images.set(photo.id, bytes && doc.openImage(bytes));
+      }
+      if (images.get(photo.id)) {
+        doc.image(images.get(photo.id), x, y, { fit: [width, height] });
+      } else {
+        drawPlaceholder(page, placed);
+      }
+      await advance();
+    }
+    doc.addContent(shapesOf(page));
+    page.inks.forEach(paintInk);
+    typesetter.draw(page.runs);
+    await advance();
+  }
+};

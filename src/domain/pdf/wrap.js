@@ -1,0 +1,38 @@
+import { printable } from '../documents/characters.js';
+
+// Breaks text into lines no wider than `width`. Nothing is dropped: a word
+// that is too long for a line runs on to the next.
+export const wrap = (typesetter, raw, style, width) => {
+  const text = printable(raw);
+  const widthOf = part => typesetter.widthOf(part, style);
+  if (!text.includes('\n') && widthOf(text) <= width) {
+    return [text];
+  }
+  const space = widthOf(' ');
+  const lines = [];
+  for (const paragraph of text.split('\n')) {
+    let line = '';
+    let used = 0;
+    const add = (part, partWidth, separator, separatorWidth) => {
+      if (line !== '' && used + separatorWidth + partWidth > width) {
+        lines.push(line);
+        line = '';
+      }
+      used = line === '' ? partWidth : used + separatorWidth + partWidth;
+      line = line === '' ? part : line + separator + part;
+    };
+    for (const word of paragraph.split(' ')) {
+      const wordWidth = widthOf(word);
+      if (wordWidth <= width) {
+        add(word, wordWidth, ' ', space);
+        continue;
+      }
+      // A missing character's code stays in one piece.
+      word.match(/\[U\+[0-9A-F]{4,6}\]|[^]/g).forEach((letter, at) => {
+        add(letter, widthOf(letter), at === 0 ? ' ' : '', at === 0 ? space : 0);
+      });
+    }
+    lines.push(line);
+  }
+  return lines;
+};
