@@ -1,0 +1,7 @@
+export { judgeBatch, recordsToReturn } from './judgeBatch.js';
+export { makeRecord, mergeEdit, putServerRecord } from './lastWriter.js';
+export { createLedger } from './ledger.js';
+export * from './media.js';
+export * from './refusals.js';
+export * from './requests.js';
+export * from './shipmentActions.js';

@@ -1,0 +1,113 @@
+import * as v from 'valibot';
+import { id as idSchema } from '../records/fields.js';
+import { parseOrThrow, recordTypes } from '../records/types.js';
+import { RuleError } from '../RuleError.js';
+import { deriveFields } from './derive.js';
+import { judgeEdit } from './judgeEdit.js';
+import { judgeSitting } from './judgeSitting.js';
+import { parentsOf } from './parents.js';
+import { bodyOf, statusOf } from './refusals.js';
+import { changeSchema, changeTypes } from './requests.js';
+
+// Records are fetched before their changes are checked, so nothing in a
+// change is trusted here.
+const isSound = ({ type, id }) =>
+  recordTypes.includes(type) && v.is(idSchema, id);
+
+const namedBy = ({ type, recordId, fields }) => {
+  if (type !== 'sittings') {
+    return [{ type, id: recordId }];
+  }
+  const named = (recordType, records) =>
+    Array.isArray(records)
+      ? records.map(record => ({ type: recordType, id: record?.id }))
+      : [];
+  return [
+    ...named('documents', fields?.documents),
+    ...named('signatures', fields?.signatures),
+    ...named('handOffs', [fields?.handOff]),
+  ];
+};
+
+const fetchAffected = async (ledger, changes, named) => {
+  await ledger.load(named);
+  const parents = [
+    ...changes
+      .filter(({ type }) => changeTypes.includes(type))
+      .flatMap(({ type, fields }) => parentsOf(type, fields ?? {})),
+    ...named.flatMap(({ type, id }) =>
+      parentsOf(type, ledger.get(type, id) ?? {}),
+    ),
+  ];
+  await ledger.load(parents.filter(isSound));
+};
+
+const resultOf = (change, { status, code, message, updatedAt }) => {
+  if (status !== 200) {
+    return { id: change.id, status, code, message };
+  }
+  return updatedAt === change.updatedAt
+    ? { id: change.id, status }
+    : { id: change.id, status, updatedAt };
+};
+
+// Judges a phone's changes one by one, and leaves the accepted ones in the
+// ledger. Besides the ledger's needs, `reader` gives:
+//   history(changeIds)   the entries that earlier batches returned
+//   uploads(photoIds)    `{ photoId, hash }` for the bytes that are here
+export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
+  const named = changes.flatMap(namedBy).filter(isSound);
+  await fetchAffected(ledger, changes, named);
+  const earlier = await reader.history(changes.map(change => change.id));
+  const outcomes = new Map(earlier.map(entry => [entry.id, entry]));
+  const history = [];
+  const snapshots = {};
+
+  const judge = sent => {
+    let entry;
+    try {
+      const change = parseOrThrow(changeSchema, sent);
+      const stamp = Math.min(Math.max(Date.parse(change.updatedAt), 0), now);
+      const author = { updatedAt: new Date(stamp).toISOString(), user };
+      entry = { ...change, updatedAt: author.updatedAt, userId: user.id };
+      if (change.type === 'sittings') {
+        Object.assign(snapshots, judgeSitting(ledger, sent, author));
+      } else {
+        judgeEdit(ledger, change, author);
+      }
+      entry.status = 200;
+    } catch (error) {
+      if (!(error instanceof RuleError)) {
+        throw error;
+      }
+      entry = { ...entry, status: statusOf(error), ...bodyOf(error) };
+    }
+    // What lost to a later edit or to a signature stays in the history.
+    if (entry.status === 200 || entry.status === 409) {
+      history.push(entry);
+      outcomes.set(sent.id, entry);
+    }
+    return entry;
+  };
+
+  const results = changes.map(change =>
+    resultOf(change, outcomes.get(change.id) ?? judge(change)),
+  );
+  await deriveFields(ledger, reader);
+  return { results, history, snapshots, named };
+};
+
+// The current version of each record that a settled batch named or wrote.
+export const recordsToReturn = (ledger, named) => {
+  const byType = Object.fromEntries(recordTypes.map(type => [type, []]));
+  const added = new Set([undefined]);
+  const add = (type, record) => {
+    if (!added.has(record)) {
+      added.add(record);
+      byType[type].push(record);
+    }
+  };
+  named.forEach(({ type, id }) => add(type, ledger.get(type, id)));
+  ledger.written().forEach(({ type, record }) => add(type, record));
+  return byType;
+};

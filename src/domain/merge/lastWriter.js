@@ -1,0 +1,64 @@
+import { applyEdit } from '../records/edits.js';
+
+// What the server owns on a record, as it is when the record is made.
+const derivedAtFirst = {
+  shipments: () => ({
+    status: 'draft',
+    itemCount: 0,
+    signed: false,
+    custodianUserId: null,
+    custodianName: null,
+    contested: false,
+    contentsAt: 0,
+    rollLots: [],
+    linkedLoadId: null,
+    loadNumber: null,
+    loadDriverId: null,
+    restored: false,
+  }),
+  items: () => ({ status: 'present' }),
+  damages: () => ({ photoIds: [] }),
+  photos: () => ({ remoteKey: null }),
+  handOffs: () => ({ checks: [], completedAt: null }),
+  documents: () => ({ pdfKey: null, pdfHash: null }),
+};
+
+export const makeRecord = (ledger, { type, id, fields }, author) =>
+  ledger.put(
+    type,
+    Object.assign(
+      applyEdit(undefined, { id, fields: derivedAtFirst[type]?.() }, author),
+      fields,
+    ),
+  );
+
+// The fields of an edit that no later edit has written. A field that was
+// never edited is as old as its record, and on a tie the newcomer wins.
+export const winningFields = (ledger, { type, id, fields }, updatedAt) => {
+  const { createdAt } = ledger.get(type, id);
+  const stamps = ledger.stampsOf(type, id);
+  return Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name]) => updatedAt >= (stamps[name] ?? createdAt),
+    ),
+  );
+};
+
+export const mergeEdit = (ledger, edit, author) => {
+  const { type, id } = edit;
+  const fields = winningFields(ledger, edit, author.updatedAt);
+  const names = Object.keys(fields);
+  if (names.length > 0) {
+    ledger.put(type, applyEdit(ledger.get(type, id), { id, fields }, author), {
+      ...ledger.stampsOf(type, id),
+      ...Object.fromEntries(names.map(name => [name, author.updatedAt])),
+    });
+  }
+};
+
+// Writes a record that only the server may write.
+export const putServerRecord = async (ledger, edit, author) =>
+  ledger.put(
+    edit.type,
+    applyEdit(await ledger.fetch(edit.type, edit.id), edit, author),
+  );

@@ -1,0 +1,50 @@
+import { refusal } from './refusals.js';
+
+const inShipment = { shipmentId: 'shipments' };
+
+// For each type, the fields that name a record which must already be here.
+const parentFields = {
+  tagRolls: inShipment,
+  items: inShipment,
+  tagVoids: inShipment,
+  handOffs: inShipment,
+  sittings: inShipment,
+  damages: { ...inShipment, itemId: 'items' },
+  checks: { ...inShipment, handOffId: 'handOffs', itemId: 'items' },
+  extras: { ...inShipment, handOffId: 'handOffs' },
+};
+
+const photoParents = ({ ownerType }) => ({
+  ...inShipment,
+  ownerId: ownerType === 'damage' ? 'damages' : 'items',
+});
+
+const nouns = {
+  shipments: 'shipment',
+  items: 'item',
+  damages: 'damage',
+  handOffs: 'hand-off',
+};
+
+export const parentsOf = (type, fields) =>
+  Object.entries(
+    (type === 'photos' ? photoParents(fields) : parentFields[type]) ?? {},
+  )
+    .filter(([name]) => fields[name])
+    .map(([name, parentType]) => ({ type: parentType, id: fields[name] }));
+
+export const checkParents = (ledger, type, fields) => {
+  for (const parent of parentsOf(type, fields)) {
+    const record = ledger.get(parent.type, parent.id);
+    const noun = nouns[parent.type];
+    if (!record) {
+      throw refusal('waiting', `Its ${noun} has not arrived yet`);
+    }
+    if (
+      parent.type !== 'shipments' &&
+      record.shipmentId !== fields.shipmentId
+    ) {
+      throw refusal('invalid', `Its ${noun} belongs to another shipment`);
+    }
+  }
+};

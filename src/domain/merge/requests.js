@@ -1,0 +1,84 @@
+import * as v from 'valibot';
+import { limits } from '../limits.js';
+import { id, instant } from '../records/fields.js';
+import {
+  contentTypes,
+  directoryTypes,
+  recordTypes,
+  writableFields,
+} from '../records/types.js';
+import { refusal } from './refusals.js';
+
+export const changeTypes = [...Object.keys(writableFields), 'sittings'];
+
+export const changeSchema = v.object(
+  {
+    id,
+    type: v.picklist(changeTypes, 'No such type can be written'),
+    recordId: id,
+    updatedAt: instant,
+    fields: v.pipe(
+      v.any(),
+      v.check(
+        value =>
+          typeof value === 'object' && value !== null && !Array.isArray(value),
+        'The fields must be an object',
+      ),
+    ),
+  },
+  'This is missing',
+);
+
+// Only the ids are checked here. One bad change must not block the others.
+export const changesSchema = v.pipe(
+  v.array(v.any(), 'The changes must be a list'),
+  v.maxLength(
+    limits.changesPerPush,
+    `Send at most ${limits.changesPerPush} changes at once`,
+  ),
+  v.check(
+    changes => changes.every(change => v.is(id, change?.id)),
+    'Every change needs an id of 1 to 64 letters, digits, - or _',
+  ),
+);
+
+export const pushSchema = v.object({
+  changes: changesSchema,
+  epoch: v.nullish(v.string()),
+});
+
+export const sinceSchema = v.optional(
+  v.pipe(
+    v.string(),
+    v.regex(/^\d{1,16}$/, 'This must be a number that the server gave out'),
+    v.transform(Number),
+  ),
+  '0',
+);
+
+export const pullSchema = v.pipe(
+  v.object({
+    since: sinceSchema,
+    scope: v.optional(v.literal('directory', 'The only scope is directory')),
+    shipment: v.optional(id),
+  }),
+  v.check(
+    query => !(query.scope && query.shipment),
+    'Ask for a scope or a shipment, not both',
+  ),
+);
+
+export const typesIn = ({ scope, shipment }) => {
+  if (shipment) {
+    return contentTypes;
+  }
+  return scope ? directoryTypes : recordTypes;
+};
+
+export const checkEpoch = (sent, epoch) => {
+  if (sent && sent !== epoch) {
+    throw refusal('epoch_changed', 'The server was restored from a backup', {
+      epoch,
+    });
+  }
+};

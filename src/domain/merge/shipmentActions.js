@@ -1,0 +1,67 @@
+import { isAdmin } from '../roles.js';
+import { putServerRecord } from './lastWriter.js';
+import { notFound, refusal } from './refusals.js';
+
+const fetchShipment = async (ledger, id) => {
+  const shipment = await ledger.fetch('shipments', id);
+  if (!shipment || shipment.deleted) {
+    throw notFound('shipment');
+  }
+  return shipment;
+};
+
+export const closeShipment = async (ledger, id, user) => {
+  if (!isAdmin(user)) {
+    throw refusal('forbidden', 'Only an admin closes a shipment');
+  }
+  await fetchShipment(ledger, id);
+  ledger.derive('shipments', id, { status: 'closed' });
+  return { shipment: ledger.get('shipments', id) };
+};
+
+export const maySeeLoad = (user, load) =>
+  isAdmin(user) || load.driverUserId === user.id;
+
+export const writeLink = async (ledger, shipmentId, fields, author) => {
+  await putServerRecord(
+    ledger,
+    {
+      type: 'loadLinks',
+      id: shipmentId,
+      fields: { shipmentId, syncedAt: author.updatedAt, ...fields },
+    },
+    author,
+  );
+  return { loadLink: ledger.get('loadLinks', shipmentId) };
+};
+
+// `load` is the load with `loadId`, if there is one. A null `loadId` unlinks.
+export const linkLoad = async (
+  ledger,
+  { shipmentId, loadId, load },
+  author,
+) => {
+  const shipment = await fetchShipment(ledger, shipmentId);
+  if (shipment.source === 'training') {
+    throw refusal('training', 'A training order cannot be linked to a load');
+  }
+  if (loadId !== null && !load) {
+    throw notFound('load');
+  }
+  if (load && !maySeeLoad(author.user, load)) {
+    throw refusal('forbidden', 'That load is not one of yours');
+  }
+  if (!load && !shipment.linkedLoadId) {
+    return { loadLink: (await ledger.fetch('loadLinks', shipmentId)) ?? null };
+  }
+  const loadNumber = load?.loadNumber ?? null;
+  ledger.derive('shipments', shipmentId, {
+    linkedLoadId: loadId,
+    loadNumber,
+    loadDriverId: load?.driverUserId ?? null,
+  });
+  const fields = load
+    ? { loadId, loadNumber, state: 'linked', deleted: false }
+    : { deleted: true };
+  return writeLink(ledger, shipmentId, fields, author);
+};
