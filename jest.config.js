@@ -56,7 +56,10 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/native/setup.js'],
       moduleNameMapper: { '^recoil$': 'recoil/native/index.js' },
       transform: {
-        '\\.m?js$': 'babel-jest',
+        '\\.m?js$': [
+          'babel-jest',
+          { plugins: ['@babel/plugin-transform-dynamic-import'] },
+        ],
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
       },
       transformIgnorePatterns: allPackagesBut([

@@ -42,3 +42,13 @@ export async function resizeFile(directory, uri, { longEdge, quality }) {
   const { width, height } = info;
   return { uri: writeTemporaryFile(directory, data), width, height };
 }
+
+const namedPicks = {
+  sideways: () => samplePhoto({ orientation: 6 }),
+  small: () => samplePhoto({ width: 300, height: 200 }),
+  text: () => Buffer.from('Not a photo'),
+};
+
+/** The bytes of the files that a case of the device contract picks. */
+export const contractPicks = names =>
+  Promise.all(names.map(name => namedPicks[name]()));

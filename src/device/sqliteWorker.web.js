@@ -86,7 +86,10 @@ const actions = {
       } catch {
         // SQLite has already rolled back, as it does on a full disk.
       }
-      throw error;
+      // The pool reports a write past the browser's quota as an I/O error.
+      throw error.message.startsWith('SQLITE_IOERR')
+        ? new DOMException(error.message, 'QuotaExceededError')
+        : error;
     } finally {
       prepared.forEach(statement => statement.finalize());
     }

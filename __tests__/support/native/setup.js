@@ -1,4 +1,5 @@
 // Puts a fake under each native library; the app's own adapters run for real.
+import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { PhoneFormData, PhoneXMLHttpRequest } from './http';
 import { discardPhones } from './state';
@@ -52,6 +53,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The bottom sheet passes Reanimated an argument that only the web uses.
+const { warn } = console;
+console.warn = (...parts) => {
+  if (
+    !String(parts[0]).includes('Dependencies should only be used on the web')
+  ) {
+    warn(...parts);
+  }
+};
 
 globalThis.FormData = PhoneFormData;
 globalThis.XMLHttpRequest = PhoneXMLHttpRequest;

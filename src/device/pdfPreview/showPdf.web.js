@@ -58,7 +58,10 @@ export async function showPdf(host, bytes, onError) {
   }
 
   function countPages() {
-    const line = scroller.scrollTop + scroller.clientHeight / 3;
+    // The line slides down the view, so both ends of the document are reached.
+    const { scrollTop, scrollHeight, clientHeight } = scroller;
+    const line =
+      (scrollTop * scrollHeight) / Math.max(1, scrollHeight - clientHeight);
     const above = pages.filter(page => page.offsetTop <= line).length;
     counter.textContent = `${Math.max(1, above)} / ${pages.length}`;
   }

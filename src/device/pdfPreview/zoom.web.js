@@ -10,16 +10,15 @@ export function enableZoom({ scroller, column, zoomIn, zoomOut }) {
   let lastSpread = 0;
 
   const zoomBy = factor => {
-    const next = Math.min(MAX_ZOOM, Math.max(1, zoom * factor));
-    const { scrollLeft, scrollTop, clientWidth, clientHeight } = scroller;
-    const keepCentre = (offset, size) =>
-      ((offset + size / 2) * next) / zoom - size / 2;
-    column.style.width = `${next * 100}%`;
+    const { clientWidth, clientHeight } = scroller;
+    const x = (scroller.scrollLeft + clientWidth / 2) / scroller.scrollWidth;
+    const y = (scroller.scrollTop + clientHeight / 2) / scroller.scrollHeight;
+    zoom = Math.min(MAX_ZOOM, Math.max(1, zoom * factor));
+    column.style.width = `${zoom * 100}%`;
     scroller.scrollTo(
-      keepCentre(scrollLeft, clientWidth),
-      keepCentre(scrollTop, clientHeight),
+      x * scroller.scrollWidth - clientWidth / 2,
+      y * scroller.scrollHeight - clientHeight / 2,
     );
-    zoom = next;
   };
 
   zoomIn.addEventListener('click', () => zoomBy(STEP));

@@ -1,0 +1,53 @@
+// No compiler checks these files here, so this keeps them in step with the app.
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { name } from '../../app.json';
+import { version } from '../../package.json';
+import { redirectUri } from '../../src/device/signInLink';
+
+const inProject = path => join(__dirname, '../..', path);
+const read = path => readFileSync(inProject(path), 'utf8');
+
+const manifest = read('android/app/src/main/AndroidManifest.xml');
+const infoPlist = read('ios/MovingInventory/Info.plist');
+const xcodeProject = read('ios/MovingInventory.xcodeproj/project.pbxproj');
+
+test('both systems open the sign-in link', () => {
+  const [scheme, host] = redirectUri.split('://');
+  expect(manifest).toContain(`scheme="${scheme}" android:host="${host}"`);
+  expect(infoPlist).toContain(`<string>${scheme}</string>`);
+});
+
+test('both systems start the registered component', () => {
+  const activity =
+    'android/app/src/main/java/com/movinginventory/app/MainActivity.kt';
+  expect(read(activity)).toContain(`String = "${name}"`);
+  expect(read('ios/MovingInventory/AppDelegate.swift')).toContain(
+    `withModuleName: "${name}"`,
+  );
+});
+
+test('iOS bundles and declares every font', () => {
+  const fonts = readdirSync(inProject('src/assets/fonts')).filter(file =>
+    file.endsWith('.ttf'),
+  );
+  expect(fonts).not.toEqual([]);
+  for (const font of fonts) {
+    expect(infoPlist).toContain(`<string>${font}</string>`);
+    expect(xcodeProject).toContain(`/* ${font} in Resources */,`);
+  }
+});
+
+test("iOS has the package's version", () => {
+  expect(new Set(xcodeProject.match(/MARKETING_VERSION = .*/g))).toEqual(
+    new Set([`MARKETING_VERSION = ${version};`]),
+  );
+});
+
+test('an Android release is never signed with the debug key', () => {
+  const [, release] = /buildTypes \{.*release \{(.*?)\}/s.exec(
+    read('android/app/build.gradle'),
+  );
+  expect(release).toContain('signingConfigs.findByName("release")');
+  expect(release).not.toContain('debug');
+});
