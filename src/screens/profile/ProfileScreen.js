@@ -1,0 +1,30 @@
+import { AppText, Card, LabelValue, Row, Screen } from '../../components';
+import { appVersion } from '../../device/appInfo';
+import { roleName } from '../../domain/roles';
+import { useUser, useWorkspace } from '../../store/workspace';
+import SignOut from './SignOut';
+import SyncCard from './SyncCard';
+
+const ProfileScreen = ({ navigation }) => {
+  const { organisation, serverUrl } = useWorkspace();
+  const user = useUser();
+
+  return (
+    <Screen brand userName={user.name} title="Profile">
+      <Card>
+        <AppText variant="title">{user.name}</AppText>
+        <Row top>
+          <LabelValue label="Organisation" value={organisation.name} grow={2} />
+          <LabelValue label="Role" value={roleName(user.role)} />
+        </Row>
+      </Card>
+      <SyncCard onShowRefused={() => navigation.navigate('RefusedChanges')} />
+      <SignOut />
+      <AppText variant="label" center>
+        {`${user.email}\nVersion ${appVersion} · ${serverUrl}`}
+      </AppText>
+    </Screen>
+  );
+};
+
+export default ProfileScreen;
