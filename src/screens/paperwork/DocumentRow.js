@@ -1,0 +1,33 @@
+import { ListRow, StatusChip } from '../../components';
+import { statusLooks } from '../../theme';
+import { formatDateTime } from '../../utils/dates';
+
+const ICONS = {
+  inventory: 'clipboard-text-outline',
+  exception: 'file-alert-outline',
+  handoff_receipt: 'swap-horizontal',
+};
+
+// The crew alone signed a report of a refusal, so it never reads as "Signed".
+const REFUSALS = {
+  refused: { label: 'Refused', tone: 'error' },
+  absent: { label: 'Absent', tone: 'warning' },
+};
+
+const DocumentRow = ({ document, subtitle, onPress }) => {
+  const status = REFUSALS[document.refusal] ?? statusLooks[document.state];
+  return (
+    <ListRow
+      icon={ICONS[document.kind]}
+      title={document.title}
+      subtitle={
+        subtitle ?? (formatDateTime(document.signedAt) || 'Not signed yet')
+      }
+      right={<StatusChip {...status} />}
+      label={`${document.title}, ${status.label}`}
+      onPress={onPress}
+    />
+  );
+};
+
+export default DocumentRow;

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  EmptyState,
+  errorMessage,
+  Notice,
+  PillFooter,
+  ProgressBar,
+  Screen,
+} from '../../components';
+import PdfView from '../../device/PdfView';
+import { sharePdfs, usePdf } from '../../store/paperwork';
+import { useWorkspace } from '../../store/workspace';
+import { colors, space } from '../../theme';
+import withJob from '../withJob';
+import { nextStepOf } from './nextStep';
+
+const MARKS = {
+  draft: 'Draft. Nobody has signed this.',
+  reprint:
+    'Reprint from the signed record. The original PDF has not reached this phone.',
+};
+
+const DocumentScreen = ({ navigation, route, job }) => {
+  const { shipmentId, documentId, draft } = route.params;
+  const workspace = useWorkspace();
+  const document = job.contents.get('documents', documentId);
+  const pdf = usePdf({ shipmentId, document, request: draft?.request });
+  const [viewError, setViewError] = useState(null);
+  const { file, progress } = pdf;
+  const error = pdf.error ?? viewError;
+
+  const retry = () => {
+    setViewError(null);
+    pdf.retry();
+  };
+  const share = {
+    label: 'Share',
+    icon: 'share-variant',
+    disabled: !file,
+    onPress: () => sharePdfs(workspace, job.shipment, [file]),
+  };
+  const buttons = draft
+    ? {
+        secondary: share,
+        primary: nextStepOf(navigation.replace, shipmentId, draft.request),
+      }
+    : { primary: share };
+
+  return (
+    <Screen
+      title={(document ?? draft).title}
+      training={job.shipment.source === 'training'}
+      scroll={false}
+      onBack={navigation.goBack}
+      footer={<PillFooter {...buttons} />}
+    >
+      {file?.mark && (
+        <Notice tone="warning" message={MARKS[file.mark]} style={styles.mark} />
+      )}
+      {error && (
+        <EmptyState
+          icon="file-alert-outline"
+          title={draft ? 'No draft to show yet' : 'The PDF could not be shown'}
+          message={errorMessage(error)}
+          action={{ label: 'Try again', variant: 'outline', onPress: retry }}
+        />
+      )}
+      {!error && file && (
+        <PdfView
+          folder={workspace.folder}
+          path={file.path}
+          style={styles.pages}
+          onError={setViewError}
+        />
+      )}
+      {!error && !file && (
+        <View style={styles.waiting}>
+          <AppText color={colors.muted} center>
+            Preparing the PDF…
+          </AppText>
+          <ProgressBar value={progress} label="Preparing the PDF" />
+        </View>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  mark: { borderRadius: 0 },
+  pages: { flex: 1, backgroundColor: colors.field },
+  waiting: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.xl,
+  },
+});
+
+export default withJob(DocumentScreen);

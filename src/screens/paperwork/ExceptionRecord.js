@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, LabelValue, Row, StatusChip } from '../../components';
+import { space } from '../../theme';
+import { formatDateTime } from '../../utils/dates';
+import PhotoStrip from '../damage/PhotoStrip';
+import ItemTag from '../signing/ItemTag';
+
+const KINDS = {
+  added: { label: 'Added', tone: 'info' },
+  edited: { label: 'Edited', tone: 'warning' },
+  removed: { label: 'Removed', tone: 'error' },
+};
+
+// How one item differs from what was signed: before, after, who and when.
+const ExceptionRecord = ({ job, record }) => (
+  <Card>
+    <Row>
+      <ItemTag job={job} itemId={record.itemId} tag={record.tag} />
+      <AppText variant="strong" style={styles.name}>
+        {record.name}
+      </AppText>
+      <StatusChip {...KINDS[record.kind]} />
+    </Row>
+    {record.differences.map(({ label, before, after, by, at, photos }, no) => (
+      <View key={no} style={styles.difference}>
+        <Row top>
+          <LabelValue label={`${label} as signed`} value={before} />
+          <LabelValue label="Now" value={after} />
+        </Row>
+        {photos && <PhotoStrip photos={photos} />}
+        <AppText variant="label">
+          {by} · {formatDateTime(at)}
+        </AppText>
+      </View>
+    ))}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  name: { flex: 1 },
+  difference: { gap: space.xs },
+});
+
+export default ExceptionRecord;

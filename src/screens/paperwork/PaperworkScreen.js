@@ -1,0 +1,36 @@
+import { EmptyState, List, Screen } from '../../components';
+import { useCurrentShipmentId } from '../../store/currentShipment';
+import { usePaperworkShipments } from '../../store/paperwork';
+import { useUser } from '../../store/workspace';
+import ShipmentPaperworkCard from './ShipmentPaperworkCard';
+
+const renderCard = ({ item }) => <ShipmentPaperworkCard shipment={item} />;
+
+const PaperworkScreen = ({ navigation }) => {
+  const user = useUser();
+  const [currentId] = useCurrentShipmentId();
+  const shipments = usePaperworkShipments(currentId);
+
+  return (
+    <Screen brand userName={user.name} title="Paperwork" scroll={false}>
+      <List
+        spaced
+        data={shipments}
+        renderItem={renderCard}
+        empty={
+          <EmptyState
+            icon="file-sign"
+            title="No paperwork yet"
+            message="Open a shipment and add its items. Its inventory, receipts and reports appear here."
+            action={{
+              label: 'Find a shipment',
+              onPress: () => navigation.navigate('Shipments'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default PaperworkScreen;

@@ -1,0 +1,103 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  Card,
+  EmptyState,
+  errorMessage,
+  List,
+  Loading,
+  Notice,
+  PillFooter,
+  Screen,
+  SectionHeading,
+} from '../../components';
+import { lastName } from '../../domain/orders/names';
+import { useDownload } from '../../store/job';
+import { usePaperwork } from '../../store/paperwork';
+import { space } from '../../theme';
+import withJob from '../withJob';
+import DocumentRows from './DocumentRows';
+import ExceptionRecord from './ExceptionRecord';
+import { nextStepOf } from './nextStep';
+
+const NOTHING = { documents: [], drafts: [], changes: [] };
+
+const ShipmentPaperworkScreen = ({ navigation, job }) => {
+  const { shipment } = job;
+  const download = useDownload(shipment.id);
+  const found = usePaperwork(job);
+  const paperwork = found?.documents ? found : NOTHING;
+  const { documents, drafts, changes } = paperwork;
+  const error = found?.error ?? (job.downloaded ? null : download.error);
+  const isReady = found !== null && job.downloaded;
+  const isEmpty = documents.length + drafts.length === 0;
+  const draft = drafts.find(({ kind }) => kind === 'exception') ?? drafts[0];
+
+  const header = (
+    <View style={styles.header}>
+      {error && (
+        <Notice
+          tone="error"
+          title="The paperwork is not all on this phone"
+          message={errorMessage(error)}
+          action={{ label: 'Try again', onPress: download.retry }}
+        />
+      )}
+      {!error && !isReady && <Loading />}
+      {shipment.contested && (
+        <Notice
+          tone="warning"
+          message="Two phones signed for the same step. Both sets of documents are kept."
+        />
+      )}
+      {!error && isReady && isEmpty && (
+        <EmptyState
+          icon="file-sign"
+          title="Nothing to sign yet"
+          message="The inventory appears here once the shipment has an item."
+        />
+      )}
+      {!isEmpty && (
+        <Card flush>
+          <DocumentRows shipmentId={shipment.id} paperwork={paperwork} />
+        </Card>
+      )}
+      {changes.length > 0 && (
+        <SectionHeading title="Changed after signing" detail={changes.length} />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      title={`Paperwork · ${lastName(shipment.customerName)}`}
+      training={shipment.source === 'training'}
+      scroll={false}
+      onBack={navigation.goBack}
+      footer={
+        draft && (
+          <PillFooter
+            primary={nextStepOf(
+              navigation.navigate,
+              shipment.id,
+              draft.request,
+            )}
+          />
+        )
+      }
+    >
+      <List
+        spaced
+        header={header}
+        data={changes}
+        keyExtractor={record => record.itemId}
+        renderItem={({ item }) => <ExceptionRecord job={job} record={item} />}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm },
+});
+
+export default withJob(ShipmentPaperworkScreen);

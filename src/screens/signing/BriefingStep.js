@@ -1,0 +1,87 @@
+import {
+  AppText,
+  Card,
+  ListRow,
+  Notice,
+  PillFooter,
+  Screen,
+  SectionHeading,
+} from '../../components';
+import { partyName } from '../../domain/custody/index';
+import { colors } from '../../theme';
+
+// What the crew settles before the phone changes hands.
+const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
+  const { request, sitting, warnings, offersPickup, notice } = state;
+  const withPickup = request.purpose === 'inventoryAndPickup';
+  const fix = ([itemId]) =>
+    itemId && {
+      label: `Open ${job.contents.get('items', itemId).tagLabel}`,
+      onPress: () => onOpenItem(itemId),
+    };
+
+  return (
+    <Screen
+      {...frame}
+      title="Before signing"
+      footer={
+        <PillFooter
+          primary={{
+            label: 'Start review',
+            icon: 'lock-outline',
+            disabled: sitting === null,
+            onPress: flow.beginReview,
+          }}
+        />
+      }
+    >
+      {notice && <Notice tone="warning" message={notice} />}
+      {warnings.map(({ message, blocks, itemIds }) => (
+        <Notice
+          key={message}
+          tone={blocks ? 'error' : 'warning'}
+          message={message}
+          action={fix(itemIds)}
+        />
+      ))}
+      {warnings.length === 0 && (
+        <Notice
+          tone="success"
+          message="Every tag is accounted for, and nothing lacks a description."
+        />
+      )}
+      {offersPickup && sitting && (
+        <>
+          <SectionHeading title="What is signed now?" />
+          <Card flush>
+            <ListRow
+              icon="clipboard-text-outline"
+              label="Inventory only"
+              title="Inventory only"
+              subtitle="The goods stay with the customer until the pickup."
+              selected={!withPickup}
+              onPress={() => flow.choosePurpose('inventory')}
+            />
+            <ListRow
+              icon="truck-outline"
+              label="Inventory and pickup"
+              title="Inventory and pickup"
+              subtitle={`${withPickup ? partyName(sitting.parties[0]) : 'The crew'} takes custody, with no second walk.`}
+              selected={withPickup}
+              onPress={() => flow.choosePurpose('inventoryAndPickup')}
+            />
+          </Card>
+        </>
+      )}
+      {sitting && (
+        <AppText color={colors.muted}>
+          The app then shows only this paperwork, so you can hand the phone
+          over. {partyName(sitting.signers[0])} signs first, then{' '}
+          {partyName(sitting.signers[1])}.
+        </AppText>
+      )}
+    </Screen>
+  );
+};
+
+export default BriefingStep;

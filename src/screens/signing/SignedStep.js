@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Icon, PillFooter, Screen } from '../../components';
+import { partyName } from '../../domain/custody/index';
+import { openPdf } from '../../store/actions/pdfs';
+import { sharePdfs } from '../../store/paperwork';
+import { useWorkspace } from '../../store/workspace';
+import { colors, space } from '../../theme';
+import SignedPdfRow from './SignedPdfRow';
+
+const SignedStep = ({ frame, job, state, onOpenDocument, onDone }) => {
+  const workspace = useWorkspace();
+  const { documents, sitting } = state;
+  const isRefusal = Boolean(sitting.request.refusal);
+  const movedCustody = documents.some(one => one.kind === 'handoff_receipt');
+
+  const share = async () => {
+    const files = await Promise.all(
+      documents.map(document => openPdf(workspace, document)),
+    );
+    await sharePdfs(workspace, job.shipment, files);
+  };
+
+  return (
+    <Screen
+      training={frame.training}
+      title={isRefusal ? 'Recorded' : 'Signed'}
+      footer={
+        <PillFooter
+          secondary={{ label: 'Done', onPress: onDone }}
+          primary={{
+            label: 'Share copy',
+            icon: 'share-variant',
+            onPress: share,
+          }}
+        />
+      }
+    >
+      <View style={styles.result}>
+        <Icon
+          name={isRefusal ? 'file-alert-outline' : 'check-circle'}
+          size={56}
+          color={isRefusal ? colors.warning : colors.success}
+        />
+        <AppText variant="title" center>
+          {isRefusal ? 'Recorded as not signed' : 'Signed by both parties'}
+        </AppText>
+        <AppText color={colors.muted} center>
+          {movedCustody && `${partyName(sitting.parties[0])} has custody. `}
+          {isRefusal
+            ? 'Only the crew signed this report.'
+            : 'Please hand the phone back to the crew, who will give you a copy.'}
+        </AppText>
+      </View>
+      <Card flush>
+        {documents.map(document => (
+          <SignedPdfRow
+            key={document.id}
+            document={document}
+            onOpen={() => onOpenDocument(document.id)}
+          />
+        ))}
+      </Card>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  result: { alignItems: 'center', gap: space.sm, padding: space.lg },
+});
+
+export default SignedStep;

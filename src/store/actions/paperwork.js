@@ -1,0 +1,52 @@
+import { currentHandOff, handOffName } from '../../domain/custody/index.js';
+import {
+  exceptionRecords,
+  hasSignedInventory,
+  inSigningOrder,
+  kindNames,
+} from '../../domain/documents/index.js';
+import { readKeptSitting } from './sittingInProgress.js';
+import { loadSnapshots } from './snapshots.js';
+
+const unsignedOf = (job, changes) => {
+  const handOff = currentHandOff(job);
+  return [
+    !hasSignedInventory(job) &&
+      job.contents.count('items') > 0 && {
+        kind: 'inventory',
+        title: kindNames.inventory,
+        request: { purpose: 'inventory' },
+      },
+    handOff && {
+      kind: 'handoff_receipt',
+      title: `${kindNames.handoff_receipt}: ${handOffName(handOff).toLowerCase()}`,
+      request: { purpose: 'handOff', handOffId: handOff.id },
+    },
+    changes.length > 0 && {
+      kind: 'exception',
+      title: `${kindNames.exception}: changes after signing`,
+      request: { purpose: 'changes' },
+    },
+  ].filter(Boolean);
+};
+
+// A shipment's signed `documents`, the `drafts` still to be signed, and the
+// `changes` to items since they were signed for.
+export const listPaperwork = async (workspace, job) => {
+  const documents = inSigningOrder(job.contents.all('documents'));
+  if (!job.downloaded) {
+    return { documents, drafts: [], changes: [] };
+  }
+  const changes = exceptionRecords(job, await loadSnapshots(workspace, job));
+  const drafts = [];
+  for (const draft of unsignedOf(job, changes)) {
+    const kept = await readKeptSitting(
+      workspace,
+      job.shipment.id,
+      draft.request,
+    );
+    const state = kept?.hashes ? 'awaiting_signature' : 'draft';
+    drafts.push({ ...draft, id: draft.kind, state });
+  }
+  return { documents, drafts, changes };
+};

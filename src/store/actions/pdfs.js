@@ -1,0 +1,146 @@
+import { pdfPath, snapshotPath } from '../../db/paths.js';
+import { prepareSitting } from '../../domain/documents/index.js';
+import { renderPdf } from '../../domain/pdf/index.js';
+import { createTurns } from '../../domain/turns.js';
+import { photoFile } from './photoFiles.js';
+import { signable } from './signing.js';
+
+// One render at a time, whoever is signed in: each takes much of a phone's memory.
+const inTurn = createTurns();
+
+// The originals being made, by workspace and document.
+const rendersByWorkspace = new WeakMap();
+
+const render = (workspace, parts) =>
+  renderPdf({
+    ...parts,
+    loadPhoto: async ({ id }) => {
+      const path = await photoFile(workspace, id, 'print');
+      return path && workspace.folder.readBytes(path);
+    },
+  });
+
+const renderSigned = async (workspace, document, { mark, onProgress }) => {
+  const { contents } = await workspace.loadJob(document.shipmentId);
+  return render(workspace, {
+    document,
+    snapshotText: await workspace.folder.readText(
+      snapshotPath(document.contentHash),
+    ),
+    signatures: contents.where('signatures', 'documentId', document.id),
+    mark,
+    onProgress,
+  });
+};
+
+const makeOriginal = async (workspace, document, onProgress) => {
+  const { folder, replica, sync } = workspace;
+  const row = await replica.media.find('pdf', document.id);
+  if (row.state !== 'unrendered') {
+    return;
+  }
+  const path = pdfPath(document.id);
+  // Files are written whole, so one left by a killed app is the original.
+  if (!(await folder.exists(path))) {
+    const bytes = await renderSigned(workspace, document, { onProgress });
+    await folder.writeBytes(path, bytes);
+  }
+  const hash = await folder.hash(path);
+  await replica.media.update({ ...row, hash, state: 'pending' });
+  sync.soon();
+};
+
+// Renders a document that was signed on this phone, keeps it and queues it.
+// Callers share one render. After a failure it can be called again.
+export const keepPdf = (workspace, document, onProgress) => {
+  if (!rendersByWorkspace.has(workspace)) {
+    rendersByWorkspace.set(workspace, new Map());
+  }
+  const renders = rendersByWorkspace.get(workspace);
+  if (!renders.has(document.id)) {
+    const watchers = [];
+    const tell = fraction => watchers.forEach(watch => watch?.(fraction));
+    const done = inTurn(() => makeOriginal(workspace, document, tell)).finally(
+      () => renders.delete(document.id),
+    );
+    renders.set(document.id, { watchers, done });
+  }
+  const { watchers, done } = renders.get(document.id);
+  watchers.push(onProgress);
+  return done;
+};
+
+// Finishes whatever a killed app or a full disk left unrendered. One that fails
+// again stays unrendered, and says why when it is opened.
+export const keepUnrenderedPdfs = async workspace => {
+  for (const row of await workspace.replica.media.inState('unrendered')) {
+    const { contents } = await workspace.loadJob(row.shipmentId);
+    await keepPdf(workspace, contents.get('documents', row.id)).catch(() => {});
+  }
+};
+
+const fetchOriginal = async ({ api, folder, replica }, row) => {
+  const path = pdfPath(row.id);
+  // The probe gives up in seconds on a bad signal; a download takes minutes to.
+  await api.health();
+  await folder.writeBytes(path, await api.downloadPdf(row.id));
+  if ((await folder.hash(path)) !== row.hash) {
+    await folder.remove(path);
+    throw new Error('The file arrived damaged.');
+  }
+  await replica.media.update({ ...row, state: 'fetched' });
+};
+
+const hasOriginal = async (workspace, document, onProgress) => {
+  const row = await workspace.replica.media.find('pdf', document.id);
+  if (row?.state === 'unrendered') {
+    await keepPdf(workspace, document, onProgress);
+  } else if (row?.state === 'wanted') {
+    return fetchOriginal(workspace, row).then(
+      () => true,
+      () => false,
+    );
+  }
+  return workspace.folder.exists(pdfPath(document.id));
+};
+
+// A signed document's file as `{ path, mark }`: the original if it is here or
+// can be fetched, and otherwise a copy with the mark 'reprint'.
+export const openPdf = async (workspace, document, onProgress) => {
+  if (await hasOriginal(workspace, document, onProgress)) {
+    return { document, path: pdfPath(document.id), mark: null };
+  }
+  const file = {
+    document,
+    path: `reprints/${document.id}.pdf`,
+    mark: 'reprint',
+  };
+  await inTurn(async () =>
+    workspace.folder.writeBytes(
+      file.path,
+      await renderSigned(workspace, document, { mark: file.mark, onProgress }),
+    ),
+  );
+  return file;
+};
+
+// The first document that `request` would sign, as it stands, marked 'draft'.
+export const openDraftPdf = (workspace, shipmentId, request, onProgress) =>
+  inTurn(async () => {
+    const { job, options } = await signable(workspace, shipmentId);
+    const [document] = prepareSitting(job, request, options).documents;
+    const file = {
+      document,
+      path: `drafts/${document.kind}.pdf`,
+      mark: 'draft',
+    };
+    const bytes = await render(workspace, {
+      document,
+      snapshotText: document.snapshotText,
+      signatures: [],
+      mark: file.mark,
+      onProgress,
+    });
+    await workspace.folder.writeBytes(file.path, bytes);
+    return file;
+  });
