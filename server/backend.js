@@ -1,0 +1,23 @@
+import { mkdir } from 'node:fs/promises';
+import { connect, migrate } from './storage/database.js';
+import { openMedia } from './storage/media.js';
+
+// The database and the media folder. Every service takes this first, so
+// commands use the same code as the HTTP API.
+export const openBackend = async ({ dataDir, databaseUrl, now = Date.now }) => {
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const media = await openMedia(dataDir);
+  const db = connect({ dataDir, databaseUrl });
+  try {
+    await migrate(db);
+    const { value: epoch } = await db
+      .selectFrom('settings')
+      .select('value')
+      .where('name', '=', 'epoch')
+      .executeTakeFirstOrThrow();
+    return { db, media, epoch, now, close: () => db.destroy() };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+};

@@ -1,0 +1,12 @@
+import { Command } from 'commander';
+import { writeBackup } from '../storage/backup.js';
+import { dataOption, storageOf } from './options.js';
+
+export const backup = new Command('backup')
+  .description('copy the database and media, while the server runs or not')
+  .argument('<dir>', 'a new or empty folder')
+  .addOption(dataOption())
+  .action(async (folder, options) => {
+    const { records, files } = await writeBackup(storageOf(options), folder);
+    console.log(`Backed up ${records} records and ${files} files to ${folder}`);
+  });

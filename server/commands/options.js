@@ -1,0 +1,48 @@
+import { InvalidArgumentError, Option } from 'commander';
+import { openBackend } from '../backend.js';
+
+export const dataOption = () =>
+  new Option('--data <dir>', 'the folder for the database and media')
+    .env('DATA_DIR')
+    .default('data');
+
+export const orgOption = () =>
+  new Option('--org <id or name>', 'the organisation, if there are several');
+
+export const urlOption = () =>
+  new Option('--url <address>', 'the server’s address, for links')
+    .env('PUBLIC_URL')
+    .default(`http://127.0.0.1:${process.env.PORT ?? 8080}`)
+    .argParser(text => {
+      if (!/^https?:$/.test(URL.parse(text)?.protocol)) {
+        throw new InvalidArgumentError('Start it with https://');
+      }
+      return text;
+    });
+
+export const wholeNumber = (min, max) => text => {
+  if (!/^\d+$/.test(text) || text < min || text > max) {
+    throw new InvalidArgumentError(`Give a number from ${min} to ${max}.`);
+  }
+  return Number(text);
+};
+
+// The database's address holds a password, so it is never an argument.
+export const storageOf = ({ data }) => ({
+  dataDir: data,
+  databaseUrl: process.env.DATABASE_URL,
+});
+
+export const withBackend = async (options, work) => {
+  const backend = await openBackend(storageOf(options));
+  try {
+    return await work(backend);
+  } finally {
+    await backend.close();
+  }
+};
+
+export const printInvite = (email, inviteUrl, { url }) =>
+  console.log(
+    `Give ${email} this link. It works once, within 7 days:\n${new URL(inviteUrl, url)}`,
+  );

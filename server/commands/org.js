@@ -1,0 +1,23 @@
+import { Command } from 'commander';
+import { createOrganisation } from '../services/organisations.js';
+import { dataOption, printInvite, urlOption, withBackend } from './options.js';
+
+export const org = new Command('org')
+  .description('make an organisation and invite its first admin')
+  .argument('<name>', 'the carrier’s name')
+  .requiredOption('--admin <e-mail>', 'the first admin’s e-mail')
+  .requiredOption('--admin-name <name>', 'the first admin’s name')
+  .option('--dot <number>', 'the carrier’s USDOT number')
+  .addOption(urlOption())
+  .addOption(dataOption())
+  .action((name, options) =>
+    withBackend(options, async backend => {
+      const { organisation, user, inviteUrl } = await createOrganisation(
+        backend,
+        { name, dotNumber: options.dot },
+        { name: options.adminName, email: options.admin },
+      );
+      console.log(`Made ${organisation.name}, with id ${organisation.id}.`);
+      printInvite(user.email, inviteUrl, options);
+    }),
+  );

@@ -1,0 +1,84 @@
+import formBody from '@fastify/formbody';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import { fileURLToPath } from 'node:url';
+import { notFound } from '../../src/domain/merge/index.js';
+import { routes } from '../routes/index.js';
+import { sendError } from './errors.js';
+import { acceptJson } from './json.js';
+import { openApiOptions } from './openApi.js';
+import { addRoute, compileValidator } from './routing.js';
+import { serveWebApp } from './webApp.js';
+
+const SMALL_BODY_BYTES = 64 * 1024;
+const MINUTE = 60 * 1000;
+
+const safeHeaders = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+};
+
+// The route's pattern is logged and never the address, which can hold an
+// invite, an e-mail or a token.
+const logRequest = async (request, reply) =>
+  request.log.info(
+    {
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+      orgId: request.user?.orgId,
+      userId: request.user?.id,
+      appVersion: request.headers['x-app-version']?.slice(0, 40),
+    },
+    'request',
+  );
+
+export const createApp = async (
+  backend,
+  {
+    logger = false,
+    trustProxy = false,
+    requestsPerMinute = 6000,
+    webDist = fileURLToPath(new URL('../../web/dist', import.meta.url)),
+  } = {},
+) => {
+  const app = Fastify({
+    logger,
+    trustProxy,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: SMALL_BODY_BYTES,
+    // Long enough for the largest PDF on a poor signal; idle sockets go sooner.
+    requestTimeout: 60 * MINUTE,
+    connectionTimeout: 5 * MINUTE,
+    routerOptions: { maxParamLength: 1000 },
+    frameworkErrors: sendError,
+  });
+  app.decorateRequest('user', null);
+  app.setValidatorCompiler(compileValidator);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(async () => Promise.reject(notFound('address')));
+  app.addHook('onRequest', async (request, reply) => {
+    reply.headers(safeHeaders);
+  });
+  app.addHook('onResponse', logRequest);
+  acceptJson(app);
+
+  await app.register(swagger, openApiOptions);
+  await app.register(async api => {
+    await api.register(formBody);
+    await api.register(multipart);
+    await api.register(rateLimit, {
+      max: requestsPerMinute,
+      timeWindow: MINUTE,
+      keyGenerator: request => request.user?.id ?? request.ip,
+    });
+    routes.forEach(route => addRoute(api, backend, route));
+  });
+  await serveWebApp(app, webDist);
+  return app;
+};

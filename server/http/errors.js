@@ -1,0 +1,41 @@
+import { bodyOf, refusal, statusOf } from '../../src/domain/merge/index.js';
+import { RuleError } from '../../src/domain/RuleError.js';
+import { ImportError } from '../import/readError.js';
+
+const codeByStatus = { 404: 'not_found', 413: 'too_large', 429: 'throttled' };
+
+export const tooLarge = (what, bytes) =>
+  refusal('too_large', `${what} may be at most ${bytes} bytes`);
+
+// A database's message and details can quote a customer's data. The stack's
+// frames cannot.
+const forLog = error => ({
+  name: error.name,
+  code: error.code,
+  frames: error.stack?.split('\n').filter(line => /^\s+at /.test(line)),
+});
+
+export const describeError = (error, request) => {
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return [413, bodyOf(tooLarge('The body', request.routeOptions.bodyLimit))];
+  }
+  if (error instanceof ImportError) {
+    const { code, message, problems } = error;
+    return [400, { code, message, problems }];
+  }
+  if (error instanceof RuleError) {
+    return [statusOf(error), bodyOf(error)];
+  }
+  const { statusCode, message } = error;
+  if (statusCode >= 400 && statusCode < 500) {
+    const code = codeByStatus[statusCode] ?? 'invalid';
+    return [statusCode, { code, message }];
+  }
+  request.log.error({ fault: forLog(error) }, 'fault');
+  return [500, { code: 'server', message: 'The server failed. Try again.' }];
+};
+
+export const sendError = (error, request, reply) => {
+  const [status, body] = describeError(error, request);
+  return reply.code(status).type('application/json').send(body);
+};

@@ -1,0 +1,43 @@
+import { refusal } from '../../src/domain/merge/index.js';
+import { parseOrThrow } from '../../src/domain/records/types.js';
+import { tooLarge } from './errors.js';
+
+// Room for the text fields and the boundaries.
+const FORM_BYTES = 16 * 1024;
+
+const unreadable = error =>
+  refusal('invalid', `The upload could not be read: ${error.message}`);
+
+async function* chunksOf(file, maxBytes) {
+  try {
+    yield* file;
+  } catch (error) {
+    throw unreadable(error);
+  }
+  if (file.truncated) {
+    throw tooLarge('The file', maxBytes);
+  }
+}
+
+// Reads a multipart form whose text fields come before its one file.
+export const readUpload = async (request, { fields, maxBytes }) => {
+  if (Number(request.headers['content-length']) > maxBytes + FORM_BYTES) {
+    throw tooLarge('The file', maxBytes);
+  }
+  const part = await request
+    .file({
+      limits: { fileSize: maxBytes, files: 1, fields: 8, fieldSize: 256 },
+    })
+    .catch(error => Promise.reject(unreadable(error)));
+  if (part?.fieldname !== 'file') {
+    throw refusal('invalid', 'Send the file in a part named file');
+  }
+  const values = Object.entries(part.fields).map(([name, field]) => [
+    name,
+    field.value,
+  ]);
+  return {
+    ...parseOrThrow(fields, Object.fromEntries(values)),
+    chunks: chunksOf(part.file, maxBytes),
+  };
+};

@@ -1,0 +1,176 @@
+import * as v from 'valibot';
+import { statusOf } from '../../src/domain/merge/index.js';
+import { RuleError } from '../../src/domain/RuleError.js';
+import { bearerOf } from '../http/access.js';
+import {
+  sendErrorPage,
+  sendInvitePage,
+  sendSignInPage,
+  sendWelcomePage,
+} from '../http/pages/forms.js';
+import { getOrganisation } from '../services/organisations.js';
+import { email } from '../services/schemas.js';
+import {
+  acceptInvite,
+  inviteeOf,
+  signIn,
+  tradeToken,
+} from '../services/signIn.js';
+import { endSession } from '../services/tokens.js';
+import { account, record } from './replies.js';
+
+const APP_LINK = 'movinginventory://signed-in';
+
+const urlSafe = (min, max) =>
+  v.pipe(
+    v.string(),
+    v.regex(
+      new RegExp(`^[\\w.~-]{${min},${max}}$`),
+      `Use ${min} to ${max} letters, digits, or any of _ . ~ -`,
+    ),
+  );
+
+const shortText = v.pipe(v.string(), v.maxLength(500, 'This is too long'));
+
+const signInRequest = v.object({
+  email,
+  redirectUri: shortText,
+  state: urlSafe(1, 200),
+  codeChallenge: v.pipe(
+    v.string(),
+    v.regex(/^[\w-]{43}$/, 'This is the verifier’s SHA-256 in base64url'),
+  ),
+});
+
+const byToken = v.object({ token: shortText });
+
+// Behind a proxy the scheme can differ, so the host is what is compared.
+const checkRedirect = ({ redirectUri }, request) => {
+  const url = URL.parse(redirectUri);
+  const isHere = /^https?:$/.test(url?.protocol) && url.host === request.host;
+  if (redirectUri !== APP_LINK && !isHere) {
+    const message = `Only ${APP_LINK} or this server’s own address is allowed`;
+    throw new RuleError('invalid', message, 'redirectUri');
+  }
+};
+
+// Shows a form again with its problem.
+const retryWith = (reply, sendForm, subject) => error => {
+  if (!(error instanceof RuleError)) {
+    throw error;
+  }
+  return sendForm(reply.code(statusOf(error)), subject, error.message);
+};
+
+const page = {
+  access: 'anyone',
+  produces: 'text/html',
+  sendError: sendErrorPage,
+};
+const form = {
+  ...page,
+  method: 'POST',
+  consumes: ['application/x-www-form-urlencoded'],
+};
+
+export const authRoutes = [
+  {
+    method: 'POST',
+    url: '/auth/start',
+    summary: 'Get the sign-in page’s path. Any address gets the same answer.',
+    access: 'anyone',
+    body: signInRequest,
+    replies: v.object({ url: v.string() }),
+    handle: ({ body, request }) => {
+      checkRedirect(body, request);
+      return { url: `/auth/sign-in?${new URLSearchParams(body)}` };
+    },
+  },
+  {
+    ...page,
+    method: 'GET',
+    url: '/auth/sign-in',
+    summary: 'The sign-in page',
+    query: signInRequest,
+    handle: ({ query, request, reply }) => {
+      checkRedirect(query, request);
+      return sendSignInPage(reply, query);
+    },
+  },
+  {
+    ...form,
+    url: '/auth/sign-in',
+    summary: 'Check a password, then redirect (303) with a one-time token',
+    body: v.object({ ...signInRequest.entries, password: shortText }),
+    handle: ({ backend, body, request, reply }) => {
+      checkRedirect(body, request);
+      return signIn(backend, body).then(
+        token => {
+          const url = new URL(body.redirectUri);
+          url.searchParams.set('token', token);
+          url.searchParams.set('state', body.state);
+          return reply.redirect(url.href, 303);
+        },
+        retryWith(reply, sendSignInPage, body),
+      );
+    },
+  },
+  {
+    method: 'POST',
+    url: '/auth/token',
+    summary: 'Trade the one-time token for a bearer token',
+    access: 'anyone',
+    body: v.object({ token: shortText, codeVerifier: urlSafe(43, 128) }),
+    replies: byToken,
+    handle: ({ backend, body }) => tradeToken(backend, body),
+  },
+  {
+    method: 'POST',
+    url: '/auth/signout',
+    summary: 'Revoke this bearer token',
+    access: 'account',
+    handle: async ({ backend, request }) => {
+      await endSession(backend, bearerOf(request));
+    },
+  },
+  {
+    method: 'GET',
+    url: '/me',
+    summary: 'The signed-in user and their organisation',
+    access: 'member',
+    replies: v.object({
+      user: account,
+      organisation: record,
+      serverTime: v.number(),
+    }),
+    handle: async ({ backend, user }) => ({
+      user: v.parse(account, user),
+      organisation: await getOrganisation(backend, user.orgId),
+      serverTime: backend.now(),
+    }),
+  },
+  {
+    ...page,
+    method: 'GET',
+    url: '/invite/:token',
+    summary: 'The page on which an invited user chooses a password',
+    params: byToken,
+    handle: async ({ backend, params, reply }) =>
+      sendInvitePage(reply, await inviteeOf(backend, params.token)),
+  },
+  {
+    ...form,
+    url: '/invite/:token',
+    summary: 'Set a password, which uses up the invite',
+    params: byToken,
+    body: v.object({ password: v.string() }),
+    handle: async ({ backend, params, body, request, reply }) => {
+      const user = await inviteeOf(backend, params.token);
+      const serverUrl = `${request.protocol}://${request.host}`;
+      return acceptInvite(backend, params.token, body.password).then(
+        () => sendWelcomePage(reply, user, serverUrl),
+        retryWith(reply, sendInvitePage, user),
+      );
+    },
+  },
+];

@@ -1,0 +1,17 @@
+import { adminRoutes } from './admin.js';
+import { authRoutes } from './auth.js';
+import { loadRoutes } from './loads.js';
+import { mediaRoutes } from './media.js';
+import { officeRoutes } from './office.js';
+import { operationRoutes } from './operations.js';
+import { syncRoutes } from './sync.js';
+
+export const routes = [
+  ...authRoutes,
+  ...syncRoutes,
+  ...mediaRoutes,
+  ...loadRoutes,
+  ...adminRoutes,
+  ...officeRoutes,
+  ...operationRoutes,
+];

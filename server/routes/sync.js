@@ -1,0 +1,94 @@
+import * as v from 'valibot';
+import { catalog, catalogUpdatedAt } from '../../src/domain/catalog/index.js';
+import { limits } from '../../src/domain/limits.js';
+import {
+  changeSchema,
+  changesSchema,
+  pullSchema,
+  pushSchema,
+  sinceSchema,
+} from '../../src/domain/merge/index.js';
+import { writableFields } from '../../src/domain/records/types.js';
+import { handIn } from '../services/handIns.js';
+import { pull, push } from '../services/sync.js';
+import { changeResult, recordLists } from './replies.js';
+
+const stamped = { epoch: v.string(), serverTime: v.number() };
+
+const changeOf = (type, fields) =>
+  v.object({ ...changeSchema.entries, type: v.literal(type), fields });
+
+// The merge holds each change to these, and answers for each by itself.
+const anyChange = v.variant('type', [
+  ...Object.entries(writableFields).map(([type, fields]) =>
+    changeOf(type, v.partial(v.strictObject(fields))),
+  ),
+  v.object({
+    ...changeOf('sittings', v.looseObject({})).entries,
+    snapshots: v.record(v.string(), v.string()),
+  }),
+]);
+
+export const syncRoutes = [
+  {
+    method: 'GET',
+    url: '/sync',
+    summary: 'A page of the records that changed after a cursor',
+    access: 'member',
+    query: pullSchema,
+    replies: v.object({
+      ...stamped,
+      cursor: v.number(),
+      more: v.boolean(),
+      ...recordLists,
+    }),
+    handle: async ({ backend, user, query, reply }) =>
+      reply.type('application/json').send(await pull(backend, user, query)),
+  },
+  {
+    method: 'POST',
+    url: '/sync',
+    summary: 'Merge queued changes. Safe to repeat.',
+    access: 'member',
+    bodyLimit: limits.pushBytes,
+    body: pushSchema,
+    documentedBody: v.object({
+      ...pushSchema.entries,
+      changes: v.pipe(v.array(anyChange), v.maxLength(limits.changesPerPush)),
+    }),
+    replies: v.object({
+      ...stamped,
+      results: v.array(changeResult),
+      advanced: v.array(
+        v.object({ shipmentId: v.string(), from: v.number(), to: v.number() }),
+      ),
+      ...recordLists,
+    }),
+    handle: ({ backend, user, body }) => push(backend, user, body),
+  },
+  {
+    method: 'POST',
+    url: '/sync/hand-in',
+    summary: 'Leave unsent changes for an admin to accept or discard',
+    access: 'removed',
+    bodyLimit: limits.pushBytes,
+    body: v.object({ changes: changesSchema }),
+    replies: v.object({ kept: v.number() }),
+    handle: ({ backend, user, body }) => handIn(backend, user, body.changes),
+  },
+  {
+    method: 'GET',
+    url: '/catalog',
+    summary: 'The whole catalogue, if it is newer than `since` (milliseconds)',
+    access: 'member',
+    query: v.object({ since: sinceSchema }),
+    replies: v.object({
+      updatedAt: v.number(),
+      items: v.array(v.looseObject({ id: v.string(), name: v.string() })),
+    }),
+    handle: ({ query }) => ({
+      updatedAt: catalogUpdatedAt,
+      items: catalogUpdatedAt > query.since ? catalog : [],
+    }),
+  },
+];

@@ -1,0 +1,30 @@
+import { openBackend } from './backend.js';
+import { createApp } from './http/app.js';
+
+const GRACE_MS = 10 * 1000;
+
+// Takes the options of `openBackend` and of `createApp`.
+export const startServer = async ({
+  host = '127.0.0.1',
+  port = 0,
+  ...options
+}) => {
+  const backend = await openBackend(options);
+  const app = await createApp(backend, options);
+  app.addHook('onClose', backend.close);
+
+  // Requests in flight may finish. One that stalls is cut, and its phone
+  // sends it again.
+  const close = async () => {
+    const cut = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+    await app.close();
+    clearTimeout(cut);
+  };
+
+  try {
+    return { url: await app.listen({ host, port }), app, backend, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+};

@@ -1,0 +1,146 @@
+import { newId } from '../../src/domain/ids.js';
+import { attachPdf, notFound, refusal } from '../../src/domain/merge/index.js';
+import { RuleError } from '../../src/domain/RuleError.js';
+import { inSlices, orIgnore, orUpdate } from '../storage/database.js';
+import { transact } from '../storage/transaction.js';
+import { applyChanges } from './sync.js';
+
+const pending = (db, orgId) =>
+  db
+    .selectFrom('handIns')
+    .where('handIns.orgId', '=', orgId)
+    .where('state', '=', 'pending');
+
+const countChanges = eb =>
+  eb
+    .selectFrom('handInChanges')
+    .select(eb.fn.countAll().as('count'))
+    .whereRef('handInId', '=', 'handIns.id')
+    .as('changeCount');
+
+// All that a removed user sends joins one hand-in, until an admin decides it.
+const openHandIn = async ({ db, orgId, authorFor }, user) => {
+  const found = await pending(db, orgId)
+    .select('id')
+    .where('userId', '=', user.id)
+    .executeTakeFirst();
+  if (found) {
+    return found;
+  }
+  const id = newId();
+  const receivedAt = authorFor(user).updatedAt;
+  await db
+    .insertInto('handIns')
+    .values({ id, orgId, userId: user.id, state: 'pending', receivedAt })
+    .execute();
+  return { id };
+};
+
+export const handIn = async (backend, user, changes) => {
+  if (changes.length > 0) {
+    await transact(backend, user.orgId, async transaction => {
+      const { db } = transaction;
+      const { id: handInId } = await openHandIn(transaction, user);
+      const { last } = await db
+        .selectFrom('handInChanges')
+        .select(eb => eb.fn.max('position').as('last'))
+        .where('handInId', '=', handInId)
+        .executeTakeFirstOrThrow();
+      const rows = changes.map((change, index) => ({
+        handInId,
+        changeId: change.id,
+        data: JSON.stringify(change),
+        position: (last ?? 0) + index + 1,
+      }));
+      await inSlices(rows, slice =>
+        db.insertInto('handInChanges').values(slice).onConflict(orIgnore),
+      );
+    });
+  }
+  return { kept: changes.length };
+};
+
+export const holdPdf = async (transaction, user, { id, hash }) => {
+  const document = await transaction.ledger.fetch('documents', id);
+  if (document && document.createdBy !== user.id) {
+    throw refusal('forbidden', 'Only the signing phone sends the PDF');
+  }
+  if (document?.pdfHash !== hash) {
+    const { id: handInId } = await openHandIn(transaction, user);
+    await transaction.db
+      .insertInto('handInPdfs')
+      .values({ handInId, documentId: id, hash })
+      .onConflict(orUpdate(['handInId', 'documentId'], ['hash']))
+      .execute();
+  }
+};
+
+export const listHandIns = ({ db }, orgId) =>
+  pending(db, orgId)
+    .innerJoin('users', 'users.id', 'handIns.userId')
+    .select(['handIns.id', 'name as userName', countChanges, 'receivedAt'])
+    .orderBy('receivedAt')
+    .execute();
+
+// Either way the changes stay stored, so no decision destroys evidence.
+const decide = async ({ db, orgId }, id, state) => {
+  const decided = await db
+    .updateTable('handIns')
+    .set({ state })
+    .where('id', '=', id)
+    .where('orgId', '=', orgId)
+    .where('state', '=', 'pending')
+    .returning('userId')
+    .executeTakeFirst();
+  if (!decided) {
+    throw notFound('hand-in');
+  }
+  return decided.userId;
+};
+
+export const discardHandIn = async ({ db }, orgId, id) => {
+  await decide({ db, orgId }, id, 'discarded');
+};
+
+const attachHeldPdfs = async ({ db, ledger }, handInId, user) => {
+  const pdfs = await db
+    .selectFrom('handInPdfs')
+    .select(['documentId as id', 'hash'])
+    .where('handInId', '=', handInId)
+    .execute();
+  for (const pdf of pdfs) {
+    await attachPdf(ledger, pdf, user).catch(error => {
+      // A PDF whose sitting was refused stays held.
+      if (!(error instanceof RuleError)) {
+        throw error;
+      }
+    });
+  }
+};
+
+// The changes are judged as their author's, with the role that they had.
+export const acceptHandIn = (backend, orgId, id) =>
+  transact(backend, orgId, async transaction => {
+    const { db } = transaction;
+    const user = await db
+      .selectFrom('users')
+      .select(['id', 'orgId', 'name', 'role'])
+      .where('id', '=', await decide(transaction, id, 'accepted'))
+      .executeTakeFirstOrThrow();
+    const rows = await db
+      .selectFrom('handInChanges')
+      .select('data')
+      .where('handInId', '=', id)
+      .orderBy('position')
+      .execute();
+    const changes = rows.map(row => JSON.parse(row.data));
+    const { results } = await applyChanges(
+      backend.media,
+      transaction,
+      user,
+      changes,
+    );
+    await attachHeldPdfs(transaction, id, user);
+    const refused = results.filter(result => result.status !== 200);
+    return { accepted: results.length - refused.length, refused };
+  });

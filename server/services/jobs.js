@@ -1,0 +1,62 @@
+import { setImmediate } from 'node:timers/promises';
+import { createRecordSet } from '../../src/domain/records/recordSet.js';
+import { contentTypes } from '../../src/domain/records/types.js';
+import { createReader } from '../storage/records.js';
+import { readSnapshot } from './documents.js';
+
+const recordSetOf = entries => {
+  const records = createRecordSet();
+  entries.forEach(({ type, record }) => records.put(type, record));
+  return records;
+};
+
+// All that the domain's rules need from the directory, for many jobs.
+export const loadDirectory = async ({ db }, orgId) =>
+  recordSetOf(
+    await createReader(db, orgId).inFeed('', [
+      'organisations',
+      'crew',
+      'tagRolls',
+    ]),
+  );
+
+export const loadJob = async ({ db }, shipment, directory) => {
+  const reader = createReader(db, shipment.orgId);
+  const entries = shipment.contentsAt
+    ? await reader.inFeed(shipment.id, contentTypes)
+    : [];
+  return { shipment, directory, contents: recordSetOf(entries) };
+};
+
+// Parsed snapshots, by content hash.
+export const loadSnapshots = async (backend, documents) => {
+  const snapshots = {};
+  for (const document of documents) {
+    snapshots[document.contentHash] = JSON.parse(
+      await readSnapshot(backend, document),
+    );
+  }
+  return snapshots;
+};
+
+const PAGE = 2000;
+
+// Leaves out training and deleted orders.
+// A page at a time, so that phones are served in between. A shipment that
+// changes meanwhile comes round again, and its later version is kept.
+export const listShipments = async ({ db }, orgId, isWanted = () => true) => {
+  const reader = createReader(db, orgId);
+  const wanted = new Map();
+  let page = await reader.directoryPage('shipments', 0, PAGE);
+  while (page.length > 0) {
+    for (const { record } of page) {
+      wanted.delete(record.id);
+      if (!record.deleted && record.source !== 'training' && isWanted(record)) {
+        wanted.set(record.id, record);
+      }
+    }
+    await setImmediate();
+    page = await reader.directoryPage('shipments', page.at(-1).seq, PAGE);
+  }
+  return [...wanted.values()];
+};

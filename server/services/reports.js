@@ -1,0 +1,111 @@
+import { setImmediate } from 'node:timers/promises';
+import Papa from 'papaparse';
+import { signedHandOffs } from '../../src/domain/custody/index.js';
+import {
+  exceptionRecords,
+  lockingDocuments,
+} from '../../src/domain/documents/index.js';
+import { createReader } from '../storage/records.js';
+import {
+  listShipments,
+  loadDirectory,
+  loadJob,
+  loadSnapshots,
+} from './jobs.js';
+
+const total = (items, valueOf) =>
+  items.reduce((sum, item) => sum + valueOf(item), 0);
+
+const countsOf = async (backend, shipment, directory) => {
+  const job = await loadJob(backend, shipment, directory);
+  const items = job.contents.all('items');
+  const snapshots = await loadSnapshots(backend, lockingDocuments(job));
+  const damaged = signedHandOffs(job.contents.all('handOffs'))
+    .flatMap(handOff => handOff.checks)
+    .filter(check => check.result === 'damaged');
+  return {
+    items: items.length,
+    pieces: total(items, item => item.quantity),
+    cubicFeet: Math.round(total(items, item => item.quantity * item.cubicFeet)),
+    missing: items.filter(item => item.status === 'missing').length,
+    newlyDamaged: new Set(damaged.map(check => check.itemId)).size,
+    changedAfterSigning: exceptionRecords(job, snapshots).length,
+  };
+};
+
+// One job is in memory at a time.
+const withCounts = async (backend, orgId, shipments) => {
+  const directory = await loadDirectory(backend, orgId);
+  const rows = [];
+  for (const shipment of shipments) {
+    rows.push({
+      ...shipment,
+      ...(await countsOf(backend, shipment, directory)),
+    });
+    await setImmediate();
+  }
+  return rows;
+};
+
+const columns = {
+  number: 'Order #',
+  moveDate: 'Move date',
+  customerName: 'Customer',
+  originAddress: 'Origin',
+  destAddress: 'Destination',
+  status: 'Status',
+  custodianName: 'Custodian',
+  loadNumber: 'Load #',
+  items: 'Items',
+  pieces: 'Pieces',
+  cubicFeet: 'Cubic feet',
+  missing: 'Missing',
+  newlyDamaged: 'Newly damaged',
+  changedAfterSigning: 'Changed after signing',
+};
+
+// The library's own pattern misses a formula that spans lines.
+const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
+
+// Tells Excel that the file is UTF-8.
+const BYTE_ORDER_MARK = '\ufeff';
+
+export const shipmentReport = async (backend, orgId, { from, to }) => {
+  const shipments = await listShipments(
+    backend,
+    orgId,
+    ({ moveDate }) => (!from || moveDate >= from) && (!to || moveDate <= to),
+  );
+  const sortKey = ({ moveDate, number }) => `${moveDate} ${number}`;
+  shipments.sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
+  const rows = await withCounts(backend, orgId, shipments);
+  const table = [columns, ...rows].map(row =>
+    Object.keys(columns).map(name => row[name]),
+  );
+  // Quoted, so that a spreadsheet that splits on ; cannot find a formula.
+  const csv = Papa.unparse(table, {
+    escapeFormulae: FORMULA,
+    quotes: value => typeof value === 'string',
+  });
+  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+};
+
+// What the load app reads back. It holds nothing about the customer.
+export const linkedShipments = async (backend, orgId, loadId) => {
+  const reader = createReader(backend.db, orgId);
+  const links = await reader.lookUp('loadLinks', [loadId]);
+  const states = new Map(links.map(({ record }) => [record.id, record.state]));
+  const shipments = (
+    await reader.find([...states.keys()].map(id => ({ type: 'shipments', id })))
+  )
+    .map(entry => entry.record)
+    .filter(shipment => shipment.linkedLoadId === loadId && !shipment.deleted);
+  const directory = await loadDirectory(backend, orgId);
+  const rows = [];
+  for (const shipment of shipments) {
+    const { id, number, status } = shipment;
+    const counts = await countsOf(backend, shipment, directory);
+    rows.push({ id, number, status, linkState: states.get(id), ...counts });
+  }
+  return rows;
+};

@@ -1,0 +1,36 @@
+import sharp from 'sharp';
+import { photoKey } from '../../src/domain/merge/index.js';
+import { printPhoto, renderPdf } from '../../src/domain/pdf/index.js';
+import { createReader } from '../storage/records.js';
+import { readSnapshot } from './documents.js';
+
+// A copy of a document whose PDF has not arrived, made from the signed text.
+export const renderReprint = async (backend, document) => {
+  const { orgId, shipmentId } = document;
+  const reader = createReader(backend.db, orgId);
+
+  const loadPhoto = async ({ id, hash }) => {
+    const uploads = await reader.uploads([id]);
+    if (!uploads.some(upload => upload.hash === hash)) {
+      return null;
+    }
+    const { longEdge, quality } = printPhoto;
+    return sharp(backend.media.pathOf(orgId, photoKey(hash)), {
+      failOn: 'none',
+    })
+      .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality })
+      .toBuffer();
+  };
+
+  const signatures = (await reader.contents(shipmentId, 'signatures'))
+    .map(entry => entry.record)
+    .filter(signature => signature.documentId === document.id);
+  return renderPdf({
+    document,
+    signatures,
+    snapshotText: await readSnapshot(backend, document),
+    mark: 'reprint',
+    loadPhoto,
+  });
+};

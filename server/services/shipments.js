@@ -1,0 +1,27 @@
+import { newId } from '../../src/domain/ids.js';
+import { closeShipment } from '../../src/domain/merge/index.js';
+import { appendHistory } from '../storage/records.js';
+import { transact } from '../storage/transaction.js';
+
+// The history of a change that came from the office, not from a phone.
+export const officeEntry = (recordId, fields, { updatedAt, user }) => ({
+  id: newId(),
+  userId: user.id,
+  type: 'shipments',
+  recordId,
+  updatedAt,
+  fields,
+  status: 200,
+});
+
+export const close = (backend, user, id) =>
+  transact(
+    backend,
+    user.orgId,
+    async ({ db, orgId, ledger, now, authorFor }) => {
+      const closed = await closeShipment(ledger, id, user);
+      const entry = officeEntry(id, { status: 'closed' }, authorFor(user));
+      await appendHistory(db, orgId, [entry], now);
+      return closed;
+    },
+  );

@@ -1,0 +1,109 @@
+import { refusal } from '../../src/domain/merge/index.js';
+import { parseOrThrow } from '../../src/domain/records/types.js';
+import { newPassword } from './schemas.js';
+import { hashPassword, passwordMatches, sha256 } from './secrets.js';
+import {
+  holderOf,
+  issueToken,
+  revokeTokens,
+  spendToken,
+  startSession,
+} from './tokens.js';
+
+const MAX_ATTEMPTS = 10;
+const LOCK_MINUTES = 15;
+
+// Counted by account, so a crew behind one address is not locked out, and
+// before the password is tried, so attempts in parallel count too.
+const countAttempt = async ({ db, now }, email) => {
+  await db
+    .deleteFrom('signInAttempts')
+    .where('expiresAt', '<=', now())
+    .execute();
+  const { attempts } = await db
+    .insertInto('signInAttempts')
+    .values({
+      emailHash: sha256(email),
+      attempts: 1,
+      expiresAt: now() + LOCK_MINUTES * 60 * 1000,
+    })
+    .onConflict(conflict =>
+      conflict.column('emailHash').doUpdateSet(eb => ({
+        attempts: eb('signInAttempts.attempts', '+', 1),
+      })),
+    )
+    .returning('attempts')
+    .executeTakeFirstOrThrow();
+  if (attempts > MAX_ATTEMPTS) {
+    throw refusal(
+      'throttled',
+      `Too many attempts. Try again in ${LOCK_MINUTES} minutes.`,
+    );
+  }
+};
+
+const forgetAttempts = (db, email) =>
+  db
+    .deleteFrom('signInAttempts')
+    .where('emailHash', '=', sha256(email))
+    .execute();
+
+// Returns the token for the redirect, which only the holder of the
+// challenge's verifier can trade for a session.
+export const signIn = async (backend, { email, password, codeChallenge }) => {
+  await countAttempt(backend, email);
+  const user = await backend.db
+    .selectFrom('users')
+    .select(['id', 'passwordHash'])
+    .where('email', '=', email)
+    .orderBy('removed')
+    .orderBy('createdAt', 'desc')
+    .executeTakeFirst();
+  if (!(await passwordMatches(password, user?.passwordHash))) {
+    throw refusal('unauthorized', 'The e-mail or the password is wrong.');
+  }
+  await forgetAttempts(backend.db, email);
+  return issueToken(backend, 'redirect', user.id, codeChallenge);
+};
+
+export const tradeToken = async (backend, { token, codeVerifier }) => {
+  const challenge = sha256(codeVerifier, 'base64url');
+  const userId = await spendToken(backend, 'redirect', token, challenge);
+  if (!userId) {
+    throw refusal('unauthorized', 'That sign-in has expired. Sign in again.');
+  }
+  return { token: await startSession(backend, userId) };
+};
+
+const spentInvite = () =>
+  refusal(
+    'not_found',
+    'This link has been used or has expired. Ask your carrier for a new one.',
+  );
+
+export const inviteeOf = async (backend, token) => {
+  const user = await holderOf(backend, 'invite', token);
+  if (!user) {
+    throw spentInvite();
+  }
+  return user;
+};
+
+// A new password signs the account out everywhere.
+export const acceptInvite = async (backend, token, password) => {
+  const user = await inviteeOf(backend, token);
+  const passwordHash = await hashPassword(parseOrThrow(newPassword, password));
+  await backend.db.transaction().execute(async db => {
+    if (!(await spendToken({ ...backend, db }, 'invite', token))) {
+      throw spentInvite();
+    }
+    await db
+      .updateTable('users')
+      .set({ passwordHash })
+      .where('id', '=', user.id)
+      .execute();
+    await revokeTokens(db, user.id);
+    await forgetAttempts(db, user.email);
+  });
+  return user;
+};

@@ -1,0 +1,69 @@
+import { limits } from '../../src/domain/limits.js';
+import {
+  checkEpoch,
+  judgeBatch,
+  notFound,
+  recordsToReturn,
+  snapshotKey,
+  typesIn,
+} from '../../src/domain/merge/index.js';
+import { appendHistory, createReader, feedOf } from '../storage/records.js';
+import { transact } from '../storage/transaction.js';
+
+export const applyChanges = async (media, transaction, user, changes) => {
+  const { db, orgId, ledger, reader, now } = transaction;
+  const batch = await judgeBatch(ledger, reader, { changes, user, now });
+  // Files go first: a row must never name one that is not there.
+  for (const [hash, text] of Object.entries(batch.snapshots)) {
+    await media.write(orgId, snapshotKey(hash), text);
+  }
+  await appendHistory(db, orgId, batch.history, now);
+  return batch;
+};
+
+export const push = async (backend, user, { changes, epoch }) => {
+  checkEpoch(epoch, backend.epoch);
+  return transact(
+    backend,
+    user.orgId,
+    transaction => applyChanges(backend.media, transaction, user, changes),
+    ({ results, named }, { ledger, advanced }) => ({
+      epoch: backend.epoch,
+      serverTime: backend.now(),
+      results,
+      advanced,
+      ...recordsToReturn(ledger, named),
+    }),
+  );
+};
+
+// Returns JSON text, joined from the stored records without parsing them.
+export const pull = async (backend, { orgId }, query) => {
+  const { since = 0, scope, shipment } = query;
+  const { db, epoch } = backend;
+  if (shipment && !(await createReader(db, orgId).get('shipments', shipment))) {
+    throw notFound('shipment');
+  }
+  const [column, value] =
+    scope || shipment ? ['feed', feedOf(orgId, shipment)] : ['orgId', orgId];
+  const rows = await db
+    .selectFrom('records')
+    .select(['type', 'seq', 'data'])
+    .where(column, '=', value)
+    .where('seq', '>', since)
+    .orderBy('seq')
+    .limit(limits.recordsPerPull + 1)
+    .execute();
+
+  const page = rows.slice(0, limits.recordsPerPull);
+  const byType = new Map(typesIn(query).map(type => [type, []]));
+  page.forEach(row => byType.get(row.type).push(row.data));
+  const head = JSON.stringify({
+    epoch,
+    serverTime: backend.now(),
+    cursor: page.at(-1)?.seq ?? since,
+    more: rows.length > page.length,
+  });
+  const lists = Array.from(byType, ([type, list]) => `"${type}":[${list}]`);
+  return `${head.slice(0, -1)},${lists}}`;
+};

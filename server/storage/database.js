@@ -1,0 +1,77 @@
+import Database from 'better-sqlite3';
+import {
+  DEFAULT_MIGRATION_TABLE,
+  Kysely,
+  Migrator,
+  PostgresDialect,
+  SqliteDialect,
+} from 'kysely';
+import { join } from 'node:path';
+import pg from 'pg';
+import { migrations } from './migrations/index.js';
+
+export const sqliteFile = dataDir => join(dataDir, 'server.db');
+
+const sqlite = dataDir => {
+  const database = new Database(sqliteFile(dataDir), { timeout: 30000 });
+  database.pragma('journal_mode = WAL');
+  // Otherwise WAL mode acknowledges commits that a power cut would lose.
+  database.pragma('synchronous = FULL');
+  return new SqliteDialect({ database });
+};
+
+const postgres = connectionString => {
+  // Cursors are microseconds, which a JavaScript number holds exactly.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, types });
+  // The pool replaces a lost connection. Unheard, the loss ends the process.
+  pool.on('error', error => process.emitWarning(error.message));
+  return new PostgresDialect({ pool });
+};
+
+export const connect = ({ dataDir, databaseUrl }) =>
+  new Kysely({
+    dialect: databaseUrl ? postgres(databaseUrl) : sqlite(dataDir),
+  });
+
+export const migrate = async (db, target = Object.keys(migrations).at(-1)) => {
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateTo(target);
+  if (error) {
+    throw error;
+  }
+};
+
+export const latestMigration = async db => {
+  const { name } = await db
+    .selectFrom(DEFAULT_MIGRATION_TABLE)
+    .select('name')
+    .orderBy('name', 'desc')
+    .executeTakeFirstOrThrow();
+  return name;
+};
+
+const ROWS_PER_STATEMENT = 500;
+
+// Runs one statement for each slice of a list, and joins their rows.
+export const inSlices = async (list, statementFor) => {
+  const results = [];
+  for (let at = 0; at < list.length; at += ROWS_PER_STATEMENT) {
+    const slice = list.slice(at, at + ROWS_PER_STATEMENT);
+    results.push(await statementFor(slice).execute());
+  }
+  return results.flat();
+};
+
+// Makes an insert overwrite `columns` of the row that has the same `key`.
+export const orUpdate = (key, columns) => conflict =>
+  conflict
+    .columns(key)
+    .doUpdateSet(eb =>
+      Object.fromEntries(
+        columns.map(name => [name, eb.ref(`excluded.${name}`)]),
+      ),
+    );
+
+export const orIgnore = conflict => conflict.doNothing();

@@ -1,0 +1,130 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import {
+  mkdir,
+  open,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+} from 'node:fs/promises';
+import { dirname, join, parse, relative, resolve } from 'node:path';
+import { refusal } from '../../src/domain/merge/index.js';
+
+const flush = async path => {
+  const handle = await open(path, 'r');
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+};
+
+// A new name is only safe once its folder is flushed, and so for new folders.
+const moveDurably = async (from, to) => {
+  const firstMade = await mkdir(dirname(to), { recursive: true });
+  await rename(from, to);
+  // Windows cannot flush a folder; NTFS journals the names itself.
+  if (process.platform !== 'win32') {
+    const top = dirname(firstMade ?? to);
+    for (let at = dirname(to); at.length >= top.length; at = dirname(at)) {
+      await flush(at);
+    }
+  }
+};
+
+const writeAndHash = async (path, chunks) => {
+  const hash = createHash('sha256');
+  const handle = await open(path, 'wx');
+  try {
+    for await (const chunk of chunks) {
+      hash.update(chunk);
+      await handle.writeFile(chunk);
+    }
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+  return hash.digest('hex');
+};
+
+// Returns the content's hash.
+export const writeDurably = async (path, chunks) => {
+  const draft = `${resolve(path)}.draft`;
+  const hash = await writeAndHash(draft, chunks);
+  await moveDurably(draft, resolve(path));
+  return hash;
+};
+
+const mediaFolder = dataDir => resolve(dataDir, 'media');
+
+const INCOMING = '.incoming';
+const DAY = 24 * 60 * 60 * 1000;
+
+// Uploads that a crash cut short. Another process may own the newer ones.
+const sweep = async folder => {
+  for (const name of await readdir(folder)) {
+    const path = join(folder, name);
+    const found = await stat(path).catch(() => null);
+    if (found?.mtimeMs < Date.now() - DAY) {
+      await rm(path, { force: true });
+    }
+  }
+};
+
+// A path is made of an organisation's id and a hash, never of a client's text.
+export const openMedia = async dataDir => {
+  const root = mediaFolder(dataDir);
+  await mkdir(join(root, INCOMING), { recursive: true, mode: 0o700 });
+  await sweep(join(root, INCOMING));
+  const pathOf = (orgId, key) => join(root, orgId, key);
+
+  // Gives `decide` a flushed temporary file, which is gone unless it is kept.
+  const receive = async (orgId, chunks, decide) => {
+    const path = join(root, INCOMING, randomUUID());
+    try {
+      const hash = await writeAndHash(path, chunks);
+      const keepAs = key => moveDurably(path, pathOf(orgId, key));
+      return await decide({ path, hash, keepAs });
+    } finally {
+      await rm(path, { force: true });
+    }
+  };
+
+  return {
+    pathOf,
+    receive,
+    read: (orgId, key) => readFile(pathOf(orgId, key)),
+    write: (orgId, key, content) =>
+      receive(orgId, [Buffer.from(content)], file => file.keepAs(key)),
+  };
+};
+
+async function* filesIn(folder) {
+  for (const entry of await readdir(folder, { withFileTypes: true })) {
+    if (entry.name.startsWith('.')) {
+      continue;
+    }
+    const path = join(folder, entry.name);
+    yield* entry.isDirectory() ? filesIn(path) : [path];
+  }
+}
+
+// Copies every file, checks each against the hash that names it, and says how
+// many there were.
+export const copyMedia = async (fromDataDir, toDataDir) => {
+  const from = mediaFolder(fromDataDir);
+  const media = await openMedia(toDataDir);
+  let count = 0;
+  for await (const path of filesIn(from)) {
+    await media.receive('', createReadStream(path), ({ hash, keepAs }) => {
+      if (hash !== parse(path).name) {
+        throw refusal('invalid', `${path} is damaged`);
+      }
+      return keepAs(relative(from, path));
+    });
+    count += 1;
+  }
+  return count;
+};

@@ -1,0 +1,141 @@
+import { isContentType } from '../../src/domain/records/types.js';
+import { inSlices, orUpdate } from './database.js';
+
+// Each way of finding records has one column, which starts with the
+// organisation. No query can leave it out, and no planner can pick badly.
+const keyOf = (orgId, type, id) => `${orgId}/${type}/${id}`;
+
+// A phone pulls the directory, or the contents of one shipment.
+export const feedOf = (orgId, shipmentId = '') => `${orgId}/${shipmentId}`;
+
+const lookupFields = {
+  shipments: 'number',
+  loadLinks: 'loadId',
+  documents: 'shipmentId',
+  handOffs: 'shipmentId',
+};
+
+// As JSON, since PostgreSQL cannot store every character.
+const lookupOf = (orgId, type, value) =>
+  keyOf(orgId, type, JSON.stringify(value));
+
+const entryOf = ({ type, data, stamps }) => ({
+  type,
+  record: JSON.parse(data),
+  stamps: JSON.parse(stamps),
+});
+
+export const createReader = (db, orgId) => {
+  const records = db.selectFrom('records').select(['type', 'data', 'stamps']);
+  const entriesBy = async (column, values) =>
+    (await inSlices(values, slice => records.where(column, 'in', slice))).map(
+      entryOf,
+    );
+
+  const find = references =>
+    entriesBy(
+      'key',
+      references.map(({ type, id }) => keyOf(orgId, type, id)),
+    );
+
+  // The records whose field in `lookupFields` has one of the values.
+  const lookUp = (type, values) =>
+    entriesBy(
+      'lookup',
+      values.map(value => lookupOf(orgId, type, value)),
+    );
+
+  const inFeed = async (shipmentId, types) =>
+    (
+      await records
+        .where('feed', '=', feedOf(orgId, shipmentId))
+        .where('type', 'in', types)
+        .execute()
+    ).map(entryOf);
+
+  const directoryPage = async (type, since, limit) => {
+    const rows = await records
+      .select('seq')
+      .where('feed', '=', feedOf(orgId))
+      .where('seq', '>', since)
+      .where('type', '=', type)
+      .orderBy('seq')
+      .limit(limit)
+      .execute();
+    return rows.map(row => ({ ...entryOf(row), seq: row.seq }));
+  };
+
+  const history = async ids => {
+    const rows = await inSlices(ids, slice =>
+      db
+        .selectFrom('history')
+        .select(['id', 'status', 'updatedAt', 'refusal'])
+        .where('orgId', '=', orgId)
+        .where('id', 'in', slice),
+    );
+    return rows.map(({ refusal, ...row }) => ({
+      ...row,
+      ...JSON.parse(refusal),
+    }));
+  };
+
+  return {
+    find,
+    lookUp,
+    inFeed,
+    directoryPage,
+    history,
+    get: async (type, id) => (await find([{ type, id }]))[0]?.record,
+    contents: (shipmentId, type) =>
+      lookupFields[type]
+        ? lookUp(type, [shipmentId])
+        : inFeed(shipmentId, [type]),
+    uploads: ids =>
+      inSlices(ids, slice =>
+        db
+          .selectFrom('photoUploads')
+          .select(['photoId', 'hash', 'held'])
+          .where('orgId', '=', orgId)
+          .where('photoId', 'in', slice),
+      ),
+  };
+};
+
+export const writeRecords = (db, orgId, rows) =>
+  inSlices(rows, slice =>
+    db
+      .insertInto('records')
+      .values(
+        slice.map(({ type, record, stamps, seq }) => ({
+          key: keyOf(orgId, type, record.id),
+          orgId,
+          type,
+          feed: feedOf(orgId, isContentType(type) ? record.shipmentId : ''),
+          lookup: lookupFields[type]
+            ? lookupOf(orgId, type, record[lookupFields[type]])
+            : null,
+          data: JSON.stringify(record),
+          stamps: JSON.stringify(stamps),
+          seq,
+        })),
+      )
+      .onConflict(orUpdate(['key'], ['lookup', 'data', 'stamps', 'seq'])),
+  );
+
+export const appendHistory = (db, orgId, entries, receivedAt) =>
+  inSlices(
+    entries.map(({ code, message, ...entry }, position) => ({
+      orgId,
+      id: entry.id,
+      userId: entry.userId,
+      type: entry.type,
+      recordId: entry.recordId,
+      updatedAt: entry.updatedAt,
+      fields: JSON.stringify(entry.fields),
+      status: entry.status,
+      refusal: code ? JSON.stringify({ code, message }) : null,
+      receivedAt,
+      position,
+    })),
+    slice => db.insertInto('history').values(slice),
+  );

@@ -1,0 +1,96 @@
+import { createHash } from 'node:crypto';
+import { createReadStream, existsSync } from 'node:fs';
+import { mkdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream/promises';
+import { newId } from '../../src/domain/ids.js';
+import { refusal } from '../../src/domain/merge/index.js';
+import { FORMAT, MANIFEST, tableFile } from './backup.js';
+import { connect, migrate } from './database.js';
+import { copyMedia } from './media.js';
+import { migrations } from './migrations/index.js';
+
+const ROWS_PER_INSERT = 500;
+
+const readManifest = async folder => {
+  const path = join(folder, MANIFEST);
+  if (!existsSync(path)) {
+    throw refusal('not_found', `${folder} is not a finished backup`);
+  }
+  const manifest = JSON.parse(await readFile(path, 'utf8'));
+  if (manifest.format !== FORMAT || !migrations[manifest.migration]) {
+    throw refusal(
+      'invalid',
+      'A later release made this backup. Upgrade first.',
+    );
+  }
+  for (const [table, { hash }] of Object.entries(manifest.tables)) {
+    const actual = createHash('sha256');
+    await pipeline(createReadStream(tableFile(folder, table)), actual);
+    if (actual.digest('hex') !== hash) {
+      throw refusal('invalid', `${tableFile(folder, table)} is damaged`);
+    }
+  }
+  return manifest;
+};
+
+const requireEmpty = async db => {
+  const tables = await db.introspection.getTables();
+  const isInUse =
+    tables.some(({ name }) => name === 'organisations') &&
+    (await db.selectFrom('organisations').select('id').executeTakeFirst());
+  if (isInUse) {
+    throw refusal(
+      'conflict',
+      'That database is in use. Restore into a new data folder or database.',
+    );
+  }
+};
+
+const loadTable = async (db, table, folder) => {
+  const insert = rows => db.insertInto(table).values(rows).execute();
+  await db.deleteFrom(table).execute();
+  const input = createReadStream(tableFile(folder, table));
+  let rows = [];
+  for await (const line of createInterface({ input })) {
+    rows.push(JSON.parse(line));
+    if (rows.length === ROWS_PER_INSERT) {
+      await insert(rows);
+      rows = [];
+    }
+  }
+  if (rows.length > 0) {
+    await insert(rows);
+  }
+};
+
+export const restoreBackup = async (storage, folder) => {
+  const manifest = await readManifest(folder);
+  await mkdir(storage.dataDir, { recursive: true, mode: 0o700 });
+  const connection = connect(storage);
+  try {
+    await requireEmpty(connection);
+    const files = await copyMedia(folder, storage.dataDir);
+    if (files < manifest.files) {
+      const lost = manifest.files - files;
+      throw refusal('invalid', `The backup lacks ${lost} of its files`);
+    }
+    await migrate(connection, manifest.migration);
+    await connection.transaction().execute(async db => {
+      for (const table of Object.keys(manifest.tables)) {
+        await loadTable(db, table, folder);
+      }
+      // A new epoch tells each phone that its cursors and receipts are void.
+      await db
+        .updateTable('settings')
+        .set({ value: newId() })
+        .where('name', '=', 'epoch')
+        .execute();
+    });
+    await migrate(connection);
+    return { records: manifest.tables.records.rows, files };
+  } finally {
+    await connection.destroy();
+  }
+};
