@@ -1,0 +1,123 @@
+import { createMove } from '../../scripts/sample/move.js';
+import { change, newItem, pdf } from '../support/backendFixtures.js';
+import { describeBothBackends } from './backends.js';
+
+describeBothBackends(world => {
+  const moveBy = ({ user }) => {
+    const move = createMove({ shipmentId: 'job', crew: [user] });
+    ['B1', 'B2'].forEach(tag => move.addItem(tag));
+    return move;
+  };
+
+  // B2 is missing.
+  const checkPickup = move => {
+    const to = { kind: 'crew', userId: move.user.id };
+    const handOffId = move.start('pickup', to);
+    move.check('B1');
+    move.check('B2', { result: 'missing' });
+    return { purpose: 'handOff', handOffId };
+  };
+
+  const sendAll = async (phone, { changes }) =>
+    expect(await phone.statuses(...changes)).toEqual(changes.map(() => 200));
+
+  test('a sitting fixes the order, but not its rooms, crew or items', async () => {
+    const { admin, driver } = world;
+    const move = moveBy(driver);
+    const [{ document, snapshotText }] = move.sign({ purpose: 'inventory' });
+    await sendAll(driver, move);
+    expect(await admin.downloadSnapshot(document.id)).toBe(snapshotText);
+    const edit = fields => change('shipments', 'job', fields);
+    expect(await admin.send(edit({ customerName: 'Other' }))).toMatchObject({
+      results: [{ status: 409, code: 'signed' }],
+      shipments: [{ customerName: 'Maria Schmidt', status: 'inventoried' }],
+    });
+    await admin.closeShipment('job');
+    expect(
+      await admin.statuses(
+        edit({ deleted: true }),
+        edit({ rooms: ['Attic'], assignedUserIds: [driver.user.id] }),
+        newItem('late'),
+      ),
+    ).toEqual([409, 200, 200]);
+    expect(await admin.get('shipments', 'job')).toMatchObject({
+      status: 'closed',
+      itemCount: 3,
+    });
+  });
+
+  test('a sitting that was tampered with is refused whole', async () => {
+    const { driver } = world;
+    const move = moveBy(driver);
+    move.sign({ purpose: 'inventory' });
+    move.changes.at(-1).fields.signatures[0].signerName = 'Someone Else';
+    expect((await driver.statuses(...move.changes)).pop()).toBe(400);
+    expect(await driver.pull()).toMatchObject({
+      documents: [],
+      signatures: [],
+    });
+  });
+
+  test('a signed pickup moves custody, and beats a cancel and a deletion', async () => {
+    const { admin, driver } = world;
+    const move = moveBy(driver);
+    const request = checkPickup(move);
+    await sendAll(driver, move);
+    const cancel = () =>
+      change('handOffs', request.handOffId, { state: 'cancelled' });
+    await admin.send(
+      cancel(),
+      change('shipments', 'job', { deleted: true, seenItemIds: ['B1', 'B2'] }),
+    );
+    move.sign(request);
+    await sendAll(driver, move);
+    expect(await admin.get('shipments', 'job')).toMatchObject({
+      status: 'in_transit',
+      custodianUserId: driver.user.id,
+      deleted: false,
+      restored: true,
+      contested: false,
+    });
+    expect((await admin.get('items', 'B2')).status).toBe('missing');
+    expect(await admin.send(cancel())).toMatchObject({
+      results: [{ status: 409 }],
+      handOffs: [{ state: 'signed' }],
+    });
+  });
+
+  test('competing sittings are both kept, and flagged', async () => {
+    const { packer, driver } = world;
+    const signed = [];
+    for (const phone of [driver, packer]) {
+      const move = moveBy(phone);
+      signed.push(...move.sign(checkPickup(move)));
+      await sendAll(phone, move);
+    }
+    const { documents, shipments, handOffs } = await driver.pull();
+    expect(documents).toMatchObject(signed.map(({ document }) => document));
+    expect(handOffs).toMatchObject([{ toUserId: driver.user.id }]);
+    expect(shipments).toMatchObject([{ contested: true }]);
+  });
+
+  test('a PDF is written once, by its signer, after its document', async () => {
+    const { admin, driver } = world;
+    const move = moveBy(driver);
+    const [{ document }] = move.sign({ purpose: 'inventory' });
+    const original = pdf();
+    const upload = (phone, { hash, file }) =>
+      phone.uploadPdf(document.id, hash, file).catch(error => error.status);
+    expect(await upload(driver, original)).toBe(424);
+    await sendAll(driver, move);
+    expect(await upload(admin, pdf())).toBe(403);
+    expect(await upload(driver, { ...original, file: pdf().file })).toBe(400);
+    const { pdfKey } = await upload(driver, original);
+    expect(await upload(driver, original)).toEqual({ pdfKey });
+    expect(await upload(driver, pdf())).toBe(409);
+    expect(await admin.get('documents', document.id)).toMatchObject({
+      pdfKey,
+      pdfHash: original.hash,
+    });
+    const downloaded = await admin.downloadPdf(document.id);
+    expect(Buffer.from(downloaded)).toEqual(original.bytes);
+  });
+});

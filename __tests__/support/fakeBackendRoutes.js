@@ -1,0 +1,177 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { catalog, catalogUpdatedAt } from '../../src/domain/catalog/index.js';
+import { newId } from '../../src/domain/ids.js';
+import { limits } from '../../src/domain/limits.js';
+import {
+  attachPdf,
+  attachPhoto,
+  checkEpoch,
+  checkHash,
+  closeShipment,
+  linkLoad,
+  maySeeLoad,
+  notFound,
+  pdfKey,
+  photoKey,
+  pullSchema,
+  pushSchema,
+  refusal,
+  typesIn,
+} from '../../src/domain/merge/index.js';
+import { parseOrThrow } from '../../src/domain/records/types.js';
+
+const sha256 = (value, encoding = 'hex') =>
+  createHash('sha256').update(value).digest(encoding);
+
+const required = (value, what) => {
+  if (!value) {
+    throw notFound(what);
+  }
+  return value;
+};
+
+// A file part is a Blob, or React Native's `{ uri, name, type }`.
+const readForm = async form => {
+  const parts = form.getParts?.() ?? [];
+  const valueOf = name => {
+    const part = parts.find(({ fieldName }) => fieldName === name);
+    return part ? (part.string ?? part) : form.get(name);
+  };
+  const file = valueOf('file');
+  const bytes = file.uri
+    ? readFileSync(fileURLToPath(file.uri))
+    : Buffer.from(await file.arrayBuffer());
+  checkHash(sha256(bytes), valueOf('hash'));
+  return { id: valueOf('id'), hash: sha256(bytes), bytes };
+};
+
+// These need no token.
+export const openRoutes = {
+  'GET /health': () => ({ status: 'ok' }),
+
+  'POST /auth/start': ({ body }) => ({
+    url: `/auth/sign-in?${new URLSearchParams(body)}`,
+  }),
+
+  'POST /auth/token': ({ server, body }) => {
+    const key = `${body.token} ${sha256(body.codeVerifier, 'base64url')}`;
+    const user = server.redirects.get(key);
+    if (!server.redirects.delete(key)) {
+      throw refusal('unauthorized', 'That sign-in has expired. Sign in again.');
+    }
+    const token = newId();
+    server.sessions.set(token, user);
+    return { token };
+  },
+
+  'POST /auth/signout': ({ server, token }) => {
+    server.sessions.delete(token);
+  },
+};
+
+// A removed user may still use these.
+export const handInRoutes = {
+  'POST /sync/hand-in': ({ store, user, body }) => {
+    if (!user.removed) {
+      throw refusal('forbidden', 'Only a removed user hands work in');
+    }
+    store.handedIn.push(...body.changes);
+    return { kept: body.changes.length };
+  },
+
+  'POST /photos': async ({ store, body }) => {
+    const { id, hash, bytes } = await readForm(body);
+    return store.transact(async ledger => {
+      const reply = await attachPhoto(ledger, { id, hash });
+      store.files.set(reply.remoteKey, bytes);
+      store.uploads.push({ photoId: id, hash });
+      return reply;
+    });
+  },
+
+  'POST /documents/:id/pdf': async ({ store, user, id, body }) => {
+    const { hash, bytes } = await readForm(body);
+    const reply = user.removed
+      ? { pdfKey: pdfKey(hash) }
+      : await store.transact(ledger => attachPdf(ledger, { id, hash }, user));
+    store.files.set(reply.pdfKey, bytes);
+    return reply;
+  },
+};
+
+export const memberRoutes = {
+  'GET /me': ({ server, store, user: { id, orgId, name, role, email } }) => ({
+    user: { id, orgId, name, role, email },
+    organisation: store.get('organisations', orgId),
+    serverTime: server.now(),
+  }),
+
+  'GET /sync': ({ server, store, query: sent }) => {
+    const query = parseOrThrow(pullSchema, sent);
+    if (query.shipment) {
+      required(store.get('shipments', query.shipment), 'shipment');
+    }
+    const rows = store.changedSince(query);
+    const page = rows.slice(0, server.pageSize ?? limits.recordsPerPull);
+    const lists = Object.fromEntries(typesIn(query).map(type => [type, []]));
+    page.forEach(row => lists[row.type].push(row.record));
+    return {
+      epoch: server.epoch,
+      serverTime: server.now(),
+      cursor: page.at(-1)?.seq ?? query.since,
+      more: rows.length > page.length,
+      ...lists,
+    };
+  },
+
+  'POST /sync': async ({ server, store, user, body }) => {
+    const { changes, epoch } = parseOrThrow(pushSchema, body);
+    checkEpoch(epoch, server.epoch);
+    const reply = await store.push(user, changes);
+    return { epoch: server.epoch, serverTime: server.now(), ...reply };
+  },
+
+  'GET /catalog': ({ query }) => ({
+    updatedAt: catalogUpdatedAt,
+    items: catalogUpdatedAt > Number(query.since ?? 0) ? catalog : [],
+  }),
+
+  'GET /photos/:id': ({ store, id }) => {
+    const photo = store.get('photos', id);
+    const upload = store.uploads.find(
+      ({ photoId, hash }) => photoId === id && (!photo || photo.hash === hash),
+    );
+    return store.files.get(photoKey(required(upload, 'photo').hash));
+  },
+
+  'GET /documents/:id/snapshot': ({ store, id }) =>
+    store.snapshots[
+      required(store.get('documents', id), 'document').contentHash
+    ],
+
+  // The fake makes no reprints.
+  'GET /documents/:id/pdf': ({ store, id }) =>
+    required(store.files.get(store.get('documents', id)?.pdfKey), 'PDF'),
+
+  'GET /loads': ({ store, user }) => ({
+    loads: store.loads.filter(load => maySeeLoad(user, load)),
+  }),
+
+  'POST /shipments/:id/link': ({ server, store, user, id, body: { loadId } }) =>
+    store.transact(ledger =>
+      linkLoad(
+        ledger,
+        {
+          shipmentId: id,
+          loadId,
+          load: store.loads.find(load => load.loadId === loadId),
+        },
+        { updatedAt: new Date(server.now()).toISOString(), user },
+      ),
+    ),
+
+  'POST /shipments/:id/close': ({ store, user, id }) =>
+    store.transact(ledger => closeShipment(ledger, id, user)),
+};
