@@ -3,6 +3,7 @@ import { blobAt, createBlobUri, releaseBlobUri } from './blobUris.web';
 import { openDirectory } from './opfs.web';
 import { pathSegments } from './pathSegments';
 import { storageError } from './storageError';
+import { connectWorker } from './workerCalls.web';
 
 // One address for each file, kept until the file changes.
 const uris = new Map();
@@ -44,19 +45,32 @@ async function remove(segments) {
   );
 }
 
-async function write(segments, ...parts) {
+async function write(segments, contents) {
   const parent = await openParent(segments);
   const draftName = `${crypto.randomUUID()}.draft`;
   try {
     const draft = await parent.getFileHandle(draftName, { create: true });
     const stream = await draft.createWritable();
-    await new Blob(parts).stream().pipeTo(stream);
+    await new Blob([contents]).stream().pipeTo(stream);
     await draft.move(parent, segments.at(-1));
     forgetUri(segments);
   } catch (error) {
     await unlessMissing(parent.removeEntry(draftName));
     throw storageError(error);
   }
+}
+
+let callAppender;
+
+async function append(segments, bytes) {
+  callAppender ??= connectWorker(
+    new Worker(new URL('./appendWorker.web.js', import.meta.url), {
+      type: 'module',
+    }),
+  );
+  // A view would take the whole of its buffer along to the worker.
+  await callAppender('append', segments, bytes.slice());
+  forgetUri(segments);
 }
 
 // Changes to one file run in turn, as they do on a phone.
@@ -68,7 +82,6 @@ export async function openFolder(name) {
   const at = path => [...root, ...pathSegments(path)];
   await openDirectory(root);
 
-  const exists = async path => unlessMissing(read(at(path)));
   const readBytes = async path =>
     new Uint8Array(await (await read(at(path))).arrayBuffer());
   const replace = async (path, contents) =>
@@ -80,11 +93,8 @@ export async function openFolder(name) {
     writeBytes: replace,
     readBytes,
     appendBytes: async (path, bytes) =>
-      inTurn(at(path), async () => {
-        const start = (await exists(path)) ? await read(at(path)) : '';
-        await write(at(path), start, bytes);
-      }),
-    exists,
+      inTurn(at(path), () => append(at(path), bytes)),
+    exists: async path => unlessMissing(read(at(path))),
     remove: async path => inTurn(at(path), () => remove(at(path))),
     size: async path => (await read(at(path))).size,
     async hash(path) {

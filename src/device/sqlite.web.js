@@ -1,47 +1,19 @@
-import { DeviceError } from './DeviceError';
 import { openDirectory } from './opfs.web';
-import { storageError } from './storageError';
+import { connectWorker } from './workerCalls.web';
 
 const DIRECTORY = 'databases';
 const connections = new Map();
 
-function startWorker() {
+async function connect(name) {
+  await openDirectory([DIRECTORY]);
   const worker = new Worker(new URL('./sqliteWorker.web.js', import.meta.url), {
     type: 'module',
   });
-  // The worker answers in the order it was asked.
-  const waiting = [];
-  worker.onmessage = ({ data: { result, failure } }) => {
-    const { resolve, reject } = waiting.shift();
-    if (!failure) {
-      resolve(result);
-    } else if (failure.code === 'in_use') {
-      reject(new DeviceError('in_use'));
-    } else {
-      reject(storageError(failure));
-    }
-  };
-  worker.onerror = event => {
-    const error = new Error(event.message ?? 'The database did not load.');
-    waiting.splice(0).forEach(({ reject }) => reject(error));
-  };
-  return {
-    ask: (action, ...args) =>
-      new Promise((resolve, reject) => {
-        worker.postMessage({ action, args });
-        waiting.push({ resolve, reject });
-      }),
-    stop: () => worker.terminate(),
-  };
-}
-
-async function connect(name) {
-  await openDirectory([DIRECTORY]);
-  const worker = startWorker();
+  const call = connectWorker(worker);
   try {
-    await worker.ask('open', DIRECTORY, name);
+    await call('open', DIRECTORY, name);
   } catch (error) {
-    worker.stop();
+    worker.terminate();
     throw error;
   }
   // Asks the browser not to evict unsent work when its disk runs low.
@@ -51,7 +23,7 @@ async function connect(name) {
   const send = (...request) =>
     closing
       ? Promise.reject(new Error('The database is closed.'))
-      : worker.ask(...request);
+      : call(...request);
 
   return {
     query: (sql, params = []) => send('query', sql, params),
@@ -59,7 +31,7 @@ async function connect(name) {
     close() {
       if (!closing) {
         connections.delete(name);
-        closing = worker.ask('close').finally(worker.stop);
+        closing = call('close').finally(() => worker.terminate());
       }
       return closing;
     },

@@ -1,5 +1,7 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
+import { DeviceError } from './DeviceError';
 import { openDirectory } from './opfs.web';
+import { serveActions } from './workerCalls.web';
 
 // Long enough for the page that a reload replaces to let go of its files.
 const HANDOVER_MS = 3000;
@@ -45,13 +47,11 @@ async function claim(segments) {
     await holdLock(segments.join('/'), signal);
     await waitUntilFree(directory, signal);
   } catch (error) {
-    throw signal.aborted
-      ? Object.assign(new Error('Held by another tab'), { code: 'in_use' })
-      : error;
+    throw signal.aborted ? new DeviceError('in_use') : error;
   }
 }
 
-const actions = {
+serveActions({
   async open(...segments) {
     const [sqlite] = await Promise.all([loadSqlite(), claim(segments)]);
     pool = await sqlite.installOpfsSAHPoolVfs({
@@ -99,16 +99,4 @@ const actions = {
     database.close();
     pool.pauseVfs();
   },
-};
-
-let lastRequest = Promise.resolve();
-
-self.onmessage = ({ data: { action, args } }) => {
-  lastRequest = lastRequest
-    .then(() => actions[action](...args))
-    .then(
-      result => self.postMessage({ result }),
-      ({ name, code, message }) =>
-        self.postMessage({ failure: { name, code, message } }),
-    );
-};
+});
