@@ -39,3 +39,10 @@ body {
 [data-testid='sheet'] > div > div > div {
   overflow: clip !important;
 }
+
+/* The navigator takes a covered screen out of the layout, and its lists would
+   lose their place. Phones keep it, so keep it here too. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

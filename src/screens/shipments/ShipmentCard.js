@@ -9,6 +9,7 @@ import {
 } from '../../components';
 import { citiesOf } from '../../domain/orders/addresses';
 import { lastName } from '../../domain/orders/names';
+import { highlight } from '../../domain/search';
 import { colors, space } from '../../theme';
 import { formatShortDate } from '../../utils/dates';
 import Highlighted from './Highlighted';
@@ -38,6 +39,8 @@ const ShipmentCard = ({ shipment, query, field, near, onOpen, ...sync }) => {
   const { origin, dest } = citiesOf(shipment);
   const [icon, color, syncLabel] = syncLookOf(sync);
   const matchedText = [shipment[field]].flat().join(', ');
+  const isMatchShown =
+    field === 'customerName' && highlight(name, query).some(one => one.matched);
 
   return (
     <Card
@@ -74,7 +77,7 @@ const ShipmentCard = ({ shipment, query, field, near, onOpen, ...sync }) => {
         <LabelValue grow={2} label="Items" value={shipment.itemCount} />
         <Icon name={icon} color={color} label={syncLabel} />
       </Row>
-      {FIELD_LABELS[field] && matchedText !== name && (
+      {FIELD_LABELS[field] && !isMatchShown && (
         <AppText variant="label" numberOfLines={2}>
           {FIELD_LABELS[field]}:{' '}
           <Highlighted variant="labelStrong" text={matchedText} query={query} />
