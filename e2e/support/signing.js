@@ -3,6 +3,9 @@ import { button, drawSignature } from './browser.js';
 export const consentBox = page =>
   page.getByRole('checkbox', { name: /I agree to sign/ });
 
+export const documentRow = (page, title, status = 'Signed') =>
+  page.getByRole('button', { name: new RegExp(`^${title} .* ${status}$`) });
+
 // From the opening of Signing to the first page that a signer sees.
 export const startReview = async (phone, { withPickup } = {}) => {
   const { page } = phone;
@@ -10,7 +13,7 @@ export const startReview = async (phone, { withPickup } = {}) => {
   await start.or(button(page, 'Continue')).waitFor();
   if (await start.isVisible()) {
     if (withPickup) {
-      await phone.tap('Inventory and pickup');
+      await phone.tap(page.getByText('Inventory and pickup'));
     }
     await phone.tap(start);
   }

@@ -24,7 +24,6 @@ const DocumentRow = ({ document, subtitle, onPress }) => {
         subtitle ?? (formatDateTime(document.signedAt) || 'Not signed yet')
       }
       right={<StatusChip {...status} />}
-      label={`${document.title}, ${status.label}`}
       onPress={onPress}
     />
   );

@@ -26,7 +26,6 @@ const ShipmentPaperworkCard = ({ shipment }) => {
         color={colors.navy}
         title={title}
         subtitle={facts.filter(Boolean).join(' · ')}
-        label={`Paperwork of ${title}`}
         onPress={() =>
           navigation.navigate('ShipmentPaperwork', { shipmentId: shipment.id })
         }

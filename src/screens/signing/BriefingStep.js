@@ -56,7 +56,6 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
           <Card flush>
             <ListRow
               icon="clipboard-text-outline"
-              label="Inventory only"
               title="Inventory only"
               subtitle="The goods stay with the customer until the pickup."
               selected={!withPickup}
@@ -64,7 +63,6 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
             />
             <ListRow
               icon="truck-outline"
-              label="Inventory and pickup"
               title="Inventory and pickup"
               subtitle={`${withPickup ? partyName(sitting.parties[0]) : 'The crew'} takes custody, with no second walk.`}
               selected={withPickup}
