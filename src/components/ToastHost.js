@@ -29,7 +29,14 @@ const config = {
 
 const ToastHost = () => {
   const { top } = useSafeAreaInsets();
-  return <Toast config={config} topOffset={top + space.xs} swipeable={false} />;
+  return (
+    <Toast
+      type="message"
+      config={config}
+      topOffset={top + space.xs}
+      swipeable={false}
+    />
+  );
 };
 
 const styles = StyleSheet.create({
