@@ -6,7 +6,11 @@ import {
   roomsOfJob,
   unusedRoomName,
 } from '../../src/domain/rooms/index.js';
-import { groupByRoom, itemMatcher } from '../../src/domain/rooms/listing.js';
+import {
+  cubicFeetOf,
+  groupByRoom,
+  itemMatcher,
+} from '../../src/domain/rooms/listing.js';
 import { tagOf } from '../../src/domain/tags/rolls.js';
 import { memoryJob } from '../support/memoryJob.js';
 
@@ -26,10 +30,10 @@ const house = () => {
 };
 
 const layoutOf = job =>
-  groupByRoom(job.contents.all('items')).map(({ room, items, cubicFeet }) => [
+  groupByRoom(job.contents.all('items')).map(({ room, items }) => [
     room,
     items.map(item => item.tagLabel).join(' '),
-    cubicFeet,
+    cubicFeetOf(items),
   ]);
 
 test('items are grouped by room in numeric tag order, with their volume', () => {

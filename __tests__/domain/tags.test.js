@@ -48,7 +48,7 @@ const jobWithRoll = known => {
 };
 const next = (job, user = ana) => nextTag(job, currentRoll(job, user));
 const addNext = (job, count = 1, user = ana) => {
-  const { tags, edits } = takeTags(job, currentRoll(job, user), count);
+  const { tags, edits } = takeTags(job, currentRoll(job, user), count, user);
   job.apply(edits, user);
   return tags.map(tag => job.addItem(tag));
 };
@@ -109,6 +109,15 @@ describe('a roll', () => {
     start(job, suggestRoll(job), ben);
     addAs(job, 'R7');
     expect([next(job).tagLabel, next(job, ben).tagLabel]).toEqual(['B1', 'R1']);
+  });
+
+  test('that is on the job for anyone goes to its first user', () => {
+    const job = jobWithRoll();
+    const { id } = currentRoll(job, ana);
+    job.apply([{ type: 'tagRolls', id, fields: { holderUserId: null } }]);
+    addNext(job, 1, ben);
+    expect(next(job, ben).tagLabel).toBe('B2');
+    expect(currentRoll(job, ana)).toBeNull();
   });
 
   test('that was started by mistake gives way, but for the numbers it gave', () => {

@@ -1,12 +1,17 @@
 import { describeDamage } from '../damage/describe.js';
+import { limits } from '../limits.js';
+import { counted } from '../plural.js';
 import { compact, wordsOf } from '../search/text.js';
 import { parseTag, sortByTag } from '../tags/labels.js';
-import { limits } from '../limits.js';
 
 export const cubicFeetOf = items =>
   Math.round(
     items.reduce((sum, item) => sum + item.cubicFeet * item.quantity, 0),
   );
+
+// "46 items · 512 cu ft", breaking only at the dot.
+export const sizeOf = items =>
+  `${counted(items.length, 'item')} · ${cubicFeetOf(items)}\u00a0cu\u00a0ft`;
 
 // Rooms in the order of their first tag, which is how the house was walked.
 export const groupByRoom = items => {
@@ -20,7 +25,6 @@ export const groupByRoom = items => {
   return Array.from(byRoom, ([room, inRoom]) => ({
     room,
     items: inRoom,
-    cubicFeet: cubicFeetOf(inRoom),
   }));
 };
 

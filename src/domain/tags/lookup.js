@@ -122,7 +122,7 @@ export const claimTag = (job, user, text) => {
   const roll = currentRoll(job, user);
   const tag = freeTagOf(job, text, roll);
   const isOwn = tag.tagRollId === roll?.id;
-  return { tag, edits: isOwn ? [advancePast(job, roll, tag.tagNo)] : [] };
+  return { tag, edits: isOwn ? [advancePast(job, roll, tag.tagNo, user)] : [] };
 };
 
 // Makes the sticker in hand the next one, without using it.

@@ -99,11 +99,14 @@ export const currentRoll = (job, user) => {
 };
 
 // Stores the next free number, since the roll's next job cannot see which
-// labels this one took.
-export const advancePast = (job, roll, tagNo) =>
-  rollEdit(roll, { nextNo: firstFreeFrom(job, roll, tagNo + 1) });
+// labels this one took. A roll that was put on the job for anyone goes to the first `user` of it.
+export const advancePast = (job, roll, tagNo, user) =>
+  rollEdit(roll, {
+    nextNo: firstFreeFrom(job, roll, tagNo + 1),
+    ...(user && !roll.holderUserId && { holderUserId: user.id }),
+  });
 
-export const takeTags = (job, roll, count = 1) => {
+export const takeTags = (job, roll, count, user) => {
   const tags = [];
   let tagNo = storedNextNo(roll) - 1;
   while (tags.length < count) {
@@ -118,5 +121,5 @@ export const takeTags = (job, roll, count = 1) => {
     }
     tags.push(tagOf(roll, tagNo));
   }
-  return { tags, edits: [advancePast(job, roll, tagNo)] };
+  return { tags, edits: [advancePast(job, roll, tagNo, user)] };
 };

@@ -1,7 +1,6 @@
 import { useImperativeHandle, useMemo, useRef } from 'react';
 import { LinkButton, List, SectionHeading } from '../../components';
-import { counted } from '../../domain/plural';
-import { groupByRoom } from '../../domain/rooms/listing';
+import { groupByRoom, sizeOf } from '../../domain/rooms/listing';
 import ItemRow from './ItemRow';
 
 const kindOf = row => (row.group ? 'room' : 'item');
@@ -17,25 +16,23 @@ const ItemList = ({ ref, job, items, chosen, onChoose, onOpen, ...list }) => {
   const scroller = useRef(null);
   const rows = useMemo(() => rowsOf(items), [items]);
 
+  // A glide past a thousand rows would show only blanks.
+  const jumpTo = index =>
+    scroller.current.scrollToIndex({ index, animated: false });
+
   useImperativeHandle(ref, () => ({
-    showTop: () => scroller.current.scrollToOffset({ offset: 0 }),
-    showFirstRoom: () => scroller.current.scrollToIndex({ index: 0 }),
-    showRoom: room =>
-      scroller.current.scrollToIndex({
-        index: rows.findIndex(row => row.group?.room === room),
-      }),
+    showTop: () =>
+      scroller.current.scrollToOffset({ offset: 0, animated: false }),
+    showFirstRoom: () => jumpTo(0),
+    showRoom: room => jumpTo(rows.findIndex(row => row.group?.room === room)),
   }));
 
-  const renderRoom = ({ room, items: inRoom, cubicFeet }) => {
+  const renderRoom = ({ room, items: inRoom }) => {
     const isWhole = chosen && inRoom.every(item => chosen.has(item.id));
     return (
       <SectionHeading
         title={room}
-        detail={
-          chosen
-            ? undefined
-            : `${counted(inRoom.length, 'item')} · ${cubicFeet} cu ft`
-        }
+        detail={chosen ? undefined : sizeOf(inRoom)}
         action={
           chosen && (
             <LinkButton

@@ -21,7 +21,7 @@ const MoveSheet = ({ job, itemIds, onMoved, onClose }) => {
 
   return (
     <Sheet visible title={`Move ${items} to`} onClose={onClose}>
-      <SignedNotice shipment={job.shipment} />
+      <SignedNotice job={job} />
       <Row wrap gap={6}>
         {rooms.map(room => (
           <Chip key={room} label={room} onPress={() => move(room)} />

@@ -7,9 +7,8 @@ import {
   SectionHeading,
   Sheet,
 } from '../../components';
-import { counted } from '../../domain/plural';
 import { roomsOfJob } from '../../domain/rooms';
-import { cubicFeetOf } from '../../domain/rooms/listing';
+import { sizeOf } from '../../domain/rooms/listing';
 import { deleteRoom, saveRoom, saveRoomName } from '../../store/actions/rooms';
 import { useWorkspace } from '../../store/workspace';
 import { space } from '../../theme';
@@ -40,7 +39,7 @@ const RoomsSheet = ({ job, onShowRoom, onClose }) => {
         key={room}
         plain
         title={room}
-        subtitle={`${counted(items.length, 'item')} · ${cubicFeetOf(items)} cu ft`}
+        subtitle={sizeOf(items)}
         onPress={items.length > 0 ? () => show(room) : undefined}
         action={
           <Row gap={0}>
@@ -71,7 +70,7 @@ const RoomsSheet = ({ job, onShowRoom, onClose }) => {
         button="Rename"
         onEnter={rename}
       />
-      <SignedNotice shipment={job.shipment} />
+      <SignedNotice job={job} />
     </View>
   );
 

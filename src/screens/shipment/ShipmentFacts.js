@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, LabelValue, Row, StatusChip } from '../../components';
 import { counted } from '../../domain/plural';
-import { cubicFeetOf } from '../../domain/rooms/listing';
+import { sizeOf } from '../../domain/rooms/listing';
 import { space } from '../../theme';
 import { formatDate } from '../../utils/dates';
 
@@ -9,8 +9,7 @@ const totalOf = ({ shipment, contents, downloaded }) => {
   if (!downloaded) {
     return counted(shipment.itemCount, 'item');
   }
-  const items = contents.all('items');
-  return `${counted(items.length, 'item')} · ${cubicFeetOf(items)} cu ft`;
+  return sizeOf(contents.all('items'));
 };
 
 const ShipmentFacts = ({ job }) => {
@@ -23,7 +22,6 @@ const ShipmentFacts = ({ job }) => {
     ['To', shipment.destAddress],
     ['Custody', shipment.custodianName ?? 'Customer'],
     ['Total', totalOf(job)],
-    ['Move date', formatDate(shipment.moveDate)],
     ['Phone', shipment.phone],
     ['Reference', shipment.reference],
     ['Load', shipment.loadNumber],
@@ -33,9 +31,10 @@ const ShipmentFacts = ({ job }) => {
   return (
     <Card>
       <Row>
-        <AppText variant="title" style={styles.customer}>
-          {shipment.customerName}
-        </AppText>
+        <View style={styles.customer}>
+          <AppText variant="title">{shipment.customerName}</AppText>
+          <AppText variant="label">{`Moving ${formatDate(shipment.moveDate)}`}</AppText>
+        </View>
         <StatusChip status={shipment.status} />
       </Row>
       <View style={styles.grid}>

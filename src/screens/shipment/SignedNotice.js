@@ -1,7 +1,8 @@
 import { Notice } from '../../components';
+import { lockingDocuments } from '../../domain/documents';
 
-const SignedNotice = ({ shipment }) =>
-  shipment.signed ? (
+const SignedNotice = ({ job }) =>
+  lockingDocuments(job).length > 0 ? (
     <Notice
       icon="lock-outline"
       message="The signed copy stays as it is. An item whose room changes gets an exception record."

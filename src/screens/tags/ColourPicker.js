@@ -36,11 +36,11 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   option: {
     flexGrow: 1,
-    flexBasis: '30%',
+    minWidth: '30%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: space.sm,
+    paddingLeft: space.sm,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,0 +1,74 @@
+import { newId } from '../ids.js';
+import { canManageRolls } from '../roles.js';
+import { RuleError } from '../RuleError.js';
+import { labelOf } from './labels.js';
+import { checkNoOverlap } from './picker.js';
+import { rollEdit, storedNextNo } from './rolls.js';
+
+export const stickersLeft = roll =>
+  Math.max(0, roll.endNo - storedNextNo(roll) + 1);
+
+// Rolls with stickers left come first, then the most recently used.
+const inListOrder = rolls =>
+  rolls.sort(
+    (a, b) =>
+      Math.sign(stickersLeft(b)) - Math.sign(stickersLeft(a)) ||
+      (a.updatedAt > b.updatedAt ? -1 : 1),
+  );
+
+export const heldRolls = (directory, user) =>
+  inListOrder(directory.where('tagRolls', 'holderUserId', user.id));
+
+export const visibleRolls = (directory, user) =>
+  canManageRolls(user)
+    ? inListOrder(directory.all('tagRolls'))
+    : heldRolls(directory, user);
+
+const requireManager = user => {
+  if (!canManageRolls(user)) {
+    throw new RuleError('forbidden', 'Only drivers and admins manage rolls');
+  }
+};
+
+export const newRollEdits = (user, fields) => {
+  requireManager(user);
+  return [rollEdit({ id: newId() }, { ...fields, nextNo: fields.startNo })];
+};
+
+// Stickers that are already on furniture must stay part of their roll.
+const checkKeepsUsedTags = (roll, after) => {
+  const lastUsed = Math.min(storedNextNo(roll) - 1, roll.endNo);
+  const field = [
+    after.prefix !== roll.prefix && 'prefix',
+    after.startNo > roll.startNo && 'startNo',
+    after.endNo < lastUsed && 'endNo',
+  ].find(Boolean);
+  if (field) {
+    const message = `Tags up to ${labelOf(roll, lastUsed)} are already used`;
+    throw new RuleError('roll_used', message, field);
+  }
+};
+
+// `before` is the roll as the form showed it, and `job` that of its shipment.
+export const changedRollEdits = (job, user, before, typed) => {
+  requireManager(user);
+  const roll = job.directory.get('tagRolls', before.id);
+  const fields = Object.fromEntries(
+    Object.entries(typed).filter(([name, value]) => value !== before[name]),
+  );
+  const after = { ...roll, ...fields };
+  if (storedNextNo(roll) > roll.startNo) {
+    checkKeepsUsedTags(roll, after);
+  } else if ('startNo' in fields) {
+    fields.nextNo = fields.startNo;
+  }
+  if (job.shipment && ['prefix', 'startNo', 'endNo'].some(name => name in fields)) {
+    checkNoOverlap(job, after);
+  }
+  return [rollEdit(roll, fields)];
+};
+
+export const deletedRollEdits = (user, roll) => {
+  requireManager(user);
+  return [rollEdit(roll, { deleted: true })];
+};
