@@ -39,7 +39,7 @@ const parseJson = text => {
   try {
     return JSON.parse(text);
   } catch {
-    throw new RuleError('invalid', 'A snapshot is not JSON');
+    throw new RuleError('invalid', 'A signed text is not JSON');
   }
 };
 
@@ -161,4 +161,39 @@ export const checkSitting = change => {
     );
   }
   return expected;
+};
+
+const attachedSchema = v.object({
+  document: v.object({
+    id,
+    contentHash: sha256,
+    sealHash: sha256,
+    reprint: v.boolean(),
+  }),
+  seal: v.object({ signatures: v.array(v.looseObject({ side: v.string() })) }),
+});
+
+// The record that a PDF carries, once its three texts are shown to agree.
+export const checkRecord = ({ snapshotText, sealText, documentText }) => {
+  const { document, seal } = parseOrThrow(attachedSchema, {
+    document: parseJson(documentText),
+    seal: parseJson(sealText),
+  });
+  const { contentHash, sealHash } = document;
+  const snapshot = readSnapshot(snapshotText, contentHash);
+  const { documents, signatures } = sittingFields(
+    [{ snapshot, contentHash }],
+    snapshot.signers.flatMap(({ side }) =>
+      seal.signatures.filter(signature => signature.side === side),
+    ),
+  );
+  requireThat(
+    snapshot.documentId === document.id,
+    'The snapshot is of another document',
+  );
+  requireThat(
+    hashOf(sealText) === sealHash && documents[0].sealHash === sealHash,
+    'The signatures do not match the seal',
+  );
+  return { document, snapshot, signatures };
 };

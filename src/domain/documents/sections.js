@@ -88,6 +88,12 @@ const cellOf = line => {
   });
 };
 
+// Worded to follow "New damage:", as in "gouged, top edge".
+const findingText = (job, finding) => {
+  const { words = '', note } = damageOf(job, finding);
+  return damageText({ words: words.toLowerCase().replace(':', ','), note });
+};
+
 // What is out of the ordinary about a line, in plain words.
 const notesOn = (job, line) => {
   const shortage = count => `${count} of ${line.item.quantity} short`;
@@ -108,9 +114,8 @@ const notesOn = (job, line) => {
     line.result === 'damaged' && [
       'damaged',
       `New damage: ${
-        line.findings
-          .map(finding => damageText(damageOf(job, finding)))
-          .join('; ') || 'not described'
+        line.findings.map(finding => findingText(job, finding)).join('; ') ||
+        'not described'
       }`,
     ],
   ].filter(Boolean);

@@ -1,4 +1,5 @@
 import { counted } from '../plural.js';
+import { rollName as knownRollName } from '../tags/rolls.js';
 
 export const kindNames = {
   inventory: 'Inventory',
@@ -39,14 +40,7 @@ export const statements = {
     'This report records what was found and by whom. It is not itself a claim, and it admits no fault. A claim for loss or damage is made separately, in writing, to the carrier.',
 };
 
-export const rollName = roll => {
-  if (!roll) {
-    return 'Roll not on this phone';
-  }
-  const colour = roll.colour[0].toUpperCase() + roll.colour.slice(1);
-  const name = `${colour} roll ${roll.prefix}`.trim();
-  return roll.lotNo ? `${name} · lot ${roll.lotNo}` : name;
-};
+export const rollName = roll => (roll ? knownRollName(roll) : 'Unknown roll');
 
 // "Scratched: top left. Under the lamp"
 export const damageText = ({ words, note }) =>

@@ -125,19 +125,21 @@ export const legend = async (flow, { snapshot }) => {
     return;
   }
   const { conditions, locations, other } = snapshot.legend;
-  const list = codes =>
-    small(
-      codes
-        .map(([code, word]) => `${code} ${word}`.replace(/ /g, '\u00a0'))
-        .join(' · '),
+  const columns = (heading, codes, widths) =>
+    inGroupsOf(Math.ceil(codes.length / widths.length), codes).map(
+      (group, at) => [
+        widths[at],
+        at === 0 ? label(heading) : gap(styles.label.leading),
+        ...group.map(([code, word]) => small(`${code}  ${word}`)),
+      ],
     );
   await flow.boxes(
     [
-      [260, label('CONDITIONS'), list(conditions)],
-      [170, label('LOCATIONS, AS YOU FACE THE PIECE'), list(locations)],
-      [110, label('OTHER'), ...other.map(code => list([code]))],
+      ...columns('CONDITIONS', conditions, [140, 140, 70]),
+      ...columns('LOCATIONS', locations, [55, 55]),
+      ...columns('OTHER', other, [80]),
     ],
-    { title: 'Legend' },
+    { title: 'Legend: left and right are as you face the piece' },
   );
 };
 

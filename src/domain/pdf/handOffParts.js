@@ -91,11 +91,9 @@ const checkOffSheet = async (flow, pace, { roll, cells }) => {
 
 export const handOffParties = (flow, { signers }) =>
   flow.boxes(
-    [...signers]
-      .reverse()
-      .map(({ label, name, company, role }) =>
-        field(WIDTH / 2, label, name, quiet(company || roleNames[role])),
-      ),
+    signers.map(({ label, name, company, role }) =>
+      field(WIDTH / 2, label, name, quiet(company || roleNames[role])),
+    ),
   );
 
 export const extraPieces = (flow, extras) =>

@@ -26,7 +26,11 @@ export const inventoryLines = async (flow, { snapshot }) => {
     quiet(
       `${photos.length > 1 ? 'Photos' : 'Photo'} ${photos.map(({ id }) => numbers.get(id)).join(', ')}`,
     );
-  const disputed = new Set(snapshot.remarks.map(({ itemId }) => itemId));
+  const remarksOn = new Map();
+  for (const { itemId, by, text } of snapshot.remarks) {
+    const earlier = remarksOn.get(itemId) ?? [];
+    remarksOn.set(itemId, [...earlier, strong(`Remark by ${by}:`), body(text)]);
+  }
 
   const article = line => [
     body(line.part ? `${line.name} (part ${line.part})` : line.name),
@@ -44,7 +48,7 @@ export const inventoryLines = async (flow, { snapshot }) => {
       ...damageParts(damage),
       seePhotos(damage.photos),
     ]) ?? []),
-    disputed.has(line.id) && strong('See the remarks on this line'),
+    ...(remarksOn.get(line.id) ?? []),
   ];
 
   flow.paragraphs([gap(12), total(inventorySummary(inventory))]);

@@ -17,9 +17,10 @@ const unsignedStatus = {
   absent: 'Absent, did not sign',
 };
 
-// The two places for a signature. Only a signature of that very side fills one.
+// The two places for a signature, the giver's first. Only a signature of that
+// very side fills one.
 const signersOf = ({ signers, refusal }, signatures) => [
-  ...signers.map(signer => {
+  ...[...signers].reverse().map(signer => {
     const signature = signatures.find(({ side }) => side === signer.side);
     return {
       ...signer,

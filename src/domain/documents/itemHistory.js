@@ -1,0 +1,73 @@
+import { BYTE_ORDER_MARK, csvRows } from '../csv.js';
+import { chainOfCustody, itemTimeline } from '../custody/history.js';
+import { crewName, partyName } from '../custody/parties.js';
+import { damageShorthand, describeDamage } from '../damage/describe.js';
+import { methodNames } from './wording.js';
+
+const columns = {
+  tag: 'Tag',
+  name: 'Article',
+  room: 'Room',
+  quantity: 'Quantity',
+  serial: 'Serial',
+  title: 'Event',
+  at: 'When (UTC)',
+  by: 'By',
+  from: 'From',
+  to: 'To',
+  result: 'Result',
+  method: 'Checked',
+  shortBy: 'Short by',
+  codes: 'Damage codes',
+  words: 'Damage',
+  note: 'Damage note',
+  custody: 'In the custody of',
+  photos: 'Photos',
+};
+
+const rowsOfStep = (step, ownPhotos, filesOf) => {
+  const shared = {
+    ...step,
+    from: step.from && partyName(step.from),
+    to: step.to && partyName(step.to),
+    method: methodNames[step.method],
+    shortBy: step.shortBy || '',
+  };
+  const rows = step.damages.map(damage => ({
+    ...shared,
+    codes: damageShorthand(damage),
+    words: describeDamage(damage),
+    note: damage.note,
+    photos: filesOf(damage.id),
+  }));
+  return rows.length === 0 || ownPhotos
+    ? [{ ...shared, photos: ownPhotos }, ...rows]
+    : rows;
+};
+
+// One row for each step of each item's timeline, and for each further damage.
+// `filesOf(ownerId)` names the photos of an item or a damage.
+export const itemHistoryCsv = async (job, items, { filesOf, pace }) => {
+  const chain = chainOfCustody(job);
+  const names = Object.keys(columns);
+  let csv = BYTE_ORDER_MARK + csvRows([Object.values(columns)]);
+  for (const item of items) {
+    const { tagLabel: tag, name, room, quantity, serial } = item;
+    const rows = itemTimeline(job, item.id, chain).flatMap(step =>
+      rowsOfStep(step, step.kind === 'listed' ? filesOf(item.id) : '', filesOf),
+    );
+    if (item.deleted) {
+      const by = crewName(job, item.updatedBy);
+      rows.push({ title: 'Deleted after signing', at: item.updatedAt, by });
+    }
+    csv += csvRows(
+      rows
+        .map(row => ({ ...row, tag, name, room, quantity, serial }))
+        .map(row => names.map(column => row[column])),
+    );
+    if (pace.isDue()) {
+      await pace.rest();
+    }
+  }
+  return csv;
+};
