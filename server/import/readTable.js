@@ -1,11 +1,11 @@
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
+import { MAX_IMPORT_MEGABYTES } from '../../src/domain/accounts/schemas.js';
 import { fileError, quoted } from './readError.js';
 import { createHeaderMatcher } from './readHeaders.js';
 
-const MAX_MEGABYTES = 20;
-export const MAX_IMPORT_BYTES = MAX_MEGABYTES * 1024 * 1024;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 100000;
 
 const MOST_TITLE_LINES = 50;
@@ -18,7 +18,7 @@ function decode(buffer) {
   if (buffer.length > MAX_IMPORT_BYTES) {
     throw fileError(
       'too_large',
-      `The file is larger than ${MAX_MEGABYTES} MB. Split it and import each part.`,
+      `The file is larger than ${MAX_IMPORT_MEGABYTES} MB. Split it and import each part.`,
     );
   }
   const encoding = chardet.detect(buffer);

@@ -1,9 +1,22 @@
+import AssignCrewScreen from '../screens/admin/AssignCrewScreen';
+import CarrierScreen from '../screens/admin/CarrierScreen';
+import CrewScreen from '../screens/admin/CrewScreen';
+import HandInsScreen from '../screens/admin/HandInsScreen';
+import ImportScreen from '../screens/admin/ImportScreen';
+import KeysScreen from '../screens/admin/KeysScreen';
+import ReportScreen from '../screens/admin/ReportScreen';
 import ItemEditorScreen from '../screens/editor/ItemEditorScreen';
+import LinkLoadScreen from '../screens/loads/LinkLoadScreen';
+import CheckOffScreen from '../screens/handOff/CheckOffScreen';
+import HandOffScreen from '../screens/handOff/HandOffScreen';
+import ItemHistoryScreen from '../screens/history/ItemHistoryScreen';
 import OrderFormScreen from '../screens/order/OrderFormScreen';
 import DocumentScreen from '../screens/paperwork/DocumentScreen';
 import PaperworkScreen from '../screens/paperwork/PaperworkScreen';
 import ShipmentPaperworkScreen from '../screens/paperwork/ShipmentPaperworkScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
+import RefusedChangesScreen from '../screens/profile/RefusedChangesScreen';
+import RollsScreen from '../screens/profile/RollsScreen';
 import ScanScreen from '../screens/scan/ScanScreen';
 import ShipmentScreen from '../screens/shipment/ShipmentScreen';
 import ShipmentsScreen from '../screens/shipments/ShipmentsScreen';
@@ -22,12 +35,25 @@ export const tabs = [
 
 export const stackScreens = [
   { name: 'ItemEditor', component: ItemEditorScreen },
+  { name: 'ItemHistory', component: ItemHistoryScreen },
+  { name: 'HandOff', component: HandOffScreen },
+  { name: 'CheckOff', component: CheckOffScreen },
   { name: 'OrderForm', component: OrderFormScreen },
   { name: 'Shipment', component: ShipmentScreen },
   { name: 'ShipmentPaperwork', component: ShipmentPaperworkScreen },
   { name: 'Document', component: DocumentScreen },
   { name: 'Signing', component: SigningScreen },
   { name: 'TagTally', component: TagTallyScreen },
+  { name: 'AssignCrew', component: AssignCrewScreen },
+  { name: 'Carrier', component: CarrierScreen },
+  { name: 'Crew', component: CrewScreen },
+  { name: 'HandIns', component: HandInsScreen },
+  { name: 'Import', component: ImportScreen },
+  { name: 'Keys', component: KeysScreen },
+  { name: 'Report', component: ReportScreen },
+  { name: 'LinkLoad', component: LinkLoadScreen },
+  { name: 'RefusedChanges', component: RefusedChangesScreen },
+  { name: 'Rolls', component: RollsScreen },
 ];
 
 // Each is started with a signed-in user's workspace, and may give a function

@@ -62,7 +62,10 @@ export const changedRollEdits = (job, user, before, typed) => {
   } else if ('startNo' in fields) {
     fields.nextNo = fields.startNo;
   }
-  if (job.shipment && ['prefix', 'startNo', 'endNo'].some(name => name in fields)) {
+  if (
+    job.shipment &&
+    ['prefix', 'startNo', 'endNo'].some(name => name in fields)
+  ) {
     checkNoOverlap(job, after);
   }
   return [rollEdit(roll, fields)];

@@ -1,7 +1,9 @@
 import { AppText, Card, LabelValue, Row, Screen } from '../../components';
 import { appVersion } from '../../device/appInfo';
-import { roleName } from '../../domain/roles';
+import { isAdmin, roleName } from '../../domain/roles';
 import { useUser, useWorkspace } from '../../store/workspace';
+import AdminMenu from '../admin/AdminMenu';
+import RollsCard from './RollsCard';
 import SignOut from './SignOut';
 import SyncCard from './SyncCard';
 
@@ -19,6 +21,8 @@ const ProfileScreen = ({ navigation }) => {
         </Row>
       </Card>
       <SyncCard onShowRefused={() => navigation.navigate('RefusedChanges')} />
+      <RollsCard onOpen={() => navigation.navigate('Rolls')} />
+      {isAdmin(user) && <AdminMenu onOpen={navigation.navigate} />}
       <SignOut />
       <AppText variant="label" center>
         {`${user.email}\nVersion ${appVersion} · ${serverUrl}`}

@@ -1,0 +1,4 @@
+// Most desktop browsers have no share sheet.
+export async function shareText(message) {
+  await navigator.clipboard.writeText(message);
+}

@@ -1,0 +1,22 @@
+import { isAdmin } from '../roles.js';
+import { RuleError } from '../RuleError.js';
+
+export const activeCrew = directory =>
+  directory
+    .all('crew')
+    .filter(member => !member.removed)
+    .sort((a, b) => a.name.localeCompare(b.name));
+
+// Applies only the ticks that changed since the form opened, so that an
+// assignment that has arrived meanwhile stands.
+export const assignmentEdits = ({ shipment }, user, before, after) => {
+  if (!isAdmin(user)) {
+    throw new RuleError('forbidden', 'Only an admin assigns shipments');
+  }
+  const kept = shipment.assignedUserIds.filter(
+    id => after.includes(id) || !before.includes(id),
+  );
+  const added = after.filter(id => !before.includes(id) && !kept.includes(id));
+  const fields = { assignedUserIds: [...kept, ...added] };
+  return [{ type: 'shipments', id: shipment.id, fields }];
+};

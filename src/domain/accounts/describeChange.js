@@ -1,0 +1,104 @@
+import { describeDamage } from '../damage/index.js';
+import { kindNames } from '../documents/wording.js';
+import { isContentType } from '../records/types.js';
+
+const subjects = {
+  shipments: 'Order',
+  tagRolls: 'Tag roll',
+  items: 'Item',
+  tagVoids: 'Void tag',
+  damages: 'Damage',
+  photos: 'Photo',
+  handOffs: 'Hand-off',
+  checks: 'Hand-off check',
+  extras: 'Extra piece',
+};
+
+// The fields that a person enters. Ids and hashes would tell them nothing.
+const fieldNames = {
+  customerName: 'Customer',
+  originAddress: 'Origin',
+  destAddress: 'Destination',
+  originCity: 'Origin city',
+  destCity: 'Destination city',
+  moveDate: 'Move date',
+  phone: 'Phone',
+  reference: 'Reference',
+  rooms: 'Rooms',
+  assignedUserIds: 'Crew',
+  colour: 'Colour',
+  prefix: 'Prefix',
+  startNo: 'First number',
+  endNo: 'Last number',
+  nextNo: 'Next number',
+  lotNo: 'Lot',
+  holderUserId: 'Held by',
+  tagLabel: 'Tag',
+  name: 'Name',
+  room: 'Room',
+  quantity: 'Quantity',
+  packedBy: 'Packed by',
+  carton: 'Carton',
+  contents: 'Contents',
+  highValue: 'High value',
+  makeModel: 'Make and model',
+  serial: 'Serial',
+  barcode: 'Barcode',
+  reason: 'Reason',
+  event: 'Event',
+  fromParty: 'From',
+  toParty: 'To',
+  toCompany: 'Company',
+  result: 'Result',
+  shortBy: 'Short by',
+  description: 'Description',
+  note: 'Note',
+  notes: 'Notes',
+  deleted: 'Deleted',
+};
+
+const crewFields = ['assignedUserIds', 'holderUserId'];
+
+const inWords = (directory, name, value) => {
+  const nameOf = id => directory.get('crew', id)?.name;
+  if (typeof value === 'boolean') {
+    return value ? 'yes' : 'no';
+  }
+  const values = [value ?? []].flat();
+  return (crewFields.includes(name) ? values.map(nameOf) : values).join(', ');
+};
+
+const describeSitting = ({ documents, signatures }) => ({
+  title: 'Signed paperwork',
+  details: [
+    documents.map(document => kindNames[document.kind]).join(', '),
+    `Signed by ${Array.from(new Set(signatures.map(one => one.signerName))).join(' and ')}`,
+  ],
+});
+
+// `{ title, details }`: what a change was about, and a line for each entry.
+export const describeChange = ({ directory, contents }, change) => {
+  const { type, recordId, fields } = change;
+  if (type === 'sittings') {
+    return describeSitting(fields);
+  }
+  const stored = (isContentType(type) ? contents : directory)?.get(
+    type,
+    recordId,
+  );
+  const record = { ...stored, ...fields };
+  const item = contents?.get('items', record.itemId ?? record.ownerId);
+  const which =
+    (item ?? record).tagLabel ?? record.number ?? record.prefix ?? '';
+  // A new record lists every field, and its blanks were never typed.
+  const isNew = 'deleted' in fields && Object.keys(fields).length > 2;
+  const details = Object.entries(fields)
+    .filter(([name, value]) => name in fieldNames && (value || !isNew))
+    .map(([name, value]) => [name, inWords(directory, name, value)])
+    .filter(([, words]) => words || !isNew)
+    .map(([name, words]) => `${fieldNames[name]}: ${words || 'cleared'}`);
+  return {
+    title: `${subjects[type]} ${which}`.trim(),
+    details: [describeDamage(fields), ...details].filter(Boolean),
+  };
+};

@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import { limits } from '../limits.js';
+import { calendarDate, optionalText, requiredText } from '../records/fields.js';
+import { roles } from '../roles.js';
+
+export const MAX_IMPORT_MEGABYTES = 20;
+
+// For text that has a column of its own: PostgreSQL cannot store a NUL.
+export const line = (whenEmpty, max) =>
+  v.pipe(
+    requiredText(whenEmpty, max),
+    v.check(value => !/\p{Cc}/u.test(value), 'Use no control characters'),
+  );
+
+export const email = v.pipe(
+  line('Enter an e-mail address', 254),
+  v.toLowerCase(),
+  v.regex(/^[^\s@]+@[^\s@]+$/, 'Enter an e-mail address'),
+);
+
+export const role = v.picklist(roles, `A role is one of ${roles.join(', ')}`);
+
+export const memberSchema = v.object({
+  name: line('Enter a name'),
+  email,
+  role,
+});
+
+export const organisationSchema = v.object({
+  name: requiredText('Enter the carrier’s name'),
+  dotNumber: v.pipe(
+    v.nullish(optionalText(limits.code), ''),
+    v.transform(value => value || null),
+  ),
+});
+
+export const keySchema = v.object({ name: line('Name the key') });
+
+export const dateRangeSchema = v.pipe(
+  v.object({ from: v.optional(calendarDate), to: v.optional(calendarDate) }),
+  v.forward(
+    v.check(({ from, to }) => !(from > to), 'The range ends before it starts'),
+    ['to'],
+  ),
+);

@@ -1,0 +1,25 @@
+import { EmptyState, List, Loading } from '../components';
+
+// A list of what `useServerData` gives. `empty` holds an EmptyState's props.
+const ServerList = ({ source, data = source.data, empty, ...list }) => {
+  const { error, reload } = source;
+  const withoutRows = error ? (
+    <EmptyState
+      icon="cloud-off-outline"
+      title={error.code === 'offline' ? 'No connection' : 'That did not load'}
+      message={error.message}
+      action={{ label: 'Try again', onPress: reload }}
+    />
+  ) : (
+    <EmptyState {...empty} />
+  );
+  return (
+    <List
+      data={data ?? []}
+      empty={data || error ? withoutRows : <Loading />}
+      {...list}
+    />
+  );
+};
+
+export default ServerList;

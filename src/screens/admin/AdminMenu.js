@@ -1,0 +1,30 @@
+import { Card, ListRow, SectionHeading } from '../../components';
+
+const entries = [
+  ['Carrier', 'domain', 'Carrier details'],
+  ['Crew', 'account-multiple-outline', 'Crew'],
+  ['HandIns', 'tray-arrow-down', 'Handed-in work'],
+  ['Import', 'file-upload-outline', 'Import'],
+  ['Report', 'file-chart-outline', 'Shipment report'],
+  ['Keys', 'key-outline', 'Load app keys'],
+];
+
+const AdminMenu = ({ onOpen }) => (
+  <>
+    <SectionHeading title="Run your carrier" />
+    <Card flush>
+      {entries.map(([route, icon, title]) => (
+        <ListRow
+          key={route}
+          icon={icon}
+          title={title}
+          label={title}
+          chevron
+          onPress={() => onOpen(route)}
+        />
+      ))}
+    </Card>
+  </>
+);
+
+export default AdminMenu;

@@ -1,0 +1,49 @@
+import {
+  AppText,
+  PillFooter,
+  Screen,
+  showToast,
+  TextField,
+  useForm,
+} from '../../components';
+import { organisationSchema } from '../../domain/accounts/schemas';
+import { saveCarrier } from '../../store/actions/admin';
+import { useWorkspace } from '../../store/workspace';
+import useLeaveGuard from '../useLeaveGuard';
+
+const CarrierScreen = ({ navigation }) => {
+  const workspace = useWorkspace();
+  const { name, dotNumber } = workspace.organisation;
+  const form = useForm(organisationSchema, {
+    name,
+    dotNumber: dotNumber ?? '',
+  });
+  const guard = useLeaveGuard(form.dirty);
+
+  const save = form.submit(async details => {
+    await saveCarrier(workspace, details);
+    showToast('Carrier details saved');
+    guard.leave(navigation.goBack);
+  });
+
+  return (
+    <Screen
+      title="Carrier details"
+      onBack={navigation.goBack}
+      footer={<PillFooter primary={{ label: 'Save', onPress: save }} />}
+    >
+      <TextField label="Carrier’s name" kind="name" {...form.field('name')} />
+      <TextField
+        label="USDOT number (optional)"
+        kind="number"
+        {...form.field('dotNumber')}
+      />
+      <AppText variant="label">
+        New paperwork prints these. Signed paperwork stays as it is.
+      </AppText>
+      {guard.dialog}
+    </Screen>
+  );
+};
+
+export default CarrierScreen;

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { ListRow, PillFooter, Screen, StatusChip } from '../../components';
+import { roleName } from '../../domain/roles';
+import { fetchCrew, inviteMember } from '../../store/actions/admin';
+import { useServerData } from '../../store/serverData';
+import { useWorkspace } from '../../store/workspace';
+import ServerList from '../ServerList';
+import InviteSheet from './InviteSheet';
+import MemberSheet from './MemberSheet';
+import SecretSheet from './SecretSheet';
+
+const chipOf = ({ removed, invited }) =>
+  removed ? (
+    <StatusChip label="Removed" />
+  ) : (
+    invited && <StatusChip label="Invited" tone="info" />
+  );
+
+const CrewScreen = ({ navigation }) => {
+  const workspace = useWorkspace();
+  const crew = useServerData(fetchCrew);
+  const [{ sheet, member, link }, setOpen] = useState({});
+  const close = () => setOpen({});
+
+  const invite = async details => {
+    const inviteLink = await inviteMember(workspace, details);
+    setOpen({ sheet: 'link', member: details, link: inviteLink });
+    crew.reload();
+  };
+
+  return (
+    <Screen
+      title="Crew"
+      onBack={navigation.goBack}
+      scroll={false}
+      footer={
+        <PillFooter
+          primary={{
+            label: 'Invite',
+            onPress: () => setOpen({ sheet: 'invite', member: {} }),
+          }}
+        />
+      }
+    >
+      <ServerList
+        source={crew}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            subtitle={`${roleName(item.role)} · ${item.email}`}
+            right={chipOf(item)}
+            chevron
+            onPress={() =>
+              setOpen({
+                sheet: item.removed ? 'invite' : 'member',
+                member: item,
+              })
+            }
+          />
+        )}
+      />
+      {sheet === 'invite' && (
+        <InviteSheet member={member} onInvite={invite} onClose={close} />
+      )}
+      {sheet === 'member' && (
+        <MemberSheet
+          member={member}
+          onLink={made => setOpen({ sheet: 'link', member, link: made })}
+          onChanged={() => {
+            close();
+            crew.reload();
+          }}
+          onClose={close}
+        />
+      )}
+      {sheet === 'link' && (
+        <SecretSheet
+          title={`Link for ${member.name}`}
+          message="Send it to them yourself: no e-mail goes out. It lets them choose a password, once, within 7 days."
+          secret={link}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default CrewScreen;

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Card,
+  ConfirmDialog,
+  Notice,
+  PillFooter,
+  Screen,
+} from '../../components';
+import { counted } from '../../domain/plural';
+import { acceptHandIn, fetchHandIns } from '../../store/actions/admin';
+import { useServerData } from '../../store/serverData';
+import { useWorkspace } from '../../store/workspace';
+import { space } from '../../theme';
+import { formatDateTime } from '../../utils/dates';
+import ServerList from '../ServerList';
+
+const MOST_REASONS = 5;
+
+const NOTHING = {
+  icon: 'tray-arrow-down',
+  title: 'Nothing to review',
+  message: 'When you remove someone, work still on their phone arrives here.',
+};
+
+const noticeOf = ({ accepted, refused }) => {
+  const reasons = Array.from(new Set(refused.map(one => one.message)));
+  const title = `${counted(accepted, 'change')} accepted`;
+  return refused.length === 0
+    ? { tone: 'success', title }
+    : {
+        tone: 'warning',
+        title: `${title}, ${refused.length} refused`,
+        message: reasons.slice(0, MOST_REASONS).join('\n'),
+      };
+};
+
+const HandInsScreen = ({ navigation }) => {
+  const workspace = useWorkspace();
+  const handIns = useServerData(fetchHandIns);
+  const [outcome, setOutcome] = useState(null);
+  const [discarding, setDiscarding] = useState(null);
+
+  const accept = async ({ id }) =>
+    setOutcome(await acceptHandIn(workspace, id).finally(handIns.reload));
+
+  return (
+    <Screen title="Handed-in work" onBack={navigation.goBack} scroll={false}>
+      <ServerList
+        spaced
+        source={handIns}
+        empty={NOTHING}
+        header={
+          outcome && <Notice style={styles.outcome} {...noticeOf(outcome)} />
+        }
+        renderItem={({ item }) => (
+          <Card>
+            <AppText variant="title">{item.userName}</AppText>
+            <AppText variant="label">
+              {`${item.changeCount > 0 ? counted(item.changeCount, 'change') : 'Signed PDFs'} · ${formatDateTime(item.receivedAt)}`}
+            </AppText>
+            <PillFooter
+              secondary={{
+                label: 'Discard',
+                onPress: () => setDiscarding(item),
+              }}
+              primary={{ label: 'Accept', onPress: () => accept(item) }}
+            />
+          </Card>
+        )}
+      />
+      <ConfirmDialog
+        visible={discarding !== null}
+        danger
+        title={`Discard ${discarding?.userName}’s work?`}
+        message="It will reach no shipment, even if it holds signed paperwork. You cannot accept it later."
+        confirmLabel="Yes, discard"
+        onConfirm={() => workspace.api.discardHandIn(discarding.id)}
+        onClose={() => setDiscarding(null)}
+        onDone={handIns.reload}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  outcome: { marginBottom: space.sm },
+});
+
+export default HandInsScreen;

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import {
+  ConfirmDialog,
+  LinkButton,
+  ListRow,
+  PillFooter,
+  Screen,
+} from '../../components';
+import { createKey, fetchKeys } from '../../store/actions/admin';
+import { useServerData } from '../../store/serverData';
+import { useWorkspace } from '../../store/workspace';
+import { colors } from '../../theme';
+import { formatDate } from '../../utils/dates';
+import ServerList from '../ServerList';
+import NewKeySheet from './NewKeySheet';
+import SecretSheet from './SecretSheet';
+
+const NO_KEYS = {
+  icon: 'key-outline',
+  title: 'No keys yet',
+  message:
+    'With a key, your load app sends its loads and reads back the counts of linked shipments.',
+};
+
+const KeysScreen = ({ navigation }) => {
+  const workspace = useWorkspace();
+  const keys = useServerData(fetchKeys);
+  const [{ isNaming, secret, revoking }, setOpen] = useState({});
+  const close = () => setOpen({});
+
+  const create = async name => {
+    setOpen({ secret: await createKey(workspace, name) });
+    keys.reload();
+  };
+
+  return (
+    <Screen
+      title="Load app keys"
+      onBack={navigation.goBack}
+      scroll={false}
+      footer={
+        <PillFooter
+          primary={{
+            label: 'New key',
+            onPress: () => setOpen({ isNaming: true }),
+          }}
+        />
+      }
+    >
+      <ServerList
+        source={keys}
+        empty={NO_KEYS}
+        renderItem={({ item }) => (
+          <ListRow
+            icon="key-outline"
+            title={item.name}
+            subtitle={`Made ${formatDate(item.createdAt)}`}
+            action={
+              <LinkButton
+                label="Revoke"
+                aria-label={`Revoke ${item.name}`}
+                color={colors.danger}
+                onPress={() => setOpen({ revoking: item })}
+              />
+            }
+          />
+        )}
+      />
+      {isNaming && <NewKeySheet onCreate={create} onClose={close} />}
+      {secret && (
+        <SecretSheet
+          title="Your new key"
+          message="Put it in the load app now. It is not shown again."
+          secret={secret}
+          onClose={close}
+        />
+      )}
+      <ConfirmDialog
+        visible={Boolean(revoking)}
+        danger
+        title={`Revoke ${revoking?.name}?`}
+        message="The app that uses this key loses access at once."
+        confirmLabel="Revoke"
+        onConfirm={() => workspace.api.revokeKey(revoking.id)}
+        onClose={close}
+        onDone={keys.reload}
+      />
+    </Screen>
+  );
+};
+
+export default KeysScreen;

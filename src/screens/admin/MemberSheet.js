@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import {
+  AppText,
+  ConfirmDialog,
+  ListRow,
+  SectionHeading,
+  Sheet,
+  showToast,
+} from '../../components';
+import { roleName, roles } from '../../domain/roles';
+import {
+  changeRole,
+  removeMember,
+  resetMember,
+} from '../../store/actions/admin';
+import { useWorkspace } from '../../store/workspace';
+import { colors } from '../../theme';
+import roleDuties from './roleDuties';
+
+const MemberSheet = ({ member, onLink, onChanged, onClose }) => {
+  const workspace = useWorkspace();
+  const [isRemoving, setRemoving] = useState(false);
+  const { id, name } = member;
+  const resetLabel = member.invited ? 'New invite link' : 'Reset password';
+
+  const giveRole = async role => {
+    await changeRole(workspace, id, role);
+    showToast(`${name}’s role is now ${role}`);
+    onChanged();
+  };
+
+  return (
+    <Sheet visible title={name} onClose={onClose}>
+      <AppText variant="label">{member.email}</AppText>
+      <ListRow
+        plain
+        icon="link-variant"
+        title={resetLabel}
+        onPress={async () => onLink(await resetMember(workspace, id))}
+      />
+      {/* Another admin does these, so that nobody locks themselves out. */}
+      {id !== workspace.user.id && (
+        <>
+          <ListRow
+            plain
+            icon="account-remove-outline"
+            title="Remove from crew"
+            color={colors.danger}
+            onPress={() => setRemoving(true)}
+          />
+          <SectionHeading title="Role" />
+          {roles.map(role => (
+            <ListRow
+              key={role}
+              label={roleName(role)}
+              title={roleName(role)}
+              subtitle={roleDuties[role]}
+              selected={role === member.role}
+              onPress={() => giveRole(role)}
+            />
+          ))}
+        </>
+      )}
+      <ConfirmDialog
+        visible={isRemoving}
+        danger
+        title={`Remove ${name}?`}
+        message="When their phone next has a signal, it hands in any unsent work for you to review, and then clears itself. What they have signed stays."
+        confirmLabel="Remove"
+        onConfirm={() => removeMember(workspace, id)}
+        onClose={() => setRemoving(false)}
+        onDone={onChanged}
+      />
+    </Sheet>
+  );
+};
+
+export default MemberSheet;

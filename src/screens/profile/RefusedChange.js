@@ -1,0 +1,30 @@
+import { AppText, Card, Notice } from '../../components';
+import { describeChange } from '../../domain/accounts/describeChange';
+import { useJob } from '../../store/job';
+import { useWorkspace } from '../../store/workspace';
+import { formatDateTime } from '../../utils/dates';
+
+const RefusedChange = ({ change, shipmentId, refusal }) => {
+  const { directory } = useWorkspace();
+  const job = useJob(shipmentId);
+  const { title, details } = describeChange(job ?? { directory }, change);
+  const shipment = directory.get('shipments', shipmentId);
+
+  return (
+    <Card training={shipment?.source === 'training'}>
+      <AppText variant="title">{title}</AppText>
+      <AppText variant="label">
+        {[
+          change.type !== 'shipments' && shipment?.number,
+          formatDateTime(change.updatedAt),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+      </AppText>
+      <Notice tone="warning" message={refusal.message} />
+      {details.length > 0 && <AppText selectable>{details.join('\n')}</AppText>}
+    </Card>
+  );
+};
+
+export default RefusedChange;

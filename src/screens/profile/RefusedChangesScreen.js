@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import {
+  ConfirmDialog,
+  EmptyState,
+  List,
+  Loading,
+  PillFooter,
+  Screen,
+} from '../../components';
+import { counted } from '../../domain/plural';
+import { useRefusedChanges, useUnsentWork } from '../../store/syncStatus';
+import { useWorkspace } from '../../store/workspace';
+import RefusedChange from './RefusedChange';
+
+const RefusedChangesScreen = ({ navigation }) => {
+  const { replica, sync } = useWorkspace();
+  const entries = useRefusedChanges();
+  const { refused } = useUnsentWork();
+  const [isDismissing, setDismissing] = useState(false);
+
+  // Profile shows how the new attempt goes.
+  const retry = async () => {
+    await replica.retryRefused();
+    sync.soon();
+    navigation.goBack();
+  };
+
+  return (
+    <Screen
+      title="Refused changes"
+      onBack={navigation.goBack}
+      scroll={false}
+      footer={
+        refused > 0 && (
+          <PillFooter
+            secondary={{ label: 'Dismiss', onPress: () => setDismissing(true) }}
+            primary={{ label: 'Try again', onPress: retry }}
+          />
+        )
+      }
+    >
+      <List
+        spaced
+        data={entries}
+        keyExtractor={({ change }) => change.id}
+        renderItem={({ item }) => <RefusedChange {...item} />}
+        empty={
+          refused > 0 ? (
+            <Loading />
+          ) : (
+            <EmptyState icon="check" title="No refused changes" />
+          )
+        }
+      />
+      <ConfirmDialog
+        visible={isDismissing}
+        danger
+        title={`Dismiss ${counted(entries.length, 'change')}?`}
+        message="Dismissed changes are not sent again, and leave this list. Note down anything that you still need."
+        confirmLabel="Yes, dismiss"
+        onConfirm={replica.dismissRefused}
+        onClose={() => setDismissing(false)}
+        onDone={navigation.goBack}
+      />
+    </Screen>
+  );
+};
+
+export default RefusedChangesScreen;

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { ConfirmDialog, Dropdown, LinkButton, Sheet } from '../../components';
+import { activeCrew } from '../../domain/accounts/crew';
+import { rollName } from '../../domain/tags/rolls';
+import { addRoll, changeRoll, deleteRoll } from '../../store/actions/rolls';
+import { useWorkspace } from '../../store/workspace';
+import { colors } from '../../theme';
+import RollForm from '../tags/RollForm';
+
+const NOBODY = '';
+
+// A `roll` without an id is a new one.
+const RollEditor = ({ roll, onClose }) => {
+  const workspace = useWorkspace();
+  const [holder, setHolder] = useState(roll.holderUserId ?? NOBODY);
+  const [isDeleting, setDeleting] = useState(false);
+  const holders = [
+    { value: NOBODY, label: 'Nobody' },
+    ...activeCrew(workspace.directory).map(({ id, name }) => ({
+      value: id,
+      label: name,
+    })),
+  ];
+
+  const save = async typed => {
+    const fields = { ...typed, holderUserId: holder || null };
+    await (roll.id
+      ? changeRoll(workspace, roll, fields)
+      : addRoll(workspace, fields));
+    onClose();
+  };
+
+  return (
+    <Sheet
+      visible
+      title={roll.id ? rollName(roll) : 'New roll'}
+      onClose={onClose}
+    >
+      <RollForm roll={roll} submitLabel="Save roll" onSubmit={save}>
+        <Dropdown
+          label="Held by"
+          options={holders}
+          value={holder}
+          onChange={setHolder}
+        />
+      </RollForm>
+      {roll.id && (
+        <LinkButton
+          label="Delete roll"
+          icon="delete-outline"
+          color={colors.danger}
+          onPress={() => setDeleting(true)}
+        />
+      )}
+      <ConfirmDialog
+        visible={isDeleting}
+        danger
+        title="Delete this roll?"
+        message="Items keep their tags. Anyone who is using the roll will need another."
+        confirmLabel="Delete"
+        onConfirm={() => deleteRoll(workspace, roll)}
+        onClose={() => setDeleting(false)}
+        onDone={onClose}
+      />
+    </Sheet>
+  );
+};
+
+export default RollEditor;
