@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { inCreationOrder } from '../custody/checklist.js';
 import { parseDamage } from '../damage/index.js';
-import { newId } from '../ids.js';
+import { randomCode } from '../ids.js';
 import { changedFields } from '../records/edits.js';
 import { parseOrThrow } from '../records/types.js';
 import { RuleError } from '../RuleError.js';
@@ -20,8 +20,15 @@ const wordingOf = ({ conditionCodes, locationCodes, note }) => ({
   note,
 });
 
+// Records of one save are listed by id, so these rise in the order of entry.
+let lastStamp = 0;
+const risingId = () => {
+  lastStamp = Math.max(lastStamp + 1, Date.now());
+  return lastStamp.toString(32) + randomCode(14);
+};
+
 export const blankDamage = () => ({
-  id: newId(),
+  id: risingId(),
   conditionCodes: [],
   locationCodes: [],
   note: '',

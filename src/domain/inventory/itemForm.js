@@ -49,7 +49,9 @@ export const blankForm = ({
   room,
   packedBy,
   last,
+  // What one catalogue pick filled in, the next may replace.
   roomIsGuess: false,
+  valueIsGuess: false,
   itemId: null,
   // Set only for a sticker from someone else's roll.
   tag: null,
@@ -83,6 +85,7 @@ export const photoIdsIn = form =>
 
 export const withEntry = (form, entry, name = entry.name) => {
   const roomIsGuess = form.room === '' || form.roomIsGuess;
+  const isDeclared = form.highValue && !form.valueIsGuess;
   return {
     ...form,
     query: '',
@@ -91,12 +94,23 @@ export const withEntry = (form, entry, name = entry.name) => {
     cubicFeet: entry.cubicFeet,
     carton: Boolean(entry.carton),
     contents: entry.carton ? form.contents : '',
-    highValue: form.highValue || Boolean(entry.highValue),
+    highValue: isDeclared || Boolean(entry.highValue),
+    valueIsGuess: !isDeclared && Boolean(entry.highValue),
     parts: [],
     room: roomIsGuess ? entry.defaultRoom : form.room,
     roomIsGuess,
   };
 };
+
+// Words that say more than the size before did, such as "Lamp", are kept.
+export const withCartonSize = (form, size, entryBefore) =>
+  withEntry(
+    form,
+    size,
+    entryBefore?.carton
+      ? form.name.replace(entryBefore.name, size.name)
+      : form.name || size.name,
+  );
 
 export const withFreeText = form => ({
   ...form,

@@ -53,7 +53,7 @@ const tagsFor = (job, user, form) => {
   if (!roll) {
     throw new RuleError('no_roll', 'Choose a tag roll first.');
   }
-  const { tags, edits } = takeTags(job, roll, count);
+  const { tags, edits } = takeTags(job, roll, count, user);
   return { tags: [...inHand, ...tags], edits };
 };
 

@@ -2,7 +2,7 @@ import { rooms as standardRooms, usualInRoom } from '../catalog/index.js';
 import { roomsOfJob } from '../rooms/index.js';
 
 const PICKS_KEPT = 40;
-const USUAL_FIRST = 7;
+const USUAL_FIRST = 6;
 const LATELY_SHOWN = 3;
 
 // Newest first. Cartons have a tile of their own.

@@ -14,7 +14,6 @@ const DamageRow = ({ damage, onPress }) => {
       plain
       title={title}
       subtitle={details.filter(Boolean).join(' · ')}
-      label={title}
       onPress={onPress}
       right={
         <Row gap={4}>

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../components';
+import { space } from '../../theme';
 
 // Shows the first options and any that are chosen. "More…" shows the rest.
 const ShortChipGroup = ({ options, first, moreLabel, ...group }) => {
@@ -9,16 +11,23 @@ const ShortChipGroup = ({ options, first, moreLabel, ...group }) => {
     (option, at) => showsAll || at < first || chosen.includes(option.value),
   );
   return (
-    <ChipGroup options={shown} {...group}>
-      {shown.length < options.length && (
-        <Chip
-          label="More…"
-          aria-label={moreLabel}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
-    </ChipGroup>
+    <View style={styles.wide}>
+      <ChipGroup options={shown} {...group}>
+        {shown.length < options.length && (
+          <Chip
+            label="More…"
+            aria-label={moreLabel}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </ChipGroup>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  // Four chips then fit across a card on most phones.
+  wide: { marginRight: -space.sm },
+});
 
 export default ShortChipGroup;

@@ -1,20 +1,19 @@
 import { Card } from '../../components';
 import { usualContents } from '../../domain/catalog';
-import { contentsList, withEntry } from '../../domain/inventory/itemForm';
+import { contentsList, withCartonSize } from '../../domain/inventory/itemForm';
 import ShortChipGroup from '../damage/ShortChipGroup';
 
 const CartonChoices = ({ form, catalog, change }) => {
   const contents = contentsList(form);
   const offered = new Set([...usualContents(form.room), ...contents]);
   const chooseSize = id =>
-    change(now => {
-      const sized = withEntry(now, catalog.entryOf(id));
-      const before = catalog.entryOf(now.catalogItemId);
-      // A name that says what is inside, such as "Lamp", is kept.
-      return now.name === '' || (before?.carton && before.name === now.name)
-        ? sized
-        : { ...sized, name: now.name };
-    });
+    change(now =>
+      withCartonSize(
+        now,
+        catalog.entryOf(id),
+        catalog.entryOf(now.catalogItemId),
+      ),
+    );
 
   return (
     <Card>

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Card, ListRow, SearchField } from '../../components';
 import { withEntry, withFreeText } from '../../domain/inventory/itemForm';
 import { nameWithTypedWords } from '../../domain/inventory/naming';
@@ -43,16 +43,17 @@ const CatalogSearch = ({ form, catalog, change, error }) => {
             onPress={() => choose(withFreeText)}
             label={`Use “${typed}”`}
           />
-          {matches.map(entry => (
-            <ListRow
-              key={entry.id}
-              icon={entry.icon ?? 'cube-outline'}
-              title={entry.name}
-              subtitle={`${entry.category} · ${entry.cubicFeet} cu ft`}
-              label={entry.name}
-              onPress={() => pick(entry)}
-            />
-          ))}
+          <View role="group" aria-label="Matches">
+            {matches.map(entry => (
+              <ListRow
+                key={entry.id}
+                icon={entry.icon ?? 'cube-outline'}
+                title={entry.name}
+                label={entry.name}
+                onPress={() => pick(entry)}
+              />
+            ))}
+          </View>
         </Card>
       )}
     </>

@@ -58,7 +58,10 @@ const EditorNotices = ({ job, item, scanned, editor, state }) => {
         <Notice icon="history" message="This draft is not saved yet." />
       )}
       {error?.code === 'roll_ended' && (
-        <Notice tone="warning" message="Not saved yet: the roll ran out." />
+        <Notice
+          tone="warning"
+          message="Not saved yet: the roll had too few tags left."
+        />
       )}
       {draftError && (
         <Notice

@@ -11,7 +11,6 @@ import {
 } from '../../components';
 import { withoutKind } from '../../domain/inventory/itemForm';
 import { without } from '../../domain/inventory/photos';
-import { tagRange } from '../../domain/inventory/wording';
 import { limits } from '../../domain/limits';
 import { colors } from '../../theme';
 import DamageRow from '../damage/DamageRow';
@@ -25,7 +24,6 @@ const ItemCard = ({
   catalog,
   change,
   error,
-  lastSaved,
   training,
   photos,
   onDamage,
@@ -33,9 +31,10 @@ const ItemCard = ({
   const [showsAll, setShowsAll] = useState(false);
   const [wantsPhotos, setWantsPhotos] = useState(false);
   const entry = catalog.entryOf(form.catalogItemId);
+  const last = form.last?.kind;
   const caption = form.name
     ? item?.partNo && `Piece ${item.partNo} of ${item.partCount}`
-    : lastSaved && `Saved ${tagRange(lastSaved.items)} ${lastSaved.name}`;
+    : last && `Last: ${[last.name, last.contents].filter(Boolean).join(' · ')}`;
 
   const packer = (label, packedBy) => (
     <Chip
@@ -67,7 +66,7 @@ const ItemCard = ({
             variant="strong"
             color={form.name ? colors.text : colors.muted}
           >
-            {form.name || 'Nothing picked yet'}
+            {form.name || 'Not picked yet'}
           </AppText>
           {caption ? (
             <AppText variant="label" numberOfLines={1}>
@@ -94,16 +93,13 @@ const ItemCard = ({
           {packer('Carrier', 'carrier')}
           {packer('Owner', 'owner')}
         </Row>
-        <Chip
-          label="Carton"
-          aria-label="Is a carton"
-          selected={form.carton}
-          onPress={toggleCarton}
-        />
+        <Chip label="Carton" selected={form.carton} onPress={toggleCarton} />
         <Chip
           label="High value"
           selected={form.highValue}
-          onPress={() => change({ highValue: !form.highValue })}
+          onPress={() =>
+            change({ highValue: !form.highValue, valueIsGuess: false })
+          }
         />
       </Row>
       <ItemDetails

@@ -35,7 +35,7 @@ const ItemDetails = ({
         <Row top>
           <TextField label="Name" style={styles.name} {...field('name')} />
           <TextField
-            label="Quantity"
+            label="How many"
             kind="number"
             style={styles.quantity}
             {...field('quantity')}

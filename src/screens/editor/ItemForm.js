@@ -87,7 +87,7 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
             job={job}
             item={item}
             tag={tag}
-            onTurn={turnTo}
+            onTurn={to => photos.settled().then(() => turnTo(to))}
             onNeedsRoll={askForRoll}
           />
           <RoomField {...shared} job={job} error={error} />
@@ -107,7 +107,6 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
           {!form.carton && !item && (
             <SuggestionTiles
               {...shared}
-              key={form.roomIsGuess ? '' : form.room}
               picks={state.picks}
               onSameAgain={saving.sameAgain}
             />
@@ -117,7 +116,6 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
             key={`card ${saved.length}`}
             item={item}
             error={error}
-            lastSaved={lastSaved}
             training={training}
             photos={photos}
             onDamage={openId =>

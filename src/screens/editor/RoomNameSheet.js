@@ -1,7 +1,8 @@
-import { Sheet } from '../../components';
-import { roomsOfJob, unusedRoomName } from '../../domain/rooms';
+import { SectionHeading, Sheet } from '../../components';
+import { roomsOfJob } from '../../domain/rooms';
 import { saveRoom, saveRoomName } from '../../store/actions/rooms';
 import { useWorkspace } from '../../store/workspace';
+import NewRoom from '../shipment/NewRoom';
 import EntryField from '../tags/EntryField';
 
 const RoomNameSheet = ({ job, room, onChoose, onClose }) => {
@@ -19,13 +20,6 @@ const RoomNameSheet = ({ job, room, onChoose, onClose }) => {
 
   return (
     <Sheet visible title="Rooms" onClose={onClose}>
-      <EntryField
-        label="New room"
-        initial={unusedRoomName([...roomsOfJob(job), room], 'Bedroom')}
-        selectTextOnFocus
-        button="Add"
-        onEnter={add}
-      />
       {room !== '' && (
         <EntryField
           label={`Rename ${room}`}
@@ -35,6 +29,8 @@ const RoomNameSheet = ({ job, room, onChoose, onClose }) => {
           onEnter={rename}
         />
       )}
+      <SectionHeading title="Add a room" />
+      <NewRoom rooms={[...roomsOfJob(job), room]} button="Add" onName={add} />
     </Sheet>
   );
 };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -18,10 +18,18 @@ const TALL_SCREEN = 720;
 
 const SuggestionTiles = ({ form, catalog, picks, change, onSameAgain }) => {
   const window = useWindowDimensions();
-  // Chosen once for a room, so that no tile moves under a thumb.
-  const [entries] = useState(() =>
-    tilesFor(form.roomIsGuess ? '' : form.room, picks, catalog.entryOf),
+  const scroller = useRef(null);
+  // A room that a tile has just filled in must not move that tile.
+  const room = form.roomIsGuess ? '' : form.room;
+  const entries = useMemo(
+    () => tilesFor(room, picks, catalog.entryOf),
+    [room, picks, catalog],
   );
+
+  useEffect(() => {
+    scroller.current.scrollTo({ x: 0, animated: false });
+  }, [room, form.last]);
+
   const across = Math.min(window.width, size.readable) - space.md - PEEK;
   const columns = Math.max(3, Math.floor(across / (LEAST_WIDTH + GAP)));
   const width = across / columns - GAP;
@@ -46,7 +54,9 @@ const SuggestionTiles = ({ form, catalog, picks, change, onSameAgain }) => {
       disabled: !form.last || form.name !== '',
       onPress: onSameAgain,
     },
-    ...catalog.cartonSizes.slice(0, 1).map(entry => tileOf(entry, 'Carton')),
+    ...catalog.cartonSizes
+      .slice(0, 1)
+      .map(entry => tileOf(entry, 'New carton')),
     ...entries.map(entry => tileOf(entry)),
   ];
   // The first screenful reads across, and the rest goes on column by column.
@@ -55,6 +65,7 @@ const SuggestionTiles = ({ form, catalog, picks, change, onSameAgain }) => {
 
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       role="group"
       aria-label="Suggestions"

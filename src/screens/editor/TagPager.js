@@ -25,6 +25,7 @@ const TagPager = ({ job, item, tag, form, change, onTurn, onNeedsRoll }) => {
   const [over, setOver] = useState(null);
   const close = () => setOver(null);
   const more = tagsNeeded(form) - 1;
+  const sticker = more > 0 ? `${tag?.tagLabel} +${more}` : tag?.tagLabel;
 
   // Sorting waits for the tap when adding, so that a save costs no more late in a job.
   const hasPrevious = useMemo(
@@ -76,13 +77,13 @@ const TagPager = ({ job, item, tag, form, change, onTurn, onNeedsRoll }) => {
           )}
           {tag ? (
             <Touchable
-              label={`Tag ${tag.tagLabel}`}
+              label={`Tag ${sticker}`}
               style={styles.sticker}
               onPress={() => setOver('tag')}
             >
               <TagSticker
                 large
-                label={more > 0 ? `${tag.tagLabel} +${more}` : tag.tagLabel}
+                label={sticker}
                 colour={job.directory.get('tagRolls', tag.tagRollId)?.colour}
               />
             </Touchable>

@@ -82,13 +82,13 @@ export const createItemEditor = (workspace, shipmentId) => {
   };
 
   // A file that cannot be removed only wastes space.
-  const freePhotos = () => {
+  const freePhotos = async () => {
     const held = photoIdsIn(state.form);
     const ids = Array.from(photosTaken).filter(id => !held.includes(id));
     photosTaken.clear();
     held.forEach(id => photosTaken.add(id));
     if (ids.length > 0) {
-      discardUnsavedPhotos(workspace, shipmentId, ids).catch(() => {});
+      await discardUnsavedPhotos(workspace, shipmentId, ids).catch(() => {});
     }
   };
 
@@ -115,7 +115,7 @@ export const createItemEditor = (workspace, shipmentId) => {
       const saved = [...state.saved, next.batch];
       show(next.form, { picks: next.picks, saved, undone: null });
     }
-    freePhotos();
+    await freePhotos();
   };
 
   // Words still in the search field name the item.
@@ -141,7 +141,7 @@ export const createItemEditor = (workspace, shipmentId) => {
         : blankForm({ ...form, room: form.roomIsGuess ? '' : form.room });
       await storeDraft(workspace, shipmentId, clean);
       show(clean);
-      freePhotos();
+      await freePhotos();
     });
 
   const undo = () =>
@@ -171,7 +171,7 @@ export const createItemEditor = (workspace, shipmentId) => {
         { ...state.form, ...startedWith },
         { saved: state.saved.filter(batch => !idsOf(batch).includes(itemId)) },
       );
-      freePhotos();
+      await freePhotos();
     });
 
   return {
