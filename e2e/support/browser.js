@@ -135,6 +135,9 @@ export const drawSignature = async page => {
       ],
     });
   }
+  // A finger lifted at speed starts a fling, and Chromium spends the next tap
+  // on stopping it.
+  await page.waitForTimeout(150);
   await touch.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],

@@ -25,6 +25,7 @@ const ConfirmDialog = ({
   workingMessage = 'Working…',
   doneMessage,
   danger,
+  confirmDisabled,
   onConfirm,
   onClose,
   onDone,
@@ -82,6 +83,7 @@ const ConfirmDialog = ({
                   primary={{
                     label: failure ? 'Try again' : confirmLabel,
                     variant: danger ? 'danger' : 'primary',
+                    disabled: confirmDisabled,
                     onPress: confirm,
                   }}
                 />

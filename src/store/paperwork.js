@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { shareFile } from '../device/share';
+import { shareFiles } from '../device/share';
 import { documentFileName } from '../domain/documents/index';
 import { listPaperwork } from './actions/paperwork';
 import { keepUnrenderedPdfs, openDraftPdf, openPdf } from './actions/pdfs';
@@ -84,11 +84,12 @@ export const usePdf = ({ shipmentId, document, request }) => {
   return { ...state, retry: () => setAttempt(count => count + 1) };
 };
 
-export const sharePdfs = async ({ folder }, shipment, files) => {
-  for (const { document, path, mark } of files) {
-    await shareFile(folder, path, {
+export const sharePdfs = ({ folder }, shipment, files) =>
+  shareFiles(
+    folder,
+    files.map(({ document, path, mark }) => ({
+      path,
       fileName: documentFileName(shipment, document, mark),
-      mimeType: 'application/pdf',
-    });
-  }
-};
+    })),
+    'application/pdf',
+  );

@@ -15,6 +15,7 @@ import { useDownload } from '../../store/job';
 import { usePaperwork } from '../../store/paperwork';
 import { space } from '../../theme';
 import withJob from '../withJob';
+import ClaimFileCard from './ClaimFileCard';
 import DocumentRows from './DocumentRows';
 import ExceptionRecord from './ExceptionRecord';
 import { nextStepOf } from './nextStep';
@@ -61,6 +62,7 @@ const ShipmentPaperworkScreen = ({ navigation, job }) => {
           <DocumentRows shipmentId={shipment.id} paperwork={paperwork} />
         </Card>
       )}
+      {isReady && documents.length > 0 && <ClaimFileCard shipment={shipment} />}
       {changes.length > 0 && (
         <SectionHeading title="Changed after signing" detail={changes.length} />
       )}

@@ -1,5 +1,4 @@
 import {
-  AppText,
   Card,
   ListRow,
   Notice,
@@ -8,7 +7,6 @@ import {
   SectionHeading,
 } from '../../components';
 import { partyName } from '../../domain/custody/index';
-import { colors } from '../../theme';
 
 // What the crew settles before the phone changes hands.
 const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
@@ -47,7 +45,7 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
       {warnings.length === 0 && (
         <Notice
           tone="success"
-          message="Every tag is accounted for, and nothing lacks a description."
+          message="Nothing needs attention before signing."
         />
       )}
       {offersPickup && sitting && (
@@ -72,11 +70,11 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
         </>
       )}
       {sitting && (
-        <AppText color={colors.muted}>
-          The app then shows only this paperwork, so you can hand the phone
-          over. {partyName(sitting.signers[0])} signs first, then{' '}
-          {partyName(sitting.signers[1])}.
-        </AppText>
+        <Notice
+          tone="neutral"
+          icon="lock-outline"
+          message={`Next, the app shows only this paperwork, so you can hand the phone over. ${sitting.signers.map(partyName).join(' signs first, then ')}.`}
+        />
       )}
     </Screen>
   );

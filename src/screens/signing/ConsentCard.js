@@ -9,13 +9,14 @@ import {
   SectionHeading,
   Sheet,
 } from '../../components';
+import { space } from '../../theme';
 
 const ConsentCard = ({ documents, ...field }) => {
   const [isReading, setReading] = useState(false);
   const { statement, details } = documents[0].snapshot.consent;
   return (
     <Card>
-      <Row>
+      <Row style={styles.row}>
         <Checkbox label={statement} style={styles.box} {...field} />
         <LinkButton label="Details" onPress={() => setReading(true)} />
       </Row>
@@ -37,6 +38,7 @@ const ConsentCard = ({ documents, ...field }) => {
 };
 
 const styles = StyleSheet.create({
+  row: { marginVertical: -space.xs },
   box: { flex: 1 },
   heading: { paddingLeft: 0, paddingBottom: 0 },
 });

@@ -49,6 +49,7 @@ const DocumentReader = ({ job, state, review, onRemark }) => {
                 label={
                   general.length > 0 ? 'Edit general remarks' : 'General remark'
                 }
+                style={styles.last}
                 onPress={() => onRemark({})}
               />
             </Card>
@@ -78,6 +79,7 @@ const DocumentReader = ({ job, state, review, onRemark }) => {
 
 const styles = StyleSheet.create({
   summary: { padding: space.md, gap: space.sm },
+  last: { marginTop: -space.xs, marginBottom: -space.sm },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
   row: {
     paddingHorizontal: space.md,

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, LinkButton, Row } from '../../components';
-import { colors, space } from '../../theme';
+import { colors, size, space } from '../../theme';
 import PhotoStrip from '../damage/PhotoStrip';
 import ItemTag from './ItemTag';
 import RemarkLine from './RemarkLine';
@@ -18,9 +18,11 @@ const ReviewRow = ({ job, row, state, brief, onRemark, style }) => {
     !brief &&
     photos?.length > 0 && <PhotoStrip photos={photos} side={PHOTO_SIDE} />;
   const notes = (brief ? row.notes?.slice(0, 1) : row.notes) ?? [];
+  const hasMore =
+    remarks.length > 0 || Boolean(!brief && (row.notes || row.photos));
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={style}>
       <Row>
         {row.tag !== undefined && (
           <ItemTag
@@ -51,27 +53,32 @@ const ReviewRow = ({ job, row, state, brief, onRemark, style }) => {
           />
         )}
       </Row>
-      {strip(row.photos)}
-      {!brief &&
-        notes.map(({ text, photos }, at) => (
-          <Fragment key={at}>
-            <AppText color={colors.warning}>{text}</AppText>
-            {strip(photos)}
-          </Fragment>
-        ))}
-      {remarks.map(remark => (
-        <RemarkLine
-          key={remark.side}
-          remark={remark}
-          parties={state.sitting.parties}
-        />
-      ))}
+      {hasMore && (
+        <View style={[styles.more, row.tag !== undefined && styles.underName]}>
+          {strip(row.photos)}
+          {!brief &&
+            notes.map(({ text, photos }, at) => (
+              <Fragment key={at}>
+                <AppText color={colors.warning}>{text}</AppText>
+                {strip(photos)}
+              </Fragment>
+            ))}
+          {remarks.map(remark => (
+            <RemarkLine
+              key={remark.side}
+              remark={remark}
+              parties={state.sitting.parties}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { gap: space.xs },
+  more: { gap: space.xs, paddingBottom: space.xs },
+  underName: { paddingLeft: size.target + space.sm },
   words: { flex: 1 },
   ask: { maxWidth: '36%' },
 });

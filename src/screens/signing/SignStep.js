@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { any } from 'valibot';
 import {
   Notice,
@@ -49,6 +49,16 @@ const SignStep = ({
     }
   }, [flow, turn, values, wasEdited]);
 
+  // On a small phone the pad starts out of view.
+  const page = useRef(null);
+  const wantsPad = values.consent || Boolean(form.errors.consent);
+  const padError = form.errors.strokes;
+  useEffect(() => {
+    if (wantsPad) {
+      page.current?.scrollToEnd({ animated: false });
+    }
+  }, [wantsPad, padError]);
+
   const lacking = useMemo(
     () => unprintableCharacters(sitting.documents.map(one => one.snapshot)),
     [sitting],
@@ -80,6 +90,7 @@ const SignStep = ({
     <Screen
       {...frame}
       title="Please review and sign"
+      scrollRef={page}
       footer={
         <PillFooter
           secondary={

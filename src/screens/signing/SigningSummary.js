@@ -1,5 +1,7 @@
-import { Card, Divider, LinkButton, Row, AppText } from '../../components';
+import { StyleSheet } from 'react-native';
+import { AppText, Card, Divider, LinkButton, Row } from '../../components';
 import { counted } from '../../domain/plural';
+import { space } from '../../theme';
 import Headlines from './Headlines';
 import ReviewRow from './ReviewRow';
 
@@ -28,12 +30,16 @@ const SigningSummary = ({ job, state, review, onRemark, onRead }) => {
         />
       ))}
       <Divider />
-      <Row spread wrap gap={0}>
+      <Row spread wrap gap={0} style={styles.last}>
         <LinkButton label="Read the whole document" onPress={onRead} />
         <AppText variant="label">{unseen.join(' · ')}</AppText>
       </Row>
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  last: { marginVertical: -space.sm },
+});
 
 export default SigningSummary;

@@ -131,7 +131,7 @@ export const reviewOf = (sitting, nameOf) => {
     headlines: [
       refusal && refusalText(refusal),
       handOff?.reconciliation,
-      inventory && inventorySummary(inventory),
+      ...(inventory ? inventorySummary(inventory).split(' · ') : []),
       changes.length > 0 &&
         `${counted(changes.length, 'item')} changed after signing`,
     ].filter(Boolean),

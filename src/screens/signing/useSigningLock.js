@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Checkbox, ConfirmDialog, hideToast } from '../../components';
 
-// While a signer holds the phone, Back, a swipe and the lock button all come to
-// one question, which no stray tap can answer.
+// While a signer holds the phone, Back and the lock button both come to one
+// question, which no stray tap can answer.
 const useSigningLock = (isLocked, onStop) => {
   const navigation = useNavigation();
   const isReleased = useRef(false);
@@ -14,17 +14,16 @@ const useSigningLock = (isLocked, onStop) => {
     isReleased.current ? navigation.dispatch(data.action) : setAsking(true),
   );
 
-  // A toast from the last screen may carry a button.
   useEffect(() => {
+    // Half a swipe on iOS would show the screen underneath.
+    navigation.setOptions({ gestureEnabled: !isLocked });
     if (isLocked) {
+      // A toast from the last screen may carry a button.
       hideToast();
     }
-  }, [isLocked]);
+  }, [navigation, isLocked]);
 
   const leave = async () => {
-    if (!isCrew) {
-      throw new Error('Only the crew can leave. Tick the box first.');
-    }
     // A full disk must not keep the crew locked in.
     await onStop().catch(() => {});
     isReleased.current = true;
@@ -38,6 +37,7 @@ const useSigningLock = (isLocked, onStop) => {
       message="Signatures given so far are discarded. Remarks are kept."
       cancelLabel="Stay"
       confirmLabel="Leave"
+      confirmDisabled={!isCrew}
       onConfirm={leave}
       onDone={navigation.goBack}
       onClose={() => {

@@ -1,0 +1,28 @@
+import { photoPath } from '../../db/paths.js';
+import { writeClaimFile } from '../../domain/documents/claimFile.js';
+import { openPdf } from './pdfs.js';
+
+// One path for all shipments, so that these large files never pile up.
+const PATH = 'claim-file.zip';
+
+// Writes a shipment's claim file from what this phone has or can fetch, and
+// gives `{ path, documents, photos, absent }`.
+export const makeClaimFile = async (workspace, shipmentId, onProgress) => {
+  const { folder } = workspace;
+  const job = await workspace.loadJob(shipmentId);
+  await folder.remove(PATH);
+  const contents = await writeClaimFile(job, {
+    now: workspace.now(),
+    onProgress,
+    write: bytes => folder.appendBytes(PATH, bytes),
+    readPdf: async document => {
+      const { path, mark } = await openPdf(workspace, document);
+      return { bytes: await folder.readBytes(path), reprint: mark !== null };
+    },
+    readPhoto: async ({ id }) =>
+      (await folder.exists(photoPath(id)))
+        ? folder.readBytes(photoPath(id))
+        : null,
+  });
+  return { ...contents, path: PATH };
+};
