@@ -40,6 +40,7 @@ describe('signing', () => {
   test('an inventory holds what it prints, without the order’s notes', () => {
     const move = house({ order: { notes: 'Gate code 4471#' } });
     move.addVoid('B4', 'Torn');
+    move.addVoid('B3', 'Voided on a phone that had not seen B3');
     move.addDamage('B2', { conditionCodes: ['SC'], locationCodes: ['top'] });
     const [signed] = move.sign({
       purpose: 'inventory',

@@ -59,7 +59,7 @@ const NONE = [];
 
 // A finding or a matched extra shows that the piece is here, whatever a second
 // phone's tap or bulk mark said.
-const withMarks = (line, check, findings, isMatched) => {
+export const withMarks = (line, check, findings, isMatched) => {
   let result = check?.result ?? (findings.length > 0 ? 'damaged' : null);
   let method = check?.method ?? (result && 'tapped');
   if (isMatched && (result === null || result === 'missing')) {

@@ -26,9 +26,18 @@ const gridSections = entries => {
   });
 };
 
+// One phone can void a tag that another has used. The piece is real, so it wins.
+export const standingVoids = ({ contents }) =>
+  contents
+    .all('tagVoids')
+    .filter(
+      ({ tagLabel }) =>
+        contents.where('items', 'tagLabel', tagLabel).length === 0,
+    );
+
 // Each cell has `no`, and `line`, `voided` or `unused`.
 export const checkOffGrid = (job, handOff, { lines }) => {
-  const voids = handOff.followUp ? [] : job.contents.all('tagVoids');
+  const voids = handOff.followUp ? [] : standingVoids(job);
   return gridSections([
     ...lines.map(line => ({
       rollId: line.item.tagRollId,

@@ -4,7 +4,7 @@ import {
   isNewlyShort,
   reconcile,
 } from '../custody/checklist.js';
-import { checkOffGrid } from '../custody/grid.js';
+import { checkOffGrid, standingVoids } from '../custody/grid.js';
 import {
   chainOfCustody,
   itemTimeline,
@@ -47,13 +47,11 @@ export const tagRanges = (roll, numbers) => {
 };
 
 export const inventorySection = job => ({
-  lines: sortByTag([
-    ...job.contents.all('items'),
-    ...job.contents.all('tagVoids'),
-  ]).map(record =>
-    record.reason
-      ? { tag: record.tagLabel, voided: record.reason }
-      : lineOf(job, record),
+  lines: sortByTag([...job.contents.all('items'), ...standingVoids(job)]).map(
+    record =>
+      record.reason
+        ? { tag: record.tagLabel, voided: record.reason }
+        : lineOf(job, record),
   ),
   rolls: rollsOfJob(job)
     .map(roll => tallyRoll(job, roll))

@@ -178,7 +178,7 @@ export const signatureBlock = async (flow, paper) => {
   const others = snapshot.signedTogether.filter(
     title => title !== snapshot.title,
   );
-  flow.heading('Signatures', 200);
+  flow.heading('Signatures', 190);
   flow.paragraphs([prose(snapshot.statement), gap(6)]);
   await flow.boxes(
     signers.map(signer => [WIDTH / 2, ...signerParts(snapshot, signer)]),
