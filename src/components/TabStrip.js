@@ -3,14 +3,20 @@ import { colors, space } from '../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-const TabStrip = ({ options, value, onChange, label, style }) => (
+// `snug` tabs share the width, so that a few of them fit a small phone.
+const TabStrip = ({ options, value, onChange, label, snug, style }) => (
   <View style={[styles.strip, style]}>
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      contentContainerStyle={snug && styles.grow}
     >
-      <View role="tablist" aria-label={label} style={styles.tabs}>
+      <View
+        role="tablist"
+        aria-label={label}
+        style={[styles.tabs, snug && styles.grow]}
+      >
         {options.map(option => {
           const current = option.value === value;
           return (
@@ -19,7 +25,11 @@ const TabStrip = ({ options, value, onChange, label, style }) => (
               role="tab"
               aria-selected={current}
               onPress={() => onChange(option.value)}
-              style={[styles.tab, current && styles.current]}
+              style={[
+                styles.tab,
+                snug && styles.snug,
+                current && styles.current,
+              ]}
             >
               <AppText
                 variant={current ? 'strong' : 'body'}
@@ -47,6 +57,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomColor: colors.clear,
   },
+  grow: { flexGrow: 1 },
+  snug: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 3 },
   current: { borderBottomColor: colors.navy },
 });
 

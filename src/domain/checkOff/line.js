@@ -1,8 +1,27 @@
-import { checklistOf } from '../custody/checklist.js';
+import {
+  expectationOf,
+  inCreationOrder,
+  withMarks,
+} from '../custody/checklist.js';
 
-// One line of `checklistOf`, or undefined for a piece that is not on it.
-export const lineOf = (job, handOff, itemId) =>
-  checklistOf(job, handOff).lines.find(line => line.item.id === itemId);
+// One line of `checklistOf`, at a cost that does not grow with the shipment.
+// Undefined for a piece that is not on the checklist.
+export const lineOf = (job, handOff, itemId) => {
+  const expectation = expectationOf(job, handOff, itemId);
+  const ofPiece = (type, field) =>
+    job.contents
+      .where(type, field, itemId)
+      .filter(record => record.handOffId === handOff.id);
+  return (
+    expectation &&
+    withMarks(
+      expectation,
+      ofPiece('checks', 'itemId')[0],
+      inCreationOrder(ofPiece('damages', 'itemId')),
+      ofPiece('extras', 'matchedItemId').length > 0,
+    )
+  );
+};
 
 export const isHere = line => line.result !== null && line.result !== 'missing';
 

@@ -18,6 +18,7 @@ const createTable = () => ({
 // Records are never changed in place: a changed record is a new object.
 export const createRecordSet = (recordsByType = {}) => {
   const tables = new Map();
+  const watchers = new Set();
 
   const tableOf = type => {
     if (!tables.has(type)) {
@@ -44,6 +45,7 @@ export const createRecordSet = (recordsByType = {}) => {
         addTo(index, record[field], record);
       }
     }
+    watchers.forEach(watcher => watcher(type, old, record));
   };
 
   const everything = type => Array.from(tableOf(type).records.values());
@@ -77,5 +79,10 @@ export const createRecordSet = (recordsByType = {}) => {
     version: type => tableOf(type).version,
     put: (type, record) => replace(type, record.id, record),
     drop: (type, id) => replace(type, id, undefined),
+    // Tells of each write until the function that it gives is called.
+    watch: watcher => {
+      watchers.add(watcher);
+      return () => watchers.delete(watcher);
+    },
   };
 };

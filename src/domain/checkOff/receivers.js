@@ -1,0 +1,48 @@
+import * as v from 'valibot';
+import { custodianOf, receiverKinds } from '../custody/index.js';
+import { handOffFields } from '../custody/schemas.js';
+import { optionalText } from '../records/fields.js';
+
+// Which fields an event needs is for `startHandOff` to say.
+export const receiverForm = v.object({
+  event: handOffFields.event,
+  kind: handOffFields.toKind,
+  userId: handOffFields.toUserId,
+  name: optionalText(),
+  company: handOffFields.toCompany,
+});
+
+export const possibleReceivers = job => {
+  const holderId = custodianOf(job).userId;
+  return job.directory
+    .all('crew')
+    .filter(member => !member.removed && member.id !== holderId)
+    .sort((a, b) => a.name.localeCompare(b.name));
+};
+
+export const nameToOffer = (job, kind) =>
+  kind === 'customer' ? job.shipment.customerName : '';
+
+export const usualReceiver = (job, event, user) => {
+  const [kind] = receiverKinds[event];
+  return {
+    event,
+    kind,
+    userId: custodianOf(job).userId === user.id ? null : user.id,
+    name: nameToOffer(job, kind),
+    company: '',
+  };
+};
+
+// Whoever holds the shipment is most likely to be delivering it, and anyone
+// else to be taking it over.
+export const likelyEvent = (job, events, user) =>
+  custodianOf(job).userId === user.id ? events[events.length - 1] : events[0];
+
+export const receiverValues = handOff => ({
+  event: handOff.event,
+  kind: handOff.toKind,
+  userId: handOff.toUserId,
+  name: handOff.toKind === 'crew' ? '' : handOff.toParty,
+  company: handOff.toCompany,
+});

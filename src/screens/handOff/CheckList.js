@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { EmptyState, List, SectionHeading } from '../../components';
+import { size, space } from '../../theme';
+import { CELL_GAP, CELL_SIDE } from './cellStyles';
+import ExtraRow from './ExtraRow';
+import GridRow from './GridRow';
+import PieceRow from './PieceRow';
+import RoomHeading from './RoomHeading';
+import useRows from './useRows';
+
+const MOST_COLUMNS = 10;
+
+const ROWS = {
+  heading: SectionHeading,
+  cells: GridRow,
+  piece: PieceRow,
+  room: RoomHeading,
+  extra: ExtraRow,
+};
+
+const renderRow = (row, onOpen) => {
+  const RowOfType = ROWS[row.type];
+  return <RowOfType {...row} onOpen={onOpen} />;
+};
+
+const typeOf = row => row.type;
+
+const useColumns = () => {
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, size.readable) - 2 * space.md + CELL_GAP;
+  const side = CELL_SIDE * Math.min(Math.max(fontScale, 1), 1.2);
+  return Math.min(MOST_COLUMNS, Math.floor(room / (side + CELL_GAP)));
+};
+
+// Each cell and row watches its own piece, so a tap does not render the list.
+const CheckList = ({ view, onOpen }) => {
+  const rows = useRows(view, useColumns());
+
+  return (
+    <List
+      data={rows}
+      getItemType={typeOf}
+      renderItem={({ item }) => renderRow(item, onOpen)}
+      contentContainerStyle={styles.content}
+      empty={
+        <EmptyState
+          icon="check-all"
+          title="Nothing is outstanding"
+          message="The hand-off is ready to sign."
+        />
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.md },
+});
+
+export default memo(CheckList);

@@ -1,0 +1,127 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { memo, useMemo, useState } from 'react';
+import {
+  PillFooter,
+  Scanner,
+  Screen,
+  hideToast,
+  showError,
+  showToast,
+} from '../../components';
+import { buzz } from '../../device/haptics';
+import { isHere } from '../../domain/checkOff/line';
+import { rollsToType } from '../../domain/checkOff/rows';
+import { damagesOf, startDamageForm } from '../../domain/inventory/damages';
+import { checkByCode, whyUnsignable } from '../../store/actions/handOffs';
+import { useChecked, useCheckOff, useFindingDraft } from '../../store/handOffs';
+import CheckHeading from './CheckHeading';
+import CheckList from './CheckList';
+import CheckOffWindows from './CheckOffWindows';
+import FindingEditor from './FindingEditor';
+import Keypad from './Keypad';
+import PieceCard from './PieceCard';
+
+const CheckOff = ({ title, training }) => {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { workspace, job, handOff, touch } = useCheckOff();
+  const { id: handOffId, shipmentId, followUp } = handOff;
+  const listing = useChecked(({ summary }) => summary().listing);
+  const rolls = useMemo(() => rollsToType(job, listing), [job, listing]);
+  const draft = useFindingDraft(handOff);
+  const [view, setView] = useState(followUp ? 'foundLater' : 'numbers');
+  const [scanning, setScanning] = useState(false);
+  const [shown, setShown] = useState(null);
+
+  const onCode = async (code, source) => {
+    const method = source === 'scanned' ? 'scanned' : 'tapped';
+    const before = await checkByCode(workspace, handOff, { code, method });
+    touch(before.item.id);
+    if (isHere(before)) {
+      showToast(`${before.item.tagLabel} was checked already.`, {
+        tone: 'neutral',
+      });
+    }
+  };
+
+  const openDamage = itemId => {
+    const damages = damagesOf(job, itemId, handOffId);
+    draft.open({ itemId, form: startDamageForm(damages, damages[0]?.id) });
+  };
+
+  const sign = async () => {
+    const reason = await whyUnsignable(workspace, handOff);
+    if (reason) {
+      buzz('error');
+      setView(followUp ? view : 'outstanding');
+      return showError(reason);
+    }
+    hideToast();
+    return navigation.navigate('Signing', {
+      shipmentId,
+      handOffId,
+      purpose: 'handOff',
+    });
+  };
+
+  const stopScanning = () => setScanning(false);
+  const card = <PieceCard onOpen={setShown} onDamage={openDamage} />;
+  const pills = scanning
+    ? { primary: { label: 'Done', onPress: stopScanning } }
+    : {
+        secondary: !followUp && {
+          label: 'Extra piece',
+          onPress: () => setShown({ name: 'extra' }),
+        },
+        primary: { label: 'Sign', onPress: sign },
+      };
+
+  return (
+    <Screen
+      title={title}
+      training={training}
+      scroll={false}
+      onBack={scanning ? stopScanning : navigation.goBack}
+      actions={[
+        !scanning && {
+          icon: 'barcode-scan',
+          label: 'Scan tags',
+          onPress: () => setScanning(true),
+        },
+        !scanning && {
+          icon: 'dots-vertical',
+          label: 'More actions',
+          onPress: () => setShown({ name: 'menu' }),
+        },
+      ]}
+      footer={
+        <>
+          {!scanning && card}
+          <PillFooter {...pills} />
+        </>
+      }
+    >
+      <CheckHeading view={!scanning && !followUp && view} onChange={setView} />
+      {scanning && (
+        <Scanner
+          caption="Point at each tag in turn"
+          active={isFocused && !draft.finding}
+          paused={shown !== null}
+          onCode={onCode}
+        >
+          {card}
+        </Scanner>
+      )}
+      {!scanning &&
+        (view === 'keypad' ? (
+          <Keypad rolls={rolls} onCode={onCode} />
+        ) : (
+          <CheckList key={view} view={view} onOpen={setShown} />
+        ))}
+      <CheckOffWindows shown={shown} onOpen={setShown} />
+      {draft.finding && <FindingEditor draft={draft} training={training} />}
+    </Screen>
+  );
+};
+
+export default memo(CheckOff);

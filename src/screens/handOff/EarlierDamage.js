@@ -1,0 +1,27 @@
+import { Card } from '../../components';
+import { earlierDamage } from '../../domain/checkOff/wording';
+import { useCheckOff } from '../../store/handOffs';
+import DamageNote from '../history/DamageNote';
+
+const EarlierDamage = ({ itemId }) => {
+  const { job, handOff } = useCheckOff();
+  const steps = earlierDamage(job, handOff, itemId);
+  return (
+    <Card
+      title={steps.length > 0 ? 'Already noted' : 'No damage was noted before'}
+    >
+      {steps.flatMap(({ label, damages }) =>
+        damages.map(damage => (
+          <DamageNote
+            key={damage.id}
+            job={job}
+            damage={damage}
+            caption={label}
+          />
+        )),
+      )}
+    </Card>
+  );
+};
+
+export default EarlierDamage;

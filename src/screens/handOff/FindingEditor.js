@@ -1,0 +1,43 @@
+import { discardUnsavedPhotos } from '../../store/actions/damagePhotos';
+import { saveFindings } from '../../store/actions/handOffs';
+import { useCheckOff } from '../../store/handOffs';
+import DamageEditor from '../damage/DamageEditor';
+import EarlierDamage from './EarlierDamage';
+
+const FindingEditor = ({ draft, training }) => {
+  const { workspace, job, handOff, touch } = useCheckOff();
+  const { itemId, form } = draft.finding;
+  const item = job.contents.get('items', itemId);
+
+  const leave = async () => {
+    touch(itemId);
+    await draft.close();
+    await discardUnsavedPhotos(
+      workspace,
+      handOff.shipmentId,
+      form.damages.flatMap(damage => damage.photos.map(photo => photo.id)),
+    );
+  };
+
+  const save = async damages => {
+    const before = form.startedWith;
+    await saveFindings(workspace, handOff, { itemId, damages, before });
+    await leave();
+  };
+
+  return (
+    <DamageEditor
+      title={`New damage · ${item.tagLabel} ${item.name}`}
+      training={training}
+      value={form}
+      onChange={next => draft.change({ itemId, form: next })}
+      beforePick={draft.keep}
+      onDone={save}
+      onCancel={leave}
+    >
+      <EarlierDamage itemId={itemId} />
+    </DamageEditor>
+  );
+};
+
+export default FindingEditor;

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { AppText, Icon, Touchable } from '../../components';
+import { stateNames, stateOf } from '../../domain/checkOff/wording';
+import { colors } from '../../theme';
+import cellStyles from './cellStyles';
+import { lineLooks } from './looks';
+import usePiece from './usePiece';
+
+const GridCell = ({ no, itemId }) => {
+  const { line, isTouched, ...press } = usePiece(itemId);
+  if (!line) {
+    return null;
+  }
+  const state = stateOf(line);
+  const { fill, ink, edge = fill, icon } = lineLooks[state];
+  const { tagLabel, name } = line.item;
+  return (
+    <Touchable
+      testID="cell"
+      label={`${tagLabel} ${name}: ${stateNames[state]}`}
+      style={[
+        cellStyles.cell,
+        { backgroundColor: fill, borderColor: edge },
+        isTouched && styles.touched,
+      ]}
+      {...press}
+    >
+      <AppText
+        variant={no > 9999 ? 'labelStrong' : 'title'}
+        color={ink}
+        maxFontSizeMultiplier={1.4}
+        style={styles.number}
+      >
+        {no}
+      </AppText>
+      {icon && <Icon name={icon} size={16} color={ink} />}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  touched: { borderWidth: 3, borderColor: colors.navy },
+  number: { flexShrink: 0 },
+});
+
+export default GridCell;

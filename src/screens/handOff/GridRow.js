@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Row } from '../../components';
+import { colors, tones } from '../../theme';
+import cellStyles, { CELL_GAP } from './cellStyles';
+import GridCell from './GridCell';
+
+const renderCell = ({ no, itemId, voided }, at) =>
+  itemId ? (
+    <GridCell key={at} no={no} itemId={itemId} />
+  ) : (
+    <View
+      key={at}
+      accessible={no !== undefined}
+      style={[cellStyles.cell, voided && styles.voided]}
+    >
+      {no !== undefined && (
+        <>
+          <AppText color={colors.muted} maxFontSizeMultiplier={1.4}>
+            {no}
+          </AppText>
+          <AppText variant="label" maxFontSizeMultiplier={1.2}>
+            {voided ? 'void' : 'unused'}
+          </AppText>
+        </>
+      )}
+    </View>
+  );
+
+const GridRow = ({ cells, columns }) => (
+  <Row top gap={CELL_GAP} style={styles.row}>
+    {Array.from({ length: columns }, (_, at) =>
+      renderCell(cells[at] ?? {}, at),
+    )}
+  </Row>
+);
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: CELL_GAP },
+  voided: { backgroundColor: tones.neutral.fill },
+});
+
+export default GridRow;

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components';
+import { stateOf } from '../../domain/checkOff/wording';
+import { radius } from '../../theme';
+import { lineLooks } from './looks';
+
+const LineMark = ({ line }) => {
+  const { fill, ink, edge = fill, icon } = lineLooks[stateOf(line)];
+  return (
+    <View style={[styles.mark, { backgroundColor: fill, borderColor: edge }]}>
+      {icon && <Icon name={icon} size={18} color={ink} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  mark: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+    borderWidth: 1,
+  },
+});
+
+export default LineMark;

@@ -1,0 +1,110 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Chip, Icon, Row, Touchable } from '../../components';
+import { isHere } from '../../domain/checkOff/line';
+import {
+  earlierDamage,
+  earlierDamageWords,
+  lineWords,
+  pieceName,
+} from '../../domain/checkOff/wording';
+import { checkPiece, uncheckPiece } from '../../store/actions/handOffs';
+import { useChecked, useCheckOff } from '../../store/handOffs';
+import { colors, space } from '../../theme';
+import LineMark from './LineMark';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+
+const captionOf = (job, handOff, line) => {
+  const earlier = earlierDamageWords(earlierDamage(job, handOff, line.item.id));
+  const isPlain = line.result === 'present' && line.shortBy === 0;
+  return isPlain && earlier
+    ? earlier
+    : `${lineWords(line)} · ${earlier || line.item.room}`;
+};
+
+// The piece touched last. The card keeps its size and its buttons their places,
+// so nothing new ever appears under a finger.
+const PieceCard = ({ onOpen, onDamage }) => {
+  const { workspace, job, handOff } = useCheckOff();
+  const line = useChecked(checkOff => checkOff.line(checkOff.touchedId()));
+  const item = line?.item;
+  const isMissing = line?.result === 'missing';
+  const mark = result => () =>
+    checkPiece(workspace, handOff, { itemId: item.id, result });
+  const openDetails = () => onOpen({ name: 'piece', itemId: item.id });
+  const chip = { disabled: !line, style: styles.chip };
+
+  return (
+    <Card flush>
+      <View style={styles.card}>
+        <Touchable
+          disabled={!line}
+          aria-live="polite"
+          onPress={openDetails}
+          testID="touched-piece"
+          style={styles.piece}
+        >
+          {line ? <LineMark line={line} /> : <Icon name="gesture-tap" />}
+          <View style={styles.words}>
+            <AppText variant="strong" {...ONE_LINE}>
+              {line
+                ? `${item.tagLabel} ${pieceName(item)}`
+                : 'The last piece shows here'}
+            </AppText>
+            {line && (
+              <AppText variant="label" {...ONE_LINE}>
+                {captionOf(job, handOff, line)}
+              </AppText>
+            )}
+          </View>
+          {line && <Icon name="chevron-right" color={colors.muted} />}
+        </Touchable>
+        <Row top gap={6}>
+          <Chip
+            {...chip}
+            label="Undo"
+            disabled={!line?.result}
+            onPress={() =>
+              uncheckPiece(workspace, handOff, { itemId: item.id })
+            }
+          />
+          <Chip
+            {...chip}
+            label="Short"
+            disabled={!(item?.quantity > 1)}
+            selected={line?.shortBy > 0}
+            onPress={() => onOpen({ name: 'short', itemId: item.id })}
+          />
+          <Chip
+            {...chip}
+            label="Damage"
+            selected={Boolean(line) && isHere(line) && line.findings.length > 0}
+            onPress={() => onDamage(item.id)}
+          />
+          <Chip
+            {...chip}
+            label="Missing"
+            restMs={400}
+            disabled={!line?.expected}
+            selected={isMissing}
+            onPress={mark(isMissing ? 'present' : 'missing')}
+          />
+        </Row>
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { padding: space.sm, paddingTop: 2, gap: 2 },
+  piece: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.xs,
+  },
+  words: { flex: 1 },
+  chip: { flexGrow: 1, flexShrink: 1, minWidth: 48, paddingHorizontal: 2 },
+});
+
+export default PieceCard;

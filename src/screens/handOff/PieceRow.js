@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../../theme';
+import LineRow from './LineRow';
+import usePiece from './usePiece';
+
+const PieceRow = ({ itemId }) => {
+  const { line, isTouched, ...press } = usePiece(itemId);
+  return line ? (
+    <LineRow
+      testID="piece-row"
+      line={line}
+      style={isTouched && styles.touched}
+      {...press}
+    />
+  ) : null;
+};
+
+const styles = StyleSheet.create({
+  touched: { backgroundColor: colors.field },
+});
+
+export default PieceRow;

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { AppText, Card, PillFooter, Row, Sheet } from '../../components';
+import { isHere } from '../../domain/checkOff/line';
+import { lineWords, pieceName } from '../../domain/checkOff/wording';
+import { checkPiece } from '../../store/actions/handOffs';
+import { useChecked, useCheckOff } from '../../store/handOffs';
+import DamageNote from '../history/DamageNote';
+import EarlierDamage from './EarlierDamage';
+import LineMark from './LineMark';
+import MissingFacts from './MissingFacts';
+
+const PieceSheet = ({ itemId, onClose }) => {
+  const navigation = useNavigation();
+  const { workspace, job, handOff } = useCheckOff();
+  const line = useChecked(checkOff => checkOff.line(itemId));
+  if (!line) {
+    return null;
+  }
+  const { item, findings } = line;
+  const openHistory = () => {
+    onClose();
+    navigation.navigate('ItemHistory', { shipmentId: item.shipmentId, itemId });
+  };
+  const markHere = () =>
+    checkPiece(workspace, handOff, { itemId }).then(onClose);
+
+  return (
+    <Sheet
+      visible
+      title={`${item.tagLabel} ${pieceName(item)}`}
+      onClose={onClose}
+      footer={
+        <PillFooter
+          secondary={{ label: 'History', onPress: openHistory }}
+          primary={
+            isHere(line)
+              ? { label: 'Done', onPress: onClose }
+              : { label: 'It’s here', onPress: markHere }
+          }
+        />
+      }
+    >
+      <Row>
+        <LineMark line={line} />
+        <AppText variant="strong">{lineWords(line)}</AppText>
+      </Row>
+      {(!isHere(line) || line.shortBy > 0) && <MissingFacts itemId={itemId} />}
+      {findings.length > 0 && (
+        <Card title="New at this hand-off">
+          {findings.map(damage => (
+            <DamageNote key={damage.id} job={job} damage={damage} />
+          ))}
+        </Card>
+      )}
+      {isHere(line) && <EarlierDamage itemId={itemId} />}
+    </Sheet>
+  );
+};
+
+export default PieceSheet;

@@ -1,0 +1,18 @@
+import { colors, tones } from '../../theme';
+
+// Each state has a sign of its own, so that colour never stands alone.
+export const lineLooks = {
+  unchecked: { fill: colors.card, ink: colors.text, edge: colors.inputBorder },
+  present: { ...tones.success, icon: 'check' },
+  found: { ...tones.success, icon: 'magnify' },
+  missing: { ...tones.missing, icon: 'close' },
+  damaged: { ...tones.damaged, icon: 'triangle' },
+  short: { ...tones.error, icon: 'circle-half-full', edge: colors.danger },
+  lost: { ...tones.neutral, icon: 'help', edge: colors.inputBorder },
+};
+
+export const eventIcons = {
+  pickup: 'truck-plus-outline',
+  transfer: 'swap-horizontal',
+  delivery: 'home-import-outline',
+};

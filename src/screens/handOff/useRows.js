@@ -1,0 +1,51 @@
+import { useEffect, useMemo, useState } from 'react';
+import {
+  foundLaterRows,
+  numberRows,
+  outstandingRows,
+  roomRows,
+} from '../../domain/checkOff/rows';
+import { useChecked, useCheckOff } from '../../store/handOffs';
+
+const PAUSE_MS = 1500;
+
+// Checked rows leave Outstanding only after a pause in the tapping, so the next
+// piece never slides under a finger.
+const usePauses = (checkOff, isWanted) => {
+  const [pauses, setPauses] = useState(0);
+  useEffect(() => {
+    if (!isWanted) {
+      return undefined;
+    }
+    let timer;
+    const stop = checkOff.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(() => setPauses(count => count + 1), PAUSE_MS);
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, [checkOff, isWanted]);
+  return pauses;
+};
+
+const useRows = (view, columns) => {
+  const checkOff = useCheckOff();
+  const listing = useChecked(({ summary }) => summary().listing);
+  const extras = useChecked(({ summary }) => summary().extras);
+  const pauses = usePauses(checkOff, view === 'outstanding');
+  return useMemo(() => {
+    const checklist = checkOff.whole();
+    return view === 'numbers'
+      ? numberRows(checkOff.job, checkOff.handOff, checklist, columns)
+      : {
+          outstanding: outstandingRows,
+          rooms: roomRows,
+          foundLater: foundLaterRows,
+        }[view](checklist);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the checklist is live
+  }, [checkOff, view, columns, listing, extras, pauses]);
+};
+
+export default useRows;

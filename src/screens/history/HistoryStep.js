@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components';
+import { stepWords } from '../../domain/checkOff/wording';
+import { partyName } from '../../domain/custody';
+import { colors, space } from '../../theme';
+import { formatDateTime } from '../../utils/dates';
+import DamageNote from './DamageNote';
+import TimelineStep from './TimelineStep';
+
+const LOOKS = {
+  listed: { icon: 'tag-outline', tone: 'info' },
+  noted: { icon: 'pencil-outline', tone: 'warning' },
+  present: { icon: 'check', tone: 'success' },
+  missing: { icon: 'close', tone: 'missing' },
+  damaged: { icon: 'triangle', tone: 'damaged' },
+  short: { icon: 'circle-half-full', tone: 'error' },
+};
+
+const lookOf = ({ kind, result, shortBy }) =>
+  LOOKS[result === 'present' && shortBy > 0 ? 'short' : (result ?? kind)];
+
+const HistoryStep = ({ job, item, step, isLast }) => {
+  const { kind, title, at, by, from, to, custody, damages } = step;
+  return (
+    <TimelineStep
+      {...lookOf(step)}
+      title={title}
+      time={formatDateTime(at)}
+      isLast={isLast}
+    >
+      {kind === 'handOff' && (
+        <AppText>{`${partyName(from)} to ${partyName(to)}`}</AppText>
+      )}
+      <AppText variant="label">
+        {kind === 'handOff' ? `${stepWords(step, item)} · ${by}` : `By ${by}`}
+      </AppText>
+      {damages.length > 0 && (
+        <View style={styles.damages}>
+          <AppText variant="labelStrong" color={colors.warning}>
+            {`First appeared in the custody of ${custody}`}
+          </AppText>
+          {damages.map(damage => (
+            <DamageNote key={damage.id} job={job} damage={damage} />
+          ))}
+        </View>
+      )}
+    </TimelineStep>
+  );
+};
+
+const styles = StyleSheet.create({
+  damages: {
+    gap: space.xs,
+    marginTop: space.xs,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+});
+
+export default HistoryStep;

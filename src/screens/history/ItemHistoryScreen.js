@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import {
+  Card,
+  EmptyState,
+  ListRow,
+  Screen,
+  TagSticker,
+} from '../../components';
+import { pieceName } from '../../domain/checkOff/wording';
+import { itemTimeline } from '../../domain/custody';
+import { photosOf } from '../../domain/inventory/photos';
+import PhotoStrip from '../damage/PhotoStrip';
+import withJob from '../withJob';
+import HistoryStep from './HistoryStep';
+
+const ItemHistoryScreen = ({ job, navigation, route }) => {
+  const item = job.contents.get('items', route.params.itemId);
+  const frame = {
+    training: job.shipment.source === 'training',
+    onBack: navigation.goBack,
+  };
+  if (!item) {
+    return (
+      <Screen title="History" {...frame}>
+        <EmptyState title="This item is not on this phone" />
+      </Screen>
+    );
+  }
+  const steps = itemTimeline(job, item.id);
+  const photos = photosOf(job, item.id);
+  const colour = job.directory.get('tagRolls', item.tagRollId)?.colour;
+  const facts = [
+    item.room,
+    item.formerTags.length > 0 && `Was ${item.formerTags.join(', ')}`,
+    item.deleted && 'Removed from the inventory',
+  ];
+
+  return (
+    <Screen title={`History · ${item.tagLabel}`} {...frame}>
+      <Card>
+        <ListRow
+          plain
+          title={pieceName(item)}
+          subtitle={facts.filter(Boolean).join(' · ')}
+          left={<TagSticker large label={item.tagLabel} colour={colour} />}
+        />
+        {photos.length > 0 && <PhotoStrip photos={photos} />}
+      </Card>
+      <Card>
+        <View>
+          {steps.map((step, index) => (
+            <HistoryStep
+              key={step.handOffId ?? step.damages[0]?.id ?? step.kind}
+              job={job}
+              item={item}
+              step={step}
+              isLast={index === steps.length - 1}
+            />
+          ))}
+        </View>
+      </Card>
+    </Screen>
+  );
+};
+
+export default withJob(ItemHistoryScreen);

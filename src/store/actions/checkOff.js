@@ -1,0 +1,36 @@
+import { followChecklist } from '../../domain/checkOff/liveChecklist.js';
+
+// A checklist that follows this phone's taps and other phones' alike, and the
+// piece that was touched last.
+export const createCheckOff = (workspace, shipmentId, handOffId) => {
+  const job = workspace.replica.loadedJob(shipmentId);
+  const handOff = job.contents.get('handOffs', handOffId);
+  const { refresh, watch, ...checklist } = followChecklist(job, handOff);
+  const listeners = new Set();
+  const tell = () => listeners.forEach(listener => listener());
+  let touchedId = null;
+
+  const catchUp = () => refresh() && tell();
+
+  return {
+    ...checklist,
+    workspace,
+    job,
+    handOff,
+    touchedId: () => touchedId,
+    touch: itemId => {
+      touchedId = itemId;
+      tell();
+    },
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    // Gives the function that stops following.
+    follow: () => {
+      const stops = [watch(), workspace.replica.subscribe(catchUp)];
+      catchUp();
+      return () => stops.forEach(stop => stop());
+    },
+  };
+};
