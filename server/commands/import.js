@@ -6,6 +6,17 @@ import { importers } from '../services/imports.js';
 import { chooseOrganisation } from '../services/organisations.js';
 import { dataOption, orgOption, withBackend } from './options.js';
 
+const readRows = (read, bytes, { dateOrder }) => {
+  try {
+    return read(bytes, { dateOrder });
+  } catch (error) {
+    if (error.code === 'date_order') {
+      error.message += '\nAdd --date-order mdy or --date-order dmy.';
+    }
+    throw error;
+  }
+};
+
 export const importFile = new Command('import')
   .description('add or update shipments or loads from a CSV or TSV file')
   .addArgument(new Argument('<kind>').choices(Object.keys(importers)))
@@ -25,7 +36,7 @@ export const importFile = new Command('import')
     const bytes = await buffer(
       createReadStream(file, { end: MAX_IMPORT_BYTES }),
     );
-    const rows = read(bytes, { dateOrder: options.dateOrder });
+    const rows = readRows(read, bytes, options);
     if (options.dryRun) {
       console.log(JSON.stringify(rows, null, 2));
       return;

@@ -48,7 +48,10 @@ export const createApp = async (
   } = {},
 ) => {
   const app = Fastify({
-    logger,
+    logger: logger && {
+      ...logger,
+      serializers: { req: ({ method }) => method },
+    },
     trustProxy,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: SMALL_BODY_BYTES,

@@ -37,5 +37,8 @@ export const describeError = (error, request) => {
 
 export const sendError = (error, request, reply) => {
   const [status, body] = describeError(error, request);
+  // A refused upload is read to its end, or its sender could not finish.
+  request.raw.unpipe();
+  request.raw.resume();
   return reply.code(status).type('application/json').send(body);
 };

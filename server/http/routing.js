@@ -21,7 +21,7 @@ export const compileValidator =
   };
 
 // A route is a plain description, from which the checks, the handler and the
-// OpenAPI entry all follow. A handler that returns nothing answers 204.
+// OpenAPI entry all follow. With neither `replies` nor `produces`, it gives 204.
 export const addRoute = (app, backend, route) => {
   const { method, url, access, params, query, body, upload, handle } = route;
   const { identify } = accessLevels[access];
@@ -52,7 +52,10 @@ export const addRoute = (app, backend, route) => {
         request,
         reply,
       });
-      return result ?? reply.code(204).send();
+      // A handler that has sent its own reply gives nothing back.
+      return route.replies || route.produces
+        ? (result ?? reply)
+        : reply.code(204).send();
     },
   });
 };

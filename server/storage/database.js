@@ -12,12 +12,33 @@ import { migrations } from './migrations/index.js';
 
 export const sqliteFile = dataDir => join(dataDir, 'server.db');
 
+const STATEMENTS_KEPT = 200;
+
+// Kysely prepares every statement anew, which costs as much as running it.
+const keepingStatements = database => {
+  const statements = new Map();
+  const prepare = text => {
+    const statement = statements.get(text) ?? database.prepare(text);
+    statements.delete(text);
+    statements.set(text, statement);
+    if (statements.size > STATEMENTS_KEPT) {
+      statements.delete(statements.keys().next().value);
+    }
+    return statement;
+  };
+  return { prepare, close: () => database.close() };
+};
+
 const sqlite = dataDir => {
   const database = new Database(sqliteFile(dataDir), { timeout: 30000 });
   database.pragma('journal_mode = WAL');
   // Otherwise WAL mode acknowledges commits that a power cut would lose.
   database.pragma('synchronous = FULL');
-  return new SqliteDialect({ database });
+  // The default of 1,000 pages is passed by one large push, which then waits.
+  database.pragma('wal_autocheckpoint = 10000');
+  // A statement of many rows keeps an undo log, which need not be a file.
+  database.pragma('temp_store = MEMORY');
+  return new SqliteDialect({ database: keepingStatements(database) });
 };
 
 const postgres = connectionString => {
@@ -52,7 +73,7 @@ export const latestMigration = async db => {
   return name;
 };
 
-const ROWS_PER_STATEMENT = 500;
+const ROWS_PER_STATEMENT = 200;
 
 // Runs one statement for each slice of a list, and joins their rows.
 export const inSlices = async (list, statementFor) => {

@@ -124,7 +124,7 @@ export const writeRecords = (db, orgId, rows) =>
 
 export const appendHistory = (db, orgId, entries, receivedAt) =>
   inSlices(
-    entries.map(({ code, message, ...entry }, position) => ({
+    entries.map((entry, position) => ({
       orgId,
       id: entry.id,
       userId: entry.userId,
@@ -133,7 +133,7 @@ export const appendHistory = (db, orgId, entries, receivedAt) =>
       updatedAt: entry.updatedAt,
       fields: JSON.stringify(entry.fields),
       status: entry.status,
-      refusal: code ? JSON.stringify({ code, message }) : null,
+      refusal: entry.code ? JSON.stringify(entry, ['code', 'message']) : null,
       receivedAt,
       position,
     })),

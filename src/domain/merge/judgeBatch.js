@@ -69,13 +69,13 @@ export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
       const change = parseOrThrow(changeSchema, sent);
       const stamp = Math.min(Math.max(Date.parse(change.updatedAt), 0), now);
       const author = { updatedAt: new Date(stamp).toISOString(), user };
-      entry = { ...change, updatedAt: author.updatedAt, userId: user.id };
+      entry = { userId: user.id, status: 200, ...change };
+      entry.updatedAt = author.updatedAt;
       if (change.type === 'sittings') {
         Object.assign(snapshots, judgeSitting(ledger, sent, author));
       } else {
         judgeEdit(ledger, change, author);
       }
-      entry.status = 200;
     } catch (error) {
       if (!(error instanceof RuleError)) {
         throw error;

@@ -23,14 +23,24 @@ const derivedAtFirst = {
   documents: () => ({ pdfKey: null, pdfHash: null }),
 };
 
-export const makeRecord = (ledger, { type, id, fields }, author) =>
-  ledger.put(
-    type,
-    Object.assign(
-      applyEdit(undefined, { id, fields: derivedAtFirst[type]?.() }, author),
-      fields,
-    ),
-  );
+// One literal: in V8, applyEdit's two steps take twice as long.
+export const makeRecord = (
+  ledger,
+  { type, id, fields },
+  { updatedAt, user },
+) => {
+  const record = {
+    id,
+    orgId: user.orgId,
+    createdAt: updatedAt,
+    createdBy: user.id,
+    updatedAt,
+    updatedBy: user.id,
+    ...derivedAtFirst[type]?.(),
+    ...fields,
+  };
+  ledger.put(type, record, {});
+};
 
 // The fields of an edit that no later edit has written. A field that was
 // never edited is as old as its record, and on a tie the newcomer wins.
