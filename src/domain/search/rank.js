@@ -69,7 +69,11 @@ function rankReading({ matches, penalty }, { urgencies, isLiteral }, best) {
 /** Keeps the highest rank of each of the `limit` best slots that `accepts`. */
 function createBest(limit, accepts) {
   const ranks = new Map();
-  const sorted = () => Float64Array.from(ranks.values()).sort().reverse();
+  // Hermes makes an empty typed array from an iterator, so spread it first.
+  const sorted = () =>
+    Float64Array.from([...ranks.values()])
+      .sort()
+      .reverse();
   const slotOf = rank => Math.floor(rank / SLOT) % SLOTS;
   const best = {
     floor: 0,
