@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import axios from 'axios';
 import { Platform } from 'react-native';
 import { device } from '../../src/device';
-import { shareFile } from '../../src/device/share';
+import { shareFile, shareFiles } from '../../src/device/share';
 import { phone } from '../support/native/phone';
 import { currentPhone } from '../support/native/state';
 
@@ -42,6 +42,16 @@ describe.each(['ios', 'android'])('on %s', system => {
       bytes: Buffer.from('signed'),
     };
     expect(phone.sharedFiles()).toEqual([shared, shared]);
+  });
+
+  test('files with one name are shared together, each whole', async () => {
+    await folder.writeText('b.pdf', 'receipt');
+    const files = ['a.pdf', 'b.pdf'].map(path => ({ ...pdf, path }));
+    await shareFiles(folder, files, pdf.mimeType);
+    expect(phone.sharedFiles().map(file => `${file.bytes}`)).toEqual([
+      'signed',
+      'receipt',
+    ]);
   });
 
   test('closing the share sheet is no error', async () => {

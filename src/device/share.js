@@ -4,23 +4,32 @@ import { fromFileUri, toFileUri } from './fileUri';
 import { safeFileName } from './safeFileName';
 import { storageError } from './storageError';
 
-export async function shareFile(folder, path, { fileName, mimeType }) {
-  // Android shares only from the cache, and both systems show the file's own
-  // name. The copy outlives the call because the other app reads it later.
-  const outbox = `${FS.CachesDirectoryPath}/shared`;
+// Android shares only from the cache, and both systems show the file's own
+// name. The copy outlives the call because the other app reads it later.
+async function copyToCache(folder, { path, fileName }, index) {
+  const outbox = `${FS.CachesDirectoryPath}/shared/${index}`;
   const copy = `${outbox}/${safeFileName(fileName)}`;
   try {
-    await FS.mkdir(outbox);
     if (await FS.exists(copy)) {
       await FS.unlink(copy);
     }
+    await FS.mkdir(outbox);
     await FS.copyFile(fromFileUri(await folder.uri(path)), copy);
+    return toFileUri(copy);
   } catch (error) {
     throw storageError(error);
   }
-  await Share.open({
-    url: toFileUri(copy),
-    type: mimeType,
-    failOnCancel: false,
-  });
 }
+
+/** Offers each { path, fileName } in one share sheet. */
+export async function shareFiles(folder, files, mimeType) {
+  const urls = await Promise.all(
+    files.map((file, index) => copyToCache(folder, file, index)),
+  );
+  // More Android apps accept one file than a list that holds one.
+  const shared = urls.length === 1 ? { url: urls[0] } : { urls };
+  await Share.open({ ...shared, type: mimeType, failOnCancel: false });
+}
+
+export const shareFile = (folder, path, { fileName, mimeType }) =>
+  shareFiles(folder, [{ path, fileName }], mimeType);

@@ -8,3 +8,9 @@ export async function shareFile(folder, path, { fileName, mimeType }) {
   });
   link.click();
 }
+
+export async function shareFiles(folder, files, mimeType) {
+  for (const { path, fileName } of files) {
+    await shareFile(folder, path, { fileName, mimeType });
+  }
+}

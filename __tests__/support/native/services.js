@@ -50,16 +50,16 @@ export const fakeHaptics = {
 };
 
 export const fakeShare = {
-  async open({ url, type, failOnCancel = true }) {
+  async open({ url, urls = [url], type, failOnCancel = true }) {
     const { cache, cancelsShare, sharedFiles } = currentPhone();
-    const file = fileURLToPath(url);
-    if (!file.startsWith(cache)) {
-      throw new Error(`Failed to find configured root that contains ${file}`);
+    const files = urls.map(each => fileURLToPath(each));
+    if (!files.every(file => file.startsWith(cache))) {
+      throw new Error(`Failed to find configured root that contains ${files}`);
     }
     if (cancelsShare && failOnCancel) {
       throw new Error('User did not share');
     }
-    if (!cancelsShare) {
+    for (const file of cancelsShare ? [] : files) {
       const bytes = readFileSync(file);
       sharedFiles.push({ fileName: basename(file), mimeType: type, bytes });
     }
