@@ -48,7 +48,8 @@ export function createRandom(seed) {
   const pick = items => items[below(items.length)];
   const digits = count =>
     Array.from({ length: count }, () => below(10)).join('');
-  return { below, pick, digits };
+  const chance = probability => below(1e6) < probability * 1e6;
+  return { below, pick, digits, chance };
 }
 
 /** Made-up shipments with distinct numbers; the same seed gives the same ones. */

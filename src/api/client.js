@@ -52,7 +52,11 @@ export const createClient = ({
 
   client.interceptors.response.use(
     response => response.data,
-    ({ response }) => {
+    failure => {
+      if (!axios.isAxiosError(failure)) {
+        throw failure;
+      }
+      const { response } = failure;
       const error = new ApiError(
         response?.status ?? 0,
         errorBody(response?.data),

@@ -1,0 +1,125 @@
+// What must hold once every phone has synced.
+import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { pdfPath, photoPath, snapshotPath } from '../../../src/db/paths.js';
+import {
+  contentTypes,
+  directoryTypes,
+} from '../../../src/domain/records/types.js';
+
+const sha256 = bytes => createHash('sha256').update(bytes).digest('hex');
+
+const byId = records =>
+  Object.fromEntries(records.map(record => [record.id, record]));
+
+const allCopiesAgree = async ({ workspace }, onServer) => {
+  for (const type of directoryTypes) {
+    assert.deepEqual(
+      byId(workspace.directory.everything(type)),
+      byId(onServer[type]),
+      `The phone's ${type} differ from the server's`,
+    );
+  }
+  for (const { id } of onServer.shipments) {
+    const { contents } = await workspace.loadJob(id);
+    for (const type of contentTypes) {
+      assert.deepEqual(
+        byId(contents.everything(type)),
+        byId(onServer[type].filter(record => record.shipmentId === id)),
+        `The phone's ${type} differ from the server's`,
+      );
+    }
+  }
+};
+
+const nothingSavedIsLost = async ({ workspace, state }, onServer, history) => {
+  const { queue, media } = workspace.replica;
+  assert.equal(queue.count(), 0, 'A change is still unsent');
+  assert.deepEqual(await media.unsentCounts(), [], 'A file is still unsent');
+
+  const refused = await queue.refused();
+  for (const { refusal } of refused) {
+    assert.equal(refusal.code, 'signed', refusal.message);
+  }
+  const kept = [...history, ...refused.map(({ change }) => change)];
+
+  for (const { type, id, fields } of state.saved) {
+    if (type === 'sittings') {
+      for (const document of fields.documents) {
+        const found = onServer.documents.find(one => one.id === document.id);
+        assert.equal(found?.sealHash, document.sealHash, 'A signature is lost');
+      }
+      continue;
+    }
+    const versions = [
+      onServer[type].find(record => record.id === id) ?? {},
+      ...kept.filter(one => one.recordId === id).map(one => one.fields),
+    ];
+    for (const [name, value] of Object.entries(fields)) {
+      assert.ok(
+        versions.some(version => isDeepStrictEqual(version[name], value)),
+        `A saved ${name} of ${type} is lost`,
+      );
+    }
+  }
+};
+
+const filesAreWhole = async ({ workspace }, onServer, pdfHashes) => {
+  const { api, folder } = workspace;
+  const same = async (path, download, hash) => {
+    assert.ok(await folder.exists(path), `A phone lacks ${path}`);
+    assert.equal(await folder.hash(path), hash, `${path} differs on a phone`);
+    assert.equal(
+      sha256(await download()),
+      hash,
+      `${path} differs on the server`,
+    );
+  };
+  for (const { id, hash } of onServer.photos) {
+    await same(photoPath(id), () => api.downloadPhoto(id), hash);
+  }
+  for (const { id, contentHash, pdfHash } of onServer.documents) {
+    await same(
+      snapshotPath(contentHash),
+      () => api.downloadSnapshot(id),
+      contentHash,
+    );
+    await same(
+      pdfPath(id),
+      () => api.downloadPdf(id),
+      pdfHashes.get(id) ?? pdfHash,
+    );
+  }
+};
+
+// Whatever the clocks said, no value beats an edit whose author had seen it.
+const laterEditsWon = (onServer, overwritten) => {
+  for (const item of onServer.items) {
+    for (const field of ['name', 'notes']) {
+      assert.ok(
+        !overwritten.has(`${item.id} ${field} ${item[field]}`),
+        `An item's ${field} went back to a value that was edited away`,
+      );
+    }
+  }
+};
+
+export const judge = async world => {
+  const { phones, server, carrier, pdfHashes, overwritten } = world;
+  const onServer = await phones[0].workspace.api.pull({ since: 0 });
+  const rows = await server.backend.db
+    .selectFrom('history')
+    .selectAll()
+    .where('orgId', '=', carrier.organisation.id)
+    .execute();
+  const history = rows.map(row => ({ ...row, fields: JSON.parse(row.fields) }));
+
+  for (const phone of phones) {
+    await nothingSavedIsLost(phone, onServer, history);
+    await allCopiesAgree(phone, onServer);
+    await filesAreWhole(phone, onServer, pdfHashes);
+  }
+  laterEditsWon(onServer, overwritten);
+  return onServer;
+};

@@ -1,0 +1,57 @@
+import { startRestorableBackend } from '../support/restorableBackend.js';
+import { simulate } from '../support/simulation/simulate.js';
+
+jest.setTimeout(120000);
+
+let server;
+
+beforeEach(async () => {
+  server = await startRestorableBackend();
+});
+
+afterEach(() => server.stop());
+
+test.each([2, 3, 4])('seed %i loses nothing', async seed => {
+  const onServer = await simulate(server, seed);
+  expect(onServer.items.length).toBeGreaterThan(0);
+});
+
+const brokenRules = {
+  'a reply dequeues changes that it does not name': ({ replica }) => {
+    const { queue } = replica;
+    const { settle } = queue;
+    queue.settle = transaction =>
+      settle(
+        transaction,
+        queue.entries().map(entry => ({
+          entry,
+          result: { id: entry.change.id, status: 200 },
+        })),
+      );
+  },
+
+  'the cursor is saved before its page': ({ replica }) => {
+    const { receive } = replica;
+    replica.receive = async (page, scope) => {
+      if (scope) {
+        await receive({ cursor: page.cursor, more: page.more }, scope);
+      }
+      await receive(page, scope);
+    };
+  },
+
+  'a photo counts as uploaded with no answer': ({ api }) => {
+    const { uploadPhoto } = api;
+    api.uploadPhoto = (...args) =>
+      uploadPhoto(...args).catch(() => ({ remoteKey: 'assumed' }));
+  },
+};
+
+test.each(Object.keys(brokenRules))('it is caught when %s', async name => {
+  const firstFailure = async () => {
+    for (let seed = 1; seed < 100; seed += 2) {
+      await simulate(server, seed, { breakRule: brokenRules[name] });
+    }
+  };
+  await expect(firstFailure()).rejects.toMatchObject({ code: 'ERR_ASSERTION' });
+});
