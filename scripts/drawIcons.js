@@ -1,4 +1,4 @@
-// Draws the launcher icons, which are committed. Run it after changing them.
+// Draws the app's icons, which are committed. Run it after changing them.
 import { writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
@@ -49,6 +49,8 @@ await writeFile(
 </vector>
 `,
 );
+
+await writeFile(inProject('web/icon.svg'), square(16));
 
 // The App Store refuses an icon that has an alpha channel.
 await sharp(square(0))

@@ -1,5 +1,4 @@
-import { TextDecoder, TextEncoder } from '@exodus/bytes/encoding-lite.js';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 // pdfkit decodes ASCII and UTF-16 font tables, and Hermes has no TextDecoder.
 globalThis.TextDecoder = TextDecoder;
-globalThis.TextEncoder ??= TextEncoder;

@@ -1,0 +1,65 @@
+// The work that check:phone runs on both Hermes and Node, to compare answers.
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { searchCatalog } from '../../src/domain/catalog/index.js';
+import { parseDamage } from '../../src/domain/damage/index.js';
+import { renderPdf } from '../../src/domain/pdf/index.js';
+import { createShipmentIndex } from '../../src/domain/search/index.js';
+import { createMove } from '../sample/move.js';
+
+const CUSTOMERS = ['Maria Schmidt', 'Ben Nguyễn', 'Søren Weiß', "Ann O'Brien"];
+const CITIES = ['Austin, TX', 'Cañon City, CO', 'Spokane, WA'];
+
+// Hermes has no crypto, and ids must repeat for the hashes to be compared.
+function seedRandomValues() {
+  let seed = 1;
+  const next = () => (seed = (seed * 48271) % 2147483647) % 256;
+  const getRandomValues = bytes => bytes.map(next);
+  Object.defineProperty(globalThis, 'crypto', { value: { getRandomValues } });
+}
+
+function searchShipments() {
+  const index = createShipmentIndex(
+    Array.from({ length: 600 }, (_, n) => ({
+      id: `s${n}`,
+      number: `AB-${204000 + n}`,
+      status: 'draft',
+      customerName: CUSTOMERS[n % 4],
+      originAddress: `${n} Alder Street, Denver, CO`,
+      destAddress: `9 Mesa Drive, ${CITIES[n % 3]}`,
+      moveDate: '2026-06-08',
+      updatedAt: new Date(1780000000000 + n * 1000).toISOString(),
+    })),
+  );
+  return ['204471', 'nguyen canon', 'schmitt', 'weiss', 'obrien'].map(query =>
+    index
+      .search(query)
+      .slice(0, 3)
+      .map(({ shipment }) => shipment.number),
+  );
+}
+
+function signInventory() {
+  const move = createMove({ order: { customerName: 'Zoë Đặng' } });
+  for (let number = 1; number <= 300; number += 1) {
+    move.addItem(`B${number}`, { name: `Ящик ${number}, café chair` });
+  }
+  const [damage] = parseDamage('scratched top left');
+  move.addDamage('B1', damage);
+  const [signed] = move.sign({ purpose: 'inventory', remarks: [] });
+  return signed;
+}
+
+export async function runJob() {
+  seedRandomValues();
+  const signed = signInventory();
+  const pdf = await renderPdf({ ...signed, loadPhoto: async () => null });
+  return {
+    shipments: searchShipments(),
+    catalog: ['dress', 'frige', 'sofa bed'].map(
+      query => searchCatalog(query)[0].name,
+    ),
+    contentHash: signed.document.contentHash,
+    sealHash: signed.document.sealHash,
+    pdf: toBase64(pdf),
+  };
+}
