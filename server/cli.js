@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { bodyOf } from '../src/domain/merge/refusals.js';
 import { backup } from './commands/backup.js';
+import { demo } from './commands/demo.js';
 import { exportClaim } from './commands/export.js';
 import { importFile } from './commands/import.js';
 import { invite } from './commands/invite.js';
@@ -11,6 +12,7 @@ import { serve } from './commands/serve.js';
 import { verify } from './commands/verify.js';
 
 const commands = [
+  demo,
   serve,
   org,
   invite,

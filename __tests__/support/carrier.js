@@ -42,11 +42,9 @@ export const addCarrier = async (backend, name = 'Alder Van Lines') => {
       shipmentId: newId(),
       order,
       crew: [user, ...others],
+      withRoll: Boolean(build),
     });
     await build?.(move);
-    if (!build) {
-      move.changes.length = 1;
-    }
     await send(move);
     return move;
   };

@@ -27,11 +27,13 @@ const START = Date.parse('2026-06-08T14:00:00Z');
 const DENVER = { utcOffset: -360, gps: { lat: 39.73921, lng: -104.99025 } };
 
 // One shipment on an imaginary phone, driven through the product's own rules.
-// Samples, benchmarks and tests all make their paperwork with it.
+// The demo, samples, benchmarks and tests all make their paperwork with it.
 export const createMove = ({
   shipmentId = 'schmidt',
   order,
   crew = [ana, ben],
+  startsAt = START,
+  withRoll = true,
 } = {}) => {
   const directory = createRecordSet({
     organisations: [
@@ -45,7 +47,7 @@ export const createMove = ({
   });
   const contents = createRecordSet();
   const job = { shipment: null, directory, contents };
-  let clock = START;
+  let clock = startsAt;
 
   const move = { job, user: crew[0], changes: [], snapshots: {}, texts: {} };
 
@@ -191,6 +193,8 @@ export const createMove = ({
     moveDate: '2026-06-08',
     ...order,
   });
-  move.addRoll('B', { lotNo: '48213' });
+  if (withRoll) {
+    move.addRoll('B', { lotNo: '48213' });
+  }
   return move;
 };

@@ -27,6 +27,15 @@ export const wholeNumber = (min, max) => text => {
   return Number(text);
 };
 
+export const portOption = () =>
+  new Option('--port <number>', 'the port; 0 picks a free one')
+    .env('PORT')
+    .default(8080)
+    .argParser(wholeNumber(0, 65535));
+
+export const webDistOption = () =>
+  new Option('--web-dist <dir>', 'the browser build').env('WEB_DIST');
+
 // The database's address holds a password, so it is never an argument.
 export const storageOf = ({ data }) => ({
   dataDir: data,

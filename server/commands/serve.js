@@ -1,6 +1,12 @@
 import { Command, Option } from 'commander';
 import { startServer } from '../server.js';
-import { dataOption, storageOf, wholeNumber } from './options.js';
+import {
+  dataOption,
+  portOption,
+  storageOf,
+  webDistOption,
+  wholeNumber,
+} from './options.js';
 
 const setting = (flags, description, variable) =>
   new Option(flags, description).env(variable);
@@ -13,12 +19,8 @@ export const serve = new Command('serve')
       '127.0.0.1',
     ),
   )
-  .addOption(
-    setting('--port <number>', 'the port; 0 picks a free one', 'PORT')
-      .default(8080)
-      .argParser(wholeNumber(0, 65535)),
-  )
-  .addOption(setting('--web-dist <dir>', 'the browser build', 'WEB_DIST'))
+  .addOption(portOption())
+  .addOption(webDistOption())
   .addOption(
     setting(
       '--trust-proxy <addresses>',
