@@ -16,7 +16,10 @@ test('check 5: two photos taken offline wait, then upload', async () => {
   await screen.findByText('2 of 6 photos');
   await tap('Done');
   await tap('Save');
-  await seeButton(/^B1 Bookcase/);
+  await seeButton('Add item');
+  expect(await screen.findByTestId('item-row')).toHaveTextContent(
+    /B1.*Bookcase/,
+  );
 
   await tap('Back');
   await tap('Profile', 'tab');

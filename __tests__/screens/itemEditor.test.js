@@ -1,5 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { restartApp, tap, type } from '../support/app';
+import {
+  openApp,
+  openShipment,
+  restartApp,
+  startCarrier,
+  tap,
+  type,
+} from '../support/app';
 import {
   expectOnServer,
   openEditor,
@@ -157,4 +164,19 @@ test('saved items are paged, changed and deleted while a new one waits', async (
   await tap('Discard');
   await seeButton('Add item');
   await expectOnServer(carrier, 'items', [{ tagLabel: 'B1' }]);
+});
+
+test('after signing, the editor says that a change becomes an exception', async () => {
+  const carrier = await startCarrier();
+  await carrier.addShipment(carrier.packer, {
+    build: move => {
+      move.addRoll('B');
+      move.addItem('B1', { name: 'Desk' });
+      return move.sign({ purpose: 'inventory' });
+    },
+  });
+  await openApp(carrier);
+  await openShipment();
+  await tap(/B1.*Desk/);
+  await see(/A change becomes an exception record/);
 });

@@ -31,7 +31,6 @@ const ItemMenu = ({ item, editor, visible, onClose }) => {
           {
             label: 'History',
             icon: 'history',
-            detail: 'Who had it, and in what condition',
             onPress: () =>
               navigation.navigate('ItemHistory', { shipmentId, itemId }),
           },
