@@ -5,6 +5,7 @@ import {
   restartApp,
   startCarrier,
   tap,
+  tapText,
   type,
 } from '../support/app';
 import {
@@ -177,6 +178,6 @@ test('after signing, the editor says that a change becomes an exception', async 
   });
   await openApp(carrier);
   await openShipment();
-  await tap(/B1.*Desk/);
+  await tapText('Desk');
   await see(/A change becomes an exception record/);
 });
