@@ -48,7 +48,7 @@ describeBothBackends(world => {
     await backend.removeUser(packer.user);
     await expect(packer.send(newOrder('job'))).rejects.toMatchObject({
       status: 403,
-      body: { code: 'no_org', removed: true },
+      body: { code: 'no_org', removed: true, userId: packer.user.id },
     });
     expect(await packer.handIn([newOrder('job')])).toEqual({ kept: 1 });
     expect(await admin.get('shipments', 'job')).toBeUndefined();

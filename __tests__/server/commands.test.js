@@ -122,7 +122,7 @@ describe('a backup of a running server', () => {
   // The source is always SQLite, so on PostgreSQL this is also the move to it.
   const backUp = async () => {
     const source = { dataDir: join(folder, 'source') };
-    const { driver } = await newCarrier(await serving(source));
+    const { driver, admin } = await newCarrier(await serving(source));
     const [photo, signed] = [await jpeg(), pdf()];
     const move = createMove({ shipmentId: 'job', crew: [driver.user] });
     move.addItem('B1');
@@ -133,21 +133,24 @@ describe('a backup of a running server', () => {
     await driver.uploadPhoto('photo', photo.hash, photo.file);
     await driver.uploadPdf(document.id, signed.hash, signed.file);
     expect((await run(source, 'backup', 'first')).out).toMatch(/and 3 files/);
-    return { source, driver, move, photo, signed, document };
+    return { source, admin, driver, move, photo, signed, document };
   };
 
   test('restores whole, under a new epoch, and can be backed up in turn', async () => {
-    const { driver, move, photo, signed, document } = await backUp();
+    const { admin, driver, move, photo, signed, document } = await backUp();
     const { epoch, serverTime, ...records } = await driver.pull();
     const lost = newItem('lost');
     await driver.send(lost);
+    const late = { name: 'Cy', email: 'cy@example.com', role: 'packer' };
+    const { user } = await admin.invite(late);
 
     const [between, target] = [await newStorage(), await newStorage()];
     expect((await run(between, 'restore', 'first')).code).toBe(0);
     expect((await run(between, 'backup', 'second')).code).toBe(0);
     expect((await run(target, 'restore', 'second')).code).toBe(0);
 
-    const phone = connect(await serving(target), driver.user);
+    const restored = await serving(target);
+    const phone = connect(restored, driver.user);
     expect(await phone.pull()).toMatchObject(records);
     expect(Buffer.from(await phone.downloadPhoto('photo'))).toEqual(
       photo.bytes,
@@ -161,6 +164,9 @@ describe('a backup of a running server', () => {
     const again = [...move.changes, lost];
     expect(await phone.statuses(...again)).toEqual(again.map(() => 200));
     expect((await phone.get('shipments', 'job')).itemCount).toBe(1202);
+    expect((await connect(restored, admin.user).invite(late)).user).toEqual(
+      user,
+    );
   });
 
   test('overwrites nothing, and is refused when it is damaged', async () => {
@@ -173,7 +179,7 @@ describe('a backup of a running server', () => {
     );
 
     const target = await newStorage();
-    const restore = () => run(target, 'restore', 'first');
+    const restore = (...flags) => run(target, 'restore', 'first', ...flags);
     const backup = join(folder, 'first');
     const photo = join(
       backup,
@@ -184,6 +190,12 @@ describe('a backup of a running server', () => {
     expect(await restore()).toMatchObject(failure(/jpg is damaged/));
     fs.rmSync(photo);
     expect(await restore()).toMatchObject(failure(/lacks 1 of its files/));
+    expect((await restore('--skip-damaged')).out).toMatch(/and 2 files/);
+    fs.appendFileSync(photo.replace(backup, source.dataDir), 'x');
+    expect(await run(source, 'backup', 'second')).toMatchObject({
+      ...failure(/jpg is damaged/),
+      out: expect.stringMatching(/and 2 files/),
+    });
     fs.truncateSync(join(backup, 'records.ndjson'), 100);
     expect(await restore()).toMatchObject(failure(/records.ndjson is damaged/));
   });

@@ -52,12 +52,21 @@ export const call = async ({ serverUrl }, line, { token, ...content } = {}) => {
 export const storedFiles = dataDir =>
   readdirSync(join(dataDir, 'media'), { recursive: true }).sort();
 
-// Every row and file, or those that mention `needle`.
-export const everythingIn = async ({ backend, dataDir }, needle = '') => {
+// Every row and file, or one organisation's.
+export const everythingIn = async (
+  { backend: { db }, dataDir },
+  orgId = '',
+) => {
   const lines = storedFiles(dataDir);
   for (const table of Object.keys(tableKeys)) {
-    const rows = await backend.db.selectFrom(table).selectAll().execute();
+    const rows = await db
+      .selectFrom(table)
+      .selectAll()
+      .$if(orgId !== '' && ['records', 'history'].includes(table), query =>
+        query.where('orgId', '=', orgId),
+      )
+      .execute();
     lines.push(...rows.map(row => `${table} ${JSON.stringify(row)}`));
   }
-  return lines.filter(line => line.includes(needle)).sort();
+  return lines.filter(line => line.includes(orgId)).sort();
 };

@@ -66,7 +66,7 @@ export const createFakeBackend = ({ now = Date.now, pageSize } = {}) => {
       throw refusal('unauthorized', 'Sign in to continue');
     }
     if (!user.orgId || (user.removed && !handInRoutes[route])) {
-      throw noOrganisation(user.removed);
+      throw noOrganisation(user);
     }
     const handle = handInRoutes[route] ?? memberRoutes[route];
     if (!handle) {

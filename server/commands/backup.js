@@ -7,6 +7,13 @@ export const backup = new Command('backup')
   .argument('<dir>', 'a new or empty folder')
   .addOption(dataOption())
   .action(async (folder, options) => {
-    const { records, files } = await writeBackup(storageOf(options), folder);
+    const { records, files, damaged } = await writeBackup(
+      storageOf(options),
+      folder,
+    );
     console.log(`Backed up ${records} records and ${files} files to ${folder}`);
+    for (const path of damaged) {
+      console.error(`${path} is damaged. Replace it from an earlier backup.`);
+      process.exitCode = 1;
+    }
   });

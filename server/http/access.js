@@ -9,7 +9,7 @@ export const bearerOf = request =>
 const formerOrPresent = async (backend, token) => {
   const user = await authenticate(backend, token);
   if (!user.orgId) {
-    throw noOrganisation(false);
+    throw noOrganisation(user);
   }
   return user;
 };
@@ -17,7 +17,7 @@ const formerOrPresent = async (backend, token) => {
 const member = async (backend, token) => {
   const user = await formerOrPresent(backend, token);
   if (user.removed) {
-    throw noOrganisation(true);
+    throw noOrganisation(user);
   }
   return user;
 };

@@ -1,5 +1,11 @@
 import * as v from 'valibot';
 import {
+  keySchema,
+  memberSchema,
+  organisationSchema,
+  role,
+} from '../../src/domain/accounts/schemas.js';
+import {
   changeRole,
   inviteMember,
   listCrew,
@@ -13,12 +19,6 @@ import {
 } from '../services/handIns.js';
 import { createKey, listKeys, revokeKey } from '../services/keys.js';
 import { updateOrganisation } from '../services/organisations.js';
-import {
-  line,
-  memberSchema,
-  organisationSchema,
-  role,
-} from '../services/schemas.js';
 import { close } from '../services/shipments.js';
 import { account, byId, changeResult, listed, record } from './replies.js';
 
@@ -143,7 +143,7 @@ export const adminRoutes = [
     method: 'POST',
     url: '/keys',
     summary: 'Make a key, which is shown only once',
-    body: v.object({ name: line('Name the key') }),
+    body: keySchema,
     replies: v.object({ id: v.string(), key: v.string() }),
     handle: ({ backend, user, body }) =>
       createKey(backend, user.orgId, body.name),

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { email } from '../../src/domain/accounts/schemas.js';
 import { statusOf } from '../../src/domain/merge/index.js';
 import { RuleError } from '../../src/domain/RuleError.js';
 import { bearerOf } from '../http/access.js';
@@ -9,7 +10,6 @@ import {
   sendWelcomePage,
 } from '../http/pages/forms.js';
 import { getOrganisation } from '../services/organisations.js';
-import { email } from '../services/schemas.js';
 import {
   acceptInvite,
   inviteeOf,

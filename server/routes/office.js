@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import * as v from 'valibot';
-import { calendarDate } from '../../src/domain/records/fields.js';
+import { dateRangeSchema } from '../../src/domain/accounts/schemas.js';
 import { MAX_IMPORT_BYTES } from '../import/readTable.js';
 import { importers } from '../services/imports.js';
 import { shipmentReport } from '../services/reports.js';
@@ -28,16 +28,7 @@ export const officeRoutes = [
     url: '/reports/shipments.csv',
     summary: 'Shipments by move date, with counts and exceptions',
     access: 'admin',
-    query: v.pipe(
-      v.object({
-        from: v.optional(calendarDate),
-        to: v.optional(calendarDate),
-      }),
-      v.check(
-        ({ from, to }) => !(from > to),
-        'The range ends before it starts',
-      ),
-    ),
+    query: dateRangeSchema,
     produces: 'text/csv',
     handle: async ({ backend, user, query, reply }) => {
       const csv = await shipmentReport(backend, user.orgId, query);

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { role } from '../../src/domain/accounts/schemas.js';
 import { id } from '../../src/domain/records/fields.js';
 import { recordTypes } from '../../src/domain/records/types.js';
-import { role } from '../services/schemas.js';
 
 export const byId = v.object({ id });
 

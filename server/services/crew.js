@@ -1,4 +1,4 @@
-import { newId } from '../../src/domain/ids.js';
+import { memberSchema } from '../../src/domain/accounts/schemas.js';
 import {
   notFound,
   putServerRecord,
@@ -8,7 +8,7 @@ import { parseOrThrow } from '../../src/domain/records/types.js';
 import { orUpdate } from '../storage/database.js';
 import { transact } from '../storage/transaction.js';
 import { refreshDriver } from './loads.js';
-import { memberSchema } from './schemas.js';
+import { sha256 } from './secrets.js';
 import { issueToken, revokeTokens } from './tokens.js';
 
 const crewOf = (db, orgId) =>
@@ -56,6 +56,10 @@ const newInvite = async ({ db, now }, userId) => {
   return `/invite/${token}`;
 };
 
+// A phone keeps its work under the user's id. If a restore loses the account,
+// inviting the same address again must lead back to that work.
+const memberId = (orgId, email) => sha256(`${orgId} ${email}`).slice(0, 20);
+
 // Inviting a removed member brings their account back, with no password.
 export const addMember = async (transaction, details) => {
   const { db, orgId, now } = transaction;
@@ -75,7 +79,7 @@ export const addMember = async (transaction, details) => {
     .execute();
   const former = accounts.find(account => account.orgId === orgId);
   const user = await saveMember(transaction, {
-    ...(former ?? { id: newId(), orgId, createdAt: now }),
+    ...(former ?? { id: memberId(orgId, member.email), orgId, createdAt: now }),
     ...member,
     removed: 0,
     passwordHash: null,

@@ -1,10 +1,10 @@
+import { organisationSchema } from '../../src/domain/accounts/schemas.js';
 import { newId } from '../../src/domain/ids.js';
 import { putServerRecord, refusal } from '../../src/domain/merge/index.js';
 import { parseOrThrow } from '../../src/domain/records/types.js';
 import { createReader } from '../storage/records.js';
 import { transact, transactIn } from '../storage/transaction.js';
 import { addMember } from './crew.js';
-import { organisationSchema } from './schemas.js';
 
 const writeDetails = async ({ ledger, orgId, authorFor }, details, user) => {
   const fields = parseOrThrow(organisationSchema, details);

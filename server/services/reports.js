@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import Papa from 'papaparse';
+import { BYTE_ORDER_MARK, csvRows } from '../../src/domain/csv.js';
 import { signedHandOffs } from '../../src/domain/custody/index.js';
 import {
   exceptionRecords,
@@ -64,12 +64,6 @@ const columns = {
   changedAfterSigning: 'Changed after signing',
 };
 
-// The library's own pattern misses a formula that spans lines.
-const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
-
-// Tells Excel that the file is UTF-8.
-const BYTE_ORDER_MARK = '\ufeff';
-
 export const shipmentReport = async (backend, orgId, { from, to }) => {
   const shipments = await listShipments(
     backend,
@@ -82,12 +76,7 @@ export const shipmentReport = async (backend, orgId, { from, to }) => {
   const table = [columns, ...rows].map(row =>
     Object.keys(columns).map(name => row[name]),
   );
-  // Quoted, so that a spreadsheet that splits on ; cannot find a formula.
-  const csv = Papa.unparse(table, {
-    escapeFormulae: FORMULA,
-    quotes: value => typeof value === 'string',
-  });
-  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+  return BYTE_ORDER_MARK + csvRows(table);
 };
 
 // What the load app reads back. It holds nothing about the customer.

@@ -78,11 +78,11 @@ export const writeBackup = async (storage, folder) => {
   const database = await dumpDatabase(storage, folder);
   // Files are stored before their rows and never change, so a copy made after
   // the dump holds every file that the dump names.
-  const files = await copyMedia(dataDir, folder);
+  const { files, damaged } = await copyMedia(dataDir, folder);
   // Written last: a folder without it is an unfinished backup.
   const manifest = { format: FORMAT, madeAt: new Date(), ...database, files };
   await writeDurably(join(folder, MANIFEST), [
     Buffer.from(JSON.stringify(manifest, null, 2)),
   ]);
-  return { records: database.tables.records.rows, files };
+  return { records: database.tables.records.rows, files, damaged };
 };

@@ -47,7 +47,9 @@ const postgres = connectionString => {
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({ connectionString, types });
   // The pool replaces a lost connection. Unheard, the loss ends the process.
-  pool.on('error', error => process.emitWarning(error.message));
+  const warn = error => process.emitWarning(error.message);
+  pool.on('error', warn);
+  pool.on('connect', client => client.on('error', warn));
   return new PostgresDialect({ pool });
 };
 

@@ -10,7 +10,6 @@ import {
   stat,
 } from 'node:fs/promises';
 import { dirname, join, parse, relative, resolve } from 'node:path';
-import { refusal } from '../../src/domain/merge/index.js';
 
 const flush = async path => {
   const handle = await open(path, 'r');
@@ -111,20 +110,25 @@ async function* filesIn(folder) {
   }
 }
 
-// Copies every file, checks each against the hash that names it, and says how
-// many there were.
+// Copies every file that still has the hash that names it. Returns how many
+// did, and the paths of those that did not.
 export const copyMedia = async (fromDataDir, toDataDir) => {
   const from = mediaFolder(fromDataDir);
   const media = await openMedia(toDataDir);
-  let count = 0;
+  const copied = { files: 0, damaged: [] };
   for await (const path of filesIn(from)) {
-    await media.receive('', createReadStream(path), ({ hash, keepAs }) => {
-      if (hash !== parse(path).name) {
-        throw refusal('invalid', `${path} is damaged`);
-      }
-      return keepAs(relative(from, path));
-    });
-    count += 1;
+    await media.receive(
+      '',
+      createReadStream(path),
+      async ({ hash, keepAs }) => {
+        if (hash === parse(path).name) {
+          await keepAs(relative(from, path));
+          copied.files += 1;
+        } else {
+          copied.damaged.push(path);
+        }
+      },
+    );
   }
-  return count;
+  return copied;
 };

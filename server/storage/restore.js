@@ -65,16 +65,20 @@ const loadTable = async (db, table, folder) => {
   }
 };
 
-export const restoreBackup = async (storage, folder) => {
+export const restoreBackup = async (storage, folder, { skipDamaged } = {}) => {
   const manifest = await readManifest(folder);
   await mkdir(storage.dataDir, { recursive: true, mode: 0o700 });
   const connection = connect(storage);
   try {
     await requireEmpty(connection);
-    const files = await copyMedia(folder, storage.dataDir);
-    if (files < manifest.files) {
-      const lost = manifest.files - files;
-      throw refusal('invalid', `The backup lacks ${lost} of its files`);
+    const { files, damaged } = await copyMedia(folder, storage.dataDir);
+    if (files < manifest.files && !skipDamaged) {
+      const lines = [
+        `The backup lacks ${manifest.files - files} of its files.`,
+        ...damaged.map(path => `${path} is damaged`),
+        'To restore all the rest, add --skip-damaged.',
+      ];
+      throw refusal('invalid', lines.join('\n'));
     }
     await migrate(connection, manifest.migration);
     await connection.transaction().execute(async db => {

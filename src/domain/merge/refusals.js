@@ -28,5 +28,10 @@ export const bodyOf = ({ code, message, field, details }) => ({
 
 export const notFound = what => refusal('not_found', `No such ${what} exists`);
 
-export const noOrganisation = removed =>
-  refusal('no_org', 'Ask your carrier for access', removed ? { removed } : {});
+// A removed user is named, so that a phone hands in their work and no other's.
+export const noOrganisation = ({ id, removed }) =>
+  refusal(
+    'no_org',
+    'Ask your carrier for access',
+    removed ? { removed: true, userId: id } : {},
+  );
