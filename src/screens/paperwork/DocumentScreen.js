@@ -18,8 +18,7 @@ import { nextStepOf } from './nextStep';
 
 const MARKS = {
   draft: 'Draft. Nobody has signed this.',
-  reprint:
-    'Reprint from the signed record. The original PDF has not reached this phone.',
+  reprint: 'Reprint. The original PDF has not reached this phone yet.',
 };
 
 const DocumentScreen = ({ navigation, route, job }) => {

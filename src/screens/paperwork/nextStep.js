@@ -1,11 +1,11 @@
 const NEXT_STEPS = {
   inventory: ['Review & sign', 'Signing', { purpose: 'inventory' }],
-  changes: ['Sign the changes', 'Signing', { purpose: 'exceptions' }],
-  handOff: ['Go to check-off', 'HandOff', {}],
+  changes: ['Sign changes', 'Signing', { purpose: 'exceptions' }],
+  handOff: ['Go to check-off', 'CheckOff'],
 };
 
 // The button that takes a draft towards its signatures.
-export const nextStepOf = (go, shipmentId, request) => {
-  const [label, screen, params] = NEXT_STEPS[request.purpose];
+export const nextStepOf = (go, shipmentId, { purpose, handOffId }) => {
+  const [label, screen, params = { handOffId }] = NEXT_STEPS[purpose];
   return { label, onPress: () => go(screen, { shipmentId, ...params }) };
 };

@@ -26,7 +26,11 @@ const RemarkSheet = ({ row, state, flow, onClose }) => {
     state.remarks.find(one => one.side === side && one.itemId === itemId)
       ?.text ?? '';
   const [side, setSide] = useState(usualSide(state));
-  const [typed, setTyped] = useState({});
+  // An extra piece or a void tag is no item, so a general remark names it.
+  const lead = !itemId && row.name && `${row.tag ?? row.name}: `;
+  const [typed, setTyped] = useState(
+    lead ? { [side]: `${savedText(side)}\n${lead}`.trimStart() } : {},
+  );
   const [error, setError] = useState(null);
   const [isAsking, setAsking] = useState(false);
   const changed = Object.entries(typed).filter(

@@ -8,61 +8,59 @@ import RemarkLine from './RemarkLine';
 
 const PHOTO_SIDE = 56;
 
-// `brief` leaves out the photos and the earlier damage.
+const askOf = (row, remarks) => {
+  if (remarks.length > 0) {
+    return 'Edit remark';
+  }
+  return row.isAbsent || row.isVoid ? 'Add a remark' : 'I disagree';
+};
+
+// `brief` leaves out the photos and all but the first note.
 const ReviewRow = ({ job, row, state, brief, onRemark, style }) => {
-  const remarks = state.remarks.filter(
-    remark => row.itemId && remark.itemId === row.itemId,
-  );
-  const ask = row.isAbsent ? 'Add a remark' : 'I disagree';
-  const strip = photos =>
-    !brief &&
-    photos?.length > 0 && <PhotoStrip photos={photos} side={PHOTO_SIDE} />;
-  const notes = (brief ? row.notes?.slice(0, 1) : row.notes) ?? [];
-  const hasMore =
-    remarks.length > 0 || Boolean(!brief && (row.notes || row.photos));
+  const { itemId, tag, name, details } = row;
+  const remarks = state.remarks.filter(one => itemId && one.itemId === itemId);
+  const ask = askOf(row, remarks);
+  const [first, ...others] = row.notes ?? [];
+  const leadsWithNote = first !== undefined && (brief || !details);
+  const below = [
+    { photos: row.photos },
+    leadsWithNote ? { photos: first.photos } : first,
+    ...others,
+  ].filter(note => !brief && (note?.text || note?.photos?.length > 0));
 
   return (
     <View style={style}>
       <Row>
-        {row.tag !== undefined && (
-          <ItemTag
-            job={job}
-            itemId={row.itemId}
-            tag={row.tag}
-            voided={row.isVoid}
-          />
+        {tag !== undefined && (
+          <ItemTag job={job} itemId={itemId} tag={tag} voided={row.isVoid} />
         )}
         <View style={styles.words}>
-          <AppText variant="strong">{row.name}</AppText>
-          {brief ? (
-            <AppText variant="label" numberOfLines={2}>
-              {notes[0]?.text ?? row.details}
-            </AppText>
-          ) : (
-            Boolean(row.details) && (
-              <AppText variant="label">{row.details}</AppText>
-            )
-          )}
+          <AppText variant="strong">{name}</AppText>
+          <AppText
+            variant={leadsWithNote && !brief ? 'body' : 'label'}
+            color={leadsWithNote ? colors.warning : colors.muted}
+            numberOfLines={brief ? 2 : undefined}
+          >
+            {leadsWithNote ? first.text : details}
+          </AppText>
         </View>
-        {row.itemId && onRemark && (
-          <LinkButton
-            label={remarks.length > 0 ? 'Edit remark' : ask}
-            aria-label={`${remarks.length > 0 ? 'Edit remark' : ask}: ${row.tag}`}
-            style={styles.ask}
-            onPress={() => onRemark(row)}
-          />
-        )}
+        <LinkButton
+          label={ask}
+          aria-label={`${ask}: ${tag ?? name}`}
+          style={styles.ask}
+          onPress={() => onRemark(row)}
+        />
       </Row>
-      {hasMore && (
-        <View style={[styles.more, row.tag !== undefined && styles.underName]}>
-          {strip(row.photos)}
-          {!brief &&
-            notes.map(({ text, photos }, at) => (
-              <Fragment key={at}>
-                <AppText color={colors.warning}>{text}</AppText>
-                {strip(photos)}
-              </Fragment>
-            ))}
+      {below.length + remarks.length > 0 && (
+        <View style={styles.more}>
+          {below.map(({ text, photos }, at) => (
+            <Fragment key={at}>
+              {text ? <AppText color={colors.warning}>{text}</AppText> : null}
+              {photos?.length > 0 && (
+                <PhotoStrip photos={photos} side={PHOTO_SIDE} />
+              )}
+            </Fragment>
+          ))}
           {remarks.map(remark => (
             <RemarkLine
               key={remark.side}
@@ -77,10 +75,13 @@ const ReviewRow = ({ job, row, state, brief, onRemark, style }) => {
 };
 
 const styles = StyleSheet.create({
-  more: { gap: space.xs, paddingBottom: space.xs },
-  underName: { paddingLeft: size.target + space.sm },
   words: { flex: 1 },
   ask: { maxWidth: '36%' },
+  more: {
+    gap: space.xs,
+    paddingVertical: space.xs,
+    paddingLeft: size.target + space.sm,
+  },
 });
 
 export default ReviewRow;

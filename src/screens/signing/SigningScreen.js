@@ -21,6 +21,9 @@ const SigningScreen = ({ navigation, route, job }) => {
   const [remarkRow, setRemarkRow] = useState(null);
   const [isReading, setReading] = useState(false);
   const { sitting, step } = state;
+  if (isReading && step !== 'sign') {
+    setReading(false);
+  }
   const { contents } = job;
   const review = useMemo(
     () => sitting && reviewOf(sitting, id => contents.get('items', id).name),
@@ -43,8 +46,11 @@ const SigningScreen = ({ navigation, route, job }) => {
 
   const open = (screen, params) =>
     navigation.navigate(screen, { shipmentId, ...params });
+  // The hand-off's screens underneath have nothing left to show.
   const finish = () =>
-    handOffId ? navigation.popTo('Shipment', { shipmentId }) : leave();
+    handOffId || state.request.purpose === 'inventoryAndPickup'
+      ? navigation.popTo('Shipment', { shipmentId })
+      : leave();
 
   return (
     <>
@@ -59,7 +65,7 @@ const SigningScreen = ({ navigation, route, job }) => {
           onOpenItem={itemId => open('ItemEditor', { itemId })}
         />
       )}
-      {step === 'review' && <ReviewStep {...reading} />}
+      {step === 'review' && <ReviewStep key={sitting.id} {...reading} />}
       {step === 'sign' && (
         <SignStep
           key={turnOf(state)}

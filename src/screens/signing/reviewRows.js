@@ -9,8 +9,8 @@ import { counted } from '../../domain/plural';
 // What a signer reads, taken from the texts that they will sign. A row is
 // `{ id, itemId, tag, name, details, notes: [{ text, photos }], photos }`.
 
-const noteOf = (damage, lead = '') => ({
-  text: lead + damageText(damage),
+const noteOf = (damage, when) => ({
+  text: when ? `${damageText(damage)} (${when})` : damageText(damage),
   photos: damage.photos,
 });
 
@@ -82,8 +82,10 @@ const findingRows = (handOff, exceptions) => {
       isAbsent: kind === 'missing' || kind === 'short',
       notes: [
         { text, photos: entry?.findings?.flatMap(one => one.photos ?? []) },
-        ...(entry?.origin ?? []).map(one => noteOf(one, 'At origin: ')),
-        ...(entry?.earlier ?? []).map(one => noteOf(one, `${one.title}: `)),
+        ...(entry?.origin ?? []).map(one => noteOf(one, 'at origin')),
+        ...(entry?.earlier ?? []).map(one =>
+          noteOf(one, one.title.toLowerCase()),
+        ),
       ],
     };
   });

@@ -45,7 +45,8 @@ export const listPaperwork = async (workspace, job) => {
       job.shipment.id,
       draft.request,
     );
-    const state = kept?.hashes ? 'awaiting_signature' : 'draft';
+    const isUnderWay = kept?.hashes && !kept.request.refusal;
+    const state = isUnderWay ? 'awaiting_signature' : 'draft';
     drafts.push({ ...draft, id: draft.kind, state });
   }
   return { documents, drafts, changes };

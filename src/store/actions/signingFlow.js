@@ -78,8 +78,9 @@ export const createSigningFlow = (workspace, target, onState) => {
 
   // Nothing is shown as done before it is stored.
   const keep = async changes => {
-    const { sitting, remarks, signings, entry } = { ...state, ...changes };
-    const progress = { remarks, signings, entry };
+    const next = { ...state, ...changes };
+    const { sitting, remarks, signings, entry, isLocked } = next;
+    const progress = { remarks, signings, entry, isLocked };
     await keepSitting(workspace, shipmentId, sitting, progress);
     show(changes);
   };
@@ -162,9 +163,10 @@ export const createSigningFlow = (workspace, target, onState) => {
   const resume = async kept => {
     const sitting = await refreezeSitting(workspace, shipmentId, kept);
     if (sitting) {
-      const { signings, entry } = kept;
-      const isLocked = !recordsRefusal;
-      show({ ...(await signingStep(sitting)), signings, entry, isLocked });
+      const { signings, entry, isLocked } = kept;
+      const request = { ...state.request, purpose: kept.request.purpose };
+      const step = await signingStep(sitting);
+      show({ ...step, request, signings, entry, isLocked });
     } else {
       show({ notice: CHANGED });
     }
@@ -174,14 +176,10 @@ export const createSigningFlow = (workspace, target, onState) => {
   const open = () =>
     haltOnRule(async () => {
       const kept = await readKeptSitting(workspace, shipmentId, state.request);
-      const { purpose } = kept?.request ?? state.request;
-      show({
-        remarks: kept?.remarks ?? [],
-        request: { ...state.request, purpose },
-      });
-      const isFrozen =
-        kept?.hashes && (!recordsRefusal || kept.request.refusal);
-      if (!(isFrozen && (await resume(kept)))) {
+      show({ remarks: kept?.remarks ?? [] });
+      // A refusal that the crew began alone is never resumed for a signer.
+      const isResumable = kept?.hashes && kept.isLocked !== recordsRefusal;
+      if (!(isResumable && (await resume(kept)))) {
         await (recordsRefusal
           ? startOver(state.notice)
           : brief(state.request, { maySkip: true }));

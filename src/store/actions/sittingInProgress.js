@@ -8,7 +8,7 @@ import { signable, sittingKey } from './signing.js';
 const hashesOf = ({ documents }) =>
   documents.map(document => document.contentHash ?? '').join('');
 
-// `progress` is `{ remarks, signings, entry }`; `entry` is the open signature.
+// `progress` holds the remarks, the signings and `entry`, the open signature.
 export const keepSitting = (workspace, shipmentId, sitting, progress) => {
   const { id, user, now, request } = sitting;
   return workspace.drafts.write(sittingKey(shipmentId, request), {
