@@ -71,6 +71,14 @@ describeBothBackends(world => {
     expect(await packer.statuses(take(packer, 'next', 9))).toEqual([200]);
   });
 
+  test('a change does not overtake a take that is waiting', async () => {
+    const { packer } = world;
+    const changes = [take(packer, 'later', 1), roll({ shipmentId: 'next' }, 2)];
+    expect(await packer.statuses(...changes)).toEqual([424, 424]);
+    await packer.send(newOrder('later'));
+    expect(await packer.statuses(...changes)).toEqual([200, 200]);
+  });
+
   test('only an admin closes a shipment', async () => {
     const { admin, driver } = world;
     await expect(driver.closeShipment('job')).rejects.toMatchObject({

@@ -6,7 +6,7 @@ import { deriveFields } from './derive.js';
 import { judgeEdit } from './judgeEdit.js';
 import { judgeSitting } from './judgeSitting.js';
 import { parentsOf } from './parents.js';
-import { bodyOf, statusOf } from './refusals.js';
+import { bodyOf, refusal, statusOf } from './refusals.js';
 import { changeSchema, changeTypes } from './requests.js';
 
 // Records are fetched before their changes are checked, so nothing in a
@@ -62,11 +62,16 @@ export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
   const outcomes = new Map(earlier.map(entry => [entry.id, entry]));
   const history = [];
   const snapshots = {};
+  // Records with a change that waits. Later ones may rest on it, so they wait.
+  const heldUp = new Set();
 
   const judge = sent => {
     let entry;
     try {
       const change = parseOrThrow(changeSchema, sent);
+      if (heldUp.has(ledger.get(change.type, change.recordId))) {
+        throw refusal('waiting', 'An earlier change to it is waiting');
+      }
       const stamp = Math.min(Math.max(Date.parse(change.updatedAt), 0), now);
       const author = { updatedAt: new Date(stamp).toISOString(), user };
       entry = { userId: user.id, status: 200, ...change };
@@ -81,6 +86,9 @@ export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
         throw error;
       }
       entry = { ...entry, status: statusOf(error), ...bodyOf(error) };
+    }
+    if (entry.status === 424 && ledger.get(sent.type, sent.recordId)) {
+      heldUp.add(ledger.get(sent.type, sent.recordId));
     }
     // What lost to a later edit or to a signature stays in the history.
     if (entry.status === 200 || entry.status === 409) {
