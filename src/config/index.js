@@ -1,7 +1,9 @@
 import { limits } from '../domain/limits.js';
+import { printPhoto } from '../domain/pdf/index.js';
 
 const SECOND = 1000;
 const MINUTE = 60 * SECOND;
+const DAY = 24 * 60 * MINUTE;
 
 export const timeouts = {
   request: 60 * SECOND,
@@ -13,10 +15,12 @@ export const syncTiming = {
   afterEdit: 1 * SECOND,
   poll: 15 * SECOND,
   uploadRetries: [30 * SECOND, 2 * MINUTE, 10 * MINUTE],
+  // After a restore, before a phone sends other people's lost work as its own.
+  waitForAuthors: 3 * DAY,
 };
 
 export const photoSizes = {
   full: { longEdge: limits.photoLongEdge, quality: 80 },
-  print: { longEdge: 640, quality: 70 },
+  print: printPhoto,
   thumbnail: { longEdge: 240, quality: 70 },
 };
