@@ -11,8 +11,6 @@ import { createCheckOff } from './actions/checkOff';
 import { findingDraftKey } from './actions/handOffs';
 import { useWorkspace } from './workspace';
 
-const DRAFT_DELAY_MS = 400;
-
 export const CheckOffContext = createContext(null);
 
 export const useCheckOff = () => useContext(CheckOffContext);
@@ -39,7 +37,8 @@ export const useFindingDraft = handOff => {
   const { drafts } = useWorkspace();
   const key = findingDraftKey(handOff);
   const [finding, setFinding] = useState(null);
-  const timer = useRef(null);
+  const latest = useRef(finding);
+  latest.current = finding;
 
   useEffect(() => {
     drafts.read(key).then(
@@ -50,26 +49,22 @@ export const useFindingDraft = handOff => {
   }, [drafts, key]);
 
   const store = value => {
-    clearTimeout(timer.current);
+    latest.current = value;
+    setFinding(value);
     return drafts.write(key, value);
   };
 
   return {
     finding,
     open: setFinding,
+    // A photo may arrive after its form was discarded.
     change: value => {
-      setFinding(value);
-      clearTimeout(timer.current);
-      // A full disk is reported when the form is saved.
-      timer.current = setTimeout(
-        () => store(value).catch(() => {}),
-        DRAFT_DELAY_MS,
-      );
+      if (latest.current?.itemId === value.itemId) {
+        // A full disk is reported when the form is saved.
+        store(value).catch(() => {});
+      }
     },
-    keep: () => store(finding),
-    close: () => {
-      setFinding(null);
-      return store(null);
-    },
+    keep: () => store(latest.current),
+    close: () => store(null),
   };
 };

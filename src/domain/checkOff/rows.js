@@ -9,15 +9,16 @@ import { stateOf } from './wording.js';
 
 const pieceRow = item => ({ id: item.id, type: 'piece', itemId: item.id });
 
-const section = (title, rows) =>
+const section = (title, rows, type = 'heading') =>
   rows.length === 0
     ? []
-    : [{ id: title, type: 'heading', title, detail: rows.length }, ...rows];
+    : [{ id: title, type, title, detail: rows.length }, ...rows];
 
-const pieceSection = (title, lines) =>
+const pieceSection = (title, lines, headingType) =>
   section(
     title,
     lines.map(line => pieceRow(line.item)),
+    headingType,
   );
 
 const extrasSection = extras =>
@@ -75,7 +76,7 @@ export const roomRows = checklist => [
 const EXCEPTIONS = ['missing', 'short', 'damaged'];
 
 export const outstandingRows = checklist => [
-  ...pieceSection('Not checked', checklist.lines.filter(isOutstanding)),
+  ...pieceSection('Not checked', checklist.lines.filter(isOutstanding), 'rest'),
   ...pieceSection(
     'Missing, short or damaged',
     checklist.lines.filter(

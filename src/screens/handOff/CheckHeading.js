@@ -1,18 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { TabStrip } from '../../components';
 import { useChecked, useCheckOff } from '../../store/handOffs';
 import { colors, space } from '../../theme';
 import CheckProgress from './CheckProgress';
 
+const NARROW_WINDOW = 375;
+
 // Without `view` there are no tabs.
 const CheckHeading = ({ view, onChange }) => {
   const { handOff } = useCheckOff();
   const summary = useChecked(checkOff => checkOff.summary());
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW;
   const views = [
     { value: 'numbers', label: 'Numbers' },
     {
       value: 'outstanding',
-      label: 'Outstanding',
+      label: isNarrow ? 'Left' : 'Outstanding',
       count: summary.counts.unchecked,
     },
     { value: 'rooms', label: 'By room' },

@@ -6,6 +6,7 @@ import { CELL_GAP, CELL_SIDE } from './cellStyles';
 import ExtraRow from './ExtraRow';
 import GridRow from './GridRow';
 import PieceRow from './PieceRow';
+import RestHeading from './RestHeading';
 import RoomHeading from './RoomHeading';
 import useRows from './useRows';
 
@@ -16,6 +17,7 @@ const ROWS = {
   cells: GridRow,
   piece: PieceRow,
   room: RoomHeading,
+  rest: RestHeading,
   extra: ExtraRow,
 };
 

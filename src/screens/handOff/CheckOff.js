@@ -66,15 +66,28 @@ const CheckOff = ({ title, training }) => {
 
   const stopScanning = () => setScanning(false);
   const card = <PieceCard onOpen={setShown} onDamage={openDamage} />;
-  const pills = scanning
-    ? { primary: { label: 'Done', onPress: stopScanning } }
-    : {
-        secondary: !followUp && {
-          label: 'Extra piece',
-          onPress: () => setShown({ name: 'extra' }),
-        },
-        primary: { label: 'Sign', onPress: sign },
-      };
+  const listActions = [
+    {
+      icon: 'barcode-scan',
+      label: 'Scan tags',
+      onPress: () => setScanning(true),
+    },
+    {
+      icon: 'dots-vertical',
+      label: 'More actions',
+      onPress: () => setShown({ name: 'menu' }),
+    },
+  ];
+  const done = {
+    icon: 'check',
+    label: 'Done',
+    showLabel: true,
+    onPress: stopScanning,
+  };
+  const extra = {
+    label: 'Extra piece',
+    onPress: () => setShown({ name: 'extra' }),
+  };
 
   return (
     <Screen
@@ -82,23 +95,17 @@ const CheckOff = ({ title, training }) => {
       training={training}
       scroll={false}
       onBack={scanning ? stopScanning : navigation.goBack}
-      actions={[
-        !scanning && {
-          icon: 'barcode-scan',
-          label: 'Scan tags',
-          onPress: () => setScanning(true),
-        },
-        !scanning && {
-          icon: 'dots-vertical',
-          label: 'More actions',
-          onPress: () => setShown({ name: 'menu' }),
-        },
-      ]}
+      actions={scanning ? [done] : listActions}
       footer={
-        <>
-          {!scanning && card}
-          <PillFooter {...pills} />
-        </>
+        !scanning && (
+          <>
+            {card}
+            <PillFooter
+              secondary={!followUp && extra}
+              primary={{ label: 'Sign', onPress: sign }}
+            />
+          </>
+        )
       }
     >
       <CheckHeading view={!scanning && !followUp && view} onChange={setView} />

@@ -9,7 +9,6 @@ const ExtraRow = ({ extra, onOpen }) => {
       icon={match ? 'link-variant' : 'tag-off-outline'}
       title={extra.description}
       subtitle={match ? `Matched to ${match.tagLabel} ${match.name}` : 'No tag'}
-      label={`Extra: ${extra.description}`}
       onPress={() => onOpen({ name: 'extra', extraId: extra.id })}
     />
   );

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
 import { stateNames, stateOf } from '../../domain/checkOff/wording';
-import { colors } from '../../theme';
+import { colors, radius } from '../../theme';
 import cellStyles from './cellStyles';
 import { lineLooks } from './looks';
 import usePiece from './usePiece';
@@ -17,12 +17,8 @@ const GridCell = ({ no, itemId }) => {
   return (
     <Touchable
       testID="cell"
-      label={`${tagLabel} ${name}: ${stateNames[state]}`}
-      style={[
-        cellStyles.cell,
-        { backgroundColor: fill, borderColor: edge },
-        isTouched && styles.touched,
-      ]}
+      label={`${no}, ${stateNames[state]}: ${tagLabel} ${name}`}
+      style={[cellStyles.cell, { backgroundColor: fill, borderColor: edge }]}
       {...press}
     >
       <AppText
@@ -34,12 +30,19 @@ const GridCell = ({ no, itemId }) => {
         {no}
       </AppText>
       {icon && <Icon name={icon} size={16} color={ink} />}
+      {isTouched && <View style={styles.ring} />}
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  touched: { borderWidth: 3, borderColor: colors.navy },
+  ring: {
+    position: 'absolute',
+    inset: -2,
+    borderRadius: radius.lg,
+    borderWidth: 3,
+    borderColor: colors.navy,
+  },
   number: { flexShrink: 0 },
 });
 

@@ -35,7 +35,7 @@ const GridRow = ({ cells, columns }) => (
 );
 
 const styles = StyleSheet.create({
-  row: { paddingBottom: CELL_GAP },
+  row: { paddingVertical: CELL_GAP / 2 },
   voided: { backgroundColor: tones.neutral.fill },
 });
 

@@ -20,9 +20,9 @@ const lookUp = ({ job, handOff }, code) => {
   try {
     const line = lineOfCode(job, handOff, code);
     const again = isHere(line) ? 'Checked already: ' : '';
-    return { words: `${again}${pieceName(line.item)}` };
+    return { words: `${again}${pieceName(line.item)}`, isPiece: true };
   } catch (error) {
-    return { words: error.message, isWrong: true };
+    return { words: error.message };
   }
 };
 
@@ -34,7 +34,6 @@ const Keypad = ({ rolls, onCode }) => {
   const [refusal, setRefusal] = useState(null);
   const code = `${rolls[rollAt]?.prefix ?? ''}${digits}`;
   const found = digits ? lookUp(checkOff, code) : null;
-  const problem = refusal ?? (found?.isWrong && found.words);
 
   // The number clears at once, so the next can be typed while this one saves.
   const enter = () => {
@@ -70,10 +69,10 @@ const Keypad = ({ rolls, onCode }) => {
         <AppText
           aria-live="polite"
           numberOfLines={2}
-          variant={found || problem ? 'strong' : 'label'}
-          color={problem ? colors.danger : undefined}
+          variant={found?.isPiece || refusal ? 'strong' : 'label'}
+          color={refusal ? colors.danger : undefined}
         >
-          {problem || found?.words || 'Type the number on the tag'}
+          {refusal || found?.words || 'Type the number on the tag'}
         </AppText>
       </Row>
       {(height < SHORT_WINDOW ? SQUAT : TALL).map(keys => (

@@ -11,7 +11,6 @@ const LineRow = ({ line, ...row }) => {
     <ListRow
       title={pieceName(item)}
       subtitle={`${lineWords(line)} · ${item.room}`}
-      label={`${item.tagLabel} ${item.name}: ${lineWords(line)}`}
       left={<TagSticker label={item.tagLabel} colour={colour} />}
       right={<LineMark line={line} />}
       {...row}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import {
   AppText,
+  Icon,
   Notice,
   PillFooter,
   SearchField,
@@ -43,7 +44,7 @@ const MatchChoices = ({ extraId, onDone }) => {
       ) : (
         <AppText variant="label">
           {lines.length > 0 || query
-            ? 'Did it lose its tag? Tap the piece that it is.'
+            ? 'Did it lose its tag? Tap the listed piece to match it.'
             : 'No listed piece is unaccounted for, so it is recorded as extra.'}
         </AppText>
       )}
@@ -59,7 +60,7 @@ const MatchChoices = ({ extraId, onDone }) => {
           key={line.item.id}
           plain
           line={line}
-          label={`Match to ${line.item.tagLabel} ${line.item.name}`}
+          right={<Icon name="link-variant" />}
           onPress={() => choose(line.item)}
         />
       ))}

@@ -32,7 +32,7 @@ const MissingFacts = ({ itemId }) => {
       {lines.length > 0 && (
         <Card title="Tagged just before and after">
           {lines.map(line => (
-            <LineRow key={line.item.id} plain line={line} />
+            <LineRow key={line.item.id} plain line={line} right={null} />
           ))}
         </Card>
       )}

@@ -9,12 +9,15 @@ import {
 } from '../../domain/checkOff/wording';
 import { checkPiece, uncheckPiece } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';
-import { colors, space } from '../../theme';
+import { colors, size, space } from '../../theme';
 import LineMark from './LineMark';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
 const captionOf = (job, handOff, line) => {
+  if (line.result === 'missing') {
+    return 'Missing · See where to look';
+  }
   const earlier = earlierDamageWords(earlierDamage(job, handOff, line.item.id));
   const isPlain = line.result === 'present' && line.shortBy === 0;
   return isPlain && earlier
@@ -31,34 +34,43 @@ const PieceCard = ({ onOpen, onDamage }) => {
   const isMissing = line?.result === 'missing';
   const mark = result => () =>
     checkPiece(workspace, handOff, { itemId: item.id, result });
-  const openDetails = () => onOpen({ name: 'piece', itemId: item.id });
   const chip = { disabled: !line, style: styles.chip };
 
   return (
     <Card flush>
       <View style={styles.card}>
-        <Touchable
-          disabled={!line}
-          aria-live="polite"
-          onPress={openDetails}
-          testID="touched-piece"
-          style={styles.piece}
-        >
-          {line ? <LineMark line={line} /> : <Icon name="gesture-tap" />}
-          <View style={styles.words}>
-            <AppText variant="strong" {...ONE_LINE}>
-              {line
-                ? `${item.tagLabel} ${pieceName(item)}`
-                : 'The last piece shows here'}
-            </AppText>
-            {line && (
+        {line ? (
+          <Touchable
+            aria-live="polite"
+            testID="touched-piece"
+            style={styles.piece}
+            onPress={() => onOpen({ name: 'piece', itemId: item.id })}
+          >
+            <LineMark line={line} />
+            <View style={styles.words}>
+              <AppText
+                variant="strong"
+                {...ONE_LINE}
+              >{`${item.tagLabel} ${pieceName(item)}`}</AppText>
               <AppText variant="label" {...ONE_LINE}>
                 {captionOf(job, handOff, line)}
               </AppText>
-            )}
+            </View>
+            <Icon name="chevron-right" color={colors.muted} />
+          </Touchable>
+        ) : (
+          <View style={styles.piece}>
+            <Icon name="gesture-tap" color={colors.muted} />
+            <AppText
+              variant="label"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
+              Tap, scan or type a tag to check it. Then note any damage or loss
+              here.
+            </AppText>
           </View>
-          {line && <Icon name="chevron-right" color={colors.muted} />}
-        </Touchable>
+        )}
         <Row top gap={6}>
           <Chip
             {...chip}
@@ -98,13 +110,19 @@ const PieceCard = ({ onOpen, onDamage }) => {
 const styles = StyleSheet.create({
   card: { padding: space.sm, paddingTop: 2, gap: 2 },
   piece: {
+    minHeight: size.target,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingLeft: space.xs,
   },
   words: { flex: 1 },
-  chip: { flexGrow: 1, flexShrink: 1, minWidth: 48, paddingHorizontal: 2 },
+  chip: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: size.target,
+    paddingHorizontal: 2,
+  },
 });
 
 export default PieceCard;
