@@ -9,6 +9,7 @@ import {
 } from '../device/signInLink';
 import { createSessionControl } from './actions/session';
 import { beginSignIn, readLastSignIn } from './actions/signIn';
+import { useCurrentShipmentId } from './currentShipment';
 
 const sessionState = atom({
   key: 'session',
@@ -32,7 +33,7 @@ export const useSessionLifecycle = () => {
   }, [setSession]);
 };
 
-// `{ phase, workspace, notice, canRetry, retry, signOut }`
+// `{ phase, workspace, notice, canRetry, isHandingIn, retry, signOut }`
 export const useSession = () => useRecoilValue(sessionState);
 
 export const signIn = async ({ serverUrl, email }) =>
@@ -47,4 +48,10 @@ export const useLastSignIn = () => {
     );
   }, []);
   return last;
+};
+
+// The next person to sign in must not start on the last one's shipment.
+export const useForgetOpenShipment = () => {
+  const [, setShipmentId] = useCurrentShipmentId();
+  useEffect(() => setShipmentId(null), [setShipmentId]);
 };

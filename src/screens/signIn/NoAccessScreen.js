@@ -1,23 +1,28 @@
-import { EmptyState, Screen } from '../../components';
+import { EmptyState, LinkButton, Loading, Screen } from '../../components';
 import { useSession } from '../../store/session';
 
 const NoAccessScreen = () => {
-  const { notice, canRetry, retry, signOut } = useSession();
+  const { notice, canRetry, isHandingIn, retry, signOut } = useSession();
+  const back = { label: 'Back to sign-in', onPress: signOut };
   return (
     <Screen title="Moving Inventory">
-      <EmptyState
-        icon="account-lock-outline"
-        title="Ask your carrier for access"
-        message={
-          notice ??
-          'This account belongs to no carrier. Your carrier’s admin can send you an invite link.'
-        }
-        action={
-          canRetry
-            ? { label: 'Hand in my work', onPress: retry }
-            : { label: 'Back to sign-in', onPress: signOut }
-        }
-      />
+      {isHandingIn ? (
+        <Loading label="Handing in unsent work…" />
+      ) : (
+        <EmptyState
+          icon="account-lock-outline"
+          title="Ask your carrier for access"
+          message={
+            notice ??
+            'This account belongs to no carrier. Your carrier’s admin can send you an invite link.'
+          }
+          action={
+            canRetry ? { label: 'Hand in my work', onPress: retry } : back
+          }
+        >
+          {canRetry && <LinkButton {...back} />}
+        </EmptyState>
+      )}
     </Screen>
   );
 };

@@ -3,11 +3,9 @@ import { isBrowser } from '../../device/appInfo';
 import { signInSchema } from '../../domain/accounts/signIn';
 import { signIn, useSession } from '../../store/session';
 
-const schema = signInSchema({ allowHttp: __DEV__ });
-
 const SignInForm = ({ last }) => {
   const { notice } = useSession();
-  const form = useForm(schema, last);
+  const form = useForm(signInSchema({ allowHttp: __DEV__ }), last);
   const submit = form.submit(signIn);
 
   return (

@@ -1,10 +1,11 @@
 import { Screen } from '../../components';
-import { useLastSignIn } from '../../store/session';
+import { useForgetOpenShipment, useLastSignIn } from '../../store/session';
 import SignInForm from './SignInForm';
 import WelcomePanel from './WelcomePanel';
 
 const SignInScreen = () => {
   const last = useLastSignIn();
+  useForgetOpenShipment();
   return (
     <Screen>
       <WelcomePanel />

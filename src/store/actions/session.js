@@ -1,39 +1,78 @@
 import { createTurns } from '../../domain/turns.js';
+import { keepUnrenderedPdfs } from './pdfs.js';
 import {
   finishSignIn,
+  forgetEmail,
+  forgetIdentity,
   forgetSession,
+  readAttempt,
   readSession,
   saveSession,
 } from './signIn.js';
 import { openWorkspace } from './workspace.js';
 
-// Moves between the phases 'signedOut', 'signedIn', 'noOrg' and 'failed', and
-// tells `onChange` of each as `{ phase, workspace, notice, canRetry }`.
+const EXPIRED = {
+  phase: 'signedOut',
+  notice: 'Sign in again. Your work is safe on this phone.',
+};
+
+// Only the phone that signed a document can make its original PDF.
+const sendEverything = async workspace => {
+  await keepUnrenderedPdfs(workspace);
+  await workspace.sync.handIn();
+  if ((await workspace.replica.media.inState('unrendered')).length > 0) {
+    throw new Error(
+      'A signed document’s PDF could not be made. Free some space and try again.',
+    );
+  }
+};
+
+// Moves between the phases 'starting', 'signedOut', 'signedIn', 'noOrg' and
+// 'failed', and tells `onChange` of each as
+// `{ phase, workspace, notice, canRetry, isHandingIn }`.
 export const createSessionControl = (device, onChange) => {
   const inTurn = createTurns();
   let workspace = null;
+  let phase = 'starting';
+
+  const announce = state => {
+    phase = state.phase;
+    onChange(state);
+  };
 
   // Screens are taken down before the database that they read.
   const leave = async state => {
     const closing = workspace;
     workspace = null;
-    onChange(state);
+    announce(state);
     await closing?.close();
   };
 
   const handIn = async session => {
-    await leave({ phase: 'noOrg', notice: 'Handing in unsent work…' });
+    await leave({ phase: 'noOrg', isHandingIn: true });
     const removed = await openWorkspace({ device, session });
     try {
-      await removed.sync.handIn();
-      await removed.erase();
-      await forgetSession(device);
-      onChange({ phase: 'noOrg' });
+      await sendEverything(removed);
     } catch (error) {
       await removed.close();
-      const notice = `Your unsent work is still on this phone. ${error.message}`;
-      onChange({ phase: 'noOrg', notice, canRetry: true });
+      // The token has expired, or its user was invited back.
+      if (error.status === 401) {
+        await forgetSession(device);
+        announce(EXPIRED);
+      } else {
+        const notice = `Your unsent work is still on this phone. ${error.message}`;
+        announce({ phase: 'noOrg', notice, canRetry: true });
+      }
+      return;
     }
+    await removed.erase();
+    await forgetIdentity(device, session);
+    await forgetSession(device);
+    announce({
+      phase: 'noOrg',
+      notice:
+        'You were removed from the crew. Any unsent work has gone to your carrier’s admin, and this phone no longer holds your shipments.',
+    });
   };
 
   const loseAccess = async (session, error) => {
@@ -43,19 +82,12 @@ export const createSessionControl = (device, onChange) => {
       return;
     }
     await forgetSession(device);
-    await leave(
-      error.code === 'no_org'
-        ? { phase: 'noOrg' }
-        : {
-            phase: 'signedOut',
-            notice: 'Sign in again. Your work is safe on this phone.',
-          },
-    );
+    await leave(error.code === 'no_org' ? { phase: 'noOrg' } : EXPIRED);
   };
 
   const step = task =>
     inTurn(task).catch(error =>
-      onChange({ phase: 'failed', notice: error.message, canRetry: true }),
+      announce({ phase: 'failed', notice: error.message, canRetry: true }),
     );
 
   const enter = async session => {
@@ -63,7 +95,7 @@ export const createSessionControl = (device, onChange) => {
       await handIn(session);
       return;
     }
-    await workspace?.close();
+    await leave({ phase: 'starting' });
     const opened = await openWorkspace({
       device,
       session,
@@ -72,7 +104,24 @@ export const createSessionControl = (device, onChange) => {
     });
     workspace = opened;
     opened.sync.start();
-    onChange({ phase: 'signedIn', workspace });
+    announce({ phase: 'signedIn', workspace });
+  };
+
+  const finishAttempt = async (attempt, link) => {
+    await leave({ phase: 'starting' });
+    let session;
+    try {
+      session = await finishSignIn(device, attempt, link);
+    } catch (error) {
+      announce(
+        error.code === 'no_org'
+          ? { phase: 'noOrg' }
+          : { phase: 'signedOut', notice: error.message },
+      );
+      return;
+    }
+    await saveSession(device, session);
+    await enter(session);
   };
 
   return {
@@ -83,21 +132,15 @@ export const createSessionControl = (device, onChange) => {
         await (session ? enter(session) : leave({ phase: 'signedOut' }));
       }),
 
+    // Any app can open the link, so one with another `state` changes nothing.
     followLink: link =>
       step(async () => {
-        let session;
-        try {
-          session = await finishSignIn(device, link);
-        } catch (error) {
-          await leave(
-            error.code === 'no_org'
-              ? { phase: 'noOrg' }
-              : { phase: 'signedOut', notice: error.message },
-          );
-        }
-        if (session) {
-          await saveSession(device, session);
-          await enter(session);
+        const attempt = await readAttempt(device);
+        if (attempt && attempt.state === link.state) {
+          await finishAttempt(attempt, link);
+        } else if (attempt && phase === 'signedOut') {
+          const notice = 'That sign-in page was out of date. Sign in again.';
+          announce({ phase, notice });
         }
       }),
 
@@ -105,6 +148,7 @@ export const createSessionControl = (device, onChange) => {
     signOut: () =>
       step(async () => {
         await forgetSession(device);
+        await forgetEmail(device);
         workspace?.api.signOut().catch(() => {});
         await leave({ phase: 'signedOut' });
       }),

@@ -2,25 +2,23 @@ import * as v from 'valibot';
 import { createApi } from '../../api/index.js';
 import { challengeOf } from '../../domain/accounts/signIn.js';
 import { randomCode } from '../../domain/ids.js';
+import { checked } from './replies.js';
 
 const SESSION = 'session';
 const ATTEMPT = 'sign-in-attempt';
 const LAST_SIGN_IN = 'last-sign-in';
 
-const identityKey = ({ serverUrl, email }) => `identity/${serverUrl}/${email}`;
+// By id, as the e-mail can be changed on the sign-in page.
+const identityKey = (serverUrl, userId) => `identity/${serverUrl}/${userId}`;
 
-const checked = (schema, reply) => {
-  if (!v.is(schema, reply)) {
-    throw new Error('That address is not a Moving Inventory server.');
-  }
-  return reply;
-};
+const fromOurServer = (entries, reply) =>
+  checked(entries, reply, 'That address is not a Moving Inventory server.');
 
-const startReply = v.object({ url: v.pipe(v.string(), v.startsWith('/')) });
-const tokenReply = v.object({ token: v.string() });
-const identityReply = v.object({
+const startReply = { url: v.pipe(v.string(), v.startsWith('/')) };
+const tokenReply = { token: v.string() };
+const identityReply = {
   user: v.object({ id: v.string(), orgId: v.string(), role: v.string() }),
-});
+};
 
 const readJsonSecret = async (device, key) =>
   JSON.parse((await device.readSecret(key)) ?? 'null');
@@ -32,7 +30,18 @@ export const saveSession = (device, session) =>
 
 export const forgetSession = device => device.removeSecret(SESSION);
 
+export const readAttempt = device => readJsonSecret(device, ATTEMPT);
+
 export const readLastSignIn = device => device.readSetting(LAST_SIGN_IN);
+
+// The next person to sign in keeps the server's address.
+export const forgetEmail = async device => {
+  const last = await readLastSignIn(device);
+  await device.writeSetting(LAST_SIGN_IN, last && { ...last, email: '' });
+};
+
+export const forgetIdentity = (device, { serverUrl, user }) =>
+  device.removeSetting(identityKey(serverUrl, user.id));
 
 // Gives the address of the server's sign-in page. The attempt is stored, since
 // the system may kill the app while that page is open.
@@ -42,33 +51,32 @@ export const beginSignIn = async (
 ) => {
   const state = randomCode(26);
   const verifier = randomCode(52);
-  const { url } = checked(
-    startReply,
-    await createApi({ serverUrl }).startSignIn({
+  const reply = await createApi({ serverUrl })
+    .startSignIn({
       email,
       redirectUri,
       state,
       codeChallenge: challengeOf(verifier),
-    }),
-  );
+    })
+    .catch(error => {
+      // Some other website has no such page.
+      if (![404, 405].includes(error.status)) {
+        throw error;
+      }
+    });
+  const { url } = fromOurServer(startReply, reply);
   await device.writeSecret(
     ATTEMPT,
-    JSON.stringify({ serverUrl, email, state, verifier }),
+    JSON.stringify({ serverUrl, state, verifier }),
   );
   await device.writeSetting(LAST_SIGN_IN, { serverUrl, email });
   return `${serverUrl}${url}`;
 };
 
-// Trades the redirect link's one-time token for a session. Gives null for a
-// link that answers no attempt of this phone's.
-export const finishSignIn = async (device, link) => {
-  const attempt = await readJsonSecret(device, ATTEMPT);
-  if (!attempt || attempt.state !== link.state) {
-    return null;
-  }
+// Trades the redirect link's one-time token for a session.
+export const finishSignIn = async (device, { serverUrl, verifier }, link) => {
   await device.removeSecret(ATTEMPT);
-  const { serverUrl, verifier } = attempt;
-  const { token } = checked(
+  const { token } = fromOurServer(
     tokenReply,
     await createApi({ serverUrl }).finishSignIn({
       token: link.token,
@@ -76,16 +84,18 @@ export const finishSignIn = async (device, link) => {
     }),
   );
   try {
-    const { user, organisation } = checked(
+    const { user, organisation } = fromOurServer(
       identityReply,
       await createApi({ serverUrl, getToken: () => token }).me(),
     );
-    await device.writeSetting(identityKey(attempt), { user, organisation });
-    return { serverUrl, token, user, organisation };
+    const identity = { user, organisation };
+    await device.writeSetting(identityKey(serverUrl, user.id), identity);
+    return { serverUrl, token, ...identity };
   } catch (error) {
     // Someone removed while signed out may still have work on this phone.
     const identity =
-      error.body?.removed && (await device.readSetting(identityKey(attempt)));
+      error.body?.removed &&
+      (await device.readSetting(identityKey(serverUrl, error.body.userId)));
     if (!identity) {
       throw error;
     }

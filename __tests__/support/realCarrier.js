@@ -1,0 +1,14 @@
+import { join } from 'node:path';
+import { addCarrier } from './carrier';
+import { startRealBackend } from './realBackend';
+
+// The app's test environment would load this package's browser build, and only
+// the API description uses it.
+jest.mock('yaml', () => ({}));
+
+// For screens whose endpoints the fake backend lacks. No page is asked for, so
+// the browser build need not exist.
+export const startRealCarrier = async () =>
+  addCarrier(
+    await startRealBackend({ webDist: join(__dirname, '../../web/dist') }),
+  );
