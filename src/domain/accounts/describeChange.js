@@ -87,7 +87,8 @@ export const describeChange = ({ directory, contents }, change) => {
     recordId,
   );
   const record = { ...stored, ...fields };
-  const item = contents?.get('items', record.itemId ?? record.ownerId);
+  const owner = contents?.get('damages', record.ownerId) ?? record;
+  const item = contents?.get('items', owner.itemId ?? owner.ownerId);
   const which =
     (item ?? record).tagLabel ?? record.number ?? record.prefix ?? '';
   // A new record lists every field, and its blanks were never typed.

@@ -21,7 +21,7 @@ const kinds = [
 
 const columns = {
   shipments:
-    'Columns: Order #, Customer, Origin, Destination and Move Date. Phone, Reference, Notes and Assigned To (e-mails) are optional.',
+    'Columns: Order #, Customer, Origin, Destination and Move Date. Phone, Reference, Notes and Assigned To are optional.',
   loads:
     'Columns: Load #. Driver Email, Origin, Destination and Pickup Date are optional.',
 };

@@ -80,7 +80,7 @@ const KeysScreen = ({ navigation }) => {
         danger
         title={`Revoke ${revoking?.name}?`}
         message="The app that uses this key loses access at once."
-        confirmLabel="Revoke"
+        confirmLabel="Yes, revoke"
         onConfirm={() => workspace.api.revokeKey(revoking.id)}
         onClose={close}
         onDone={keys.reload}

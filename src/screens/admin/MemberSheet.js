@@ -52,7 +52,6 @@ const MemberSheet = ({ member, onLink, onChanged, onClose }) => {
           {roles.map(role => (
             <ListRow
               key={role}
-              label={roleName(role)}
               title={roleName(role)}
               subtitle={roleDuties[role]}
               selected={role === member.role}
