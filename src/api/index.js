@@ -3,6 +3,14 @@ import { createClient } from './client.js';
 
 export { ApiError } from './client.js';
 
+const FEW_CHANGES = 100;
+
+// A stalled push holds up every other, so only a large one gets a long wait.
+const timeoutFor = ({ changes }) =>
+  changes?.length > FEW_CHANGES || changes?.some?.(one => one?.snapshots)
+    ? timeouts.file
+    : timeouts.request;
+
 export const createApi = options => {
   const client = createClient(options);
 
@@ -36,8 +44,13 @@ export const createApi = options => {
     me: () => client.get('/me'),
 
     pull: params => client.get('/sync', { params }),
-    push: body => client.post('/sync', body, { timeout: timeouts.file }),
-    handIn: changes => client.post('/sync/hand-in', { changes }),
+    push: body => client.post('/sync', body, { timeout: timeoutFor(body) }),
+    handIn: changes =>
+      client.post(
+        '/sync/hand-in',
+        { changes },
+        { timeout: timeoutFor({ changes }) },
+      ),
     catalog: since => client.get('/catalog', { params: { since } }),
 
     uploadPhoto: (id, hash, file) => upload('/photos', { id, hash }, file),

@@ -9,6 +9,7 @@ import { openQueue } from './queue.js';
 import { receiveReply } from './receiveReply.js';
 import { openRecords } from './records.js';
 import { saveEdits } from './saveEdits.js';
+import { openSpares } from './spares.js';
 import { createTransactions } from './transactions.js';
 
 // One user's copy of the organisation's records, and their unsent work.
@@ -21,6 +22,7 @@ export const openReplica = async ({ database, user, phoneTime }) => {
   const holdings = await openHoldings(database);
   const media = openMedia(database, transact);
   const drafts = openDrafts(database, transact);
+  const spares = openSpares(database, meta);
   const clock = createClock(meta, phoneTime);
   const parts = { records, queue, holdings, media, clock, user };
   const { directory } = records;
@@ -83,12 +85,37 @@ export const openReplica = async ({ database, user, phoneTime }) => {
   // from the start. It knows the changes that it already has.
   const startEpoch = epoch =>
     transact(async transaction => {
+      if (epoch === meta.get('epoch')) {
+        return;
+      }
+      spares.take(transaction);
       await queue.requeue(transaction, 'sent');
       for (const id of holdings.ids()) {
         holdings.set(transaction, id, { ...holdings.get(id), cursor: 0 });
       }
       meta.set(transaction, 'epoch', epoch);
     });
+
+  const restore = {
+    // Set at the first asking, when a reply has put the clock right.
+    noticedAt: async () => {
+      if (meta.get('restore')?.noticedAt === null) {
+        await transact(transaction =>
+          meta.set(transaction, 'restore', { noticedAt: clock.now() }),
+        );
+      }
+      return meta.get('restore')?.noticedAt;
+    },
+    shipmentIds: spares.shipmentIds,
+    copiesOf: spares.read,
+    resend: (shipmentId, changes) =>
+      transact(transaction => {
+        queue.add(transaction, shipmentId, changes);
+        spares.drop(transaction, shipmentId);
+      }),
+    finish: () =>
+      transact(transaction => meta.set(transaction, 'restore', null)),
+  };
 
   return {
     directory,
@@ -105,6 +132,7 @@ export const openReplica = async ({ database, user, phoneTime }) => {
     save,
     receive,
     startEpoch,
+    restore,
 
     loadedJob: shipmentId => {
       const contents = records.loadedContents(shipmentId);

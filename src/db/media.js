@@ -35,8 +35,9 @@ export const openMedia = (database, transact) => {
   };
 
   // A file that the server has is wanted here. One that it lacks, as after a
-  // restore, is sent again by a phone that has it.
-  const noteOnServer = (transaction, { photos = [], documents = [] }) =>
+  // restore, is sent again by a phone that has it. It takes a PDF only from
+  // the user who sent the sitting.
+  const noteOnServer = (transaction, { photos = [], documents = [] }, user) =>
     write(transaction, [
       ...insertRows(INSERT, [
         ...photos
@@ -53,8 +54,10 @@ export const openMedia = (database, transact) => {
       ),
       ...forIds(
         `UPDATE media SET state = 'pending', attempts = 0, retry_at = ''
-          WHERE kind = 'pdf' AND state = 'uploaded' AND id IN`,
-        documents.filter(one => !one.pdfKey).map(one => one.id),
+          WHERE kind = 'pdf' AND state IN ('uploaded', 'fetched') AND id IN`,
+        documents
+          .filter(one => !one.pdfKey && one.createdBy === user.id)
+          .map(one => one.id),
       ),
     ]);
 

@@ -38,6 +38,12 @@ export const migrations = [
     )`,
     `CREATE INDEX media_by_state ON media (state, kind)`,
     `CREATE TABLE drafts (key TEXT PRIMARY KEY, data TEXT NOT NULL)`,
+    `CREATE TABLE spares (
+      shipment_id TEXT NOT NULL,
+      type TEXT NOT NULL,
+      data TEXT NOT NULL
+    )`,
+    `CREATE INDEX spares_by_shipment ON spares (shipment_id)`,
   ],
 ];
 

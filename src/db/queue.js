@@ -1,7 +1,9 @@
 import { applyEdit, editsOf } from '../domain/records/edits.js';
 import { forIds, insertRows } from './sql.js';
 
-const keyOf = (type, id) => `${type}/${id}`;
+export const keyOf = (type, id) => `${type}/${id}`;
+
+const REFUSAL_FIELDS = ['code', 'message', 'absent', 'unjudged'];
 
 const entryOf = row => ({
   change: JSON.parse(row.data),
@@ -15,6 +17,7 @@ export const openQueue = async database => {
   const unsent = new Map();
   const editsByRecord = new Map();
   const countByShipment = new Map();
+  const absent = new Map();
   let refusedCount = 0;
 
   const count = (shipmentId, step) =>
@@ -61,14 +64,23 @@ export const openQueue = async database => {
     rows.map(entryOf).forEach(remember);
   };
 
-  const refused = async () =>
-    (await rowsIn(`'refused'`)).map(row => ({
+  const refusalsIn = async states =>
+    (await rowsIn(states)).map(row => ({
       ...entryOf(row),
       refusal: JSON.parse(row.refusal),
     }));
 
+  const refused = () => refusalsIn(`'refused'`);
+
+  const noteRefusal = ({ change, refusal }) => {
+    if (refusal.absent) {
+      absent.set(keyOf(change.type, change.recordId), refusal);
+    }
+  };
+
   rememberOnly(await rowsIn(`'unsent'`));
   refusedCount = (await refused()).length;
+  (await refusalsIn(`'refused', 'dismissed'`)).forEach(noteRefusal);
 
   const changed = (transaction, effect) =>
     transaction.afterCommit(() => {
@@ -109,27 +121,34 @@ export const openQueue = async database => {
           'UPDATE changes SET data = ? WHERE id = ?',
           [JSON.stringify({ ...entry.change, updatedAt }), id],
         ]),
-      ...refusals.map(({ result: { id, code, message } }) => [
+      ...refusals.map(({ result }) => [
         `UPDATE changes SET state = 'refused', refusal = ? WHERE id = ?`,
-        [JSON.stringify({ code, message }), id],
+        [JSON.stringify(result, REFUSAL_FIELDS), result.id],
       ]),
     ]);
     if (answers.length > 0) {
       changed(transaction, () => {
         answers.forEach(({ entry }) => forget(entry));
         refusedCount += refusals.length;
+        refusals.forEach(({ entry: { change }, result }) =>
+          noteRefusal({ change, refusal: result }),
+        );
       });
     }
   };
 
   const requeue = async (transaction, state) => {
     const rows = await rowsIn(`'unsent', '${state}'`);
+    const retried = state === 'refused' ? await refused() : [];
     transaction.add([
       [`UPDATE changes SET state = 'unsent' WHERE state = ?`, [state]],
     ]);
     changed(transaction, () => {
       rememberOnly(rows);
-      refusedCount = state === 'refused' ? 0 : refusedCount;
+      refusedCount -= retried.length;
+      retried.forEach(({ change }) =>
+        absent.delete(keyOf(change.type, change.recordId)),
+      );
     });
   };
 
@@ -160,6 +179,7 @@ export const openQueue = async database => {
     touches: (type, id) => editsByRecord.has(keyOf(type, id)),
     refusedCount: () => refusedCount,
     refused,
+    refusalOfAbsent: key => absent.get(key),
     add,
     settle,
     requeue,

@@ -1,42 +1,22 @@
 import { laterStatus } from '../domain/custody/summary.js';
 import { isOwnShipment } from '../domain/orders/ownership.js';
 import { recordTypes, shipmentIdOf } from '../domain/records/types.js';
+import { answersOf } from './answers.js';
 import { summarised } from './summaries.js';
-
-// The server has yet to get something that this change rests on.
-const WAITING = 424;
-
-const answersOf = ({ queue, records }, results) =>
-  results
-    .map(result => ({ result, entry: queue.entry(result.id) }))
-    .filter(({ result, entry }) => {
-      // With its shipment refused, a waiting change would wait for ever.
-      const isOrphan = () =>
-        entry.shipmentId &&
-        !records.directory.get('shipments', entry.shipmentId);
-      return entry && (result.status !== WAITING || isOrphan());
-    });
 
 // A refused new record leaves the lists; its fields stay with the refusal.
 // Signed documents stay whatever the server says.
-const removalsOf = (answers, writes) => {
-  const refusals = answers.filter(
-    ({ result, entry }) =>
-      result.status !== 200 &&
-      !result.unjudged &&
-      entry.change.type !== 'sittings',
-  );
-  const returned = new Set(
-    refusals.length > 0 ? writes.map(({ type, id }) => `${type}/${id}`) : [],
-  );
-  return refusals
+const removalsOf = answers =>
+  answers
+    .filter(
+      ({ result, entry }) =>
+        result.absent && !result.unjudged && entry.change.type !== 'sittings',
+    )
     .map(({ entry: { change, shipmentId } }) => ({
       type: change.type,
       id: change.recordId,
       shipmentId,
-    }))
-    .filter(({ type, id }) => !returned.has(`${type}/${id}`));
-};
+    }));
 
 const ownerOf = ({ type, record, shipmentId }) =>
   record ? shipmentIdOf(type, record) : shipmentId;
@@ -79,7 +59,7 @@ const summariseLocalWork = async (parts, writes, answers) => {
 // and unsent edits are replayed over them.
 export const receiveReply = async (parts, transaction, reply) => {
   const { records, queue, holdings, media, clock, user } = parts;
-  const answers = answersOf(parts, reply.results ?? []);
+  const answers = answersOf(queue, reply);
   const except = new Set(answers.map(({ result }) => result.id));
 
   const writes = [];
@@ -105,7 +85,7 @@ export const receiveReply = async (parts, transaction, reply) => {
     }
   }
 
-  removalsOf(answers, writes).forEach(removal => writes.push(removal));
+  removalsOf(answers).forEach(removal => writes.push(removal));
   await summariseLocalWork(parts, writes, answers);
 
   // The reply holds all that the push changed, so it need not be pulled back.
@@ -117,7 +97,7 @@ export const receiveReply = async (parts, transaction, reply) => {
   }
 
   records.write(transaction, writes);
-  media.noteOnServer(transaction, reply);
+  media.noteOnServer(transaction, reply, user);
   queue.settle(transaction, answers);
   if (reply.serverTime) {
     clock.correct(transaction, reply.serverTime, {

@@ -1,8 +1,10 @@
 import { syncTiming } from '../config/index.js';
 import { createTurns } from '../domain/turns.js';
+import { ShipmentFault } from './faults.js';
 import { handInWork } from './handIn.js';
 import { pullContents, pullDirectory, pullHeldShipments } from './pull.js';
 import { pushChanges } from './push.js';
+import { rescueLostWork } from './rescue.js';
 import { downloadFiles, uploadFiles } from './transfers.js';
 
 // Calls made while the task runs share one further run, which starts after it.
@@ -36,24 +38,34 @@ export const createSync = ({ api, replica, folder, device, cursorKey }) => {
     listeners.forEach(listener => listener(status));
   };
 
-  const exchangeRecords = async () => {
+  const followingEpoch = async task => {
     try {
-      await pushChanges(link);
-      await pullDirectory(link);
-      await pullHeldShipments(link);
+      await task();
     } catch (error) {
       if (error.code !== 'epoch_changed') {
         throw error;
       }
       await inTurn(() => replica.startEpoch(error.body.epoch));
-      await exchangeRecords();
+      await followingEpoch(task);
+    }
+  };
+
+  const exchangeRecords = async () => {
+    await pushChanges(link);
+    await pullDirectory(link);
+    const [fault] = [
+      ...(await rescueLostWork(link)),
+      ...(await pullHeldShipments(link)),
+    ];
+    if (fault) {
+      throw fault;
     }
   };
 
   const syncRecords = coalesced(async () => {
     report({ running: true });
     try {
-      await exchangeRecords();
+      await followingEpoch(exchangeRecords);
       report({ running: false, error: null, lastSyncedAt: replica.now() });
     } catch (error) {
       report({ running: false, error });
@@ -65,9 +77,17 @@ export const createSync = ({ api, replica, folder, device, cursorKey }) => {
   const download = coalesced(() => downloadFiles(link));
 
   const run = async () => {
-    await syncRecords();
+    const fault = await syncRecords().catch(error => {
+      if (!(error instanceof ShipmentFault)) {
+        throw error;
+      }
+      return error;
+    });
     await upload();
     await download();
+    if (fault) {
+      throw fault;
+    }
   };
 
   // Brings the next automatic sync forward, never back.
@@ -98,7 +118,7 @@ export const createSync = ({ api, replica, folder, device, cursorKey }) => {
 
     downloadShipment: async shipment => {
       await replica.hold(shipment);
-      await pullContents(link, shipment.id);
+      await followingEpoch(() => pullContents(link, shipment.id));
       if (unsubscribe) {
         download().catch(ignore);
       }

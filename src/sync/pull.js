@@ -1,9 +1,10 @@
 import { snapshotPath } from '../db/paths.js';
 import { ApiError } from '../api/index.js';
 import { letOthersRun } from '../domain/turns.js';
+import { rethrowUnlessOwnFault, ShipmentFault } from './faults.js';
 import { checkPage } from './replies.js';
 
-const fetchPage = async ({ api, replica }, params) => {
+export const fetchPage = async ({ api, replica }, params) => {
   const page = checkPage(await api.pull(params));
   if (replica.epoch() && page.epoch !== replica.epoch()) {
     throw new ApiError(409, { code: 'epoch_changed', epoch: page.epoch });
@@ -50,10 +51,12 @@ const fetchSnapshot = async ({ api, folder }, { id, contentHash }) => {
 
 const pullContentsPage = async (link, shipmentId) => {
   const { replica } = link;
-  const page = await fetchPage(link, {
-    shipment: shipmentId,
-    since: replica.holdings.get(shipmentId).cursor,
-  });
+  const since = replica.holdings.get(shipmentId).cursor;
+  const page = await fetchPage(link, { shipment: shipmentId, since }).catch(
+    error => {
+      throw Object.assign(error, { isUnknownShipment: error.status === 404 });
+    },
+  );
   for (const document of page.documents ?? []) {
     await fetchSnapshot(link, document);
   }
@@ -73,15 +76,21 @@ export const pullContents = async (link, shipmentId) => {
   }
 };
 
+// Gives the shipments' faults: one that cannot be had holds up no other.
 export const pullHeldShipments = async link => {
-  for (const shipmentId of link.replica.holdings.ids()) {
+  const { holdings, directory } = link.replica;
+  const faults = [];
+  for (const shipmentId of holdings.ids()) {
     try {
       await pullContents(link, shipmentId);
     } catch (error) {
+      await rethrowUnlessOwnFault(link, error);
       // A restored server lacks a shipment until its maker has synced.
-      if (error.status !== 404) {
-        throw error;
+      if (!error.isUnknownShipment) {
+        const shipment = directory.get('shipments', shipmentId);
+        faults.push(new ShipmentFault(shipment, 'downloaded', error));
       }
     }
   }
+  return faults;
 };

@@ -1,10 +1,17 @@
+import { WAITING } from '../db/answers.js';
 import { snapshotPath } from '../db/paths.js';
+import { keyOf } from '../db/queue.js';
 import { limits } from '../domain/limits.js';
 import { checkPushReply } from './replies.js';
 
 // Small enough to get through on a weak signal.
 const BATCH_CHARACTERS = 1500000;
 const UNACCEPTABLE = [400, 413];
+const SNAPSHOT_GONE = {
+  status: 400,
+  code: 'snapshot_gone',
+  message: 'The signed text is missing from this phone',
+};
 
 // A sitting ends its batch, as its snapshots may be megabytes.
 export const inBatches = entries => {
@@ -40,8 +47,41 @@ export const withSnapshots = (folder, changes) =>
     }),
   );
 
-const pushBatch = async (link, changes) => {
+const setAside = ({ replica }, { id }, { status, code, message }) =>
+  replica.receive({ results: [{ id, status, code, message, unjudged: true }] });
+
+const lacksSnapshot = async (folder, { type, fields }) => {
+  for (const { contentHash } of type === 'sittings' ? fields.documents : []) {
+    if (!(await folder.exists(snapshotPath(contentHash)))) {
+      return true;
+    }
+  }
+  return false;
+};
+
+// Records that the server has, with a change that waits for a parent.
+const heldUpIn = (reply, changes) =>
+  changes
+    .filter(
+      ({ type, recordId }, at) =>
+        reply.results[at]?.status === WAITING &&
+        reply[type]?.some(record => record.id === recordId),
+    )
+    .map(({ type, recordId }) => keyOf(type, recordId));
+
+const pushBatch = async (link, batch, heldUp) => {
   const { api, replica, folder, inTurn } = link;
+  // A change must not overtake an earlier one to the same record.
+  const changes = batch.filter(
+    ({ type, recordId }) => !heldUp.has(keyOf(type, recordId)),
+  );
+  const last = changes[changes.length - 1];
+  if (last && (await lacksSnapshot(folder, last))) {
+    await setAside(link, changes.pop(), SNAPSHOT_GONE);
+  }
+  if (changes.length === 0) {
+    return;
+  }
   try {
     await inTurn(async () => {
       const reply = await api.push({
@@ -49,6 +89,7 @@ const pushBatch = async (link, changes) => {
         changes: await withSnapshots(folder, changes),
       });
       await replica.receive(checkPushReply(reply));
+      heldUpIn(reply, changes).forEach(key => heldUp.add(key));
     });
   } catch (error) {
     if (!UNACCEPTABLE.includes(error.status)) {
@@ -58,19 +99,17 @@ const pushBatch = async (link, changes) => {
     // alone, so that one change cannot block the others.
     if (changes.length > 1) {
       const half = Math.ceil(changes.length / 2);
-      await pushBatch(link, changes.slice(0, half));
-      await pushBatch(link, changes.slice(half));
+      await pushBatch(link, changes.slice(0, half), heldUp);
+      await pushBatch(link, changes.slice(half), heldUp);
     } else {
-      const { status, code, message } = error;
-      await replica.receive({
-        results: [{ id: changes[0].id, status, code, message, unjudged: true }],
-      });
+      await setAside(link, changes[0], error);
     }
   }
 };
 
 export const pushChanges = async link => {
+  const heldUp = new Set();
   for (const changes of inBatches(link.replica.queue.entries())) {
-    await pushBatch(link, changes);
+    await pushBatch(link, changes, heldUp);
   }
 };

@@ -1,5 +1,6 @@
 import { syncTiming } from '../config/index.js';
 import { pdfPath, photoPath } from '../db/paths.js';
+import { rethrowUnlessOwnFault } from './faults.js';
 import { checkUploadReply } from './replies.js';
 
 const { uploadRetries } = syncTiming;
@@ -26,17 +27,6 @@ const kinds = {
 const isDue = ({ replica }, { retryAt }) => {
   const wait = retryAt ? Date.parse(retryAt) - replica.now() : 0;
   return wait <= 0 || wait > LONGEST_WAIT;
-};
-
-// Having no signal, or no session, is not the file's fault: it ends the run
-// and uses up no retry.
-const rethrowUnlessOwnFault = async ({ api }, error) => {
-  if (error.status === 401 || error.code === 'no_org') {
-    throw error;
-  }
-  if (error.status === 0) {
-    await api.health();
-  }
 };
 
 const retryLater = ({ replica }, file, wait) =>
@@ -93,10 +83,17 @@ export const uploadFiles = async link => {
   }
 };
 
+// A finished shipment's file that will not come waits for "Sync now".
+const isGivenUp = ({ replica }, { shipmentId, attempts, retryAt }) => {
+  const shipment = replica.directory.get('shipments', shipmentId);
+  const isOver = !shipment || shipment.deleted || shipment.status === 'closed';
+  return isOver && attempts > uploadRetries.length && retryAt !== '';
+};
+
 // Newest first: they belong to the shipment that was opened last.
 export const downloadFiles = async link => {
   for (const file of (await link.replica.media.inState('wanted')).reverse()) {
-    if (isDue(link, file)) {
+    if (isDue(link, file) && !isGivenUp(link, file)) {
       await tryDownload(link, file);
     }
   }

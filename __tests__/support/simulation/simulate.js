@@ -22,7 +22,7 @@ const attempt = async (phone, task) => {
     if (error.status === 401) {
       await phone.signInAgain();
     } else if (
-      !(error instanceof Killed) &&
+      !((error.cause ?? error) instanceof Killed) &&
       error.name !== 'RuleError' &&
       ![0, 404].includes(error.status)
     ) {

@@ -1,0 +1,159 @@
+import { snapshotPath } from '../../src/db/paths.js';
+import { deleteOrder } from '../../src/store/actions/orders.js';
+import {
+  download,
+  editItem,
+  newOrder,
+  scratchWith,
+  sign,
+  tagItem,
+  takePhoto,
+} from '../support/fieldWork.js';
+import { answerWith, withTwoPhones } from '../support/twoPhones.js';
+
+const scene = withTwoPhones();
+const passThrough = (request, send) => send();
+const inventory = { purpose: 'inventory' };
+
+const photograph = async ({ workspace }, shipmentId, form) => {
+  const photo = await takePhoto(workspace);
+  const itemId = await tagItem(workspace, shipmentId, {
+    damages: [scratchWith([photo])],
+    ...form,
+  });
+  return { ...photo, itemId };
+};
+
+const rowOf = ({ workspace }, { id }) =>
+  workspace.replica.media.find('photo', id);
+
+afterEach(() => jest.restoreAllMocks());
+
+test('changes that rest on a refused one are set aside with it, and return with it', async () => {
+  const { ana, ben, shipmentId } = scene;
+  const { itemId } = await photograph(ana, shipmentId, { name: 'Too large' });
+  ana.controls.network = (request, send) =>
+    request.url === '/sync' && request.data?.includes('Too large')
+      ? answerWith(request, 413)
+      : send();
+  await ana.workspace.sync.run();
+  await ana.restart();
+  await editItem(ana.workspace, shipmentId, itemId, { notes: 'Wobbly' });
+  await ana.workspace.sync.run();
+
+  const { replica } = ana.workspace;
+  expect(replica.queue.count()).toBe(0);
+  const refused = await replica.queue.refused();
+  expect(refused.map(({ change }) => change.type).sort()).toEqual([
+    'damages',
+    'items',
+    'items',
+    'photos',
+  ]);
+  expect((await scene.contentsOn(ana)).count('damages')).toBe(1);
+
+  ana.controls.network = passThrough;
+  await replica.retryRefused();
+  await scene.syncBoth();
+  const contents = await scene.contentsOn(ben);
+  expect(contents.get('items', itemId).notes).toBe('Wobbly');
+  expect(contents.all('photos')[0].remoteKey).toEqual(expect.any(String));
+});
+
+test('a sitting whose signed text is gone blocks no other change', async () => {
+  const { ana, ben, shipmentId } = scene;
+  await tagItem(ana.workspace, shipmentId, { name: 'Sofa' });
+  const [{ contentHash }] = await sign(ana.workspace, shipmentId, inventory);
+  await tagItem(ana.workspace, shipmentId, { name: 'Lamp' });
+  await ana.workspace.folder.remove(snapshotPath(contentHash));
+  await scene.syncBoth();
+  expect(await scene.namesOn(ben)).toEqual(['Lamp', 'Sofa']);
+  expect(await ana.workspace.replica.queue.refused()).toMatchObject([
+    { change: { type: 'sittings' } },
+  ]);
+});
+
+test.each([
+  ['is missing', request => answerWith(request, 404)],
+  ['fails', request => answerWith(request, 500)],
+  ['is damaged', request => answerWith(request, 200, '{}')],
+])(
+  'a snapshot that %s is reported, and stops nothing else',
+  async (_, fail) => {
+    const { ana, ben, shipmentId } = scene;
+    const otherId = await newOrder(ana.workspace);
+    await scene.syncBoth();
+    await download(ben.workspace, otherId);
+    await tagItem(ana.workspace, shipmentId);
+    await sign(ana.workspace, shipmentId, inventory);
+    await tagItem(ana.workspace, otherId, { prefix: 'R' });
+    await ana.workspace.sync.run();
+
+    const photo = await photograph(ben, otherId, { prefix: 'G' });
+    ben.controls.network = (request, send) =>
+      request.url.endsWith('/snapshot') ? fail(request) : send();
+    await expect(ben.workspace.sync.run()).rejects.toThrow(
+      ben.workspace.directory.get('shipments', shipmentId).number,
+    );
+    const { contents } = await ben.workspace.loadJob(otherId);
+    expect(contents.count('items')).toBe(2);
+    expect((await rowOf(ben, photo)).state).toBe('uploaded');
+
+    ben.controls.network = passThrough;
+    await ben.workspace.sync.run();
+    expect((await scene.contentsOn(ben)).count('documents')).toBe(1);
+  },
+);
+
+test.each([429, 502, 503])(
+  'a server that answers %i to everything uses up no retry',
+  async status => {
+    const { ana, shipmentId } = scene;
+    const photos = [
+      await photograph(ana, shipmentId),
+      await photograph(ana, shipmentId),
+    ];
+    ana.controls.network = (request, send) =>
+      request.url === '/sync' ? send() : answerWith(request, status);
+    await expect(ana.workspace.sync.run()).rejects.toMatchObject({ status });
+    for (const photo of photos) {
+      expect(await rowOf(ana, photo)).toMatchObject({ attempts: 0 });
+    }
+  },
+);
+
+test('a deleted shipment’s missing photo is not asked for without end', async () => {
+  const { ana, ben, shipmentId } = scene;
+  const photo = await photograph(ana, shipmentId);
+  await deleteOrder(ana.workspace, shipmentId);
+  await ana.workspace.sync.run();
+  let tries = 0;
+  ben.controls.network = (request, send) => {
+    const isPhoto = request.url.startsWith('/photos');
+    tries += Number(isPhoto);
+    return isPhoto ? answerWith(request, 404) : send();
+  };
+  for (let hour = 0; hour < 8; hour += 1) {
+    const later = Date.now() + 60 * 60 * 1000;
+    jest.spyOn(Date, 'now').mockReturnValue(later);
+    scene.server.backend.now = () => later;
+    await ben.workspace.sync.run();
+  }
+  expect(tries).toBe(4);
+
+  ben.controls.network = passThrough;
+  await ben.workspace.sync.now();
+  expect((await rowOf(ben, photo)).state).toBe('fetched');
+});
+
+test('a small push that stalls is given up in a minute', async () => {
+  const { ana, shipmentId } = scene;
+  await tagItem(ana.workspace, shipmentId);
+  const waits = [];
+  ana.controls.network = (request, send) => {
+    waits.push(request.timeout);
+    return send();
+  };
+  await ana.workspace.sync.run();
+  expect(Math.max(...waits)).toBe(60000);
+});

@@ -1,0 +1,60 @@
+import { parentsOf } from '../domain/merge/parents.js';
+import { keyOf } from './queue.js';
+
+// The server has yet to get something that this change rests on.
+export const WAITING = 424;
+
+const RESTS_ON_REFUSED = {
+  code: 'rests_on_refused',
+  message: 'It belongs to a record that the server refused',
+};
+
+// The results that settle a change, as `{ entry, result }`. A refusal is
+// `absent` if the reply lacks its record. What waits for such a record would
+// wait for ever, so it is refused too, and the two are tried again together.
+export const answersOf = (queue, reply) => {
+  const answers = [];
+  const absent = new Map();
+  const returned = new Map();
+
+  const isReturned = ({ type, recordId }) => {
+    if (!returned.has(type)) {
+      returned.set(type, new Set(reply[type]?.map(record => record.id)));
+    }
+    return returned.get(type).has(recordId);
+  };
+
+  const causeOf = ({ type, recordId, fields }) =>
+    [{ type, id: recordId }, ...parentsOf(type, fields)]
+      .map(needed => keyOf(needed.type, needed.id))
+      .map(key => absent.get(key) ?? queue.refusalOfAbsent(key))
+      .find(Boolean);
+
+  const refuse = (entry, refusal) => {
+    const { change } = entry;
+    const result = { ...refusal, absent: !isReturned(change) };
+    if (result.absent) {
+      absent.set(keyOf(change.type, change.recordId), result);
+    }
+    answers.push({ entry, result });
+  };
+
+  for (const result of reply.results ?? []) {
+    const entry = queue.entry(result.id);
+    if (!entry) {
+      continue;
+    }
+    if (result.status === 200) {
+      answers.push({ entry, result });
+    } else if (result.status !== WAITING) {
+      refuse(entry, result);
+    } else {
+      const cause = causeOf(entry.change);
+      if (cause) {
+        const { unjudged } = cause;
+        refuse(entry, { ...result, ...RESTS_ON_REFUSED, unjudged });
+      }
+    }
+  }
+  return answers;
+};
