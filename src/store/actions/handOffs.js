@@ -16,23 +16,10 @@ import {
   startFoundLater,
   startHandOff,
 } from '../../domain/custody/index.js';
-import { RuleError } from '../../domain/RuleError.js';
+import { requireDownloaded } from './downloaded.js';
 
-// Until a shipment is here whole, its checklist would lack pieces.
 const saveDownloaded = (workspace, shipmentId, decide, options) =>
-  workspace.save(
-    shipmentId,
-    job => {
-      if (!job.downloaded) {
-        throw new RuleError(
-          'not_downloaded',
-          'This shipment has not fully reached this phone. Sync, then try again.',
-        );
-      }
-      return decide(job);
-    },
-    options,
-  );
+  workspace.save(shipmentId, job => decide(requireDownloaded(job)), options);
 
 const begin = async (workspace, shipmentId, decide) => {
   const [{ id }] = await saveDownloaded(workspace, shipmentId, decide);

@@ -9,6 +9,7 @@ import {
   snapshotPhotos,
 } from '../../domain/documents/index.js';
 import { RuleError } from '../../domain/RuleError.js';
+import { requireDownloaded } from './downloaded.js';
 import { loadSnapshots } from './snapshots.js';
 
 // One sitting may be under way for each thing that a shipment has to sign.
@@ -16,13 +17,7 @@ export const sittingKey = (shipmentId, { purpose, handOffId }) =>
   `sitting/${shipmentId}/${handOffId ?? (purpose === 'changes' ? purpose : 'inventory')}`;
 
 export const signable = async (workspace, shipmentId) => {
-  const job = await workspace.loadJob(shipmentId);
-  if (!job.downloaded) {
-    throw new RuleError(
-      'not_downloaded',
-      'This shipment has not fully reached this phone. Sync, then try again.',
-    );
-  }
+  const job = requireDownloaded(await workspace.loadJob(shipmentId));
   const snapshots = await loadSnapshots(workspace, job);
   const options = { user: workspace.user, now: workspace.now(), snapshots };
   return { job, options };
