@@ -1,10 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import {
-  cancelHandOff,
-  currentHandOff,
-  markRestPresent,
-  saveFinding,
-} from '../../src/domain/custody';
+import { cancelHandOff, currentHandOff } from '../../src/domain/custody';
 import {
   openApp,
   openShipment,
@@ -17,11 +12,13 @@ import {
   type,
 } from '../support/app';
 import {
+  afterTroubledPickup,
   cell,
   checkPieces,
   openHandOff,
   seeCell,
   startPickup,
+  withOpenPickup,
 } from '../support/handOff';
 import { phone } from '../support/native/phone';
 import { furnish } from '../support/smallHouse';
@@ -34,23 +31,6 @@ const openDetails = () =>
   act(async () => {
     fireEvent.press(screen.getByTestId('touched-piece'));
   });
-
-const withOpenPickup = move => {
-  furnish(move);
-  move.start('pickup', { kind: 'crew', userId: move.user.id });
-};
-
-// B6 went missing at the pickup, where the table was found chipped.
-const afterTroubledPickup = move => {
-  withOpenPickup(move);
-  const handOffId = currentHandOff(move.job).id;
-  move.check('B6', { result: 'missing' });
-  move.save(
-    saveFinding(move.job, { handOffId, itemId: 'B8', conditionCodes: ['CH'] }),
-  );
-  move.save(markRestPresent(move.job, { handOffId }));
-  move.sign({ purpose: 'handOff', handOffId });
-};
 
 describe('starting a hand-off', () => {
   test('waits for the shipment to be downloaded', async () => {

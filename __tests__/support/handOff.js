@@ -1,4 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import {
+  currentHandOff,
+  markRestPresent,
+  saveFinding,
+} from '../../src/domain/custody';
 import { openApp, openShipment, startCarrier, tap } from './app';
 import { furnish } from './smallHouse';
 
@@ -31,4 +36,21 @@ export const startPickup = async build => {
   await tap('Start pickup');
   await screen.findByText('Extra piece');
   return opened;
+};
+
+export const withOpenPickup = move => {
+  furnish(move);
+  move.start('pickup', { kind: 'crew', userId: move.user.id });
+};
+
+// B6 went missing at the pickup, where the table was found chipped.
+export const afterTroubledPickup = move => {
+  withOpenPickup(move);
+  const handOffId = currentHandOff(move.job).id;
+  move.check('B6', { result: 'missing' });
+  move.save(
+    saveFinding(move.job, { handOffId, itemId: 'B8', conditionCodes: ['CH'] }),
+  );
+  move.save(markRestPresent(move.job, { handOffId }));
+  move.sign({ purpose: 'handOff', handOffId });
 };
