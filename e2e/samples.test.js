@@ -8,7 +8,7 @@ import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import sharp from 'sharp';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
-import { createMove } from '../scripts/sample/move.js';
+import { createMove } from '../server/demo/sample/move.js';
 import { renderPdf } from '../src/domain/pdf/index.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'samples-'));

@@ -3,8 +3,8 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { hashOf } from '../src/domain/documents/canonical.js';
 import { renderPdf } from '../src/domain/pdf/index.js';
-import { createHouse, deliver } from './sample/house.js';
-import { atPrintSize, drawPhotos } from './sample/pictures.js';
+import { createHouse, deliver } from '../server/demo/sample/house.js';
+import { atPrintSize, drawPhotos } from '../server/demo/sample/pictures.js';
 
 const [name] = process.argv.slice(2);
 if (!name) {

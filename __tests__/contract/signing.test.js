@@ -1,4 +1,4 @@
-import { createMove } from '../../scripts/sample/move.js';
+import { createMove } from '../../server/demo/sample/move.js';
 import { change, newItem, pdf } from '../support/backendFixtures.js';
 import { describeBothBackends } from './backends.js';
 

@@ -6,7 +6,7 @@ import {
   deletedRollEdits,
   newRollEdits,
 } from '../../src/domain/tags/manage.js';
-import { createMove } from '../../scripts/sample/move.js';
+import { createMove } from '../../server/demo/sample/move.js';
 
 const crewIds = ['a', 'b', 'c', 'd'];
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { ben, createMove } from '../../scripts/sample/move.js';
+import { ben, createMove } from '../../server/demo/sample/move.js';
 import { lineOfCode } from '../../src/domain/checkOff/codes.js';
 import { isOutstanding } from '../../src/domain/checkOff/line.js';
 import { followChecklist } from '../../src/domain/checkOff/liveChecklist.js';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { sha256 } from 'js-sha256';
 import { readdirSync } from 'node:fs';
-import { handwriting } from '../../scripts/sample/handwriting';
+import { handwriting } from '../../server/demo/sample/handwriting';
 import { device } from '../../src/device';
 import * as pdf from '../../src/domain/pdf/index';
 import { keepPhoto } from '../../src/store/actions/photoFiles';

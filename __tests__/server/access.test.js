@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createMove } from '../../scripts/sample/move.js';
+import { createMove } from '../../server/demo/sample/move.js';
 import { routes } from '../../server/routes/index.js';
 import { newId } from '../../src/domain/ids.js';
 import {

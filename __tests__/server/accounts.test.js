@@ -1,4 +1,4 @@
-import { createMove } from '../../scripts/sample/move.js';
+import { createMove } from '../../server/demo/sample/move.js';
 import { newId } from '../../src/domain/ids.js';
 import {
   change,

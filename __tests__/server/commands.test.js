@@ -4,7 +4,7 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import { createMove } from '../../scripts/sample/move.js';
+import { createMove } from '../../server/demo/sample/move.js';
 import {
   connect,
   jpeg,

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { createMove } from '../../scripts/sample/move.js';
+import { createMove } from '../../server/demo/sample/move.js';
 import { newId } from '../../src/domain/ids.js';
 import { change, jpeg, newItem, newOrder } from '../support/backendFixtures.js';
 import { call, everythingIn, serverWorld } from './http.js';

@@ -1,5 +1,5 @@
 // A crew's work through the app's own actions, for tests with no screens.
-import { handwriting } from '../../scripts/sample/handwriting.js';
+import { handwriting } from '../../server/demo/sample/handwriting.js';
 import { blankDamage } from '../../src/domain/inventory/damages.js';
 import { blankForm, formOfItem } from '../../src/domain/inventory/itemForm.js';
 import { blankOrder } from '../../src/domain/orders/orders.js';

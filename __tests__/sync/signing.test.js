@@ -1,4 +1,4 @@
-import { handwriting } from '../../scripts/sample/handwriting.js';
+import { handwriting } from '../../server/demo/sample/handwriting.js';
 import { pdfPath } from '../../src/db/paths.js';
 import { limits } from '../../src/domain/limits.js';
 import { listPaperwork } from '../../src/store/actions/paperwork.js';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { ana, ben, createMove } from '../../../scripts/sample/move.js';
+import { ana, ben, createMove } from '../../../server/demo/sample/move.js';
 import {
   markRestPresent,
   saveFinding,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import PDFDocument from 'pdfkit';
-import { createHouse, deliver } from '../../../scripts/sample/house.js';
-import { ana, createMove } from '../../../scripts/sample/move.js';
+import { createHouse, deliver } from '../../../server/demo/sample/house.js';
+import { ana, createMove } from '../../../server/demo/sample/move.js';
 import {
   printable,
   printableRanges,

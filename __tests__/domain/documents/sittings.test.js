@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { ana, ben, createMove } from '../../../scripts/sample/move.js';
+import { ana, ben, createMove } from '../../../server/demo/sample/move.js';
 import {
   currentHandOff,
   markRestPresent,
