@@ -95,3 +95,29 @@ test('a directory larger than one slice is all there after a restart', async () 
   await ben.restart();
   expect(ben.workspace.directory.count('shipments')).toBe(902);
 });
+
+test('of a roll’s unsent counter moves only the last is queued, also mid-push', async () => {
+  const { ana, ben, shipmentId } = scene;
+  await tagItem(ana.workspace, shipmentId, { name: 'Sofa' });
+  ana.controls.network = async (request, send) => {
+    ana.controls.network = (_, sendOn) => sendOn();
+    const reply = await send();
+    await tagItem(ana.workspace, shipmentId, { name: 'Lamp' });
+    await tagItem(ana.workspace, shipmentId, { name: 'Rug' });
+    return reply;
+  };
+  await ana.workspace.sync.run();
+  await ana.restart();
+  expect(
+    ana.workspace.replica.queue
+      .entries()
+      .map(({ change }) => change.type)
+      .sort(),
+  ).toEqual(['items', 'items', 'tagRolls']);
+
+  await scene.syncBoth();
+  expect(await scene.namesOn(ben)).toEqual(['Lamp', 'Rug', 'Sofa']);
+  expect(ben.workspace.directory.all('tagRolls')).toMatchObject([
+    { nextNo: 4 },
+  ]);
+});

@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
 import {
+  CompiledQuery,
   DEFAULT_MIGRATION_TABLE,
   Kysely,
   Migrator,
@@ -85,6 +86,31 @@ export const inSlices = async (list, statementFor) => {
     results.push(await statementFor(slice).execute());
   }
   return results.flat();
+};
+
+// Inserts rows, given as lists of values in the order of `columns`. Building a
+// statement of many rows costs more than running it, so each size is built once.
+export const bulkInsert = (table, columns, finish = insert => insert) => {
+  const byDialect = new WeakMap();
+  const blank = Object.fromEntries(columns.map(name => [name, '']));
+
+  const compiled = (db, count) => {
+    const dialect = db.getExecutor().adapter.constructor;
+    if (!byDialect.has(dialect)) {
+      byDialect.set(dialect, []);
+    }
+    return (byDialect.get(dialect)[count] ??= finish(
+      db.insertInto(table).values(Array(count).fill(blank)),
+    ).compile().sql);
+  };
+
+  return (db, rows) =>
+    inSlices(rows, slice => ({
+      execute: () =>
+        db.executeQuery(
+          CompiledQuery.raw(compiled(db, slice.length), [].concat(...slice)),
+        ),
+    }));
 };
 
 // Makes an insert overwrite `columns` of the row that has the same `key`.

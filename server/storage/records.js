@@ -1,5 +1,5 @@
 import { isContentType } from '../../src/domain/records/types.js';
-import { inSlices, orUpdate } from './database.js';
+import { bulkInsert, inSlices, orUpdate } from './database.js';
 
 // Each way of finding records has one column, which starts with the
 // organisation. No query can leave it out, and no planner can pick badly.
@@ -101,41 +101,58 @@ export const createReader = (db, orgId) => {
   };
 };
 
+const putRecords = bulkInsert(
+  'records',
+  ['key', 'orgId', 'type', 'feed', 'lookup', 'data', 'stamps', 'seq'],
+  insert =>
+    insert.onConflict(orUpdate(['key'], ['lookup', 'data', 'stamps', 'seq'])),
+);
+
 export const writeRecords = (db, orgId, rows) =>
-  inSlices(rows, slice =>
-    db
-      .insertInto('records')
-      .values(
-        slice.map(({ type, record, stamps, seq }) => ({
-          key: keyOf(orgId, type, record.id),
-          orgId,
-          type,
-          feed: feedOf(orgId, isContentType(type) ? record.shipmentId : ''),
-          lookup: lookupFields[type]
-            ? lookupOf(orgId, type, record[lookupFields[type]])
-            : null,
-          data: JSON.stringify(record),
-          stamps: JSON.stringify(stamps),
-          seq,
-        })),
-      )
-      .onConflict(orUpdate(['key'], ['lookup', 'data', 'stamps', 'seq'])),
+  putRecords(
+    db,
+    rows.map(({ type, record, stamps, seq }) => [
+      keyOf(orgId, type, record.id),
+      orgId,
+      type,
+      feedOf(orgId, isContentType(type) ? record.shipmentId : ''),
+      lookupFields[type]
+        ? lookupOf(orgId, type, record[lookupFields[type]])
+        : null,
+      JSON.stringify(record),
+      JSON.stringify(stamps),
+      seq,
+    ]),
   );
 
+const addHistory = bulkInsert('history', [
+  'orgId',
+  'id',
+  'userId',
+  'type',
+  'recordId',
+  'updatedAt',
+  'fields',
+  'status',
+  'refusal',
+  'receivedAt',
+  'position',
+]);
+
 export const appendHistory = (db, orgId, entries, receivedAt) =>
-  inSlices(
-    entries.map((entry, position) => ({
+  addHistory(
+    db,
+    entries.map((entry, position) => [
       orgId,
-      id: entry.id,
-      userId: entry.userId,
-      type: entry.type,
-      recordId: entry.recordId,
-      updatedAt: entry.updatedAt,
-      fields: JSON.stringify(entry.fields),
-      status: entry.status,
-      refusal: entry.code ? JSON.stringify(entry, ['code', 'message']) : null,
+      entry.id,
+      entry.userId,
+      entry.type,
+      entry.recordId,
+      entry.updatedAt,
+      JSON.stringify(entry.fields),
+      entry.status,
+      entry.code ? JSON.stringify(entry, ['code', 'message']) : null,
       receivedAt,
       position,
-    })),
-    slice => db.insertInto('history').values(slice),
+    ]),
   );

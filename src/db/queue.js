@@ -11,8 +11,13 @@ const entryOf = row => ({
   size: row.data.length,
 });
 
+// Every new item moves its roll's counter on. The counter is only a hint, so
+// of several unsent moves the last is enough.
+const isCounterMove = ({ type, fields }) =>
+  type === 'tagRolls' && Object.keys(fields).join() === 'nextNo';
+
 // The queue of this user's changes. A change is unsent, sent, refused or, once
-// the user has seen why it was refused, dismissed. None is ever deleted.
+// the user has seen why it was refused, dismissed.
 export const openQueue = async database => {
   const unsent = new Map();
   const editsByRecord = new Map();
@@ -32,10 +37,10 @@ export const openQueue = async database => {
     count(entry.shipmentId, 1);
     for (const edit of editsOf(change)) {
       const key = keyOf(edit.type, edit.id);
-      editsByRecord.set(key, [
-        ...(editsByRecord.get(key) ?? []),
-        { change, edit },
-      ]);
+      if (!editsByRecord.has(key)) {
+        editsByRecord.set(key, new Map());
+      }
+      editsByRecord.get(key).set(change, edit);
     }
   };
 
@@ -44,10 +49,9 @@ export const openQueue = async database => {
     count(shipmentId, -1);
     for (const edit of editsOf(change)) {
       const key = keyOf(edit.type, edit.id);
-      const rest = editsByRecord.get(key).filter(one => one.change !== change);
-      if (rest.length > 0) {
-        editsByRecord.set(key, rest);
-      } else {
+      const edits = editsByRecord.get(key);
+      edits.delete(change);
+      if (edits.size === 0) {
         editsByRecord.delete(key);
       }
     }
@@ -88,7 +92,17 @@ export const openQueue = async database => {
       transaction.news.queue = true;
     });
 
+  const outdatedBy = changes =>
+    changes
+      .filter(isCounterMove)
+      .flatMap(({ type, recordId }) =>
+        Array.from(editsByRecord.get(keyOf(type, recordId))?.keys() ?? []),
+      )
+      .filter(isCounterMove);
+
   const add = (transaction, shipmentId, changes) => {
+    const outdated = Array.from(new Set(outdatedBy(changes)), ({ id }) => id);
+    transaction.add(forIds('DELETE FROM changes WHERE id IN', outdated));
     const rows = changes.map(change => [
       change.id,
       shipmentId,
@@ -98,11 +112,12 @@ export const openQueue = async database => {
     transaction.add(
       insertRows('INSERT INTO changes (id, shipment_id, state, data)', rows),
     );
-    changed(transaction, () =>
+    changed(transaction, () => {
+      outdated.forEach(id => forget(unsent.get(id)));
       changes.forEach((change, at) =>
         remember({ change, shipmentId, size: rows[at][3].length }),
-      ),
-    );
+      );
+    });
   };
 
   // `answers` are `{ entry, result }`: what the server said of each change.
@@ -162,14 +177,15 @@ export const openQueue = async database => {
   };
 
   // The server's record with this phone's unsent edits on top.
-  const replay = (type, record, { user, except }) =>
-    (editsByRecord.get(keyOf(type, record.id)) ?? [])
-      .filter(({ change }) => !except.has(change.id))
-      .reduce(
-        (view, { change, edit }) =>
-          applyEdit(view, edit, { updatedAt: change.updatedAt, user }),
-        record,
-      );
+  const replay = (type, record, { user, except }) => {
+    let view = record;
+    editsByRecord.get(keyOf(type, record.id))?.forEach((edit, change) => {
+      if (!except.has(change.id)) {
+        view = applyEdit(view, edit, { updatedAt: change.updatedAt, user });
+      }
+    });
+    return view;
+  };
 
   return {
     entries: () => Array.from(unsent.values()),

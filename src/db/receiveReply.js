@@ -66,7 +66,9 @@ export const receiveReply = async (parts, transaction, reply) => {
   for (const type of recordTypes) {
     for (const sent of reply[type] ?? []) {
       const record = queue.replay(type, sent, { user, except });
-      writes.push({ type, id: record.id, record });
+      if (!records.isHeld(type, record)) {
+        writes.push({ type, id: record.id, record });
+      }
     }
   }
 

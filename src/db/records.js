@@ -1,3 +1,4 @@
+import { sameValue } from '../domain/records/edits.js';
 import { createRecordSet } from '../domain/records/recordSet.js';
 import {
   contentTypes,
@@ -8,6 +9,18 @@ import { forIds, insertRows } from './sql.js';
 
 const SLICE = 400;
 const quoted = types => types.map(type => `'${type}'`).join(', ');
+
+const isSameRecord = (held, record) => {
+  if (!held || Object.keys(held).length !== Object.keys(record).length) {
+    return false;
+  }
+  for (const name in record) {
+    if (held[name] !== record[name] && !sameValue(held[name], record[name])) {
+      return false;
+    }
+  }
+  return true;
+};
 
 // The records table and its copy in memory: the organisation's directory, and
 // the contents of each shipment that has been opened since the app started.
@@ -85,6 +98,14 @@ export const openRecords = async database => {
     }
   };
 
+  // Most of the reply to a push is what the phone already holds.
+  const isHeld = (type, record) =>
+    isContentType(type) &&
+    isSameRecord(
+      contentsById.get(record.shipmentId)?.get(type, record.id),
+      record,
+    );
+
   const write = (transaction, writes) => {
     transaction.add(
       insertRows(
@@ -119,6 +140,7 @@ export const openRecords = async database => {
     loadedContents: shipmentId => contentsById.get(shipmentId),
     loadSlice,
     loadContents,
+    isHeld,
     write,
   };
 };

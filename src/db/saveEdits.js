@@ -13,6 +13,7 @@ const startingFields = {
     linkedLoadId: null,
   },
   items: { status: 'present' },
+  damages: { photoIds: [] },
   handOffs: { checks: [] },
 };
 

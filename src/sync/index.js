@@ -4,6 +4,7 @@ import { ShipmentFault } from './faults.js';
 import { handInWork } from './handIn.js';
 import { pullContents, pullDirectory, pullHeldShipments } from './pull.js';
 import { pushChanges } from './push.js';
+import { createRequestTurns } from './requestTurns.js';
 import { rescueLostWork } from './rescue.js';
 import { downloadFiles, uploadFiles } from './transfers.js';
 
@@ -23,10 +24,8 @@ const coalesced = task => {
 const ignore = () => {};
 
 export const createSync = ({ api, replica, folder, device, cursorKey }) => {
-  // Requests for records take turns, so no reply overtakes a newer one. Files
-  // go beside them, and never hold them up.
-  const inTurn = createTurns();
-  const link = { api, replica, folder, device, cursorKey, inTurn };
+  const turns = createRequestTurns();
+  const link = { api, replica, folder, device, cursorKey, ...turns };
   const listeners = new Set();
   let status = { running: false, error: null, lastSyncedAt: null };
   let timer = null;
@@ -45,7 +44,7 @@ export const createSync = ({ api, replica, folder, device, cursorKey }) => {
       if (error.code !== 'epoch_changed') {
         throw error;
       }
-      await inTurn(() => replica.startEpoch(error.body.epoch));
+      await link.inTurn(() => replica.startEpoch(error.body.epoch));
       await followingEpoch(task);
     }
   };
@@ -73,6 +72,7 @@ export const createSync = ({ api, replica, folder, device, cursorKey }) => {
     }
   });
 
+  // Files go beside the records, and never hold them up.
   const upload = coalesced(() => uploadFiles(link));
   const download = coalesced(() => downloadFiles(link));
 

@@ -5,7 +5,7 @@ import { limits } from '../domain/limits.js';
 import { checkPushReply } from './replies.js';
 
 // Small enough to get through on a weak signal.
-const BATCH_CHARACTERS = 1500000;
+const BATCH_CHARACTERS = 500000;
 const UNACCEPTABLE = [400, 413];
 const SNAPSHOT_GONE = {
   status: 400,
@@ -47,8 +47,12 @@ export const withSnapshots = (folder, changes) =>
     }),
   );
 
-const setAside = ({ replica }, { id }, { status, code, message }) =>
-  replica.receive({ results: [{ id, status, code, message, unjudged: true }] });
+const setAside = ({ replica, inTurn }, { id }, { status, code, message }) =>
+  inTurn(() =>
+    replica.receive({
+      results: [{ id, status, code, message, unjudged: true }],
+    }),
+  );
 
 const lacksSnapshot = async (folder, { type, fields }) => {
   for (const { contentHash } of type === 'sittings' ? fields.documents : []) {
@@ -69,8 +73,9 @@ const heldUpIn = (reply, changes) =>
     )
     .map(({ type, recordId }) => keyOf(type, recordId));
 
-const pushBatch = async (link, batch, heldUp) => {
-  const { api, replica, folder, inTurn } = link;
+const pushBatch = async (link, batch, run) => {
+  const { api, replica, folder, sendAhead } = link;
+  const { heldUp, stored: storedBefore } = run;
   // A change must not overtake an earlier one to the same record.
   const changes = batch.filter(
     ({ type, recordId }) => !heldUp.has(keyOf(type, recordId)),
@@ -83,14 +88,19 @@ const pushBatch = async (link, batch, heldUp) => {
     return;
   }
   try {
-    await inTurn(async () => {
-      const reply = await api.push({
-        epoch: replica.epoch(),
-        changes: await withSnapshots(folder, changes),
-      });
-      await replica.receive(checkPushReply(reply));
-      heldUpIn(reply, changes).forEach(key => heldUp.add(key));
-    });
+    const { reply, stored } = await sendAhead(
+      async () =>
+        checkPushReply(
+          await api.push({
+            epoch: replica.epoch(),
+            changes: await withSnapshots(folder, changes),
+          }),
+        ),
+      answer => storedBefore.then(() => replica.receive(answer)),
+    );
+    run.stored = stored;
+    heldUpIn(reply, changes).forEach(key => heldUp.add(key));
+    await storedBefore;
   } catch (error) {
     if (!UNACCEPTABLE.includes(error.status)) {
       throw error;
@@ -99,8 +109,8 @@ const pushBatch = async (link, batch, heldUp) => {
     // alone, so that one change cannot block the others.
     if (changes.length > 1) {
       const half = Math.ceil(changes.length / 2);
-      await pushBatch(link, changes.slice(0, half), heldUp);
-      await pushBatch(link, changes.slice(half), heldUp);
+      await pushBatch(link, changes.slice(0, half), run);
+      await pushBatch(link, changes.slice(half), run);
     } else {
       await setAside(link, changes[0], error);
     }
@@ -108,8 +118,12 @@ const pushBatch = async (link, batch, heldUp) => {
 };
 
 export const pushChanges = async link => {
-  const heldUp = new Set();
-  for (const changes of inBatches(link.replica.queue.entries())) {
-    await pushBatch(link, changes, heldUp);
+  const run = { heldUp: new Set(), stored: Promise.resolve() };
+  try {
+    for (const changes of inBatches(link.replica.queue.entries())) {
+      await pushBatch(link, changes, run);
+    }
+  } finally {
+    await run.stored;
   }
 };

@@ -2,6 +2,7 @@
 // server, under faults. The seed fixes the deeds and the faults; ids and
 // timings differ from run to run.
 import assert from 'node:assert/strict';
+import { syncTiming } from '../../../src/config/index.js';
 import { statuses } from '../../../src/domain/custody/summary.js';
 import { keepUnrenderedPdfs } from '../../../src/store/actions/pdfs.js';
 import { addCarrier } from '../carrier.js';
@@ -127,6 +128,22 @@ const calmDown = async ({ phones }) => {
   }
 };
 
+// Every author has returned, so the phones' spare copies have nothing to add.
+const endTheWaitForAuthors = async ({ phones }) => {
+  const { waitForAuthors } = syncTiming;
+  const { cursor } = await phones[0].workspace.api.pull({ since: 0 });
+  syncTiming.waitForAuthors = -YEAR;
+  try {
+    for (const { workspace } of phones) {
+      await workspace.sync.run();
+    }
+  } finally {
+    syncTiming.waitForAuthors = waitForAuthors;
+  }
+  const after = await phones[0].workspace.api.pull({ since: 0 });
+  assert.equal(after.cursor, cursor, 'A spare copy changed the server');
+};
+
 // `breakRule(workspace)` damages the app on purpose, to show that it is caught.
 export const simulate = async (server, seed, { breakRule } = {}) => {
   const random = createRandom(seed);
@@ -161,6 +178,9 @@ export const simulate = async (server, seed, { breakRule } = {}) => {
       statusNeverGoesBack(phone, seen);
     }
     await calmDown(world);
+    if (world.restores) {
+      await endTheWaitForAuthors(world);
+    }
     world.phones.forEach(phone => statusNeverGoesBack(phone, seen));
     return await judge(world);
   } finally {

@@ -33,6 +33,20 @@ const allCopiesAgree = async ({ workspace }, onServer) => {
   }
 };
 
+// A roll's counter is a hint, of which a phone need send only its last value.
+const withLastCounters = saved => {
+  const last = new Map(
+    saved.filter(edit => 'nextNo' in edit.fields).map(edit => [edit.id, edit]),
+  );
+  return saved.map(edit => {
+    const fields = { ...edit.fields };
+    if (last.get(edit.id) !== edit) {
+      delete fields.nextNo;
+    }
+    return { ...edit, fields };
+  });
+};
+
 const nothingSavedIsLost = async ({ workspace, state }, onServer, history) => {
   const { queue, media } = workspace.replica;
   assert.equal(queue.count(), 0, 'A change is still unsent');
@@ -44,7 +58,7 @@ const nothingSavedIsLost = async ({ workspace, state }, onServer, history) => {
   }
   const kept = [...history, ...refused.map(({ change }) => change)];
 
-  for (const { type, id, fields } of state.saved) {
+  for (const { type, id, fields } of withLastCounters(state.saved)) {
     if (type === 'sittings') {
       for (const document of fields.documents) {
         const found = onServer.documents.find(one => one.id === document.id);
@@ -70,11 +84,10 @@ const filesAreWhole = async ({ workspace }, onServer, pdfHashes) => {
   const same = async (path, download, hash) => {
     assert.ok(await folder.exists(path), `A phone lacks ${path}`);
     assert.equal(await folder.hash(path), hash, `${path} differs on a phone`);
-    assert.equal(
-      sha256(await download()),
-      hash,
-      `${path} differs on the server`,
+    const bytes = await download().catch(error =>
+      assert.fail(`The server lacks ${path}: ${error.message}`),
     );
+    assert.equal(sha256(bytes), hash, `${path} differs on the server`);
   };
   for (const { id, hash } of onServer.photos) {
     await same(photoPath(id), () => api.downloadPhoto(id), hash);

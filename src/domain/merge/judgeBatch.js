@@ -1,5 +1,4 @@
-import * as v from 'valibot';
-import { id as idSchema } from '../records/fields.js';
+import { isId } from '../records/fields.js';
 import { parseOrThrow, recordTypes } from '../records/types.js';
 import { RuleError } from '../RuleError.js';
 import { deriveFields } from './derive.js';
@@ -11,8 +10,7 @@ import { changeSchema, changeTypes } from './requests.js';
 
 // Records are fetched before their changes are checked, so nothing in a
 // change is trusted here.
-const isSound = ({ type, id }) =>
-  recordTypes.includes(type) && v.is(idSchema, id);
+const isSound = ({ type, id }) => recordTypes.includes(type) && isId(id);
 
 const namedBy = ({ type, recordId, fields }) => {
   if (type !== 'sittings') {
@@ -31,14 +29,16 @@ const namedBy = ({ type, recordId, fields }) => {
 
 const fetchAffected = async (ledger, changes, named) => {
   await ledger.load(named);
-  const parents = [
-    ...changes
-      .filter(({ type }) => changeTypes.includes(type))
-      .flatMap(({ type, fields }) => parentsOf(type, fields ?? {})),
-    ...named.flatMap(({ type, id }) =>
-      parentsOf(type, ledger.get(type, id) ?? {}),
-    ),
-  ];
+  const parents = [];
+  const addParents = (type, fields) => {
+    if (fields) {
+      parents.push(...parentsOf(type, fields));
+    }
+  };
+  changes
+    .filter(({ type }) => changeTypes.includes(type))
+    .forEach(({ type, fields }) => addParents(type, fields));
+  named.forEach(({ type, id }) => addParents(type, ledger.get(type, id)));
   await ledger.load(parents.filter(isSound));
 };
 
@@ -74,8 +74,15 @@ export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
       }
       const stamp = Math.min(Math.max(Date.parse(change.updatedAt), 0), now);
       const author = { updatedAt: new Date(stamp).toISOString(), user };
-      entry = { userId: user.id, status: 200, ...change };
-      entry.updatedAt = author.updatedAt;
+      entry = {
+        id: change.id,
+        type: change.type,
+        recordId: change.recordId,
+        fields: change.fields,
+        updatedAt: author.updatedAt,
+        userId: user.id,
+        status: 200,
+      };
       if (change.type === 'sittings') {
         Object.assign(snapshots, judgeSitting(ledger, sent, author));
       } else {

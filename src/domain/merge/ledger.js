@@ -70,7 +70,12 @@ export const createLedger = reader => {
   // come first, so that each shipment can say when they last changed.
   const settle = async (clock, now) => {
     let seq = Math.max(clock, now * 1000);
-    const place = entry => ({ seq: (seq += 1), ...entry });
+    const place = ({ type, record, stamps }) => ({
+      seq: (seq += 1),
+      type,
+      record,
+      stamps,
+    });
     const writtenWhere = isContent =>
       Array.from(written.values()).filter(
         entry => isContentType(entry.type) === isContent,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { limits } from '../limits.js';
-import { id, instant } from '../records/fields.js';
+import { id, instant, isId } from '../records/fields.js';
 import {
   contentTypes,
   directoryTypes,
@@ -37,7 +37,7 @@ export const changesSchema = v.pipe(
     `Send at most ${limits.changesPerPush} changes at once`,
   ),
   v.check(
-    changes => changes.every(change => v.is(id, change?.id)),
+    changes => changes.every(change => isId(change?.id)),
     'Every change needs an id of 1 to 64 letters, digits, - or _',
   ),
 );

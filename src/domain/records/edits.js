@@ -2,7 +2,7 @@ import { parseChangedFields, parseNewFields } from './types.js';
 
 // An edit is `{ type, id, fields }`. It makes the record if there is none.
 
-const sameValue = (a, b) =>
+export const sameValue = (a, b) =>
   a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
 
 // The checked fields of an edit that differ from the record.

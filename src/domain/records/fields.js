@@ -2,9 +2,13 @@ import * as v from 'valibot';
 import { limits } from '../limits.js';
 
 // Ids name files, so they hold nothing that a path could use.
+const ID = /^[A-Za-z0-9_-]{1,64}$/;
+
+export const isId = value => typeof value === 'string' && ID.test(value);
+
 export const id = v.pipe(
   v.string('An id must be text'),
-  v.regex(/^[A-Za-z0-9_-]{1,64}$/, 'An id is 1 to 64 letters, digits, - or _'),
+  v.regex(ID, 'An id is 1 to 64 letters, digits, - or _'),
 );
 
 export const sha256 = v.pipe(
