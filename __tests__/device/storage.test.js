@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import axios from 'axios';
@@ -25,6 +25,23 @@ describe.each(['ios', 'android'])('on %s', system => {
     });
     expect(await folder.readText('a.pdf')).toBe('signed');
     expect(readdirSync(`${currentPhone().documents}/user`)).toEqual(['a.pdf']);
+  });
+
+  test('clearing a folder leaves no shared copy or picked photo', async () => {
+    const { cache, temporary } = currentPhone();
+    writeFileSync(`${cache}/another library.bin`, '');
+    await shareFile(folder, 'a.pdf', pdf);
+    await device.pickPhotos({ source: 'camera' });
+    await folder.clear();
+    expect(readdirSync(cache)).toEqual(['another library.bin']);
+    expect(readdirSync(temporary)).toEqual([]);
+  });
+
+  test('a secret that outlived an uninstall is dropped', async () => {
+    await device.writeSecret('session', 'token');
+    currentPhone().settings.clear();
+    expect(await device.readSecret('session')).toBeNull();
+    expect(currentPhone().secrets.size).toBe(0);
   });
 
   test('adopting a file that is gone keeps the old one', async () => {

@@ -3,6 +3,7 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { Platform } from 'react-native';
 import { DeviceError } from './DeviceError';
 import { fromFileUri, toFileUri } from './fileUri';
+import { removeLeftovers } from './leftovers';
 import { pathSegments } from './pathSegments';
 import { storageError } from './storageError';
 
@@ -83,6 +84,7 @@ export async function openFolder(name) {
     async clear() {
       await removeIfPresent(root);
       await create();
+      await removeLeftovers();
     },
   };
 }

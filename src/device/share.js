@@ -1,13 +1,14 @@
 import * as FS from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import { fromFileUri, toFileUri } from './fileUri';
+import { sharedCopiesFolder } from './leftovers';
 import { safeFileName } from './safeFileName';
 import { storageError } from './storageError';
 
 // Android shares only from the cache, and both systems show the file's own
 // name. The copy outlives the call because the other app reads it later.
 async function copyToCache(folder, { path, fileName }, index) {
-  const outbox = `${FS.CachesDirectoryPath}/shared/${index}`;
+  const outbox = `${sharedCopiesFolder()}/${index}`;
   const copy = `${outbox}/${safeFileName(fileName)}`;
   try {
     if (await FS.exists(copy)) {

@@ -1,14 +1,15 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { resizeFile, writePickedFiles } from '../photoFiles';
+import { pickerFolder } from './fs';
 import { currentPhone, listen, world } from './state';
 
 const mayUseCamera = () =>
   currentPhone().cameraAsked && currentPhone().camera === 'granted';
 
 async function pick() {
-  const { cache, picks } = currentPhone();
-  const uris = await writePickedFiles(cache, picks.shift() ?? 1);
+  const { picks } = currentPhone();
+  const uris = await writePickedFiles(pickerFolder(), picks.shift() ?? 1);
   return uris.length === 0
     ? { didCancel: true }
     : { assets: uris.map(uri => ({ uri, type: 'image/jpeg' })) };

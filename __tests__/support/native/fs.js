@@ -6,6 +6,9 @@ import { currentPhone } from './state';
 const onIos = () => Platform.OS === 'ios';
 const failure = (code, message) => Object.assign(new Error(message), { code });
 
+export const pickerFolder = () =>
+  onIos() ? currentPhone().temporary : currentPhone().cache;
+
 function needSpace(path) {
   if (currentPhone().diskFull) {
     throw onIos()
@@ -56,6 +59,7 @@ const calls = {
     fs.renameSync(from, to);
   },
   unlink: path => fs.rmSync(path, { recursive: true }),
+  readdir: path => fs.readdirSync(path),
   stat: path => ({ size: fs.statSync(path).size }),
   hash: (path, algorithm) =>
     createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),
@@ -79,6 +83,9 @@ export const fakeFs = {
   },
   get CachesDirectoryPath() {
     return currentPhone().cache;
+  },
+  get TemporaryDirectoryPath() {
+    return pickerFolder();
   },
   ...Object.fromEntries(
     Object.entries(calls).map(([name, call]) => [name, promised(call)]),

@@ -15,14 +15,16 @@ export const world = (globalThis.fakePhones ??= {
 function createPhone() {
   // The space makes every test check that file addresses are escaped.
   const directory = mkdtempSync(join(tmpdir(), 'fake phone-'));
-  const [documents, cache, databases] = ['files', 'cache', 'databases'].map(
-    name => join(directory, name),
+  const folders = ['files', 'cache', 'tmp', 'databases'].map(name =>
+    join(directory, name),
   );
-  [documents, cache, databases].forEach(path => mkdirSync(path));
+  folders.forEach(path => mkdirSync(path));
+  const [documents, cache, temporary, databases] = folders;
   return {
     directory,
     documents,
     cache,
+    temporary,
     databases,
     connections: new Map(),
     secrets: new Map(),
