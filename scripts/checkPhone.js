@@ -1,7 +1,10 @@
 // Everything that can be checked of the phone builds without Xcode or Android's SDK.
 import assert from 'node:assert/strict';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { root, run, scratchFolder } from './run.js';
 
 const PLATFORMS = ['ios', 'android'];
@@ -125,8 +128,20 @@ const checks = {
   hermes: checkOnHermes,
 };
 
+// Codegen and the Hermes compiler use one core each, so checks run side by side.
+async function runApart(name) {
+  const child = fork(fileURLToPath(import.meta.url), [name]);
+  const [status] = await once(child, 'exit');
+  process.exitCode ||= status ?? 1;
+}
+
 const asked = process.argv.slice(2);
-for (const name of asked.length > 0 ? asked : Object.keys(checks)) {
+const names = asked.length > 0 ? asked : Object.keys(checks);
+for (const name of names) {
   assert.ok(checks[name], `Choose from: ${Object.keys(checks).join(', ')}.`);
-  console.log(`${name}: ${await checks[name]()}`);
+}
+if (names.length === 1) {
+  console.log(`${names[0]}: ${await checks[names[0]]()}`);
+} else {
+  await Promise.all(names.map(runApart));
 }

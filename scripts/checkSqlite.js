@@ -35,9 +35,11 @@ function logStatements(log) {
     process.execPath,
     [
       'node_modules/jest/bin/jest.js',
-      '--runInBand',
       '__tests__/db/',
       '__tests__/sync/',
+      '__tests__/formats/',
+      // These rerun the simulation many times, on phones broken on purpose.
+      '--testNamePattern=^(?!it is caught when)',
     ],
     { env: { ...process.env, SQL_LOG: log }, stdio: 'inherit' },
   );

@@ -4,7 +4,7 @@ import { searchCatalog } from '../../src/domain/catalog/index.js';
 import { parseDamage } from '../../src/domain/damage/index.js';
 import { renderPdf } from '../../src/domain/pdf/index.js';
 import { createShipmentIndex } from '../../src/domain/search/index.js';
-import { createMove } from '../sample/move.js';
+import { createMove } from '../../server/demo/sample/move.js';
 
 const CUSTOMERS = ['Maria Schmidt', 'Ben Nguyễn', 'Søren Weiß', "Ann O'Brien"];
 const CITIES = ['Austin, TX', 'Cañon City, CO', 'Spokane, WA'];
