@@ -1,7 +1,8 @@
 import { writeClaimFile } from '../../src/domain/documents/claimFile.js';
+import { lockingDocuments } from '../../src/domain/documents/index.js';
 import { photoKey, refusal } from '../../src/domain/merge/index.js';
 import { createReader } from '../storage/records.js';
-import { loadDirectory, loadJob } from './jobs.js';
+import { loadDirectory, loadJob, loadSnapshots } from './jobs.js';
 import { renderReprint } from './reprints.js';
 
 export const findShipment = async ({ db }, orgId, numberOrId) => {
@@ -42,6 +43,7 @@ export const exportClaimFile = async (backend, shipment, write) => {
   );
   return writeClaimFile(job, {
     write,
+    snapshots: await loadSnapshots(backend, lockingDocuments(job)),
     now: new Date(backend.now()).toISOString(),
     readPdf: document => readPdf(backend, document),
     readPhoto: ({ remoteKey, hash }) =>

@@ -1,6 +1,7 @@
 import {
   expectationOf,
   inCreationOrder,
+  standingCheck,
   withMarks,
 } from '../custody/checklist.js';
 
@@ -16,7 +17,7 @@ export const lineOf = (job, handOff, itemId) => {
     expectation &&
     withMarks(
       expectation,
-      ofPiece('checks', 'itemId')[0],
+      standingCheck(job, handOff.id, itemId),
       inCreationOrder(ofPiece('damages', 'itemId')),
       ofPiece('extras', 'matchedItemId').length > 0,
     )

@@ -1,8 +1,5 @@
-import {
-  checklistOf,
-  countLines,
-  inCreationOrder,
-} from '../custody/checklist.js';
+import { checklistOf, countLines } from '../custody/checklist.js';
+import { extrasOf } from '../custody/extras.js';
 import { isOutstanding, lineOf } from './line.js';
 
 const LISTING_TYPES = ['items', 'handOffs', 'tagVoids'];
@@ -70,9 +67,7 @@ export const followChecklist = (job, handOff) => {
       }
     }
     if (areExtrasStale) {
-      extras = inCreationOrder(
-        job.contents.where('extras', 'handOffId', handOff.id),
-      );
+      extras = extrasOf(job, handOff);
     }
     summary = { ...summary, counts, extras };
   };

@@ -1,3 +1,7 @@
+const byCreation = (a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);
+
+export const inCreationOrder = records => [...records].sort(byCreation);
+
 const byTime = (a, b) =>
   Date.parse(a.completedAt) - Date.parse(b.completedAt) ||
   (a.id < b.id ? -1 : 1);
@@ -7,20 +11,31 @@ const byTime = (a, b) =>
 export const signedHandOffs = handOffs => {
   const signed = handOffs.filter(handOff => handOff.state === 'signed');
   const byId = new Map(signed.map(handOff => [handOff.id, handOff]));
-  const depthOf = handOff => {
-    let depth = 0;
-    for (let at = handOff; at && depth <= byId.size; depth += 1) {
+  const depths = new Map();
+  for (const handOff of signed) {
+    const unmeasured = new Set();
+    let at = handOff;
+    while (at && !depths.has(at) && !unmeasured.has(at)) {
+      unmeasured.add(at);
       at = byId.get(at.previousId);
     }
-    return depth;
-  };
+    let depth = (depths.get(at) ?? 0) + unmeasured.size;
+    unmeasured.forEach(later => depths.set(later, depth--));
+  }
   // A found-later receipt belongs before the next change of custody.
   return signed.sort(
     (a, b) =>
-      depthOf(a) - depthOf(b) ||
+      depths.get(a) - depths.get(b) ||
       Number(!a.followUp) - Number(!b.followUp) ||
       byTime(a, b),
   );
+};
+
+// The signed hand-offs that come before this one.
+export const signedBefore = ({ contents }, handOff) => {
+  const history = signedHandOffs(contents.all('handOffs'));
+  const position = history.findIndex(({ id }) => id === handOff.id);
+  return position < 0 ? history : history.slice(0, position);
 };
 
 export const custodyChain = handOffs =>

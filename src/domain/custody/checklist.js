@@ -1,6 +1,9 @@
 import { counted } from '../plural.js';
 import { sortByTag } from '../tags/tally.js';
-import { latestChecks, signedHandOffs } from './chain.js';
+import { inCreationOrder, latestChecks, signedBefore } from './chain.js';
+import { extrasOf } from './extras.js';
+
+export { inCreationOrder };
 
 const shortageOf = (item, latest) =>
   latest?.check.result === 'missing'
@@ -8,11 +11,7 @@ const shortageOf = (item, latest) =>
     : Math.min(latest?.check.shortBy ?? 0, item.quantity);
 
 const buildExpectations = (job, handOff) => {
-  const history = signedHandOffs(job.contents.all('handOffs'));
-  const position = history.findIndex(({ id }) => id === handOff.id);
-  const latest = latestChecks(
-    position < 0 ? history : history.slice(0, position),
-  );
+  const latest = latestChecks(signedBefore(job, handOff));
   // Deleting a line does not excuse the holder from producing the piece.
   const items = job.contents
     .everything('items')
@@ -137,22 +136,38 @@ export const reconcile = counts => {
   return `${counts.listed} listed = ${terms.filter(Boolean).join(' + ')}`;
 };
 
-const byCreation = (a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);
+// A bulk mark has a record of its own. It therefore never overwrites what
+// another phone said of that very piece, whichever of them syncs last.
+export const checksOf = ({ contents }, handOffId, itemId) =>
+  contents
+    .where('checks', 'itemId', itemId)
+    .filter(check => check.handOffId === handOffId);
 
-export const inCreationOrder = records => [...records].sort(byCreation);
+const outranks = (check, other) =>
+  !other || (other.method === 'bulk' && check.method !== 'bulk');
+
+export const standingCheck = (job, handOffId, itemId) =>
+  checksOf(job, handOffId, itemId).reduce(
+    (best, check) => (outranks(check, best) ? check : best),
+    undefined,
+  );
 
 export const checklistOf = (job, handOff) => {
   const ofHandOff = type => job.contents.where(type, 'handOffId', handOff.id);
   const checks = new Map();
-  ofHandOff('checks').forEach(check => checks.set(check.itemId, check));
+  for (const check of ofHandOff('checks')) {
+    if (outranks(check, checks.get(check.itemId))) {
+      checks.set(check.itemId, check);
+    }
+  }
   const findings = new Map();
   for (const damage of inCreationOrder(ofHandOff('damages'))) {
-    findings.set(damage.itemId, [
-      ...(findings.get(damage.itemId) ?? []),
-      damage,
-    ]);
+    if (!findings.has(damage.itemId)) {
+      findings.set(damage.itemId, []);
+    }
+    findings.get(damage.itemId).push(damage);
   }
-  const extras = inCreationOrder(ofHandOff('extras'));
+  const extras = extrasOf(job, handOff);
   const matched = new Set(extras.map(extra => extra.matchedItemId));
   const lines = expectationsOf(job, handOff).lines.map(line => {
     const { id } = line.item;

@@ -1,12 +1,19 @@
 import { newId } from '../ids.js';
 import { RuleError } from '../RuleError.js';
-import { checklistOf, expectationOf, usualShortage } from './checklist.js';
+import {
+  checklistOf,
+  checksOf,
+  expectationOf,
+  standingCheck,
+  usualShortage,
+} from './checklist.js';
 import { checkIdOf } from './derivedId.js';
-import { requireOpen } from './handOffs.js';
+import { extraEdit, extrasOf } from './extras.js';
+import { currentHandOff, requireOpen } from './handOffs.js';
 
 const checkEdit = (handOff, itemId, fields) => ({
   type: 'checks',
-  id: checkIdOf(handOff.id, itemId),
+  id: checkIdOf(handOff.id, itemId, fields.method),
   fields: {
     shipmentId: handOff.shipmentId,
     handOffId: handOff.id,
@@ -22,11 +29,6 @@ const requireLine = (job, handOff, itemId) => {
     throw new RuleError('not_listed', 'This piece is not on the checklist');
   }
   return line;
-};
-
-const liveCheck = (job, handOffId, itemId) => {
-  const check = job.contents.get('checks', checkIdOf(handOffId, itemId));
-  return check?.deleted ? undefined : check;
 };
 
 // `shortBy` counts from the line's full quantity. Left out, it stays as it is,
@@ -50,7 +52,14 @@ export const checkItem = (
       checkEdit(handOff, itemId, { result: 'missing', method, shortBy: 0 }),
     ];
   }
-  const old = liveCheck(job, handOffId, itemId);
+  if (!line.expected && shortBy > line.shortBefore) {
+    throw new RuleError(
+      'invalid',
+      `This receipt covers only the ${line.shortBefore} that went short`,
+      'shortBy',
+    );
+  }
+  const old = standingCheck(job, handOffId, itemId);
   const usual =
     old && old.result !== 'missing' ? old.shortBy : usualShortage(line);
   return [
@@ -60,10 +69,11 @@ export const checkItem = (
 
 export const uncheckItem = (job, { handOffId, itemId }) => {
   requireOpen(job, handOffId);
-  const check = liveCheck(job, handOffId, itemId);
-  return check
-    ? [{ type: 'checks', id: check.id, fields: { deleted: true } }]
-    : [];
+  return checksOf(job, handOffId, itemId).map(({ id }) => ({
+    type: 'checks',
+    id,
+    fields: { deleted: true },
+  }));
 };
 
 // With `room`, only that room's outstanding pieces.
@@ -92,7 +102,7 @@ export const saveFinding = (
   if (conditionCodes.length === 0 && note.trim() === '') {
     throw new RuleError('invalid', 'Say what the damage is', 'conditionCodes');
   }
-  const old = liveCheck(job, handOffId, itemId);
+  const old = standingCheck(job, handOffId, itemId);
   return [
     {
       type: 'damages',
@@ -122,7 +132,7 @@ export const removeFinding = (job, damageId) => {
   const isLast = !job.contents
     .where('damages', 'itemId', itemId)
     .some(other => other.handOffId === handOffId && other.id !== damageId);
-  const check = liveCheck(job, handOffId, itemId);
+  const check = standingCheck(job, handOffId, itemId);
   return [
     { type: 'damages', id: damageId, fields: { deleted: true } },
     ...(isLast && check?.result === 'damaged'
@@ -131,23 +141,28 @@ export const removeFinding = (job, damageId) => {
   ];
 };
 
-export const addExtra = (job, { handOffId, description }) => {
-  const { shipmentId } = requireOpen(job, handOffId);
-  return [
-    {
-      type: 'extras',
-      id: newId(),
-      fields: { shipmentId, handOffId, description },
-    },
-  ];
+export const addExtra = (job, { handOffId, description }) => [
+  extraEdit(requireOpen(job, handOffId), { description }),
+];
+
+// An extra that an earlier hand-off logged may have no record of its own yet.
+const requireExtra = (job, extraId) => {
+  const record = job.contents.get('extras', extraId);
+  const handOff = requireOpen(
+    job,
+    record?.handOffId ?? currentHandOff(job)?.id,
+  );
+  const extra =
+    record ?? extrasOf(job, handOff).find(({ id }) => id === extraId);
+  if (!extra) {
+    throw new RuleError('not_listed', 'This piece is not on the checklist');
+  }
+  return { handOff, extra };
 };
 
-const handOffOfExtra = (job, extraId) =>
-  requireOpen(job, job.contents.get('extras', extraId)?.handOffId);
-
 export const removeExtra = (job, extraId) => {
-  handOffOfExtra(job, extraId);
-  return [{ type: 'extras', id: extraId, fields: { deleted: true } }];
+  const { handOff, extra } = requireExtra(job, extraId);
+  return [extraEdit(handOff, extra, { deleted: true })];
 };
 
 // The lines that an untagged piece could be: those not seen yet.
@@ -156,12 +171,13 @@ export const matchCandidates = ({ lines }) =>
 
 // `itemId: null` undoes the match.
 export const matchExtra = (job, { extraId, itemId }) => {
-  const checklist = checklistOf(job, handOffOfExtra(job, extraId));
+  const { handOff, extra } = requireExtra(job, extraId);
+  const checklist = checklistOf(job, handOff);
   const isCandidate = matchCandidates(checklist).some(
     line => line.item.id === itemId,
   );
   if (itemId !== null && !isCandidate) {
     throw new RuleError('not_missing', 'That piece is not missing');
   }
-  return [{ type: 'extras', id: extraId, fields: { matchedItemId: itemId } }];
+  return [extraEdit(handOff, extra, { matchedItemId: itemId })];
 };

@@ -1,6 +1,5 @@
 import { sortByTag } from '../tags/tally.js';
-import { signedHandOffs } from './chain.js';
-import { inCreationOrder } from './checklist.js';
+import { inCreationOrder, signedHandOffs } from './chain.js';
 import { checkIdOf } from './derivedId.js';
 import { handOffName } from './handOffs.js';
 import { crewName, giverOf, partyName, receiverOf } from './parties.js';
@@ -36,7 +35,8 @@ const handOffSteps = (job, itemId, chain) => {
     if (!check) {
       continue;
     }
-    const marked = job.contents.get('checks', checkIdOf(handOff.id, itemId));
+    const markId = checkIdOf(handOff.id, itemId, check.method);
+    const marked = job.contents.get('checks', markId);
     steps.push({
       kind: 'handOff',
       title,
@@ -59,6 +59,24 @@ const handOffSteps = (job, itemId, chain) => {
   return steps;
 };
 
+const deletedByItem = new WeakMap();
+
+// The record set indexes only what is live.
+const deletedDamagesOf = ({ contents }, itemId) => {
+  const version = contents.version('damages');
+  if (deletedByItem.get(contents)?.version !== version) {
+    const index = new Map();
+    for (const damage of contents.everything('damages')) {
+      if (damage.deleted && !damage.handOffId) {
+        index.set(damage.itemId, index.get(damage.itemId) ?? []);
+        index.get(damage.itemId).push(damage);
+      }
+    }
+    deletedByItem.set(contents, { version, index });
+  }
+  return deletedByItem.get(contents).index.get(itemId) ?? [];
+};
+
 // An item's life in order. Each step's `damages` first appeared in the custody
 // that its `custody` names. Pass `chain` when asking about many items.
 export const itemTimeline = (job, itemId, chain = chainOfCustody(job)) => {
@@ -75,26 +93,61 @@ export const itemTimeline = (job, itemId, chain = chainOfCustody(job)) => {
   const signedIds = new Set(
     signed.flatMap(step => step.damages.map(damage => damage.id)),
   );
-  const damages = inCreationOrder(
-    job.contents.where('damages', 'itemId', itemId),
-  ).filter(damage => !signedIds.has(damage.id));
   const listedUntil = item.createdAt > lockedAt ? item.createdAt : lockedAt;
+  // What was deleted before signing was a slip; what was deleted later is evidence.
+  const damages = inCreationOrder([
+    ...job.contents.where('damages', 'itemId', itemId),
+    ...deletedDamagesOf(job, itemId).filter(
+      damage => damage.updatedAt > listedUntil,
+    ),
+  ]).filter(damage => !signedIds.has(damage.id));
   const isLate = damage =>
     Boolean(damage.handOffId) || damage.createdAt > listedUntil;
 
   const steps = [...signed];
-  for (const damage of damages.filter(isLate)) {
-    const later = steps.findIndex(step => step.at > damage.createdAt);
+  const note = (title, at, userId, details) => {
+    const later = steps.findIndex(step => step.at > at);
     steps.splice(later < 0 ? steps.length : later, 0, {
       kind: 'noted',
-      title: damage.handOffId
-        ? 'Noted at a hand-off, not signed'
-        : 'Added after signing',
-      at: damage.createdAt,
-      by: crewName(job, damage.createdBy),
-      custody: custodyAt(damage.createdAt),
-      damages: [damage],
+      title,
+      at,
+      by: crewName(job, userId),
+      ...details,
     });
+  };
+  // A receipt cannot change, but the word of a phone that synced too late shows.
+  for (const step of signed.filter(({ method }) => method === 'bulk')) {
+    const own = job.contents.get('checks', checkIdOf(step.handOffId, itemId));
+    if (
+      own &&
+      !own.deleted &&
+      (own.result === 'missing' || own.shortBy > step.shortBy)
+    ) {
+      const word =
+        own.result === 'missing' ? 'missing' : `${own.shortBy} short`;
+      const title = `Marked ${word} on another phone, not on the receipt`;
+      note(title, own.updatedAt, own.updatedBy, { damages: [] });
+    }
+  }
+  for (const damage of damages) {
+    const { id, handOffId, createdAt, updatedAt } = damage;
+    const custody = custodyAt(isLate(damage) ? createdAt : item.createdAt);
+    if (isLate(damage)) {
+      const title = handOffId
+        ? 'Noted at a hand-off, not signed'
+        : 'Added after signing';
+      note(title, createdAt, damage.createdBy, { custody, damages: [damage] });
+    }
+    if (!handOffId && updatedAt > listedUntil && updatedAt > createdAt) {
+      const title = damage.deleted
+        ? 'Damage removed after signing'
+        : 'Damage reworded after signing';
+      // Under another id, as the damage and its photos are in an earlier step.
+      note(title, updatedAt, damage.updatedBy, {
+        custody,
+        damages: [{ ...damage, id: `${id}/changed` }],
+      });
+    }
   }
   return [
     {

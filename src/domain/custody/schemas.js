@@ -25,7 +25,8 @@ export const handOffFields = {
   state: v.optional(v.picklist(['open', 'cancelled']), 'open'),
 };
 
-// One record per hand-off and item, so that two phones' checks merge.
+// One record per hand-off and item, so that two phones' checks merge, and a
+// second for a bulk mark.
 export const checkFields = {
   shipmentId: id,
   handOffId: id,

@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 import { createPace } from '../pace.js';
 import { sortByTag } from '../tags/tally.js';
-import { inSigningOrder } from './exceptions.js';
+import { changesByItem, hasSnapshots, inSigningOrder } from './exceptions.js';
 import { documentFileName, namePart } from './fileNames.js';
 import { itemHistoryCsv } from './itemHistory.js';
 import { createZip } from './zip.js';
@@ -43,7 +43,7 @@ const evidenceOf = ({ contents }, documents) => {
   };
 };
 
-const readMe = ({ shipment }, { now, hashes, absent }) =>
+const readMe = ({ shipment }, { now, hashes, absent, isCompared }) =>
   [
     `Claim file for shipment ${shipment.number}, ${shipment.customerName}`,
     ...(shipment.source === 'training' ? ['TRAINING. Not a real move.'] : []),
@@ -53,6 +53,11 @@ const readMe = ({ shipment }, { now, hashes, absent }) =>
     'photos/           Full-size photos, named by tag.',
     'item-history.csv  Each item as it reads today, with every check and damage.',
     '                  Where it differs from a PDF, the PDF is what was signed.',
+    ...(isCompared
+      ? []
+      : [
+          '                  The signed records were not at hand, so it lacks their earlier wording.',
+        ]),
     ...(absent.length > 0
       ? ['', 'Not available when this file was made:', ...absent]
       : []),
@@ -65,7 +70,7 @@ const readMe = ({ shipment }, { now, hashes, absent }) =>
 // Streams a shipment's PDFs, photos and item history to `write` as one zip.
 export const writeClaimFile = async (
   job,
-  { readPdf, readPhoto, write, now, onProgress = () => {} },
+  { readPdf, readPhoto, write, now, snapshots = {}, onProgress = () => {} },
 ) => {
   const pace = createPace();
   const zip = createZip({ write, pace, now });
@@ -104,12 +109,14 @@ export const writeClaimFile = async (
   }
 
   const filesOf = ownerId => filesByOwner.get(ownerId)?.join(' ') ?? '';
-  const history = await itemHistoryCsv(job, items, { filesOf, pace });
+  const isCompared = hasSnapshots(job, snapshots);
+  const changes = isCompared ? changesByItem(job, snapshots) : new Map();
+  const history = await itemHistoryCsv(job, items, { filesOf, changes, pace });
   await zip.add('item-history.csv', strToU8(history), 1);
   const hashes = photos.map(({ photo, name }) => `${photo.hash}  ${name}`);
   await zip.add(
     'README.txt',
-    strToU8(readMe(job, { ...written, now, hashes })),
+    strToU8(readMe(job, { ...written, now, hashes, isCompared })),
     1,
   );
   await zip.end();

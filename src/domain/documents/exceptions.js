@@ -70,12 +70,13 @@ const printedFields = [
   ['formerTags', 'Former tags', plain],
 ];
 
-const pairsById = (before = [], after = []) =>
-  [...new Set([...before, ...after].map(({ id }) => id))].map(id => [
-    id,
-    before.find(entry => entry.id === id),
-    after.find(entry => entry.id === id),
-  ]);
+const byId = (entries = []) => new Map(entries.map(entry => [entry.id, entry]));
+
+const pairsById = (before, after) => {
+  const [was, is] = [byId(before), byId(after)];
+  const ids = new Set([...was.keys(), ...is.keys()]);
+  return Array.from(ids, id => [id, was.get(id), is.get(id)]);
+};
 
 const photosIn = line => [
   ...(line.photos ?? []),
@@ -87,7 +88,9 @@ const photoText = photo => (photo ? `Photo ${photo.hash.slice(0, 12)}` : '');
 const lineText = line =>
   [
     `${line.quantity ? `${line.quantity} × ` : ''}${line.name}`,
+    line.part && `Part ${line.part}`,
     line.room,
+    line.ownerPacked && 'Packed by owner',
     line.highValue && 'High value',
     line.contents,
     line.makeModel,
@@ -178,4 +181,22 @@ export const exceptionRecords = (job, snapshots) => {
       line: after ?? null,
     };
   });
+};
+
+// Every change since the first signature, signed for or not, by item id.
+export const changesByItem = (job, snapshots) => {
+  const signed = lockingDocuments(job).flatMap(
+    ({ contentHash }) => snapshots[contentHash].exceptions?.changes ?? [],
+  );
+  const byItem = new Map();
+  const add = (changes, isSigned) =>
+    changes.forEach(({ itemId, differences }) =>
+      byItem.set(itemId, [
+        ...(byItem.get(itemId) ?? []),
+        ...differences.map(difference => ({ ...difference, isSigned })),
+      ]),
+    );
+  add(signed, true);
+  add(exceptionRecords(job, snapshots), false);
+  return byItem;
 };

@@ -23,6 +23,8 @@ const columns = {
   note: 'Damage note',
   custody: 'In the custody of',
   photos: 'Photos',
+  before: 'As signed',
+  after: 'Changed to',
 };
 
 const rowsOfStep = (step, ownPhotos, filesOf) => {
@@ -45,9 +47,22 @@ const rowsOfStep = (step, ownPhotos, filesOf) => {
     : rows;
 };
 
-// One row for each step of each item's timeline, and for each further damage.
+const rowOfChange = ({ label, isSigned, before, after, by, at }) => ({
+  title: `Changed after signing${isSigned ? '' : ', not signed for'}: ${label.toLowerCase()}`,
+  before,
+  after,
+  by,
+  at,
+});
+
+// One row for each step of each item's timeline, for each further damage, and
+// for each of its `changes`.
 // `filesOf(ownerId)` names the photos of an item or a damage.
-export const itemHistoryCsv = async (job, items, { filesOf, pace }) => {
+export const itemHistoryCsv = async (
+  job,
+  items,
+  { filesOf, changes, pace },
+) => {
   const chain = chainOfCustody(job);
   const names = Object.keys(columns);
   let csv = BYTE_ORDER_MARK + csvRows([Object.values(columns)]);
@@ -56,6 +71,7 @@ export const itemHistoryCsv = async (job, items, { filesOf, pace }) => {
     const rows = itemTimeline(job, item.id, chain).flatMap(step =>
       rowsOfStep(step, step.kind === 'listed' ? filesOf(item.id) : '', filesOf),
     );
+    rows.push(...(changes.get(item.id) ?? []).map(rowOfChange));
     if (item.deleted) {
       const by = crewName(job, item.updatedBy);
       rows.push({ title: 'Deleted after signing', at: item.updatedAt, by });

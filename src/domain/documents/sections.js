@@ -4,6 +4,7 @@ import {
   isNewlyShort,
   reconcile,
 } from '../custody/checklist.js';
+import { withheldExtrasOf } from '../custody/extras.js';
 import { checkOffGrid, standingVoids } from '../custody/grid.js';
 import {
   chainOfCustody,
@@ -12,9 +13,10 @@ import {
 } from '../custody/history.js';
 import { giverOf, partyName } from '../custody/parties.js';
 import { conditions, locations } from '../damage/codes.js';
+import { runLabel } from '../tags/gaps.js';
 import { labelOf, rollsOfJob, sortByTag, tallyRoll } from '../tags/tally.js';
 import { damageOf, lineOf, withoutBlanks } from './lines.js';
-import { damageText, rollName } from './wording.js';
+import { damageText, methodNames, rollName } from './wording.js';
 
 // The parts of a snapshot. Each holds what it prints, already in words.
 
@@ -30,22 +32,6 @@ export const legendSection = () => ({
   ],
 });
 
-// "B3–B7, B9"
-export const tagRanges = (roll, numbers) => {
-  const runs = [];
-  for (const no of numbers) {
-    const run = runs[runs.length - 1];
-    if (run?.[1] === no - 1) {
-      run[1] = no;
-    } else {
-      runs.push([no, no]);
-    }
-  }
-  return runs.map(run =>
-    [...new Set(run)].map(no => labelOf(roll, no)).join('–'),
-  );
-};
-
 export const inventorySection = job => ({
   lines: sortByTag([...job.contents.all('items'), ...standingVoids(job)]).map(
     record =>
@@ -56,13 +42,13 @@ export const inventorySection = job => ({
   rolls: rollsOfJob(job)
     .map(roll => tallyRoll(job, roll))
     .filter(({ used, voided }) => used + voided > 0)
-    .map(({ roll, firstNo, lastNo, used, voided, unaccounted }) => ({
+    .map(({ roll, firstNo, lastNo, used, voided, gaps }) => ({
       name: rollName(roll),
       first: labelOf(roll, firstNo),
       last: labelOf(roll, lastNo),
       used,
       voided,
-      unaccounted: tagRanges(roll, unaccounted).join(', '),
+      unaccounted: gaps.map(gap => runLabel(roll, gap)).join(', '),
     })),
 });
 
@@ -100,9 +86,12 @@ const notesOn = (job, line) => {
     return [['earlier', `${text} since an earlier hand-off`]];
   }
   const isOldShortage = line.shortBy > 0 && !isNewlyShort(line);
+  // The giver answers only for what they received.
+  const besides =
+    line.shortBefore > 0 ? ` (${line.shortBefore} already short before)` : '';
   return [
-    isMissing(line) && ['missing', 'Missing'],
-    isNewlyShort(line) && ['short', shortage(line.shortBy)],
+    isMissing(line) && ['missing', `Missing${besides}`],
+    isNewlyShort(line) && ['short', shortage(line.shortBy) + besides],
     isFound(line) && ['found', 'Found after an earlier shortage'],
     isOldShortage && [
       'earlier',
@@ -119,15 +108,22 @@ const notesOn = (job, line) => {
   ].filter(Boolean);
 };
 
-const extrasOf = (job, { extras }) =>
-  extras.map(({ id, description, matchedItemId }) =>
-    withoutBlanks({
-      id,
-      description,
+const extraText = ({ description, carriedFrom, deleted }) =>
+  carriedFrom
+    ? `${deleted ? 'Not handed over: ' : ''}${description} (first logged at the ${carriedFrom})`
+    : description;
+
+const extrasSection = (job, handOff, { extras }) =>
+  [...extras, ...withheldExtrasOf(job, handOff)].map(extra => {
+    const matchedItemId = !extra.deleted && extra.matchedItemId;
+    return withoutBlanks({
+      id: extra.id,
+      description: extraText(extra),
       matchedItemId,
       tag: job.contents.get('items', matchedItemId)?.tagLabel,
-    }),
-  );
+      withheld: extra.deleted,
+    });
+  });
 
 export const handOffSection = (job, handOff, checklist) => {
   const counts = countLines(checklist.lines);
@@ -159,7 +155,7 @@ export const handOffSection = (job, handOff, checklist) => {
         text,
       })),
     ),
-    extras: extrasOf(job, checklist),
+    extras: extrasSection(job, handOff, checklist),
   };
 };
 
@@ -180,14 +176,18 @@ export const findingsSection = (job, handOff, checklist, signed) => {
     const origin = signed.get(item.id) ?? lineOf(job, item);
     const timeline = itemTimeline(job, item.id, chain);
     const handOffs = timeline.filter(step => step.kind === 'handOff');
-    const { title, by, at } = lastSighting(timeline);
+    const { title, by, at, method } = lastSighting(timeline);
     return withoutBlanks({
       itemId: item.id,
       tag: item.tagLabel,
       name: item.name,
       room: item.room,
       custody: line.wasMissing ? handOffs[handOffs.length - 1].custody : giver,
-      lastSeen: finding && { title, by, at },
+      lastSeen: finding && {
+        title: method ? `${title}, ${methodNames[method]}` : title,
+        by,
+        at,
+      },
       origin: origin.damages,
       photos: origin.photos,
       earlier: handOffs.flatMap(step =>
@@ -209,6 +209,8 @@ export const findingsSection = (job, handOff, checklist, signed) => {
     damaged: checklist.lines
       .filter(line => line.result === 'damaged')
       .map(line => entryOf(line)),
-    extras: extrasOf(job, checklist).filter(extra => !extra.matchedItemId),
+    extras: extrasSection(job, handOff, checklist).filter(
+      extra => !extra.matchedItemId,
+    ),
   };
 };

@@ -47,7 +47,7 @@ const inventory = shape({
 
 const extras = rows(
   { id, description: text },
-  { matchedItemId: id, tag: text },
+  { matchedItemId: id, tag: text, withheld: mark },
 );
 
 const cell = v.variant('mark', [

@@ -1,12 +1,12 @@
 import { crewName } from '../custody/parties.js';
 import { counted } from '../plural.js';
+import { runLabel } from '../tags/gaps.js';
 import {
   duplicateTags,
   rollsOfJob,
   sortByTag,
   tallyRoll,
 } from '../tags/tally.js';
-import { tagRanges } from './sections.js';
 import { rollName, someTags } from './wording.js';
 
 // A warning is `{ code, blocks, message, itemIds }`.
@@ -39,13 +39,13 @@ const aboutItems = (code, items, noun, lack) =>
   );
 
 const rollWarnings = (job, roll, user) => {
-  const { used, unaccounted } = tallyRoll(job, roll);
+  const { used, gaps, unaccountedCount } = tallyRoll(job, roll);
   const isAnothers = roll.holderUserId && roll.holderUserId !== user.id;
   return [
-    unaccounted.length > 0 &&
+    gaps.length > 0 &&
       warning(
         'unaccounted_tags',
-        `${counted(unaccounted.length, 'tag')} neither used nor void: ${someTags(tagRanges(roll, unaccounted))}`,
+        `${counted(unaccountedCount, 'tag')} neither used nor void: ${someTags(gaps.map(gap => runLabel(roll, gap)))}`,
       ),
     isAnothers &&
       warning(

@@ -51,6 +51,17 @@ export const refusalText = ({ name, reason }) =>
     ? `${name} was absent and did not sign.`
     : `${name} refused to sign.`;
 
+// ["2 extra pieces", "1 extra piece not handed over"], of those with no match.
+export const extrasSummary = extras => {
+  const unmatched = extras.filter(extra => !extra.matchedItemId);
+  const withheld = unmatched.filter(extra => extra.withheld).length;
+  const here = unmatched.length - withheld;
+  return [
+    here > 0 && counted(here, 'extra piece'),
+    withheld > 0 && `${counted(withheld, 'extra piece')} not handed over`,
+  ].filter(Boolean);
+};
+
 const TAGS_NAMED = 8;
 
 export const someTags = tags =>

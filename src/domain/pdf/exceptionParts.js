@@ -1,5 +1,4 @@
-import { refusalText } from '../documents/wording.js';
-import { counted } from '../plural.js';
+import { extrasSummary, refusalText } from '../documents/wording.js';
 import { damageParts, photoParts } from './commonParts.js';
 import { extraPieces } from './handOffParts.js';
 import {
@@ -125,7 +124,7 @@ export const exceptionLists = async (flow, paper) => {
     const summary = [
       missing.length > 0 && `${missing.length} missing or short`,
       damaged.length > 0 && `${damaged.length} newly damaged`,
-      extras.length > 0 && counted(extras.length, 'extra piece'),
+      ...extrasSummary(extras),
       changes.length > 0 && `${changes.length} changed after signing`,
     ];
     flow.paragraphs([

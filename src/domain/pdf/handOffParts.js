@@ -1,5 +1,9 @@
-import { methodNames, methodSummary, roleNames } from '../documents/wording.js';
-import { counted } from '../plural.js';
+import {
+  extrasSummary,
+  methodNames,
+  methodSummary,
+  roleNames,
+} from '../documents/wording.js';
 import { field, inGroupsOf, listOrNone } from './commonParts.js';
 import {
   body,
@@ -112,13 +116,12 @@ export const extraPieces = (flow, extras) =>
 
 export const checkOff = async (flow, { snapshot, pace }) => {
   const { counts, reconciliation, sheets, noted, extras } = snapshot.handOff;
-  const unmatched = extras.filter(extra => !extra.matchedItemId).length;
   const besides = [
     counts.damaged > 0 && `${counts.damaged} of those received newly damaged`,
     counts.listed > 0 &&
       counts.found > 0 &&
       `${counts.found} found after an earlier shortage`,
-    unmatched > 0 && counted(unmatched, 'extra piece'),
+    ...extrasSummary(extras),
   ].filter(Boolean);
   const methods = methodSummary(sheets);
   flow.paragraphs([

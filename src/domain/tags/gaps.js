@@ -1,6 +1,8 @@
 import { RuleError } from '../RuleError.js';
-import { labelOf } from './labels.js';
+import { runLength } from './labels.js';
 import { tagOf } from './rolls.js';
+
+export { runLabel, runLength } from './labels.js';
 
 const MOST_VOIDED_AT_ONCE = 500;
 
@@ -17,13 +19,6 @@ export const runsOf = numbers => {
   }
   return runs;
 };
-
-export const runLabel = (roll, { firstNo, lastNo }) =>
-  firstNo === lastNo
-    ? labelOf(roll, firstNo)
-    : `${labelOf(roll, firstNo)}–${labelOf(roll, lastNo)}`;
-
-export const runLength = ({ firstNo, lastNo }) => lastNo - firstNo + 1;
 
 export const tagsOfRun = (roll, run) => {
   if (runLength(run) > MOST_VOIDED_AT_ONCE) {

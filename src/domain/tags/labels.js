@@ -31,3 +31,10 @@ export const sortByTag = records =>
         compareText(a.record.id, b.record.id),
     )
     .map(({ record }) => record);
+
+export const runLabel = (roll, { firstNo, lastNo }) =>
+  firstNo === lastNo
+    ? labelOf(roll, firstNo)
+    : `${labelOf(roll, firstNo)}–${labelOf(roll, lastNo)}`;
+
+export const runLength = ({ firstNo, lastNo }) => lastNo - firstNo + 1;

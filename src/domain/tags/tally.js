@@ -1,4 +1,4 @@
-import { sortByTag } from './labels.js';
+import { runLength, sortByTag } from './labels.js';
 
 export { labelOf, sortByTag } from './labels.js';
 
@@ -28,19 +28,24 @@ export const tallyRoll = ({ contents }, roll) => {
   const used = numbersOf('items');
   const voided = Array.from(numbersOf('tagVoids')).filter(no => !used.has(no));
   const taken = [...used, ...voided].sort((a, b) => a - b);
-  const unaccounted = [];
-  for (let at = 1; at < taken.length; at += 1) {
-    for (let no = taken[at - 1] + 1; no < taken[at]; no += 1) {
-      unaccounted.push(no);
-    }
-  }
+  const gaps = taken
+    .slice(1)
+    .map((no, at) => ({ firstNo: taken[at] + 1, lastNo: no - 1 }))
+    .filter(gap => runLength(gap) > 0);
   return {
     roll,
     firstNo: taken[0] ?? null,
     lastNo: taken[taken.length - 1] ?? null,
     used: used.size,
     voided: voided.length,
-    unaccounted,
+    gaps,
+    unaccountedCount: gaps.reduce((sum, gap) => sum + runLength(gap), 0),
+    // Every number of every gap: one mistyped tag can make this a million long.
+    get unaccounted() {
+      return gaps.flatMap(gap =>
+        Array.from({ length: runLength(gap) }, (_, at) => gap.firstNo + at),
+      );
+    },
   };
 };
 

@@ -1,6 +1,7 @@
 import { photoPath } from '../../db/paths.js';
 import { writeClaimFile } from '../../domain/documents/claimFile.js';
 import { openPdf } from './pdfs.js';
+import { loadSnapshots } from './snapshots.js';
 
 // One path for all shipments, so that these large files never pile up.
 const PATH = 'claim-file.zip';
@@ -13,6 +14,7 @@ export const makeClaimFile = async (workspace, shipmentId, onProgress) => {
   await folder.remove(PATH);
   const contents = await writeClaimFile(job, {
     now: workspace.now(),
+    snapshots: await loadSnapshots(workspace, job),
     onProgress,
     write: bytes => folder.appendBytes(PATH, bytes),
     readPdf: async document => {
