@@ -203,3 +203,28 @@ describe('rendering', () => {
     ).rejects.toThrow('lacks a signature');
   });
 });
+
+test('a row that runs over pages names its tag on each', async () => {
+  const move = createMove();
+  move.addItem('B7', { notes: 'overleaf\n'.repeat(200) });
+  const [inventory] = move.sign({ purpose: 'inventory' });
+  const texts = (await pagesOf(inventory))
+    .map(textOf)
+    .filter(text => text.includes('overleaf'));
+  expect(texts.length).toBeGreaterThan(2);
+  texts.forEach(text => expect(text).toContain('B7'));
+});
+
+test('no empty box is ruled beside the last photo', async () => {
+  const rulesWith = async count => {
+    const move = createMove();
+    move.addItem('B1');
+    Array.from({ length: count }, () => move.addPhoto('B1'));
+    const [inventory] = move.sign({ purpose: 'inventory' });
+    return (await pagesOf(inventory))
+      .map(page => page.hairlines)
+      .join('')
+      .match(/ l/g).length;
+  };
+  expect((await rulesWith(3)) - (await rulesWith(1))).toBe(2);
+});

@@ -99,8 +99,16 @@ export const createFlow = ({ typesetter, pace, frame }) => {
   };
 
   // Columns are `[title, width]`; with no titles there is no header row. A row
-  // stays on one page unless it is taller than a page.
-  flow.table = async ({ title, columns, rows, cellsOf, padding = PAD_Y }) => {
+  // stays on one page unless it is taller than a page. In a ragged table a row
+  // is ruled only around the cells that it has.
+  flow.table = async ({
+    title,
+    columns,
+    rows,
+    cellsOf,
+    padding = PAD_Y,
+    isRagged,
+  }) => {
     const edges = [MARGIN];
     columns.forEach(([, width], at) => edges.push(edges[at] + width));
     const widths = columns.map(([, width]) => width - 2 * PAD_X);
@@ -119,8 +127,9 @@ export const createFlow = ({ typesetter, pace, frame }) => {
       }
       flow.page.fill(MARGIN, top - 0.4, WIDTH, 0.8, greys.ink);
     };
-    const close = () =>
-      edges.forEach(x => flow.page.hairline(x, top, x, flow.y));
+    const rule = (xs, from) =>
+      xs.forEach(x => flow.page.hairline(x, from, x, flow.y));
+    const close = () => rule(isRagged ? [] : edges, top);
     const turnPage = () => {
       close();
       flow.addPage();
@@ -134,12 +143,17 @@ export const createFlow = ({ typesetter, pace, frame }) => {
         place(cells[at], edges[at] + PAD_X, flow.y + padding, widths[at]);
       }
       flow.y += height;
-      flow.page.hairline(MARGIN, flow.y, RIGHT, flow.y);
+      const right = isRagged ? edges[cells.length] : RIGHT;
+      flow.page.hairline(MARGIN, flow.y, right, flow.y);
+      if (isRagged) {
+        rule(edges.slice(0, cells.length + 1), flow.y - height);
+      }
     };
     const rowHeight = cells => Math.max(...cells.map(heightOf)) + 2 * padding;
 
     for (const row of rows) {
       const cells = cellsOf(row).map((cell, at) => piecesOf(cell, widths[at]));
+      const [key] = cells[0];
       let height = rowHeight(cells);
       const needed = height > tallestRow ? KEEP_WITH_HEADING : height;
       if (top === null) {
@@ -157,6 +171,10 @@ export const createFlow = ({ typesetter, pace, frame }) => {
         const part = cells.map(pieces => takeFitting(pieces, room));
         drawRow(part, rowHeight(part));
         turnPage();
+        // Each page says whose row this is.
+        if (headerHeight > 0 && key && cells[0].length === 0) {
+          cells[0].push(key);
+        }
         height = rowHeight(cells);
       }
       drawRow(cells, height);

@@ -127,6 +127,7 @@ export const inventoryPhotos = (flow, paper) =>
     columns: Array(PHOTOS_ACROSS).fill(['', WIDTH / PHOTOS_ACROSS]),
     rows: inGroupsOf(PHOTOS_ACROSS, listedPhotos(paper.snapshot.inventory)),
     padding: 4,
+    isRagged: true,
     cellsOf: photos =>
       photos.map(photo => {
         const [picture, space, taken] = photoParts(paper, photo);
