@@ -9,7 +9,9 @@ import {
 } from '../../src/domain/inventory/damages.js';
 import { blankForm, withEntry } from '../../src/domain/inventory/itemForm.js';
 import {
+  deleteItemEdits,
   newItemEdits,
+  restoreItemEdits,
   undoItemEdits,
 } from '../../src/domain/inventory/items.js';
 import { nameWithTypedWords } from '../../src/domain/inventory/naming.js';
@@ -96,6 +98,25 @@ test('parts become linked tags, and a damage goes on the part that it names', ()
   );
   const [{ itemId }] = job.contents.all('damages');
   expect(job.contents.get('items', itemId).name).toBe('Bed, queen: mattress');
+});
+
+test('parts are numbered again after a deletion, until they are signed for', () => {
+  const { job, apply, add, items } = createJob();
+  const parts = ['top', 'base', 'leaf'];
+  const [top, base] = add(formOf('bed-queen', { parts }));
+  const numbers = () =>
+    items().map(item => [item.partNo, item.partCount].join('/'));
+
+  apply(deleteItemEdits(job, [base]));
+  expect(numbers()).toEqual(['1/2', '2/2']);
+  apply(deleteItemEdits(job, [top]));
+  expect(numbers()).toEqual(['/']);
+  apply(restoreItemEdits(job, [base, top]));
+  expect(numbers()).toEqual(['1/3', '2/3', '3/3']);
+
+  job.contents.put('documents', { id: 'd', locksItems: true });
+  apply(deleteItemEdits(job, [base]));
+  expect(numbers()).toEqual(['1/3', '3/3']);
 });
 
 test('several lines share the quantity, and not the serial', () => {

@@ -14,6 +14,7 @@ import { currentRoll, rollEdit, takeTags } from '../tags/rolls.js';
 import { damageEdits } from './damages.js';
 import { itemFieldNames, pick, pieceDefaults, tagsNeeded } from './itemForm.js';
 import { deletion, photoEdits } from './photos.js';
+import { renumberEdits } from './sets.js';
 
 const checkRoomFor = ({ contents }, count) => {
   if (contents.count('items') + count > limits.itemsPerShipment) {
@@ -123,8 +124,14 @@ export const changedItemEdits = (job, form) => {
 };
 
 // Damage and photos stay with a deleted item, so restoring it brings them back.
-export const deleteItemEdits = itemIds =>
-  itemIds.map(id => deletion('items', id));
+export const deleteItemEdits = (job, itemIds) => [
+  ...itemIds.map(id => deletion('items', id)),
+  ...renumberEdits(
+    job,
+    itemIds.map(id => job.contents.get('items', id)),
+    { deleted: true },
+  ),
+];
 
 // Unlike a deletion, an undo offers the tags again if the roll has not moved on.
 export const undoItemEdits = (job, user, itemIds) => {
@@ -135,7 +142,7 @@ export const undoItemEdits = (job, user, itemIds) => {
     .map(item => item.tagNo);
   const isLatest = numbers.includes(roll?.nextNo - 1);
   return [
-    ...deleteItemEdits(itemIds),
+    ...deleteItemEdits(job, itemIds),
     ...(isLatest ? [rollEdit(roll, { nextNo: Math.min(...numbers) })] : []),
   ];
 };
@@ -146,11 +153,14 @@ export const restoreItemEdits = (job, itemIds) => {
     .filter(item => item.deleted);
   checkRoomFor(job, items.length);
   items.forEach(item => checkTagIsFree(job, item));
-  return items.map(({ id }) => ({
-    type: 'items',
-    id,
-    fields: { deleted: false },
-  }));
+  return [
+    ...items.map(({ id }) => ({
+      type: 'items',
+      id,
+      fields: { deleted: false },
+    })),
+    ...renumberEdits(job, items, { deleted: false }),
+  ];
 };
 
 // The saved items on either side in tag order. A new item comes after them all.

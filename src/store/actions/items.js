@@ -69,8 +69,8 @@ export const saveItemChanges = (workspace, shipmentId, form) =>
   );
 
 export const deleteItem = (workspace, shipmentId, itemId) =>
-  saveEndingDraft(workspace, shipmentId, itemId, () =>
-    deleteItemEdits([itemId]),
+  saveEndingDraft(workspace, shipmentId, itemId, job =>
+    deleteItemEdits(job, [itemId]),
   );
 
 export const undoItems = (workspace, shipmentId, itemIds) =>
