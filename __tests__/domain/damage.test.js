@@ -76,6 +76,45 @@ reads(
 );
 
 reads(
+  'words for damage that report none',
+  `
+  stain-resistant fabric => [stain-resistant fabric]
+  dark walnut stain => [dark walnut stain]
+  crushed velvet seat torn => T seat [crushed velvet]
+  broken down by owner => [broken down by owner]
+  owner broke it down => [owner broke it down]
+  torn down the left side => T left side [down]
+  scratched top, leg may be cracked => SC top; leg [may be cracked]
+  check for dents or chips => [check for dents or chips]
+  light wear => [light wear]
+  heavy wear on arms => W arm [heavy]
+  nothing is broken =>
+  Nick says it fell => [Nick says it fell]
+  chipped top sorry bottom => [chipped top sorry bottom]
+  dent on left scratch that right => [dent on left scratch that right]
+  a scratch that runs across the top => SC top [that runs]
+`,
+);
+
+reads(
+  'words for places that name no damaged spot',
+  `
+  top and sides are fine, leg broken => BR leg [top and sides are fine]
+  fine scratches on top => SC top [fine]
+  scratched top otherwise fine => SC top [otherwise fine]
+  scratched everywhere except the top => SC [everywhere except the top]
+  scratched top but left leg is loose => SC top; L left leg
+  came back dented => D [came back]
+  customer left it scratched => SC [customer left]
+  side table scratched => SC [side table]
+  this one is scratched => SC [this one]
+  broken in two => BR [in two]
+  mirror is chipped on the bottom edge => CH bottom edge [mirror]
+  S C 10 => SC top
+`,
+);
+
+reads(
   'words that are not codes',
   `
   2 inch scratch on top => SC top [2 inch]

@@ -1,5 +1,6 @@
 import { markDenials } from './negation.js';
 import { isPart, readPhrases } from './phrases.js';
+import { settleSenses } from './senses.js';
 import { readTokens } from './tokens.js';
 import { opposites } from './vocabulary.js';
 
@@ -14,6 +15,7 @@ const splitSpots = where => {
   let spot;
   for (const term of where) {
     const contradicts =
+      opposites.has(term.value) &&
       spot?.values.has(opposites.get(term.value)) &&
       !term.numbered &&
       !term.links.some(link => /^(of|on|at|to|near)$/.test(link));
@@ -36,7 +38,10 @@ const splitSpots = where => {
     if (
       part &&
       !spots[at].part &&
-      spots[at].terms.some(term => values.has(opposites.get(term.value)))
+      spots[at].terms.some(
+        term =>
+          opposites.has(term.value) && values.has(opposites.get(term.value)),
+      )
     ) {
       spots[at].terms.push({ value: part.value, words: [] });
       spots[at].part = part;
@@ -87,6 +92,7 @@ export const parseDamage = text => {
   const line = String(text ?? '');
   const tokens = readTokens(line);
   tokens.forEach((token, at) => (token.at = at));
+  settleSenses(tokens);
   markDenials(tokens);
   const { phrases, loose } = readPhrases(tokens);
 

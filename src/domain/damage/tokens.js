@@ -120,8 +120,6 @@ const settleWords = tokens =>
     const { [at - 1]: before = edge, [at + 1]: next = edge } = tokens;
     if (/^marks?$/.test(token.text) && before.kind === 'condition') {
       token.kind = 'link';
-    } else if (token.text === 'short' && next.kind === 'condition') {
-      token.kind = 'other';
     } else if (
       /^(right|left)$/.test(token.text) &&
       notADirection.has(next.text) &&
@@ -164,9 +162,13 @@ const markCounts = tokens => {
     const namesOne = /^(drawer|shelf|door|leg|number|#)$/.test(
       tokens[at - 1]?.text,
     );
+    // "broken in two", "short by one", "this one is scratched"
+    const isProse =
+      /^(in|into|by|this|that|short)$/.test(tokens[at - 1]?.text) ||
+      /^(is|are|was|were|has|have)$/.test(next.text);
     if (
       !locationsByNumber.has(token.value) ||
-      ((countsNext || namesOne) && !inShorthand)
+      ((countsNext || namesOne || isProse) && !inShorthand)
     ) {
       token.kind = 'other';
     }

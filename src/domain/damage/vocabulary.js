@@ -18,8 +18,8 @@ const conditionForms = {
     water_ring water_rings water_spot water_spots ring_mark ring_marks`,
   T: 'torn tear tears tearing tore rip ripped rips ripping riped snag snagged snags slit tattered shredded',
   Z: 'crack cracked cracks cracking craked split splits splitting fracture fractured crazed crazing',
-  BR: 'broken broke break breaks breakage brocken borken busted snapped shattered smashed',
-  W: 'worn wear wearing badly_worn worn_out wear_and_tear threadbare frayed fraying',
+  BR: 'broken broke break breaks breakage brocken borken brkn brk busted snapped shattered smashed',
+  W: 'worn wear wearing badly_worn worn_out threadbare frayed fraying',
   F: 'fade faded fades fading bleached sunbleached discolored discoloured discoloration discolouration yellowed',
   BE: 'bent bend bends bended bending kinked buckled',
   RU: 'rust rusted rusty rusting corroded corrosion corroding',
@@ -39,7 +39,7 @@ const conditionForms = {
 const locationForms = {
   top: 'top tops upper tabletop desktop countertop',
   bottom: 'bottom bottoms lower underside underneath base btm bot',
-  left: 'left left_hand lefthand lt lft lh',
+  left: 'left left_hand lefthand lt lf lft lh',
   right: 'right right_hand righthand rt rh rite write',
   front: 'front fronts frt frnt',
   rear: 'rear back backs backside',
@@ -60,7 +60,7 @@ const locationForms = {
 
 // These say more than a code does, so the word itself also goes in the note.
 const uncodedFaults = `damage damaged missing gone hole holes warped warping sagging stuck sticks sticking
-  chewed punctured puncture tarnished pitted swollen repaired glued leaking leaks jammed`;
+  chewed punctured puncture tarnished pitted swollen repaired glued leaking leaks jammed wear_and_tear`;
 const hardware =
   'handle handles knob knobs hinge hinges pull pulls latch lock caster casters screw screws';
 const uncodedParts = `glass mirror lid cushion cushions fabric upholstery frame screen shade cord wheel wheels
@@ -69,13 +69,46 @@ const uncodedParts = `glass mirror lid cushion cushions fabric upholstery frame 
 const grammar = {
   and: 'and & + or nor as_well_as',
   comma: ', / comma',
-  stop: '; ! ? period full_stop but however also plus then another except just only though although while',
-  not: 'no not non never without none neither isnt arent wasnt doesnt dont cant didnt hasnt free_of free_from zero',
+  stop: '; ! ? period full_stop but however also plus then another except just only though although while on_top_of_that',
+  not: `no not non never without none nothing neither isnt arent wasnt werent doesnt dont cant couldnt
+    didnt hasnt havent denies free_of free_from zero`,
   link: `on at in to of along across near by around is are was were has have had with shows looks
     its it there theres got been : - – — ( ) . " ' #`,
   article: 'a an the some',
-  other: 'normal_wear normal_wear_and_tear stained_glass',
+  other: `normal_wear normal_wear_and_tear check_for watch_for look_for apart_from other_than
+    no_wait i_mean i_meant make_that strike_that used_to`,
 };
+
+// Names of materials, finishes and articles that hold a word for damage or a location.
+const joined = (firsts, seconds) =>
+  list(firsts).flatMap(first =>
+    list(seconds).map(second => `${first}_${second}`),
+  );
+const productNames = [
+  ...joined(
+    'oak walnut cherry maple mahogany pine teak espresso ebony wood',
+    'stain stained',
+  ),
+  ...joined('stain stained', 'finish color colour glass'),
+  ...joined('crushed', 'velvet velour ice'),
+  ...joined('burnt rust', 'orange red brown sienna umber'),
+  ...joined('bent', 'wood plywood'),
+  ...joined('loose', 'leaf cushion cushions pillows parts pieces items'),
+  ...joined('split', 'king queen level'),
+  ...joined('scratch scratching', 'post pad'),
+  ...joined('hand oil', 'rubbed scraped'),
+  ...list(
+    'chip_board chip_and_dip dirt_bike dirt_devil rip_saw rubbed_bronze peel_and_stick cracked_ice',
+  ),
+  ...joined('side corner arm center', 'table chair cabinet desk hutch'),
+  ...joined('front top', 'load loader loading'),
+  ...joined('high wing ladder', 'back'),
+  ...joined('love car', 'seat'),
+  ...joined('foot door', 'stool locker board mat'),
+  ...list(
+    'roll_top chest_of_drawers entertainment_center break_room tear_drop',
+  ),
+].join(' ');
 
 const numberWords =
   list(`one two three four five six seven eight nine ten eleven twelve thirteen fourteen
@@ -125,6 +158,7 @@ export const meanings = new Map([
     value,
   })),
   ...allMeanings(grammar, kind => ({ kind })),
+  ...meaningsOf(productNames, { kind: 'other' }),
   ...meaningsOf(uncodedFaults, { kind: 'condition', noted: true }),
   ...meaningsOf(uncodedParts, { kind: 'location', noted: true }),
   ...meaningsOf(hardware, { kind: 'location', value: 'hardware', noted: true }),
@@ -132,6 +166,13 @@ export const meanings = new Map([
     code.toLowerCase(),
     { kind: 'letters', value: code },
   ]),
+  // Dictation spaces the letters. "S T" is left out, as it is also two codes.
+  ...conditions
+    .filter(({ code }) => code.length === 2 && code !== 'ST')
+    .map(({ code }) => [
+      [...code.toLowerCase()].join('_'),
+      { kind: 'letters', value: code },
+    ]),
   ...numberWords.map((word, index) => [
     word,
     { kind: 'number', value: index + 1 },
