@@ -190,3 +190,7 @@ describe('the typeahead', () => {
     expect(createCatalogIndex([]).search('sofa')).toEqual([]);
   });
 });
+
+test('a word split by dictation ranks as the whole word does', () => {
+  expect(searchCatalog('love seat')[0]).toBe(searchCatalog('loveseat')[0]);
+});

@@ -250,3 +250,17 @@ describe('highlight', () => {
     );
   });
 });
+
+test.each([
+  ['Hews', 'Hughes'],
+  ['Li', 'Lee'],
+  ['Pew', 'Pugh'],
+  ['Jang', 'Zhang'],
+])('%s finds %s, after a name that is spelt so', (heard, name) => {
+  const heardIndex = createShipmentIndex([
+    shipment('alike', '1', `Pat ${name}`),
+    shipment('exact', '2', `Pat ${heard}`),
+    shipment('other', '3', 'Pat Okafor'),
+  ]);
+  expect(idsOf(heardIndex.search(heard))).toEqual(['exact', 'alike']);
+});

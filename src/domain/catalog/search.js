@@ -45,6 +45,12 @@ const rank = (vocabulary, entries, wanted) => {
     const headValue = isHead ? points.head : points.anyHead * weight;
     matches.forEach((likeness, term) => {
       const phrases = vocabulary.postings.get(term) ?? [];
+      // Both words of "love seat" match "loveseat", which is one word found.
+      const counts = wanted[at - 1]?.matches.has(term)
+        ? 0
+        : weight < 1
+          ? 0.7
+          : 1;
       for (let next = 0; next < phrases.length; next += 1) {
         const phrase = phrases[next];
         const gain = likeness - inPhrase[phrase];
@@ -54,7 +60,7 @@ const rank = (vocabulary, entries, wanted) => {
           }
           inPhrase[phrase] = likeness;
           phraseShare[phrase] += gain * share;
-          phraseFound[phrase] += gain * (weight < 1 ? 0.7 : 1);
+          phraseFound[phrase] += gain * counts;
           const owner = owners[phrase];
           if (likeness > inEntry[owner]) {
             entryShare[owner] += (likeness - inEntry[owner]) * share;

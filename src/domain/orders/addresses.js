@@ -6,6 +6,7 @@ import {
   KNOWN_CITIES,
   NUMBERED_ROADS,
   NUMBER_WORDS,
+  OTHER_COUNTRIES,
   RARE_STREET_TYPES,
   REGIONS,
   REGIONS_THAT_ARE_CITIES,
@@ -16,7 +17,7 @@ import {
 const LONGEST_ADDRESS = 1000;
 const LONGEST_PLACE = 4;
 const POSTCODE =
-  /^(\d{5}( ?\d{4})?|[a-z]\d[a-z] ?\d[a-z]\d|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2})$/;
+  /^(\d{5}( ?\d{4})?|[a-z]\d[a-z] ?\d[a-z]\d|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}|(nsw|vic|qld|tas|act) \d{4})$/;
 const PHONE =
   /(\b(phone|tel|cell)\W{0,3})?\(?\b\d{3}[-.) ]{1,2}\d{3}[-. ]\d{4}\b/gi;
 
@@ -225,8 +226,18 @@ function untilZip(tokens) {
   return zip < 0 ? tokens : tokens.slice(0, zip + 1);
 }
 
+/** Such a name is a country when it stands alone after a part that is no street. */
+function withoutOtherCountry(tokens) {
+  const rest = withoutEnding(tokens, key => OTHER_COUNTRIES.has(key));
+  const line = rest[rest.length - 1]?.line;
+  if (!rest.length || line === tokens[rest.length]?.line) {
+    return tokens;
+  }
+  return splitAtCity(withoutRegion(rest)).city.length ? rest : tokens;
+}
+
 const parse = address =>
-  splitAtCity(withoutRegion(untilZip(tokenise(address))));
+  splitAtCity(withoutRegion(withoutOtherCountry(untilZip(tokenise(address)))));
 
 /** Dictation gives "austin" and labels give "AUSTIN"; mixed case is kept. */
 function tidyCase(name) {

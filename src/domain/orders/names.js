@@ -27,6 +27,9 @@ const wordsIn = text => text.split(' ').filter(Boolean);
 
 function isCompany(words) {
   return (
+    // "Joe's Pizza" and "Barnes & Noble" hold no surname to pick.
+    words.some(word => /\w['’]s$/i.test(word)) ||
+    (words.length === 3 && /^(&|and|\+)$/i.test(words[1])) ||
     words.slice(1).some(word => isIn(COMPANY_WORDS, word)) ||
     (words.length > 2 && isIn(LONG_NAME_ENDINGS, words[words.length - 1]))
   );
@@ -46,6 +49,10 @@ function withoutHonorifics(words) {
 function surnameOf(words) {
   const name = withoutHonorifics(words);
   let start = name.length - 1;
+  // An initial alone names nobody.
+  if (/^[a-z]\.?$/i.test(name[start])) {
+    return name.join(' ');
+  }
   while (start > 0 && isIn(PARTICLES, name[start - 1])) {
     start -= 1;
   }
@@ -74,7 +81,8 @@ function surnamesOf(text) {
 /** The name that a card shows: a person's surname, or a company's whole name. */
 export function lastName(customerName) {
   const whole = (customerName ?? '').replace(/\s+/g, ' ').trim();
-  const name = whole.replace(/ ?\([^()]*\)| (c\/o|-) .*/gi, '').trim() || whole;
+  const name =
+    whole.replace(/ ?\([^()]*\)| (c\/o|-) .*| #\d+$/gi, '').trim() || whole;
   const words = wordsIn(name);
   if (isCompany(words)) {
     return name;

@@ -25,7 +25,8 @@ export const REGIONS = new Set([
   ...REGION_NAMES.values(),
   ...phrases(`newfoundland, ala, ariz, ark, calif, colo, conn, fla, ill, ind, kan,
   mass, mich, minn, miss, mont, neb, nev, okla, ore, penn, tenn, tex, wash, wis,
-  wyo, ont, ae, ap, aa`),
+  wyo, ont, ae, ap, aa, jalisco, nuevo leon, tamaulipas, sonora, coahuila,
+  sinaloa, baja california, quintana roo, yucatan, nsw, vic, qld`),
 ]);
 
 export const REGIONS_THAT_ARE_CITIES = new Set(
@@ -36,6 +37,16 @@ export const COUNTRIES = new Set(
   phrases(`us, usa, united states, united states of america, canada, uk,
   united kingdom, england, scotland, ireland, germany, france, spain, italy,
   netherlands, switzerland, japan, australia`),
+);
+
+/** Many of these name a town or end a state's name too, as Mexico does. */
+export const OTHER_COUNTRIES = new Set(
+  phrases(`mexico, brazil, brasil, argentina, chile, peru, colombia, ecuador,
+  panama, costa rica, guatemala, honduras, el salvador, jamaica, bahamas,
+  dominican republic, portugal, belgium, austria, poland, denmark, norway,
+  sweden, finland, greece, turkey, wales, israel, egypt, south africa, nigeria,
+  kenya, india, china, taiwan, korea, south korea, vietnam, thailand,
+  philippines, new zealand, uae, united arab emirates, saudi arabia, qatar`),
 );
 
 /** Words that end a street's name, by their postal abbreviations. */

@@ -11,6 +11,7 @@ import {
 } from './fields.js';
 import { SHORTEST_RUN, synonymsOf } from './query.js';
 import { hasDigit } from './text.js';
+import { canBeMisspelt } from './typos.js';
 
 /** Postings and marks pack a source into the low end of one integer. */
 export const SOURCE_COUNT = 16;
@@ -28,6 +29,10 @@ const WHOLE = marksBy(source => source.whole);
 const STARTED = marksBy(source => source.start);
 const NEAR = Array.from({ length: EXACT }, (_, score) =>
   marksBy(source => score + source.near),
+);
+// Too many short words sound alike for any but a surname to count.
+const NEAR_SURNAME = NEAR.map(marks =>
+  marks.map((mark, id) => (id === SURNAME ? mark : 0)),
 );
 // Two letters are more often the start of a name than a state or a street type.
 const TWO_LETTERS = marksBy((source, id) =>
@@ -134,8 +139,9 @@ export function matchTerm({ vocabulary, columns, size }, term, joined) {
     }
   }
   if (!joined) {
+    const nearMarks = canBeMisspelt(term) ? NEAR : NEAR_SURNAME;
     vocabulary.near(term).forEach((score, entry) => {
-      markWord(entry, NEAR[score]);
+      markWord(entry, nearMarks[score]);
     });
   }
   return { marks, slots };

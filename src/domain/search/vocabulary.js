@@ -52,12 +52,16 @@ export function createVocabulary() {
   /** A Map from each entry that `term` nearly matches to its score. */
   function near(term) {
     const scores = new Map();
-    if (!canBeMisspelt(term)) {
+    // A word too short to misspell can still be misheard: "Li" for "Lee".
+    const isSpelt = canBeMisspelt(term);
+    if (!isSpelt && !/^(?=.*[aeiouy])[a-z]{2,}$/.test(term)) {
       return scores;
     }
     const raise = (entry, score) =>
       scores.set(entry, Math.max(score, scores.get(entry) ?? 0));
-    for (const { entry, typos, partial } of misspellings(term, spelt)) {
+    for (const { entry, typos, partial } of isSpelt
+      ? misspellings(term, spelt)
+      : []) {
       raise(entry, (partial ? PARTIAL_TYPO_SCORES : TYPO_SCORES)[typos]);
     }
     const alike = new Set(

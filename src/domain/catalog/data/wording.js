@@ -23,6 +23,7 @@ export const abbreviations = new Map(
     fldg=folding str=straight strt=straight stnd=stand bd=board brd=board ext=extension alum=aluminum
     mtl=metal pl=plastic port=portable adj=adjustable exec=executive conf=conference sec=secretary
     kid=child kids=child children=child childrens=child filing=file jewellery=jewelry theatre=theater
+    tempurpedic=mattress sealy=mattress serta=mattress beautyrest=mattress hi=high
     pwr=power hdtv=tv drier=dryer gal=gallon one=1 two=2 three=3 four=4 five=5 six=6 seven=7 eight=8 nine=9 ten=10
   `).map(([short, meaning]) => [short, meaning.split('_')]),
 );
