@@ -199,3 +199,15 @@ test('loads need only a number', () => {
     refusal(() => readLoadFile(file('Load #,Driver', '1,Dana'))).message,
   ).toMatch(/Line 2.*"Dana" is not an e-mail/);
 });
+
+test('a failed formula is not taken for a name', () => {
+  const failed = file(HEADER, '1,#N/A,Waco,Buda,2027-03-25');
+  expect(refusal(() => readShipmentFile(failed)).message).toBe(
+    'Line 2: Customer: The spreadsheet saved the error #N/A. Correct its formula.',
+  );
+});
+
+test('more lines than a spreadsheet holds are refused, though empty', () => {
+  const endless = file(HEADER, '\n'.repeat(1100001));
+  expect(refusal(() => readShipmentFile(endless)).code).toBe('too_large');
+});

@@ -10,9 +10,19 @@ export const MAX_IMPORT_ROWS = 100000;
 
 const MOST_TITLE_LINES = 50;
 const LONGEST_HEADER = 8000;
+// A spreadsheet may save all of its million rows, though they are empty.
+const MOST_LINES = 1100000;
+const FORMULA_ERROR =
+  /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|ERROR!)$/;
 const RULE = /^[-=_*`~]*$/;
 const FOOTER =
   /^((grand |sub)?totals?|generated|exported|printed|end of)\b|^# /i;
+
+const tooMany = (limit, what) =>
+  fileError(
+    'too_large',
+    `The file has more than ${limit.toLocaleString('en-US')} ${what}. Split it and import each part.`,
+  );
 
 function decode(buffer) {
   if (buffer.length > MAX_IMPORT_BYTES) {
@@ -97,9 +107,14 @@ function countLines(text, from, to) {
   return count;
 }
 
-function problemWith(values, errors, headers) {
+function problemWith(values, errors, headers, positions) {
   if (errors.length > 0) {
     return 'A quotation mark is out of place or never closed.';
+  }
+  const [, failed] =
+    positions.find(([, at]) => FORMULA_ERROR.test(values[at])) ?? [];
+  if (failed !== undefined) {
+    return `${headers[failed]}: The spreadsheet saved the error ${values[failed]}. Correct its formula.`;
   }
   return values.slice(headers.length).some(Boolean)
     ? `The row has ${values.length} cells but the header has ${headers.length}. Put quotation marks around text that holds the separator.`
@@ -112,6 +127,9 @@ function problemWith(values, errors, headers) {
  */
 export function readTable(buffer, layout) {
   const text = decode(buffer);
+  if (countLines(text, 0, text.length) > MOST_LINES) {
+    throw tooMany(MOST_LINES, 'lines');
+  }
   const header = findHeader(text, layout);
   const positions = Object.entries(header.positions);
   const body = text.slice(header.start);
@@ -135,17 +153,14 @@ export function readTable(buffer, layout) {
       return;
     }
     if (rows.length === MAX_IMPORT_ROWS) {
-      throw fileError(
-        'too_large',
-        `The file has more than ${MAX_IMPORT_ROWS.toLocaleString('en-US')} rows. Split it and import each part.`,
-      );
+      throw tooMany(MAX_IMPORT_ROWS, 'rows');
     }
     rows.push({
       line,
       cells: Object.fromEntries(
         positions.map(([column, at]) => [column, values[at] ?? '']),
       ),
-      problem: problemWith(values, errors, headers),
+      problem: problemWith(values, errors, headers, positions),
     });
   }
 
