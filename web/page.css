@@ -24,13 +24,11 @@ body {
   overflow: hidden;
   overscroll-behavior: none;
   touch-action: manipulation;
-  background: #dde2e8;
+  background: #f6f8fa;
 }
 
 #root {
   display: flex;
-  max-width: 720px;
-  margin: 0 auto;
   overflow: hidden;
 }
 

@@ -35,6 +35,7 @@ const press = name =>
   act(async () => {
     fireEvent.press(button(name));
   });
+const waitOutDoubleTap = () => act(() => jest.advanceTimersByTime(400));
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
@@ -62,9 +63,28 @@ test('a resting button ignores a double tap on an instant action', async () => {
   await press('Again');
   await press('Again');
   expect(repeat).toHaveBeenCalledTimes(1);
-  act(() => jest.advanceTimersByTime(400));
+  waitOutDoubleTap();
   await press('Again');
   expect(repeat).toHaveBeenCalledTimes(2);
+});
+
+test('a double tap never reaches the pill that takes another’s place', async () => {
+  const accept = jest.fn();
+  const Steps = () => {
+    const [hasRead, setRead] = useState(false);
+    return hasRead ? (
+      <PillButton label="Accept" onPress={accept} />
+    ) : (
+      <PillButton label="Continue" onPress={() => setRead(true)} />
+    );
+  };
+  show(<Steps />);
+  await press('Continue');
+  await press('Accept');
+  expect(accept).not.toHaveBeenCalled();
+  waitOutDoubleTap();
+  await press('Accept');
+  expect(accept).toHaveBeenCalledTimes(1);
 });
 
 test('a failed action shows its cause', async () => {
@@ -135,9 +155,11 @@ test('a dialog moves from asking through failed to done', async () => {
   );
   await press('Confirm');
   expect(screen.getByText('No network.')).toBeOnTheScreen();
+  waitOutDoubleTap();
   await press('Try again');
   expect(screen.getByText('Closed.')).toBeOnTheScreen();
   expect(onClose).not.toHaveBeenCalled();
+  waitOutDoubleTap();
   await press('Done');
   expect(onClose).toHaveBeenCalledTimes(1);
 });

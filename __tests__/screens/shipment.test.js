@@ -153,7 +153,7 @@ test('a packer’s part-used roll goes on to the next job', async () => {
   await openShipment('CD-990011');
   await screen.findByText('No items yet');
   await tap('Choose a tag roll');
-  await tap(/^Take Blue roll B/);
+  await tap(/Blue roll B/);
   await screen.findByText('491 of 500 left');
 
   await waitFor(

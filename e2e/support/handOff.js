@@ -31,7 +31,9 @@ export const checkPieces = async (phone, tags) => {
 
 export const markRestPresent = async phone => {
   await phone.tap('More actions');
-  await phone.tap('Mark the rest present');
+  await phone.tap(
+    phone.page.getByRole('button', { name: /^Mark the rest present/ }),
+  );
   await phone.tap('Mark present');
 };
 

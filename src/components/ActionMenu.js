@@ -18,7 +18,7 @@ const ActionMenu = ({ visible, title, actions, onClose }) => {
         {actions.filter(Boolean).map(action => (
           <ListRow
             key={action.label}
-            label={action.label}
+            label={action.detail ? undefined : action.label}
             title={action.label}
             subtitle={action.detail}
             icon={action.icon}

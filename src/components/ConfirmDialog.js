@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,6 +12,8 @@ import Notice from './Notice';
 import Overlay from './Overlay';
 import PillFooter from './PillFooter';
 import { errorMessage } from './toasts';
+import TrainingBanner from './TrainingBanner';
+import TrainingContext from './TrainingContext';
 import useAction from './useAction';
 
 const ASKING = { step: 'asking' };
@@ -32,6 +34,7 @@ const ConfirmDialog = ({
   children,
 }) => {
   const [{ step, failure }, setState] = useState(ASKING);
+  const training = useContext(TrainingContext);
 
   const close = () => {
     setState(ASKING);
@@ -63,6 +66,7 @@ const ConfirmDialog = ({
           contentContainerStyle={styles.centre}
         >
           <View style={styles.dialog}>
+            {training && <TrainingBanner style={styles.banner} />}
             <AppText role="heading" variant="title">
               {title}
             </AppText>
@@ -105,6 +109,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: size.footer,
   },
+  banner: { borderRadius: radius.sm },
   dialog: {
     width: '100%',
     maxWidth: size.dialog,

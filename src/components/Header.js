@@ -34,17 +34,25 @@ const Header = ({ title, brand, userName, onBack, actions = [] }) => {
           >
             {title}
           </AppText>
-          {actions.filter(Boolean).map(({ showLabel, ...action }) => {
-            const Button = showLabel ? LinkButton : IconButton;
-            return (
-              <Button
-                key={action.label}
-                color={colors.onDark}
-                style={showLabel && styles.labelled}
-                {...action}
-              />
-            );
-          })}
+          {actions
+            .filter(Boolean)
+            .map(({ showLabel, ...action }) =>
+              showLabel ? (
+                <LinkButton
+                  key={action.label}
+                  color={colors.onDark}
+                  maxFontSizeMultiplier={1.2}
+                  style={styles.labelled}
+                  {...action}
+                />
+              ) : (
+                <IconButton
+                  key={action.label}
+                  color={colors.onDark}
+                  {...action}
+                />
+              ),
+            )}
         </View>
       </View>
     </View>

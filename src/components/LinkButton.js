@@ -4,10 +4,22 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const LinkButton = ({ label, icon, color = colors.navy, style, ...rest }) => (
+const LinkButton = ({
+  label,
+  icon,
+  color = colors.navy,
+  maxFontSizeMultiplier = 2,
+  style,
+  ...rest
+}) => (
   <Touchable label={label} style={[styles.link, style]} {...rest}>
     {icon && <Icon name={icon} size={20} color={color} />}
-    <AppText variant="strong" color={color} style={!icon && styles.underlined}>
+    <AppText
+      variant="strong"
+      color={color}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={!icon && styles.underlined}
+    >
       {label}
     </AppText>
   </Touchable>

@@ -24,7 +24,7 @@ const ListRow = ({
       style={[
         styles.row,
         !plain && styles.boxed,
-        press.selected && styles.selected,
+        press.selected && !plain && styles.selected,
         style,
       ]}
     >

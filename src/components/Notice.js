@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, size, space, tones } from '../theme';
+import { radius, shadow, size, space, tones } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import LinkButton from './LinkButton';
@@ -12,14 +12,27 @@ const ICONS = {
   error: 'alert-circle-outline',
 };
 
-const Notice = ({ tone = 'info', icon, title, message, action, style }) => {
+const Notice = ({
+  tone = 'info',
+  icon,
+  title,
+  message,
+  action,
+  floating,
+  style,
+}) => {
   const { fill, ink } = tones[tone];
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      style={[styles.notice, { backgroundColor: fill }, style]}
+      style={[
+        styles.notice,
+        { backgroundColor: fill },
+        floating && styles.floating,
+        style,
+      ]}
     >
-      <View style={styles.main}>
+      <View style={[styles.main, floating && styles.untouchable]}>
         <Icon name={icon ?? ICONS[tone]} size={22} color={ink} />
         <View style={styles.words}>
           {title ? (
@@ -53,6 +66,9 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: 13,
   },
+  // Only its button takes touches, so what is under it stays usable.
+  floating: { ...shadow, borderRadius: radius.lg, pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
   words: { flex: 1 },
 });
 

@@ -1,21 +1,45 @@
+import { useContext, useId, useSyncExternalStore } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, size, space } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import { PillRestContext } from './pillRest';
 import Touchable from './Touchable';
 
-const PillButton = ({ label, icon, variant = 'primary', style, ...rest }) => {
+const PillButton = ({
+  label,
+  icon,
+  variant = 'primary',
+  style,
+  onPress,
+  ...rest
+}) => {
+  const pill = `${useId()} ${label}`;
+  const pillRest = useContext(PillRestContext);
+  const resting = useSyncExternalStore(pillRest.subscribe, () =>
+    pillRest.isResting(pill),
+  );
   const ink = variant === 'outline' ? colors.navy : colors.onDark;
   return (
     <Touchable
       label={label}
       style={[styles.pill, styles[variant], style]}
+      resting={resting}
+      onPress={() => {
+        pillRest.start(pill);
+        return onPress();
+      }}
       {...rest}
     >
       {({ busy }) => (
         <>
           {icon && <Icon name={icon} size={20} color={ink} />}
-          <AppText variant="title" color={ink} center>
+          <AppText
+            variant="title"
+            color={ink}
+            center
+            maxFontSizeMultiplier={1.4}
+          >
             {label}
           </AppText>
           {busy && (

@@ -8,7 +8,6 @@ const ScannerModal = ({
   visible,
   title = 'Scan',
   continuous,
-  training,
   onCode,
   onClose,
   ...scanner
@@ -28,7 +27,6 @@ const ScannerModal = ({
       <BottomTabBarHeightContext.Provider value={undefined}>
         <Screen
           title={title}
-          training={training}
           scroll={false}
           onBack={onClose}
           footer={

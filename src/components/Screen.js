@@ -10,15 +10,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, readableWidth, space } from '../theme';
 import Header from './Header';
 import TrainingBanner from './TrainingBanner';
+import TrainingContext from './TrainingContext';
 
 const Screen = ({
-  training,
   scroll = true,
   scrollRef,
+  wide,
   footer,
   children,
   ...header
 }) => {
+  const training = useContext(TrainingContext);
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const bottom = aboveTabs ? 0 : insets.bottom;
@@ -47,9 +49,13 @@ const Screen = ({
             {children}
           </ScrollView>
         ) : (
-          <View style={styles.body}>{children}</View>
+          <View style={wide ? styles.fill : styles.body}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footerRule}>
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -60,6 +66,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { ...readableWidth, flex: 1 },
   content: { ...readableWidth, flexGrow: 1, padding: space.md, gap: space.sm },
+  footerRule: { borderTopWidth: 1, borderTopColor: colors.hairline },
   footer: {
     ...readableWidth,
     gap: space.sm,

@@ -20,7 +20,7 @@ const SectionHeading = ({ title, detail, action, style }) => (
 );
 
 const styles = StyleSheet.create({
-  heading: { padding: space.xs, paddingTop: space.md },
+  heading: { paddingBottom: space.xs, paddingTop: space.md },
   title: { flexGrow: 1 },
 });
 

@@ -1,12 +1,16 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, readableWidth, size, space } from '../theme';
 import AppText from './AppText';
+import DiscardDialog from './DiscardDialog';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import Row from './Row';
+import TrainingBanner from './TrainingBanner';
+import TrainingContext from './TrainingContext';
+import { TypedTextContext } from './typedText';
 
 const OPENING = { duration: 180 };
 
@@ -16,24 +20,30 @@ const renderHandle = () => (
   </View>
 );
 
-const Sheet = ({ visible, title, onClose, footer, children }) => {
+// It asks before typed text is lost. An owner that knows better sets `unsaved`.
+const Sheet = ({ visible, title, unsaved, onClose, footer, children }) => {
   const sheet = useRef(null);
   const insets = useSafeAreaInsets();
+  const training = useContext(TrainingContext);
+  const [typedFields] = useState(() => new Set());
+  const [isAsking, setAsking] = useState(false);
   if (!visible) {
     return null;
   }
+  const close = () =>
+    (unsaved ?? typedFields.size > 0) ? setAsking(true) : onClose();
   const onDraggedAway = () => {
-    onClose();
-    // The owner may keep it open, to ask about unsaved text.
+    close();
+    // It stays open while it asks.
     sheet.current?.expand();
   };
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={close}>
       <Pressable
         accessible={false}
         tabIndex={-1}
         style={styles.scrim}
-        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : close())}
       />
       <View testID="sheet" style={styles.column}>
         <BottomSheet
@@ -55,6 +65,7 @@ const Sheet = ({ visible, title, onClose, footer, children }) => {
             keyboardShouldPersistTaps="handled"
             style={styles.body}
           >
+            {training && <TrainingBanner />}
             <View
               style={[
                 styles.content,
@@ -62,17 +73,24 @@ const Sheet = ({ visible, title, onClose, footer, children }) => {
               ]}
             >
               <Row spread>
-                <AppText role="heading" variant="title" style={styles.title}>
+                <AppText role="heading" variant="title">
                   {title}
                 </AppText>
-                <IconButton icon="close" label="Close" onPress={onClose} />
+                <IconButton icon="close" label="Close" onPress={close} />
               </Row>
-              {children}
+              <TypedTextContext value={typedFields}>
+                {children}
+              </TypedTextContext>
               {footer ? <View style={styles.footer}>{footer}</View> : null}
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
+      <DiscardDialog
+        visible={isAsking}
+        onConfirm={onClose}
+        onClose={() => setAsking(false)}
+      />
     </Overlay>
   );
 };
@@ -95,7 +113,6 @@ const styles = StyleSheet.create({
   },
   body: { backgroundColor: colors.card },
   content: { paddingHorizontal: space.md, gap: space.sm },
-  title: { paddingLeft: space.xs },
   footer: { paddingTop: space.sm },
 });
 

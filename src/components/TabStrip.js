@@ -10,7 +10,7 @@ const TabStrip = ({ options, value, onChange, label, snug, style }) => (
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={snug && styles.grow}
+      contentContainerStyle={snug && styles.snugRow}
     >
       <View
         role="tablist"
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.clear,
   },
   grow: { flexGrow: 1 },
+  snugRow: { flexGrow: 1, paddingHorizontal: 6 },
   snug: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 3 },
   current: { borderBottomColor: colors.navy },
 });

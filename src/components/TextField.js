@@ -9,6 +9,8 @@ import AppText from './AppText';
 import FieldNote from './FieldNote';
 import fieldStyles from './fieldStyles';
 import Icon from './Icon';
+import { hideError } from './toasts';
+import { useTypedText } from './typedText';
 import useAction from './useAction';
 
 // Number pads, e-mail and password keyboards have no microphone key, so no kind uses them.
@@ -48,6 +50,9 @@ const TextField = ({
   const [focused, setFocused] = useState(false);
   const [submit] = useAction(onSubmit);
   const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
+  const text = String(value ?? '');
+  // A filled field is a search, which is no loss.
+  useTypedText(filled ? '' : text);
   const stacked = !inline && !filled;
 
   return (
@@ -77,8 +82,11 @@ const TextField = ({
             aria-label={label}
             aria-invalid={Boolean(error)}
             aria-describedby={error || hint ? noteId : undefined}
-            value={String(value ?? '')}
-            onChangeText={onChange}
+            value={text}
+            onChangeText={typed => {
+              hideError();
+              onChange(typed);
+            }}
             onSubmitEditing={onSubmit && (() => submit())}
             onFocus={event => {
               setFocused(true);

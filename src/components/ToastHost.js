@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { radius, readableWidth, shadow, space } from '../theme';
+import { readableWidth, size, space } from '../theme';
 import Notice from './Notice';
 import { hideToast } from './toasts';
 
@@ -13,26 +13,28 @@ const hidingFirst = action => ({
   },
 });
 
-const config = {
+const configWith = place => ({
   message: ({ isVisible, props: { message, tone, action } }) =>
     isVisible && (
-      <View style={[styles.frame, !action && styles.passive]}>
+      <View style={[styles.frame, place]}>
         <Notice
           tone={tone}
           message={message}
           action={action && hidingFirst(action)}
-          style={styles.toast}
+          floating
         />
       </View>
     ),
-};
+});
 
-const ToastHost = () => {
+// A toast never hides the header's buttons: it lies under them, or over the
+// top row of a tab, which has none.
+const ToastHost = ({ onTab }) => {
   const { top } = useSafeAreaInsets();
   return (
     <Toast
       type="message"
-      config={config}
+      config={configWith(!onTab && styles.underHeader)}
       topOffset={top + space.xs}
       swipeable={false}
     />
@@ -40,10 +42,12 @@ const ToastHost = () => {
 };
 
 const styles = StyleSheet.create({
-  frame: { ...readableWidth, paddingHorizontal: space.md },
-  // The header under a toast stays usable.
-  passive: { pointerEvents: 'none' },
-  toast: { ...shadow, borderRadius: radius.lg },
+  frame: {
+    ...readableWidth,
+    paddingHorizontal: space.md,
+    pointerEvents: 'box-none',
+  },
+  underHeader: { paddingTop: size.footer },
 });
 
 export default ToastHost;

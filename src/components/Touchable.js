@@ -9,6 +9,7 @@ const Touchable = ({
   role = 'button',
   selected,
   disabled = false,
+  resting = false,
   restMs,
   style,
   children,
@@ -23,7 +24,7 @@ const Touchable = ({
       // Browsers read the first and phones the second.
       aria-pressed={selected}
       accessibilityState={{ selected }}
-      disabled={disabled || busy}
+      disabled={disabled || busy || resting}
       onPress={() => run(onPress)}
       onLongPress={onLongPress && (() => run(onLongPress))}
       style={({ pressed }) => [

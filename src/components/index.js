@@ -7,6 +7,7 @@ export { default as Chip } from './Chip';
 export { default as ChipGroup } from './ChipGroup';
 export { default as ConfirmDialog } from './ConfirmDialog';
 export { default as DateField } from './DateField';
+export { default as DiscardDialog } from './DiscardDialog';
 export { default as Divider } from './Divider';
 export { default as Dropdown } from './Dropdown';
 export { default as EmptyState } from './EmptyState';
@@ -41,6 +42,13 @@ export { default as Tile } from './Tile';
 export { default as ToastHost } from './ToastHost';
 export { default as Touchable } from './Touchable';
 export { default as TrainingBanner } from './TrainingBanner';
+export { default as TrainingContext } from './TrainingContext';
 export { default as useAction } from './useAction';
 export { default as useForm } from './useForm';
-export { errorMessage, hideToast, showError, showToast } from './toasts';
+export {
+  errorMessage,
+  hideError,
+  hideToast,
+  showError,
+  showToast,
+} from './toasts';

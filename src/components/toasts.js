@@ -19,6 +19,13 @@ export const hideToast = () => {
   Toast.hide();
 };
 
+// An error has been read by the time the user types or moves on.
+export const hideError = () => {
+  if (latest?.tone === 'error') {
+    hideToast();
+  }
+};
+
 export const showToast = (message, { tone = 'success', action } = {}) => {
   const duration = tone === 'error' || action ? ERROR_SHOWN_MS : SHOWN_MS;
   latest = { message, tone, action, until: Date.now() + duration };

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { ConfirmDialog } from '../components';
+import { DiscardDialog } from '../components';
 
 // Asks before typed text is lost to Back, a swipe or the system's button.
 // Render `dialog`, and call `leave(navigate)` once the form is saved.
@@ -19,12 +19,8 @@ const useLeaveGuard = isDirty => {
       navigate();
     },
     dialog: (
-      <ConfirmDialog
+      <DiscardDialog
         visible={action !== null}
-        danger
-        title="Discard what you typed?"
-        cancelLabel="Keep editing"
-        confirmLabel="Discard"
         onConfirm={() => navigation.dispatch(action)}
         onClose={() => setAction(null)}
       />

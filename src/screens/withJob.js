@@ -1,4 +1,4 @@
-import { EmptyState, Loading, Screen } from '../components';
+import { EmptyState, Loading, Screen, TrainingContext } from '../components';
 import { useJob } from '../store/job';
 
 // Gives a screen the `job` of its route's shipment, once that is in memory.
@@ -8,7 +8,11 @@ const withJob = JobScreen => {
     const { navigation, route } = props;
     const job = useJob(route.params.shipmentId);
     if (job?.shipment && !job.shipment.deleted) {
-      return <JobScreen {...props} job={job} />;
+      return (
+        <TrainingContext value={job.shipment.source === 'training'}>
+          <JobScreen {...props} job={job} />
+        </TrainingContext>
+      );
     }
     return (
       <Screen title="Shipment" onBack={navigation.goBack}>

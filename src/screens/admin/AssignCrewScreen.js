@@ -26,7 +26,6 @@ const AssignCrewScreen = ({ navigation, job: { shipment } }) => {
     <Screen
       title={`Assign crew · ${shipment.number}`}
       onBack={navigation.goBack}
-      training={shipment.source === 'training'}
       scroll={false}
       footer={<PillFooter primary={{ label: 'Save', onPress: save }} />}
     >

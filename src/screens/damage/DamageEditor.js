@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
   Card,
-  ConfirmDialog,
+  DiscardDialog,
   Overlay,
   PillFooter,
   Screen,
@@ -28,7 +28,6 @@ import usePhotoTaking from './usePhotoTaking';
 // form from startDamageForm, and can store that in `beforePick`.
 const DamageEditor = ({
   title,
-  training,
   parts = [],
   value,
   onChange,
@@ -86,7 +85,6 @@ const DamageEditor = ({
     <Overlay label={title} onClose={leave}>
       <Screen
         title={title}
-        training={training}
         onBack={leave}
         footer={
           <PillFooter
@@ -139,13 +137,10 @@ const DamageEditor = ({
             ))}
           </Card>
         )}
-        <ConfirmDialog
+        <DiscardDialog
           visible={asking}
-          danger
           title="Discard these changes?"
           message="The damage stays as it was before you opened it."
-          cancelLabel="Keep editing"
-          confirmLabel="Discard"
           onConfirm={onCancel}
           onClose={() => setAsking(false)}
         />

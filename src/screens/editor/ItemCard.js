@@ -18,16 +18,7 @@ import PhotoStrip from '../damage/PhotoStrip';
 import ItemDetails from './ItemDetails';
 import PartChoices from './PartChoices';
 
-const ItemCard = ({
-  form,
-  item,
-  catalog,
-  change,
-  error,
-  training,
-  photos,
-  onDamage,
-}) => {
+const ItemCard = ({ form, item, catalog, change, error, photos, onDamage }) => {
   const [showsAll, setShowsAll] = useState(false);
   const [wantsPhotos, setWantsPhotos] = useState(false);
   const entry = catalog.entryOf(form.catalogItemId);
@@ -108,7 +99,6 @@ const ItemCard = ({
         error={error}
         showsAll={showsAll}
         asksSerial={Boolean(entry?.serial)}
-        training={training}
       />
       {form.damages.map(damage => (
         <DamageRow

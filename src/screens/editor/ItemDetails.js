@@ -4,14 +4,7 @@ import { IconButton, Row, ScannerModal, TextField } from '../../components';
 
 // A field shows when it has a value or an error, when the catalogue asks for
 // it, or when `showsAll`. Once shown it stays, so emptying it keeps the focus.
-const ItemDetails = ({
-  form,
-  change,
-  error,
-  showsAll,
-  asksSerial,
-  training,
-}) => {
+const ItemDetails = ({ form, change, error, showsAll, asksSerial }) => {
   const [scanning, setScanning] = useState(false);
   const [touched, setTouched] = useState([]);
 
@@ -84,7 +77,6 @@ const ItemDetails = ({
         title="Scan the serial"
         caption="Point at the serial number’s barcode"
         manualLabel="Serial number"
-        training={training}
         onCode={serial => change({ serial })}
         onClose={() => setScanning(false)}
       />

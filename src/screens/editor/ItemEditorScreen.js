@@ -14,11 +14,7 @@ const ItemEditorScreen = ({ job, navigation, route }) => {
 
   if (isGone || !state.form) {
     return (
-      <Screen
-        title={itemId ? 'Item' : 'New item'}
-        training={job.shipment.source === 'training'}
-        onBack={navigation.goBack}
-      >
+      <Screen title={itemId ? 'Item' : 'New item'} onBack={navigation.goBack}>
         {isGone && (
           <EmptyState
             icon="delete-outline"

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { ConfirmDialog, PillFooter, Screen } from '../../components';
+import { DiscardDialog, PillFooter, Screen } from '../../components';
 import { startDamageForm } from '../../domain/inventory/damages';
 import { tagRange } from '../../domain/inventory/wording';
 import { currentRoll, nextTag } from '../../domain/tags/rolls';
@@ -48,7 +48,6 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
     },
   });
 
-  const training = job.shipment.source === 'training';
   const isSearching = form.query !== '';
   const lastSaved = item ? null : saved[saved.length - 1];
   const shared = { form, catalog, change: editor.change };
@@ -56,7 +55,6 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
   return (
     <Screen
       title={item ? 'Item' : 'New item'}
-      training={training}
       scrollRef={scroll}
       onBack={navigation.goBack}
       actions={[
@@ -116,7 +114,6 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
             key={`card ${saved.length}`}
             item={item}
             error={error}
-            training={training}
             photos={photos}
             onDamage={openId =>
               editor.change(now => ({
@@ -130,7 +127,6 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
       {form.damageForm && (
         <DamageEditor
           title={`Damage · ${tag?.tagLabel ?? ''} ${form.name}`.trim()}
-          training={training}
           parts={form.parts}
           value={form.damageForm}
           onChange={damageForm => editor.change({ damageForm })}
@@ -153,7 +149,7 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
         ended={currentRoll(job, user) !== null}
         onClose={close}
       />
-      <ConfirmDialog {...dialog} />
+      <DiscardDialog {...dialog} />
     </Screen>
   );
 };

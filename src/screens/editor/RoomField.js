@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Dropdown, IconButton, Row } from '../../components';
 import { roomChoices } from '../../domain/inventory/suggestions';
 import { space } from '../../theme';
-import RoomNameSheet from './RoomNameSheet';
+import RoomsSheet from '../shipment/RoomsSheet';
 
 const RoomField = ({ job, form, change, error }) => {
   const [naming, setNaming] = useState(false);
@@ -31,9 +31,9 @@ const RoomField = ({ job, form, change, error }) => {
         onPress={() => setNaming(true)}
       />
       {naming && (
-        <RoomNameSheet
+        <RoomsSheet
           job={job}
-          room={form.room}
+          current={form.room}
           onChoose={choose}
           onClose={() => setNaming(false)}
         />

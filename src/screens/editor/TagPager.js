@@ -120,7 +120,6 @@ const TagPager = ({ job, item, tag, form, change, onTurn, onNeedsRoll }) => {
       <ScannerModal
         visible={over === 'scanner'}
         caption="Point at the sticker, or at any barcode on the piece"
-        training={job.shipment.source === 'training'}
         onCode={takeCode}
         onClose={close}
       />

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { hasUnsavedWork } from '../../domain/inventory/itemForm';
 
-// Nothing typed is dropped without a question. `dialog` is a ConfirmDialog's props.
+// Nothing typed is dropped without a question. `dialog` is a DiscardDialog's props.
 const useLeaving = (editor, form) => {
   const navigation = useNavigation();
   const [pending, setPending] = useState(null);
@@ -24,13 +24,10 @@ const useLeaving = (editor, form) => {
 
   const dialog = {
     visible: pending !== null,
-    danger: true,
     title: form.itemId ? 'Discard your changes?' : 'Discard this item?',
     message: form.itemId
       ? 'The item stays as it was last saved.'
       : 'It has not been saved.',
-    cancelLabel: 'Keep editing',
-    confirmLabel: 'Discard',
     onConfirm: editor.discard,
     onDone: pending?.go,
     onClose: () => setPending(null),

@@ -21,7 +21,7 @@ import FindingEditor from './FindingEditor';
 import Keypad from './Keypad';
 import PieceCard from './PieceCard';
 
-const CheckOff = ({ title, training }) => {
+const CheckOff = ({ title }) => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { workspace, job, handOff, touch } = useCheckOff();
@@ -92,7 +92,6 @@ const CheckOff = ({ title, training }) => {
   return (
     <Screen
       title={title}
-      training={training}
       scroll={false}
       onBack={scanning ? stopScanning : navigation.goBack}
       actions={scanning ? [done] : listActions}
@@ -126,7 +125,7 @@ const CheckOff = ({ title, training }) => {
           <CheckList key={view} view={view} onOpen={setShown} />
         ))}
       <CheckOffWindows shown={shown} onOpen={setShown} />
-      {draft.finding && <FindingEditor draft={draft} training={training} />}
+      {draft.finding && <FindingEditor draft={draft} />}
     </Screen>
   );
 };

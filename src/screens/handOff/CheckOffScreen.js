@@ -19,15 +19,12 @@ const whyClosed = (job, handOffId) => {
 const CheckOffScreen = ({ job, navigation, route }) => {
   const { shipmentId, handOffId } = route.params;
   const checkOff = useNewCheckOff(shipmentId, handOffId);
-  const { customerName, source } = job.shipment;
-  const heading = {
-    title: `${handOffName(checkOff.handOff)} · ${lastName(customerName)}`,
-    training: source === 'training',
-  };
+  const { customerName } = job.shipment;
+  const title = `${handOffName(checkOff.handOff)} · ${lastName(customerName)}`;
   const reason = whyClosed(job, handOffId);
 
   return reason ? (
-    <Screen {...heading} onBack={navigation.goBack}>
+    <Screen title={title} onBack={navigation.goBack}>
       <EmptyState
         icon="lock-outline"
         title={reason}
@@ -39,7 +36,7 @@ const CheckOffScreen = ({ job, navigation, route }) => {
     </Screen>
   ) : (
     <CheckOffContext.Provider value={checkOff}>
-      <CheckOff key={handOffId} {...heading} />
+      <CheckOff key={handOffId} title={title} />
     </CheckOffContext.Provider>
   );
 };

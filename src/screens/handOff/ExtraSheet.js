@@ -20,7 +20,12 @@ const ExtraSheet = ({ visible, extraId, onLogged, onClose }) => {
   });
 
   return (
-    <Sheet visible={visible} title="Extra piece" onClose={onClose}>
+    <Sheet
+      visible={visible}
+      title="Extra piece"
+      unsaved={false}
+      onClose={onClose}
+    >
       {extraId ? (
         <MatchChoices extraId={extraId} onDone={onClose} />
       ) : (

@@ -4,7 +4,7 @@ import { useCheckOff } from '../../store/handOffs';
 import DamageEditor from '../damage/DamageEditor';
 import EarlierDamage from './EarlierDamage';
 
-const FindingEditor = ({ draft, training }) => {
+const FindingEditor = ({ draft }) => {
   const { workspace, job, handOff, touch } = useCheckOff();
   const { itemId, form } = draft.finding;
   const item = job.contents.get('items', itemId);
@@ -28,7 +28,6 @@ const FindingEditor = ({ draft, training }) => {
   return (
     <DamageEditor
       title={`New damage · ${item.tagLabel} ${item.name}`}
-      training={training}
       value={form}
       onChange={next => draft.change({ itemId, form: next })}
       beforePick={draft.keep}

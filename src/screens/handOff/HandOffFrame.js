@@ -5,11 +5,10 @@ import CustodyCard from './CustodyCard';
 
 const HandOffFrame = ({ job, pills, children }) => {
   const navigation = useNavigation();
-  const { customerName, source } = job.shipment;
+  const { customerName } = job.shipment;
   return (
     <Screen
       title={`Hand-off · ${lastName(customerName)}`}
-      training={source === 'training'}
       onBack={navigation.goBack}
       footer={pills && <PillFooter {...pills} />}
     >

@@ -15,7 +15,10 @@ const ReceiverSheet = ({ job, handOff, visible, onClose }) => {
     <Sheet
       visible={visible}
       title="Change the receiver"
-      onClose={onClose}
+      onClose={() => {
+        form.reset(receiverValues(handOff));
+        onClose();
+      }}
       footer={<PillFooter primary={{ label: 'Save', onPress: save }} />}
     >
       <ReceiverFields job={job} form={form} />

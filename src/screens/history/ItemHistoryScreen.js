@@ -15,13 +15,9 @@ import HistoryStep from './HistoryStep';
 
 const ItemHistoryScreen = ({ job, navigation, route }) => {
   const item = job.contents.get('items', route.params.itemId);
-  const frame = {
-    training: job.shipment.source === 'training',
-    onBack: navigation.goBack,
-  };
   if (!item) {
     return (
-      <Screen title="History" {...frame}>
+      <Screen title="History" onBack={navigation.goBack}>
         <EmptyState title="This item is not on this phone" />
       </Screen>
     );
@@ -36,7 +32,7 @@ const ItemHistoryScreen = ({ job, navigation, route }) => {
   ];
 
   return (
-    <Screen title={`History · ${item.tagLabel}`} {...frame}>
+    <Screen title={`History · ${item.tagLabel}`} onBack={navigation.goBack}>
       <Card>
         <ListRow
           plain

@@ -7,6 +7,7 @@ import {
   Screen,
   TextField,
   useForm,
+  TrainingContext,
 } from '../../components';
 import { likelyDuplicates } from '../../domain/orders/duplicates';
 import {
@@ -53,69 +54,70 @@ const OrderFormScreen = ({ navigation, route }) => {
   };
 
   return (
-    <Screen
-      title={shipmentId ? 'Edit order' : 'New order'}
-      onBack={navigation.goBack}
-      training={form.values.source === 'training'}
-      footer={
-        <PillFooter
-          secondary={{ label: 'Cancel', onPress: navigation.goBack }}
-          primary={{ label: 'Save order', onPress: form.submit(save) }}
-        />
-      }
-    >
-      {!shipmentId && (
-        <Dropdown label="Type" options={TYPES} {...form.field('source')} />
-      )}
-      <TextField
-        label="Customer name"
-        kind="name"
-        {...form.field('customerName')}
-      />
-      <AddressFields
-        form={form}
-        label="Origin"
-        address="originAddress"
-        city="originCity"
-      />
-      <AddressFields
-        form={form}
-        label="Destination"
-        address="destAddress"
-        city="destCity"
-      />
-      <DateField label="Move date" {...form.field('moveDate')} />
-      <TextField
-        label="Phone (optional)"
-        kind="number"
-        {...form.field('phone')}
-      />
-      <TextField
-        label="Reference (optional)"
-        kind="code"
-        placeholder="Such as a bill of lading number"
-        {...form.field('reference')}
-      />
-      <TextField
-        label="Notes (optional)"
-        multiline
-        hint="For the crew. Notes are never printed."
-        {...form.field('notes')}
-      />
-      <ConfirmDialog
-        visible={doubt !== null}
-        title="This may be a duplicate"
-        message={
-          doubt &&
-          `${doubt.twin.number} is already an order for ${doubt.twin.customerName} on ${formatDate(doubt.twin.moveDate)}, from ${doubt.twin.originAddress}.`
+    <TrainingContext value={form.values.source === 'training'}>
+      <Screen
+        title={shipmentId ? 'Edit order' : 'New order'}
+        onBack={navigation.goBack}
+        footer={
+          <PillFooter
+            secondary={{ label: 'Cancel', onPress: navigation.goBack }}
+            primary={{ label: 'Save order', onPress: form.submit(save) }}
+          />
         }
-        cancelLabel="Go back"
-        confirmLabel="Save anyway"
-        onConfirm={() => create(doubt.order)}
-        onClose={() => setDoubt(null)}
-      />
-      {guard.dialog}
-    </Screen>
+      >
+        {!shipmentId && (
+          <Dropdown label="Type" options={TYPES} {...form.field('source')} />
+        )}
+        <TextField
+          label="Customer name"
+          kind="name"
+          {...form.field('customerName')}
+        />
+        <AddressFields
+          form={form}
+          label="Origin"
+          address="originAddress"
+          city="originCity"
+        />
+        <AddressFields
+          form={form}
+          label="Destination"
+          address="destAddress"
+          city="destCity"
+        />
+        <DateField label="Move date" {...form.field('moveDate')} />
+        <TextField
+          label="Phone (optional)"
+          kind="number"
+          {...form.field('phone')}
+        />
+        <TextField
+          label="Reference (optional)"
+          kind="code"
+          placeholder="Such as a bill of lading number"
+          {...form.field('reference')}
+        />
+        <TextField
+          label="Notes (optional)"
+          multiline
+          hint="For the crew. Notes are never printed."
+          {...form.field('notes')}
+        />
+        <ConfirmDialog
+          visible={doubt !== null}
+          title="This may be a duplicate"
+          message={
+            doubt &&
+            `${doubt.twin.number} is already an order for ${doubt.twin.customerName} on ${formatDate(doubt.twin.moveDate)}, from ${doubt.twin.originAddress}.`
+          }
+          cancelLabel="Go back"
+          confirmLabel="Save anyway"
+          onConfirm={() => create(doubt.order)}
+          onClose={() => setDoubt(null)}
+        />
+        {guard.dialog}
+      </Screen>
+    </TrainingContext>
   );
 };
 

@@ -50,7 +50,6 @@ const DocumentScreen = ({ navigation, route, job }) => {
   return (
     <Screen
       title={(document ?? draft).title}
-      training={job.shipment.source === 'training'}
       scroll={false}
       onBack={navigation.goBack}
       footer={<PillFooter {...buttons} />}

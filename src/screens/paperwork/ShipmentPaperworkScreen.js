@@ -72,7 +72,6 @@ const ShipmentPaperworkScreen = ({ navigation, job }) => {
   return (
     <Screen
       title={`Paperwork · ${lastName(shipment.customerName)}`}
-      training={shipment.source === 'training'}
       scroll={false}
       onBack={navigation.goBack}
       footer={

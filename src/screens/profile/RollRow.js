@@ -7,16 +7,17 @@ const RollRow = ({ roll, directory, user, ...rest }) => {
   const left = stickersLeft(roll);
   const holder = directory.get('crew', roll.holderUserId);
   const shipment = directory.get('shipments', roll.shipmentId);
-  const facts = [
-    rollRange(roll),
-    left > 0 ? `${left} left` : 'used up',
+  const stock = `${rollRange(roll)} · ${left > 0 ? `${left} left` : 'used up'}`;
+  const whereabouts = [
     holder && holder.id !== user.id && holder.name,
     shipment && !shipment.deleted && `on ${shipment.number}`,
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <ListRow
       title={rollName(roll)}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={whereabouts ? `${stock}\n${whereabouts}` : stock}
       left={
         <TagSticker
           label={labelOf(roll, Math.min(storedNextNo(roll), roll.endNo))}

@@ -1,6 +1,6 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { ListRow, Scanner, Screen } from '../../components';
+import { ListRow, Scanner, Screen, TrainingContext } from '../../components';
 import { identifyCode } from '../../domain/tags/scan';
 import { useCurrentShipmentId } from '../../store/currentShipment';
 import { useDirectory, useWorkspace } from '../../store/workspace';
@@ -50,36 +50,34 @@ const ScanScreen = ({ navigation }) => {
   };
 
   return (
-    <Screen
-      title="Scan"
-      training={current?.source === 'training'}
-      scroll={false}
-    >
-      <ListRow
-        chevron
-        icon="truck-outline"
-        title={current ? shipmentTitle(current) : 'Which shipment?'}
-        subtitle={
-          current ? 'Change shipment' : 'Choose one, or scan its barcode'
-        }
-        onPress={() => setAsking({})}
-      />
-      <Scanner
-        active={isFocused}
-        paused={asking !== null}
-        caption="Point at a tag or a shipment’s barcode"
-        onCode={code => follow(code, current?.id)}
-      >
-        {result && <ScanResult result={result} />}
-      </Scanner>
-      {asking && (
-        <ShipmentChooser
-          code={asking.code}
-          onChoose={choose}
-          onClose={() => setAsking(null)}
+    <TrainingContext value={current?.source === 'training'}>
+      <Screen title="Scan" scroll={false}>
+        <ListRow
+          chevron
+          icon="truck-outline"
+          title={current ? shipmentTitle(current) : 'Which shipment?'}
+          subtitle={
+            current ? 'Change shipment' : 'Choose one, or scan its barcode'
+          }
+          onPress={() => setAsking({})}
         />
-      )}
-    </Screen>
+        <Scanner
+          active={isFocused}
+          paused={asking !== null}
+          caption="Point at a tag or a shipment’s barcode"
+          onCode={code => follow(code, current?.id)}
+        >
+          {result && <ScanResult result={result} />}
+        </Scanner>
+        {asking && (
+          <ShipmentChooser
+            code={asking.code}
+            onChoose={choose}
+            onClose={() => setAsking(null)}
+          />
+        )}
+      </Screen>
+    </TrainingContext>
   );
 };
 

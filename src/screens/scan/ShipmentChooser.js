@@ -6,6 +6,7 @@ import {
   SearchField,
   Sheet,
   StatusChip,
+  TrainingContext,
 } from '../../components';
 import { noFilters } from '../../domain/orders/listing';
 import { useShipmentList, useShipmentSearch } from '../../store/shipmentSearch';
@@ -22,37 +23,44 @@ const ShipmentChooser = ({ code, onChoose, onClose }) => {
   const shipments = found ? found.results.map(one => one.shipment) : own;
 
   return (
-    <Sheet
-      visible
-      title={code ? `Which shipment is ${code} on?` : 'Which shipment?'}
-      onClose={onClose}
-    >
-      <SearchField label="Find a shipment" value={query} onChange={setQuery} />
-      <View>
-        {shipments.slice(0, MOST_SHOWN).map(shipment => (
-          <ListRow
-            key={shipment.id}
-            plain
-            title={shipmentTitle(shipment)}
-            subtitle={[
-              shipment.source === 'training' && 'TRAINING',
-              formatShortDate(shipment.moveDate),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            right={<StatusChip status={shipment.status} />}
-            onPress={() => onChoose(shipment)}
-          />
-        ))}
-      </View>
-      {shipments.length === 0 && (
-        <AppText color={colors.muted} center>
-          {found
-            ? 'No shipment matches.'
-            : 'You have no shipments yet. Search for one by number or customer.'}
-        </AppText>
-      )}
-    </Sheet>
+    // It lists every order, whichever the tab is on.
+    <TrainingContext value={false}>
+      <Sheet
+        visible
+        title={code ? `Which shipment is ${code} on?` : 'Which shipment?'}
+        onClose={onClose}
+      >
+        <SearchField
+          label="Find a shipment"
+          value={query}
+          onChange={setQuery}
+        />
+        <View>
+          {shipments.slice(0, MOST_SHOWN).map(shipment => (
+            <ListRow
+              key={shipment.id}
+              plain
+              title={shipmentTitle(shipment)}
+              subtitle={[
+                shipment.source === 'training' && 'TRAINING',
+                formatShortDate(shipment.moveDate),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+              right={<StatusChip status={shipment.status} />}
+              onPress={() => onChoose(shipment)}
+            />
+          ))}
+        </View>
+        {shipments.length === 0 && (
+          <AppText color={colors.muted} center>
+            {found
+              ? 'No shipment matches.'
+              : 'You have no shipments yet. Search for one by number or customer.'}
+          </AppText>
+        )}
+      </Sheet>
+    </TrainingContext>
   );
 };
 

@@ -51,7 +51,6 @@ const ItemFinder = ({ job, value, onChange }) => {
       <ScannerModal
         visible={scanning}
         caption="Point at a tag or serial"
-        training={job.shipment.source === 'training'}
         onCode={findScanned}
         onClose={() => setScanning(false)}
       />
@@ -61,7 +60,11 @@ const ItemFinder = ({ job, value, onChange }) => {
 
 const styles = StyleSheet.create({
   finder: { backgroundColor: colors.card },
-  field: { paddingHorizontal: space.md, paddingTop: space.md },
+  field: {
+    paddingHorizontal: space.md,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
 });
 
 export default ItemFinder;

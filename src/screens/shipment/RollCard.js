@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { AppText, Card, ListRow } from '../../components';
 import { isBeingTagged } from '../../domain/tags/picker';
 import { currentRoll, rollName, rollsOnJob } from '../../domain/tags/rolls';
 import { useDirectory, useUser } from '../../store/workspace';
+import { space } from '../../theme';
 import RollProgress from '../tags/RollProgress';
 
 const RollCard = ({ job, onPress }) => {
@@ -26,17 +28,21 @@ const RollCard = ({ job, onPress }) => {
       {alsoHere && <AppText variant="label">{alsoHere}</AppText>}
     </Card>
   ) : (
-    <Card flush>
+    <Card>
       <ListRow
+        plain
         chevron
         icon="tag-plus-outline"
         label="Choose a tag roll"
         title="Choose a tag roll"
-        subtitle={alsoHere ?? 'Take a part-used roll or start a new one'}
         onPress={onPress}
+        style={styles.choose}
       />
+      {alsoHere && <AppText variant="label">{alsoHere}</AppText>}
     </Card>
   );
 };
+
+const styles = StyleSheet.create({ choose: { marginVertical: -space.md } });
 
 export default RollCard;

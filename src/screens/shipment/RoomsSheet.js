@@ -16,20 +16,32 @@ import EntryField from '../tags/EntryField';
 import NewRoom from './NewRoom';
 import SignedNotice from './SignedNotice';
 
-const RoomsSheet = ({ job, onShowRoom, onClose }) => {
+// With `onChoose` it picks the editor's `current` room, which may have no item
+// yet. With `onShowRoom` it jumps to a room's items.
+const RoomsSheet = ({ job, current, onChoose, onShowRoom, onClose }) => {
   const workspace = useWorkspace();
   const [renaming, setRenaming] = useState(null);
   const shipmentId = job.shipment.id;
-  const rooms = roomsOfJob(job);
+  const rooms = Array.from(new Set([...roomsOfJob(job), current])).filter(
+    Boolean,
+  );
 
   const rename = async name => {
     await saveRoomName(workspace, shipmentId, renaming, name);
+    if (renaming === current) {
+      onChoose(await saveRoom(workspace, shipmentId, name));
+    }
     setRenaming(null);
   };
 
-  const show = room => {
+  const pick = room => {
     onClose();
-    onShowRoom(room);
+    (onChoose ?? onShowRoom)(room);
+  };
+
+  const add = async name => {
+    const room = await saveRoom(workspace, shipmentId, name);
+    return onChoose && pick(room);
   };
 
   const renderRoom = room => {
@@ -40,10 +52,11 @@ const RoomsSheet = ({ job, onShowRoom, onClose }) => {
         plain
         title={room}
         subtitle={sizeOf(items)}
-        onPress={items.length > 0 ? () => show(room) : undefined}
+        selected={room === current || undefined}
+        onPress={onChoose || items.length > 0 ? () => pick(room) : undefined}
         action={
           <Row gap={0}>
-            {items.length === 0 && (
+            {items.length === 0 && room !== current && (
               <IconButton
                 icon="delete-outline"
                 label={`Remove ${room}`}
@@ -82,11 +95,7 @@ const RoomsSheet = ({ job, onShowRoom, onClose }) => {
         )}
       </View>
       <SectionHeading title="Add a room" />
-      <NewRoom
-        rooms={rooms}
-        button="Add"
-        onName={name => saveRoom(workspace, shipmentId, name)}
-      />
+      <NewRoom rooms={rooms} button="Add" onName={add} />
     </Sheet>
   );
 };

@@ -30,7 +30,7 @@ const ShipmentFacts = ({ job }) => {
 
   return (
     <Card>
-      <Row>
+      <Row wrap>
         <View style={styles.customer}>
           <AppText variant="title">{shipment.customerName}</AppText>
           <AppText variant="label">{`Moving ${formatDate(shipment.moveDate)}`}</AppText>
@@ -59,7 +59,7 @@ const ShipmentFacts = ({ job }) => {
 };
 
 const styles = StyleSheet.create({
-  customer: { flex: 1 },
+  customer: { flexGrow: 1, flexShrink: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
   fact: { width: '50%', paddingRight: space.sm },
 });

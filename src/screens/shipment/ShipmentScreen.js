@@ -95,7 +95,6 @@ const ShipmentScreen = ({ navigation, job }) => {
           ? `${counted(chosen.size, 'item')} chosen`
           : shipmentTitle(shipment)
       }
-      training={shipment.source === 'training'}
       scroll={false}
       onBack={isInMode ? leaveMode : navigation.goBack}
       actions={[

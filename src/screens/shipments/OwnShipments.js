@@ -18,6 +18,7 @@ const OwnShipments = ({
   if (onClearFilters) {
     return (
       <EmptyState
+        scroll
         icon="filter-variant"
         title="No shipment fits these filters"
         action={{ label: 'Clear filters', onPress: onClearFilters }}
@@ -29,6 +30,7 @@ const OwnShipments = ({
   }
   return (
     <EmptyState
+      scroll
       icon="truck-outline"
       message="No shipments yet. Search or create an order."
       action={

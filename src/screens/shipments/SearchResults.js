@@ -42,6 +42,7 @@ const SearchResults = ({ query, search, onOpen, onClearFilters }) => {
   };
   return (
     <EmptyState
+      scroll
       icon="magnify"
       title="No shipment matches"
       message="Try the last name, the city or any four digits of the number."

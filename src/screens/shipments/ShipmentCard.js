@@ -39,8 +39,13 @@ const ShipmentCard = ({ shipment, query, field, near, onOpen, ...sync }) => {
   const { origin, dest } = citiesOf(shipment);
   const [icon, color, syncLabel] = syncLookOf(sync);
   const matchedText = [shipment[field]].flat().join(', ');
+  const shown = {
+    customerName: name,
+    originAddress: origin,
+    destAddress: dest,
+  }[field];
   const isMatchShown =
-    field === 'customerName' && highlight(name, query).some(one => one.matched);
+    Boolean(shown) && highlight(shown, query).some(one => one.matched);
 
   return (
     <Card

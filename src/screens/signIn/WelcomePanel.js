@@ -25,8 +25,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    margin: -space.md,
-    marginBottom: space.md,
     padding: space.xl,
     backgroundColor: colors.navy,
     borderBottomLeftRadius: 32,

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import {
   ChipGroup,
-  ConfirmDialog,
   Notice,
   PillButton,
   Sheet,
@@ -32,7 +31,6 @@ const RemarkSheet = ({ row, state, flow, onClose }) => {
     lead ? { [side]: `${savedText(side)}\n${lead}`.trimStart() } : {},
   );
   const [error, setError] = useState(null);
-  const [isAsking, setAsking] = useState(false);
   const changed = Object.entries(typed).filter(
     ([by, text]) => text.trim() !== savedText(by),
   );
@@ -52,7 +50,8 @@ const RemarkSheet = ({ row, state, flow, onClose }) => {
     <Sheet
       visible
       title={itemId ? `${row.tag} · ${row.name}` : 'General remark'}
-      onClose={() => (changed.length > 0 ? setAsking(true) : onClose())}
+      unsaved={changed.length > 0}
+      onClose={onClose}
       footer={<PillButton label="Save remark" onPress={save} />}
     >
       <ChipGroup
@@ -79,15 +78,6 @@ const RemarkSheet = ({ row, state, flow, onClose }) => {
           message={`${state.signings[0].signerName} will have to sign again, since a remark changes the paperwork.`}
         />
       )}
-      <ConfirmDialog
-        visible={isAsking}
-        danger
-        title="Discard this remark?"
-        cancelLabel="Keep writing"
-        confirmLabel="Discard"
-        onConfirm={onClose}
-        onClose={() => setAsking(false)}
-      />
     </Sheet>
   );
 };

@@ -105,6 +105,9 @@ const SignStep = ({
         />
       }
     >
+      {signings.length === 0 && sitting.signers.length > 1 && (
+        <Notice icon="draw-pen" message={`${signer.name} signs first.`} />
+      )}
       {signings.length > 0 && (
         <Notice
           tone="success"

@@ -7,7 +7,7 @@ import { useWorkspace } from '../../store/workspace';
 import { colors, space } from '../../theme';
 import SignedPdfRow from './SignedPdfRow';
 
-const SignedStep = ({ frame, job, state, onOpenDocument, onDone }) => {
+const SignedStep = ({ job, state, onOpenDocument, onDone }) => {
   const workspace = useWorkspace();
   const { documents, sitting } = state;
   const isRefusal = Boolean(sitting.request.refusal);
@@ -22,14 +22,12 @@ const SignedStep = ({ frame, job, state, onOpenDocument, onDone }) => {
 
   return (
     <Screen
-      training={frame.training}
       title={isRefusal ? 'Recorded' : 'Signed'}
       footer={
         <PillFooter
           secondary={{ label: 'Done', onPress: onDone }}
           primary={{
             label: 'Share copy',
-            icon: 'share-variant',
             onPress: share,
           }}
         />

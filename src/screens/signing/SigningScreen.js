@@ -31,16 +31,13 @@ const SigningScreen = ({ navigation, route, job }) => {
   );
 
   const leave = () => navigation.goBack();
-  const frame = {
-    training: job.shipment.source === 'training',
-    ...(state.isLocked
-      ? {
-          actions: [
-            { icon: 'lock-outline', label: 'Crew: unlock', onPress: leave },
-          ],
-        }
-      : { onBack: leave }),
-  };
+  const frame = state.isLocked
+    ? {
+        actions: [
+          { icon: 'lock-outline', label: 'Crew: unlock', onPress: leave },
+        ],
+      }
+    : { onBack: leave };
   const shared = { frame, job, state, flow };
   const reading = { ...shared, review, onRemark: setRemarkRow };
 

@@ -41,7 +41,6 @@ const RollOffers = ({ job, user, onTake }) => {
           key={roll.id}
           plain
           chevron
-          label={`Take ${rollName(roll)}, ${whereabouts(job, user, roll)}`}
           title={rollName(roll)}
           subtitle={whereabouts(job, user, roll)}
           left={

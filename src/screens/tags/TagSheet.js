@@ -52,7 +52,10 @@ const TagSheet = ({ job, visible, item, tag, onUseTag, onClose }) => {
 
   const voidFor = async reason => {
     const id = await voidTagInHand(workspace, shipmentId, tag, reason);
-    showToast(`${label} is void`, {
+    // The toast lies over the editor's sticker, so it names the next one.
+    const saved = await workspace.loadJob(shipmentId);
+    const now = nextTag(saved, currentRoll(saved, user));
+    showToast(`${label} is void${now ? `. Next is ${now.tagLabel}` : ''}`, {
       action: {
         label: 'Undo',
         onPress: () => restoreVoidedTag(workspace, shipmentId, id),
@@ -109,7 +112,6 @@ const TagSheet = ({ job, visible, item, tag, onUseTag, onClose }) => {
       <ScannerModal
         visible={over === 'scanner'}
         caption="Point at the sticker"
-        training={job.shipment.source === 'training'}
         onCode={enterCode}
         onClose={() => setOver(null)}
       />

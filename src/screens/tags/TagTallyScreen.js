@@ -92,12 +92,7 @@ const TagTallyScreen = ({ navigation, job }) => {
   const renderers = { roll: renderRoll, gap: renderGap, void: renderVoid };
 
   return (
-    <Screen
-      title="Tag tally"
-      training={job.shipment.source === 'training'}
-      scroll={false}
-      onBack={navigation.goBack}
-    >
+    <Screen title="Tag tally" scroll={false} onBack={navigation.goBack}>
       <List
         data={rows}
         getItemType={row => row.kind}

@@ -20,10 +20,10 @@ const TallyCard = ({ tally }) => {
           <TagSticker label={runLabel(roll, tally)} colour={roll.colour} />
         )}
       </Row>
-      <Row top>
-        <LabelValue label="Used" value={used} />
-        <LabelValue label="Void" value={voided} />
-        <LabelValue label="Unaccounted" value={unaccounted.length} grow={1.3} />
+      <Row top wrap spread>
+        <LabelValue label="Used" value={used} grow={0} />
+        <LabelValue label="Void" value={voided} grow={0} />
+        <LabelValue label="Unaccounted" value={unaccounted.length} grow={0} />
       </Row>
     </Card>
   );
