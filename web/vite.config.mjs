@@ -25,6 +25,13 @@ export default defineConfig({
       // React Native code keeps JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
       transform: { jsx: { runtime: 'automatic' } },
+      // The server's sign-in pages ask for the fonts by name.
+      output: {
+        assetFileNames: ({ names }) =>
+          names[0].startsWith('NotoSans')
+            ? 'fonts/[name][extname]'
+            : 'assets/[name]-[hash][extname]',
+      },
       checks: { pluginTimings: false, moduleLevelDirective: false },
     },
   },

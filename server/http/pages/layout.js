@@ -14,26 +14,36 @@ export const html = (strings, ...values) =>
     ),
   );
 
+// The app's sign-in screen, in CSS. The fonts come with the browser build.
 const style = `
+@font-face { font-family: Noto; font-display: swap;
+  src: url(/fonts/NotoSans-Regular.ttf); }
+@font-face { font-family: Noto; font-display: swap; font-weight: 700;
+  src: url(/fonts/NotoSans-Bold.ttf); }
 * { box-sizing: border-box; }
 body { margin: 0; background: #f6f8fa; color: #111827;
-  font: 16px/1.45 "Noto Sans", system-ui, sans-serif; overflow-wrap: anywhere; }
+  font: 15px/1.4 Noto, system-ui, sans-serif; overflow-wrap: anywhere; }
 header { display: grid; place-content: center; justify-items: center; gap: 8px;
-  min-height: 30vh; padding: 24px; border-radius: 0 0 32px 32px;
-  background: #233e55; color: #fff; font-size: 24px; font-weight: 700; }
-main { max-width: 440px; margin: 0 auto; padding: 24px; }
-h1 { margin: 0 0 8px; color: #233e55; font-size: 22px; }
+  min-height: clamp(0px, 100vh - 420px, 340px); padding: 24px;
+  border-radius: 0 0 32px 32px; background: #233e55; color: #fff;
+  font-size: 24px; font-weight: 700; }
+main { max-width: 420px; margin: 0 auto; padding: 24px; }
+h1 { margin: 0 0 12px; font-size: 17px; }
 p { margin: 8px 0; }
-label { display: block; margin: 16px 0 6px; font-size: 14px; font-weight: 700; }
-input { width: 100%; min-height: 52px; padding: 0 16px; font: inherit;
-  border: 1px solid #5d768b; border-radius: 14px; background: #fff; color: inherit; }
-:focus-visible { outline: 3px solid #5d768b; outline-offset: 2px; }
-button { width: 100%; min-height: 56px; margin: 24px 0 8px; font: inherit;
-  font-weight: 700; border: 0; border-radius: 28px; background: #233e55;
-  color: #fff; cursor: pointer; }
-button:active { background: #5d768b; }
+label { position: relative; display: block; height: 0; margin-top: 8px;
+  top: 7px; left: 13px; width: fit-content; color: #545c69; font-size: 13px; }
+input { display: block; width: 100%; min-height: 56px; padding: 24px 12px 6px;
+  font: inherit; font-size: 16px; border: 1px solid #7b8d9d; border-radius: 10px;
+  background: #fff; color: inherit; }
+input[aria-invalid] { border-color: #b42318; }
+:focus-visible { outline: 2px solid #233e55; outline-offset: 2px; }
+input:focus-visible { outline-offset: -1px; }
+button { width: 100%; min-height: 56px; margin: 8px 0; font: inherit;
+  font-size: 17px; font-weight: 700; border: 0; border-radius: 28px;
+  background: #233e55; color: #fff; cursor: pointer; }
+button:active { opacity: 0.6; }
 a { display: inline-block; padding: 12px 0; color: #233e55; font-weight: 700; }
-.hint { color: #4b5563; font-size: 14px; }
+.hint { color: #545c69; font-size: 13px; }
 .error { color: #b42318; font-weight: 700; }
 `;
 
@@ -41,6 +51,7 @@ const styleElement = new Markup(`<style>${style}</style>`);
 
 const policy = [
   "default-src 'none'",
+  "font-src 'self'",
   `style-src 'sha256-${sha256(style, 'base64')}'`,
   // Browsers hold the redirect after a form to this rule too.
   "form-action 'self' movinginventory:",
@@ -48,8 +59,8 @@ const policy = [
 ].join('; ');
 
 const van = html`<svg
-  width="64"
-  height="64"
+  width="56"
+  height="56"
   viewBox="0 0 24 24"
   fill="none"
   stroke="currentColor"
