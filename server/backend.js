@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { connect, migrate } from './storage/database.js';
 import { openMedia } from './storage/media.js';
+import { createWriteGate } from './storage/writeGate.js';
 
 // The database and the media folder. Every service takes this first, so
 // commands use the same code as the HTTP API.
@@ -15,7 +16,8 @@ export const openBackend = async ({ dataDir, databaseUrl, now = Date.now }) => {
       .select('value')
       .where('name', '=', 'epoch')
       .executeTakeFirstOrThrow();
-    return { db, media, epoch, now, close: () => db.destroy() };
+    const writeGate = createWriteGate();
+    return { db, media, epoch, now, writeGate, close: () => db.destroy() };
   } catch (error) {
     await db.destroy();
     throw error;

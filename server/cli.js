@@ -1,32 +1,29 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { bodyOf } from '../src/domain/merge/refusals.js';
-import { backup } from './commands/backup.js';
-import { demo } from './commands/demo.js';
-import { exportClaim } from './commands/export.js';
-import { importFile } from './commands/import.js';
-import { invite } from './commands/invite.js';
-import { org } from './commands/org.js';
-import { restore } from './commands/restore.js';
-import { serve } from './commands/serve.js';
-import { verify } from './commands/verify.js';
 
-const commands = [
-  demo,
-  serve,
-  org,
-  invite,
-  importFile,
-  exportClaim,
-  verify,
-  backup,
-  restore,
+// Each is the one export of commands/NAME.js.
+const names = [
+  'demo',
+  'serve',
+  'org',
+  'invite',
+  'import',
+  'export',
+  'verify',
+  'backup',
+  'restore',
 ];
 
 const program = new Command('moving-inventory').description(
   'The backend of Moving Inventory. Set DATABASE_URL to use PostgreSQL.',
 );
-commands.forEach(command => program.addCommand(command));
+// Libraries take long to load, so a command that is named is loaded alone.
+const named = names.filter(name => name === process.argv[2]);
+for (const name of named.length > 0 ? named : names) {
+  const [command] = Object.values(await import(`./commands/${name}.js`));
+  program.addCommand(command);
+}
 
 try {
   await program.parseAsync();

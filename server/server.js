@@ -1,17 +1,19 @@
 import { openBackend } from './backend.js';
 import { createApp } from './http/app.js';
+import { createWorkers } from './workers/pool.js';
 
 const GRACE_MS = 10 * 1000;
 
-// Takes the options of `openBackend` and of `createApp`.
+// Takes the options of `openBackend`, `createWorkers` and `createApp`.
 export const startServer = async ({
   host = '127.0.0.1',
   port = 0,
   ...options
 }) => {
   const backend = await openBackend(options);
-  const app = await createApp(backend, options);
-  app.addHook('onClose', backend.close);
+  const workers = createWorkers(options);
+  const app = await createApp({ ...backend, workers }, options);
+  app.addHook('onClose', () => workers.close().finally(backend.close));
 
   // Requests in flight may finish. One that stalls is cut, and its phone
   // sends it again.

@@ -154,6 +154,9 @@ describe('verify', () => {
     expect(await verifyOnServer(reprint)).toEqual(
       outcome(0, 'the server’s reprint'),
     );
+    expect(await verify(reprint, ['--data', backend.dataDir])).toEqual(
+      outcome(0, 'the server’s reprint'),
+    );
     expect(await verifyOnServer(await renderPdf(receipt))).toEqual(
       outcome(1, 'has not uploaded its PDF'),
     );

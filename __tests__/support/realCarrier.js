@@ -7,8 +7,12 @@ import { startRealBackend } from './realBackend';
 jest.mock('yaml', () => ({}));
 
 // For screens whose endpoints the fake backend lacks. No page is asked for, so
-// the browser build need not exist.
+// the browser build need not exist. Paths are given, since the app's Babel
+// erases import.meta.
 export const startRealCarrier = async () =>
   addCarrier(
-    await startRealBackend({ webDist: join(__dirname, '../../web/dist') }),
+    await startRealBackend({
+      webDist: join(__dirname, '../../web/dist'),
+      tasksFile: join(__dirname, '../../server/workers/tasks.js'),
+    }),
   );

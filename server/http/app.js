@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
@@ -20,6 +21,15 @@ const safeHeaders = {
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
   'referrer-policy': 'no-referrer',
   'x-content-type-options': 'nosniff',
+};
+
+// Records and the browser build shrink to a fraction, even at the quickest
+// level. Replies that hold a secret are all under the threshold.
+const compression = {
+  encodings: ['gzip'],
+  zlibOptions: { level: 1 },
+  threshold: 32 * 1024,
+  globalDecompression: false,
 };
 
 // The route's pattern is logged and never the address, which can hold an
@@ -71,6 +81,7 @@ export const createApp = async (
   app.addHook('onResponse', logRequest);
   acceptJson(app);
 
+  await app.register(compress, compression);
   await app.register(swagger, openApiOptions);
   await app.register(async api => {
     await api.register(formBody);

@@ -43,6 +43,9 @@ export const addRoute = (app, backend, route) => {
       },
     ],
     handler: async (request, reply) => {
+      if (method !== 'GET') {
+        await backend.writeGate.pass();
+      }
       const result = await handle({
         backend,
         user: request.user,

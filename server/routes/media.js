@@ -7,7 +7,6 @@ import { snapshotKey } from '../../src/domain/merge/index.js';
 import { id, sha256 } from '../../src/domain/records/fields.js';
 import { getDocument, savePdf } from '../services/documents.js';
 import { photoPath, savePhoto } from '../services/photos.js';
-import { renderReprint } from '../services/reprints.js';
 import { byId } from './replies.js';
 
 const sendFile = async (reply, type, path) => {
@@ -89,7 +88,7 @@ export const mediaRoutes = [
         const path = backend.media.pathOf(orgId, document.pdfKey);
         return sendFile(reply, 'application/pdf', path);
       }
-      const reprint = await renderReprint(backend, document);
+      const reprint = await backend.workers.run('reprint', document);
       return reply
         .type('application/pdf')
         .header('x-reprint', 'true')

@@ -2,11 +2,9 @@ import { buffer } from 'node:stream/consumers';
 import * as v from 'valibot';
 import { dateRangeSchema } from '../../src/domain/accounts/schemas.js';
 import { MAX_IMPORT_BYTES } from '../import/readTable.js';
-import { importers } from '../services/imports.js';
-import { shipmentReport } from '../services/reports.js';
 import { counts } from './replies.js';
 
-const importRoute = ([kind, { read, save }]) => ({
+const importRoute = kind => ({
   method: 'POST',
   url: `/import/${kind}`,
   summary: `Add or update ${kind} from a CSV or TSV file, all or nothing`,
@@ -17,12 +15,21 @@ const importRoute = ([kind, { read, save }]) => ({
     ...counts.entries,
     locked: v.optional(v.array(v.string())),
   }),
-  handle: async ({ backend, user, query, body }) =>
-    save(backend, user.orgId, read(await buffer(body.chunks), query)),
+  handle: async ({ backend: { workers, writeGate }, user, query, body }) => {
+    const bytes = await buffer(body.chunks);
+    const rows = await workers.run('readImport', {
+      kind,
+      bytes,
+      options: query,
+    });
+    return writeGate.closeDuring(() =>
+      workers.run('saveImport', { kind, orgId: user.orgId, rows }),
+    );
+  },
 });
 
 export const officeRoutes = [
-  ...Object.entries(importers).map(importRoute),
+  ...['shipments', 'loads'].map(importRoute),
   {
     method: 'GET',
     url: '/reports/shipments.csv',
@@ -31,7 +38,10 @@ export const officeRoutes = [
     query: dateRangeSchema,
     produces: 'text/csv',
     handle: async ({ backend, user, query, reply }) => {
-      const csv = await shipmentReport(backend, user.orgId, query);
+      const csv = await backend.workers.run('report', {
+        orgId: user.orgId,
+        dates: query,
+      });
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', 'attachment; filename="shipments.csv"')

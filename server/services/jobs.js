@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { createRecordSet } from '../../src/domain/records/recordSet.js';
 import { contentTypes } from '../../src/domain/records/types.js';
 import { createReader } from '../storage/records.js';
@@ -42,7 +41,7 @@ export const loadSnapshots = async (backend, documents) => {
 const PAGE = 2000;
 
 // Leaves out training and deleted orders.
-// A page at a time, so that phones are served in between. A shipment that
+// A page at a time, so that only the wanted are held. A shipment that
 // changes meanwhile comes round again, and its later version is kept.
 export const listShipments = async ({ db }, orgId, isWanted = () => true) => {
   const reader = createReader(db, orgId);
@@ -55,7 +54,6 @@ export const listShipments = async ({ db }, orgId, isWanted = () => true) => {
         wanted.set(record.id, record);
       }
     }
-    await setImmediate();
     page = await reader.directoryPage('shipments', page.at(-1).seq, PAGE);
   }
   return [...wanted.values()];

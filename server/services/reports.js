@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { BYTE_ORDER_MARK, csvRows } from '../../src/domain/csv.js';
 import { signedHandOffs } from '../../src/domain/custody/index.js';
 import {
@@ -42,7 +41,6 @@ const withCounts = async (backend, orgId, shipments) => {
       ...shipment,
       ...(await countsOf(backend, shipment, directory)),
     });
-    await setImmediate();
   }
   return rows;
 };

@@ -26,11 +26,12 @@ export const renderReprint = async (backend, document) => {
   const signatures = (await reader.contents(shipmentId, 'signatures'))
     .map(entry => entry.record)
     .filter(signature => signature.documentId === document.id);
-  return renderPdf({
+  const pdf = await renderPdf({
     document,
     signatures,
     snapshotText: await readSnapshot(backend, document),
     mark: 'reprint',
     loadPhoto,
   });
+  return Buffer.from(pdf.buffer, pdf.byteOffset, pdf.byteLength);
 };

@@ -6,10 +6,12 @@ import { createReader, writeRecords } from './records.js';
 // rise in the order of the commits and a pull can miss nothing.
 //
 // `reply(result, { ledger, advanced })` sees the records as they were stored.
-export const transact = (backend, orgId, work, reply) =>
-  backend.db
+export const transact = async (backend, orgId, work, reply) => {
+  await backend.writeGate.pass();
+  return backend.db
     .transaction()
     .execute(db => transactIn({ ...backend, db }, orgId, work, reply));
+};
 
 // The same, where `backend.db` is a transaction that is already open.
 export async function transactIn(

@@ -1,0 +1,43 @@
+import { Piscina } from 'piscina';
+import { refusal } from '../../src/domain/merge/index.js';
+import { ImportError } from '../import/readError.js';
+
+const IDLE_MS = 60 * 1000;
+
+const errorOf = ({ code, message, field, details, problems }) =>
+  problems
+    ? new ImportError(code, problems)
+    : Object.assign(refusal(code, message, details), { field });
+
+// Runs the long jobs of tasks.js on other threads, so that this one goes on
+// answering phones. Threads start when they are needed.
+export const createWorkers = ({
+  dataDir,
+  databaseUrl,
+  now = Date.now,
+  tasksFile = new URL('tasks.js', import.meta.url).href,
+}) => {
+  const storage = { dataDir, databaseUrl };
+  let pool;
+
+  const run = async (task, input) => {
+    pool ??= new Piscina({
+      filename: tasksFile,
+      minThreads: 0,
+      maxThreads: 2,
+      idleTimeout: IDLE_MS,
+    });
+    const { result, refused } = await pool.run({
+      task,
+      input,
+      storage,
+      now: now(),
+    });
+    if (refused) {
+      throw errorOf(refused);
+    }
+    return result;
+  };
+
+  return { run, close: async () => pool?.destroy() };
+};
