@@ -1,14 +1,17 @@
-import { useEffect, useMemo, useState } from 'react';
-import { byStatus, filterOf, listShipments } from '../domain/orders/listing';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { likelyDuplicates, suspectsOf } from '../domain/orders/duplicates';
+import { byStatus, createListing, filterOf } from '../domain/orders/listing';
 import { todayIso } from '../utils/dates';
 import { followShipments } from './actions/searchIndex';
-import { useDirectory, useRevision, useWorkspace } from './workspace';
+import { useRevision, useWorkspace } from './workspace';
 
 const MOST_RESULTS = 60;
+const PAGE = 100;
 const MOST_RECENT_SEARCHES = 6;
 const RECENT_SEARCHES = 'recent-searches';
 
 const followers = new WeakMap();
+const listings = new WeakMap();
 
 export const keepSearchIndex = (workspace, revise) => {
   const follower = followShipments(workspace, () => revise(['search']));
@@ -21,23 +24,35 @@ const countsOf = lists =>
     Object.entries(lists).map(([status, rows]) => [status, rows.length]),
   );
 
-// The list with no query: `{ shipments, counts }`.
+const listingOf = ({ directory, user }) => {
+  if (!listings.has(directory)) {
+    listings.set(directory, createListing(directory, user.id));
+  }
+  return listings.get(directory);
+};
+
+// The list with no query: `{ shipments, counts, view, showMore }`. It grows a
+// page at a time, since a list lays out every row that it is given.
 export const useShipmentList = (status, filters) => {
-  const { user } = useWorkspace();
-  const directory = useDirectory();
+  const list = listingOf(useWorkspace());
+  const revision = useRevision('directory');
   const today = todayIso();
-  const lists = useMemo(
-    () =>
-      byStatus(
-        listShipments(directory.all('shipments'), {
-          filters,
-          userId: user.id,
-          today,
-        }),
-      ),
-    [directory, filters, user.id, today],
+  const view = `${status} ${JSON.stringify(filters)}`;
+  const [grown, setGrown] = useState({ view, limit: PAGE });
+  if (grown.view !== view) {
+    setGrown({ view, limit: PAGE });
+  }
+  const { limit } = grown;
+  const listed = useMemo(
+    () => ({ ...list({ filters, status, today, limit }), revision }),
+    [list, filters, status, today, limit, revision],
   );
-  return { shipments: lists[status], counts: countsOf(lists) };
+  const showMore = () => {
+    if (limit < listed.counts[status]) {
+      setGrown({ view, limit: limit + PAGE });
+    }
+  };
+  return { ...listed, view, showMore };
 };
 
 const search = (index, query, status, passes) => {
@@ -83,6 +98,17 @@ export const useShipmentSearch = (query, status, filters) => {
   );
 };
 
+// The index narrows the search, once it has every shipment.
+export const duplicatesOf = (workspace, order) => {
+  const follower = followers.get(workspace);
+  return likelyDuplicates(
+    order,
+    follower?.isComplete()
+      ? suspectsOf(order, follower.index)
+      : workspace.directory.all('shipments'),
+  );
+};
+
 export const useRecentSearches = () => {
   const { drafts } = useWorkspace();
   const [recent, setRecent] = useState([]);
@@ -94,15 +120,18 @@ export const useRecentSearches = () => {
     );
   }, [drafts]);
 
-  const remember = query => {
-    const next = [query, ...recent.filter(other => other !== query)].slice(
-      0,
-      MOST_RECENT_SEARCHES,
-    );
-    setRecent(next);
-    // A convenience is not worth an error message.
-    drafts.write(RECENT_SEARCHES, next).catch(() => {});
-  };
+  const remember = useCallback(
+    query => {
+      const next = [query, ...recent.filter(other => other !== query)].slice(
+        0,
+        MOST_RECENT_SEARCHES,
+      );
+      setRecent(next);
+      // A convenience is not worth an error message.
+      drafts.write(RECENT_SEARCHES, next).catch(() => {});
+    },
+    [drafts, recent],
+  );
 
   return [recent, remember];
 };

@@ -52,3 +52,16 @@ export function likelyDuplicates(order, candidates) {
     )
     .sort((a, b) => daysApart(a) - daysApart(b));
 }
+
+/** The shipments of a search index that have something in common with `order`. */
+export function suspectsOf(order, index) {
+  const clues = [
+    compact(order.reference),
+    nameKey(order.customerName),
+    phoneKey(order.phone),
+    streetKey(order.originAddress),
+    streetKey(order.destAddress),
+  ];
+  const found = clues.flatMap(clue => index.search(clue, { limit: Infinity }));
+  return Array.from(new Set(found.map(({ shipment }) => shipment)));
+}

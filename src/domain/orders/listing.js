@@ -46,8 +46,8 @@ const groupOf = ({ status, moveDate }, today) => {
 const UPCOMING = 2;
 const newestFirst = (a, b) => (a.createdAt < b.createdAt ? 1 : -1);
 
-// Shipments are gathered by day and only the days are sorted, since a phone
-// takes too long to sort 50,000 of anything.
+// Orders shipments, or piles of them. Only the days are sorted, and the jobs
+// of today or under way within their day.
 const inWorkingOrder = (shipments, today) => {
   const groups = [];
   for (const shipment of shipments) {
@@ -74,14 +74,66 @@ export const byStatus = (rows, statusOf = row => row.status) => {
   return { all: rows, ...lists };
 };
 
-export const listShipments = (shipments, { filters, userId, today }) => {
-  const passes = filterOf(filters, today);
-  return inWorkingOrder(
-    shipments.filter(
-      shipment =>
-        (filters.everyone || isOwnShipment(shipment, userId)) &&
-        (!passes || passes(shipment)),
-    ),
-    today,
-  );
+// Keeps the directory's shipments in piles that no filter tells apart, so that
+// counting and listing cost by the days that have moves, not by the shipments.
+export const createListing = (directory, userId) => {
+  const piles = new Map();
+
+  const pileOf = shipment => {
+    if (!shipment || shipment.deleted) {
+      return undefined;
+    }
+    const { moveDate, status, source } = shipment;
+    const isOwn = isOwnShipment(shipment, userId);
+    const key = `${moveDate} ${status} ${source} ${isOwn}`;
+    if (!piles.has(key)) {
+      piles.set(key, { moveDate, status, source, isOwn, byId: new Map() });
+    }
+    return piles.get(key);
+  };
+
+  const move = (old, shipment) => {
+    const from = pileOf(old);
+    const to = pileOf(shipment);
+    if (from !== to) {
+      from?.byId.delete(old.id);
+    }
+    to?.byId.set(shipment.id, shipment);
+  };
+
+  directory.all('shipments').forEach(shipment => move(undefined, shipment));
+  directory.watch((type, old, record) => {
+    if (type === 'shipments') {
+      move(old, record);
+    }
+  });
+
+  // The first `limit` of one status or of 'all', and how many each has.
+  return ({ filters, status, today, limit }) => {
+    const passes = filterOf(filters, today);
+    const counts = { all: 0 };
+    statuses.forEach(name => (counts[name] = 0));
+    const wanted = [];
+    piles.forEach(pile => {
+      if ((filters.everyone || pile.isOwn) && (!passes || passes(pile))) {
+        counts.all += pile.byId.size;
+        counts[pile.status] += pile.byId.size;
+        if (status === 'all' || status === pile.status) {
+          wanted.push(pile);
+        }
+      }
+    });
+
+    // A day is taken whole, since its piles may interleave.
+    const first = [];
+    let day;
+    for (const { moveDate, byId } of inWorkingOrder(wanted, today)) {
+      if (first.length >= limit && moveDate !== day) {
+        break;
+      }
+      day = moveDate;
+      byId.forEach(shipment => first.push(shipment));
+    }
+    return { shipments: inWorkingOrder(first, today).slice(0, limit), counts };
+  };
 };

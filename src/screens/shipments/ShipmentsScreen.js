@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   IconButton,
@@ -6,58 +6,40 @@ import {
   ScannerModal,
   Screen,
   SearchField,
-  TabStrip,
 } from '../../components';
-import { statuses } from '../../domain/custody/summary';
 import { limits } from '../../domain/limits';
 import { shipmentOfCode } from '../../domain/orders/barcode';
 import { noFilters } from '../../domain/orders/listing';
-import {
-  useRecentSearches,
-  useShipmentList,
-  useShipmentSearch,
-} from '../../store/shipmentSearch';
+import { useRecentSearches } from '../../store/shipmentSearch';
 import { useUser, useWorkspace } from '../../store/workspace';
-import { space, statusLooks } from '../../theme';
+import { space } from '../../theme';
 import ActiveFilters from './ActiveFilters';
 import FilterSheet from './FilterSheet';
-import OwnShipments from './OwnShipments';
 import RecentSearches from './RecentSearches';
-import SearchResults from './SearchResults';
-
-const statusTabs = counts =>
-  ['all', ...statuses].map(value => ({
-    value,
-    label: statusLooks[value]?.label ?? 'All',
-    count: counts[value],
-  }));
+import StatusLists from './StatusLists';
 
 const ShipmentsScreen = ({ navigation }) => {
   const { directory } = useWorkspace();
   const user = useUser();
   const [query, setQuery] = useState('');
-  const [status, setStatus] = useState('all');
   const [filters, setFilters] = useState(noFilters);
   const [panel, setPanel] = useState(null);
   const [recent, remember] = useRecentSearches();
-  const list = useShipmentList(status, filters);
-  const search = useShipmentSearch(query, status, filters);
+  // A key shows at once, and its results follow.
+  const asked = useDeferredValue(query);
 
   const closePanel = () => setPanel(null);
-  const isFiltered =
-    status !== 'all' || filters.source !== 'any' || filters.when !== 'any';
-  const clearFilters = () => {
-    setStatus('all');
-    setFilters({ ...noFilters, everyone: filters.everyone });
-  };
 
-  const open = shipment => {
-    if (search && query.length <= limits.code) {
-      remember(query.trim());
-    }
-    closePanel();
-    navigation.navigate('Shipment', { shipmentId: shipment.id });
-  };
+  const open = useCallback(
+    shipment => {
+      if (asked.trim() !== '' && asked.length <= limits.code) {
+        remember(asked.trim());
+      }
+      setPanel(null);
+      navigation.navigate('Shipment', { shipmentId: shipment.id });
+    },
+    [asked, remember, navigation],
+  );
 
   // A code that names no shipment exactly may still be part of a number.
   const openScanned = code => {
@@ -67,7 +49,8 @@ const ShipmentsScreen = ({ navigation }) => {
 
   return (
     <Screen
-      brand
+      // Results need the room above the keyboard.
+      brand={query === ''}
       userName={user.name}
       title="Shipments"
       scroll={false}
@@ -96,37 +79,19 @@ const ShipmentsScreen = ({ navigation }) => {
             onPress={() => setPanel('filters')}
           />
         </Row>
-        {panel === 'recent' && !search && (
+        {panel === 'recent' && query.trim() === '' && (
           <RecentSearches queries={recent} onPick={setQuery} />
         )}
         <ActiveFilters filters={filters} onChange={setFilters} />
       </View>
-      <TabStrip
-        label="Status"
-        options={statusTabs((search ?? list).counts)}
-        value={status}
-        onChange={setStatus}
-      />
-      {search ? (
-        <SearchResults
-          query={query}
-          search={search}
+      <View aria-busy={asked !== query} style={styles.lists}>
+        <StatusLists
+          query={asked}
+          filters={filters}
+          onFilters={setFilters}
           onOpen={open}
-          onClearFilters={isFiltered ? clearFilters : undefined}
         />
-      ) : (
-        <OwnShipments
-          shipments={list.shipments}
-          view={`${status} ${JSON.stringify(filters)}`}
-          onOpen={open}
-          onClearFilters={isFiltered ? clearFilters : undefined}
-          onShowEveryone={
-            !filters.everyone && directory.count('shipments') > 0
-              ? () => setFilters({ ...filters, everyone: true })
-              : undefined
-          }
-        />
-      )}
+      </View>
       <FilterSheet
         visible={panel === 'filters'}
         filters={filters}
@@ -153,6 +118,7 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
   },
   field: { flex: 1 },
+  lists: { flex: 1 },
 });
 
 export default ShipmentsScreen;

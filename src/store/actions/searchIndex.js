@@ -1,15 +1,20 @@
 import { createShipmentIndex } from '../../domain/search/index.js';
 
 const SLICE_MS = 12;
+const PROGRESS_MS = 1000;
 
 // Keeps a search index level with the workspace's shipments. A large backlog
 // is worked off in slices, between which the screen stays responsive.
-export const followShipments = (workspace, onCaughtUp) => {
+// `onProgress` is called now and then meanwhile, and at the end.
+export const followShipments = (workspace, onProgress) => {
   const { directory, replica } = workspace;
   const index = createShipmentIndex();
   const backlog = new Set(directory.all('shipments').map(({ id }) => id));
   let timer = null;
   let isLoaded = false;
+  let toldAt = Date.now();
+
+  const isComplete = () => isLoaded && backlog.size === 0;
 
   const work = () => {
     timer = null;
@@ -17,7 +22,7 @@ export const followShipments = (workspace, onCaughtUp) => {
     for (const id of backlog) {
       if (Date.now() > deadline) {
         timer = setTimeout(work, 0);
-        return;
+        break;
       }
       const shipment = directory.get('shipments', id);
       if (shipment) {
@@ -27,8 +32,9 @@ export const followShipments = (workspace, onCaughtUp) => {
       }
       backlog.delete(id);
     }
-    if (isLoaded) {
-      onCaughtUp();
+    if (isComplete() || Date.now() - toldAt > PROGRESS_MS) {
+      toldAt = Date.now();
+      onProgress();
     }
   };
 
@@ -56,7 +62,7 @@ export const followShipments = (workspace, onCaughtUp) => {
 
   return {
     index,
-    isComplete: () => isLoaded && backlog.size === 0,
+    isComplete,
     stop: () => {
       unsubscribe();
       clearTimeout(timer);

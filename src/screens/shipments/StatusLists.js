@@ -1,0 +1,64 @@
+import { memo, useState } from 'react';
+import { TabStrip } from '../../components';
+import { statuses } from '../../domain/custody/summary';
+import { noFilters } from '../../domain/orders/listing';
+import { useShipmentList, useShipmentSearch } from '../../store/shipmentSearch';
+import { useWorkspace } from '../../store/workspace';
+import { statusLooks } from '../../theme';
+import OwnShipments from './OwnShipments';
+import SearchResults from './SearchResults';
+
+const statusTabs = counts =>
+  ['all', ...statuses].map(value => ({
+    value,
+    label: statusLooks[value]?.label ?? 'All',
+    count: counts[value],
+  }));
+
+const StatusLists = ({ query, filters, onFilters, onOpen }) => {
+  const { directory } = useWorkspace();
+  const [status, setStatus] = useState('all');
+  const list = useShipmentList(status, filters);
+  const search = useShipmentSearch(query, status, filters);
+
+  const isFiltered =
+    status !== 'all' || filters.source !== 'any' || filters.when !== 'any';
+  const clearFilters = () => {
+    setStatus('all');
+    onFilters({ ...noFilters, everyone: filters.everyone });
+  };
+
+  return (
+    <>
+      <TabStrip
+        label="Status"
+        options={statusTabs((search ?? list).counts)}
+        value={status}
+        onChange={setStatus}
+      />
+      {search ? (
+        <SearchResults
+          query={query}
+          search={search}
+          onOpen={onOpen}
+          onClearFilters={isFiltered ? clearFilters : undefined}
+        />
+      ) : (
+        <OwnShipments
+          shipments={list.shipments}
+          view={list.view}
+          onEndReached={list.showMore}
+          onOpen={onOpen}
+          onClearFilters={isFiltered ? clearFilters : undefined}
+          onShowEveryone={
+            !filters.everyone && directory.count('shipments') > 0
+              ? () => onFilters({ ...filters, everyone: true })
+              : undefined
+          }
+        />
+      )}
+    </>
+  );
+};
+
+export default memo(StatusLists);
