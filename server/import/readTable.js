@@ -1,5 +1,6 @@
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
 import { MAX_IMPORT_MEGABYTES } from '../../src/domain/accounts/schemas.js';
 import { fileError, quoted } from './readError.js';
@@ -31,7 +32,9 @@ function decode(buffer) {
       `The file is larger than ${MAX_IMPORT_MEGABYTES} MB. Split it and import each part.`,
     );
   }
-  const encoding = chardet.detect(buffer);
+  // Guessing takes seconds on a large file. UTF-16 may pass for UTF-8, but has zeros.
+  const encoding =
+    isUtf8(buffer) && !buffer.includes(0) ? 'utf8' : chardet.detect(buffer);
   const text = iconv.encodingExists(encoding)
     ? iconv.decode(buffer, encoding)
     : null;
