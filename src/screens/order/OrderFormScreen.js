@@ -9,13 +9,13 @@ import {
   useForm,
   TrainingContext,
 } from '../../components';
-import { likelyDuplicates } from '../../domain/orders/duplicates';
 import {
   blankOrder,
   orderFormSchema,
   orderOf,
 } from '../../domain/orders/orders';
 import { changeOrder, createOrder } from '../../store/actions/orders';
+import { duplicatesOf } from '../../store/shipmentSearch';
 import { useWorkspace } from '../../store/workspace';
 import { formatDate, todayIso } from '../../utils/dates';
 import useLeaveGuard from '../useLeaveGuard';
@@ -49,7 +49,7 @@ const OrderFormScreen = ({ navigation, route }) => {
       await changeOrder(workspace, shipmentId, before, order);
       return guard.leave(navigation.goBack);
     }
-    const [twin] = likelyDuplicates(order, directory.all('shipments'));
+    const [twin] = duplicatesOf(workspace, order);
     return twin ? setDoubt({ order, twin }) : create(order);
   };
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useState, useTransition } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScannerModal, SearchField, TabStrip } from '../../components';
 import { itemFilters } from '../../domain/rooms/listing';
@@ -26,27 +26,34 @@ const optionsOf = job => {
 const ItemFinder = ({ job, value, onChange }) => {
   const [scanning, setScanning] = useState(false);
   const options = useMemo(() => optionsOf(job), [job]);
+  // A key shows at once, and the list follows.
+  const [shown, setShown] = useState(value);
+  const [isFinding, startFinding] = useTransition();
+  const find = wanted => {
+    setShown(wanted);
+    startFinding(() => onChange(wanted));
+  };
   const findScanned = code =>
-    onChange({
+    find({
       filter: 'all',
       query: findByCode(job, code).item?.tagLabel ?? code,
     });
 
   return (
-    <View style={styles.finder}>
+    <View aria-busy={isFinding} style={styles.finder}>
       <SearchField
         autoFocus
         label="Tag, name or serial"
-        value={value.query}
-        onChange={query => onChange({ ...value, query })}
+        value={shown.query}
+        onChange={query => find({ ...shown, query })}
         onScan={() => setScanning(true)}
         style={styles.field}
       />
       <TabStrip
         label="Show"
         options={options}
-        value={value.filter}
-        onChange={filter => onChange({ ...value, filter })}
+        value={shown.filter}
+        onChange={filter => find({ ...shown, filter })}
       />
       <ScannerModal
         visible={scanning}
