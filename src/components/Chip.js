@@ -5,7 +5,14 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 // The weight stays the same when chosen, so neighbours never move under a finger.
-const Chip = ({ label, icon, selected, style, ...rest }) => {
+const Chip = ({
+  label,
+  icon,
+  selected,
+  maxFontSizeMultiplier = 2,
+  style,
+  ...rest
+}) => {
   const ink = selected ? colors.onDark : colors.navy;
   return (
     <Touchable
@@ -15,7 +22,7 @@ const Chip = ({ label, icon, selected, style, ...rest }) => {
       {...rest}
     >
       {icon && <Icon name={icon} size={18} color={ink} />}
-      <AppText color={ink} center>
+      <AppText color={ink} center maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </AppText>
     </Touchable>

@@ -4,7 +4,7 @@ import AppText from './AppText';
 import Row from './Row';
 
 const SectionHeading = ({ title, detail, action, style }) => (
-  <Row style={[styles.heading, style]}>
+  <Row wrap style={[styles.heading, style]}>
     <AppText
       role="heading"
       aria-level={2}
@@ -20,7 +20,7 @@ const SectionHeading = ({ title, detail, action, style }) => (
 );
 
 const styles = StyleSheet.create({
-  heading: { paddingBottom: space.xs, paddingTop: space.md },
+  heading: { rowGap: 0, paddingBottom: space.xs, paddingTop: space.md },
   title: { flexGrow: 1 },
 });
 

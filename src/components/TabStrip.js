@@ -34,6 +34,7 @@ const TabStrip = ({ options, value, onChange, label, snug, style }) => (
               <AppText
                 variant={current ? 'strong' : 'body'}
                 color={current ? colors.navy : colors.text}
+                maxFontSizeMultiplier={snug ? 1.2 : 1.5}
               >
                 {option.count === undefined
                   ? option.label

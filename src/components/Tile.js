@@ -18,7 +18,7 @@ const Tile = ({ label, icon, selected, style, ...rest }) => {
         variant={selected ? 'strong' : 'body'}
         color={ink}
         center
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.25}
         style={styles.label}
       >
         {label}

@@ -18,10 +18,20 @@ const Viewfinder = ({ live, caption, onCode }) => {
       )}
       <View style={styles.frame} />
       <View style={styles.caption}>
-        <AppText variant="strong" color={colors.onDark} center>
+        <AppText
+          maxFontSizeMultiplier={1.3}
+          variant="strong"
+          color={colors.onDark}
+          center
+        >
           {caption}
         </AppText>
-        <AppText variant="label" color={colors.onDark} center>
+        <AppText
+          maxFontSizeMultiplier={1.3}
+          variant="label"
+          color={colors.onDark}
+          center
+        >
           Code 128, Code 39, QR or EAN
         </AppText>
       </View>

@@ -34,7 +34,11 @@ const PieceCard = ({ onOpen, onDamage }) => {
   const isMissing = line?.result === 'missing';
   const mark = result => () =>
     checkPiece(workspace, handOff, { itemId: item.id, result });
-  const chip = { disabled: !line, style: styles.chip };
+  const chip = {
+    disabled: !line,
+    maxFontSizeMultiplier: 1.2,
+    style: styles.chip,
+  };
 
   return (
     <Card flush>

@@ -69,17 +69,23 @@ const ShipmentCard = ({ shipment, query, field, near, onOpen, ...sync }) => {
           <Highlighted text={dest || shipment.destAddress} query={query} />
         </Row>
       </View>
-      <Row>
+      <Row wrap>
         <View style={styles.number}>
           <AppText variant="label">Number</AppText>
           <Highlighted variant="strong" text={shipment.number} query={query} />
         </View>
         <LabelValue
-          grow={3}
+          grow={0}
+          style={styles.fact}
           label="Move date"
           value={formatShortDate(shipment.moveDate)}
         />
-        <LabelValue grow={2} label="Items" value={shipment.itemCount} />
+        <LabelValue
+          grow={0}
+          style={styles.fact}
+          label="Items"
+          value={shipment.itemCount}
+        />
         <Icon name={icon} color={color} label={syncLabel} />
       </Row>
       {FIELD_LABELS[field] && !isMatchShown && (
@@ -102,7 +108,9 @@ const ShipmentCard = ({ shipment, query, field, near, onOpen, ...sync }) => {
 
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
-  number: { flex: 5 },
+  // The same widths on every card, until large text needs more.
+  number: { flexGrow: 2, flexShrink: 1, minWidth: 104 },
+  fact: { flexGrow: 1 },
 });
 
 export default ShipmentCard;

@@ -8,11 +8,17 @@ const WelcomePanel = () => {
   return (
     <View style={[styles.panel, { paddingTop: top + space.xl }]}>
       <Icon name="truck-outline" size={56} color={colors.onDark} />
-      <AppText role="heading" variant="display" color={colors.onDark} center>
+      <AppText
+        role="heading"
+        variant="display"
+        color={colors.onDark}
+        center
+        maxFontSizeMultiplier={1.3}
+      >
         Moving Inventory
       </AppText>
-      <AppText color={colors.onDark} center>
-        Tag, sign and hand over, with or without a signal.
+      <AppText color={colors.onDark} center maxFontSizeMultiplier={1.5}>
+        Tag, sign and hand over, even offline.
       </AppText>
     </View>
   );

@@ -45,6 +45,7 @@ const ReviewRow = ({ job, row, state, brief, onRemark, style }) => {
           </AppText>
         </View>
         <LinkButton
+          maxFontSizeMultiplier={1.3}
           label={ask}
           aria-label={`${ask}: ${tag ?? name}`}
           style={styles.ask}
