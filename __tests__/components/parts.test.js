@@ -17,6 +17,7 @@ import {
   Scanner,
   Screen,
   Sheet,
+  showToast,
   SignaturePad,
   TextField,
   hideToast,
@@ -24,12 +25,15 @@ import {
 } from '../../src/components';
 import { phone } from '../support/native/phone';
 
-const show = children =>
+const show = children => {
   render(
     <AppFrame>
       <Screen title="Parts">{children}</Screen>
     </AppFrame>,
   );
+  // The last test's window may still be leaving.
+  act(() => jest.advanceTimersByTime(200));
+};
 const button = name => screen.getByRole('button', { name });
 const press = name =>
   act(async () => {
@@ -139,6 +143,27 @@ test('Android’s back button closes a sheet', () => {
   show(<RollSheet />);
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
   expect(screen.queryByLabelText('Prefix')).toBeNull();
+});
+
+test('a toast outlives the dialog over a sheet that raised it', async () => {
+  const Asking = () => {
+    const [visible, setVisible] = useState(true);
+    return (
+      <ConfirmDialog
+        visible={visible}
+        onConfirm={() => showToast('Removed.')}
+        onClose={() => setVisible(false)}
+      />
+    );
+  };
+  show(
+    <Sheet visible title="Crew">
+      <Asking />
+    </Sheet>,
+  );
+  await press('Confirm');
+  expect(screen.queryByText('Confirm')).toBeNull();
+  expect(screen.getByText('Removed.')).toBeOnTheScreen();
 });
 
 test('a dialog moves from asking through failed to done', async () => {

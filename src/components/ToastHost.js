@@ -1,9 +1,10 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { readableWidth, size, space } from '../theme';
 import Notice from './Notice';
-import { hideToast } from './toasts';
+import { hideToast, resumeToast } from './toasts';
 
 const hidingFirst = action => ({
   ...action,
@@ -31,6 +32,7 @@ const configWith = place => ({
 // top row of a tab, which has none.
 const ToastHost = ({ onTab }) => {
   const { top } = useSafeAreaInsets();
+  useEffect(() => resumeToast, []);
   return (
     <Toast
       type="message"
