@@ -1,8 +1,11 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { List } from '../../components';
 import { useUnsentWork } from '../../store/syncStatus';
 import { useRevision, useWorkspace } from '../../store/workspace';
 import ShipmentCard from './ShipmentCard';
+
+// The list is drawn again after any change to any shipment.
+const StillCard = memo(ShipmentCard);
 
 // Rows are shipments or search results. A new `view` starts at the top.
 const ShipmentList = ({ rows, view, query, onOpen, ...list }) => {
@@ -24,7 +27,7 @@ const ShipmentList = ({ rows, view, query, onOpen, ...list }) => {
       renderItem={({ item: row }) => {
         const shipment = row.shipment ?? row;
         return (
-          <ShipmentCard
+          <StillCard
             shipment={shipment}
             query={query}
             field={row.field}
