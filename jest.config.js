@@ -1,4 +1,5 @@
 const { existsSync, readFileSync } = require('node:fs');
+const preset = require('@react-native/jest-preset');
 const { packages } = require('./package-lock.json');
 
 const inNode = ['domain', 'server', 'db', 'sync', 'contract', 'formats'];
@@ -54,7 +55,16 @@ module.exports = {
       testMatch: testsIn(inApp),
       resolver: 'react-native-reanimated/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/native/setup.js'],
-      moduleNameMapper: { '^recoil$': 'recoil/native/index.js' },
+      haste: {
+        ...preset.haste,
+        defaultPlatform: process.env.PHONE_OS ?? 'ios',
+      },
+      // The files that Metro chooses. Worklets in the sheet's CommonJS build
+      // capture the whole of React Native.
+      moduleNameMapper: {
+        '^recoil$': 'recoil/native/index.js',
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+      },
       transform: {
         '\\.m?js$': [
           'babel-jest',

@@ -2,6 +2,7 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { PhoneFormData, PhoneXMLHttpRequest } from './http';
+import './libraryWarnings';
 import { discardPhones } from './state';
 
 jest.mock('react-native-sqlite-storage', () => {
@@ -54,15 +55,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// The bottom sheet passes Reanimated an argument that only the web uses.
-const { warn } = console;
-console.warn = (...parts) => {
-  if (
-    !String(parts[0]).includes('Dependencies should only be used on the web')
-  ) {
-    warn(...parts);
-  }
-};
+// The test renderer has no native views to give tags to.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
 
 globalThis.FormData = PhoneFormData;
 globalThis.XMLHttpRequest = PhoneXMLHttpRequest;
@@ -70,3 +66,8 @@ globalThis.XMLHttpRequest = PhoneXMLHttpRequest;
 // Before, and not after, so that a test's own clean-up still has its phone.
 beforeEach(discardPhones);
 afterAll(discardPhones);
+
+// Storage and sync run for real, so screens also update between a test's steps.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
