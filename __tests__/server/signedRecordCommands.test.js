@@ -200,12 +200,17 @@ describe('export', () => {
       header: true,
       skipEmptyLines: true,
     });
-    expect(data).toHaveLength(6);
+    expect(data).toHaveLength(7);
     expect(data[0]).toMatchObject({
       Article: `'=HYPERLINK("x")\nSofa`,
       Photos: 'photos/B1_01_origin.jpg',
     });
-    expect(data[5]).toMatchObject({
+    expect(data[3]).toMatchObject({
+      Event: 'Changed after signing: photo',
+      'As signed': `Photo ${hashOf(photo).slice(0, 12)}`,
+      'Changed to': '',
+    });
+    expect(data[6]).toMatchObject({
       Tag: 'B2',
       Event: 'Delivery',
       Damage: 'Gouged',
