@@ -44,3 +44,7 @@ body {
   display: flex !important;
   visibility: hidden;
 }
+
+input {
+  text-overflow: ellipsis;
+}

@@ -42,7 +42,7 @@ test('a packer sees who they are and their own rolls, and manages nothing', asyn
   await openApp(carrier, carrier.packer);
   await openProfile();
 
-  await screen.findByText('B1–B500 · 498 left · on AB-204471');
+  await screen.findByText('B1–B500 · 498 left\non AB-204471');
   for (const text of [
     'Ana Ruiz',
     'Alder Van Lines',
@@ -158,14 +158,14 @@ describe('a driver’s rolls', () => {
     await tap('Held by: Nobody');
     await tap('Ana Ruiz');
     await tap('Save roll');
-    await tapText('B1–B200 · 200 left · Ana Ruiz');
+    await tapText('B1–B200 · 200 left\nAna Ruiz');
     await type('First number', '101');
     await tap('Save roll');
     await onServer('tagRolls', [
       { startNo: 101, nextNo: 101, holderUserId: carrier.packer.id },
     ]);
 
-    await tapText('B101–B200 · 100 left · Ana Ruiz');
+    await tapText('B101–B200 · 100 left\nAna Ruiz');
     await tap('Delete roll');
     await tap('Delete');
     await screen.findByText('No rolls yet');
@@ -187,7 +187,7 @@ describe('a driver’s rolls', () => {
       await type(label, right);
     }
     await tap('Save roll');
-    await screen.findByText('B1–B2 · used up · on AB-204471');
+    await screen.findByText('B1–B2 · used up\non AB-204471');
   });
 
   test('cannot come to overlap on one shipment', async () => {

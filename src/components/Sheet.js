@@ -14,10 +14,17 @@ import { TypedTextContext } from './typedText';
 
 const OPENING = { duration: 180 };
 
-const renderHandle = () => (
+const renderGrip = () => (
   <View style={styles.handle}>
     <View style={styles.grip} />
   </View>
+);
+
+const renderGripAndBanner = () => (
+  <>
+    {renderGrip()}
+    <TrainingBanner />
+  </>
 );
 
 // It asks before typed text is lost. An owner that knows better sets `unsaved`.
@@ -58,14 +65,13 @@ const Sheet = ({ visible, title, unsaved, onClose, footer, children }) => {
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"
           backgroundComponent={null}
-          handleComponent={renderHandle}
+          handleComponent={training ? renderGripAndBanner : renderGrip}
           onClose={onDraggedAway}
         >
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.body}
           >
-            {training && <TrainingBanner />}
             <View
               style={[
                 styles.content,

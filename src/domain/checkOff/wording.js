@@ -96,6 +96,7 @@ const methodNames = {
   tapped: 'tapped',
   bulk: 'marked with the rest',
   matched: 'matched to an untagged piece',
+  inventoried: 'taken as it was listed',
 };
 
 // What a signed hand-off says of a piece: "Present, scanned".

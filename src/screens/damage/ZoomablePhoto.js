@@ -11,6 +11,7 @@ import { colors, space } from '../../theme';
 
 const MOST_ZOOM = 6;
 const SWIPE = 60;
+const TAP_SLOP = 30;
 
 const within = (value, low, high) => Math.min(high, Math.max(low, value));
 
@@ -52,7 +53,12 @@ const ZoomablePhoto = ({ photoId, zoom, onZoom, onToggleZoom, onSwipe }) => {
           onSwipe(-Math.sign(translationX));
         }
       }),
-    Gesture.Tap().runOnJS(true).numberOfTaps(2).onStart(onToggleZoom),
+    // Without a limit, two quick swipes would count as a double tap.
+    Gesture.Tap()
+      .runOnJS(true)
+      .numberOfTaps(2)
+      .maxDistance(TAP_SLOP)
+      .onStart(onToggleZoom),
   );
 
   const zoomed = useAnimatedStyle(() => {

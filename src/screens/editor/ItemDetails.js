@@ -86,7 +86,7 @@ const ItemDetails = ({ form, change, error, showsAll, asksSerial }) => {
 
 const styles = StyleSheet.create({
   name: { flex: 2 },
-  quantity: { flex: 1 },
+  quantity: { flex: 1, minWidth: 96 },
 });
 
 export default ItemDetails;
