@@ -35,7 +35,14 @@ const withoutAuthors = records =>
   Object.fromEntries(
     records.map(record => [
       record.id,
-      { ...record, createdAt: 0, createdBy: 0, updatedAt: 0, updatedBy: 0 },
+      {
+        ...record,
+        createdAt: 0,
+        createdBy: 0,
+        updatedAt: 0,
+        updatedBy: 0,
+        editors: 0,
+      },
     ]),
   );
 

@@ -127,3 +127,17 @@ test('the order in which records arrive does not matter', () => {
     { seed: 1, numRuns: 40 },
   );
 });
+
+test('two people’s changes to one item each name their own author', () => {
+  const move = signedHouse();
+  move.user = ben;
+  move.edit('items', 'B2', { name: 'Stool' });
+  const renamedAt = move.job.contents.get('items', 'B2').updatedAt;
+  move.user = ana;
+  move.edit('items', 'B2', { packedBy: 'owner' });
+
+  expect(recordsOf(move)[0].differences).toMatchObject([
+    { label: 'Article', by: ben.name, at: renamedAt },
+    { label: 'Packed by', by: ana.name },
+  ]);
+});

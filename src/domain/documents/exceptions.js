@@ -1,4 +1,5 @@
 import { crewName } from '../custody/parties.js';
+import { lastEditOf } from '../records/edits.js';
 import { RuleError } from '../RuleError.js';
 import { sortByTag } from '../tags/tally.js';
 import { lineOf, withoutBlanks } from './lines.js';
@@ -70,6 +71,14 @@ const printedFields = [
   ['formerTags', 'Former tags', plain],
 ];
 
+// The item's fields behind a printed one, where their names differ.
+const sourcesOf = {
+  tag: ['tagLabel'],
+  ownerPacked: ['packedBy'],
+  part: ['partNo', 'partCount'],
+};
+const damageWording = ['conditionCodes', 'locationCodes', 'note', 'deleted'];
+
 const byId = (entries = []) => new Map(entries.map(entry => [entry.id, entry]));
 
 const pairsById = (before, after) => {
@@ -114,17 +123,18 @@ const differencesOf = (job, item, before, after) => {
     });
 
   if (!before) {
-    const creation = { updatedBy: item.createdBy, updatedAt: item.createdAt };
-    note('Item', '', lineText(after), creation, photosIn(after));
+    const addition = lastEditOf(item, ['deleted']);
+    note('Item', '', lineText(after), addition, photosIn(after));
     return differences;
   }
   if (!after) {
-    note('Item', lineText(before), '');
+    note('Item', lineText(before), '', lastEditOf(item, ['deleted']));
     return differences;
   }
   for (const [field, label, show] of printedFields) {
     if (before[field] !== after[field]) {
-      note(label, show(before[field]), show(after[field]));
+      const edit = lastEditOf(item, sourcesOf[field] ?? [field]);
+      note(label, show(before[field]), show(after[field]), edit);
     }
   }
   if (!before.damages && !after.damages && !before.photos && !after.photos) {
@@ -135,14 +145,15 @@ const differencesOf = (job, item, before, after) => {
     // Codes are compared, as a later release may word them differently.
     if (!was || !is || was.codes !== is.codes || was.note !== is.note) {
       const [from, to] = [was, is].map(side => (side ? damageText(side) : ''));
-      note('Damage', from, to, recordOf('damages', id));
+      const damage = recordOf('damages', id);
+      note('Damage', from, to, damage && lastEditOf(damage, damageWording));
     }
   }
   for (const [id, was, is] of pairsById(photosIn(before), photosIn(after))) {
     if (was?.hash !== is?.hash) {
       const photo = recordOf('photos', id);
       const owner = recordOf('damages', photo?.ownerId);
-      const cause = owner?.deleted ? owner : photo;
+      const cause = owner?.deleted ? lastEditOf(owner, ['deleted']) : photo;
       note('Photo', photoText(was), photoText(is), cause, [is ?? was]);
     }
   }

@@ -59,10 +59,14 @@ export const mergeEdit = (ledger, edit, author) => {
   const fields = winningFields(ledger, edit, author.updatedAt);
   const names = Object.keys(fields);
   if (names.length > 0) {
-    ledger.put(type, applyEdit(ledger.get(type, id), { id, fields }, author), {
-      ...ledger.stampsOf(type, id),
-      ...Object.fromEntries(names.map(name => [name, author.updatedAt])),
-    });
+    ledger.put(
+      type,
+      applyEdit(ledger.get(type, id), { type, id, fields }, author),
+      {
+        ...ledger.stampsOf(type, id),
+        ...Object.fromEntries(names.map(name => [name, author.updatedAt])),
+      },
+    );
   }
 };
 

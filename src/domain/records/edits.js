@@ -30,7 +30,30 @@ export const editsOf = ({ type, recordId, fields }) => {
   ];
 };
 
-export const applyEdit = (record, { id, fields }, { updatedAt, user }) => {
+// An exception record says who changed what, so these keep each field's editor.
+const attributedTypes = ['items', 'damages'];
+
+const withEditor = (editors, fields, stamp) => ({
+  ...editors,
+  ...Object.fromEntries(Object.keys(fields).map(name => [name, stamp])),
+});
+
+// The `{ updatedAt, updatedBy }` of the last edit to any of the named fields.
+export const lastEditOf = (record, names) =>
+  names
+    .map(name => record.editors?.[name])
+    .filter(Boolean)
+    .reduce((last, edit) => (edit.updatedAt >= last.updatedAt ? edit : last), {
+      updatedAt: record.createdAt,
+      updatedBy: record.createdBy,
+    });
+
+export const applyEdit = (
+  record,
+  { type, id, fields },
+  { updatedAt, user },
+) => {
+  const stamp = { updatedAt, updatedBy: user.id };
   const base = record ?? {
     id,
     orgId: user.orgId,
@@ -41,6 +64,10 @@ export const applyEdit = (record, { id, fields }, { updatedAt, user }) => {
   return {
     ...base,
     ...fields,
-    ...(isLatest && { updatedAt, updatedBy: user.id }),
+    ...(isLatest && stamp),
+    ...(record &&
+      attributedTypes.includes(type) && {
+        editors: withEditor(record.editors, fields, stamp),
+      }),
   };
 };
