@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { parseOrThrow } from '../../src/domain/records/types.js';
 import { RuleError } from '../../src/domain/RuleError.js';
-import { runsOf, tagsOfRun } from '../../src/domain/tags/gaps.js';
+import { tagsOfRun } from '../../src/domain/tags/gaps.js';
 import { parseTag } from '../../src/domain/tags/labels.js';
 import {
   claimTag,
@@ -288,13 +288,13 @@ describe('whatever two crew members do', () => {
     afterAnyDay((job, taken) => {
       let counted = 0;
       for (const roll of rollsOfJob(job)) {
-        const { firstNo, lastNo, used, voided, unaccounted } = tallyRoll(
-          job,
-          roll,
-        );
-        const gaps = runsOf(unaccounted).flatMap(run => tagsOfRun(roll, run));
-        expect(gaps.map(tag => tag.tagNo)).toEqual(unaccounted);
-        expect(used + voided + gaps.length).toBe(
+        const { firstNo, lastNo, used, voided, gaps, unaccountedCount } =
+          tallyRoll(job, roll);
+        const unaccounted = gaps
+          .flatMap(run => tagsOfRun(roll, run))
+          .map(tag => tag.tagNo);
+        expect(unaccounted).toHaveLength(unaccountedCount);
+        expect(used + voided + unaccounted.length).toBe(
           firstNo === null ? 0 : lastNo - firstNo + 1,
         );
         counted += used + voided;

@@ -6,20 +6,6 @@ export { runLabel, runLength } from './labels.js';
 
 const MOST_VOIDED_AT_ONCE = 500;
 
-// [3, 4, 5, 9] gives 3 to 5 and 9 to 9.
-export const runsOf = numbers => {
-  const runs = [];
-  for (const tagNo of numbers) {
-    const run = runs[runs.length - 1];
-    if (run?.lastNo === tagNo - 1) {
-      run.lastNo = tagNo;
-    } else {
-      runs.push({ firstNo: tagNo, lastNo: tagNo });
-    }
-  }
-  return runs;
-};
-
 export const tagsOfRun = (roll, run) => {
   if (runLength(run) > MOST_VOIDED_AT_ONCE) {
     throw new RuleError(

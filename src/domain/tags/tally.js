@@ -40,12 +40,6 @@ export const tallyRoll = ({ contents }, roll) => {
     voided: voided.length,
     gaps,
     unaccountedCount: gaps.reduce((sum, gap) => sum + runLength(gap), 0),
-    // Every number of every gap: one mistyped tag can make this a million long.
-    get unaccounted() {
-      return gaps.flatMap(gap =>
-        Array.from({ length: runLength(gap) }, (_, at) => gap.firstNo + at),
-      );
-    },
   };
 };
 

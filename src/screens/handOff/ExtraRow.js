@@ -3,12 +3,15 @@ import { useCheckOff } from '../../store/handOffs';
 
 const ExtraRow = ({ extra, onOpen }) => {
   const match = useCheckOff().job.contents.get('items', extra.matchedItemId);
+  const untagged = extra.carriedFrom
+    ? `No tag · logged at ${extra.carriedFrom}`
+    : 'No tag';
   return (
     <ListRow
       chevron
       icon={match ? 'link-variant' : 'tag-off-outline'}
       title={extra.description}
-      subtitle={match ? `Matched to ${match.tagLabel} ${match.name}` : 'No tag'}
+      subtitle={match ? `Matched to ${match.tagLabel} ${match.name}` : untagged}
       onPress={() => onOpen({ name: 'extra', extraId: extra.id })}
     />
   );

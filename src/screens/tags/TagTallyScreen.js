@@ -10,7 +10,7 @@ import {
   TagSticker,
 } from '../../components';
 import { counted } from '../../domain/plural';
-import { runLabel, runLength, runsOf, tagsOfRun } from '../../domain/tags/gaps';
+import { runLabel, runLength, tagsOfRun } from '../../domain/tags/gaps';
 import { findByCode } from '../../domain/tags/lookup';
 import { rollsOfJob, sortByTag, tallyRoll } from '../../domain/tags/tally';
 import { restoreVoidedTag, voidSkippedTags } from '../../store/actions/tags';
@@ -25,7 +25,7 @@ const rowsOf = job =>
     const tally = tallyRoll(job, roll);
     return [
       { kind: 'roll', id: roll.id, tally },
-      ...runsOf(tally.unaccounted).map(run => ({
+      ...tally.gaps.map(run => ({
         kind: 'gap',
         id: `${roll.id}/${run.firstNo}`,
         roll,

@@ -4,7 +4,7 @@ import { runLabel } from '../../domain/tags/gaps';
 import { rollName } from '../../domain/tags/rolls';
 
 const TallyCard = ({ tally }) => {
-  const { roll, firstNo, used, voided, unaccounted } = tally;
+  const { roll, firstNo, used, voided, unaccountedCount } = tally;
   return (
     <Card>
       <Row wrap>
@@ -23,7 +23,7 @@ const TallyCard = ({ tally }) => {
       <Row top wrap spread>
         <LabelValue label="Used" value={used} grow={0} />
         <LabelValue label="Void" value={voided} grow={0} />
-        <LabelValue label="Unaccounted" value={unaccounted.length} grow={0} />
+        <LabelValue label="Unaccounted" value={unaccountedCount} grow={0} />
       </Row>
     </Card>
   );
