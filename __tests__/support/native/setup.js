@@ -1,13 +1,14 @@
 // Puts a fake under each native library; the app's own adapters run for real.
 import '@shopify/flash-list/jestSetup';
+import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { PhoneFormData, PhoneXMLHttpRequest } from './http';
 import './libraryWarnings';
 import { discardPhones } from './state';
 
 jest.mock('react-native-sqlite-storage', () => {
-  const { NativeModules } = require('react-native');
-  NativeModules.SQLite = require('./sqliteModule').sqliteModule;
+  const { sqliteModule } = require('./sqliteModule');
+  require('react-native').NativeModules.SQLite = sqliteModule;
   return jest.requireActual('react-native-sqlite-storage');
 });
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fs').fakeFs);
@@ -54,6 +55,19 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Android's pickers are looked up on import. Tests answer above them.
+for (const name of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+]) {
+  NativeModules[name] = {
+    open: () => new Promise(() => {}),
+    dismiss: async () => true,
+  };
+}
 
 // The test renderer has no native views to give tags to.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
