@@ -10,10 +10,12 @@ export const startServer = async ({
   port = 0,
   ...options
 }) => {
-  const backend = await openBackend(options);
-  const workers = createWorkers(options);
-  const app = await createApp({ ...backend, workers }, options);
-  app.addHook('onClose', () => workers.close().finally(backend.close));
+  const backend = {
+    ...(await openBackend(options)),
+    workers: createWorkers(options),
+  };
+  const app = await createApp(backend, options);
+  app.addHook('onClose', () => backend.workers.close().finally(backend.close));
 
   // Requests in flight may finish. One that stalls is cut, and its phone
   // sends it again.
