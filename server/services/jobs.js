@@ -20,9 +20,8 @@ export const loadDirectory = async ({ db }, orgId) =>
   );
 
 export const loadJob = async ({ db }, shipment, directory) => {
-  const reader = createReader(db, shipment.orgId);
   const entries = shipment.contentsAt
-    ? await reader.inFeed(shipment.id, contentTypes)
+    ? await createReader(db, shipment.orgId).inFeed(shipment.id, contentTypes)
     : [];
   return { shipment, directory, contents: recordSetOf(entries) };
 };

@@ -32,19 +32,6 @@ const countsOf = async (backend, shipment, directory) => {
   };
 };
 
-// One job is in memory at a time.
-const withCounts = async (backend, orgId, shipments) => {
-  const directory = await loadDirectory(backend, orgId);
-  const rows = [];
-  for (const shipment of shipments) {
-    rows.push({
-      ...shipment,
-      ...(await countsOf(backend, shipment, directory)),
-    });
-  }
-  return rows;
-};
-
 const columns = {
   number: 'Order #',
   moveDate: 'Move date',
@@ -68,12 +55,17 @@ export const shipmentReport = async (backend, orgId, { from, to }) => {
     orgId,
     ({ moveDate }) => (!from || moveDate >= from) && (!to || moveDate <= to),
   );
-  const sortKey = ({ moveDate, number }) => `${moveDate} ${number}`;
-  shipments.sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
-  const rows = await withCounts(backend, orgId, shipments);
-  const table = [columns, ...rows].map(row =>
-    Object.keys(columns).map(name => row[name]),
-  );
+  const isEarlier = (a, b) =>
+    a.moveDate === b.moveDate ? a.number < b.number : a.moveDate < b.moveDate;
+  shipments.sort((a, b) => (isEarlier(a, b) ? -1 : 1));
+  const directory = await loadDirectory(backend, orgId);
+  const names = Object.keys(columns);
+  const table = [Object.values(columns)];
+  // One job is in memory at a time.
+  for (const shipment of shipments) {
+    const counts = await countsOf(backend, shipment, directory);
+    table.push(names.map(name => counts[name] ?? shipment[name]));
+  }
   return BYTE_ORDER_MARK + csvRows(table);
 };
 

@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { photoKey } from '../../src/domain/merge/index.js';
 import { printPhoto, renderPdf } from '../../src/domain/pdf/index.js';
 import { createReader } from '../storage/records.js';
@@ -14,6 +13,8 @@ export const renderReprint = async (backend, document) => {
     if (!uploads.some(upload => upload.hash === hash)) {
       return null;
     }
+    // Slow to load, and most commands that import this file never reprint.
+    const { default: sharp } = await import('sharp');
     const { longEdge, quality } = printPhoto;
     return sharp(backend.media.pathOf(orgId, photoKey(hash)), {
       failOn: 'none',

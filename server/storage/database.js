@@ -8,7 +8,6 @@ import {
   SqliteDialect,
 } from 'kysely';
 import { join } from 'node:path';
-import pg from 'pg';
 import { migrations } from './migrations/index.js';
 
 export const sqliteFile = dataDir => join(dataDir, 'server.db');
@@ -42,7 +41,9 @@ const sqlite = dataDir => {
   return new SqliteDialect({ database: keepingStatements(database) });
 };
 
-const postgres = connectionString => {
+// The driver is loaded only where PostgreSQL is used.
+const openPool = async connectionString => {
+  const { default: pg } = await import('pg');
   // Cursors are microseconds, which a JavaScript number holds exactly.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -51,12 +52,14 @@ const postgres = connectionString => {
   const warn = error => process.emitWarning(error.message);
   pool.on('error', warn);
   pool.on('connect', client => client.on('error', warn));
-  return new PostgresDialect({ pool });
+  return pool;
 };
 
 export const connect = ({ dataDir, databaseUrl }) =>
   new Kysely({
-    dialect: databaseUrl ? postgres(databaseUrl) : sqlite(dataDir),
+    dialect: databaseUrl
+      ? new PostgresDialect({ pool: () => openPool(databaseUrl) })
+      : sqlite(dataDir),
   });
 
 export const migrate = async (db, target = Object.keys(migrations).at(-1)) => {
