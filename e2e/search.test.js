@@ -47,6 +47,7 @@ test('a driver finds shipments offline, and keeps their place', async t => {
     ['Shmit', 'AB-204471-6'],
   ]) {
     await phone.type(SEARCH, query);
+    await page.locator('[aria-busy=true]').waitFor({ state: 'detached' });
     await card(wanted).waitFor();
     assert.equal(await card('Move date').count(), 1);
   }
