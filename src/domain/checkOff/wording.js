@@ -1,7 +1,8 @@
 import { isFound, isNewlyShort, itemTimeline } from '../custody/index.js';
 import { describeDamage } from '../damage/index.js';
-import { capitalised } from '../inventory/wording.js';
+import { methodNames } from '../documents/wording.js';
 import { counted } from '../plural.js';
+import { capitalised } from '../strings.js';
 
 // The one thing that a cell or a row shows of its line.
 export const stateOf = line => {
@@ -89,14 +90,6 @@ export const exceptionWords = (handOff, { counts, extras }) => {
     .filter(([count]) => count > 0)
     .map(([count, word]) => counted(count, word, word))
     .join(' · ');
-};
-
-const methodNames = {
-  scanned: 'scanned',
-  tapped: 'tapped',
-  bulk: 'marked with the rest',
-  matched: 'matched to an untagged piece',
-  inventoried: 'taken as it was listed',
 };
 
 // What a signed hand-off says of a piece: "Present, scanned".

@@ -109,7 +109,7 @@ const ShipmentCard = ({ shipment, query, field, near, onOpen, ...sync }) => {
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   // The same widths on every card, until large text needs more.
-  number: { flexGrow: 2, flexShrink: 1, minWidth: 104 },
+  number: { flexGrow: 2, flexShrink: 1, minWidth: 116 },
   fact: { flexGrow: 1 },
 });
 
