@@ -10,9 +10,8 @@ import {
   redirectUri,
   watchSignInLink,
 } from '../../src/device/signInLink';
+import { letOthersRun } from '../../src/domain/pace';
 import { phone } from '../support/native/phone';
-
-const settle = () => new Promise(resolve => setTimeout(resolve));
 
 describe.each(['ios', 'android'])('on %s', system => {
   beforeEach(() => {
@@ -66,7 +65,7 @@ test('settings open, and each occasion has its own buzz', async () => {
 test('the network is watched without probing an outside address', async () => {
   const states = [];
   const stop = watchNetwork(online => states.push(online));
-  await settle();
+  await letOthersRun();
   phone.setOnline(false);
   stop();
   phone.setOnline(true);
@@ -103,7 +102,7 @@ describe('the sign-in link', () => {
     const [gone, first, later] = [jest.fn(), jest.fn(), jest.fn()];
     watchSignInLink(gone)();
     const stops = [watchSignInLink(first), watchSignInLink(later)];
-    await settle();
+    await letOthersRun();
     stops.forEach(stop => stop());
     expect(first.mock.calls).toEqual([[{ code: 'cold' }]]);
     expect(gone).not.toHaveBeenCalled();

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { syncTiming } from '../../src/config';
+import { pause } from '../../src/domain/pace';
 import { openApp, setOnline, startCarrier, syncSoon } from '../support/app';
 import { createOrder } from '../support/profile';
 
 const timing = { ...syncTiming };
-const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
 let carrier;
 
 const ordersOnServer = async () => (await carrier.records()).shipments.length;

@@ -8,6 +8,7 @@ import {
 } from '@testing-library/react-native';
 import axios from 'axios';
 import App from '../../App';
+import { pause } from '../../src/domain/pace';
 import { addCarrier } from './carrier';
 import { createFakeBackend } from './fakeBackend';
 import { phone } from './native/phone';
@@ -53,7 +54,7 @@ export const launchApp = () => render(<App />);
 export const closeApp = async () => {
   screen.unmount();
   // The database closes a moment after the screens are gone.
-  await new Promise(resolve => setTimeout(resolve, 50));
+  await pause(50);
 };
 
 // Starts the app on the current phone and signs in through its screens.

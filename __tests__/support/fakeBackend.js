@@ -8,6 +8,7 @@ import {
   refusal,
   statusOf,
 } from '../../src/domain/merge/index.js';
+import { pause } from '../../src/domain/pace.js';
 import { RuleError } from '../../src/domain/RuleError.js';
 import { handInRoutes, memberRoutes, openRoutes } from './fakeBackendRoutes.js';
 import { createFakeStore } from './fakeBackendStore.js';
@@ -96,7 +97,7 @@ export const createFakeBackend = ({ now = Date.now, pageSize } = {}) => {
 
   const adapter = async config => {
     if (faults.delayMs > 0) {
-      await new Promise(resolve => setTimeout(resolve, faults.delayMs));
+      await pause(faults.delayMs);
     }
     if (faults.offline) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);

@@ -1,6 +1,7 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { photoPath } from '../../src/db/paths.js';
+import { pause } from '../../src/domain/pace.js';
 import { photoFile } from '../../src/store/actions/photoFiles.js';
 import { scratchWith, tagItem, takePhoto } from '../support/fieldWork.js';
 import { answerWith, noAnswer, withTwoPhones } from '../support/twoPhones.js';
@@ -96,7 +97,7 @@ test('a record arrives and its photo never does', async () => {
   const tries = failRoute(ana, 'post /photos', () => stalled);
   const firstRun = ana.workspace.sync.run();
   while (tries.length === 0) {
-    await new Promise(resolve => setTimeout(resolve, 5));
+    await pause(5);
   }
 
   // The stalled upload holds up no record, here or on the other phone.

@@ -1,4 +1,5 @@
 import { orderOf } from '../../src/domain/orders/orders.js';
+import { pause } from '../../src/domain/pace.js';
 import { deleteItem } from '../../src/store/actions/items.js';
 import { changeOrder, deleteOrder } from '../../src/store/actions/orders.js';
 import { keepUnrenderedPdfs } from '../../src/store/actions/pdfs.js';
@@ -113,7 +114,7 @@ test('one phone’s clock is years ahead', async () => {
   await edit(ana, id, { name: 'From the future' });
   await scene.syncBoth();
   await edit(ana, id, { name: 'Earlier, and offline' });
-  await new Promise(resolve => setTimeout(resolve, 600));
+  await pause(600);
   await edit(ben, id, { name: 'The last word' });
   await ben.workspace.sync.run();
   await scene.syncBoth();

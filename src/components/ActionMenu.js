@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { pause } from '../domain/pace';
 import { colors } from '../theme';
 import ListRow from './ListRow';
 import Sheet from './Sheet';
@@ -9,7 +10,7 @@ const LEAVING_MS = 60;
 const ActionMenu = ({ visible, title, actions, onClose }) => {
   const choose = async action => {
     onClose();
-    await new Promise(resolve => setTimeout(resolve, LEAVING_MS));
+    await pause(LEAVING_MS);
     await action.onPress();
   };
   return (

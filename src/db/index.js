@@ -1,4 +1,4 @@
-import { letOthersRun } from '../domain/turns.js';
+import { letOthersRun } from '../domain/pace.js';
 import { createClock } from './clock.js';
 import { openDrafts } from './drafts.js';
 import { openHoldings } from './holdings.js';

@@ -1,12 +1,12 @@
 import { factsOf, summarise } from '../domain/custody/summary.js';
-
-const isLive = record => Number(record !== undefined && !record.deleted);
+import { isLive } from '../domain/records/lists.js';
 
 const factsAfter = (contents, writes) => {
   const facts = factsOf(contents);
   for (const { type, id, record } of writes) {
     if (type === 'items') {
-      facts.itemCount += isLive(record) - isLive(contents.get(type, id));
+      facts.itemCount +=
+        Number(isLive(record)) - Number(isLive(contents.get(type, id)));
       facts.everHadItems ||= record !== undefined;
     } else if (type === 'documents' || type === 'handOffs') {
       facts[type] = facts[type]

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { pause } from '../domain/pace';
 
 const PAUSE_MS = 100;
 
@@ -26,7 +27,7 @@ const BarcodeCamera = ({ onCode, torch = false, style }) => {
           if (mounted) {
             codes.forEach(text => report(text));
           }
-          await new Promise(resolve => setTimeout(resolve, PAUSE_MS));
+          await pause(PAUSE_MS);
         }
       } finally {
         camera.stop();

@@ -1,4 +1,5 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
+import { pause } from '../domain/pace';
 import { DeviceError } from './DeviceError';
 import { openDirectory } from './opfs.web';
 import { serveActions } from './workerCalls.web';
@@ -33,7 +34,7 @@ async function waitUntilFree(entry, signal) {
       return;
     } catch {
       signal.throwIfAborted();
-      await new Promise(resolve => setTimeout(resolve, RETRY_MS));
+      await pause(RETRY_MS);
     }
   }
 }

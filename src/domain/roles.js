@@ -1,7 +1,9 @@
+import { capitalised } from './strings.js';
+
 export const roles = ['packer', 'driver', 'admin'];
 
 export const isAdmin = user => user.role === 'admin';
 
 export const canManageRolls = user => user.role !== 'packer';
 
-export const roleName = role => role[0].toUpperCase() + role.slice(1);
+export const roleName = capitalised;

@@ -7,6 +7,3 @@ export const createTurns = () => {
     return result;
   };
 };
-
-export const letOthersRun = () =>
-  new Promise(resolve => setTimeout(resolve, 0));

@@ -1,6 +1,6 @@
 import { snapshotPath } from '../db/paths.js';
 import { ApiError } from '../api/index.js';
-import { letOthersRun } from '../domain/turns.js';
+import { letOthersRun } from '../domain/pace.js';
 import { rethrowUnlessOwnFault, ShipmentFault } from './faults.js';
 import { checkPage } from './replies.js';
 

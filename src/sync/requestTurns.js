@@ -1,4 +1,5 @@
-import { createTurns, letOthersRun } from '../domain/turns.js';
+import { letOthersRun } from '../domain/pace.js';
+import { createTurns } from '../domain/turns.js';
 
 // Requests for records take turns, and their replies are stored in that order,
 // so no reply overtakes a newer one.

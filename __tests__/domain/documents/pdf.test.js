@@ -10,7 +10,7 @@ import {
   checkSitting,
   snapshotPhotos,
 } from '../../../src/domain/documents/index.js';
-import { createPace } from '../../../src/domain/pace.js';
+import { createPace, pause } from '../../../src/domain/pace.js';
 import { bundledFonts } from '../../../src/domain/pdf/fonts.js';
 import { renderPdf } from '../../../src/domain/pdf/index.js';
 import { layOut } from '../../../src/domain/pdf/layOut.js';
@@ -183,7 +183,7 @@ describe('rendering', () => {
       onProgress: fraction => progress.push(fraction),
       loadPhoto: async ({ id }) => {
         events.push(id);
-        await new Promise(resolve => setTimeout(resolve, 1));
+        await pause(1);
         events.push(id);
         return jpeg;
       },

@@ -1,9 +1,9 @@
 import {
   expectationOf,
-  inCreationOrder,
   standingCheck,
   withMarks,
 } from '../custody/checklist.js';
+import { inCreationOrder } from '../records/lists.js';
 
 // One line of `checklistOf`, at a cost that does not grow with the shipment.
 // Undefined for a piece that is not on the checklist.

@@ -1,7 +1,7 @@
 import { requireOpen } from '../custody/handOffs.js';
 import { checkItem, uncheckItem } from '../custody/index.js';
 import { damageEdits, damagesOf } from '../inventory/damages.js';
-import { without } from '../inventory/photos.js';
+import { without } from '../records/lists.js';
 import { RuleError } from '../RuleError.js';
 import { isHere, lineOf } from './line.js';
 

@@ -1,10 +1,8 @@
-const byCreation = (a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);
-
-export const inCreationOrder = records => [...records].sort(byCreation);
+import { compareText } from '../strings.js';
 
 const byTime = (a, b) =>
   Date.parse(a.completedAt) - Date.parse(b.completedAt) ||
-  (a.id < b.id ? -1 : 1);
+  compareText(a.id, b.id);
 
 // The signed hand-offs, first to last. Each names the one before it, so the
 // order holds even when the phones' clocks disagree.

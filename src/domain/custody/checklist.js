@@ -1,9 +1,9 @@
+import { groupBy } from '../collections.js';
 import { counted } from '../plural.js';
-import { sortByTag } from '../tags/tally.js';
-import { inCreationOrder, latestChecks, signedBefore } from './chain.js';
+import { inCreationOrder } from '../records/lists.js';
+import { sortByTag } from '../tags/labels.js';
+import { latestChecks, signedBefore } from './chain.js';
 import { extrasOf } from './extras.js';
-
-export { inCreationOrder };
 
 const shortageOf = (item, latest) =>
   latest?.check.result === 'missing'
@@ -160,13 +160,10 @@ export const checklistOf = (job, handOff) => {
       checks.set(check.itemId, check);
     }
   }
-  const findings = new Map();
-  for (const damage of inCreationOrder(ofHandOff('damages'))) {
-    if (!findings.has(damage.itemId)) {
-      findings.set(damage.itemId, []);
-    }
-    findings.get(damage.itemId).push(damage);
-  }
+  const findings = groupBy(
+    inCreationOrder(ofHandOff('damages')),
+    damage => damage.itemId,
+  );
   const extras = extrasOf(job, handOff);
   const matched = new Set(extras.map(extra => extra.matchedItemId));
   const lines = expectationsOf(job, handOff).lines.map(line => {

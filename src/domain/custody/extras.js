@@ -1,6 +1,6 @@
-import { newId } from '../ids.js';
-import { inCreationOrder, signedBefore } from './chain.js';
-import { derivedId } from './derivedId.js';
+import { derivedId, newId } from '../ids.js';
+import { inCreationOrder } from '../records/lists.js';
+import { signedBefore } from './chain.js';
 
 // Untagged pieces. One that matches no tag stays with the shipment, so every
 // later hand-off lists it with `carriedFrom`, the event that first logged it.

@@ -1,16 +1,12 @@
+import { groupBy } from '../collections.js';
+
 // The check-off sheet: one section per roll, whose cells run in number order.
 // `entries` have `rollId` and `no`. Long runs of unused numbers are left out,
 // so a stray tag far down a roll cannot make the sheet endless.
 const LONGEST_GAP = 10;
 
 const gridSections = entries => {
-  const byRoll = new Map();
-  for (const entry of entries) {
-    if (!byRoll.has(entry.rollId)) {
-      byRoll.set(entry.rollId, []);
-    }
-    byRoll.get(entry.rollId).push(entry);
-  }
+  const byRoll = groupBy(entries, entry => entry.rollId);
   return Array.from(byRoll, ([rollId, ofRoll]) => {
     const cells = [];
     for (const entry of ofRoll.sort((a, b) => a.no - b.no)) {

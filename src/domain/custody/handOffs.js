@@ -1,6 +1,7 @@
+import { derivedId } from '../ids.js';
+import { inCreationOrder } from '../records/lists.js';
 import { RuleError } from '../RuleError.js';
 import { latestChecks, signedHandOffs } from './chain.js';
-import { derivedId } from './derivedId.js';
 import {
   chosenReceiver,
   crewParty,
@@ -41,11 +42,9 @@ export const isCurrent = (job, handOff) =>
   handOff.previousId === (lastHandOff(job)?.id ?? null);
 
 export const currentHandOff = job =>
-  job.contents
-    .all('handOffs')
-    .filter(handOff => isCurrent(job, handOff))
-    .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1))[0] ??
-  null;
+  inCreationOrder(
+    job.contents.all('handOffs').filter(handOff => isCurrent(job, handOff)),
+  )[0] ?? null;
 
 export const requireOpen = (job, handOffId) => {
   const handOff = job.contents.get('handOffs', handOffId);

@@ -1,5 +1,7 @@
-import { sortByTag } from '../tags/tally.js';
-import { inCreationOrder, signedHandOffs } from './chain.js';
+import { groupBy } from '../collections.js';
+import { inCreationOrder } from '../records/lists.js';
+import { sortByTag } from '../tags/labels.js';
+import { signedHandOffs } from './chain.js';
 import { checkIdOf } from './derivedId.js';
 import { handOffName } from './handOffs.js';
 import { crewName, giverOf, partyName, receiverOf } from './parties.js';
@@ -65,13 +67,10 @@ const deletedByItem = new WeakMap();
 const deletedDamagesOf = ({ contents }, itemId) => {
   const version = contents.version('damages');
   if (deletedByItem.get(contents)?.version !== version) {
-    const index = new Map();
-    for (const damage of contents.everything('damages')) {
-      if (damage.deleted && !damage.handOffId) {
-        index.set(damage.itemId, index.get(damage.itemId) ?? []);
-        index.get(damage.itemId).push(damage);
-      }
-    }
+    const deleted = contents
+      .everything('damages')
+      .filter(damage => damage.deleted && !damage.handOffId);
+    const index = groupBy(deleted, damage => damage.itemId);
     deletedByItem.set(contents, { version, index });
   }
   return deletedByItem.get(contents).index.get(itemId) ?? [];

@@ -1,3 +1,4 @@
+import { capitalised } from '../strings.js';
 import { conditionWords, locationNumbers } from './codes.js';
 
 const joinPresent = (parts, separator) => parts.filter(Boolean).join(separator);
@@ -7,8 +8,7 @@ export const describeDamage = ({ conditionCodes = [], locationCodes = [] }) => {
   const what = conditionCodes
     .map(code => conditionWords.get(code)?.toLowerCase() ?? code)
     .join(', ');
-  const text = joinPresent([what, locationCodes.join(' ')], ': ');
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalised(joinPresent([what, locationCodes.join(' ')], ': '));
 };
 
 /** "SC, D 10, 5, 4", as on a paper inventory. */

@@ -1,6 +1,7 @@
 import canonicalize from 'canonicalize';
 import { sha256 } from 'js-sha256';
 import { limits } from '../limits.js';
+import { compareText } from '../strings.js';
 
 // RFC 8785: one text for one value, whichever program writes it.
 export const canonicalText = value => canonicalize(value);
@@ -12,7 +13,7 @@ export const isTooLarge = text =>
   text.length * 3 > limits.snapshotBytes &&
   new TextEncoder().encode(text).length > limits.snapshotBytes;
 
-const bySide = (a, b) => (a.side < b.side ? -1 : 1);
+const bySide = (a, b) => compareText(a.side, b.side);
 
 export const signatureOnly = signature => ({
   id: signature.id,

@@ -1,12 +1,11 @@
 import { strToU8 } from 'fflate';
 import { createPace } from '../pace.js';
-import { sortByTag } from '../tags/tally.js';
+import { compareText, twoDigits } from '../strings.js';
+import { sortByTag } from '../tags/labels.js';
 import { changesByItem, hasSnapshots, inSigningOrder } from './exceptions.js';
 import { documentFileName, namePart } from './fileNames.js';
 import { itemHistoryCsv } from './itemHistory.js';
 import { createZip } from './zip.js';
-
-const two = number => String(number).padStart(2, '0');
 
 // What was deleted before anything was signed was a slip. What was deleted
 // later may be on a signed page, so it stays in the file.
@@ -17,7 +16,7 @@ const evidenceOf = ({ contents }, documents) => {
   const perTag = new Map();
   const photos = contents
     .everything('photos')
-    .sort((a, b) => (a.takenAt + a.id < b.takenAt + b.id ? -1 : 1))
+    .sort((a, b) => compareText(a.takenAt + a.id, b.takenAt + b.id))
     .flatMap(photo => {
       const damage =
         photo.ownerType === 'damage' && contents.get('damages', photo.ownerId);
@@ -34,7 +33,7 @@ const evidenceOf = ({ contents }, documents) => {
       const phase = handOff ? handOff.event : 'origin';
       return {
         photo,
-        name: `photos/${tag}_${two(perTag.get(tag))}_${phase}.jpg`,
+        name: `photos/${tag}_${twoDigits(perTag.get(tag))}_${phase}.jpg`,
       };
     });
   return {
@@ -97,7 +96,11 @@ export const writeClaimFile = async (
       document,
       pdf?.reprint ? 'reprint' : null,
     );
-    await add('documents', `documents/${two(at + 1)}_${name}`, pdf?.bytes);
+    await add(
+      'documents',
+      `documents/${twoDigits(at + 1)}_${name}`,
+      pdf?.bytes,
+    );
   }
   const filesByOwner = new Map();
   for (const { photo, name } of photos) {

@@ -1,7 +1,8 @@
 import { crewName } from '../custody/parties.js';
 import { lastEditOf } from '../records/edits.js';
 import { RuleError } from '../RuleError.js';
-import { sortByTag } from '../tags/tally.js';
+import { compareText } from '../strings.js';
+import { sortByTag } from '../tags/labels.js';
 import { lineOf, withoutBlanks } from './lines.js';
 import { damageText } from './wording.js';
 
@@ -13,7 +14,7 @@ export const inSigningOrder = documents =>
       a.sequence - b.sequence ||
       Date.parse(a.signedAt) - Date.parse(b.signedAt) ||
       a.position - b.position ||
-      (a.id < b.id ? -1 : 1),
+      compareText(a.id, b.id),
   );
 
 // The documents whose snapshots say what the items were when last signed for.

@@ -1,5 +1,5 @@
-import { inCreationOrder } from '../custody/checklist.js';
 import { damageShorthand, describeDamage } from '../damage/describe.js';
+import { inCreationOrder } from '../records/lists.js';
 
 // A snapshot is hashed on a phone, so it leaves out whatever is empty.
 export const withoutBlanks = fields => {
@@ -13,11 +13,8 @@ export const withoutBlanks = fields => {
   return kept;
 };
 
-const ordered = records =>
-  records.length > 1 ? inCreationOrder(records) : records;
-
 export const photosOf = (job, ownerId) =>
-  ordered(job.contents.where('photos', 'ownerId', ownerId)).map(
+  inCreationOrder(job.contents.where('photos', 'ownerId', ownerId)).map(
     ({ id, hash, takenAt, source }) => ({ id, hash, takenAt, source }),
   );
 
@@ -47,7 +44,7 @@ export const lineOf = (job, item) =>
     serial: item.serial,
     part: item.partNo && `${item.partNo} of ${item.partCount}`,
     notes: item.notes,
-    damages: ordered(job.contents.where('damages', 'itemId', item.id))
+    damages: inCreationOrder(job.contents.where('damages', 'itemId', item.id))
       .filter(damage => !damage.handOffId)
       .map(damage => damageOf(job, damage)),
     photos: photosOf(job, item.id),

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { derivedId } from '../custody/derivedId.js';
+import { derivedId } from '../ids.js';
 import {
   instant,
   orNull,

@@ -13,8 +13,8 @@ import {
 } from '../custody/history.js';
 import { giverOf, partyName } from '../custody/parties.js';
 import { conditions, locations } from '../damage/codes.js';
-import { runLabel } from '../tags/gaps.js';
-import { labelOf, rollsOfJob, sortByTag, tallyRoll } from '../tags/tally.js';
+import { labelOf, runLabel, sortByTag } from '../tags/labels.js';
+import { rollsOfJob, tallyRoll } from '../tags/tally.js';
 import { damageOf, lineOf, withoutBlanks } from './lines.js';
 import { damageText, methodNames, rollName } from './wording.js';
 

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
-import { derivedId } from '../custody/derivedId.js';
-import { newId } from '../ids.js';
+import { derivedId, newId } from '../ids.js';
 import { limits } from '../limits.js';
 import { shipmentBarcode } from '../orders/barcode.js';
 import { id, text } from '../records/fields.js';

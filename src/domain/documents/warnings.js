@@ -1,12 +1,7 @@
 import { crewName } from '../custody/parties.js';
 import { counted } from '../plural.js';
-import { runLabel } from '../tags/gaps.js';
-import {
-  duplicateTags,
-  rollsOfJob,
-  sortByTag,
-  tallyRoll,
-} from '../tags/tally.js';
+import { runLabel, sortByTag } from '../tags/labels.js';
+import { duplicateTags, rollsOfJob, tallyRoll } from '../tags/tally.js';
 import { rollName, someTags } from './wording.js';
 
 // A warning is `{ code, blocks, message, itemIds }`.

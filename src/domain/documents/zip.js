@@ -1,4 +1,5 @@
 import { Zip, ZipDeflate } from 'fflate';
+import { sumOf } from '../collections.js';
 import { RuleError } from '../RuleError.js';
 
 const SLICE_BYTES = 256 * 1024;
@@ -7,9 +8,7 @@ const MOST_BYTES = 2 ** 32 - 32 * 1024 * 1024;
 const MOST_FILES = 65535;
 
 const joined = chunks => {
-  const bytes = new Uint8Array(
-    chunks.reduce((sum, { length }) => sum + length, 0),
-  );
+  const bytes = new Uint8Array(sumOf(chunks, chunk => chunk.length));
   let at = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, at);

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
-import { inCreationOrder } from '../custody/checklist.js';
 import { parseDamage } from '../damage/index.js';
 import { randomCode } from '../ids.js';
-import { changedFields } from '../records/edits.js';
+import { changedFields, deletion } from '../records/edits.js';
+import { inCreationOrder, without } from '../records/lists.js';
 import { parseOrThrow } from '../records/types.js';
 import { RuleError } from '../RuleError.js';
-import { deletion, photoEdits, photosOf, without } from './photos.js';
+import { photoEdits, photosOf } from './photos.js';
 import { damageFields } from './schemas.js';
 
 const wording = v.pick(v.object(damageFields), [

@@ -1,6 +1,7 @@
+import { pick } from '../collections.js';
+import { capitalised } from '../strings.js';
 import { damagesOf, isDamageFormChanged } from './damages.js';
 import { photosOf } from './photos.js';
-import { capitalised } from './wording.js';
 
 // An item form is plain JSON, so that it can be stored as a draft.
 
@@ -35,9 +36,6 @@ export const itemFieldNames = [
   'room',
   'packedBy',
 ];
-
-export const pick = (record, names) =>
-  Object.fromEntries(names.map(name => [name, record[name]]));
 
 // Room and packed-by stay as the form before had them.
 export const blankForm = ({

@@ -1,6 +1,7 @@
+import { pick } from '../collections.js';
 import { newId } from '../ids.js';
 import { limits } from '../limits.js';
-import { changedFields } from '../records/edits.js';
+import { changedFields, deletion } from '../records/edits.js';
 import { parseChangedFields } from '../records/types.js';
 import { RuleError } from '../RuleError.js';
 import { sortByTag } from '../tags/labels.js';
@@ -12,8 +13,8 @@ import {
 } from '../tags/lookup.js';
 import { currentRoll, rollEdit, takeTags } from '../tags/rolls.js';
 import { damageEdits } from './damages.js';
-import { itemFieldNames, pick, pieceDefaults, tagsNeeded } from './itemForm.js';
-import { deletion, photoEdits } from './photos.js';
+import { itemFieldNames, pieceDefaults, tagsNeeded } from './itemForm.js';
+import { photoEdits } from './photos.js';
 import { renumberEdits } from './sets.js';
 
 const checkRoomFor = ({ contents }, count) => {

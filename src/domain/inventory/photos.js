@@ -1,5 +1,6 @@
-import { inCreationOrder } from '../custody/checklist.js';
 import { limits } from '../limits.js';
+import { deletion } from '../records/edits.js';
+import { inCreationOrder, without } from '../records/lists.js';
 import { RuleError } from '../RuleError.js';
 
 export const tooManyPhotos = () =>
@@ -7,12 +8,6 @@ export const tooManyPhotos = () =>
     'photo_limit',
     `At most ${limits.photosPerOwner} photos fit here. Remove one to add another.`,
   );
-
-// Those of `records` that `others` does not hold.
-export const without = (records, others) =>
-  records.filter(({ id }) => !others.some(other => other.id === id));
-
-export const deletion = (type, id) => ({ type, id, fields: { deleted: true } });
 
 // A damage's or an item's photos, as a form holds them.
 export const photosOf = (job, ownerId) =>

@@ -1,9 +1,8 @@
 import { itemStatuses } from '../custody/index.js';
 import { summarise } from '../custody/summary.js';
+import { isLive } from '../records/lists.js';
 import { shipmentIdOf } from '../records/types.js';
 import { photoKey } from './media.js';
-
-const isLive = record => Boolean(record) && !record.deleted;
 
 const listPhoto = (ledger, photo) => {
   const { photoIds } = ledger.get('damages', photo.ownerId);

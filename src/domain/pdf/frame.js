@@ -1,4 +1,5 @@
 import { encode } from 'uqr';
+import { sumOf } from '../collections.js';
 import { signatureBox } from '../documents/strokes.js';
 import { greys, MARGIN, PAGE, RIGHT, styles, WIDTH } from './styles.js';
 import { wrap } from './wrap.js';
@@ -51,11 +52,7 @@ export const createFrame = (typesetter, paper) => {
       }));
     });
   const heightOf = (...blocks) =>
-    Math.max(
-      ...blocks.map(lines =>
-        lines.reduce((sum, { style }) => sum + style.leading, 0),
-      ),
-    );
+    Math.max(...blocks.map(lines => sumOf(lines, line => line.style.leading)));
   const draw = (page, lines, x, top, alignment = 0) => {
     let y = top;
     for (const { text, style } of lines) {

@@ -1,3 +1,4 @@
+import { sumOf } from '../collections.js';
 import { parseStrokes, signatureBox } from '../documents/strokes.js';
 import { shapesOf } from './page.js';
 import { greys, PAGE, styles } from './styles.js';
@@ -72,7 +73,7 @@ export const paintPages = async (
 ) => {
   const paintInk = createInkPainter(doc);
   const images = new Map();
-  const steps = pages.reduce((sum, page) => sum + 1 + page.photos.length, 0);
+  const steps = sumOf(pages, page => 1 + page.photos.length);
   let done = 0;
   const advance = () => {
     done += 1;

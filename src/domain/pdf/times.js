@@ -1,11 +1,10 @@
 import moment from 'moment';
-
-const two = number => String(number).padStart(2, '0');
+import { twoDigits } from '../strings.js';
 
 const zoneName = offset =>
   offset === 0
     ? 'UTC'
-    : `UTC${offset < 0 ? '-' : '+'}${two(Math.floor(Math.abs(offset) / 60))}:${two(Math.abs(offset) % 60)}`;
+    : `UTC${offset < 0 ? '-' : '+'}${twoDigits(Math.floor(Math.abs(offset) / 60))}:${twoDigits(Math.abs(offset) % 60)}`;
 
 // "8 Jun 2026, 08:14 UTC-06:00", whatever zone the renderer is in.
 export const timeText = (instant, offset) =>

@@ -2,6 +2,8 @@ import { parseChangedFields, parseNewFields } from './types.js';
 
 // An edit is `{ type, id, fields }`. It makes the record if there is none.
 
+export const deletion = (type, id) => ({ type, id, fields: { deleted: true } });
+
 export const sameValue = (a, b) =>
   a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
 

@@ -1,4 +1,4 @@
-const isLive = record => record !== undefined && !record.deleted;
+import { isLive } from './lists.js';
 
 const addTo = (index, key, record) => {
   if (!index.has(key)) {

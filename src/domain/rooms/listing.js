@@ -1,13 +1,13 @@
+import { groupBy, sumOf } from '../collections.js';
 import { describeDamage } from '../damage/describe.js';
 import { limits } from '../limits.js';
 import { counted } from '../plural.js';
 import { compact, wordsOf } from '../search/text.js';
+import { capitalised } from '../strings.js';
 import { parseTag, sortByTag } from '../tags/labels.js';
 
 export const cubicFeetOf = items =>
-  Math.round(
-    items.reduce((sum, item) => sum + item.cubicFeet * item.quantity, 0),
-  );
+  Math.round(sumOf(items, item => item.cubicFeet * item.quantity));
 
 // "46 items · 512 cu ft", breaking only at the dot.
 export const sizeOf = items =>
@@ -15,17 +15,8 @@ export const sizeOf = items =>
 
 // Rooms in the order of their first tag, which is how the house was walked.
 export const groupByRoom = items => {
-  const byRoom = new Map();
-  for (const item of sortByTag(items)) {
-    if (!byRoom.has(item.room)) {
-      byRoom.set(item.room, []);
-    }
-    byRoom.get(item.room).push(item);
-  }
-  return Array.from(byRoom, ([room, inRoom]) => ({
-    room,
-    items: inRoom,
-  }));
+  const byRoom = groupBy(sortByTag(items), item => item.room);
+  return Array.from(byRoom, ([room, inRoom]) => ({ room, items: inRoom }));
 };
 
 const damagesOf = ({ contents }, item) =>
@@ -83,7 +74,7 @@ export const itemMatcher = typed => {
 // What a list shows of an item besides its tag and name.
 export const itemSummary = (job, item) => {
   const damages = damagesOf(job, item);
-  const photosOf = ({ id }) =>
+  const countPhotos = ({ id }) =>
     job.contents.where('photos', 'ownerId', id).length;
   const [first, ...others] = damages;
   const parts = [
@@ -94,13 +85,9 @@ export const itemSummary = (job, item) => {
     first && (describeDamage(first) || 'Damage noted'),
     others.length > 0 && `${others.length} more`,
   ];
-  const text = parts.filter(Boolean).join(' · ');
   return {
-    text: text.charAt(0).toUpperCase() + text.slice(1),
-    photoCount: [item, ...damages].reduce(
-      (sum, owner) => sum + photosOf(owner),
-      0,
-    ),
+    text: capitalised(parts.filter(Boolean).join(' · ')),
+    photoCount: sumOf([item, ...damages], countPhotos),
     sharesTag:
       job.contents.where('items', 'tagLabel', item.tagLabel).length > 1,
   };

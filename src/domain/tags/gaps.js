@@ -2,8 +2,6 @@ import { RuleError } from '../RuleError.js';
 import { runLength } from './labels.js';
 import { tagOf } from './rolls.js';
 
-export { runLabel, runLength } from './labels.js';
-
 const MOST_VOIDED_AT_ONCE = 500;
 
 export const tagsOfRun = (roll, run) => {

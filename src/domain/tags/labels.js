@@ -1,3 +1,5 @@
+import { compareText } from '../strings.js';
+
 const TAG = /^([A-Z]{0,3})[\s._#-]*0*(\d{1,6})$/;
 const LONGEST_TYPED_TAG = 24;
 
@@ -14,8 +16,6 @@ export const parseTag = text => {
   const tag = { prefix: match[1], tagNo: Number(match[2]) };
   return { ...tag, tagLabel: labelOf(tag, tag.tagNo) };
 };
-
-const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 
 // By prefix, then by number, so that B9 comes before B10.
 export const sortByTag = records =>

@@ -1,4 +1,6 @@
+import { inCreationOrder } from '../records/lists.js';
 import { RuleError } from '../RuleError.js';
+import { capitalised } from '../strings.js';
 import { labelOf } from './labels.js';
 import { tallyRoll } from './tally.js';
 
@@ -14,7 +16,7 @@ export const rollEdit = (roll, fields) => ({
   fields,
 });
 
-export const colourName = colour => colour[0].toUpperCase() + colour.slice(1);
+export const colourName = capitalised;
 
 // "Blue roll B · lot 48213"
 export const rollName = ({ colour, prefix, lotNo }) =>
@@ -68,11 +70,7 @@ export const tagsLeft = (job, roll) => {
 };
 
 export const rollsOnJob = ({ shipment, directory }) =>
-  directory
-    .where('tagRolls', 'shipmentId', shipment.id)
-    .sort((a, b) =>
-      `${a.createdAt} ${a.id}` < `${b.createdAt} ${b.id}` ? -1 : 1,
-    );
+  inCreationOrder(directory.where('tagRolls', 'shipmentId', shipment.id));
 
 // A roll cut to the numbers that it claims on this job: all of them while it
 // stays, and once it has left, those from the first to the last that it gave.

@@ -1,6 +1,6 @@
+import { sumOf } from '../collections.js';
+import { compareText } from '../strings.js';
 import { runLength, sortByTag } from './labels.js';
-
-export { labelOf, sortByTag } from './labels.js';
 
 // The rolls on this job now, and those that have since gone on to another.
 export const rollsOfJob = ({ shipment, directory, contents }) => {
@@ -14,9 +14,9 @@ export const rollsOfJob = ({ shipment, directory, contents }) => {
     .filter(Boolean)
     .sort(
       (a, b) =>
-        Number(a.prefix > b.prefix) - Number(a.prefix < b.prefix) ||
+        compareText(a.prefix, b.prefix) ||
         a.startNo - b.startNo ||
-        (a.id < b.id ? -1 : 1),
+        compareText(a.id, b.id),
     );
 };
 
@@ -39,7 +39,7 @@ export const tallyRoll = ({ contents }, roll) => {
     used: used.size,
     voided: voided.length,
     gaps,
-    unaccountedCount: gaps.reduce((sum, gap) => sum + runLength(gap), 0),
+    unaccountedCount: sumOf(gaps, runLength),
   };
 };
 

@@ -1,4 +1,5 @@
 import { newId } from '../ids.js';
+import { deletion } from '../records/edits.js';
 import { checkTagIsFree } from './lookup.js';
 import { advancePast, rollEdit, storedNextNo } from './rolls.js';
 
@@ -36,9 +37,7 @@ export const voidTag = (job, tag, reason) => {
 // A roll that has not moved since the void offers the number again.
 export const restoreTag = (job, voided) => {
   const roll = rollHere(job, voided);
-  const edits = [
-    { type: 'tagVoids', id: voided.id, fields: { deleted: true } },
-  ];
+  const edits = [deletion('tagVoids', voided.id)];
   return roll?.nextNo === voided.tagNo + 1
     ? [...edits, rollEdit(roll, { nextNo: voided.tagNo })]
     : edits;

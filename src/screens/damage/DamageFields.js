@@ -10,9 +10,9 @@ import {
 } from '../../components';
 import { conditions, describeDamage, locations } from '../../domain/damage';
 import { isBlankDamage } from '../../domain/inventory/damages';
-import { without } from '../../domain/inventory/photos';
 import { limits } from '../../domain/limits';
-import { capitalised } from '../../domain/inventory/wording';
+import { without } from '../../domain/records/lists';
+import { capitalised } from '../../domain/strings';
 import PhotoStrip from './PhotoStrip';
 import ShortChipGroup from './ShortChipGroup';
 

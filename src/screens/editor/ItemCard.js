@@ -10,8 +10,8 @@ import {
   Stepper,
 } from '../../components';
 import { withoutKind } from '../../domain/inventory/itemForm';
-import { without } from '../../domain/inventory/photos';
 import { limits } from '../../domain/limits';
+import { without } from '../../domain/records/lists';
 import { colors } from '../../theme';
 import DamageRow from '../damage/DamageRow';
 import PhotoStrip from '../damage/PhotoStrip';

@@ -1,5 +1,5 @@
 import { Chip, Row } from '../../components';
-import { capitalised } from '../../domain/inventory/wording';
+import { capitalised } from '../../domain/strings';
 
 // Each chosen part gets its own tag, linked to the others.
 const PartChoices = ({ offered, value, onChange }) => {

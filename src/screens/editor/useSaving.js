@@ -5,11 +5,10 @@ import { hideToast, useAction } from '../../components';
 import { buzz } from '../../device/haptics';
 import { hasUnsavedWork } from '../../domain/inventory/itemForm';
 import { neighboursOf } from '../../domain/inventory/items';
+import { pause } from '../../domain/pace';
 
 const DOUBLE_TAP_MS = 350;
 const ECHO_MS = 800;
-
-const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
 
 const useSaving = ({ job, editor, photos, turnTo, onSaved, onNeedsRoll }) => {
   const navigation = useNavigation();

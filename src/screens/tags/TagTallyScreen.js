@@ -10,9 +10,10 @@ import {
   TagSticker,
 } from '../../components';
 import { counted } from '../../domain/plural';
-import { runLabel, runLength, tagsOfRun } from '../../domain/tags/gaps';
+import { tagsOfRun } from '../../domain/tags/gaps';
+import { runLabel, runLength, sortByTag } from '../../domain/tags/labels';
 import { findByCode } from '../../domain/tags/lookup';
-import { rollsOfJob, sortByTag, tallyRoll } from '../../domain/tags/tally';
+import { rollsOfJob, tallyRoll } from '../../domain/tags/tally';
 import { restoreVoidedTag, voidSkippedTags } from '../../store/actions/tags';
 import { useWorkspace } from '../../store/workspace';
 import { colors, space } from '../../theme';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Card, LabelValue, Row, TagSticker } from '../../components';
-import { runLabel } from '../../domain/tags/gaps';
+import { runLabel } from '../../domain/tags/labels';
 import { rollName } from '../../domain/tags/rolls';
 
 const TallyCard = ({ tally }) => {
