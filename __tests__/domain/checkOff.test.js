@@ -1,20 +1,18 @@
 import fc from 'fast-check';
 import { ben, createMove } from '../../server/demo/sample/move.js';
 import { lineOfCode } from '../../src/domain/checkOff/codes.js';
-import { isOutstanding } from '../../src/domain/checkOff/line.js';
 import { followChecklist } from '../../src/domain/checkOff/liveChecklist.js';
-import {
-  findingEdits,
-  markLine,
-  unmarkLine,
-} from '../../src/domain/checkOff/marks.js';
 import {
   addExtra,
   checklistOf,
   currentHandOff,
+  findingEdits,
+  markLine,
   markRestPresent,
   matchExtra,
+  unmarkLine,
 } from '../../src/domain/custody/index.js';
+import { isOutstanding } from '../../src/domain/custody/line.js';
 import { blankDamage, damagesOf } from '../../src/domain/inventory/damages.js';
 import { RuleError } from '../../src/domain/RuleError.js';
 import { furnish } from '../support/smallHouse.js';

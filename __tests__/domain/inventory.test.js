@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { catalog, searchCatalog } from '../../src/domain/catalog/index.js';
 import {
-  blankDamage,
   changeDamage,
-  checkDamage,
   damagesIn,
   startDamageForm,
+} from '../../src/domain/inventory/damageForm.js';
+import {
+  blankDamage,
+  checkDamage,
 } from '../../src/domain/inventory/damages.js';
 import { blankForm, withEntry } from '../../src/domain/inventory/itemForm.js';
 import {

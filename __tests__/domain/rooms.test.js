@@ -1,3 +1,4 @@
+import { itemMatcher } from '../../src/domain/inventory/itemMatcher.js';
 import {
   addRoom,
   moveItems,
@@ -6,11 +7,7 @@ import {
   roomsOfJob,
   unusedRoomName,
 } from '../../src/domain/rooms/index.js';
-import {
-  cubicFeetOf,
-  groupByRoom,
-  itemMatcher,
-} from '../../src/domain/rooms/listing.js';
+import { cubicFeetOf, groupByRoom } from '../../src/domain/rooms/listing.js';
 import { tagOf } from '../../src/domain/tags/rolls.js';
 import { memoryJob } from '../support/memoryJob.js';
 

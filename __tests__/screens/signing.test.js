@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { markRestPresent, saveFinding } from '../../src/domain/custody/index';
+import { markRestPresent } from '../../src/domain/custody/index';
 import {
   openApp,
   openShipment,
@@ -204,7 +204,7 @@ describe('a delivery', () => {
     const carrier = await openCheckOff((move, handOffId) => {
       move.check('B6', { result: 'missing' });
       const gouge = { conditionCodes: ['G'], locationCodes: ['top'] };
-      move.save(saveFinding(move.job, { handOffId, itemId: 'B1', ...gouge }));
+      move.addFinding('B1', gouge);
       move.save(markRestPresent(move.job, { handOffId }));
     });
     await tap('Sign');

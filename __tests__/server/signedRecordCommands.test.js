@@ -4,10 +4,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import {
-  markRestPresent,
-  saveFinding,
-} from '../../src/domain/custody/index.js';
+import { markRestPresent } from '../../src/domain/custody/index.js';
 import { hashOf } from '../../src/domain/documents/canonical.js';
 import { renderPdf } from '../../src/domain/pdf/index.js';
 import { addCarrier } from '../support/carrier.js';
@@ -72,13 +69,7 @@ beforeAll(async () => {
       [inventory, receipt] = move.sign({ purpose: 'inventoryAndPickup' });
       move.edit('photos', 'sofa', { deleted: true });
       const handOffId = move.start('delivery', { kind: 'customer' });
-      move.save(
-        saveFinding(move.job, {
-          handOffId,
-          itemId: 'B2',
-          conditionCodes: ['G'],
-        }),
-      );
+      move.addFinding('B2', { conditionCodes: ['G'] });
       move.save(markRestPresent(move.job, { handOffId }));
       move.sign({ purpose: 'handOff', handOffId });
     },

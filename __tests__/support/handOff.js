@@ -1,9 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  currentHandOff,
-  markRestPresent,
-  saveFinding,
-} from '../../src/domain/custody';
+import { currentHandOff, markRestPresent } from '../../src/domain/custody';
 import { openApp, openShipment, startCarrier, tap } from './app';
 import { furnish } from './smallHouse';
 
@@ -48,9 +44,7 @@ export const afterTroubledPickup = move => {
   withOpenPickup(move);
   const handOffId = currentHandOff(move.job).id;
   move.check('B6', { result: 'missing' });
-  move.save(
-    saveFinding(move.job, { handOffId, itemId: 'B8', conditionCodes: ['CH'] }),
-  );
+  move.addFinding('B8', { conditionCodes: ['CH'] });
   move.save(markRestPresent(move.job, { handOffId }));
   move.sign({ purpose: 'handOff', handOffId });
 };

@@ -1,21 +1,8 @@
 import { newId } from '../domain/ids.js';
 import { applyEdit, changedFields, editsOf } from '../domain/records/edits.js';
+import { startingFields } from '../domain/records/startingFields.js';
 import { isContentType } from '../domain/records/types.js';
 import { summarised } from './summaries.js';
-
-// What the server would fill in on a new record.
-const startingFields = {
-  shipments: {
-    status: 'draft',
-    itemCount: 0,
-    contentsAt: 0,
-    rollLots: [],
-    linkedLoadId: null,
-  },
-  items: { status: 'present' },
-  damages: { photoIds: [] },
-  handOffs: { checks: [] },
-};
 
 // Writes edits to one shipment's records, and queues them, in one transaction.
 // With no shipment, the edits are to the directory alone.
@@ -52,7 +39,7 @@ export const saveEdits = async (parts, transaction, shipmentId, edits) => {
       for (const edit of editsOf(change)) {
         const before = current(edit.type, edit.id);
         const after = applyEdit(before, edit, { updatedAt, user });
-        const starting = before ? undefined : startingFields[edit.type];
+        const starting = before ? undefined : startingFields(edit.type);
         put(edit.type, edit.id, starting ? { ...starting, ...after } : after);
       }
     }

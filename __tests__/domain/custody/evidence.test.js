@@ -4,15 +4,15 @@ import { ana, ben, createMove } from '../../../server/demo/sample/move.js';
 import { followChecklist } from '../../../src/domain/checkOff/liveChecklist.js';
 import {
   addExtra,
-  checkItem,
   checklistOf,
   currentHandOff,
   itemTimeline,
+  markLine,
   markRestPresent,
   matchExtra,
   removeExtra,
   startFoundLater,
-  uncheckItem,
+  unmarkLine,
 } from '../../../src/domain/custody/index.js';
 import { writeClaimFile } from '../../../src/domain/documents/claimFile.js';
 import {
@@ -62,15 +62,15 @@ describe('a bulk mark', () => {
     };
     expect(resultAfter(markRestPresent(move.job, piece))).toBe('present');
     expect(
-      resultAfter(checkItem(move.job, { ...piece, result: 'missing' })),
+      resultAfter(markLine(move.job, { ...piece, result: 'missing' })),
     ).toBe('missing');
-    expect(resultAfter(uncheckItem(move.job, piece))).toBeNull();
+    expect(resultAfter(unmarkLine(move.job, piece))).toBeNull();
   });
 
   test('that was signed for shows the word that came too late', () => {
     const move = loaded();
     const handOffId = move.start('transfer', toBen);
-    const late = checkItem(move.job, {
+    const late = markLine(move.job, {
       handOffId,
       itemId: 'B1',
       result: 'missing',

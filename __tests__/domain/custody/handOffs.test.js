@@ -4,25 +4,25 @@ import {
   addExtra,
   cancelHandOff,
   chainOfCustody,
-  checkItem,
   checklistOf,
   checkOffGrid,
   currentHandOff,
   custodianOf,
+  findingEdits,
   hasShortages,
   itemStatuses,
   itemTimeline,
+  markLine,
   markRestPresent,
   matchExtra,
   missingPieceFacts,
   openEvents,
   reconcile,
-  removeFinding,
-  saveFinding,
   startFoundLater,
   startHandOff,
-  uncheckItem,
+  unmarkLine,
 } from '../../../src/domain/custody/index.js';
+import { damagesOf } from '../../../src/domain/inventory/damages.js';
 
 const toAna = { kind: 'crew', userId: ana.id };
 const toBen = { kind: 'crew', userId: ben.id };
@@ -106,7 +106,7 @@ test('a cancelled hand-off takes no checks, and the next starts clean', () => {
   const handOffId = move.start('pickup', toAna);
   move.check('B1');
   move.save(cancelHandOff(move.job, handOffId));
-  expect(() => checkItem(move.job, { handOffId, itemId: 'B2' })).toThrow(
+  expect(() => markLine(move.job, { handOffId, itemId: 'B2' })).toThrow(
     'cancelled',
   );
   expect(move.start('pickup', toAna)).not.toBe(handOffId);
@@ -129,7 +129,7 @@ test('an unchecked item blocks signing', () => {
   const move = house();
   const handOffId = move.start('pickup', toAna);
   move.save(markRestPresent(move.job, { handOffId }));
-  move.save(uncheckItem(move.job, { handOffId, itemId: 'B2' }));
+  move.save(unmarkLine(move.job, { handOffId, itemId: 'B2' }));
   expect(() => move.prepare({ purpose: 'handOff', handOffId })).toThrow(
     '1 item not checked',
   );
@@ -186,12 +186,13 @@ test('deleting a line does not take a received piece off the checklist', () => {
 test('a finding survives another phone’s tap, and goes when removed', () => {
   const move = loaded();
   const handOffId = move.start('transfer', toBen);
-  const damageId = move.save(
-    saveFinding(move.job, { handOffId, itemId: 'B1', conditionCodes: ['G'] }),
-  );
+  move.addFinding('B1', { conditionCodes: ['G'] });
   move.check('B1');
   expect(lineOf(move, 'B1').result).toBe('damaged');
-  move.save(removeFinding(move.job, damageId));
+  const before = damagesOf(move.job, 'B1', handOffId);
+  move.save(
+    findingEdits(move.job, { handOffId, itemId: 'B1', damages: [], before }),
+  );
   expect(lineOf(move, 'B1').result).toBe('present');
 });
 
@@ -242,18 +243,13 @@ test('a timeline shows in whose custody each damage first appeared', () => {
   const move = house();
   move.addDamage('B1', { conditionCodes: ['SC'] });
   move.sign({ purpose: 'inventoryAndPickup' });
-  const find = (handOffId, code) =>
-    move.save(
-      saveFinding(move.job, {
-        handOffId,
-        itemId: 'B1',
-        conditionCodes: [code],
-      }),
-    );
-  find(move.start('transfer', toWarehouse), 'G');
+  const find = code => move.addFinding('B1', { conditionCodes: [code] });
+  move.start('transfer', toWarehouse);
+  find('G');
   finish(move);
   move.addDamage('B1', { conditionCodes: ['T'] });
-  find(move.start('delivery', { kind: 'customer' }), 'BR');
+  move.start('delivery', { kind: 'customer' });
+  find('BR');
   finish(move);
 
   expect(

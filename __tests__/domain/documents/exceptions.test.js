@@ -1,9 +1,6 @@
 import fc from 'fast-check';
 import { ana, ben, createMove } from '../../../server/demo/sample/move.js';
-import {
-  markRestPresent,
-  saveFinding,
-} from '../../../src/domain/custody/index.js';
+import { markRestPresent } from '../../../src/domain/custody/index.js';
 import {
   checkSitting,
   exceptionRecords,
@@ -66,10 +63,8 @@ test('an undone edit, an unprinted field and a hand-off finding are no exception
   const move = signedHouse();
   move.edit('items', 'B2', { name: 'Stool', cubicFeet: 9 });
   move.edit('items', 'B2', { name: 'Chair, dining' });
-  const handOffId = move.start('pickup', { kind: 'crew', userId: ana.id });
-  move.addPhoto(
-    move.save(saveFinding(move.job, { handOffId, itemId: 'B1', note: 'Wet' })),
-  );
+  move.start('pickup', { kind: 'crew', userId: ana.id });
+  move.addPhoto(move.addFinding('B1', { note: 'Wet' }));
   expect(recordsOf(move)).toEqual([]);
 });
 

@@ -3,7 +3,6 @@ import { ana, ben, createMove } from '../../../server/demo/sample/move.js';
 import {
   currentHandOff,
   markRestPresent,
-  saveFinding,
 } from '../../../src/domain/custody/index.js';
 import {
   checkSitting,
@@ -102,13 +101,7 @@ describe('signing', () => {
     move.sign({ purpose: 'inventoryAndPickup' });
     const handOver = (event, to, code) => {
       const handOffId = move.start(event, to);
-      move.save(
-        saveFinding(move.job, {
-          handOffId,
-          itemId: 'B1',
-          conditionCodes: [code],
-        }),
-      );
+      move.addFinding('B1', { conditionCodes: [code] });
       move.save(markRestPresent(move.job, { handOffId }));
       return move.sign({ purpose: 'handOff', handOffId });
     };

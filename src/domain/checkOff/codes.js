@@ -1,7 +1,7 @@
+import { isHere, lineOf } from '../custody/line.js';
 import { RuleError } from '../RuleError.js';
 import { parseTag } from '../tags/labels.js';
 import { findByCode, tagIsVoid } from '../tags/lookup.js';
-import { isHere, lineOf } from './line.js';
 
 const LONGEST_SHOWN = 40;
 

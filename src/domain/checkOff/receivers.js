@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { activeCrew } from '../accounts/crew.js';
 import { custodianOf, receiverKinds } from '../custody/index.js';
 import { handOffFields } from '../custody/schemas.js';
 import { optionalText } from '../records/fields.js';
@@ -14,10 +15,7 @@ export const receiverForm = v.object({
 
 export const possibleReceivers = job => {
   const holderId = custodianOf(job).userId;
-  return job.directory
-    .all('crew')
-    .filter(member => !member.removed && member.id !== holderId)
-    .sort((a, b) => a.name.localeCompare(b.name));
+  return activeCrew(job.directory).filter(member => member.id !== holderId);
 };
 
 export const nameToOffer = (job, kind) =>

@@ -1,15 +1,18 @@
-import { newId } from '../ids.js';
+import { damageEdits, damagesOf } from '../inventory/damages.js';
+import { deletion } from '../records/edits.js';
+import { without } from '../records/lists.js';
 import { RuleError } from '../RuleError.js';
+import { checklistOf } from './checklist.js';
+import { notListed, usualShortage } from './expectations.js';
+import { requireOpen } from './handOffs.js';
 import {
-  checklistOf,
+  checkIdOf,
   checksOf,
-  expectationOf,
+  isHere,
+  isOutstanding,
+  lineOf,
   standingCheck,
-  usualShortage,
-} from './checklist.js';
-import { checkIdOf } from './derivedId.js';
-import { extraEdit, extrasOf } from './extras.js';
-import { currentHandOff, requireOpen } from './handOffs.js';
+} from './line.js';
 
 const checkEdit = (handOff, itemId, fields) => ({
   type: 'checks',
@@ -23,23 +26,15 @@ const checkEdit = (handOff, itemId, fields) => ({
   },
 });
 
-const requireLine = (job, handOff, itemId) => {
-  const line = expectationOf(job, handOff, itemId);
-  if (!line) {
-    throw new RuleError('not_listed', 'This piece is not on the checklist');
-  }
-  return line;
-};
-
 // `shortBy` counts from the line's full quantity. Left out, it stays as it is,
 // so scanning a piece twice does not wipe its shortage.
-export const checkItem = (
+const markEdit = (
   job,
-  { handOffId, itemId, result = 'present', method = 'tapped', shortBy },
+  handOff,
+  line,
+  { result = 'present', method = 'tapped', shortBy },
 ) => {
-  const handOff = requireOpen(job, handOffId);
-  const line = requireLine(job, handOff, itemId);
-  const { quantity } = line.item;
+  const { id: itemId, quantity } = line.item;
   if (shortBy > quantity) {
     throw new RuleError(
       'invalid',
@@ -48,9 +43,11 @@ export const checkItem = (
     );
   }
   if (result === 'missing' || shortBy === quantity) {
-    return [
-      checkEdit(handOff, itemId, { result: 'missing', method, shortBy: 0 }),
-    ];
+    return checkEdit(handOff, itemId, {
+      result: 'missing',
+      method,
+      shortBy: 0,
+    });
   }
   if (!line.expected && shortBy > line.shortBefore) {
     throw new RuleError(
@@ -59,28 +56,62 @@ export const checkItem = (
       'shortBy',
     );
   }
-  const old = standingCheck(job, handOffId, itemId);
+  const old = standingCheck(job, handOff.id, itemId);
   const usual =
     old && old.result !== 'missing' ? old.shortBy : usualShortage(line);
+  return checkEdit(handOff, itemId, {
+    result,
+    method,
+    shortBy: shortBy ?? usual,
+  });
+};
+
+// A match shows that a piece is here whole, so any other word on it ends that.
+const releaseMatches = (job, handOffId, itemId) =>
+  job.contents
+    .where('extras', 'matchedItemId', itemId)
+    .filter(extra => extra.handOffId === handOffId)
+    .map(({ id }) => ({ type: 'extras', id, fields: { matchedItemId: null } }));
+
+// `mark` is `{ result, method, shortBy }`. A piece that was scanned stays so
+// while it is here.
+export const markLine = (job, { handOffId, itemId, ...mark }) => {
+  const handOff = requireOpen(job, handOffId);
+  const line = lineOf(job, handOff, itemId);
+  if (!line) {
+    throw notListed();
+  }
+  const staysScanned =
+    line.method === 'scanned' && isHere(line) && mark.result !== 'missing';
+  const isLoss = mark.result === 'missing' || mark.shortBy > 0;
   return [
-    checkEdit(handOff, itemId, { result, method, shortBy: shortBy ?? usual }),
+    markEdit(job, handOff, line, {
+      ...mark,
+      ...(staysScanned && { method: 'scanned' }),
+    }),
+    ...(isLoss ? releaseMatches(job, handOffId, itemId) : []),
   ];
 };
 
-export const uncheckItem = (job, { handOffId, itemId }) => {
-  requireOpen(job, handOffId);
-  return checksOf(job, handOffId, itemId).map(({ id }) => ({
-    type: 'checks',
-    id,
-    fields: { deleted: true },
-  }));
+export const unmarkLine = (job, { handOffId, itemId }) => {
+  const line = lineOf(job, requireOpen(job, handOffId), itemId);
+  if (line?.findings.length > 0) {
+    throw new RuleError(
+      'has_findings',
+      `${line.item.tagLabel} has new damage. Remove that first, under Damage.`,
+    );
+  }
+  return [
+    ...checksOf(job, handOffId, itemId).map(({ id }) => deletion('checks', id)),
+    ...releaseMatches(job, handOffId, itemId),
+  ];
 };
 
 // With `room`, only that room's outstanding pieces.
 export const markRestPresent = (job, { handOffId, room }) => {
   const handOff = requireOpen(job, handOffId);
   return checklistOf(job, handOff)
-    .lines.filter(line => line.expected && line.result === null)
+    .lines.filter(isOutstanding)
     .filter(line => room === undefined || line.item.room === room)
     .map(line =>
       checkEdit(handOff, line.item.id, {
@@ -91,93 +122,24 @@ export const markRestPresent = (job, { handOffId, room }) => {
     );
 };
 
-// Saves new damage, or changes the finding that `id` names. The first edit is
-// the damage, which photos name as their owner.
-export const saveFinding = (
+// Saves a damage form as the hand-off's findings on one piece.
+export const findingEdits = (
   job,
-  { handOffId, itemId, id = newId(), ...damage },
+  { handOffId, itemId, damages, before = [] },
 ) => {
-  const handOff = requireOpen(job, handOffId);
-  const { conditionCodes = [], locationCodes = [], note = '' } = damage;
-  if (conditionCodes.length === 0 && note.trim() === '') {
-    throw new RuleError('invalid', 'Say what the damage is', 'conditionCodes');
+  const { event } = requireOpen(job, handOffId);
+  if (damages.length === 0 && before.length === 0) {
+    return [];
   }
-  const old = standingCheck(job, handOffId, itemId);
+  const fromElsewhere = without(damagesOf(job, itemId, handOffId), before);
+  const isDamaged = damages.length + fromElsewhere.length > 0;
+  const phase = event === 'pickup' ? 'origin' : event;
   return [
-    {
-      type: 'damages',
-      id,
-      fields: {
-        shipmentId: handOff.shipmentId,
-        itemId,
-        handOffId,
-        phase: handOff.event === 'pickup' ? 'origin' : handOff.event,
-        conditionCodes,
-        locationCodes,
-        note,
-      },
-    },
-    ...checkItem(job, {
+    ...damageEdits(job, { itemId, damages, before, phase, handOffId }),
+    ...markLine(job, {
       handOffId,
       itemId,
-      result: 'damaged',
-      method: old?.method === 'scanned' ? 'scanned' : 'tapped',
+      result: isDamaged ? 'damaged' : 'present',
     }),
   ];
-};
-
-export const removeFinding = (job, damageId) => {
-  const { handOffId, itemId } = job.contents.get('damages', damageId);
-  requireOpen(job, handOffId);
-  const isLast = !job.contents
-    .where('damages', 'itemId', itemId)
-    .some(other => other.handOffId === handOffId && other.id !== damageId);
-  const check = standingCheck(job, handOffId, itemId);
-  return [
-    { type: 'damages', id: damageId, fields: { deleted: true } },
-    ...(isLast && check?.result === 'damaged'
-      ? [{ type: 'checks', id: check.id, fields: { result: 'present' } }]
-      : []),
-  ];
-};
-
-export const addExtra = (job, { handOffId, description }) => [
-  extraEdit(requireOpen(job, handOffId), { description }),
-];
-
-// An extra that an earlier hand-off logged may have no record of its own yet.
-const requireExtra = (job, extraId) => {
-  const record = job.contents.get('extras', extraId);
-  const handOff = requireOpen(
-    job,
-    record?.handOffId ?? currentHandOff(job)?.id,
-  );
-  const extra =
-    record ?? extrasOf(job, handOff).find(({ id }) => id === extraId);
-  if (!extra) {
-    throw new RuleError('not_listed', 'This piece is not on the checklist');
-  }
-  return { handOff, extra };
-};
-
-export const removeExtra = (job, extraId) => {
-  const { handOff, extra } = requireExtra(job, extraId);
-  return [extraEdit(handOff, extra, { deleted: true })];
-};
-
-// The lines that an untagged piece could be: those not seen yet.
-export const matchCandidates = ({ lines }) =>
-  lines.filter(({ result }) => result === null || result === 'missing');
-
-// `itemId: null` undoes the match.
-export const matchExtra = (job, { extraId, itemId }) => {
-  const { handOff, extra } = requireExtra(job, extraId);
-  const checklist = checklistOf(job, handOff);
-  const isCandidate = matchCandidates(checklist).some(
-    line => line.item.id === itemId,
-  );
-  if (itemId !== null && !isCandidate) {
-    throw new RuleError('not_missing', 'That piece is not missing');
-  }
-  return [extraEdit(handOff, extra, { matchedItemId: itemId })];
 };

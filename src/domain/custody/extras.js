@@ -1,4 +1,4 @@
-import { derivedId, newId } from '../ids.js';
+import { derivedId } from '../ids.js';
 import { inCreationOrder } from '../records/lists.js';
 import { signedBefore } from './chain.js';
 
@@ -51,14 +51,3 @@ export const extrasOf = (job, handOff) =>
 // The pieces that the giver received as extras and is not handing over.
 export const withheldExtrasOf = (job, handOff) =>
   allExtrasOf(job, handOff).filter(extra => extra.deleted);
-
-export const extraEdit = (handOff, { id = newId(), description }, fields) => ({
-  type: 'extras',
-  id,
-  fields: {
-    shipmentId: handOff.shipmentId,
-    handOffId: handOff.id,
-    description,
-    ...fields,
-  },
-});

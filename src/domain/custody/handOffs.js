@@ -1,3 +1,4 @@
+import { pick } from '../collections.js';
 import { derivedId } from '../ids.js';
 import { inCreationOrder } from '../records/lists.js';
 import { RuleError } from '../RuleError.js';
@@ -37,7 +38,7 @@ export const hasShortages = job =>
   ).some(({ check }) => check.result === 'missing' || check.shortBy > 0);
 
 // An open hand-off that another has overtaken can no longer be signed.
-export const isCurrent = (job, handOff) =>
+const isCurrent = (job, handOff) =>
   handOff?.state === 'open' &&
   handOff.previousId === (lastHandOff(job)?.id ?? null);
 
@@ -146,3 +147,17 @@ export const cancelHandOff = (job, handOffId) => {
   requireOpen(job, handOffId);
   return [{ type: 'handOffs', id: handOffId, fields: { state: 'cancelled' } }];
 };
+
+// What both parties sign for, in a snapshot and in the signed record alike.
+export const termsOf = handOff =>
+  pick(handOff, [
+    'event',
+    'followUp',
+    'previousId',
+    'fromParty',
+    'fromUserId',
+    'toKind',
+    'toParty',
+    'toCompany',
+    'toUserId',
+  ]);

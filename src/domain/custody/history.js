@@ -1,9 +1,10 @@
 import { groupBy } from '../collections.js';
+import { lockingDocuments } from '../documents/signed.js';
 import { inCreationOrder } from '../records/lists.js';
 import { sortByTag } from '../tags/labels.js';
 import { signedHandOffs } from './chain.js';
-import { checkIdOf } from './derivedId.js';
 import { handOffName } from './handOffs.js';
+import { checkIdOf } from './line.js';
 import { crewName, giverOf, partyName, receiverOf } from './parties.js';
 
 const checksByItem = new WeakMap();
@@ -80,8 +81,7 @@ const deletedDamagesOf = ({ contents }, itemId) => {
 // that its `custody` names. Pass `chain` when asking about many items.
 export const itemTimeline = (job, itemId, chain = chainOfCustody(job)) => {
   const item = job.contents.get('items', itemId);
-  const [lockedAt] = job.contents
-    .where('documents', 'locksItems', true)
+  const [lockedAt] = lockingDocuments(job)
     .map(document => document.signedAt)
     .sort();
   const custodyAt = time => {

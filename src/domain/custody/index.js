@@ -1,22 +1,17 @@
-export { custodyChain, itemStatuses, signedHandOffs } from './chain.js';
+export { itemStatuses, signedHandOffs } from './chain.js';
+export { checklistOf, reconcile, signingBlock } from './checklist.js';
 export {
-  checklistOf,
-  isFound,
-  isNewlyShort,
-  reconcile,
-  signingBlock,
-} from './checklist.js';
+  findingEdits,
+  markLine,
+  markRestPresent,
+  unmarkLine,
+} from './checks.js';
 export {
   addExtra,
-  checkItem,
-  markRestPresent,
   matchCandidates,
   matchExtra,
   removeExtra,
-  removeFinding,
-  saveFinding,
-  uncheckItem,
-} from './checks.js';
+} from './extraEdits.js';
 export { checkOffGrid } from './grid.js';
 export {
   cancelHandOff,
@@ -29,5 +24,6 @@ export {
   startHandOff,
 } from './handOffs.js';
 export { chainOfCustody, itemTimeline, missingPieceFacts } from './history.js';
+export { isFound, isNewlyShort } from './line.js';
 export { custodianOf, partyName, receiverKinds } from './parties.js';
-export { factsOf, laterStatus, statuses, summarise } from './summary.js';
+export { factsOf, summarise } from './summary.js';

@@ -15,7 +15,7 @@ export const isTooLarge = text =>
 
 const bySide = (a, b) => compareText(a.side, b.side);
 
-export const signatureOnly = signature => ({
+const signatureOnly = signature => ({
   id: signature.id,
   shipmentId: signature.shipmentId,
   documentId: signature.documentId,

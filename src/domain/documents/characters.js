@@ -55,7 +55,7 @@ const NOT_PLAIN = /[^ -~]/;
 const tidy = text =>
   text.normalize('NFC').replace(/\r\n?/g, '\n').replace(/\t/g, ' ');
 
-export const codeName = character =>
+const codeName = character =>
   `U+${character.codePointAt(0).toString(16).toUpperCase().padStart(4, '0')}`;
 
 // Text as a PDF prints it: a character that the font lacks becomes its code.

@@ -50,7 +50,7 @@ const mainSections = {
 };
 
 // The snapshot that a text holds, if the text is the one that was hashed.
-export const readSnapshot = (text, contentHash) => {
+const readSnapshot = (text, contentHash) => {
   requireThat(text !== undefined, 'A document came without its snapshot');
   requireThat(!isTooLarge(text), 'A snapshot is too large');
   requireThat(

@@ -2,9 +2,10 @@ import { strToU8 } from 'fflate';
 import { createPace } from '../pace.js';
 import { compareText, twoDigits } from '../strings.js';
 import { sortByTag } from '../tags/labels.js';
-import { changesByItem, hasSnapshots, inSigningOrder } from './exceptions.js';
+import { changesByItem, hasSnapshots } from './exceptions.js';
 import { documentFileName, namePart } from './fileNames.js';
 import { itemHistoryCsv } from './itemHistory.js';
+import { inSigningOrder } from './signed.js';
 import { createZip } from './zip.js';
 
 // What was deleted before anything was signed was a slip. What was deleted

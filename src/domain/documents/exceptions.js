@@ -1,25 +1,10 @@
 import { crewName } from '../custody/parties.js';
 import { lastEditOf } from '../records/edits.js';
 import { RuleError } from '../RuleError.js';
-import { compareText } from '../strings.js';
 import { sortByTag } from '../tags/labels.js';
-import { lineOf, withoutBlanks } from './lines.js';
+import { printedLine, withoutBlanks } from './lines.js';
+import { areItemsLocked, lockingDocuments } from './signed.js';
 import { damageText } from './wording.js';
-
-// `sequence` counts the documents that the signing phone had seen, so the order
-// holds even when the phones' clocks disagree.
-export const inSigningOrder = documents =>
-  [...documents].sort(
-    (a, b) =>
-      a.sequence - b.sequence ||
-      Date.parse(a.signedAt) - Date.parse(b.signedAt) ||
-      a.position - b.position ||
-      compareText(a.id, b.id),
-  );
-
-// The documents whose snapshots say what the items were when last signed for.
-export const lockingDocuments = job =>
-  inSigningOrder(job.contents.where('documents', 'locksItems', true));
 
 export const hasSnapshots = (job, snapshots) =>
   lockingDocuments(job).every(({ contentHash }) => snapshots[contentHash]);
@@ -171,13 +156,13 @@ const kindOf = (before, after) => {
 // One record for each item that differs from what was last signed. It follows
 // from the records as they are, so the order of their arrival does not matter.
 export const exceptionRecords = (job, snapshots) => {
-  if (lockingDocuments(job).length === 0) {
+  if (!areItemsLocked(job)) {
     return [];
   }
   const signed = signedLines(job, snapshots);
   return sortByTag(job.contents.everything('items')).flatMap(item => {
     const before = signed.get(item.id);
-    const after = item.deleted ? undefined : lineOf(job, item);
+    const after = item.deleted ? undefined : printedLine(job, item);
     const differences =
       before || after ? differencesOf(job, item, before, after) : [];
     if (differences.length === 0) {

@@ -13,22 +13,22 @@ export const withoutBlanks = fields => {
   return kept;
 };
 
-export const photosOf = (job, ownerId) =>
+const printedPhotos = (job, ownerId) =>
   inCreationOrder(job.contents.where('photos', 'ownerId', ownerId)).map(
     ({ id, hash, takenAt, source }) => ({ id, hash, takenAt, source }),
   );
 
-export const damageOf = (job, damage) =>
+export const printedDamage = (job, damage) =>
   withoutBlanks({
     id: damage.id,
     codes: damageShorthand(damage),
     words: describeDamage(damage),
     note: damage.note,
-    photos: photosOf(job, damage.id),
+    photos: printedPhotos(job, damage.id),
   });
 
 // An item as a document prints it: its fields, origin damage and photos.
-export const lineOf = (job, item) =>
+export const printedLine = (job, item) =>
   withoutBlanks({
     id: item.id,
     tag: item.tagLabel,
@@ -46,6 +46,6 @@ export const lineOf = (job, item) =>
     notes: item.notes,
     damages: inCreationOrder(job.contents.where('damages', 'itemId', item.id))
       .filter(damage => !damage.handOffId)
-      .map(damage => damageOf(job, damage)),
-    photos: photosOf(job, item.id),
+      .map(damage => printedDamage(job, damage)),
+    photos: printedPhotos(job, item.id),
   });

@@ -19,13 +19,13 @@ export const linePhotos = line => [
 ];
 
 // An exception's photos, in the three columns that its report prints.
-export const findingPhotos = entry => [
+const findingPhotos = entry => [
   linePhotos({ ...entry, damages: entry.origin }),
   ofDamages(entry, entry.earlier),
   ofDamages(entry, entry.findings, 'New'),
 ];
 
-export const changePhotos = ({ tag, name, differences }) =>
+const changePhotos = ({ tag, name, differences }) =>
   differences.flatMap(({ after, photos }) =>
     captioned(
       tag,

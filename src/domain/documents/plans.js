@@ -12,12 +12,7 @@ import {
   receiverOf,
 } from '../custody/parties.js';
 import { RuleError } from '../RuleError.js';
-import {
-  exceptionRecords,
-  hasSnapshots,
-  lockingDocuments,
-  signedLines,
-} from './exceptions.js';
+import { exceptionRecords, hasSnapshots, signedLines } from './exceptions.js';
 import {
   chainSection,
   findingsSection,
@@ -25,6 +20,7 @@ import {
   inventorySection,
   legendSection,
 } from './sections.js';
+import { areItemsLocked, hasSignedInventory } from './signed.js';
 import { duplicateWarning } from './warnings.js';
 import { kindNames, statements } from './wording.js';
 
@@ -84,9 +80,6 @@ const handOffOf = (job, { purpose, handOffId, refusal }, user) => {
     ? {}
     : { handOff, checklist: withInventoryAsCheck(checklistOf(job, handOff)) };
 };
-
-export const hasSignedInventory = job =>
-  job.contents.where('documents', 'kind', 'inventory').length > 0;
 
 const requireListable = job => {
   if (hasSignedInventory(job)) {
@@ -171,7 +164,7 @@ export const planSitting = (job, request, { user, snapshots }) => {
   if (purpose === 'changes' && !hasExceptions) {
     throw new RuleError('no_changes', 'Nothing has changed since signing');
   }
-  const carriesItems = !listsItems && lockingDocuments(job).length === 0;
+  const carriesItems = !listsItems && !areItemsLocked(job);
   const bodies = [
     listsItems && {
       kind: 'inventory',

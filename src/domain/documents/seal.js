@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { termsOf } from '../custody/handOffs.js';
 import { derivedId } from '../ids.js';
 import {
   instant,
@@ -33,15 +34,7 @@ const RESULTS = ['present', 'damaged', 'missing'];
 const signedHandOffOf = ({ handOff, shipment }, completedAt) => ({
   id: handOff.id,
   shipmentId: shipment.id,
-  event: handOff.event,
-  followUp: handOff.followUp,
-  previousId: handOff.previousId,
-  fromParty: handOff.fromParty,
-  fromUserId: handOff.fromUserId,
-  toKind: handOff.toKind,
-  toParty: handOff.toParty,
-  toCompany: handOff.toCompany,
-  toUserId: handOff.toUserId,
+  ...termsOf(handOff),
   state: 'signed',
   completedAt,
   checks: handOff.sheets

@@ -1,22 +1,19 @@
-import {
-  countLines,
-  isFound,
-  isNewlyShort,
-  reconcile,
-} from '../custody/checklist.js';
+import { countLines, reconcile } from '../custody/checklist.js';
 import { withheldExtrasOf } from '../custody/extras.js';
 import { checkOffGrid, standingVoids } from '../custody/grid.js';
+import { termsOf } from '../custody/handOffs.js';
 import {
   chainOfCustody,
   itemTimeline,
   lastSighting,
 } from '../custody/history.js';
+import { isFound, isHere, isNewlyShort } from '../custody/line.js';
 import { giverOf, partyName } from '../custody/parties.js';
 import { conditions, locations } from '../damage/codes.js';
 import { labelOf, runLabel, sortByTag } from '../tags/labels.js';
 import { rollsOfJob, tallyRoll } from '../tags/tally.js';
-import { damageOf, lineOf, withoutBlanks } from './lines.js';
-import { damageText, methodNames, rollName } from './wording.js';
+import { printedDamage, printedLine, withoutBlanks } from './lines.js';
+import { damageText, methodNames, printedRollName } from './wording.js';
 
 // The parts of a snapshot. Each holds what it prints, already in words.
 
@@ -37,13 +34,13 @@ export const inventorySection = job => ({
     record =>
       record.reason
         ? { tag: record.tagLabel, voided: record.reason }
-        : lineOf(job, record),
+        : printedLine(job, record),
   ),
   rolls: rollsOfJob(job)
     .map(roll => tallyRoll(job, roll))
     .filter(({ used, voided }) => used + voided > 0)
     .map(({ roll, firstNo, lastNo, used, voided, gaps }) => ({
-      name: rollName(roll),
+      name: printedRollName(roll),
       first: labelOf(roll, firstNo),
       last: labelOf(roll, lastNo),
       used,
@@ -54,8 +51,7 @@ export const inventorySection = job => ({
 
 const isMissing = line => line.expected && line.result === 'missing';
 
-const isStillMissing = line =>
-  !line.expected && (line.result === null || line.result === 'missing');
+const isStillMissing = line => !line.expected && !isHere(line);
 
 const cellOf = line => {
   const tag = line.item.tagLabel;
@@ -74,7 +70,7 @@ const cellOf = line => {
 
 // Worded to follow "New damage:", as in "gouged, top edge".
 const findingText = (job, finding) => {
-  const { words = '', note } = damageOf(job, finding);
+  const { words = '', note } = printedDamage(job, finding);
   return damageText({ words: words.toLowerCase().replace(':', ','), note });
 };
 
@@ -129,19 +125,11 @@ export const handOffSection = (job, handOff, checklist) => {
   const counts = countLines(checklist.lines);
   return {
     id: handOff.id,
-    event: handOff.event,
-    followUp: handOff.followUp,
-    previousId: handOff.previousId,
-    fromParty: handOff.fromParty,
-    fromUserId: handOff.fromUserId,
-    toKind: handOff.toKind,
-    toParty: handOff.toParty,
-    toCompany: handOff.toCompany,
-    toUserId: handOff.toUserId,
+    ...termsOf(handOff),
     counts,
     reconciliation: reconcile(counts),
     sheets: checkOffGrid(job, handOff, checklist).map(({ roll, cells }) => ({
-      roll: rollName(roll),
+      roll: printedRollName(roll),
       cells: cells
         .filter(cell => !cell.unused)
         .map(({ line, tag }) => (line ? cellOf(line) : { tag, mark: 'void' })),
@@ -173,7 +161,7 @@ export const findingsSection = (job, handOff, checklist, signed) => {
   const giver = partyName(giverOf(job, handOff));
   const entryOf = (line, finding) => {
     const { item } = line;
-    const origin = signed.get(item.id) ?? lineOf(job, item);
+    const origin = signed.get(item.id) ?? printedLine(job, item);
     const timeline = itemTimeline(job, item.id, chain);
     const handOffs = timeline.filter(step => step.kind === 'handOff');
     const { title, by, at, method } = lastSighting(timeline);
@@ -192,14 +180,15 @@ export const findingsSection = (job, handOff, checklist, signed) => {
       photos: origin.photos,
       earlier: handOffs.flatMap(step =>
         step.damages.map(damage => ({
-          ...damageOf(job, damage),
+          ...printedDamage(job, damage),
           title: step.title,
           at: step.at,
           custody: step.custody,
         })),
       ),
       finding,
-      findings: !finding && line.findings.map(found => damageOf(job, found)),
+      findings:
+        !finding && line.findings.map(found => printedDamage(job, found)),
     });
   };
   return {

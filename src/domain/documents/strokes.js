@@ -27,7 +27,7 @@ export const parseStrokes = path => {
   return steps;
 };
 
-export const hasInk = path => {
+const hasInk = path => {
   let ink = 0;
   let pen = [0, 0];
   for (const step of parseStrokes(path.trim()) ?? []) {

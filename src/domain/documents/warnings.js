@@ -2,7 +2,8 @@ import { crewName } from '../custody/parties.js';
 import { counted } from '../plural.js';
 import { runLabel, sortByTag } from '../tags/labels.js';
 import { duplicateTags, rollsOfJob, tallyRoll } from '../tags/tally.js';
-import { rollName, someTags } from './wording.js';
+import { areItemsLocked } from './signed.js';
+import { printedRollName, someTags } from './wording.js';
 
 // A warning is `{ code, blocks, message, itemIds }`.
 
@@ -45,7 +46,7 @@ const rollWarnings = (job, roll, user) => {
     isAnothers &&
       warning(
         'other_roll',
-        `${crewName(job, roll.holderUserId)} holds ${rollName(roll)}. This phone has ${counted(used, 'item')} from it. Check that none is still on theirs.`,
+        `${crewName(job, roll.holderUserId)} holds ${printedRollName(roll)}. This phone has ${counted(used, 'item')} from it. Check that none is still on theirs.`,
       ),
   ];
 };
@@ -54,9 +55,7 @@ const rollWarnings = (job, roll, user) => {
 // `absentPhotos` counts the sitting's photos that are not on this phone.
 export const signingWarnings = (job, { user, purpose, absentPhotos = 0 }) => {
   const { contents } = job;
-  const listsItems =
-    purpose.startsWith('inventory') ||
-    contents.where('documents', 'locksItems', true).length === 0;
+  const listsItems = purpose.startsWith('inventory') || !areItemsLocked(job);
   const items = listsItems ? sortByTag(contents.all('items')) : [];
   const rolls = listsItems ? rollsOfJob(job) : [];
   const valuables = items.filter(item => item.highValue);

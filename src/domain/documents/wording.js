@@ -1,5 +1,5 @@
 import { counted } from '../plural.js';
-import { rollName as knownRollName } from '../tags/rolls.js';
+import { rollName } from '../tags/rolls.js';
 
 export const kindNames = {
   inventory: 'Inventory',
@@ -40,7 +40,7 @@ export const statements = {
     'This report records what was found and by whom. It is not itself a claim, and it admits no fault. A claim for loss or damage is made separately, in writing, to the carrier.',
 };
 
-export const rollName = roll => (roll ? knownRollName(roll) : 'Unknown roll');
+export const printedRollName = roll => (roll ? rollName(roll) : 'Unknown roll');
 
 // "Scratched: top left. Under the lamp"
 export const damageText = ({ words, note }) =>

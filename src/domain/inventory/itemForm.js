@@ -1,6 +1,7 @@
 import { pick } from '../collections.js';
 import { capitalised } from '../strings.js';
-import { damagesOf, isDamageFormChanged } from './damages.js';
+import { isDamageFormChanged } from './damageForm.js';
+import { damagesOf } from './damages.js';
 import { photosOf } from './photos.js';
 
 // An item form is plain JSON, so that it can be stored as a draft.

@@ -1,17 +1,18 @@
+import { areItemsLocked } from '../documents/signed.js';
 import { sortByTag } from '../tags/labels.js';
 
 // Numbers the parts of each set again once `items` are deleted or restored, so
 // that "3 of 5" never implies a piece that the inventory lacks. A signed
 // inventory keeps its numbers: there the deletion itself is the exception.
-export const renumberEdits = ({ contents }, items, { deleted }) => {
-  if (contents.where('documents', 'locksItems', true).length > 0) {
+export const renumberEdits = (job, items, { deleted }) => {
+  if (areItemsLocked(job)) {
     return [];
   }
   const changing = new Set(items.map(({ id }) => id));
   const setIds = new Set(items.map(({ setId }) => setId).filter(Boolean));
   return Array.from(setIds).flatMap(setId => {
     const parts = sortByTag([
-      ...contents
+      ...job.contents
         .where('items', 'setId', setId)
         .filter(({ id }) => !changing.has(id)),
       ...(deleted ? [] : items.filter(item => item.setId === setId)),

@@ -1,27 +1,5 @@
 import { applyEdit } from '../records/edits.js';
-
-// What the server owns on a record, as it is when the record is made.
-const derivedAtFirst = {
-  shipments: () => ({
-    status: 'draft',
-    itemCount: 0,
-    signed: false,
-    custodianUserId: null,
-    custodianName: null,
-    contested: false,
-    contentsAt: 0,
-    rollLots: [],
-    linkedLoadId: null,
-    loadNumber: null,
-    loadDriverId: null,
-    restored: false,
-  }),
-  items: () => ({ status: 'present' }),
-  damages: () => ({ photoIds: [] }),
-  photos: () => ({ remoteKey: null }),
-  handOffs: () => ({ checks: [], completedAt: null }),
-  documents: () => ({ pdfKey: null, pdfHash: null }),
-};
+import { startingFields } from '../records/startingFields.js';
 
 // One literal: in V8, applyEdit's two steps take twice as long.
 export const makeRecord = (
@@ -36,7 +14,7 @@ export const makeRecord = (
     createdBy: user.id,
     updatedAt,
     updatedBy: user.id,
-    ...derivedAtFirst[type]?.(),
+    ...startingFields(type),
     ...fields,
   };
   ledger.put(type, record, {});

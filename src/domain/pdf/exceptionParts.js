@@ -16,19 +16,19 @@ const PHOTO_HEIGHT = 102;
 
 const changeNames = { added: 'Added', edited: 'Edited', removed: 'Deleted' };
 
-const photosOf = (paper, photos = []) =>
+const photoStack = (paper, photos = []) =>
   photos.flatMap(photo => [gap(2), ...photoParts(paper, photo, PHOTO_HEIGHT)]);
 
 const findingsTable = (flow, paper, title, rows) => {
   const { timeOf } = paper;
   const withPhotos = damage => [
     ...damageParts(damage),
-    ...photosOf(paper, damage.photos),
+    ...photoStack(paper, damage.photos),
     gap(3),
   ];
   const origin = entry => [
     ...(entry.origin?.flatMap(withPhotos) ?? [quiet('No damage noted')]),
-    ...photosOf(paper, entry.photos),
+    ...photoStack(paper, entry.photos),
   ];
   const earlier = entry =>
     entry.earlier?.flatMap(damage => [
@@ -77,7 +77,7 @@ const findingsTable = (flow, paper, title, rows) => {
 
 const changesTable = (flow, paper, changes) => {
   const side = (text, photos) =>
-    text ? [body(text), ...photosOf(paper, photos)] : [quiet('Nothing')];
+    text ? [body(text), ...photoStack(paper, photos)] : [quiet('Nothing')];
   return flow.table({
     title: 'Changed after signing',
     columns: [

@@ -1,10 +1,8 @@
 import { groupBy, sumOf } from '../collections.js';
 import { describeDamage } from '../damage/describe.js';
-import { limits } from '../limits.js';
 import { counted } from '../plural.js';
-import { compact, wordsOf } from '../search/text.js';
 import { capitalised } from '../strings.js';
-import { parseTag, sortByTag } from '../tags/labels.js';
+import { sortByTag } from '../tags/labels.js';
 
 export const cubicFeetOf = items =>
   Math.round(sumOf(items, item => item.cubicFeet * item.quantity));
@@ -27,48 +25,6 @@ export const itemFilters = {
   damaged: (job, item) => damagesOf(job, item).length > 0,
   highValue: (job, item) => item.highValue,
   missing: (job, item) => item.status === 'missing',
-};
-
-// A changed item is a new object, so an entry never goes stale.
-const searchable = new WeakMap();
-
-const searchableOf = item => {
-  if (!searchable.has(item)) {
-    const { name, contents, makeModel, room, notes, serial, barcode } = item;
-    searchable.set(item, {
-      words: wordsOf([name, contents, makeModel, room, notes].join(' ')).join(
-        ' ',
-      ),
-      codes: `${compact(serial)} ${compact(barcode)}`,
-    });
-  }
-  return searchable.get(item);
-};
-
-const SHORTEST_CODE_PART = 3;
-
-// Finds by tag or former tag, by words of the description in any order, or by
-// part of a serial or barcode.
-export const itemMatcher = typed => {
-  const query = typed.slice(0, limits.barcode);
-  if (query.trim() === '') {
-    return () => true;
-  }
-  const tag = parseTag(query);
-  const words = wordsOf(query);
-  const code = words.join('');
-  const hasTag = item =>
-    item.tagLabel === tag.tagLabel ||
-    item.formerTags.includes(tag.tagLabel) ||
-    (tag.prefix === '' && item.tagNo === tag.tagNo);
-  return item => {
-    const text = searchableOf(item);
-    return (
-      (tag !== null && hasTag(item)) ||
-      (words.length > 0 && words.every(word => text.words.includes(word))) ||
-      (code.length >= SHORTEST_CODE_PART && text.codes.includes(code))
-    );
-  };
 };
 
 // What a list shows of an item besides its tag and name.

@@ -45,7 +45,7 @@ const firstFreeFrom = (job, roll, from) => {
   return tagNo;
 };
 
-export const nextFreeNo = (job, roll) => {
+const nextFreeNo = (job, roll) => {
   const tagNo = firstFreeFrom(job, roll, storedNextNo(roll));
   return tagNo <= roll.endNo ? tagNo : null;
 };
@@ -97,7 +97,8 @@ export const currentRoll = (job, user) => {
 };
 
 // Stores the next free number, since the roll's next job cannot see which
-// labels this one took. A roll that was put on the job for anyone goes to the first `user` of it.
+// labels this one took. A roll that was put on the job for anyone goes to the
+// first `user` of it.
 export const advancePast = (job, roll, tagNo, user) =>
   rollEdit(roll, {
     nextNo: firstFreeFrom(job, roll, tagNo + 1),

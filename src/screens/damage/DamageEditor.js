@@ -10,7 +10,6 @@ import {
 } from '../../components';
 import {
   changeDamage,
-  checkDamage,
   confirmLine,
   damagesIn,
   isBlankDamage,
@@ -18,7 +17,8 @@ import {
   openAnother,
   openDamageOf,
   removeDamage,
-} from '../../domain/inventory/damages';
+} from '../../domain/inventory/damageForm';
+import { checkDamage } from '../../domain/inventory/damages';
 import DamageFields from './DamageFields';
 import DamageRow from './DamageRow';
 import LinePreview from './LinePreview';

@@ -9,7 +9,7 @@ import {
   TextField,
 } from '../../components';
 import { conditions, describeDamage, locations } from '../../domain/damage';
-import { isBlankDamage } from '../../domain/inventory/damages';
+import { isBlankDamage } from '../../domain/inventory/damageForm';
 import { limits } from '../../domain/limits';
 import { without } from '../../domain/records/lists';
 import { capitalised } from '../../domain/strings';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { errorMessage, Notice, showError } from '../../components';
 import { buzz } from '../../device/haptics';
+import { areItemsLocked } from '../../domain/documents/signed';
 import { hasUnsavedWork } from '../../domain/inventory/itemForm';
 import { tagRange } from '../../domain/inventory/wording';
 import { fieldsOfCode } from '../../store/actions/items';
@@ -70,7 +71,7 @@ const EditorNotices = ({ job, item, scanned, editor, state }) => {
           message={errorMessage(draftError)}
         />
       )}
-      {job.contents.where('documents', 'locksItems', true).length > 0 && (
+      {areItemsLocked(job) && (
         <Notice
           tone="warning"
           icon="lock-outline"

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { DiscardDialog, PillFooter, Screen } from '../../components';
-import { startDamageForm } from '../../domain/inventory/damages';
+import { startDamageForm } from '../../domain/inventory/damageForm';
 import { tagRange } from '../../domain/inventory/wording';
 import { currentRoll, nextTag } from '../../domain/tags/rolls';
 import { useCatalog } from '../../store/itemEditor';

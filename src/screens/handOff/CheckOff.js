@@ -9,9 +9,10 @@ import {
   showToast,
 } from '../../components';
 import { buzz } from '../../device/haptics';
-import { isHere } from '../../domain/checkOff/line';
 import { rollsToType } from '../../domain/checkOff/rows';
-import { damagesOf, startDamageForm } from '../../domain/inventory/damages';
+import { isHere } from '../../domain/custody/line';
+import { startDamageForm } from '../../domain/inventory/damageForm';
+import { damagesOf } from '../../domain/inventory/damages';
 import { checkByCode, whyUnsignable } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff, useFindingDraft } from '../../store/handOffs';
 import CheckHeading from './CheckHeading';

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Chip, Icon, Row, Touchable } from '../../components';
-import { isHere } from '../../domain/checkOff/line';
 import {
   earlierDamage,
   earlierDamageWords,
   lineWords,
   pieceName,
 } from '../../domain/checkOff/wording';
+import { isHere } from '../../domain/custody/line';
 import { checkPiece, uncheckPiece } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';
 import { colors, size, space } from '../../theme';

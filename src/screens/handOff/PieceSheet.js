@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppText, Card, PillFooter, Row, Sheet } from '../../components';
-import { isHere } from '../../domain/checkOff/line';
 import { lineWords, pieceName } from '../../domain/checkOff/wording';
+import { isHere } from '../../domain/custody/line';
 import { checkPiece } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';
 import DamageNote from '../history/DamageNote';

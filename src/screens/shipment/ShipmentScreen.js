@@ -6,8 +6,9 @@ import {
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { PillFooter, Screen } from '../../components';
 import { hasSignedInventory } from '../../domain/documents';
+import { itemMatcher } from '../../domain/inventory/itemMatcher';
 import { counted } from '../../domain/plural';
-import { itemFilters, itemMatcher } from '../../domain/rooms/listing';
+import { itemFilters } from '../../domain/rooms/listing';
 import { useCurrentShipmentId } from '../../store/currentShipment';
 import { useDownload } from '../../store/job';
 import withJob from '../withJob';

@@ -1,20 +1,18 @@
 import { lineOfCode } from '../../domain/checkOff/codes.js';
-import {
-  findingEdits,
-  markLine,
-  unmarkLine,
-} from '../../domain/checkOff/marks.js';
 import { requireOpen } from '../../domain/custody/handOffs.js';
 import {
   addExtra,
   cancelHandOff,
   checklistOf,
+  findingEdits,
+  markLine,
   markRestPresent,
   matchExtra,
   removeExtra,
   signingBlock,
   startFoundLater,
   startHandOff,
+  unmarkLine,
 } from '../../domain/custody/index.js';
 import { requireDownloaded } from './downloaded.js';
 

@@ -1,0 +1,21 @@
+import { compareText } from '../strings.js';
+
+// `sequence` counts the documents that the signing phone had seen, so the order
+// holds even when the phones' clocks disagree.
+export const inSigningOrder = documents =>
+  [...documents].sort(
+    (a, b) =>
+      a.sequence - b.sequence ||
+      Date.parse(a.signedAt) - Date.parse(b.signedAt) ||
+      a.position - b.position ||
+      compareText(a.id, b.id),
+  );
+
+// The documents whose snapshots say what the items were when last signed for.
+export const lockingDocuments = job =>
+  inSigningOrder(job.contents.where('documents', 'locksItems', true));
+
+export const areItemsLocked = job => lockingDocuments(job).length > 0;
+
+export const hasSignedInventory = job =>
+  job.contents.where('documents', 'kind', 'inventory').length > 0;
