@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
@@ -8,6 +7,7 @@ import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import sharp from 'sharp';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { sha256 } from '../__tests__/support/sha256.js';
 import { createMove } from '../server/demo/sample/move.js';
 import { renderPdf } from '../src/domain/pdf/index.js';
 
@@ -21,8 +21,6 @@ const pageImage = (file, page, dpi) =>
 
 const attachment = (file, name) =>
   run('qpdf', `--show-attachment=${name}`, file);
-
-const sha256 = bytes => createHash('sha256').update(bytes).digest('hex');
 
 const tagsOf = ({ inventory, handOff, exceptions }) =>
   [

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { samplePhoto } from '../__tests__/support/photoFiles.js';
+import { sha256 } from '../__tests__/support/sha256.js';
 import { furnish } from '../__tests__/support/smallHouse.js';
 import { openApp, openShipment, startCarrier } from './support/app.js';
 import {
@@ -26,8 +26,6 @@ import {
 } from './support/signing.js';
 
 const CHANGES = 'Exception report: changes after signing';
-
-const sha256 = bytes => createHash('sha256').update(bytes).digest('hex');
 
 const textOf = bytes =>
   execFileSync('pdftotext', ['-', '-'], { input: bytes, maxBuffer: 2 ** 26 })

@@ -1,5 +1,6 @@
 import { catalog } from '../../src/domain/catalog/index.js';
-import { connect, newOrder, sha256 } from '../support/backendFixtures.js';
+import { connect, newOrder } from '../support/backendFixtures.js';
+import { sha256 } from '../support/sha256.js';
 import { describeBothBackends } from './backends.js';
 
 const codeVerifier = 'v'.repeat(43);

@@ -8,9 +8,10 @@ import { checkSitting } from '../../src/domain/documents/index.js';
 import { renderPdf } from '../../src/domain/pdf/index.js';
 import { recordTypes } from '../../src/domain/records/types.js';
 import { openForm } from '../../src/store/actions/items.js';
-import { connect, sha256 } from '../support/backendFixtures.js';
+import { connect } from '../support/backendFixtures.js';
 import { tagItem } from '../support/fieldWork.js';
 import { startRealBackend } from '../support/realBackend.js';
+import { sha256 } from '../support/sha256.js';
 import { openStoredPhone } from '../support/storedFormats.js';
 
 const archives = fs.readdirSync(__dirname).filter(name => /\.zip$/.test(name));

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { syncTiming } from '../../src/config';
+import { HOUR } from '../../src/domain/durations';
 import { pause } from '../../src/domain/pace';
 import { openApp, setOnline, startCarrier, syncSoon } from '../support/app';
 import { createOrder } from '../support/profile';
@@ -11,7 +12,7 @@ const ordersOnServer = async () => (await carrier.records()).shipments.length;
 
 // With the regular poll out of the way, only the trigger under test can sync.
 beforeEach(async () => {
-  Object.assign(syncTiming, { poll: 60 * 60 * 1000, afterEdit: 50 });
+  Object.assign(syncTiming, { poll: HOUR, afterEdit: 50 });
   carrier = await startCarrier();
   await openApp(carrier);
   await pause(200);

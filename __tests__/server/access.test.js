@@ -2,14 +2,9 @@ import * as v from 'valibot';
 import { createMove } from '../../server/demo/sample/move.js';
 import { routes } from '../../server/routes/index.js';
 import { newId } from '../../src/domain/ids.js';
-import {
-  change,
-  jpeg,
-  newCarrier,
-  pdf,
-  sha256,
-} from '../support/backendFixtures.js';
+import { change, jpeg, newCarrier, pdf } from '../support/backendFixtures.js';
 import { PASSWORD } from '../support/realBackend.js';
+import { sha256 } from '../support/sha256.js';
 import { call, everythingIn, serverWorld } from './http.js';
 
 const world = serverWorld();

@@ -1,4 +1,5 @@
 import { createMove } from '../../server/demo/sample/move.js';
+import { DAY, MINUTE } from '../../src/domain/durations.js';
 import { newId } from '../../src/domain/ids.js';
 import {
   change,
@@ -7,13 +8,10 @@ import {
   newCarrier,
   newOrder,
   pdf,
-  sha256,
 } from '../support/backendFixtures.js';
 import { PASSWORD } from '../support/realBackend.js';
+import { sha256 } from '../support/sha256.js';
 import { call, everythingIn, serverWorld } from './http.js';
-
-const MINUTE = 60 * 1000;
-const DAY = 24 * 60 * MINUTE;
 
 let skew = 0;
 const world = serverWorld({ now: () => Date.now() + skew });

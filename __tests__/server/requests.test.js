@@ -8,9 +8,9 @@ import {
   jpeg,
   newCarrier,
   newOrder,
-  sha256,
 } from '../support/backendFixtures.js';
 import { PASSWORD, startRealBackend } from '../support/realBackend.js';
+import { sha256 } from '../support/sha256.js';
 import { call, everythingIn, serverWorld } from './http.js';
 
 const world = serverWorld();

@@ -1,10 +1,7 @@
-import { createHash } from 'node:crypto';
 import { createApi } from '../../src/api/index.js';
 import { newId } from '../../src/domain/ids.js';
 import { samplePhoto } from './photoFiles.js';
-
-export const sha256 = (value, encoding = 'hex') =>
-  createHash('sha256').update(value).digest(encoding);
+import { sha256 } from './sha256.js';
 
 // A moment in the past, so that no stamp is clamped.
 export const at = seconds =>

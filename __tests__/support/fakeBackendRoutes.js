@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { catalog, catalogUpdatedAt } from '../../src/domain/catalog/index.js';
@@ -21,9 +20,7 @@ import {
   typesIn,
 } from '../../src/domain/merge/index.js';
 import { parseOrThrow } from '../../src/domain/records/types.js';
-
-const sha256 = (value, encoding = 'hex') =>
-  createHash('sha256').update(value).digest(encoding);
+import { sha256 } from './sha256.js';
 
 const required = (value, what) => {
   if (!value) {

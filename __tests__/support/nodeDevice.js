@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import * as fs from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -6,6 +6,7 @@ import { DeviceError } from '../../src/device/DeviceError.js';
 import { pathSegments } from '../../src/device/pathSegments.js';
 import { openAndroidSqlite } from './androidSqlite.js';
 import { resizeFile, writePickedFiles } from './photoFiles.js';
+import { sha256 } from './sha256.js';
 
 function withParent(file) {
   fs.mkdirSync(dirname(file), { recursive: true });
@@ -54,7 +55,7 @@ function openFolder(root) {
     exists: async path => fs.existsSync(at(path)),
     remove: async path => remove(at(path)),
     size: async path => fs.statSync(at(path)).size,
-    hash: async path => createHash('sha256').update(read(path)).digest('hex'),
+    hash: async path => sha256(read(path)),
     adopt: async (temporaryUri, path) =>
       fs.renameSync(fileURLToPath(temporaryUri), withParent(at(path))),
     uri: async path => pathToFileURL(at(path)).href,

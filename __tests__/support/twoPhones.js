@@ -6,10 +6,12 @@ import { openTestPhone } from './testPhone.js';
 
 const http = axios.getAdapter('http');
 
+export const passThrough = (request, send) => send();
+
 // Requests pass through `controls.network(request, send)`, the clock is off by
 // `controls.clockError`, and `controls.beforeWrite` may alter a transaction.
 const openPhone = async (server, user) => {
-  const controls = { network: (request, send) => send(), clockError: 0 };
+  const controls = { network: passThrough, clockError: 0 };
   const phone = await openTestPhone(server, user, {
     adapter: config =>
       controls.network(

@@ -4,10 +4,14 @@ import { photoPath } from '../../src/db/paths.js';
 import { pause } from '../../src/domain/pace.js';
 import { photoFile } from '../../src/store/actions/photoFiles.js';
 import { scratchWith, tagItem, takePhoto } from '../support/fieldWork.js';
-import { answerWith, noAnswer, withTwoPhones } from '../support/twoPhones.js';
+import {
+  answerWith,
+  noAnswer,
+  passThrough,
+  withTwoPhones,
+} from '../support/twoPhones.js';
 
 const scene = withTwoPhones();
-const passThrough = (request, send) => send();
 
 const photograph = async () => {
   const { workspace } = scene.ana;

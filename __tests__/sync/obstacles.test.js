@@ -1,4 +1,5 @@
 import { snapshotPath } from '../../src/db/paths.js';
+import { HOUR } from '../../src/domain/durations.js';
 import { deleteOrder } from '../../src/store/actions/orders.js';
 import {
   download,
@@ -9,10 +10,13 @@ import {
   tagItem,
   takePhoto,
 } from '../support/fieldWork.js';
-import { answerWith, withTwoPhones } from '../support/twoPhones.js';
+import {
+  answerWith,
+  passThrough,
+  withTwoPhones,
+} from '../support/twoPhones.js';
 
 const scene = withTwoPhones();
-const passThrough = (request, send) => send();
 const inventory = { purpose: 'inventory' };
 
 const photograph = async ({ workspace }, shipmentId, form) => {
@@ -134,7 +138,7 @@ test('a deleted shipment’s missing photo is not asked for without end', async 
     return isPhoto ? answerWith(request, 404) : send();
   };
   for (let hour = 0; hour < 8; hour += 1) {
-    const later = Date.now() + 60 * 60 * 1000;
+    const later = Date.now() + HOUR;
     jest.spyOn(Date, 'now').mockReturnValue(later);
     scene.server.backend.now = () => later;
     await ben.workspace.sync.run();

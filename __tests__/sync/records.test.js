@@ -1,3 +1,4 @@
+import { DAY } from '../../src/domain/durations.js';
 import { orderOf } from '../../src/domain/orders/orders.js';
 import { pause } from '../../src/domain/pace.js';
 import { deleteItem } from '../../src/store/actions/items.js';
@@ -10,9 +11,14 @@ import {
   tagItem,
   takePhoto,
 } from '../support/fieldWork.js';
-import { answerWith, noAnswer, withTwoPhones } from '../support/twoPhones.js';
+import {
+  answerWith,
+  noAnswer,
+  passThrough,
+  withTwoPhones,
+} from '../support/twoPhones.js';
 
-const YEAR = 365 * 24 * 60 * 60 * 1000;
+const YEAR = 365 * DAY;
 const scene = withTwoPhones();
 const tag = (phone, name, form) =>
   tagItem(phone.workspace, scene.shipmentId, { name, ...form });
@@ -20,7 +26,6 @@ const edit = (phone, itemId, changes) =>
   editItem(phone.workspace, scene.shipmentId, itemId, changes);
 const shipmentOn = ({ workspace }) =>
   workspace.directory.get('shipments', scene.shipmentId);
-const passThrough = (request, send) => send();
 
 test('the token expires halfway through the queue', async () => {
   const { ana, ben, server, carrier } = scene;

@@ -1,11 +1,11 @@
 import { syncTiming } from '../../src/config/index.js';
 import { pdfPath } from '../../src/db/paths.js';
+import { HOUR } from '../../src/domain/durations.js';
 import {
   beginHandOff,
   checkTheRest,
 } from '../../src/store/actions/handOffs.js';
 import { keepUnrenderedPdfs } from '../../src/store/actions/pdfs.js';
-import { sha256 } from '../support/backendFixtures.js';
 import {
   download,
   editItem,
@@ -15,6 +15,7 @@ import {
   tagItem,
   takePhoto,
 } from '../support/fieldWork.js';
+import { sha256 } from '../support/sha256.js';
 import { withTwoPhones } from '../support/twoPhones.js';
 
 const scene = withTwoPhones();
@@ -178,7 +179,7 @@ test.each([
     ben.workspace.directory.get('tagRolls', roll.id).shipmentId;
 
   // Stamps from the future are clamped on arrival, so only order can decide.
-  ben.controls.clockError = 60 * 60 * 1000;
+  ben.controls.clockError = HOUR;
   await take(lostId);
   await between(ben.workspace, shipmentId);
   await take(shipmentId);

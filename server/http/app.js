@@ -5,6 +5,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import { fileURLToPath } from 'node:url';
+import { MINUTE } from '../../src/domain/durations.js';
 import { notFound } from '../../src/domain/merge/index.js';
 import { routes } from '../routes/index.js';
 import { sendError } from './errors.js';
@@ -14,7 +15,6 @@ import { addRoute, compileValidator } from './routing.js';
 import { serveWebApp } from './webApp.js';
 
 const SMALL_BODY_BYTES = 64 * 1024;
-const MINUTE = 60 * 1000;
 
 const safeHeaders = {
   'cache-control': 'no-store',

@@ -7,7 +7,7 @@ import { fileError, quoted } from './readError.js';
 import { createHeaderMatcher } from './readHeaders.js';
 
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
-export const MAX_IMPORT_ROWS = 100000;
+const MAX_IMPORT_ROWS = 100000;
 
 const MOST_TITLE_LINES = 50;
 const LONGEST_HEADER = 8000;

@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import * as v from 'valibot';
 import { limits } from '../../src/domain/limits.js';
 import { snapshotKey } from '../../src/domain/merge/index.js';
-import { id, sha256 } from '../../src/domain/records/fields.js';
+import { hexHash, id } from '../../src/domain/records/fields.js';
 import { getDocument, savePdf } from '../services/documents.js';
 import { photoPath, savePhoto } from '../services/photos.js';
 import { byId } from './replies.js';
@@ -25,7 +25,7 @@ export const mediaRoutes = [
     access: 'uploader',
     upload: {
       fields: v.object(
-        { id, hash: v.optional(sha256) },
+        { id, hash: v.optional(hexHash) },
         'Send this field before the file',
       ),
       maxBytes: limits.photoBytes,
@@ -68,7 +68,7 @@ export const mediaRoutes = [
     access: 'uploader',
     params: byId,
     upload: {
-      fields: v.object({ hash: sha256 }, 'Send this field before the file'),
+      fields: v.object({ hash: hexHash }, 'Send this field before the file'),
       maxBytes: limits.pdfBytes,
     },
     replies: v.object({ pdfKey: v.string() }),

@@ -35,7 +35,7 @@ export const updateOrganisation = (backend, user, details) =>
 export const getOrganisation = ({ db }, orgId) =>
   createReader(db, orgId).get('organisations', orgId);
 
-export const listOrganisations = async backend => {
+const listOrganisations = async backend => {
   const rows = await backend.db
     .selectFrom('organisations')
     .select('id')

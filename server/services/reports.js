@@ -1,3 +1,4 @@
+import { sumOf } from '../../src/domain/collections.js';
 import { BYTE_ORDER_MARK, csvRows } from '../../src/domain/csv.js';
 import { signedHandOffs } from '../../src/domain/custody/index.js';
 import {
@@ -12,9 +13,6 @@ import {
   loadSnapshots,
 } from './jobs.js';
 
-const total = (items, valueOf) =>
-  items.reduce((sum, item) => sum + valueOf(item), 0);
-
 const countsOf = async (backend, shipment, directory) => {
   const job = await loadJob(backend, shipment, directory);
   const items = job.contents.all('items');
@@ -24,8 +22,8 @@ const countsOf = async (backend, shipment, directory) => {
     .filter(check => check.result === 'damaged');
   return {
     items: items.length,
-    pieces: total(items, item => item.quantity),
-    cubicFeet: Math.round(total(items, item => item.quantity * item.cubicFeet)),
+    pieces: sumOf(items, item => item.quantity),
+    cubicFeet: Math.round(sumOf(items, item => item.quantity * item.cubicFeet)),
     missing: items.filter(item => item.status === 'missing').length,
     newlyDamaged: new Set(damaged.map(check => check.itemId)).size,
     changedAfterSigning: exceptionRecords(job, snapshots).length,

@@ -1,3 +1,4 @@
+import { MINUTE } from '../../src/domain/durations.js';
 import { refusal } from '../../src/domain/merge/index.js';
 import { parseOrThrow } from '../../src/domain/records/types.js';
 import { newPassword } from './schemas.js';
@@ -25,7 +26,7 @@ const countAttempt = async ({ db, now }, email) => {
     .values({
       emailHash: sha256(email),
       attempts: 1,
-      expiresAt: now() + LOCK_MINUTES * 60 * 1000,
+      expiresAt: now() + LOCK_MINUTES * MINUTE,
     })
     .onConflict(conflict =>
       conflict.column('emailHash').doUpdateSet(eb => ({

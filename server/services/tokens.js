@@ -1,8 +1,6 @@
+import { DAY, MINUTE } from '../../src/domain/durations.js';
 import { refusal } from '../../src/domain/merge/index.js';
 import { newSecret, sha256 } from './secrets.js';
-
-const MINUTE = 60 * 1000;
-const DAY = 24 * 60 * MINUTE;
 
 const lifetimes = { session: 90 * DAY, invite: 7 * DAY, redirect: 5 * MINUTE };
 

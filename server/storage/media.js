@@ -10,6 +10,7 @@ import {
   stat,
 } from 'node:fs/promises';
 import { dirname, join, parse, relative, resolve } from 'node:path';
+import { DAY } from '../../src/domain/durations.js';
 
 const flush = async path => {
   const handle = await open(path, 'r');
@@ -59,7 +60,6 @@ export const writeDurably = async (path, chunks) => {
 const mediaFolder = dataDir => resolve(dataDir, 'media');
 
 const INCOMING = '.incoming';
-const DAY = 24 * 60 * 60 * 1000;
 
 // Uploads that a crash cut short. Another process may own the newer ones.
 const sweep = async folder => {

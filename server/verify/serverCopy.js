@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { stat } from 'node:fs/promises';
+import { MINUTE } from '../../src/domain/durations.js';
 import { RuleError } from '../../src/domain/RuleError.js';
 import { withBackend } from '../commands/options.js';
 import { readPdf } from '../services/claimFiles.js';
@@ -17,7 +18,7 @@ export const copyOnDisk = async (options, id) => {
   });
 };
 
-const TIMEOUT_MS = 5 * 60 * 1000;
+const TIMEOUT_MS = 5 * MINUTE;
 const REDIRECT_URI = 'movinginventory://signed-in';
 
 const failure = message => new RuleError('not_verified', message);

@@ -1,9 +1,6 @@
+import { DAY, MINUTE, SECOND } from '../domain/durations.js';
 import { limits } from '../domain/limits.js';
 import { printPhoto } from '../domain/pdf/index.js';
-
-const SECOND = 1000;
-const MINUTE = 60 * SECOND;
-const DAY = 24 * 60 * MINUTE;
 
 export const timeouts = {
   request: 60 * SECOND,

@@ -1,5 +1,7 @@
+import { MINUTE } from '../domain/durations';
+
 const WAIT_MS = 5000;
-const FRESH_MS = 5 * 60 * 1000;
+const FRESH_MS = 5 * MINUTE;
 
 /** Asks a W3C-style geolocation object once; null when it has no answer. */
 export const askPosition = (geolocation, { precise }) =>

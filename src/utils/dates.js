@@ -6,7 +6,6 @@ const formatter = pattern => value =>
 
 export const formatDate = formatter('D MMM YYYY');
 export const formatWeekday = formatter('ddd D MMM');
-export const formatTime = formatter('h:mm A');
 export const formatDateTime = formatter('D MMM YYYY, h:mm A');
 export const formatIsoDate = formatter('YYYY-MM-DD');
 
@@ -14,7 +13,5 @@ export const formatShortDate = value =>
   moment(value).isSame(moment(), 'year')
     ? formatter('D MMM')(value)
     : formatDate(value);
-
-export const formatAgo = value => (value ? moment(value).fromNow() : '');
 
 export const todayIso = () => formatIsoDate(Date.now());

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { ana, ben, createMove } from '../../../server/demo/sample/move.js';
 import {
   currentHandOff,
@@ -15,6 +14,7 @@ import {
   unprintableCharacters,
   unprintableNotice,
 } from '../../../src/domain/documents/index.js';
+import { sha256 } from '../../support/sha256.js';
 
 const house = options => {
   const move = createMove(options);
@@ -31,7 +31,6 @@ const pickupWithLoss = () => {
   return { move, request: { purpose: 'handOff', handOffId } };
 };
 
-const sha256 = text => createHash('sha256').update(text).digest('hex');
 const snapshotOf = ({ snapshotText }) => JSON.parse(snapshotText);
 const lastChange = move => JSON.parse(JSON.stringify(move.changes.at(-1)));
 

@@ -4,6 +4,7 @@
 import assert from 'node:assert/strict';
 import { syncTiming } from '../../../src/config/index.js';
 import { statuses } from '../../../src/domain/custody/summary.js';
+import { DAY } from '../../../src/domain/durations.js';
 import { keepUnrenderedPdfs } from '../../../src/store/actions/pdfs.js';
 import { addCarrier } from '../carrier.js';
 import { download, newOrder } from '../fieldWork.js';
@@ -13,7 +14,7 @@ import { Killed, openFaultyPhone } from './faultyPhone.js';
 import { judge } from './verdict.js';
 
 const STEPS = 90;
-const YEAR = 365 * 24 * 60 * 60 * 1000;
+const YEAR = 365 * DAY;
 
 // A broken rule or a lost signal is an answer that users get; all else is a bug.
 const attempt = async (phone, task) => {

@@ -1,14 +1,12 @@
 // What must hold once every phone has synced.
 import assert from 'node:assert/strict';
-import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { pdfPath, photoPath, snapshotPath } from '../../../src/db/paths.js';
 import {
   contentTypes,
   directoryTypes,
 } from '../../../src/domain/records/types.js';
-
-const sha256 = bytes => createHash('sha256').update(bytes).digest('hex');
+import { sha256 } from '../sha256.js';
 
 const byId = records =>
   Object.fromEntries(records.map(record => [record.id, record]));

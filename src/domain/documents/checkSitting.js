@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { id, sha256 } from '../records/fields.js';
+import { hexHash, id } from '../records/fields.js';
 import { parseOrThrow } from '../records/types.js';
 import { RuleError } from '../RuleError.js';
 import { canonicalText, hashOf, isTooLarge } from './canonical.js';
@@ -18,7 +18,9 @@ const changeSchema = v.object(
       {
         shipmentId: id,
         documents: v.pipe(
-          v.array(v.looseObject({ id, contentHash: sha256, sealHash: sha256 })),
+          v.array(
+            v.looseObject({ id, contentHash: hexHash, sealHash: hexHash }),
+          ),
           v.minLength(1, 'A sitting needs a document'),
           v.maxLength(3, 'A sitting holds at most 3 documents'),
         ),
@@ -166,8 +168,8 @@ export const checkSitting = change => {
 const attachedSchema = v.object({
   document: v.object({
     id,
-    contentHash: sha256,
-    sealHash: sha256,
+    contentHash: hexHash,
+    sealHash: hexHash,
     reprint: v.boolean(),
   }),
   seal: v.object({ signatures: v.array(v.looseObject({ side: v.string() })) }),

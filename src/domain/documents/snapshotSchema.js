@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { handOffFields } from '../custody/schemas.js';
 import { limits } from '../limits.js';
-import { calendarDate, id, instant, sha256 } from '../records/fields.js';
+import { calendarDate, hexHash, id, instant } from '../records/fields.js';
 import { kindNames, methodNames, roleNames } from './wording.js';
 
 export const FORMAT = 'moving-inventory';
@@ -19,7 +19,7 @@ const shape = (required, optional = {}) =>
   });
 const rows = (required, optional) => v.array(shape(required, optional));
 
-const photos = rows({ id, hash: sha256, takenAt: instant, source: text });
+const photos = rows({ id, hash: hexHash, takenAt: instant, source: text });
 const damageDetails = { ...texts('codes', 'words', 'note'), photos };
 const damages = rows({ id }, damageDetails);
 

@@ -2,13 +2,13 @@ import * as v from 'valibot';
 import { limits } from '../limits.js';
 import {
   flag,
+  hexHash,
   id,
   instant,
   listOf,
   optionalText,
   orNull,
   requiredText,
-  sha256,
   text,
   wholeNumber,
 } from '../records/fields.js';
@@ -54,7 +54,7 @@ export const photoFields = {
   shipmentId: id,
   ownerType: v.picklist(['damage', 'item']),
   ownerId: id,
-  hash: sha256,
+  hash: hexHash,
   width: wholeNumber('The width', 1, limits.photoLongEdge),
   height: wholeNumber('The height', 1, limits.photoLongEdge),
   source: v.picklist(['camera', 'gallery']),

@@ -1,9 +1,9 @@
+import { DAY } from '../durations.js';
 import { compact, wordsOf } from '../search/text.js';
 import { streetOf } from './addresses.js';
 import { lastName } from './names.js';
 import { STREET_TYPES } from './places.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SAME_MOVE_DAYS = 14;
 const PHONE_DIGITS = 10;
 
@@ -35,7 +35,7 @@ export function likelyDuplicates(order, candidates) {
   const moveTime = Date.parse(order.moveDate);
   // A missing date cannot rule a duplicate out.
   const daysApart = other =>
-    Math.abs(Date.parse(other.moveDate) - moveTime) / DAY_MS || 0;
+    Math.abs(Date.parse(other.moveDate) - moveTime) / DAY || 0;
   const sameCustomer = other =>
     sameName(other) ||
     samePhone(other) ||

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { MINUTE } from '../durations.js';
 import { twoDigits } from '../strings.js';
 
 const zoneName = offset =>
@@ -8,7 +9,7 @@ const zoneName = offset =>
 
 // "8 Jun 2026, 08:14 UTC-06:00", whatever zone the renderer is in.
 export const timeText = (instant, offset) =>
-  `${moment.utc(Date.parse(instant) + offset * 60000).format('D MMM YYYY, HH:mm')} ${zoneName(offset)}`;
+  `${moment.utc(Date.parse(instant) + offset * MINUTE).format('D MMM YYYY, HH:mm')} ${zoneName(offset)}`;
 
 export const dateText = calendarDate =>
   moment.utc(calendarDate).format('D MMM YYYY');

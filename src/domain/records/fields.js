@@ -11,7 +11,7 @@ export const id = v.pipe(
   v.regex(ID, 'An id is 1 to 64 letters, digits, - or _'),
 );
 
-export const sha256 = v.pipe(
+export const hexHash = v.pipe(
   v.string(),
   v.regex(/^[0-9a-f]{64}$/, 'A hash is 64 hexadecimal digits'),
 );

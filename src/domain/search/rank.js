@@ -1,3 +1,4 @@
+import { DAY } from '../durations.js';
 import { EXACT, NUMBER, SOURCES } from './fields.js';
 import { SOURCE_COUNT } from './matchTerm.js';
 
@@ -12,14 +13,13 @@ const SCORE = URGENCY * URGENCIES;
 const CLOSENESS = SCORE * SCORES;
 const NO_NEAR_TERMS = 3;
 const SCORE_STEPS = 8;
-const DAY_MS = 24 * 60 * 60 * 1000;
 const DAYS = URGENCIES / 2;
 const EXACT_MARK = EXACT * SOURCE_COUNT;
 const WHOLE_NUMBER_MARK = SOURCES[NUMBER].whole * SOURCE_COUNT + NUMBER;
 
 /** Breaks ties: unfinished shipments first, then the latest move. */
 export function urgencyOf({ status, moveDate }) {
-  const day = Math.floor(new Date(moveDate).getTime() / DAY_MS) || 0;
+  const day = Math.floor(new Date(moveDate).getTime() / DAY) || 0;
   const finished = status === 'delivered' || status === 'closed';
   return Math.min(Math.max(day, 0), DAYS - 1) + (finished ? 0 : DAYS);
 }

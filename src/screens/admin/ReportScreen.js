@@ -8,16 +8,15 @@ import {
 import { isBrowser } from '../../device/appInfo';
 import { shareFile } from '../../device/share';
 import { dateRangeSchema } from '../../domain/accounts/schemas';
+import { DAY } from '../../domain/durations';
 import { downloadReport } from '../../store/actions/admin';
 import { useWorkspace } from '../../store/workspace';
 import { formatIsoDate, todayIso } from '../../utils/dates';
 
-const THIRTY_DAYS = 30 * 24 * 60 * 60 * 1000;
-
 const ReportScreen = ({ navigation }) => {
   const workspace = useWorkspace();
   const form = useForm(dateRangeSchema, {
-    from: formatIsoDate(Date.now() - THIRTY_DAYS),
+    from: formatIsoDate(Date.now() - 30 * DAY),
     to: todayIso(),
   });
 

@@ -5,10 +5,11 @@ import {
   createCatalogIndex,
   searchCatalog,
 } from '../../domain/catalog/index.js';
+import { HOUR } from '../../domain/durations.js';
 import { itemFields } from '../../domain/inventory/schemas.js';
 
 const PATH = 'catalog.json';
-const CHECK_EVERY_MS = 6 * 60 * 60 * 1000;
+const CHECK_EVERY_MS = 6 * HOUR;
 
 const words = v.array(v.string());
 const editionSchema = v.object({
