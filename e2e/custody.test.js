@@ -9,23 +9,17 @@ import { furnish } from '../__tests__/support/smallHouse.js';
 import { inSigningOrder } from '../src/domain/documents/index.js';
 import { openApp, openShipment, startCarrier } from './support/app.js';
 import { writeBarcodeVideo } from './support/barcodeVideo.js';
-import { button, checkAccessibility, screenshot } from './support/browser.js';
+import { button, look, seeText } from './support/browser.js';
 import { addDamage } from './support/editor.js';
 import {
   cell,
   checkPieces,
   markRestPresent,
   openView,
-  seeText,
   signHandOff,
   startHandOff,
 } from './support/handOff.js';
 import { signAll } from './support/signing.js';
-
-const look = async ({ page }, name) => {
-  await screenshot(page, `${name}-${page.viewportSize().width}`);
-  await checkAccessibility(page);
-};
 
 // The small house and `count` cartons from B10 on.
 const withCartons = count => move => {

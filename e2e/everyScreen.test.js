@@ -2,9 +2,14 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import { furnish } from '../__tests__/support/smallHouse.js';
 import { openApp, openShipment, startCarrier } from './support/app.js';
-import { button, checkAccessibility, screenshot } from './support/browser.js';
+import {
+  button,
+  checkAccessibility,
+  screenshot,
+  seeText,
+} from './support/browser.js';
 import { SEARCH, takePhoto } from './support/editor.js';
-import { seeText, startHandOff } from './support/handOff.js';
+import { startHandOff } from './support/handOff.js';
 
 // Text that sticks out at a side, unless it is in a strip that scrolls that way.
 const findOverflow = () => {

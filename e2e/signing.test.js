@@ -11,10 +11,10 @@ import { furnish } from '../__tests__/support/smallHouse.js';
 import { openApp, openShipment, startCarrier } from './support/app.js';
 import {
   button,
-  checkAccessibility,
   drawSignature,
+  look,
   openPhone,
-  screenshot,
+  seeText,
 } from './support/browser.js';
 import {
   consentBox,
@@ -53,14 +53,6 @@ const share = async (phone, name, count = 1) => {
   );
 };
 
-const look = async ({ page }, name) => {
-  await screenshot(page, `${name}-${page.viewportSize().width}`);
-  await checkAccessibility(page);
-};
-
-const shown = ({ page }, text) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
-
 const firstPage = ({ page }) => page.locator('canvas').first().waitFor();
 
 // The small house, with a real photo of the TV's scratch.
@@ -88,37 +80,37 @@ test('inventory and pickup are signed offline in one sitting, through a restart'
   const { page } = phone;
   await openShipment(phone);
   await phone.tap('Review & sign');
-  await shown(phone, '2 tags neither used nor void: B4–B5');
+  await seeText(phone, '2 tags neither used nor void: B4–B5');
   await look(phone, 'briefing');
   await startReview(phone, { withPickup: true });
   await page.locator('img:visible').waitFor();
   await phone.goOffline();
-  await shown(phone, '6 listed = 6 received');
+  await seeText(phone, '6 listed = 6 received');
   await look(phone, 'review');
 
   await phone.tap('I disagree: B1');
   await phone.type('In your own words', 'The arm was clean on Monday');
   await look(phone, 'remark');
   await phone.tap('Save remark');
-  await shown(phone, 'Maria Schmidt says');
+  await seeText(phone, 'Maria Schmidt says');
   await phone.tap('Continue');
   await signTurn(phone, '1 of 2');
-  await shown(phone, 'Ben Okafor has signed. Maria Schmidt is next.');
+  await seeText(phone, 'Ben Okafor has signed. Maria Schmidt is next.');
 
   await page.reload();
   await openShipment(phone);
   await phone.tap('Review & sign');
-  await shown(phone, 'Giving party · 2 of 2');
+  await seeText(phone, 'Giving party · 2 of 2');
   await phone.tap('Crew: unlock');
   await look(phone, 'unlock');
   await phone.tap('Stay');
   await phone.tap(consentBox(page));
   await phone.tap('Accept');
-  await shown(phone, 'Sign in the box');
+  await seeText(phone, 'Sign in the box');
   await drawSignature(page);
   await look(phone, 'sign');
   await phone.tap('Accept');
-  await shown(phone, 'Ben Okafor has custody.');
+  await seeText(phone, 'Ben Okafor has custody.');
   await waitForPdfs(phone);
   await look(phone, 'signed');
 
@@ -162,7 +154,7 @@ test('a small second phone reprints the inventory and signs for a change', async
   await look(phone, 'paperwork');
 
   await phone.tap(documentRow(phone.page, 'Inventory'));
-  await shown(phone, /^Reprint\. The original/);
+  await seeText(phone, /^Reprint\. The original/);
   await firstPage(phone);
   await look(phone, 'reprint');
   const [reprint] = await share(phone, 'Share');
@@ -172,21 +164,21 @@ test('a small second phone reprints the inventory and signs for a change', async
   await phone.tap('Back');
 
   await phone.tap(page.getByText('Schmidt · AB-204471'));
-  await shown(phone, 'Article as signed');
+  await seeText(phone, 'Article as signed');
   await look(phone, 'shipment-paperwork');
   await phone.tap(documentRow(page, CHANGES, 'Draft'));
-  await shown(phone, 'Draft. Nobody has signed this.');
+  await seeText(phone, 'Draft. Nobody has signed this.');
   await firstPage(phone);
   await look(phone, 'draft');
   await phone.tap('Sign changes');
   await startReview(phone);
-  await shown(phone, /Article changed from/);
+  await seeText(phone, /Article changed from/);
   await look(phone, 'review-changes');
   await phone.tap('Can’t sign');
   await look(phone, 'refusal');
   await phone.tap('Cancel');
   await phone.tap('Continue');
-  await shown(phone, /· 1 of 2$/);
+  await seeText(phone, /· 1 of 2$/);
   await look(phone, 'sign-changes');
   await signTurn(phone, '1 of 2');
   await signTurn(phone, '2 of 2');
@@ -215,12 +207,12 @@ test('a 2,000-item inventory is signed, synced and reopened after a restart', as
     await rm(profile, { recursive: true, force: true, maxRetries: 3 });
   });
   await openShipment(phone);
-  await shown(phone, 'Carton 1');
+  await seeText(phone, 'Carton 1');
   await phone.goOffline();
   await phone.tap('Review & sign');
   await startReview(phone);
-  await shown(phone, '2000 items');
-  await shown(phone, '200 with damage noted');
+  await seeText(phone, '2000 items');
+  await seeText(phone, '200 with damage noted');
   await button(phone.page, 'I disagree: B1').waitFor();
   assert.ok((await phone.page.getByText('I disagree').count()) < 60);
   await signBoth(phone);

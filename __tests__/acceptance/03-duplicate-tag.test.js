@@ -1,12 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { tap, type } from '../support/app';
+import { screen } from '@testing-library/react-native';
+import { scan, tap, type } from '../support/app';
 import { expectOnServer, openEditor, seeButton } from '../support/editor';
-import { phone } from '../support/native/phone';
-
-const scan = async code => {
-  await screen.findByTestId('camera');
-  await act(async () => phone.scan(code));
-};
 
 const withBookcaseB5 = async () => {
   const carrier = await openEditor();

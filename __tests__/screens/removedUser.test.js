@@ -1,16 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { sha256 } from 'js-sha256';
 import { readdirSync } from 'node:fs';
-import { handwriting } from '../../server/demo/sample/handwriting';
 import { device } from '../../src/device';
 import * as pdf from '../../src/domain/pdf/index';
 import { keepPhoto } from '../../src/store/actions/photoFiles';
-import {
-  finishSitting,
-  freezeSitting,
-  signingOf,
-  startSitting,
-} from '../../src/store/actions/signing';
 import { openWorkspace } from '../../src/store/actions/workspace';
 import {
   closeApp,
@@ -20,6 +13,7 @@ import {
   tap,
   type,
 } from '../support/app';
+import { sign } from '../support/fieldWork';
 import { phone } from '../support/native/phone';
 import { currentPhone } from '../support/native/state';
 import { createOrder, openProfile, signOut } from '../support/profile';
@@ -81,17 +75,7 @@ const signWithoutPdf = async shipment => {
   await workspace.save(shipment.id, () => [
     { type: 'photos', id, fields: { ...facts, ...owner } },
   ]);
-  const request = { purpose: 'inventory' };
-  const draft = await startSitting(workspace, shipment.id, request);
-  const sitting = await freezeSitting(workspace, shipment.id, draft, {});
-  const signings = sitting.signers.map(({ name }) =>
-    signingOf(workspace, {
-      signerName: name,
-      consent: true,
-      strokes: handwriting(name),
-    }),
-  );
-  await finishSitting(workspace, shipment.id, sitting, signings);
+  await sign(workspace, shipment.id, { purpose: 'inventory' });
   await workspace.close();
 };
 

@@ -1,21 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { shipmentBarcode } from '../../src/domain/orders/barcode';
 import {
   openApp,
   openShipment,
+  scan,
   setOnline,
   startCarrier,
   tap,
   tapText,
   type,
 } from '../support/app';
-import { phone } from '../support/native/phone';
 import { furnish } from '../support/smallHouse';
-
-const scan = async code => {
-  await screen.findByTestId('camera');
-  await act(async () => phone.scan(code));
-};
 
 const openScanTab = async () => {
   const carrier = await startCarrier();

@@ -39,6 +39,11 @@ export const type = async (label, text) => {
   await act(async () => fireEvent.changeText(field, text));
 };
 
+export const scan = async code => {
+  await screen.findByTestId('camera');
+  await act(async () => phone.scan(code));
+};
+
 export const signIn = async ({ backend }, user) => {
   const pagesBefore = phone.openedUrls().length;
   await type('Work e-mail', user.email);

@@ -174,3 +174,11 @@ export const screenshot = async (page, name) => {
     });
   }
 };
+
+export const seeText = ({ page }, text) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor();
+
+export const look = async ({ page }, name) => {
+  await screenshot(page, `${name}-${page.viewportSize().width}`);
+  await checkAccessibility(page);
+};

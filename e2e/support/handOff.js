@@ -5,9 +5,6 @@ import { signAll } from './signing.js';
 export const cell = (page, tag, state = '.*') =>
   page.getByRole('button', { name: new RegExp(`^\\d+, ${state}: ${tag} `) });
 
-export const seeText = ({ page }, text) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
-
 export const openView = (phone, name) =>
   phone.tap(phone.page.getByRole('tab', { name }));
 

@@ -1,7 +1,6 @@
-const PROBLEMS_SHOWN = 20;
+import { describeProblem } from '../../src/domain/orders/importProblem.js';
 
-const describe = ({ line, message }) =>
-  line ? `Line ${line}: ${message}` : message;
+const PROBLEMS_SHOWN = 20;
 
 /**
  * A file that cannot be imported. `code` is too_large, not_text, no_header,
@@ -9,7 +8,7 @@ const describe = ({ line, message }) =>
  */
 export class ImportError extends Error {
   constructor(code, problems) {
-    const lines = problems.slice(0, PROBLEMS_SHOWN).map(describe);
+    const lines = problems.slice(0, PROBLEMS_SHOWN).map(describeProblem);
     if (problems.length > PROBLEMS_SHOWN) {
       lines.push(`More problems follow these ${PROBLEMS_SHOWN}.`);
     }

@@ -1,3 +1,4 @@
+import { createListeners } from '../domain/listeners.js';
 import { createTurns } from '../domain/turns.js';
 
 // A transaction cannot span an await on a phone, so its statements are
@@ -5,7 +6,7 @@ import { createTurns } from '../domain/turns.js';
 // and listeners then hear what changed.
 export const createTransactions = database => {
   const inTurn = createTurns();
-  const listeners = new Set();
+  const listeners = createListeners();
   let closed = false;
 
   const transact = work =>
@@ -26,17 +27,14 @@ export const createTransactions = database => {
       }
       effects.forEach(effect => effect());
       if (effects.length > 0) {
-        listeners.forEach(listener => listener(news));
+        listeners.tell(news);
       }
       return result;
     });
 
   return {
     transact,
-    subscribe: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     close: () =>
       inTurn(async () => {
         if (!closed) {

@@ -1,4 +1,5 @@
 import { syncTiming } from '../config/index.js';
+import { createListeners } from '../domain/listeners.js';
 import { createTurns } from '../domain/turns.js';
 import { ShipmentFault } from './faults.js';
 import { handInWork } from './handIn.js';
@@ -26,7 +27,7 @@ const ignore = () => {};
 export const createSync = ({ api, replica, folder, device, cursorKey }) => {
   const turns = createRequestTurns();
   const link = { api, replica, folder, device, cursorKey, ...turns };
-  const listeners = new Set();
+  const listeners = createListeners();
   let status = { running: false, error: null, lastSyncedAt: null };
   let timer = null;
   let dueAt = Infinity;
@@ -34,7 +35,7 @@ export const createSync = ({ api, replica, folder, device, cursorKey }) => {
 
   const report = change => {
     status = { ...status, ...change };
-    listeners.forEach(listener => listener(status));
+    listeners.tell(status);
   };
 
   const followingEpoch = async task => {
@@ -124,10 +125,7 @@ export const createSync = ({ api, replica, folder, device, cursorKey }) => {
       }
     },
 
-    subscribe: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
 
     start: () => {
       unsubscribe = replica.subscribe(news => {

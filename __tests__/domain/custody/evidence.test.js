@@ -4,7 +4,6 @@ import { ana, ben, createMove } from '../../../server/demo/sample/move.js';
 import { followChecklist } from '../../../src/domain/checkOff/liveChecklist.js';
 import {
   addExtra,
-  checklistOf,
   currentHandOff,
   itemTimeline,
   markLine,
@@ -19,8 +18,8 @@ import {
   checkSitting,
   signingWarnings,
 } from '../../../src/domain/documents/index.js';
+import { listOf, toBen } from '../../support/custody.js';
 
-const toBen = { kind: 'crew', userId: ben.id };
 const toCustomer = { kind: 'customer' };
 
 const loaded = (prepare = () => {}) => {
@@ -31,8 +30,6 @@ const loaded = (prepare = () => {}) => {
   move.sign({ purpose: 'inventoryAndPickup' });
   return move;
 };
-
-const listOf = ({ job }) => checklistOf(job, currentHandOff(job));
 
 // Signs the open hand-off, and gives its snapshots by kind.
 const finish = move => {

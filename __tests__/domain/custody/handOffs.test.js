@@ -4,18 +4,15 @@ import {
   addExtra,
   cancelHandOff,
   chainOfCustody,
-  checklistOf,
   checkOffGrid,
   currentHandOff,
   custodianOf,
   findingEdits,
   hasShortages,
   itemStatuses,
-  itemTimeline,
   markLine,
   markRestPresent,
   matchExtra,
-  missingPieceFacts,
   openEvents,
   reconcile,
   startFoundLater,
@@ -23,39 +20,21 @@ import {
   unmarkLine,
 } from '../../../src/domain/custody/index.js';
 import { damagesOf } from '../../../src/domain/inventory/damages.js';
+import {
+  finish,
+  house,
+  listOf,
+  loaded,
+  toBen,
+  toWarehouse,
+} from '../../support/custody.js';
 
 const toAna = { kind: 'crew', userId: ana.id };
-const toBen = { kind: 'crew', userId: ben.id };
-const toWarehouse = {
-  kind: 'outside',
-  name: 'Lee Park',
-  company: 'Mesa Storage',
-};
 
-const house = () => {
-  const move = createMove();
-  ['B1', 'B2', 'B3'].forEach(tag => move.addItem(tag));
-  move.addItem('B4', { quantity: 6, room: 'Garage' });
-  return move;
-};
-
-const loaded = () => {
-  const move = house();
-  move.sign({ purpose: 'inventoryAndPickup' });
-  return move;
-};
-
-const listOf = ({ job }) => checklistOf(job, currentHandOff(job));
 const lineOf = (move, id) =>
   listOf(move).lines.find(line => line.item.id === id);
 const statusesOf = ({ job }) =>
   Object.fromEntries(itemStatuses(job.contents.all('handOffs')));
-
-const finish = move => {
-  const handOffId = currentHandOff(move.job).id;
-  move.save(markRestPresent(move.job, { handOffId }));
-  return move.sign({ purpose: 'handOff', handOffId });
-};
 
 test('events open in order, and custody follows each signature', () => {
   expect(openEvents(createMove().job)).toEqual([]);
@@ -237,45 +216,6 @@ test('a piece found later gets its own receipt, and the first one stands', () =>
   expect(statusesOf(move).B2).toBe('delivered');
   expect(hasShortages(move.job)).toBe(false);
   expect(move.job.shipment.contested).toBe(false);
-});
-
-test('a timeline shows in whose custody each damage first appeared', () => {
-  const move = house();
-  move.addDamage('B1', { conditionCodes: ['SC'] });
-  move.sign({ purpose: 'inventoryAndPickup' });
-  const find = code => move.addFinding('B1', { conditionCodes: [code] });
-  move.start('transfer', toWarehouse);
-  find('G');
-  finish(move);
-  move.addDamage('B1', { conditionCodes: ['T'] });
-  move.start('delivery', { kind: 'customer' });
-  find('BR');
-  finish(move);
-
-  expect(
-    itemTimeline(move.job, 'B1').flatMap(({ title, custody, damages }) =>
-      damages.map(({ conditionCodes }) => [conditionCodes[0], title, custody]),
-    ),
-  ).toEqual([
-    ['SC', 'Listed', 'Maria Schmidt'],
-    ['G', 'Transfer', 'Ana Ruiz'],
-    ['T', 'Added after signing', 'Lee Park (Mesa Storage)'],
-    ['BR', 'Delivery', 'Lee Park (Mesa Storage)'],
-  ]);
-});
-
-test('a missing piece shows its photo, neighbours and last checker', () => {
-  const move = loaded();
-  const photoId = move.addPhoto('B2');
-  move.start('transfer', toBen);
-  move.user = ben;
-  move.check('B2');
-  move.user = ana;
-  finish(move);
-  const facts = missingPieceFacts(move.job, 'B2');
-  expect(facts.photos.map(({ id }) => id)).toEqual([photoId]);
-  expect(facts.neighbours.map(({ id }) => id)).toEqual(['B1', 'B3', 'B4']);
-  expect(facts.lastSeen).toMatchObject({ title: 'Transfer', by: ben.name });
 });
 
 test('the grid shows voids and short gaps, but not a long unused run', () => {

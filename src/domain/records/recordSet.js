@@ -1,3 +1,4 @@
+import { createListeners } from '../listeners.js';
 import { isLive } from './lists.js';
 
 const addTo = (index, key, record) => {
@@ -18,7 +19,7 @@ const createTable = () => ({
 // Records are never changed in place: a changed record is a new object.
 export const createRecordSet = (recordsByType = {}) => {
   const tables = new Map();
-  const watchers = new Set();
+  const watchers = createListeners();
 
   const tableOf = type => {
     if (!tables.has(type)) {
@@ -45,7 +46,7 @@ export const createRecordSet = (recordsByType = {}) => {
         addTo(index, record[field], record);
       }
     }
-    watchers.forEach(watcher => watcher(type, old, record));
+    watchers.tell(type, old, record);
   };
 
   const everything = type => Array.from(tableOf(type).records.values());
@@ -79,10 +80,7 @@ export const createRecordSet = (recordsByType = {}) => {
     version: type => tableOf(type).version,
     put: (type, record) => replace(type, record.id, record),
     drop: (type, id) => replace(type, id, undefined),
-    // Tells of each write until the function that it gives is called.
-    watch: watcher => {
-      watchers.add(watcher);
-      return () => watchers.delete(watcher);
-    },
+    // Tells of each write, as `(type, old, record)`.
+    watch: watchers.subscribe,
   };
 };

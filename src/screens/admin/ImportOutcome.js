@@ -1,10 +1,8 @@
 import { AppText, Card, Notice, PillFooter } from '../../components';
+import { describeProblem } from '../../domain/orders/importProblem';
 import { counted } from '../../domain/plural';
 
 const MOST_LOCKED = 10;
-
-const inWords = ({ line, message }) =>
-  line ? `Line ${line}: ${message}` : message;
 
 const ImportOutcome = ({ fileName, counts, error, onDateOrder }) => {
   if (counts) {
@@ -51,7 +49,7 @@ const ImportOutcome = ({ fileName, counts, error, onDateOrder }) => {
       <Card>
         {problems.map((problem, at) => (
           <AppText key={at} selectable>
-            {inWords(problem)}
+            {describeProblem(problem)}
           </AppText>
         ))}
       </Card>

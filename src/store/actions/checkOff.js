@@ -1,4 +1,5 @@
 import { followChecklist } from '../../domain/checkOff/liveChecklist.js';
+import { createListeners } from '../../domain/listeners.js';
 
 // A checklist that follows this phone's taps and other phones' alike, and the
 // piece that was touched last.
@@ -6,11 +7,10 @@ export const createCheckOff = (workspace, shipmentId, handOffId) => {
   const job = workspace.replica.loadedJob(shipmentId);
   const handOff = job.contents.get('handOffs', handOffId);
   const { refresh, watch, ...checklist } = followChecklist(job, handOff);
-  const listeners = new Set();
-  const tell = () => listeners.forEach(listener => listener());
+  const listeners = createListeners();
   let touchedId = null;
 
-  const catchUp = () => refresh() && tell();
+  const catchUp = () => refresh() && listeners.tell();
 
   return {
     ...checklist,
@@ -20,12 +20,9 @@ export const createCheckOff = (workspace, shipmentId, handOffId) => {
     touchedId: () => touchedId,
     touch: itemId => {
       touchedId = itemId;
-      tell();
+      listeners.tell();
     },
-    subscribe: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     // Gives the function that stops following.
     follow: () => {
       const stops = [watch(), workspace.replica.subscribe(catchUp)];

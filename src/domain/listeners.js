@@ -1,0 +1,11 @@
+export const createListeners = () => {
+  const listeners = new Set();
+  return {
+    // Gives the function that unsubscribes.
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    tell: (...news) => listeners.forEach(listener => listener(...news)),
+  };
+};
