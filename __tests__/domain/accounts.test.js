@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { assignmentEdits } from '../../src/domain/accounts/crew.js';
-import { describeChange } from '../../src/domain/accounts/describeChange.js';
+import { describeChange } from '../../src/domain/records/describeChange.js';
 import {
   changedRollEdits,
   deletedRollEdits,

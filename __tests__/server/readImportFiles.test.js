@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { ImportError } from '../../server/import/readError.js';
 import { readLoadFile } from '../../server/import/readLoads.js';
 import { readShipmentFile } from '../../server/import/readShipments.js';
-import { MAX_IMPORT_BYTES } from '../../server/import/readTable.js';
+import { MAX_IMPORT_BYTES } from '../../src/domain/limits.js';
 
 const HEADER = 'Order #,Customer,Origin,Destination,Move Date';
 const file = (...lines) => Buffer.from(lines.join('\n'));

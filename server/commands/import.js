@@ -1,7 +1,7 @@
 import { Argument, Command, Option } from 'commander';
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { MAX_IMPORT_BYTES } from '../import/readTable.js';
+import { MAX_IMPORT_BYTES } from '../../src/domain/limits.js';
 import { importers } from '../services/imports.js';
 import { chooseOrganisation } from '../services/organisations.js';
 import { dataOption, orgOption, withBackend } from './options.js';

@@ -2,11 +2,13 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
-import { MAX_IMPORT_MEGABYTES } from '../../src/domain/accounts/schemas.js';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_MEGABYTES,
+} from '../../src/domain/limits.js';
 import { fileError, quoted } from './readError.js';
 import { createHeaderMatcher } from './readHeaders.js';
 
-export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 const MAX_IMPORT_ROWS = 100000;
 
 const MOST_TITLE_LINES = 50;

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import * as v from 'valibot';
 import { dateRangeSchema } from '../../src/domain/accounts/schemas.js';
-import { MAX_IMPORT_BYTES } from '../import/readTable.js';
+import { MAX_IMPORT_BYTES } from '../../src/domain/limits.js';
 import { counts } from './replies.js';
 
 const importRoute = kind => ({

@@ -4,10 +4,10 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 import TrainingBanner from './TrainingBanner';
 
-const Card = ({ title, training, flush, style, children, ...press }) => {
+const Card = ({ title, training, flush, children, ...press }) => {
   const Frame = press.onPress ? Touchable : View;
   return (
-    <Frame style={[styles.card, style]} {...(press.onPress && press)}>
+    <Frame style={styles.card} {...(press.onPress && press)}>
       {training && <TrainingBanner style={styles.banner} />}
       <View style={flush ? styles.flush : styles.padded}>
         {title ? (

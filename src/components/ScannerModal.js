@@ -1,13 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import Overlay from './Overlay';
-import PillFooter from './PillFooter';
 import Scanner from './Scanner';
 import Screen from './Screen';
 
 const ScannerModal = ({
   visible,
   title = 'Scan',
-  continuous,
   onCode,
   onClose,
   ...scanner
@@ -17,24 +15,13 @@ const ScannerModal = ({
   }
   const handle = async (code, source) => {
     await onCode(code, source);
-    if (!continuous) {
-      onClose();
-    }
+    onClose();
   };
   return (
     <Overlay label={title} onClose={onClose}>
       {/* It covers the tab bar, so it must clear the home bar itself. */}
       <BottomTabBarHeightContext.Provider value={undefined}>
-        <Screen
-          title={title}
-          scroll={false}
-          onBack={onClose}
-          footer={
-            continuous && (
-              <PillFooter primary={{ label: 'Done', onPress: onClose }} />
-            )
-          }
-        >
+        <Screen title={title} scroll={false} onBack={onClose}>
           <Scanner onCode={handle} {...scanner} />
         </Screen>
       </BottomTabBarHeightContext.Provider>

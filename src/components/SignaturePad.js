@@ -2,20 +2,16 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
+import { signatureBox } from '../domain/documents/strokes';
 import { colors } from '../theme';
-import {
-  isNewPoint,
-  SIGNATURE_BOX,
-  strokePath,
-  toBoxPoint,
-} from '../utils/signaturePath';
+import { isNewPoint, strokePath, toBoxPoint } from '../utils/signaturePath';
 import AppText from './AppText';
 import Card from './Card';
 import FieldNote from './FieldNote';
 import LinkButton from './LinkButton';
 import Row from './Row';
 
-const { width, height } = SIGNATURE_BOX;
+const { width, height } = signatureBox;
 
 const INK = {
   fill: 'none',

@@ -4,14 +4,14 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import { showError } from './toasts';
 
-const Stepper = ({ label, value, onChange, min = 1, max = 99 }) => (
+const Stepper = ({ label, value, onChange, max = 99 }) => (
   <View role="group" aria-label={label} style={styles.stepper}>
     <IconButton
       icon="minus"
       size={20}
       label={`Decrease ${label.toLowerCase()}`}
       color={colors.onDark}
-      disabled={value <= min}
+      disabled={value <= 1}
       onPress={() => onChange(value - 1)}
     />
     <AppText

@@ -1,5 +1,5 @@
 import { parentsOf } from '../domain/merge/parents.js';
-import { keyOf } from './queue.js';
+import { recordKey } from '../domain/records/types.js';
 
 // The server has yet to get something that this change rests on.
 export const WAITING = 424;
@@ -26,7 +26,7 @@ export const answersOf = (queue, reply) => {
 
   const causeOf = ({ type, recordId, fields }) =>
     [{ type, id: recordId }, ...parentsOf(type, fields)]
-      .map(needed => keyOf(needed.type, needed.id))
+      .map(needed => recordKey(needed.type, needed.id))
       .map(key => absent.get(key) ?? queue.refusalOfAbsent(key))
       .find(Boolean);
 
@@ -34,7 +34,7 @@ export const answersOf = (queue, reply) => {
     const { change } = entry;
     const result = { ...refusal, absent: !isReturned(change) };
     if (result.absent) {
-      absent.set(keyOf(change.type, change.recordId), result);
+      absent.set(recordKey(change.type, change.recordId), result);
     }
     answers.push({ entry, result });
   };

@@ -1,7 +1,6 @@
 import { applyEdit, editsOf } from '../domain/records/edits.js';
+import { recordKey } from '../domain/records/types.js';
 import { forIds, insertRows } from './sql.js';
-
-export const keyOf = (type, id) => `${type}/${id}`;
 
 const REFUSAL_FIELDS = ['code', 'message', 'absent', 'unjudged'];
 
@@ -36,7 +35,7 @@ export const openQueue = async database => {
     unsent.set(change.id, entry);
     count(entry.shipmentId, 1);
     for (const edit of editsOf(change)) {
-      const key = keyOf(edit.type, edit.id);
+      const key = recordKey(edit.type, edit.id);
       if (!editsByRecord.has(key)) {
         editsByRecord.set(key, new Map());
       }
@@ -48,7 +47,7 @@ export const openQueue = async database => {
     unsent.delete(change.id);
     count(shipmentId, -1);
     for (const edit of editsOf(change)) {
-      const key = keyOf(edit.type, edit.id);
+      const key = recordKey(edit.type, edit.id);
       const edits = editsByRecord.get(key);
       edits.delete(change);
       if (edits.size === 0) {
@@ -78,7 +77,7 @@ export const openQueue = async database => {
 
   const noteRefusal = ({ change, refusal }) => {
     if (refusal.absent) {
-      absent.set(keyOf(change.type, change.recordId), refusal);
+      absent.set(recordKey(change.type, change.recordId), refusal);
     }
   };
 
@@ -96,7 +95,7 @@ export const openQueue = async database => {
     changes
       .filter(isCounterMove)
       .flatMap(({ type, recordId }) =>
-        Array.from(editsByRecord.get(keyOf(type, recordId))?.keys() ?? []),
+        Array.from(editsByRecord.get(recordKey(type, recordId))?.keys() ?? []),
       )
       .filter(isCounterMove);
 
@@ -162,7 +161,7 @@ export const openQueue = async database => {
       rememberOnly(rows);
       refusedCount -= retried.length;
       retried.forEach(({ change }) =>
-        absent.delete(keyOf(change.type, change.recordId)),
+        absent.delete(recordKey(change.type, change.recordId)),
       );
     });
   };
@@ -179,7 +178,7 @@ export const openQueue = async database => {
   // The server's record with this phone's unsent edits on top.
   const replay = (type, record, { user, except }) => {
     let view = record;
-    editsByRecord.get(keyOf(type, record.id))?.forEach((edit, change) => {
+    editsByRecord.get(recordKey(type, record.id))?.forEach((edit, change) => {
       if (!except.has(change.id)) {
         view = applyEdit(view, edit, { updatedAt: change.updatedAt, user });
       }
@@ -192,7 +191,7 @@ export const openQueue = async database => {
     entry: id => unsent.get(id),
     count: () => unsent.size,
     countFor: shipmentId => countByShipment.get(shipmentId) ?? 0,
-    touches: (type, id) => editsByRecord.has(keyOf(type, id)),
+    touches: (type, id) => editsByRecord.has(recordKey(type, id)),
     refusedCount: () => refusedCount,
     refused,
     refusalOfAbsent: key => absent.get(key),

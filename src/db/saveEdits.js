@@ -1,7 +1,7 @@
 import { newId } from '../domain/ids.js';
 import { applyEdit, changedFields, editsOf } from '../domain/records/edits.js';
 import { startingFields } from '../domain/records/startingFields.js';
-import { isContentType } from '../domain/records/types.js';
+import { isContentType, recordKey } from '../domain/records/types.js';
 import { summarised } from './summaries.js';
 
 // Writes edits to one shipment's records, and queues them, in one transaction.
@@ -13,9 +13,9 @@ export const saveEdits = async (parts, transaction, shipmentId, edits) => {
   const stored = (type, id) =>
     (isContentType(type) ? contents : records.directory).get(type, id);
   const current = (type, id) =>
-    written.get(`${type}/${id}`)?.record ?? stored(type, id);
+    written.get(recordKey(type, id))?.record ?? stored(type, id);
   const put = (type, id, record) =>
-    written.set(`${type}/${id}`, {
+    written.set(recordKey(type, id), {
       type,
       id,
       record,

@@ -1,5 +1,9 @@
 const MB = 1024 * 1024;
 
+export const MAX_IMPORT_MEGABYTES = 20;
+
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * MB;
+
 export const limits = {
   itemsPerShipment: 2000,
   photosPerOwner: 6,

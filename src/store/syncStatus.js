@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { sumOf } from '../domain/collections';
 import { useRevision, useWorkspace } from './workspace';
 
 // Reads from the database whenever the topic changes.
@@ -23,7 +24,7 @@ const useQuery = (topic, query) => {
 const unsentFiles = replica => replica.media.unsentCounts();
 const refusedChanges = replica => replica.queue.refused();
 
-const total = rows => rows.reduce((sum, row) => sum + row.count, 0);
+const total = rows => sumOf(rows, row => row.count);
 
 // What has yet to reach the server.
 export const useUnsentWork = () => {

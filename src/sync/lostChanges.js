@@ -1,4 +1,5 @@
-import { sittingFields } from '../domain/documents/seal.js';
+import { pick } from '../domain/collections.js';
+import { inSignersOrder, sittingFields } from '../domain/documents/seal.js';
 import { newId } from '../domain/ids.js';
 import { changedFields } from '../domain/records/edits.js';
 import { contentTypes, writableFields } from '../domain/records/types.js';
@@ -11,9 +12,7 @@ const isSigned = record => record?.signed || record?.state === 'signed';
 
 // A record's fields, in a form that any crew member may send.
 const fieldsOf = (type, record) => {
-  const fields = Object.fromEntries(
-    Object.keys(writableFields[type]).map(name => [name, record[name]]),
-  );
+  const fields = pick(record, Object.keys(writableFields[type]));
   if (type === 'shipments') {
     delete fields.assignedUserIds;
     fields.source = record.source === 'assigned' ? 'local' : record.source;
@@ -67,9 +66,7 @@ const sittingOf = async (first, { copies, readSnapshot }) => {
   const signatures = copies.where('signatures', 'documentId', first.id);
   return sittingFields(
     documents,
-    documents[0].snapshot.signers.flatMap(({ side }) =>
-      signatures.filter(signature => signature.side === side),
-    ),
+    inSignersOrder(documents[0].snapshot, signatures),
   );
 };
 

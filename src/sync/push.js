@@ -1,7 +1,7 @@
 import { WAITING } from '../db/answers.js';
 import { snapshotPath } from '../db/paths.js';
-import { keyOf } from '../db/queue.js';
 import { limits } from '../domain/limits.js';
+import { recordKey } from '../domain/records/types.js';
 import { checkPushReply } from './replies.js';
 
 // Small enough to get through on a weak signal.
@@ -71,14 +71,14 @@ const heldUpIn = (reply, changes) =>
         reply.results[at]?.status === WAITING &&
         reply[type]?.some(record => record.id === recordId),
     )
-    .map(({ type, recordId }) => keyOf(type, recordId));
+    .map(({ type, recordId }) => recordKey(type, recordId));
 
 const pushBatch = async (link, batch, run) => {
   const { api, replica, folder, sendAhead } = link;
   const { heldUp, stored: storedBefore } = run;
   // A change must not overtake an earlier one to the same record.
   const changes = batch.filter(
-    ({ type, recordId }) => !heldUp.has(keyOf(type, recordId)),
+    ({ type, recordId }) => !heldUp.has(recordKey(type, recordId)),
   );
   const last = changes[changes.length - 1];
   if (last && (await lacksSnapshot(folder, last))) {

@@ -55,17 +55,20 @@ const tryUpload = async (link, file) => {
   }
 };
 
-const tryDownload = async (link, file) => {
-  const { api, folder, replica } = link;
+export const downloadFile = async ({ api, folder, replica }, file) => {
   const { pathOf, download } = kinds[file.kind];
   const path = pathOf(file.id);
+  await folder.writeBytes(path, await api[download](file.id));
+  if ((await folder.hash(path)) !== file.hash) {
+    await folder.remove(path);
+    throw new Error('The file arrived damaged.');
+  }
+  await replica.media.update({ ...file, state: 'fetched', attempts: 0 });
+};
+
+const tryDownload = async (link, file) => {
   try {
-    await folder.writeBytes(path, await api[download](file.id));
-    if ((await folder.hash(path)) !== file.hash) {
-      await folder.remove(path);
-      throw new Error('The file arrived damaged.');
-    }
-    await replica.media.update({ ...file, state: 'fetched', attempts: 0 });
+    await downloadFile(link, file);
   } catch (error) {
     await rethrowUnlessOwnFault(link, error);
     await retryLater(link, file, uploadRetries[file.attempts] ?? LONGEST_WAIT);

@@ -1,14 +1,14 @@
-export const SIGNATURE_BOX = { width: 600, height: 200 };
+import { signatureBox } from '../domain/documents/strokes';
 
 const SHORTEST_STEP = 3;
 
 const clamp = (value, most) => Math.min(most, Math.max(0, Math.round(value)));
 
 export const toBoxPoint = ({ x, y }, padWidth) => {
-  const scale = SIGNATURE_BOX.width / padWidth;
+  const scale = signatureBox.width / padWidth;
   return [
-    clamp(x * scale, SIGNATURE_BOX.width),
-    clamp(y * scale, SIGNATURE_BOX.height),
+    clamp(x * scale, signatureBox.width),
+    clamp(y * scale, signatureBox.height),
   ];
 };
 

@@ -1,4 +1,5 @@
 import { compact, wordsOf } from '../search/text.js';
+import { compareText } from '../strings.js';
 
 // The loads that hold every word of the query, latest pickup first.
 export const matchingLoads = (loads, query) => {
@@ -10,7 +11,5 @@ export const matchingLoads = (loads, query) => {
   const dateOf = load => load.pickupDate ?? '';
   return loads
     .filter(load => words.length === 0 || matches(load))
-    .sort(
-      (a, b) => Number(dateOf(a) < dateOf(b)) - Number(dateOf(a) > dateOf(b)),
-    );
+    .sort((a, b) => compareText(dateOf(b), dateOf(a)));
 };

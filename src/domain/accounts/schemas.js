@@ -3,8 +3,6 @@ import { limits } from '../limits.js';
 import { calendarDate, optionalText, requiredText } from '../records/fields.js';
 import { roles } from '../roles.js';
 
-export const MAX_IMPORT_MEGABYTES = 20;
-
 // For text that has a column of its own: PostgreSQL cannot store a NUL.
 export const line = (whenEmpty, max) =>
   v.pipe(

@@ -3,7 +3,7 @@ import { hexHash, id } from '../records/fields.js';
 import { parseOrThrow } from '../records/types.js';
 import { RuleError } from '../RuleError.js';
 import { canonicalText, hashOf, isTooLarge } from './canonical.js';
-import { sittingFields } from './seal.js';
+import { inSignersOrder, sittingFields } from './seal.js';
 import { snapshotSchema } from './snapshotSchema.js';
 
 const requireThat = (holds, message) => {
@@ -185,9 +185,7 @@ export const checkRecord = ({ snapshotText, sealText, documentText }) => {
   const snapshot = readSnapshot(snapshotText, contentHash);
   const { documents, signatures } = sittingFields(
     [{ snapshot, contentHash }],
-    snapshot.signers.flatMap(({ side }) =>
-      seal.signatures.filter(signature => signature.side === side),
-    ),
+    inSignersOrder(snapshot, seal.signatures),
   );
   requireThat(
     snapshot.documentId === document.id,

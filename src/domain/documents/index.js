@@ -13,6 +13,7 @@ export { contentChanged, draftSitting, prepareSitting } from './sitting.js';
 export { signingWarnings } from './warnings.js';
 export {
   damageText,
+  documentTitle,
   inventorySummary,
   kindNames,
   methodNames,

@@ -22,7 +22,7 @@ import {
 } from './sections.js';
 import { areItemsLocked, hasSignedInventory } from './signed.js';
 import { duplicateWarning } from './warnings.js';
-import { kindNames, statements } from './wording.js';
+import { documentTitle, kindNames, statements } from './wording.js';
 
 // Which documents a sitting holds, and who signs them.
 
@@ -105,7 +105,7 @@ const exceptionsOf = (job, { purpose }, { handOff, checklist }, snapshots) => {
 
 const report = (job, title, parts) => ({
   kind: 'exception',
-  title: `${kindNames.exception}: ${title.toLowerCase()}`,
+  title: documentTitle('exception', title),
   statement: statements.exception,
   chain: chainSection(job),
   legend: legendSection(),
@@ -174,7 +174,7 @@ export const planSitting = (job, request, { user, snapshots }) => {
     },
     handOff && {
       kind: 'handoff_receipt',
-      title: `${kindNames.handoff_receipt}: ${handOffName(handOff).toLowerCase()}`,
+      title: documentTitle('handoff_receipt', handOffName(handOff)),
       statement: statements.receipt,
       chain: chainSection(job),
       handOff: checks,

@@ -48,6 +48,11 @@ const signedHandOffOf = ({ handOff, shipment }, completedAt) => ({
 const locksItems = ({ refusal, inventory, exceptions }) =>
   !refusal && (Boolean(inventory) || exceptions?.changes.length > 0);
 
+export const inSignersOrder = ({ signers }, signatures) =>
+  signers.flatMap(({ side }) =>
+    signatures.filter(signature => signature.side === side),
+  );
+
 // Every record of a sitting follows from its snapshots and signings, so the
 // server checks a sitting by making its records again.
 export const sittingFields = (documents, signings) => {

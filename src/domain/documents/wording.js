@@ -7,6 +7,10 @@ export const kindNames = {
   handoff_receipt: 'Hand-off receipt',
 };
 
+// "Hand-off receipt: delivery"
+export const documentTitle = (kind, subject) =>
+  `${kindNames[kind]}: ${subject.toLowerCase()}`;
+
 export const roleNames = {
   customer: 'Customer',
   crew: 'Crew',

@@ -1,6 +1,4 @@
-import { isContentType } from '../records/types.js';
-
-const keyOf = (type, id) => `${type}/${id}`;
+import { isContentType, recordKey } from '../records/types.js';
 
 // The records that one transaction has read or written, for one organisation.
 // An entry is `{ type, record, stamps }`, and `reader` fetches entries:
@@ -12,7 +10,7 @@ export const createLedger = reader => {
   const written = new Map();
 
   const remember = entry => {
-    const key = keyOf(entry.type, entry.record.id);
+    const key = recordKey(entry.type, entry.record.id);
     if (!entries.get(key)) {
       entries.set(key, entry);
       stored.set(key, entry.record);
@@ -22,7 +20,7 @@ export const createLedger = reader => {
   const load = async references => {
     const wanted = [];
     for (const reference of references) {
-      const key = keyOf(reference.type, reference.id);
+      const key = recordKey(reference.type, reference.id);
       if (!entries.has(key)) {
         entries.set(key, undefined);
         wanted.push(reference);
@@ -33,12 +31,12 @@ export const createLedger = reader => {
     }
   };
 
-  const get = (type, id) => entries.get(keyOf(type, id))?.record;
+  const get = (type, id) => entries.get(recordKey(type, id))?.record;
 
-  const stampsOf = (type, id) => entries.get(keyOf(type, id))?.stamps ?? {};
+  const stampsOf = (type, id) => entries.get(recordKey(type, id))?.stamps ?? {};
 
   const put = (type, record, stamps = stampsOf(type, record.id)) => {
-    const key = keyOf(type, record.id);
+    const key = recordKey(type, record.id);
     const entry = { type, record, stamps };
     entries.set(key, entry);
     written.set(key, entry);
@@ -107,6 +105,6 @@ export const createLedger = reader => {
     settle,
     written: () => Array.from(written.values()),
     // The record as it was before this transaction.
-    before: (type, id) => stored.get(keyOf(type, id)),
+    before: (type, id) => stored.get(recordKey(type, id)),
   };
 };

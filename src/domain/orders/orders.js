@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { pick } from '../collections.js';
 import { randomCode } from '../ids.js';
 import { RuleError } from '../RuleError.js';
 import { cityOf } from './addresses.js';
@@ -22,9 +23,7 @@ export const blankOrder = today => ({
 });
 
 export const orderOf = shipment =>
-  Object.fromEntries(
-    Object.keys(orderFormSchema.entries).map(name => [name, shipment[name]]),
-  );
+  pick(shipment, Object.keys(orderFormSchema.entries));
 
 // A city is stored only as a correction, so a new address gives a new city.
 const withCorrectedCities = order => ({
@@ -59,10 +58,9 @@ export const newOrderEdits = (id, order) => [
 export const changedOrderEdits = (job, before, order) => {
   refuseIfSigned(job);
   const after = withCorrectedCities(order);
-  const fields = Object.fromEntries(
-    Object.keys(orderFields)
-      .filter(name => after[name] !== before[name])
-      .map(name => [name, after[name]]),
+  const fields = pick(
+    after,
+    Object.keys(orderFields).filter(name => after[name] !== before[name]),
   );
   return [{ type: 'shipments', id: job.shipment.id, fields }];
 };

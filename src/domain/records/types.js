@@ -31,6 +31,8 @@ export const recordTypes = [...directoryTypes, ...contentTypes];
 
 export const isContentType = type => contentTypes.includes(type);
 
+export const recordKey = (type, id) => `${type}/${id}`;
+
 export const shipmentIdOf = (type, record) =>
   (type === 'shipments' ? record.id : record.shipmentId) ?? null;
 

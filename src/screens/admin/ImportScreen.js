@@ -9,7 +9,7 @@ import {
   Screen,
 } from '../../components';
 import { pickTextFile } from '../../device/textFile';
-import { MAX_IMPORT_MEGABYTES } from '../../domain/accounts/schemas';
+import { MAX_IMPORT_MEGABYTES } from '../../domain/limits';
 import { importFile } from '../../store/actions/admin';
 import { useWorkspace } from '../../store/workspace';
 import ImportOutcome from './ImportOutcome';

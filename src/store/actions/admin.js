@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { assignmentEdits } from '../../domain/accounts/crew.js';
-import { MAX_IMPORT_MEGABYTES } from '../../domain/accounts/schemas.js';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '../../domain/limits.js';
 import { RuleError } from '../../domain/RuleError.js';
 import { checked, listIn } from './replies.js';
 
@@ -70,7 +70,7 @@ export const createKey = async ({ api }, name) =>
   checked({ key: v.string() }, await api.createKey(name)).key;
 
 export const importFile = async (workspace, kind, { blob }, dateOrder) => {
-  if (blob.size > MAX_IMPORT_MEGABYTES * 1024 * 1024) {
+  if (blob.size > MAX_IMPORT_BYTES) {
     throw new RuleError(
       'too_large',
       `The file is over ${MAX_IMPORT_MEGABYTES} MB. Split it and import each part.`,

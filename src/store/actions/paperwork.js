@@ -1,5 +1,6 @@
 import { currentHandOff, handOffName } from '../../domain/custody/index.js';
 import {
+  documentTitle,
   exceptionRecords,
   hasSignedInventory,
   inSigningOrder,
@@ -19,12 +20,12 @@ const unsignedOf = (job, changes) => {
       },
     handOff && {
       kind: 'handoff_receipt',
-      title: `${kindNames.handoff_receipt}: ${handOffName(handOff).toLowerCase()}`,
+      title: documentTitle('handoff_receipt', handOffName(handOff)),
       request: { purpose: 'handOff', handOffId: handOff.id },
     },
     changes.length > 0 && {
       kind: 'exception',
-      title: `${kindNames.exception}: changes after signing`,
+      title: documentTitle('exception', 'Changes after signing'),
       request: { purpose: 'changes' },
     },
   ].filter(Boolean);

@@ -2,6 +2,7 @@ import { pdfPath, snapshotPath } from '../../db/paths.js';
 import { prepareSitting } from '../../domain/documents/index.js';
 import { renderPdf } from '../../domain/pdf/index.js';
 import { createTurns } from '../../domain/turns.js';
+import { downloadFile } from '../../sync/transfers.js';
 import { photoFile } from './photoFiles.js';
 import { signable } from './signing.js';
 
@@ -79,16 +80,10 @@ export const keepUnrenderedPdfs = async workspace => {
   }
 };
 
-const fetchOriginal = async ({ api, folder, replica }, row) => {
-  const path = pdfPath(row.id);
+const fetchOriginal = async (workspace, row) => {
   // The probe gives up in seconds on a bad signal; a download takes minutes to.
-  await api.health();
-  await folder.writeBytes(path, await api.downloadPdf(row.id));
-  if ((await folder.hash(path)) !== row.hash) {
-    await folder.remove(path);
-    throw new Error('The file arrived damaged.');
-  }
-  await replica.media.update({ ...row, state: 'fetched' });
+  await workspace.api.health();
+  await downloadFile(workspace, row);
 };
 
 const hasOriginal = async (workspace, document, onProgress) => {

@@ -1,3 +1,4 @@
+import { sumOf } from '../../domain/collections.js';
 import { openEvents } from '../../domain/custody/index.js';
 import { limits } from '../../domain/limits.js';
 import { RuleError } from '../../domain/RuleError.js';
@@ -52,7 +53,7 @@ const withRemark = (remarks, remark) => {
   if (remark.text.length > limits.note) {
     throw new RuleError('invalid', `Use at most ${limits.note} characters`);
   }
-  const length = all.reduce((sum, { text }) => sum + text.length, 0);
+  const length = sumOf(all, one => one.text.length);
   if (length > MOST_REMARK_CHARACTERS) {
     throw new RuleError(
       'too_large',
