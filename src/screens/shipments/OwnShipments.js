@@ -10,7 +10,7 @@ const OwnShipments = ({
   ...list
 }) => {
   const { directory } = useWorkspace();
-  const { error, lastSyncedAt } = useSyncStatus();
+  const { running, error, lastSyncedAt } = useSyncStatus();
 
   if (shipments.length > 0) {
     return <ShipmentList rows={shipments} {...list} />;
@@ -25,7 +25,8 @@ const OwnShipments = ({
       />
     );
   }
-  if (!lastSyncedAt && !error && !directory.hasAny('crew')) {
+  // A large carrier's first sync has many pages, and the user's jobs may come last.
+  if (!lastSyncedAt && !error && (running || !directory.hasAny('crew'))) {
     return <Loading label="Fetching your carrier’s shipments…" />;
   }
   return (
