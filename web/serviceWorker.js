@@ -26,6 +26,9 @@ const answer = async (path, request) =>
 
 self.addEventListener('install', event => event.waitUntil(install()));
 self.addEventListener('activate', event => event.waitUntil(activate()));
+self.addEventListener('message', event =>
+  event.waitUntil(self.clients.claim()),
+);
 self.addEventListener('fetch', event => {
   const { origin, pathname } = new URL(event.request.url);
   const built =
