@@ -63,7 +63,11 @@ function failureOf(sql) {
 // Proves that this program, read this way, does refuse newer SQL.
 assert.match(failureOf('SELECT (1, 2) = (1, 2)'), /syntax error/);
 
-const statements = logStatements(join(scratch, 'sql.log'));
+// Tests run side by side, and one that opens a stored database makes no tables.
+const makesSchema = sql => Number(/^\s*create\b/i.test(sql));
+const statements = logStatements(join(scratch, 'sql.log')).sort(
+  (a, b) => makesSchema(b) - makesSchema(a),
+);
 for (const sql of statements) {
   const failure = failureOf(sql);
   if (failure) {
