@@ -3,9 +3,10 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { refusal } from '../../src/domain/merge/index.js';
-import { connect, latestMigration, sqliteFile } from './database.js';
+import { connect, latestMigration } from './database.js';
 import { copyMedia, writeDurably } from './media.js';
 import { tableKeys } from './migrations/index.js';
+import { sqliteFile } from './sqlite.js';
 
 export const MANIFEST = 'backup.json';
 export const FORMAT = 1;

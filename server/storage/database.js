@@ -1,4 +1,3 @@
-import Database from 'better-sqlite3';
 import {
   CompiledQuery,
   DEFAULT_MIGRATION_TABLE,
@@ -7,39 +6,8 @@ import {
   PostgresDialect,
   SqliteDialect,
 } from 'kysely';
-import { join } from 'node:path';
 import { migrations } from './migrations/index.js';
-
-export const sqliteFile = dataDir => join(dataDir, 'server.db');
-
-const STATEMENTS_KEPT = 200;
-
-// Kysely prepares every statement anew, which costs as much as running it.
-const keepingStatements = database => {
-  const statements = new Map();
-  const prepare = text => {
-    const statement = statements.get(text) ?? database.prepare(text);
-    statements.delete(text);
-    statements.set(text, statement);
-    if (statements.size > STATEMENTS_KEPT) {
-      statements.delete(statements.keys().next().value);
-    }
-    return statement;
-  };
-  return { prepare, close: () => database.close() };
-};
-
-const sqlite = dataDir => {
-  const database = new Database(sqliteFile(dataDir), { timeout: 30000 });
-  database.pragma('journal_mode = WAL');
-  // Otherwise WAL mode acknowledges commits that a power cut would lose.
-  database.pragma('synchronous = FULL');
-  // The default of 1,000 pages is passed by one large push, which then waits.
-  database.pragma('wal_autocheckpoint = 10000');
-  // A statement of many rows keeps an undo log, which need not be a file.
-  database.pragma('temp_store = MEMORY');
-  return new SqliteDialect({ database: keepingStatements(database) });
-};
+import { openSqlite } from './sqlite.js';
 
 // The driver is loaded only where PostgreSQL is used.
 const openPool = async connectionString => {
@@ -59,7 +27,7 @@ export const connect = ({ dataDir, databaseUrl }) =>
   new Kysely({
     dialect: databaseUrl
       ? new PostgresDialect({ pool: () => openPool(databaseUrl) })
-      : sqlite(dataDir),
+      : new SqliteDialect({ database: openSqlite(dataDir) }),
   });
 
 export const migrate = async (db, target = Object.keys(migrations).at(-1)) => {
