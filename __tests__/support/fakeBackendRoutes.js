@@ -124,9 +124,9 @@ export const memberRoutes = {
   },
 
   'POST /sync': async ({ server, store, user, body }) => {
-    const { changes, epoch } = parseOrThrow(pushSchema, body);
+    const { changes, epoch, omitMade } = parseOrThrow(pushSchema, body);
     checkEpoch(epoch, server.epoch);
-    const reply = await store.push(user, changes);
+    const reply = await store.push(user, changes, { omitMade });
     return { epoch: server.epoch, serverTime: server.now(), ...reply };
   },
 

@@ -1,7 +1,7 @@
 import {
   createLedger,
   judgeBatch,
-  recordsToReturn,
+  replyToBatch,
 } from '../../src/domain/merge/index.js';
 import { isContentType } from '../../src/domain/records/types.js';
 
@@ -42,14 +42,13 @@ export const createFakeStore = now => {
     return turn;
   };
 
-  const push = (user, changes) =>
+  const push = (user, changes, options) =>
     transact(
       ledger => judgeBatch(ledger, reader, { changes, user, now: now() }),
       (batch, ledger, advanced) => {
         batch.history.forEach(entry => history.set(entry.id, entry));
         Object.assign(snapshots, batch.snapshots);
-        const records = recordsToReturn(ledger, batch.named);
-        return { results: batch.results, advanced, ...records };
+        return { advanced, ...replyToBatch(ledger, batch, options) };
       },
     );
 

@@ -29,6 +29,8 @@ const compression = {
   encodings: ['gzip'],
   zlibOptions: { level: 1 },
   threshold: 32 * 1024,
+  // Up to here it takes a millisecond, which is less than a stream's upkeep.
+  syncThreshold: 256 * 1024,
   globalDecompression: false,
 };
 

@@ -21,6 +21,7 @@ export const changeResult = v.object({
   code: v.optional(v.string()),
   message: v.optional(v.string()),
   updatedAt: v.optional(v.string()),
+  made: v.optional(v.literal(true)),
 });
 
 export const account = v.object({

@@ -3,7 +3,7 @@ import {
   checkEpoch,
   judgeBatch,
   notFound,
-  recordsToReturn,
+  replyToBatch,
   snapshotKey,
   typesIn,
 } from '../../src/domain/merge/index.js';
@@ -21,18 +21,17 @@ export const applyChanges = async (media, transaction, user, changes) => {
   return batch;
 };
 
-export const push = async (backend, user, { changes, epoch }) => {
+export const push = async (backend, user, { changes, epoch, omitMade }) => {
   checkEpoch(epoch, backend.epoch);
   return transact(
     backend,
     user.orgId,
     transaction => applyChanges(backend.media, transaction, user, changes),
-    ({ results, named }, { ledger, advanced }) => ({
+    (batch, { ledger, advanced }) => ({
       epoch: backend.epoch,
       serverTime: backend.now(),
-      results,
       advanced,
-      ...recordsToReturn(ledger, named),
+      ...replyToBatch(ledger, batch, { omitMade }),
     }),
   );
 };
@@ -64,6 +63,9 @@ export const pull = async (backend, { orgId }, query) => {
     cursor: page.at(-1)?.seq ?? since,
     more: rows.length > page.length,
   });
-  const lists = Array.from(byType, ([type, list]) => `"${type}":[${list}]`);
-  return `${head.slice(0, -1)},${lists}}`;
+  let text = head.slice(0, -1);
+  byType.forEach((list, type) => {
+    text += `,"${type}":[${list}]`;
+  });
+  return `${text}}`;
 };

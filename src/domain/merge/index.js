@@ -1,7 +1,8 @@
-export { judgeBatch, recordsToReturn } from './judgeBatch.js';
+export { judgeBatch } from './judgeBatch.js';
 export { makeRecord, mergeEdit, putServerRecord } from './lastWriter.js';
 export { createLedger } from './ledger.js';
 export * from './media.js';
+export { replyToBatch } from './pushReply.js';
 export * from './refusals.js';
 export * from './requests.js';
 export * from './shipmentActions.js';

@@ -62,6 +62,8 @@ export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
   const outcomes = new Map(earlier.map(entry => [entry.id, entry]));
   const history = [];
   const snapshots = {};
+  // By change id, each record as that change made it.
+  const made = new Map();
   // Records with a change that waits. Later ones may rest on it, so they wait.
   const heldUp = new Set();
 
@@ -69,7 +71,8 @@ export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
     let entry;
     try {
       const change = parseOrThrow(changeSchema, sent);
-      if (heldUp.has(ledger.get(change.type, change.recordId))) {
+      const before = ledger.get(change.type, change.recordId);
+      if (heldUp.has(before)) {
         throw refusal('waiting', 'An earlier change to it is waiting');
       }
       const stamp = Math.min(Math.max(Date.parse(change.updatedAt), 0), now);
@@ -86,7 +89,10 @@ export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
       if (change.type === 'sittings') {
         Object.assign(snapshots, judgeSitting(ledger, sent, author));
       } else {
-        judgeEdit(ledger, change, author);
+        entry.fields = judgeEdit(ledger, change, author);
+        if (!before) {
+          made.set(change.id, ledger.get(change.type, change.recordId));
+        }
       }
     } catch (error) {
       if (!(error instanceof RuleError)) {
@@ -109,20 +115,5 @@ export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
     resultOf(change, outcomes.get(change.id) ?? judge(change)),
   );
   await deriveFields(ledger, reader);
-  return { results, history, snapshots, named };
-};
-
-// The current version of each record that a settled batch named or wrote.
-export const recordsToReturn = (ledger, named) => {
-  const byType = Object.fromEntries(recordTypes.map(type => [type, []]));
-  const added = new Set([undefined]);
-  const add = (type, record) => {
-    if (!added.has(record)) {
-      added.add(record);
-      byType[type].push(record);
-    }
-  };
-  named.forEach(({ type, id }) => add(type, ledger.get(type, id)));
-  ledger.written().forEach(({ type, record }) => add(type, record));
-  return byType;
+  return { results, history, snapshots, named, made };
 };

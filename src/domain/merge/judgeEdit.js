@@ -24,6 +24,7 @@ const judgeNew = (ledger, { type, recordId: id, fields: sent }, author) => {
   checkNewRecord(edit, author.user);
   checkParents(ledger, type, edit.fields);
   makeRecord(ledger, edit, author);
+  return edit.fields;
 };
 
 const judgeChanged = (ledger, record, { type, fields: sent }, author) => {
@@ -51,12 +52,14 @@ const noteLot = (ledger, shipmentId, lotNo) => {
   }
 };
 
+// Gives the fields for the history, which for a new record include its defaults.
 export const judgeEdit = (ledger, change, author) => {
   const record = ledger.get(change.type, change.recordId);
+  let { fields } = change;
   if (record) {
     judgeChanged(ledger, record, change, author);
   } else {
-    judgeNew(ledger, change, author);
+    fields = judgeNew(ledger, change, author);
   }
   if (change.type === 'tagRolls') {
     // A take that was overtaken has still put the roll's stickers on the job.
@@ -64,4 +67,5 @@ export const judgeEdit = (ledger, change, author) => {
     noteLot(ledger, roll.shipmentId, roll.lotNo);
     noteLot(ledger, change.fields.shipmentId, roll.lotNo);
   }
+  return fields;
 };

@@ -1,24 +1,8 @@
 import { applyEdit } from '../records/edits.js';
-import { startingFields } from '../records/startingFields.js';
+import { newRecord } from '../records/newRecord.js';
 
-// One literal: in V8, applyEdit's two steps take twice as long.
-export const makeRecord = (
-  ledger,
-  { type, id, fields },
-  { updatedAt, user },
-) => {
-  const record = {
-    id,
-    orgId: user.orgId,
-    createdAt: updatedAt,
-    createdBy: user.id,
-    updatedAt,
-    updatedBy: user.id,
-    ...startingFields(type),
-    ...fields,
-  };
-  ledger.put(type, record, {});
-};
+export const makeRecord = (ledger, edit, author) =>
+  ledger.put(edit.type, newRecord(edit, author), {});
 
 // The fields of an edit that no later edit has written. A field that was
 // never edited is as old as its record, and on a tie the newcomer wins.

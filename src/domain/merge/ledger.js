@@ -1,28 +1,37 @@
-import { isContentType, recordKey } from '../records/types.js';
+import { isContentType, recordTypes } from '../records/types.js';
 
 // The records that one transaction has read or written, for one organisation.
 // An entry is `{ type, record, stamps }`, and `reader` fetches entries:
 //   find([{ type, id }])         those that exist
 //   contents(shipmentId, type)   all of a shipment's records of one type
 export const createLedger = reader => {
-  const entries = new Map();
-  const stored = new Map();
-  const written = new Map();
+  // A slot holds one record's `entry`, and its `stored` version if it has one.
+  const slotsByType = new Map(recordTypes.map(type => [type, new Map()]));
+  const writtenSlots = new Set();
+
+  const findSlot = (type, id) => slotsByType.get(type)?.get(id);
+
+  const addSlot = (type, id) => {
+    const slot = { entry: undefined, stored: undefined };
+    slotsByType.get(type).set(id, slot);
+    return slot;
+  };
+
+  const slotOf = (type, id) => findSlot(type, id) ?? addSlot(type, id);
 
   const remember = entry => {
-    const key = recordKey(entry.type, entry.record.id);
-    if (!entries.get(key)) {
-      entries.set(key, entry);
-      stored.set(key, entry.record);
+    const slot = slotOf(entry.type, entry.record.id);
+    if (!slot.entry) {
+      slot.entry = entry;
+      slot.stored = entry.record;
     }
   };
 
   const load = async references => {
     const wanted = [];
     for (const reference of references) {
-      const key = recordKey(reference.type, reference.id);
-      if (!entries.has(key)) {
-        entries.set(key, undefined);
+      if (!findSlot(reference.type, reference.id)) {
+        addSlot(reference.type, reference.id);
         wanted.push(reference);
       }
     }
@@ -31,16 +40,17 @@ export const createLedger = reader => {
     }
   };
 
-  const get = (type, id) => entries.get(recordKey(type, id))?.record;
+  const get = (type, id) => findSlot(type, id)?.entry?.record;
 
-  const stampsOf = (type, id) => entries.get(recordKey(type, id))?.stamps ?? {};
+  const stampsOf = (type, id) => findSlot(type, id)?.entry?.stamps ?? {};
 
   const put = (type, record, stamps = stampsOf(type, record.id)) => {
-    const key = recordKey(type, record.id);
-    const entry = { type, record, stamps };
-    entries.set(key, entry);
-    written.set(key, entry);
+    const slot = slotOf(type, record.id);
+    slot.entry = { type, record, stamps };
+    writtenSlots.add(slot);
   };
+
+  const written = () => Array.from(writtenSlots, slot => slot.entry);
 
   // Sets fields that the server owns. Writes nothing if none differs.
   const derive = (type, id, fields) => {
@@ -57,11 +67,10 @@ export const createLedger = reader => {
 
   const contents = async (shipmentId, type) => {
     (await reader.contents(shipmentId, type)).forEach(remember);
-    return Array.from(entries.values())
-      .filter(
-        entry => entry?.type === type && entry.record.shipmentId === shipmentId,
-      )
-      .map(entry => entry.record);
+    return Array.from(
+      slotsByType.get(type).values(),
+      slot => slot.entry?.record,
+    ).filter(record => record?.shipmentId === shipmentId);
   };
 
   // Gives every written record its place in the feed, after `clock`. Contents
@@ -75,9 +84,7 @@ export const createLedger = reader => {
       stamps,
     });
     const writtenWhere = isContent =>
-      Array.from(written.values()).filter(
-        entry => isContentType(entry.type) === isContent,
-      );
+      written().filter(entry => isContentType(entry.type) === isContent);
 
     const contentRows = writtenWhere(true).map(place);
     const latest = new Map(
@@ -103,8 +110,8 @@ export const createLedger = reader => {
     put,
     derive,
     settle,
-    written: () => Array.from(written.values()),
+    written,
     // The record as it was before this transaction.
-    before: (type, id) => stored.get(recordKey(type, id)),
+    before: (type, id) => findSlot(type, id)?.stored,
   };
 };

@@ -26,12 +26,16 @@ const nouns = {
   handOffs: 'hand-off',
 };
 
-export const parentsOf = (type, fields) =>
-  Object.entries(
-    (type === 'photos' ? photoParents(fields) : parentFields[type]) ?? {},
-  )
-    .filter(([name]) => fields[name])
-    .map(([name, parentType]) => ({ type: parentType, id: fields[name] }));
+export const parentsOf = (type, fields) => {
+  const types = type === 'photos' ? photoParents(fields) : parentFields[type];
+  const parents = [];
+  for (const name in types) {
+    if (fields[name]) {
+      parents.push({ type: types[name], id: fields[name] });
+    }
+  }
+  return parents;
+};
 
 export const checkParents = (ledger, type, fields) => {
   for (const parent of parentsOf(type, fields)) {

@@ -45,6 +45,7 @@ export const changesSchema = v.pipe(
 export const pushSchema = v.object({
   changes: changesSchema,
   epoch: v.nullish(v.string()),
+  omitMade: v.optional(v.boolean()),
 });
 
 export const sinceSchema = v.optional(

@@ -49,6 +49,17 @@ export const writableFields = {
   extras: extraFields,
 };
 
+// What each field is when a new record leaves it out. Keeping an object of this
+// shape also stops V8 from making valibot's output a slow hash table.
+export const defaultFields = Object.fromEntries(
+  Object.entries(writableFields).map(([type, fields]) => [
+    type,
+    Object.fromEntries(
+      Object.entries(fields).map(([name, rule]) => [name, v.getDefault(rule)]),
+    ),
+  ]),
+);
+
 const explainKey = issue =>
   issue.expected === 'never'
     ? `${issue.received} cannot be written`
