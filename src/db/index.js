@@ -89,7 +89,7 @@ export const openReplica = async ({ database, user, phoneTime }) => {
         return;
       }
       spares.take(transaction);
-      await queue.requeue(transaction, 'sent');
+      await queue.resendAccepted(transaction);
       for (const id of holdings.ids()) {
         holdings.set(transaction, id, { ...holdings.get(id), cursor: 0 });
       }
@@ -141,8 +141,7 @@ export const openReplica = async ({ database, user, phoneTime }) => {
     loadJob: shipmentId => transact(() => loadJob(shipmentId)),
     hold: shipment =>
       transact(transaction => holdings.hold(transaction, shipment)),
-    retryRefused: () =>
-      transact(transaction => queue.requeue(transaction, 'refused')),
+    retryRefused: () => transact(queue.retryRefused),
     dismissRefused: () => transact(queue.dismissRefused),
   };
 };

@@ -45,6 +45,26 @@ export const migrations = [
     )`,
     `CREATE INDEX spares_by_shipment ON spares (shipment_id)`,
   ],
+  // A change's state is kept apart, so that a sync rewrites none of its text.
+  [
+    `CREATE TABLE unaccepted (
+      id TEXT PRIMARY KEY,
+      state TEXT NOT NULL,
+      refusal TEXT
+    ) WITHOUT ROWID`,
+    `INSERT INTO unaccepted
+      SELECT id, state, refusal FROM changes WHERE state <> 'sent'`,
+    `ALTER TABLE changes RENAME TO old_changes`,
+    `CREATE TABLE changes (
+      position INTEGER PRIMARY KEY,
+      id TEXT NOT NULL UNIQUE,
+      shipment_id TEXT,
+      data TEXT NOT NULL
+    )`,
+    `INSERT INTO changes
+      SELECT position, id, shipment_id, data FROM old_changes`,
+    `DROP TABLE old_changes`,
+  ],
 ];
 
 export const migrate = async (database, steps = migrations) => {

@@ -1,8 +1,6 @@
 import { applyEdit, editsOf } from '../domain/records/edits.js';
-import { recordKey } from '../domain/records/types.js';
-import { forIds, insertRows } from './sql.js';
-
-const REFUSAL_FIELDS = ['code', 'message', 'absent', 'unjudged'];
+import { recordKey, recordTypes } from '../domain/records/types.js';
+import * as changeRows from './changeRows.js';
 
 const entryOf = row => ({
   change: JSON.parse(row.data),
@@ -15,11 +13,12 @@ const entryOf = row => ({
 const isCounterMove = ({ type, fields }) =>
   type === 'tagRolls' && Object.keys(fields).join() === 'nextNo';
 
-// The queue of this user's changes. A change is unsent, sent, refused or, once
-// the user has seen why it was refused, dismissed.
+// The queue of this user's changes. A change is unsent, accepted, refused or,
+// once the user has seen why it was refused, dismissed.
 export const openQueue = async database => {
   const unsent = new Map();
-  const editsByRecord = new Map();
+  // For each type, record and change, the edit that the change makes.
+  const editsByType = new Map(recordTypes.map(type => [type, new Map()]));
   const countByShipment = new Map();
   const absent = new Map();
   let refusedCount = 0;
@@ -30,16 +29,15 @@ export const openQueue = async database => {
       (countByShipment.get(shipmentId) ?? 0) + step,
     );
 
+  const editsTo = (type, id) => editsByType.get(type).get(id);
+
   const remember = entry => {
     const { change } = entry;
     unsent.set(change.id, entry);
     count(entry.shipmentId, 1);
     for (const edit of editsOf(change)) {
-      const key = recordKey(edit.type, edit.id);
-      if (!editsByRecord.has(key)) {
-        editsByRecord.set(key, new Map());
-      }
-      editsByRecord.get(key).set(change, edit);
+      const edits = editsTo(edit.type, edit.id) ?? new Map();
+      editsByType.get(edit.type).set(edit.id, edits.set(change, edit));
     }
   };
 
@@ -47,33 +45,32 @@ export const openQueue = async database => {
     unsent.delete(change.id);
     count(shipmentId, -1);
     for (const edit of editsOf(change)) {
-      const key = recordKey(edit.type, edit.id);
-      const edits = editsByRecord.get(key);
-      edits.delete(change);
-      if (edits.size === 0) {
-        editsByRecord.delete(key);
+      const edits = editsTo(edit.type, edit.id);
+      if (edits.size === 1) {
+        editsByType.get(edit.type).delete(edit.id);
+      } else {
+        edits.delete(change);
       }
     }
   };
 
-  const rowsIn = states =>
-    database.query(
-      `SELECT shipment_id, state, data, refusal FROM changes
-        WHERE state IN (${states}) ORDER BY position`,
-    );
+  const rowsIn = (...states) =>
+    database.query(changeRows.selectInStates(states));
 
   const rememberOnly = rows => {
-    [unsent, editsByRecord, countByShipment].forEach(map => map.clear());
+    [unsent, countByShipment, ...editsByType.values()].forEach(map =>
+      map.clear(),
+    );
     rows.map(entryOf).forEach(remember);
   };
 
-  const refusalsIn = async states =>
-    (await rowsIn(states)).map(row => ({
+  const refusalsIn = async (...states) =>
+    (await rowsIn(...states)).map(row => ({
       ...entryOf(row),
       refusal: JSON.parse(row.refusal),
     }));
 
-  const refused = () => refusalsIn(`'refused'`);
+  const refused = () => refusalsIn('refused');
 
   const noteRefusal = ({ change, refusal }) => {
     if (refusal.absent) {
@@ -81,9 +78,9 @@ export const openQueue = async database => {
     }
   };
 
-  rememberOnly(await rowsIn(`'unsent'`));
+  rememberOnly(await rowsIn('unsent'));
   refusedCount = (await refused()).length;
-  (await refusalsIn(`'refused', 'dismissed'`)).forEach(noteRefusal);
+  (await refusalsIn('refused', 'dismissed')).forEach(noteRefusal);
 
   const changed = (transaction, effect) =>
     transaction.afterCommit(() => {
@@ -95,27 +92,26 @@ export const openQueue = async database => {
     changes
       .filter(isCounterMove)
       .flatMap(({ type, recordId }) =>
-        Array.from(editsByRecord.get(recordKey(type, recordId))?.keys() ?? []),
+        Array.from(editsTo(type, recordId)?.keys() ?? []),
       )
       .filter(isCounterMove);
 
-  const add = (transaction, shipmentId, changes) => {
+  // `made` holds, by change, the record that it made on this phone.
+  const add = (transaction, shipmentId, changes, made = new Map()) => {
     const outdated = Array.from(new Set(outdatedBy(changes)), ({ id }) => id);
-    transaction.add(forIds('DELETE FROM changes WHERE id IN', outdated));
     const rows = changes.map(change => [
       change.id,
       shipmentId,
-      'unsent',
       JSON.stringify(change),
     ]);
-    transaction.add(
-      insertRows('INSERT INTO changes (id, shipment_id, state, data)', rows),
-    );
+    transaction.add(changeRows.remove(outdated));
+    transaction.add(changeRows.addUnsent(rows));
     changed(transaction, () => {
       outdated.forEach(id => forget(unsent.get(id)));
-      changes.forEach((change, at) =>
-        remember({ change, shipmentId, size: rows[at][3].length }),
-      );
+      changes.forEach((change, at) => {
+        const size = rows[at][2].length;
+        remember({ change, shipmentId, size, made: made.get(change) });
+      });
     });
   };
 
@@ -124,21 +120,14 @@ export const openQueue = async database => {
     const accepted = answers.filter(({ result }) => result.status === 200);
     const refusals = answers.filter(({ result }) => result.status !== 200);
     transaction.add([
-      ...forIds(
-        `UPDATE changes SET state = 'sent' WHERE id IN`,
-        accepted.map(({ result }) => result.id),
-      ),
+      ...changeRows.markAccepted(accepted.map(({ result }) => result.id)),
       // A clamped stamp is kept, so that a resend keeps its place in time.
       ...accepted
         .filter(({ result }) => result.updatedAt)
-        .map(({ entry, result: { id, updatedAt } }) => [
-          'UPDATE changes SET data = ? WHERE id = ?',
-          [JSON.stringify({ ...entry.change, updatedAt }), id],
-        ]),
-      ...refusals.map(({ result }) => [
-        `UPDATE changes SET state = 'refused', refusal = ? WHERE id = ?`,
-        [JSON.stringify(result, REFUSAL_FIELDS), result.id],
-      ]),
+        .map(({ entry, result: { updatedAt } }) =>
+          changeRows.rewrite({ ...entry.change, updatedAt }),
+        ),
+      ...refusals.map(({ result }) => changeRows.markRefused(result)),
     ]);
     if (answers.length > 0) {
       changed(transaction, () => {
@@ -151,12 +140,16 @@ export const openQueue = async database => {
     }
   };
 
-  const requeue = async (transaction, state) => {
-    const rows = await rowsIn(`'unsent', '${state}'`);
-    const retried = state === 'refused' ? await refused() : [];
-    transaction.add([
-      [`UPDATE changes SET state = 'unsent' WHERE state = ?`, [state]],
-    ]);
+  const resendAccepted = async transaction => {
+    const rows = await database.query(changeRows.SELECT_ACCEPTED_AND_UNSENT);
+    transaction.add([changeRows.markEveryAcceptedUnsent()]);
+    changed(transaction, () => rememberOnly(rows));
+  };
+
+  const retryRefused = async transaction => {
+    const rows = await rowsIn('unsent', 'refused');
+    const retried = await refused();
+    transaction.add([changeRows.markEveryRefused('unsent')]);
     changed(transaction, () => {
       rememberOnly(rows);
       refusedCount -= retried.length;
@@ -167,9 +160,7 @@ export const openQueue = async database => {
   };
 
   const dismissRefused = transaction => {
-    transaction.add([
-      [`UPDATE changes SET state = 'dismissed' WHERE state = 'refused'`, []],
-    ]);
+    transaction.add([changeRows.markEveryRefused('dismissed')]);
     changed(transaction, () => {
       refusedCount = 0;
     });
@@ -178,7 +169,7 @@ export const openQueue = async database => {
   // The server's record with this phone's unsent edits on top.
   const replay = (type, record, { user, except }) => {
     let view = record;
-    editsByRecord.get(recordKey(type, record.id))?.forEach((edit, change) => {
+    editsTo(type, record.id)?.forEach((edit, change) => {
       if (!except.has(change.id)) {
         view = applyEdit(view, edit, { updatedAt: change.updatedAt, user });
       }
@@ -191,13 +182,14 @@ export const openQueue = async database => {
     entry: id => unsent.get(id),
     count: () => unsent.size,
     countFor: shipmentId => countByShipment.get(shipmentId) ?? 0,
-    touches: (type, id) => editsByRecord.has(recordKey(type, id)),
+    touches: (type, id) => editsTo(type, id) !== undefined,
     refusedCount: () => refusedCount,
     refused,
     refusalOfAbsent: key => absent.get(key),
     add,
     settle,
-    requeue,
+    resendAccepted,
+    retryRefused,
     dismissRefused,
     replay,
   };

@@ -2,6 +2,7 @@ import { laterStatus } from '../domain/custody/summary.js';
 import { isOwnShipment } from '../domain/orders/ownership.js';
 import { recordTypes, shipmentIdOf } from '../domain/records/types.js';
 import { answersOf } from './answers.js';
+import { withMadeRecords } from './madeRecords.js';
 import { summarised } from './summaries.js';
 
 // A refused new record leaves the lists; its fields stay with the refusal.
@@ -57,8 +58,9 @@ const summariseLocalWork = async (parts, writes, answers) => {
 
 // Stores a reply to a push or a pull: the server's records replace the phone's,
 // and unsent edits are replayed over them.
-export const receiveReply = async (parts, transaction, reply) => {
+export const receiveReply = async (parts, transaction, received) => {
   const { records, queue, holdings, media, clock, user } = parts;
+  const reply = withMadeRecords(queue, received, user);
   const answers = answersOf(queue, reply);
   const except = new Set(answers.map(({ result }) => result.id));
 

@@ -11,6 +11,9 @@ const SLICE = 400;
 const quoted = types => types.map(type => `'${type}'`).join(', ');
 
 const isSameRecord = (held, record) => {
+  if (held === record) {
+    return true;
+  }
   if (!held || Object.keys(held).length !== Object.keys(record).length) {
     return false;
   }

@@ -1,6 +1,6 @@
 import { newId } from '../domain/ids.js';
 import { applyEdit, changedFields, editsOf } from '../domain/records/edits.js';
-import { startingFields } from '../domain/records/startingFields.js';
+import { newRecord, shortened } from '../domain/records/newRecord.js';
 import { isContentType, recordKey } from '../domain/records/types.js';
 import { summarised } from './summaries.js';
 
@@ -26,8 +26,10 @@ export const saveEdits = async (parts, transaction, shipmentId, edits) => {
     transaction,
     edits.map(({ type, id }) => stored(type, id)).filter(Boolean),
   );
+  const author = { updatedAt, user };
 
   const changes = [];
+  const made = new Map();
   for (const { type, id, fields: asked } of edits) {
     const fields =
       type === 'sittings'
@@ -35,12 +37,18 @@ export const saveEdits = async (parts, transaction, shipmentId, edits) => {
         : changedFields(current(type, id), { type, fields: asked });
     if (Object.keys(fields).length > 0) {
       const change = { id: newId(), type, recordId: id, updatedAt, fields };
-      changes.push(change);
+      const isNew = type !== 'sittings' && !current(type, id);
+      const queued = isNew ? shortened(change) : change;
+      changes.push(queued);
       for (const edit of editsOf(change)) {
         const before = current(edit.type, edit.id);
-        const after = applyEdit(before, edit, { updatedAt, user });
-        const starting = before ? undefined : startingFields(edit.type);
-        put(edit.type, edit.id, starting ? { ...starting, ...after } : after);
+        const after = before
+          ? applyEdit(before, edit, author)
+          : newRecord(edit, author);
+        put(edit.type, edit.id, after);
+      }
+      if (isNew) {
+        made.set(queued, current(type, id));
       }
     }
   }
@@ -64,6 +72,6 @@ export const saveEdits = async (parts, transaction, shipmentId, edits) => {
   const writes = Array.from(written.values());
   records.write(transaction, writes);
   media.noteMadeHere(transaction, writes);
-  queue.add(transaction, shipmentId, changes);
+  queue.add(transaction, shipmentId, changes, made);
   transaction.news.edited = true;
 };

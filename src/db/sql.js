@@ -14,7 +14,7 @@ const marks = count => `(${Array(count).fill('?').join(',')})`;
 export const insertRows = (head, rows) =>
   inChunks(rows, Math.floor(MOST_BOUND_VALUES / rows[0]?.length), chunk => [
     `${head} VALUES ${Array(chunk.length).fill(marks(chunk[0].length)).join(',')}`,
-    chunk.flat(),
+    [].concat(...chunk),
   ]);
 
 // Statements for SQL that ends in IN.

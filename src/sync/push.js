@@ -31,21 +31,23 @@ export const inBatches = entries => {
   return batches;
 };
 
-export const withSnapshots = (folder, changes) =>
-  Promise.all(
-    changes.map(async change => {
-      if (change.type !== 'sittings') {
-        return change;
-      }
+export const withSnapshots = async (folder, changes) => {
+  const whole = [];
+  for (const change of changes) {
+    if (change.type === 'sittings') {
       const snapshots = {};
       for (const { contentHash } of change.fields.documents) {
         snapshots[contentHash] = await folder.readText(
           snapshotPath(contentHash),
         );
       }
-      return { ...change, snapshots };
-    }),
-  );
+      whole.push({ ...change, snapshots });
+    } else {
+      whole.push(change);
+    }
+  }
+  return whole;
+};
 
 const setAside = ({ replica, inTurn }, { id }, { status, code, message }) =>
   inTurn(() =>
@@ -78,7 +80,8 @@ const pushBatch = async (link, batch, run) => {
   const { heldUp, stored: storedBefore } = run;
   // A change must not overtake an earlier one to the same record.
   const changes = batch.filter(
-    ({ type, recordId }) => !heldUp.has(recordKey(type, recordId)),
+    ({ type, recordId }) =>
+      heldUp.size === 0 || !heldUp.has(recordKey(type, recordId)),
   );
   const last = changes[changes.length - 1];
   if (last && (await lacksSnapshot(folder, last))) {
@@ -93,6 +96,7 @@ const pushBatch = async (link, batch, run) => {
         checkPushReply(
           await api.push({
             epoch: replica.epoch(),
+            omitMade: true,
             changes: await withSnapshots(folder, changes),
           }),
         ),

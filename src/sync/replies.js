@@ -3,9 +3,14 @@ import { recordTypes } from '../domain/records/types.js';
 
 const isRecord = record => typeof record?.id === 'string';
 
-const records = v.optional(
-  v.custom(list => Array.isArray(list) && list.every(isRecord)),
-);
+const isResult = result =>
+  isRecord(result) && typeof result.status === 'number';
+
+// A schema for each of thousands of entries would copy them all.
+const listOf = isEntry =>
+  v.custom(list => Array.isArray(list) && list.every(isEntry));
+
+const records = v.optional(listOf(isRecord));
 
 const common = {
   epoch: v.string(),
@@ -30,7 +35,7 @@ export const checkPage = checker(
 export const checkPushReply = checker(
   v.object({
     ...common,
-    results: v.array(v.object({ id: v.string(), status: v.number() })),
+    results: listOf(isResult),
   }),
 );
 

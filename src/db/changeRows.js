@@ -1,0 +1,52 @@
+import { forIds, insertRows } from './sql.js';
+
+const REFUSAL_FIELDS = ['code', 'message', 'absent', 'unjudged'];
+
+// The queue's SQL. `changes` holds every change, and `unaccepted` the state of
+// those that are unsent, refused or dismissed. Any other has been accepted.
+
+// CROSS JOIN makes SQLite start from the short table.
+export const selectInStates = states =>
+  `SELECT shipment_id, data, refusal FROM unaccepted CROSS JOIN changes USING (id)
+    WHERE state IN (${states.map(state => `'${state}'`)}) ORDER BY position`;
+
+export const SELECT_ACCEPTED_AND_UNSENT = `SELECT shipment_id, data
+  FROM changes LEFT JOIN unaccepted USING (id)
+  WHERE state IS NULL OR state = 'unsent' ORDER BY position`;
+
+// A row is `[id, shipmentId, text]`.
+export const addUnsent = rows => [
+  ...insertRows('INSERT INTO changes (id, shipment_id, data)', rows),
+  ...insertRows(
+    'INSERT INTO unaccepted (id, state)',
+    rows.map(([id]) => [id, 'unsent']),
+  ),
+];
+
+export const markAccepted = ids =>
+  forIds('DELETE FROM unaccepted WHERE id IN', ids);
+
+export const remove = ids => [
+  ...forIds('DELETE FROM changes WHERE id IN', ids),
+  ...markAccepted(ids),
+];
+
+export const rewrite = change => [
+  'UPDATE changes SET data = ? WHERE id = ?',
+  [JSON.stringify(change), change.id],
+];
+
+export const markRefused = result => [
+  `UPDATE unaccepted SET state = 'refused', refusal = ? WHERE id = ?`,
+  [JSON.stringify(result, REFUSAL_FIELDS), result.id],
+];
+
+export const markEveryRefused = state => [
+  `UPDATE unaccepted SET state = ? WHERE state = 'refused'`,
+  [state],
+];
+
+export const markEveryAcceptedUnsent = () => [
+  `INSERT OR IGNORE INTO unaccepted (id, state) SELECT id, 'unsent' FROM changes`,
+  [],
+];
