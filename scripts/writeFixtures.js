@@ -17,7 +17,7 @@ import { openStoredPhone } from '../__tests__/support/storedFormats.js';
 import { writeBackup } from '../server/storage/backup.js';
 import { pdfPath } from '../src/db/paths.js';
 import { blankForm } from '../src/domain/inventory/itemForm.js';
-import { withSnapshots } from '../src/sync/push.js';
+import { withSnapshots } from '../src/sync/batches.js';
 import { beginHandOff, checkTheRest } from '../src/store/actions/handOffs.js';
 import { storeDraft } from '../src/store/actions/items.js';
 import { keepUnrenderedPdfs } from '../src/store/actions/pdfs.js';

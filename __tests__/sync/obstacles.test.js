@@ -64,6 +64,61 @@ test('changes that rest on a refused one are set aside with it, and return with 
   expect(contents.all('photos')[0].remoteKey).toEqual(expect.any(String));
 });
 
+const failPushes = ({ controls }, fails) => {
+  const pushes = [];
+  controls.network = (request, send) => {
+    if (request.route !== 'post /sync') {
+      return send();
+    }
+    pushes.push(request);
+    return fails(request.data) ? answerWith(request, 500) : send();
+  };
+  return pushes;
+};
+
+test('a change that always fails the server waits, and blocks no other', async () => {
+  const { ana, ben, shipmentId } = scene;
+  const sofaId = await tagItem(ana.workspace, shipmentId, { name: 'Sofa' });
+  await scene.syncBoth();
+  await editItem(ana.workspace, shipmentId, sofaId, { name: 'Unlucky' });
+  await editItem(ana.workspace, shipmentId, sofaId, { notes: 'Wobbly' });
+  const photo = await photograph(ana, shipmentId, { name: 'Lamp' });
+  await tagItem(ben.workspace, shipmentId, { name: 'Rug', prefix: 'R' });
+  await ben.workspace.sync.run();
+
+  failPushes(ana, body => body.includes('Unlucky'));
+  await expect(ana.workspace.sync.run()).rejects.toThrow(
+    'A change could not be sent',
+  );
+  await ben.workspace.sync.run();
+  expect(await scene.namesOn(ana)).toEqual(['Lamp', 'Rug', 'Unlucky']);
+  expect(await scene.namesOn(ben)).toEqual(['Lamp', 'Rug', 'Sofa']);
+  expect(await rowOf(ana, photo)).toMatchObject({ state: 'uploaded' });
+  const { queue } = ana.workspace.replica;
+  expect([queue.count(), queue.refusedCount()]).toEqual([2, 0]);
+
+  ana.controls.network = passThrough;
+  await scene.syncBoth();
+  expect((await scene.contentsOn(ben)).get('items', sofaId)).toMatchObject({
+    name: 'Unlucky',
+    notes: 'Wobbly',
+  });
+});
+
+test.each([
+  ['every push', () => true, 2],
+  ['every change', body => JSON.parse(body).changes.length > 0, 20],
+])('a server that fails %s is not hammered', async (name, fails, most) => {
+  const { ana, shipmentId } = scene;
+  await tagItem(ana.workspace, shipmentId, { lines: 200 });
+  const { queue } = ana.workspace.replica;
+  const queued = queue.count();
+  const pushes = failPushes(ana, fails);
+  await expect(ana.workspace.sync.run()).rejects.toMatchObject({ status: 500 });
+  expect(pushes.length).toBeLessThanOrEqual(most);
+  expect([queue.count(), queue.refusedCount()]).toEqual([queued, 0]);
+});
+
 test('a sitting whose signed text is gone blocks no other change', async () => {
   const { ana, ben, shipmentId } = scene;
   await tagItem(ana.workspace, shipmentId, { name: 'Sofa' });

@@ -15,11 +15,12 @@ export const rethrowUnlessOwnFault = async ({ api }, error) => {
 };
 
 // Reported when the rest of the run is done.
-export class ShipmentFault extends Error {
-  constructor(shipment, action, cause) {
-    super(
-      `Shipment ${shipment?.number} could not be ${action}. ${cause.message}`,
-    );
+export class PartFault extends Error {
+  constructor(what, cause) {
+    super(`${what}. ${cause.message}`);
     Object.assign(this, { cause, status: cause.status });
   }
 }
+
+export const shipmentFault = (shipment, action, cause) =>
+  new PartFault(`Shipment ${shipment?.number} could not be ${action}`, cause);

@@ -1,4 +1,4 @@
-import { inBatches, withSnapshots } from './push.js';
+import { inBatches, withSnapshots } from './batches.js';
 import { checkHandInReply } from './replies.js';
 import { uploadFile } from './transfers.js';
 

@@ -1,7 +1,7 @@
 import { syncTiming } from '../config/index.js';
 import { createListeners } from '../domain/listeners.js';
 import { createTurns } from '../domain/turns.js';
-import { ShipmentFault } from './faults.js';
+import { PartFault } from './faults.js';
 import { handInWork } from './handIn.js';
 import { pullContents, pullDirectory, pullHeldShipments } from './pull.js';
 import { pushChanges } from './push.js';
@@ -51,9 +51,10 @@ export const createSync = ({ api, replica, folder, device, cursorKey }) => {
   };
 
   const exchangeRecords = async () => {
-    await pushChanges(link);
+    const unsent = await pushChanges(link);
     await pullDirectory(link);
     const [fault] = [
+      ...unsent,
       ...(await rescueLostWork(link)),
       ...(await pullHeldShipments(link)),
     ];
@@ -79,7 +80,7 @@ export const createSync = ({ api, replica, folder, device, cursorKey }) => {
 
   const run = async () => {
     const fault = await syncRecords().catch(error => {
-      if (!(error instanceof ShipmentFault)) {
+      if (!(error instanceof PartFault)) {
         throw error;
       }
       return error;

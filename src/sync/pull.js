@@ -1,7 +1,7 @@
 import { snapshotPath } from '../db/paths.js';
 import { ApiError } from '../api/index.js';
 import { letOthersRun } from '../domain/pace.js';
-import { rethrowUnlessOwnFault, ShipmentFault } from './faults.js';
+import { rethrowUnlessOwnFault, shipmentFault } from './faults.js';
 import { checkPage } from './replies.js';
 
 export const fetchPage = async ({ api, replica }, params) => {
@@ -88,7 +88,7 @@ export const pullHeldShipments = async link => {
       // A restored server lacks a shipment until its maker has synced.
       if (!error.isUnknownShipment) {
         const shipment = directory.get('shipments', shipmentId);
-        faults.push(new ShipmentFault(shipment, 'downloaded', error));
+        faults.push(shipmentFault(shipment, 'downloaded', error));
       }
     }
   }

@@ -1,52 +1,17 @@
 import { WAITING } from '../db/answers.js';
-import { snapshotPath } from '../db/paths.js';
-import { limits } from '../domain/limits.js';
 import { recordKey } from '../domain/records/types.js';
+import { inBatches, lacksSnapshot, withSnapshots } from './batches.js';
+import { PartFault } from './faults.js';
 import { checkPushReply } from './replies.js';
 
-// Small enough to get through on a weak signal.
-const BATCH_CHARACTERS = 500000;
 const UNACCEPTABLE = [400, 413];
+const SERVER_FAILED = 500;
+// A server with a full disk fails every change, so the search must end.
+const MOST_FAILED_CHANGES = 5;
 const SNAPSHOT_GONE = {
   status: 400,
   code: 'snapshot_gone',
   message: 'The signed text is missing from this phone',
-};
-
-// A sitting ends its batch, as its snapshots may be megabytes.
-export const inBatches = entries => {
-  const batches = [];
-  let size = Infinity;
-  for (const entry of entries) {
-    if (
-      size + entry.size > BATCH_CHARACTERS ||
-      batches[batches.length - 1].length === limits.changesPerPush
-    ) {
-      batches.push([]);
-      size = 0;
-    }
-    batches[batches.length - 1].push(entry.change);
-    size += entry.change.type === 'sittings' ? Infinity : entry.size;
-  }
-  return batches;
-};
-
-export const withSnapshots = async (folder, changes) => {
-  const whole = [];
-  for (const change of changes) {
-    if (change.type === 'sittings') {
-      const snapshots = {};
-      for (const { contentHash } of change.fields.documents) {
-        snapshots[contentHash] = await folder.readText(
-          snapshotPath(contentHash),
-        );
-      }
-      whole.push({ ...change, snapshots });
-    } else {
-      whole.push(change);
-    }
-  }
-  return whole;
 };
 
 const setAside = ({ replica, inTurn }, { id }, { status, code, message }) =>
@@ -55,15 +20,6 @@ const setAside = ({ replica, inTurn }, { id }, { status, code, message }) =>
       results: [{ id, status, code, message, unjudged: true }],
     }),
   );
-
-const lacksSnapshot = async (folder, { type, fields }) => {
-  for (const { contentHash } of type === 'sittings' ? fields.documents : []) {
-    if (!(await folder.exists(snapshotPath(contentHash)))) {
-      return true;
-    }
-  }
-  return false;
-};
 
 // Records that the server has, with a change that waits for a parent.
 const heldUpIn = (reply, changes) =>
@@ -77,7 +33,10 @@ const heldUpIn = (reply, changes) =>
 
 const pushBatch = async (link, batch, run) => {
   const { api, replica, folder, sendAhead } = link;
-  const { heldUp, stored: storedBefore } = run;
+  const { heldUp, faults, stored: storedBefore } = run;
+  if (faults.length === MOST_FAILED_CHANGES) {
+    return;
+  }
   // A change must not overtake an earlier one to the same record.
   const changes = batch.filter(
     ({ type, recordId }) =>
@@ -106,23 +65,30 @@ const pushBatch = async (link, batch, run) => {
     heldUpIn(reply, changes).forEach(key => heldUp.add(key));
     await storedBefore;
   } catch (error) {
-    if (!UNACCEPTABLE.includes(error.status)) {
+    if (error.status === SERVER_FAILED) {
+      // If an empty push fails too, no change is to blame, and the run ends.
+      await (run.probe ??= api.push({ changes: [] }));
+    } else if (!UNACCEPTABLE.includes(error.status)) {
       throw error;
     }
-    // The request as a whole was refused. Halve it until the cause stands
-    // alone, so that one change cannot block the others.
+    // The request as a whole failed. Halve it until the cause stands alone, so
+    // that one change cannot block the others.
     if (changes.length > 1) {
       const half = Math.ceil(changes.length / 2);
       await pushBatch(link, changes.slice(0, half), run);
       await pushBatch(link, changes.slice(half), run);
+    } else if (error.status === SERVER_FAILED) {
+      heldUp.add(recordKey(changes[0].type, changes[0].recordId));
+      faults.push(new PartFault('A change could not be sent', error));
     } else {
       await setAside(link, changes[0], error);
     }
   }
 };
 
+// Gives a fault for each change that the server failed on. Those stay queued.
 export const pushChanges = async link => {
-  const run = { heldUp: new Set(), stored: Promise.resolve() };
+  const run = { heldUp: new Set(), faults: [], stored: Promise.resolve() };
   try {
     for (const changes of inBatches(link.replica.queue.entries())) {
       await pushBatch(link, changes, run);
@@ -130,4 +96,5 @@ export const pushChanges = async link => {
   } finally {
     await run.stored;
   }
+  return run.faults;
 };

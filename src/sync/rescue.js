@@ -2,7 +2,7 @@ import { syncTiming } from '../config/index.js';
 import { snapshotPath } from '../db/paths.js';
 import { createRecordSet } from '../domain/records/recordSet.js';
 import { isContentType, recordTypes } from '../domain/records/types.js';
-import { rethrowUnlessOwnFault, ShipmentFault } from './faults.js';
+import { rethrowUnlessOwnFault, shipmentFault } from './faults.js';
 import { lostChanges } from './lostChanges.js';
 import { fetchPage } from './pull.js';
 import { pushChanges } from './push.js';
@@ -57,12 +57,11 @@ export const rescueLostWork = async link => {
       await rescueShipment(link, id, { headers, noticedAt });
     } catch (error) {
       await rethrowUnlessOwnFault(link, error);
-      faults.push(new ShipmentFault(shipment, 'sent again', error));
+      faults.push(shipmentFault(shipment, 'sent again', error));
     }
   }
   if (faults.length === 0) {
     await replica.restore.finish();
   }
-  await pushChanges(link);
-  return faults;
+  return [...faults, ...(await pushChanges(link))];
 };

@@ -1,9 +1,14 @@
 import axios, { AxiosError } from 'axios';
 import { openTestPhone } from '../testPhone.js';
+import { answerWith } from '../twoPhones.js';
 
 const http = axios.getAdapter('http');
 
 export class Killed extends Error {}
+
+// Tells a planned 500 from one of the server's own, which is a bug.
+export const PLANNED_FAILURE = 'planned_failure';
+const FAILURES_PER_CHANGE = 12;
 
 // A phone whose network loses and repeats things, whose clock can be wrong,
 // and which can be killed between any two writes. It notes each edit that it
@@ -52,6 +57,16 @@ export const openFaultyPhone = async (world, user) => {
       ]),
   });
 
+  // Some changes fail the server for a while, and with them their whole push.
+  const failuresLeft = new Map();
+  const failsTheServer = ({ id }) => {
+    const left =
+      failuresLeft.get(id) ??
+      (random.chance(state.faultRate / 2) ? FAILURES_PER_CHANGE : 0);
+    failuresLeft.set(id, left - 1);
+    return left > 0 && state.faultRate > 0;
+  };
+
   const adapter = async config => {
     // Uploads are long, so a weak signal cuts them most.
     const isUpload = config.data instanceof FormData;
@@ -65,6 +80,10 @@ export const openFaultyPhone = async (world, user) => {
     };
     if (state.offline || state.writesToLive < 0 || fails()) {
       lose();
+    }
+    const isPush = config.url === '/sync' && config.data;
+    if (isPush && JSON.parse(config.data).changes.some(failsTheServer)) {
+      return answerWith(config, 500, { code: PLANNED_FAILURE });
     }
     if (fails()) {
       await send().catch(() => {});

@@ -10,7 +10,7 @@ import { addCarrier } from '../carrier.js';
 import { download, newOrder } from '../fieldWork.js';
 import { createRandom } from '../sampleShipments.js';
 import { deeds, quickDeeds } from './deeds.js';
-import { Killed, openFaultyPhone } from './faultyPhone.js';
+import { Killed, openFaultyPhone, PLANNED_FAILURE } from './faultyPhone.js';
 import { judge } from './verdict.js';
 
 const STEPS = 90;
@@ -25,6 +25,7 @@ const attempt = async (phone, task) => {
       await phone.signInAgain();
     } else if (
       !((error.cause ?? error) instanceof Killed) &&
+      (error.cause ?? error).code !== PLANNED_FAILURE &&
       error.name !== 'RuleError' &&
       ![0, 404].includes(error.status)
     ) {
