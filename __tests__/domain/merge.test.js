@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { defaultFields } from '../../src/domain/records/types.js';
 import {
   change,
   newDamage,
@@ -95,9 +96,13 @@ test('each field holds its latest value, and the history holds them all', () =>
     fc.asyncProperty(deliveries, async ({ changes, order, size }) => {
       const store = await deliver(order, size);
       const expected = {};
-      for (const { id, recordId, fields } of changes) {
+      for (const { id, type, recordId, fields } of changes) {
+        const defaults = expected[recordId] ? {} : defaultFields[type];
         expected[recordId] = { ...expected[recordId], ...fields };
-        expect(store.history.get(id).fields).toEqual(fields);
+        expect(store.history.get(id).fields).toEqual({
+          ...defaults,
+          ...fields,
+        });
       }
       const records = recordsOf(store);
       const live = ids => ids.filter(id => !expected[id].deleted);

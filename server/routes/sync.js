@@ -9,6 +9,7 @@ import {
   sinceSchema,
 } from '../../src/domain/merge/index.js';
 import { writableFields } from '../../src/domain/records/types.js';
+import { jsonWithLists } from '../http/jsonWithLists.js';
 import { handIn } from '../services/handIns.js';
 import { pull, push } from '../services/sync.js';
 import { changeResult, recordLists } from './replies.js';
@@ -43,7 +44,9 @@ export const syncRoutes = [
       ...recordLists,
     }),
     handle: async ({ backend, user, query, reply }) =>
-      reply.type('application/json').send(await pull(backend, user, query)),
+      reply
+        .type('application/json')
+        .send(jsonWithLists(await pull(backend, user, query))),
   },
   {
     method: 'POST',

@@ -36,7 +36,7 @@ export const push = async (backend, user, { changes, epoch, omitMade }) => {
   );
 };
 
-// Returns JSON text, joined from the stored records without parsing them.
+// Gives the page's records by type, as the JSON that is stored.
 export const pull = async (backend, { orgId }, query) => {
   const { since = 0, scope, shipment } = query;
   const { db, epoch } = backend;
@@ -55,17 +55,13 @@ export const pull = async (backend, { orgId }, query) => {
     .execute();
 
   const page = rows.slice(0, limits.recordsPerPull);
-  const byType = new Map(typesIn(query).map(type => [type, []]));
-  page.forEach(row => byType.get(row.type).push(row.data));
-  const head = JSON.stringify({
+  const lists = new Map(typesIn(query).map(type => [type, []]));
+  page.forEach(row => lists.get(row.type).push(row.data));
+  const head = {
     epoch,
     serverTime: backend.now(),
     cursor: page.at(-1)?.seq ?? since,
     more: rows.length > page.length,
-  });
-  let text = head.slice(0, -1);
-  byType.forEach((list, type) => {
-    text += `,"${type}":[${list}]`;
-  });
-  return `${text}}`;
+  };
+  return { head, lists };
 };

@@ -1,6 +1,11 @@
 export const pick = (record, names) =>
   Object.fromEntries(names.map(name => [name, record[name]]));
 
+export const mapValues = (object, map) =>
+  Object.fromEntries(
+    Object.entries(object).map(([name, value]) => [name, map(value)]),
+  );
+
 export const sumOf = (list, valueOf) =>
   list.reduce((sum, one) => sum + valueOf(one), 0);
 

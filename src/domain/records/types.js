@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { mapValues } from '../collections.js';
 import { checkFields, extraFields, handOffFields } from '../custody/schemas.js';
 import { damageFields, itemFields, photoFields } from '../inventory/schemas.js';
 import { shipmentFields } from '../orders/schemas.js';
@@ -51,13 +52,8 @@ export const writableFields = {
 
 // What each field is when a new record leaves it out. Keeping an object of this
 // shape also stops V8 from making valibot's output a slow hash table.
-export const defaultFields = Object.fromEntries(
-  Object.entries(writableFields).map(([type, fields]) => [
-    type,
-    Object.fromEntries(
-      Object.entries(fields).map(([name, rule]) => [name, v.getDefault(rule)]),
-    ),
-  ]),
+export const defaultFields = mapValues(writableFields, fields =>
+  mapValues(fields, rule => v.getDefault(rule)),
 );
 
 const explainKey = issue =>
@@ -65,12 +61,14 @@ const explainKey = issue =>
     ? `${issue.received} cannot be written`
     : `${issue.expected} is missing`;
 
-const schemas = Object.fromEntries(
-  Object.entries(writableFields).map(([type, fields]) => {
-    const whole = v.strictObject(fields, explainKey);
-    return [type, { whole, part: v.partial(whole) }];
-  }),
-);
+// A default needs no checking, and most of a new item's fields are defaults.
+const uncheckedIfAbsent = rule =>
+  v.getDefault(rule) === undefined ? rule : v.exactOptional(rule);
+
+const schemas = mapValues(writableFields, fields => ({
+  whole: v.strictObject(mapValues(fields, uncheckedIfAbsent), explainKey),
+  part: v.partial(v.strictObject(fields, explainKey)),
+}));
 
 export const parseOrThrow = (schema, input) => {
   const result = v.safeParse(schema, input, { abortEarly: true });
@@ -82,8 +80,10 @@ export const parseOrThrow = (schema, input) => {
 };
 
 // A new record's fields, with the defaults filled in.
-export const parseNewFields = (type, fields) =>
-  parseOrThrow(schemas[type].whole, fields);
+export const parseNewFields = (type, fields) => ({
+  ...defaultFields[type],
+  ...parseOrThrow(schemas[type].whole, fields),
+});
 
 export const parseChangedFields = (type, fields) =>
   parseOrThrow(schemas[type].part, fields);
