@@ -18,6 +18,37 @@ const hardware = [
 const views = ['screens', 'components', 'navigation'];
 const react = ['react', 'react-*', '@react-*', 'recoil'];
 
+// A folder of the domain may import only those before it.
+const domainOrder = [
+  'errors',
+  'records',
+  'damage',
+  'catalog',
+  'orders',
+  'search',
+  'accounts',
+  'tags',
+  'rooms',
+  'inventory',
+  'custody',
+  'documents',
+  'pdf',
+  'merge',
+  'passing',
+  'office',
+];
+const outsideDomain = [
+  ...views,
+  'store',
+  'sync',
+  'db',
+  'api',
+  'device',
+  'config',
+  'theme',
+  'utils',
+];
+
 const mayNotImport = (files, folders, packages) => ({
   files,
   rules: {
@@ -68,10 +99,14 @@ module.exports = {
       [...views, 'store', 'sync', 'db', 'api'],
       [],
     ),
-    mayNotImport(
-      ['src/domain/**', 'server/**'],
-      [...views, 'store', 'db', 'device', 'config', 'theme', 'utils'],
-      react,
+    mayNotImport(['server/**'], outsideDomain, react),
+    mayNotImport(['src/domain/**'], [...outsideDomain, 'server'], react),
+    ...domainOrder.map((folder, at) =>
+      mayNotImport(
+        [`src/domain/${folder}/**`],
+        [...outsideDomain, 'server', ...domainOrder.slice(at + 1)],
+        react,
+      ),
     ),
     {
       files: ['src/domain/**'],

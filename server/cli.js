@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { bodyOf } from '../src/domain/merge/refusals.js';
+import { httpBody } from '../src/domain/errors/index.js';
 
 // Each is the one export of commands/NAME.js.
 const names = [
@@ -29,6 +29,6 @@ try {
   await program.parseAsync();
 } catch (error) {
   // Broken rules and the system's errors have a code, and explain themselves.
-  console.error(error.code ? bodyOf(error).message || error.code : error);
+  console.error(error.code ? httpBody(error).message || error.code : error);
   process.exitCode = 1;
 }

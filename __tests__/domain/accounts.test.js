@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { assignmentEdits } from '../../src/domain/accounts/crew.js';
-import { describeChange } from '../../src/domain/records/describeChange.js';
+import { describeChange } from '../../src/domain/merge/describeChange.js';
 import {
   changedRollEdits,
   deletedRollEdits,

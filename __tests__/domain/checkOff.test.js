@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { ben, createMove } from '../../server/demo/sample/move.js';
-import { lineOfCode } from '../../src/domain/checkOff/codes.js';
-import { followChecklist } from '../../src/domain/checkOff/liveChecklist.js';
+import { lineOfCode } from '../../src/domain/custody/checkOff/codes.js';
+import { followChecklist } from '../../src/domain/custody/checkOff/liveChecklist.js';
 import {
   addExtra,
   checklistOf,
@@ -14,7 +14,7 @@ import {
 } from '../../src/domain/custody/index.js';
 import { isOutstanding } from '../../src/domain/custody/line.js';
 import { blankDamage, damagesOf } from '../../src/domain/inventory/damages.js';
-import { RuleError } from '../../src/domain/RuleError.js';
+import { RuleError } from '../../src/domain/errors/index.js';
 import { furnish } from '../support/smallHouse.js';
 
 const TAGS = ['B1', 'B2', 'B6', 'B7', 'B8', 'B9'];

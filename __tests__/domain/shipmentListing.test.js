@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { statuses } from '../../src/domain/custody/summary.js';
+import { statuses } from '../../src/domain/orders/statuses.js';
 import {
   likelyDuplicates,
   suspectsOf,

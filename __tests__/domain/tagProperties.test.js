@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { RuleError } from '../../src/domain/RuleError.js';
+import { RuleError } from '../../src/domain/errors/index.js';
 import { tagsOfRun } from '../../src/domain/tags/gaps.js';
 import { parseTag } from '../../src/domain/tags/labels.js';
 import {

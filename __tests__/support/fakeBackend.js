@@ -1,15 +1,15 @@
 import { AxiosError } from 'axios';
 import { newId } from '../../src/domain/ids.js';
+import { putServerRecord } from '../../src/domain/merge/index.js';
 import {
-  bodyOf,
+  RuleError,
+  httpBody,
+  httpStatus,
   noOrganisation,
   notFound,
-  putServerRecord,
-  refusal,
-  statusOf,
-} from '../../src/domain/merge/index.js';
+  ruleError,
+} from '../../src/domain/errors/index.js';
 import { pause } from '../../src/domain/pace.js';
-import { RuleError } from '../../src/domain/RuleError.js';
 import { handInRoutes, memberRoutes, openRoutes } from './fakeBackendRoutes.js';
 import { createFakeStore } from './fakeBackendStore.js';
 
@@ -64,7 +64,7 @@ export const createFakeBackend = ({ now = Date.now, pageSize } = {}) => {
     }
     const user = sessions.get(request.token);
     if (!user) {
-      throw refusal('unauthorized', 'Sign in to continue');
+      throw ruleError('signed_out');
     }
     if (!user.orgId || (user.removed && !handInRoutes[route])) {
       throw noOrganisation(user);
@@ -91,7 +91,7 @@ export const createFakeBackend = ({ now = Date.now, pageSize } = {}) => {
       if (!(error instanceof RuleError)) {
         throw error;
       }
-      return [statusOf(error), bodyOf(error)];
+      return [httpStatus(error), httpBody(error)];
     }
   };
 

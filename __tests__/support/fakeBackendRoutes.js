@@ -11,14 +11,13 @@ import {
   closeShipment,
   linkLoad,
   maySeeLoad,
-  notFound,
   pdfKey,
   photoKey,
   pullSchema,
   pushSchema,
-  refusal,
   typesIn,
 } from '../../src/domain/merge/index.js';
+import { notFound, ruleError } from '../../src/domain/errors/index.js';
 import { parseOrThrow } from '../../src/domain/records/types.js';
 import { sha256 } from './sha256.js';
 
@@ -56,7 +55,7 @@ export const openRoutes = {
     const key = `${body.token} ${sha256(body.codeVerifier, 'base64url')}`;
     const user = server.redirects.get(key);
     if (!server.redirects.delete(key)) {
-      throw refusal('unauthorized', 'That sign-in has expired. Sign in again.');
+      throw ruleError('sign_in_expired');
     }
     const token = newId();
     server.sessions.set(token, user);
@@ -72,7 +71,7 @@ export const openRoutes = {
 export const handInRoutes = {
   'POST /sync/hand-in': ({ store, user, body }) => {
     if (!user.removed) {
-      throw refusal('forbidden', 'Only a removed user hands work in');
+      throw ruleError('only_removed_user');
     }
     store.handedIn.push(...body.changes);
     return { kept: body.changes.length };

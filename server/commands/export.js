@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { open, rm } from 'node:fs/promises';
 import { claimFileName } from '../../src/domain/documents/index.js';
-import { refusal } from '../../src/domain/merge/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { counted } from '../../src/domain/plural.js';
 import { exportClaimFile, findShipment } from '../services/claimFiles.js';
 import { chooseOrganisation } from '../services/organisations.js';
@@ -10,9 +10,7 @@ import { dataOption, orgOption, withBackend } from './options.js';
 // Never replaces a file, and leaves none behind when it fails.
 const writeNewFile = async (path, fill) => {
   const handle = await open(path, 'wx').catch(error => {
-    throw error.code === 'EEXIST'
-      ? refusal('invalid', `${path} exists. Name another file with --out.`)
-      : error;
+    throw error.code === 'EEXIST' ? ruleError('file_exists', { path }) : error;
   });
   try {
     return await fill(bytes => handle.writeFile(bytes)).finally(() =>

@@ -3,7 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { refusalText } from '../../src/domain/documents/index.js';
 import { limits } from '../../src/domain/limits.js';
 import { timeText } from '../../src/domain/pdf/times.js';
-import { RuleError } from '../../src/domain/RuleError.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { readRecord } from '../verify/readRecord.js';
 import { copyOnDisk, copyOverHttp } from '../verify/serverCopy.js';
 import { orgOption, urlOption } from './options.js';
@@ -12,7 +12,7 @@ import { orgOption, urlOption } from './options.js';
 const say = text => console.log(text.replace(/[\p{C}\p{Zl}\p{Zp}]/gu, ' '));
 
 const fail = message => {
-  throw new RuleError('not_verified', message);
+  throw ruleError('not_verified', { reason: message });
 };
 
 const describe = ({ snapshot, signatures, document }) => {

@@ -1,4 +1,4 @@
-import { noOrganisation, refusal } from '../../src/domain/merge/index.js';
+import { noOrganisation, ruleError } from '../../src/domain/errors/index.js';
 import { isAdmin } from '../../src/domain/roles.js';
 import { authenticateKey } from '../services/keys.js';
 import { authenticate } from '../services/tokens.js';
@@ -22,10 +22,10 @@ const member = async (backend, token) => {
   return user;
 };
 
-const only = (identify, isAllowed, message) => async (backend, token) => {
+const only = (identify, isAllowed, problem) => async (backend, token) => {
   const user = await identify(backend, token);
   if (!isAllowed(user)) {
-    throw refusal('forbidden', message);
+    throw ruleError(problem);
   }
   return user;
 };
@@ -41,15 +41,11 @@ export const accessLevels = {
   },
   removed: {
     who: 'A removed crew member',
-    identify: only(
-      formerOrPresent,
-      user => user.removed,
-      'Only a removed user hands work in',
-    ),
+    identify: only(formerOrPresent, user => user.removed, 'only_removed_user'),
   },
   admin: {
     who: 'An admin',
-    identify: only(member, isAdmin, 'Only an admin may do this'),
+    identify: only(member, isAdmin, 'only_admin'),
   },
   key: { who: 'An organisation key', identify: authenticateKey },
 };

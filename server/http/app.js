@@ -6,7 +6,7 @@ import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import { fileURLToPath } from 'node:url';
 import { MINUTE } from '../../src/domain/durations.js';
-import { notFound } from '../../src/domain/merge/index.js';
+import { notFound } from '../../src/domain/errors/index.js';
 import { routes } from '../routes/index.js';
 import { sendError } from './errors.js';
 import { acceptJson } from './json.js';

@@ -1,11 +1,12 @@
-import { bodyOf, refusal, statusOf } from '../../src/domain/merge/index.js';
-import { RuleError } from '../../src/domain/RuleError.js';
+import {
+  RuleError,
+  httpBody,
+  httpStatus,
+  ruleError,
+} from '../../src/domain/errors/index.js';
 import { ImportError } from '../import/readError.js';
 
 const codeByStatus = { 404: 'not_found', 413: 'too_large', 429: 'throttled' };
-
-export const tooLarge = (what, bytes) =>
-  refusal('too_large', `${what} may be at most ${bytes} bytes`);
 
 // A database's message and details can quote a customer's data. The stack's
 // frames cannot.
@@ -17,14 +18,19 @@ const forLog = error => ({
 
 export const describeError = (error, request) => {
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
-    return [413, bodyOf(tooLarge('The body', request.routeOptions.bodyLimit))];
+    return [
+      413,
+      httpBody(
+        ruleError('body_too_large', { bytes: request.routeOptions.bodyLimit }),
+      ),
+    ];
   }
   if (error instanceof ImportError) {
     const { code, message, problems } = error;
     return [400, { code, message, problems }];
   }
   if (error instanceof RuleError) {
-    return [statusOf(error), bodyOf(error)];
+    return [httpStatus(error), httpBody(error)];
   }
   const { statusCode, message } = error;
   if (statusCode >= 400 && statusCode < 500) {

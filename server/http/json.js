@@ -1,5 +1,5 @@
 import { limits } from '../../src/domain/limits.js';
-import { refusal } from '../../src/domain/merge/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 
 const [QUOTE, BACKSLASH, OPEN_LIST, OPEN_MAP, CLOSE_LIST, CLOSE_MAP] =
   Buffer.from('"\\[{]}');
@@ -32,7 +32,7 @@ export const acceptJson = app => {
       if (bytes.length === 0) {
         done(null, undefined);
       } else if (isTooDeep(bytes)) {
-        done(refusal('invalid', `Nest at most ${limits.nesting} levels deep`));
+        done(ruleError('nested_too_deep', { levels: limits.nesting }));
       } else {
         parse(request, bytes.toString(), done);
       }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { RuleError } from '../../src/domain/RuleError.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { accessLevels, bearerOf } from './access.js';
 import { readUpload } from './uploads.js';
 
@@ -17,7 +17,9 @@ export const compileValidator =
       return { value: output };
     }
     const field = v.getDotPath(issues[0]) ?? httpPart;
-    return { error: new RuleError('invalid', issues[0].message, field) };
+    return {
+      error: ruleError('invalid_field', { reason: issues[0].message, field }),
+    };
   };
 
 // A route is a plain description, from which the checks, the handler and the

@@ -1,12 +1,11 @@
-import { refusal } from '../../src/domain/merge/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { parseOrThrow } from '../../src/domain/records/types.js';
-import { tooLarge } from './errors.js';
 
 // Room for the text fields and the boundaries.
 const FORM_BYTES = 16 * 1024;
 
 const unreadable = error =>
-  refusal('invalid', `The upload could not be read: ${error.message}`);
+  ruleError('upload_unreadable', { reason: error.message });
 
 async function* chunksOf(file, maxBytes) {
   try {
@@ -15,14 +14,14 @@ async function* chunksOf(file, maxBytes) {
     throw unreadable(error);
   }
   if (file.truncated) {
-    throw tooLarge('The file', maxBytes);
+    throw ruleError('file_too_large', { bytes: maxBytes });
   }
 }
 
 // Reads a multipart form whose text fields come before its one file.
 export const readUpload = async (request, { fields, maxBytes }) => {
   if (Number(request.headers['content-length']) > maxBytes + FORM_BYTES) {
-    throw tooLarge('The file', maxBytes);
+    throw ruleError('file_too_large', { bytes: maxBytes });
   }
   const part = await request
     .file({
@@ -30,7 +29,7 @@ export const readUpload = async (request, { fields, maxBytes }) => {
     })
     .catch(error => Promise.reject(unreadable(error)));
   if (part?.fieldname !== 'file') {
-    throw refusal('invalid', 'Send the file in a part named file');
+    throw ruleError('upload_without_file');
   }
   const values = Object.entries(part.fields).map(([name, field]) => [
     name,

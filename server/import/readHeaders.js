@@ -1,4 +1,4 @@
-import { compact } from '../../src/domain/search/text.js';
+import { compact } from '../../src/domain/words.js';
 
 const LONGEST_HEADER = 200;
 

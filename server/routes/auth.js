@@ -1,7 +1,10 @@
 import * as v from 'valibot';
 import { email } from '../../src/domain/accounts/schemas.js';
-import { statusOf } from '../../src/domain/merge/index.js';
-import { RuleError } from '../../src/domain/RuleError.js';
+import {
+  RuleError,
+  httpStatus,
+  ruleError,
+} from '../../src/domain/errors/index.js';
 import { bearerOf } from '../http/access.js';
 import {
   sendErrorPage,
@@ -49,8 +52,7 @@ const checkRedirect = ({ redirectUri }, request) => {
   const url = URL.parse(redirectUri);
   const isHere = /^https?:$/.test(url?.protocol) && url.host === request.host;
   if (redirectUri !== APP_LINK && !isHere) {
-    const message = `Only ${APP_LINK} or this server’s own address is allowed`;
-    throw new RuleError('invalid', message, 'redirectUri');
+    throw ruleError('redirect_not_allowed', { appLink: APP_LINK });
   }
 };
 
@@ -59,7 +61,7 @@ const retryWith = (reply, sendForm, subject) => error => {
   if (!(error instanceof RuleError)) {
     throw error;
   }
-  return sendForm(reply.code(statusOf(error)), subject, error.message);
+  return sendForm(reply.code(httpStatus(error)), subject, error.message);
 };
 
 const page = {

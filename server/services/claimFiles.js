@@ -1,6 +1,7 @@
 import { writeClaimFile } from '../../src/domain/documents/claimFile.js';
 import { lockingDocuments } from '../../src/domain/documents/index.js';
-import { photoKey, refusal } from '../../src/domain/merge/index.js';
+import { photoKey } from '../../src/domain/merge/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { createReader } from '../storage/records.js';
 import { loadDirectory, loadJob, loadSnapshots } from './jobs.js';
 import { renderReprint } from './reprints.js';
@@ -15,12 +16,9 @@ export const findShipment = async ({ db }, orgId, numberOrId) => {
     .filter(shipment => !shipment.deleted);
   const ids = [...new Set(found.map(({ id }) => id))];
   if (ids.length !== 1) {
-    throw refusal(
-      'not_found',
-      ids.length === 0
-        ? `No shipment has the number ${numberOrId}`
-        : `Several shipments have that number. Give one id: ${ids.join(', ')}`,
-    );
+    throw ids.length === 0
+      ? ruleError('number_unknown', { number: numberOrId })
+      : ruleError('number_shared', { ids: ids.join(', ') });
   }
   return found[0];
 };

@@ -1,9 +1,6 @@
 import { memberSchema } from '../../src/domain/accounts/schemas.js';
-import {
-  notFound,
-  putServerRecord,
-  refusal,
-} from '../../src/domain/merge/index.js';
+import { putServerRecord } from '../../src/domain/merge/index.js';
+import { notFound, ruleError } from '../../src/domain/errors/index.js';
 import { parseOrThrow } from '../../src/domain/records/types.js';
 import { orUpdate } from '../storage/database.js';
 import { transact } from '../storage/transaction.js';
@@ -70,7 +67,7 @@ export const addMember = async (transaction, details) => {
     .where('email', '=', member.email)
     .execute();
   if (accounts.some(account => account.orgId && !account.removed)) {
-    throw refusal('conflict', 'That e-mail already has an account');
+    throw ruleError('email_taken');
   }
   await db
     .updateTable('users')
@@ -118,7 +115,7 @@ const keepAnAdmin = async ({ db, orgId }) => {
     .where('removed', '=', 0)
     .executeTakeFirst();
   if (!admin) {
-    throw refusal('conflict', 'Make someone else an admin first');
+    throw ruleError('last_admin');
   }
 };
 

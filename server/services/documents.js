@@ -2,11 +2,10 @@ import { open } from 'node:fs/promises';
 import {
   attachPdf,
   checkHash,
-  notFound,
   pdfKey,
-  refusal,
   snapshotKey,
 } from '../../src/domain/merge/index.js';
+import { notFound, ruleError } from '../../src/domain/errors/index.js';
 import { createReader } from '../storage/records.js';
 import { transact } from '../storage/transaction.js';
 import { holdPdf } from './handIns.js';
@@ -28,7 +27,7 @@ const checkPdf = async path => {
     const start = await textAt(0);
     const end = await textAt(Math.max(0, size - TRAILER_BYTES));
     if (!start.startsWith('%PDF-') || !end.includes('%%EOF')) {
-      throw refusal('invalid', 'The file is not a whole PDF');
+      throw ruleError('not_a_pdf');
     }
   } finally {
     await handle.close();

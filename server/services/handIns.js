@@ -1,6 +1,10 @@
 import { newId } from '../../src/domain/ids.js';
-import { attachPdf, notFound, refusal } from '../../src/domain/merge/index.js';
-import { RuleError } from '../../src/domain/RuleError.js';
+import { attachPdf } from '../../src/domain/merge/index.js';
+import {
+  RuleError,
+  notFound,
+  ruleError,
+} from '../../src/domain/errors/index.js';
 import { inSlices, orIgnore, orUpdate } from '../storage/database.js';
 import { transact } from '../storage/transaction.js';
 import { applyChanges } from './sync.js';
@@ -63,7 +67,7 @@ export const handIn = async (backend, user, changes) => {
 export const holdPdf = async (transaction, user, { id, hash }) => {
   const document = await transaction.ledger.fetch('documents', id);
   if (document && document.createdBy !== user.id) {
-    throw refusal('forbidden', 'Only the signing phone sends the PDF');
+    throw ruleError('pdf_from_other_phone');
   }
   if (document?.pdfHash !== hash) {
     const { id: handInId } = await openHandIn(transaction, user);

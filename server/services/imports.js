@@ -1,10 +1,6 @@
-import {
-  makeRecord,
-  mergeEdit,
-  refusal,
-} from '../../src/domain/merge/index.js';
+import { makeRecord, mergeEdit } from '../../src/domain/merge/index.js';
+import { RuleError, ruleError } from '../../src/domain/errors/index.js';
 import { changedFields } from '../../src/domain/records/edits.js';
-import { RuleError } from '../../src/domain/RuleError.js';
 import { ImportError } from '../import/readError.js';
 import { readLoadFile } from '../import/readLoads.js';
 import { readShipmentFile } from '../import/readShipments.js';
@@ -53,10 +49,7 @@ const fieldsOf = ({ number, assignedTo, ...order }, shipment, crew) => {
   if (assignedTo) {
     fields.assignedUserIds = assignedTo.map(email => {
       if (!crew.has(email)) {
-        throw refusal(
-          'invalid',
-          `${email} is not in the crew. Invite them first.`,
-        );
+        throw ruleError('not_in_crew', { email });
       }
       return crew.get(email);
     });

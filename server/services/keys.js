@@ -1,5 +1,5 @@
 import { newId } from '../../src/domain/ids.js';
-import { notFound, refusal } from '../../src/domain/merge/index.js';
+import { notFound, ruleError } from '../../src/domain/errors/index.js';
 import { newSecret, sha256 } from './secrets.js';
 
 // The key is shown once. Only its hash is stored.
@@ -40,7 +40,7 @@ export const authenticateKey = async ({ db }, key) => {
     .where('hash', '=', sha256(key))
     .executeTakeFirst();
   if (!found) {
-    throw refusal('unauthorized', 'Send a valid organisation key');
+    throw ruleError('key_invalid');
   }
   return found;
 };

@@ -1,4 +1,5 @@
-import { linkLoad, notFound, writeLink } from '../../src/domain/merge/index.js';
+import { linkLoad, writeLink } from '../../src/domain/merge/index.js';
+import { notFound } from '../../src/domain/errors/index.js';
 import { parseOrThrow } from '../../src/domain/records/types.js';
 import { isAdmin } from '../../src/domain/roles.js';
 import { inSlices, orUpdate } from '../storage/database.js';

@@ -1,6 +1,7 @@
 import { organisationSchema } from '../../src/domain/accounts/schemas.js';
 import { newId } from '../../src/domain/ids.js';
-import { putServerRecord, refusal } from '../../src/domain/merge/index.js';
+import { putServerRecord } from '../../src/domain/merge/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { parseOrThrow } from '../../src/domain/records/types.js';
 import { createReader } from '../storage/records.js';
 import { transact, transactIn } from '../storage/transaction.js';
@@ -47,17 +48,14 @@ const listOrganisations = async backend => {
 export const chooseOrganisation = async (backend, wanted) => {
   const all = await listOrganisations(backend);
   if (all.length === 0) {
-    throw refusal(
-      'not_found',
-      'No organisation exists yet. Make one with org.',
-    );
+    throw ruleError('no_organisation_yet');
   }
   const found = all.filter(
     ({ id, name }) => !wanted || id === wanted || name === wanted,
   );
   if (found.length !== 1) {
     const choices = all.map(({ id, name }) => `\n  ${id}  ${name}`).join('');
-    throw refusal('not_found', `Name one organisation with --org:${choices}`);
+    throw ruleError('organisation_unclear', { choices });
   }
   return found[0];
 };

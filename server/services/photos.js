@@ -3,10 +3,9 @@ import { limits } from '../../src/domain/limits.js';
 import {
   attachPhoto,
   checkHash,
-  notFound,
   photoKey,
-  refusal,
 } from '../../src/domain/merge/index.js';
+import { notFound, ruleError } from '../../src/domain/errors/index.js';
 import { orIgnore } from '../storage/database.js';
 import { createReader } from '../storage/records.js';
 import { transact } from '../storage/transaction.js';
@@ -22,13 +21,10 @@ const checkJpeg = async bytes => {
       .metadata()
       .catch(() => null));
   if (!size) {
-    throw refusal('invalid', 'The file is not a JPEG photo');
+    throw ruleError('not_a_jpeg');
   }
   if (Math.max(size.width, size.height) > limits.photoLongEdge) {
-    throw refusal(
-      'invalid',
-      `A photo is at most ${limits.photoLongEdge} pixels on its long edge`,
-    );
+    throw ruleError('photo_too_wide', { pixels: limits.photoLongEdge });
   }
 };
 

@@ -1,5 +1,5 @@
 import { MINUTE } from '../../src/domain/durations.js';
-import { refusal } from '../../src/domain/merge/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { parseOrThrow } from '../../src/domain/records/types.js';
 import { newPassword } from './schemas.js';
 import { hashPassword, passwordMatches, sha256 } from './secrets.js';
@@ -36,10 +36,7 @@ const countAttempt = async ({ db, now }, email) => {
     .returning('attempts')
     .executeTakeFirstOrThrow();
   if (attempts > MAX_ATTEMPTS) {
-    throw refusal(
-      'throttled',
-      `Too many attempts. Try again in ${LOCK_MINUTES} minutes.`,
-    );
+    throw ruleError('too_many_attempts', { minutes: LOCK_MINUTES });
   }
 };
 
@@ -61,7 +58,7 @@ export const signIn = async (backend, { email, password, codeChallenge }) => {
     .orderBy('createdAt', 'desc')
     .executeTakeFirst();
   if (!(await passwordMatches(password, user?.passwordHash))) {
-    throw refusal('unauthorized', 'The e-mail or the password is wrong.');
+    throw ruleError('wrong_password');
   }
   await forgetAttempts(backend.db, email);
   return issueToken(backend, 'redirect', user.id, codeChallenge);
@@ -71,16 +68,12 @@ export const tradeToken = async (backend, { token, codeVerifier }) => {
   const challenge = sha256(codeVerifier, 'base64url');
   const userId = await spendToken(backend, 'redirect', token, challenge);
   if (!userId) {
-    throw refusal('unauthorized', 'That sign-in has expired. Sign in again.');
+    throw ruleError('sign_in_expired');
   }
   return { token: await startSession(backend, userId) };
 };
 
-const spentInvite = () =>
-  refusal(
-    'not_found',
-    'This link has been used or has expired. Ask your carrier for a new one.',
-  );
+const spentInvite = () => ruleError('invite_spent');
 
 export const inviteeOf = async (backend, token) => {
   const user = await holderOf(backend, 'invite', token);

@@ -2,11 +2,11 @@ import { limits } from '../../src/domain/limits.js';
 import {
   checkEpoch,
   judgeBatch,
-  notFound,
   replyToBatch,
   snapshotKey,
   typesIn,
 } from '../../src/domain/merge/index.js';
+import { notFound } from '../../src/domain/errors/index.js';
 import { appendHistory, createReader, feedOf } from '../storage/records.js';
 import { transact } from '../storage/transaction.js';
 

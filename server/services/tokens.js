@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from '../../src/domain/durations.js';
-import { refusal } from '../../src/domain/merge/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { newSecret, sha256 } from './secrets.js';
 
 const lifetimes = { session: 90 * DAY, invite: 7 * DAY, redirect: 5 * MINUTE };
@@ -63,7 +63,7 @@ export const endSession = (backend, token) =>
 export const authenticate = async (backend, token) => {
   const user = await holderOf(backend, 'session', token);
   if (!user) {
-    throw refusal('unauthorized', 'Sign in to continue');
+    throw ruleError('signed_out');
   }
   return user;
 };

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { refusal } from '../../src/domain/merge/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { connect, latestMigration } from './database.js';
 import { copyMedia, writeDurably } from './media.js';
 import { tableKeys } from './migrations/index.js';
@@ -58,7 +58,7 @@ const dumpDatabase = async (storage, folder) => {
           }
         }
         if (!tables.records) {
-          throw refusal('not_found', 'That database has nothing to back up');
+          throw ruleError('nothing_to_back_up');
         }
         return { migration: await latestMigration(db), tables };
       });
@@ -70,11 +70,11 @@ const dumpDatabase = async (storage, folder) => {
 export const writeBackup = async (storage, folder) => {
   const { dataDir, databaseUrl } = storage;
   if (!existsSync(databaseUrl ? dataDir : sqliteFile(dataDir))) {
-    throw refusal('not_found', `${dataDir} holds no server data`);
+    throw ruleError('no_server_data', { dataDir });
   }
   await mkdir(folder, { recursive: true, mode: 0o700 });
   if ((await readdir(folder)).length > 0) {
-    throw refusal('conflict', `${folder} is not empty`);
+    throw ruleError('folder_not_empty', { folder });
   }
   const database = await dumpDatabase(storage, folder);
   // Files are stored before their rows and never change, so a copy made after

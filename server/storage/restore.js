@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
 import { newId } from '../../src/domain/ids.js';
-import { refusal } from '../../src/domain/merge/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { FORMAT, MANIFEST, tableFile } from './backup.js';
 import { connect, migrate } from './database.js';
 import { copyMedia } from './media.js';
@@ -16,20 +16,19 @@ const ROWS_PER_INSERT = 500;
 const readManifest = async folder => {
   const path = join(folder, MANIFEST);
   if (!existsSync(path)) {
-    throw refusal('not_found', `${folder} is not a finished backup`);
+    throw ruleError('backup_unfinished', { folder });
   }
   const manifest = JSON.parse(await readFile(path, 'utf8'));
   if (manifest.format !== FORMAT || !migrations[manifest.migration]) {
-    throw refusal(
-      'invalid',
-      'A later release made this backup. Upgrade first.',
-    );
+    throw ruleError('backup_too_new');
   }
   for (const [table, { hash }] of Object.entries(manifest.tables)) {
     const actual = createHash('sha256');
     await pipeline(createReadStream(tableFile(folder, table)), actual);
     if (actual.digest('hex') !== hash) {
-      throw refusal('invalid', `${tableFile(folder, table)} is damaged`);
+      throw ruleError('backup_table_damaged', {
+        path: tableFile(folder, table),
+      });
     }
   }
   return manifest;
@@ -41,10 +40,7 @@ const requireEmpty = async db => {
     tables.some(({ name }) => name === 'organisations') &&
     (await db.selectFrom('organisations').select('id').executeTakeFirst());
   if (isInUse) {
-    throw refusal(
-      'conflict',
-      'That database is in use. Restore into a new data folder or database.',
-    );
+    throw ruleError('database_in_use');
   }
 };
 
@@ -78,7 +74,7 @@ export const restoreBackup = async (storage, folder, { skipDamaged } = {}) => {
         ...damaged.map(path => `${path} is damaged`),
         'To restore all the rest, add --skip-damaged.',
       ];
-      throw refusal('invalid', lines.join('\n'));
+      throw ruleError('backup_lacks_files', { report: lines.join('\n') });
     }
     await migrate(connection, manifest.migration);
     await connection.transaction().execute(async db => {

@@ -1,4 +1,5 @@
-import { createLedger, notFound } from '../../src/domain/merge/index.js';
+import { createLedger } from '../../src/domain/merge/index.js';
+import { notFound } from '../../src/domain/errors/index.js';
 import { createReader, writeRecords } from './records.js';
 
 // Runs `work` in one transaction under the organisation's lock, then writes

@@ -3,9 +3,9 @@ import { hashOf } from '../../src/domain/documents/canonical.js';
 import { checkRecord } from '../../src/domain/documents/checkSitting.js';
 import { limits } from '../../src/domain/limits.js';
 import { attachmentNames } from '../../src/domain/pdf/attachments.js';
-import { RuleError } from '../../src/domain/RuleError.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 
-const failure = message => new RuleError('not_verified', message);
+const failure = message => ruleError('not_verified', { reason: message });
 
 // Enough for any one dictionary around an attachment.
 const WINDOW = 400;

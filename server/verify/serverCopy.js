@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { stat } from 'node:fs/promises';
 import { MINUTE } from '../../src/domain/durations.js';
-import { RuleError } from '../../src/domain/RuleError.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { withBackend } from '../commands/options.js';
 import { readPdf } from '../services/claimFiles.js';
 import { getDocument } from '../services/documents.js';
@@ -21,7 +21,7 @@ export const copyOnDisk = async (options, id) => {
 const TIMEOUT_MS = 5 * MINUTE;
 const REDIRECT_URI = 'movinginventory://signed-in';
 
-const failure = message => new RuleError('not_verified', message);
+const failure = message => ruleError('not_verified', { reason: message });
 
 const send = (server, path, request) =>
   fetch(new URL(path, server), {

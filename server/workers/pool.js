@@ -1,13 +1,11 @@
 import { Piscina } from 'piscina';
-import { refusal } from '../../src/domain/merge/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { ImportError } from '../import/readError.js';
 
 const IDLE_MS = 60 * 1000;
 
-const errorOf = ({ code, message, field, details, problems }) =>
-  problems
-    ? new ImportError(code, problems)
-    : Object.assign(refusal(code, message, details), { field });
+const errorOf = ({ code, problem, parameters, problems }) =>
+  problems ? new ImportError(code, problems) : ruleError(problem, parameters);
 
 // Runs the long jobs of tasks.js on other threads, so that this one goes on
 // answering phones. Threads start when they are needed.

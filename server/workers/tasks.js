@@ -1,4 +1,4 @@
-import { RuleError } from '../../src/domain/RuleError.js';
+import { RuleError } from '../../src/domain/errors/index.js';
 import { openBackend } from '../backend.js';
 import { ImportError } from '../import/readError.js';
 import { importers } from '../services/imports.js';

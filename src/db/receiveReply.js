@@ -1,4 +1,4 @@
-import { laterStatus } from '../domain/custody/summary.js';
+import { laterStatus } from '../domain/orders/statuses.js';
 import { isOwnShipment } from '../domain/orders/ownership.js';
 import { recordTypes, shipmentIdOf } from '../domain/records/types.js';
 import { answersOf } from './answers.js';

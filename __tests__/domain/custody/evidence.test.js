@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { ana, ben, createMove } from '../../../server/demo/sample/move.js';
-import { followChecklist } from '../../../src/domain/checkOff/liveChecklist.js';
+import { followChecklist } from '../../../src/domain/custody/checkOff/liveChecklist.js';
 import {
   addExtra,
   currentHandOff,

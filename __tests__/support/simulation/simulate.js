@@ -3,7 +3,7 @@
 // timings differ from run to run.
 import assert from 'node:assert/strict';
 import { syncTiming } from '../../../src/config/index.js';
-import { statuses } from '../../../src/domain/custody/summary.js';
+import { statuses } from '../../../src/domain/orders/statuses.js';
 import { DAY } from '../../../src/domain/durations.js';
 import { keepUnrenderedPdfs } from '../../../src/store/actions/pdfs.js';
 import { addCarrier } from '../carrier.js';

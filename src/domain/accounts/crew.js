@@ -1,5 +1,5 @@
 import { isAdmin } from '../roles.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 
 export const activeCrew = directory =>
   directory
@@ -11,7 +11,7 @@ export const activeCrew = directory =>
 // assignment that has arrived meanwhile stands.
 export const assignmentEdits = ({ shipment }, user, before, after) => {
   if (!isAdmin(user)) {
-    throw new RuleError('forbidden', 'Only an admin assigns shipments');
+    throw ruleError('only_admin_assigns');
   }
   const kept = shipment.assignedUserIds.filter(
     id => after.includes(id) || !before.includes(id),

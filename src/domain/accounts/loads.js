@@ -1,4 +1,4 @@
-import { compact, wordsOf } from '../search/text.js';
+import { compact, wordsOf } from '../words.js';
 import { compareText } from '../strings.js';
 
 // The loads that hold every word of the query, latest pickup first.

@@ -1,4 +1,4 @@
-import { fold } from '../search/text.js';
+import { fold } from '../words.js';
 import { abbreviations, fillers } from './data/wording.js';
 
 const irregular = new Map([

@@ -1,7 +1,7 @@
 import { damageEdits, damagesOf } from '../inventory/damages.js';
 import { deletion } from '../records/edits.js';
 import { without } from '../records/lists.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { checklistOf } from './checklist.js';
 import { notListed, usualShortage } from './expectations.js';
 import { requireOpen } from './handOffs.js';
@@ -36,11 +36,7 @@ const markEdit = (
 ) => {
   const { id: itemId, quantity } = line.item;
   if (shortBy > quantity) {
-    throw new RuleError(
-      'invalid',
-      `The line lists only ${quantity}`,
-      'shortBy',
-    );
+    throw ruleError('short_by_too_many', { quantity });
   }
   if (result === 'missing' || shortBy === quantity) {
     return checkEdit(handOff, itemId, {
@@ -50,11 +46,7 @@ const markEdit = (
     });
   }
   if (!line.expected && shortBy > line.shortBefore) {
-    throw new RuleError(
-      'invalid',
-      `This receipt covers only the ${line.shortBefore} that went short`,
-      'shortBy',
-    );
+    throw ruleError('short_beyond_receipt', { count: line.shortBefore });
   }
   const old = standingCheck(job, handOff.id, itemId);
   const usual =
@@ -96,10 +88,7 @@ export const markLine = (job, { handOffId, itemId, ...mark }) => {
 export const unmarkLine = (job, { handOffId, itemId }) => {
   const line = lineOf(job, requireOpen(job, handOffId), itemId);
   if (line?.findings.length > 0) {
-    throw new RuleError(
-      'has_findings',
-      `${line.item.tagLabel} has new damage. Remove that first, under Damage.`,
-    );
+    throw ruleError('has_findings', { tag: line.item.tagLabel });
   }
   return [
     ...checksOf(job, handOffId, itemId).map(({ id }) => deletion('checks', id)),

@@ -1,4 +1,4 @@
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { sortByTag } from '../tags/labels.js';
 import { latestChecks, signedBefore } from './chain.js';
 
@@ -53,5 +53,4 @@ export const expectationOf = (job, handOff, itemId) =>
 export const usualShortage = ({ expected, shortBefore }) =>
   expected ? shortBefore : 0;
 
-export const notListed = () =>
-  new RuleError('not_listed', 'This piece is not on the checklist');
+export const notListed = () => ruleError('item_not_listed');

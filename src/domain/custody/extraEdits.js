@@ -1,5 +1,5 @@
 import { newId } from '../ids.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { checklistOf } from './checklist.js';
 import { notListed } from './expectations.js';
 import { extrasOf } from './extras.js';
@@ -53,7 +53,7 @@ export const matchExtra = (job, { extraId, itemId }) => {
     line => line.item.id === itemId,
   );
   if (itemId !== null && !isCandidate) {
-    throw new RuleError('not_missing', 'That piece is not missing');
+    throw ruleError('not_missing');
   }
   return [extraEdit(handOff, extra, { matchedItemId: itemId })];
 };

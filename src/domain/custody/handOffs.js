@@ -1,7 +1,7 @@
 import { pick } from '../collections.js';
 import { derivedId } from '../ids.js';
 import { inCreationOrder } from '../records/lists.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { latestChecks, signedHandOffs } from './chain.js';
 import {
   chosenReceiver,
@@ -53,14 +53,11 @@ export const requireOpen = (job, handOffId) => {
     return handOff;
   }
   const reasons = {
-    signed: 'This hand-off has been signed and cannot change',
-    cancelled: 'This hand-off was cancelled',
-    open: 'Another hand-off was signed since this one began',
+    signed: 'hand_off_signed',
+    cancelled: 'hand_off_cancelled',
+    open: 'hand_off_overtaken',
   };
-  throw new RuleError(
-    'not_open',
-    reasons[handOff?.state] ?? 'This hand-off is not on this phone',
-  );
+  throw ruleError(reasons[handOff?.state] ?? 'hand_off_absent');
 };
 
 const plan = (job, { event, followUp, from, to }) => {
@@ -77,10 +74,7 @@ const plan = (job, { event, followUp, from, to }) => {
   const id = idOf(attempt);
   const current = currentHandOff(job);
   if (current && current.id !== id) {
-    throw new RuleError(
-      'hand_off_open',
-      `Finish or cancel the open hand-off first: ${handOffName(current)}`,
-    );
+    throw ruleError('hand_off_open', { name: handOffName(current) });
   }
   return {
     type: 'handOffs',
@@ -104,29 +98,25 @@ const plan = (job, { event, followUp, from, to }) => {
 const whyNot = (job, event) => {
   const last = lastHandOff(job);
   if (job.shipment.status === 'closed') {
-    return 'This shipment is closed';
+    return 'closed_to_hand_offs';
   }
   if (!last) {
-    return event === 'pickup'
-      ? 'Add an item before the pickup'
-      : 'Sign the pickup first';
+    return event === 'pickup' ? 'pickup_without_items' : 'pickup_unsigned';
   }
-  return `The ${last.event === 'delivery' ? 'delivery' : 'pickup'} is already signed`;
+  return last.event === 'delivery'
+    ? 'delivery_already_signed'
+    : 'pickup_already_signed';
 };
 
 // Starting the open hand-off again only changes its receiver.
 export const startHandOff = (job, { event, to }, user) => {
   if (!openEvents(job).includes(event)) {
-    throw new RuleError('event_not_open', whyNot(job, event), 'event');
+    throw ruleError(whyNot(job, event));
   }
   const from = custodianOf(job);
   const receiver = chosenReceiver(job, event, to, user);
   if (receiver.userId && receiver.userId === from.userId) {
-    throw new RuleError(
-      'invalid',
-      `${from.name} already has custody`,
-      'userId',
-    );
+    throw ruleError('already_has_custody', { name: from.name });
   }
   return [plan(job, { event, followUp: false, from, to: receiver })];
 };
@@ -135,7 +125,7 @@ export const startHandOff = (job, { event, to }, user) => {
 // A holder who starts it gets them from whoever handed the shipment over.
 export const startFoundLater = (job, user) => {
   if (!hasShortages(job)) {
-    throw new RuleError('nothing_missing', 'No piece is missing');
+    throw ruleError('nothing_missing');
   }
   const last = lastHandOff(job);
   const to = receiverOf(last);

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections.js';
-import { lockingDocuments } from '../documents/signed.js';
+import { lockingDocuments } from '../records/signedDocuments.js';
 import { inCreationOrder } from '../records/lists.js';
 import { sortByTag } from '../tags/labels.js';
 import { signedHandOffs } from './chain.js';

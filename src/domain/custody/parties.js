@@ -1,4 +1,4 @@
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { custodyChain } from './chain.js';
 
 // A party is `{ kind, name, company, userId }`.
@@ -58,13 +58,13 @@ export const crewName = (job, userId) =>
 // Turns what the user chose into the party that receives the shipment.
 export const chosenReceiver = (job, event, to, user) => {
   if (!receiverKinds[event].includes(to.kind)) {
-    throw new RuleError('invalid', 'Choose the receiving party', 'kind');
+    throw ruleError('receiver_unchosen');
   }
   if (to.kind === 'crew') {
     const member =
       to.userId === user.id ? user : job.directory.get('crew', to.userId);
     if (!member || member.removed) {
-      throw new RuleError('invalid', 'Choose a crew member', 'userId');
+      throw ruleError('crew_member_unchosen');
     }
     return crewParty(member);
   }
@@ -74,10 +74,10 @@ export const chosenReceiver = (job, event, to, user) => {
   }
   const company = to.company?.trim();
   if (!name) {
-    throw new RuleError('invalid', 'Name the receiving party', 'name');
+    throw ruleError('receiver_unnamed');
   }
   if (!company) {
-    throw new RuleError('invalid', 'Name their company', 'company');
+    throw ruleError('company_unnamed');
   }
   return { kind: 'outside', name, company, userId: null };
 };

@@ -1,16 +1,5 @@
+import { laterStatus } from '../orders/statuses.js';
 import { custodyChain } from './chain.js';
-
-export const statuses = [
-  'draft',
-  'inventorying',
-  'inventoried',
-  'in_transit',
-  'delivered',
-  'closed',
-];
-
-export const laterStatus = (a, b) =>
-  statuses.indexOf(a) > statuses.indexOf(b) ? a : b;
 
 const hasRepeat = values => new Set(values).size < values.length;
 

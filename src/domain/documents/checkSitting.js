@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 import { hexHash, id } from '../records/fields.js';
 import { parseOrThrow } from '../records/types.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { canonicalText, hashOf, isTooLarge } from './canonical.js';
 import { inSignersOrder, sittingFields } from './seal.js';
 import { snapshotSchema } from './snapshotSchema.js';
 
 const requireThat = (holds, message) => {
   if (!holds) {
-    throw new RuleError('invalid', message);
+    throw ruleError('sitting_unsound', { reason: message });
   }
 };
 
@@ -41,7 +41,7 @@ const parseJson = text => {
   try {
     return JSON.parse(text);
   } catch {
-    throw new RuleError('invalid', 'A signed text is not JSON');
+    throw ruleError('snapshot_not_json');
   }
 };
 

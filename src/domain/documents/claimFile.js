@@ -5,7 +5,7 @@ import { sortByTag } from '../tags/labels.js';
 import { changesByItem, hasSnapshots } from './exceptions.js';
 import { documentFileName, namePart } from './fileNames.js';
 import { itemHistoryCsv } from './itemHistory.js';
-import { inSigningOrder } from './signed.js';
+import { inSigningOrder } from '../records/signedDocuments.js';
 import { createZip } from './zip.js';
 
 // What was deleted before anything was signed was a slip. What was deleted

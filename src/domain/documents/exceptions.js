@@ -1,9 +1,12 @@
 import { crewName } from '../custody/parties.js';
 import { lastEditOf } from '../records/edits.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { sortByTag } from '../tags/labels.js';
 import { printedLine, withoutBlanks } from './lines.js';
-import { areItemsLocked, lockingDocuments } from './signed.js';
+import {
+  areItemsLocked,
+  lockingDocuments,
+} from '../records/signedDocuments.js';
 import { damageText } from './wording.js';
 
 export const hasSnapshots = (job, snapshots) =>
@@ -13,10 +16,7 @@ export const hasSnapshots = (job, snapshots) =>
 // content hash.
 export const signedLines = (job, snapshots) => {
   if (!hasSnapshots(job, snapshots)) {
-    throw new RuleError(
-      'snapshot_missing',
-      'The signed inventory has not reached this phone. Sync, then try again.',
-    );
+    throw ruleError('snapshot_missing');
   }
   const lines = new Map();
   for (const { contentHash } of lockingDocuments(job)) {

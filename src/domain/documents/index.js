@@ -8,7 +8,7 @@ export {
   hasSignedInventory,
   inSigningOrder,
   lockingDocuments,
-} from './signed.js';
+} from '../records/signedDocuments.js';
 export { contentChanged, draftSitting, prepareSitting } from './sitting.js';
 export { signingWarnings } from './warnings.js';
 export {

@@ -11,7 +11,7 @@ import {
   giverOf,
   receiverOf,
 } from '../custody/parties.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { exceptionRecords, hasSnapshots, signedLines } from './exceptions.js';
 import {
   chainSection,
@@ -20,7 +20,10 @@ import {
   inventorySection,
   legendSection,
 } from './sections.js';
-import { areItemsLocked, hasSignedInventory } from './signed.js';
+import {
+  areItemsLocked,
+  hasSignedInventory,
+} from '../records/signedDocuments.js';
 import { duplicateWarning } from './warnings.js';
 import { documentTitle, kindNames, statements } from './wording.js';
 
@@ -83,10 +86,10 @@ const handOffOf = (job, { purpose, handOffId, refusal }, user) => {
 
 const requireListable = job => {
   if (hasSignedInventory(job)) {
-    throw new RuleError('already_signed', 'The inventory is already signed');
+    throw ruleError('already_signed');
   }
   if (job.contents.count('items') === 0) {
-    throw new RuleError('no_items', 'Add an item before signing');
+    throw ruleError('no_items');
   }
 };
 
@@ -154,15 +157,15 @@ export const planSitting = (job, request, { user, snapshots }) => {
 
   const duplicates = duplicateWarning(job);
   if (duplicates) {
-    throw new RuleError(duplicates.code, duplicates.message);
+    throw ruleError('duplicate_tags', { warning: duplicates.message });
   }
   const block = handOff && signingBlock(handOff, checklist.counts);
   if (block) {
-    throw new RuleError('not_checked', block);
+    throw ruleError('not_checked', { reason: block });
   }
   const hasExceptions = Object.values(exceptions).some(list => list.length > 0);
   if (purpose === 'changes' && !hasExceptions) {
-    throw new RuleError('no_changes', 'Nothing has changed since signing');
+    throw ruleError('no_changes');
   }
   const carriesItems = !listsItems && !areItemsLocked(job);
   const bodies = [

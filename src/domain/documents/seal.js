@@ -8,7 +8,7 @@ import {
   wholeNumber,
 } from '../records/fields.js';
 import { parseOrThrow } from '../records/types.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { sealHashOf } from './canonical.js';
 import { withoutBlanks } from './lines.js';
 import { strokes } from './strokes.js';
@@ -58,10 +58,7 @@ export const inSignersOrder = ({ signers }, signatures) =>
 export const sittingFields = (documents, signings) => {
   const [{ snapshot: first }] = documents;
   if (signings.length !== first.signers.length) {
-    throw new RuleError(
-      'not_signed',
-      first.refusal ? 'The crew must sign' : 'Both parties must sign',
-    );
+    throw ruleError(first.refusal ? 'crew_must_sign' : 'both_must_sign');
   }
   const parsed = signings.map(parseSigning);
   const shipmentId = first.shipment.id;

@@ -4,7 +4,7 @@ import { limits } from '../limits.js';
 import { shipmentBarcode } from '../orders/barcode.js';
 import { id, text } from '../records/fields.js';
 import { parseOrThrow } from '../records/types.js';
-import { RuleError } from '../RuleError.js';
+import { RuleError, ruleError } from '../errors/index.js';
 import { canonicalText, hashOf, isTooLarge } from './canonical.js';
 import { withoutBlanks } from './lines.js';
 import { planSitting } from './plans.js';
@@ -113,10 +113,7 @@ export const prepareSitting = (job, request, options) => {
   const documents = sitting.documents.map(document => {
     const snapshotText = canonicalText(document.snapshot);
     if (isTooLarge(snapshotText)) {
-      throw new RuleError(
-        'too_large',
-        `${document.title} holds too much text to sign. Shorten the longest notes.`,
-      );
+      throw ruleError('document_too_long', { title: document.title });
     }
     return { ...document, snapshotText, contentHash: hashOf(snapshotText) };
   });

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { handOffFields } from '../custody/schemas.js';
+import { handOffFields } from '../records/schemas/handOffs.js';
 import { limits } from '../limits.js';
 import { calendarDate, hexHash, id, instant } from '../records/fields.js';
 import { kindNames, methodNames, roleNames } from './wording.js';

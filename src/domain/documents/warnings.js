@@ -2,7 +2,7 @@ import { crewName } from '../custody/parties.js';
 import { counted } from '../plural.js';
 import { runLabel, sortByTag } from '../tags/labels.js';
 import { duplicateTags, rollsOfJob, tallyRoll } from '../tags/tally.js';
-import { areItemsLocked } from './signed.js';
+import { areItemsLocked } from '../records/signedDocuments.js';
 import { printedRollName, someTags } from './wording.js';
 
 // A warning is `{ code, blocks, message, itemIds }`.

@@ -1,3 +1,4 @@
+import { methodNames } from '../custody/methodNames.js';
 import { counted } from '../plural.js';
 import { rollName } from '../tags/rolls.js';
 
@@ -17,13 +18,7 @@ export const roleNames = {
   receiver: 'Outside party',
 };
 
-export const methodNames = {
-  scanned: 'scanned',
-  tapped: 'tapped',
-  bulk: 'marked in bulk',
-  inventoried: 'taken from the inventory',
-  matched: 'matched to an untagged piece',
-};
+export { methodNames };
 
 export const consent = {
   statement: 'I agree to sign and get my copy electronically.',

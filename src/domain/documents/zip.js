@@ -1,6 +1,6 @@
 import { Zip, ZipDeflate } from 'fflate';
 import { sumOf } from '../collections.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 
 const SLICE_BYTES = 256 * 1024;
 // The most that a zip holds without the 64-bit extension, less its index.
@@ -41,10 +41,7 @@ export const createZip = ({ write, pace, now }) => {
     size += bytes.length;
     count += 1;
     if (size > MOST_BYTES || count > MOST_FILES) {
-      throw new RuleError(
-        'too_large',
-        'A claim file holds at most 4 GB and 65,535 files',
-      );
+      throw ruleError('claim_file_too_large');
     }
     const file = new ZipDeflate(name, { level });
     file.mtime = now;

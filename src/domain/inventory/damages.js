@@ -3,9 +3,9 @@ import { randomCode } from '../ids.js';
 import { changedFields, deletion } from '../records/edits.js';
 import { inCreationOrder, without } from '../records/lists.js';
 import { parseOrThrow } from '../records/types.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { photoEdits, photosOf } from './photos.js';
-import { damageFields } from './schemas.js';
+import { damageFields } from '../records/schemas/items.js';
 
 const wording = v.pick(v.object(damageFields), [
   'conditionCodes',
@@ -39,7 +39,7 @@ export const saysWhat = damage =>
 
 export const checkDamage = damage => {
   if (!saysWhat(damage)) {
-    throw new RuleError('invalid', 'Say what the damage is', 'conditionCodes');
+    throw ruleError('damage_unsaid');
   }
   return parseOrThrow(wording, damage);
 };

@@ -1,5 +1,5 @@
 import { limits } from '../limits.js';
-import { compact, wordsOf } from '../search/text.js';
+import { compact, wordsOf } from '../words.js';
 import { parseTag } from '../tags/labels.js';
 
 // A changed item is a new object, so an entry never goes stale.

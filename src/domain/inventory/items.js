@@ -3,7 +3,7 @@ import { newId } from '../ids.js';
 import { limits } from '../limits.js';
 import { changedFields, deletion } from '../records/edits.js';
 import { parseChangedFields } from '../records/types.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { sortByTag } from '../tags/labels.js';
 import {
   checkTagIsFree,
@@ -19,10 +19,9 @@ import { renumberEdits } from './sets.js';
 
 const checkRoomFor = ({ contents }, count) => {
   if (contents.count('items') + count > limits.itemsPerShipment) {
-    throw new RuleError(
-      'item_limit',
-      `A shipment holds at most ${limits.itemsPerShipment.toLocaleString('en-US')} items. Put the rest on a second order.`,
-    );
+    throw ruleError('item_limit', {
+      count: limits.itemsPerShipment.toLocaleString('en-US'),
+    });
   }
 };
 
@@ -53,7 +52,7 @@ const tagsFor = (job, user, form) => {
   }
   const roll = currentRoll(job, user);
   if (!roll) {
-    throw new RuleError('no_roll', 'Choose a tag roll first.');
+    throw ruleError('no_roll');
   }
   const { tags, edits } = takeTags(job, roll, count, user);
   return { tags: [...inHand, ...tags], edits };
@@ -175,10 +174,7 @@ export const neighboursOf = ({ contents }, itemId) => {
 export const barcodeForItem = (job, user, itemId, code) => {
   const found = findByCode(job, code, currentRoll(job, user));
   if (found.tag) {
-    throw new RuleError(
-      'free_tag',
-      `${found.tag.tagLabel} is a free tag. To retag this item, tap its sticker.`,
-    );
+    throw ruleError('free_tag', { tag: found.tag.tagLabel });
   }
   if (found.voided) {
     throw tagIsVoid(found.voided);

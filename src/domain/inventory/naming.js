@@ -1,5 +1,5 @@
 import { abbreviations, describers, fillers } from '../catalog/data/wording.js';
-import { fold } from '../search/text.js';
+import { fold } from '../words.js';
 
 const partsOf = text => fold(text).match(/[a-z]+|\d+(\.\d+)?/g) ?? [];
 

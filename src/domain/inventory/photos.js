@@ -1,13 +1,10 @@
 import { limits } from '../limits.js';
 import { deletion } from '../records/edits.js';
 import { inCreationOrder, without } from '../records/lists.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 
 export const tooManyPhotos = () =>
-  new RuleError(
-    'photo_limit',
-    `At most ${limits.photosPerOwner} photos fit here. Remove one to add another.`,
-  );
+  ruleError('photo_limit', { count: limits.photosPerOwner });
 
 // A damage's or an item's photos, as a form holds them.
 export const photosOf = (job, ownerId) =>

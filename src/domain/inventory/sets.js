@@ -1,4 +1,4 @@
-import { areItemsLocked } from '../documents/signed.js';
+import { areItemsLocked } from '../records/signedDocuments.js';
 import { sortByTag } from '../tags/labels.js';
 
 // Numbers the parts of each set again once `items` are deleted or restored, so

@@ -3,6 +3,5 @@ export { makeRecord, mergeEdit, putServerRecord } from './lastWriter.js';
 export { createLedger } from './ledger.js';
 export * from './media.js';
 export { replyToBatch } from './pushReply.js';
-export * from './refusals.js';
 export * from './requests.js';
 export * from './shipmentActions.js';

@@ -1,11 +1,10 @@
 import { isId } from '../records/fields.js';
 import { parseOrThrow, recordTypes } from '../records/types.js';
-import { RuleError } from '../RuleError.js';
+import { RuleError, httpBody, httpStatus, ruleError } from '../errors/index.js';
 import { deriveFields } from './derive.js';
 import { judgeEdit } from './judgeEdit.js';
 import { judgeSitting } from './judgeSitting.js';
 import { parentsOf } from './parents.js';
-import { bodyOf, refusal, statusOf } from './refusals.js';
 import { changeSchema, changeTypes } from './requests.js';
 
 // Records are fetched before their changes are checked, so nothing in a
@@ -73,7 +72,7 @@ export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
       const change = parseOrThrow(changeSchema, sent);
       const before = ledger.get(change.type, change.recordId);
       if (heldUp.has(before)) {
-        throw refusal('waiting', 'An earlier change to it is waiting');
+        throw ruleError('earlier_change_waiting');
       }
       const stamp = Math.min(Math.max(Date.parse(change.updatedAt), 0), now);
       const author = { updatedAt: new Date(stamp).toISOString(), user };
@@ -98,7 +97,7 @@ export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
       if (!(error instanceof RuleError)) {
         throw error;
       }
-      entry = { ...entry, status: statusOf(error), ...bodyOf(error) };
+      entry = { ...entry, status: httpStatus(error), ...httpBody(error) };
     }
     if (entry.status === 424 && ledger.get(sent.type, sent.recordId)) {
       heldUp.add(ledger.get(sent.type, sent.recordId));

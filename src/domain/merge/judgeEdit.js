@@ -3,7 +3,7 @@ import { parseChangedFields, parseNewFields } from '../records/types.js';
 import { makeRecord, mergeEdit, winningFields } from './lastWriter.js';
 import { checkParents } from './parents.js';
 import { checkEdit, checkNewRecord } from './permissions.js';
-import { refusal } from './refusals.js';
+import { ruleError } from '../errors/index.js';
 
 // Sound fields that do not make a whole record are an edit that has come
 // before the record did.
@@ -12,10 +12,7 @@ const wholeFields = (type, fields) => {
     return parseNewFields(type, fields);
   } catch (error) {
     parseChangedFields(type, fields);
-    throw refusal(
-      'waiting',
-      `The record has not arrived yet, and ${error.message}`,
-    );
+    throw ruleError('record_not_arrived', { reason: error.message });
   }
 };
 
@@ -34,7 +31,7 @@ const judgeChanged = (ledger, record, { type, fields: sent }, author) => {
     if (edit.fields.shipmentId === record.shipmentId && sent.state === 'open') {
       return;
     }
-    throw refusal('signed', 'The hand-off is signed, so it cannot change');
+    throw ruleError('hand_off_fixed');
   }
   const changed = changedFields(record, edit);
   const winning = winningFields(ledger, edit, author.updatedAt);

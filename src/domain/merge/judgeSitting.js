@@ -2,7 +2,7 @@ import { checkSitting } from '../documents/index.js';
 import { applyEdit, editsOf } from '../records/edits.js';
 import { makeRecord } from './lastWriter.js';
 import { checkParents } from './parents.js';
-import { refusal } from './refusals.js';
+import { ruleError } from '../errors/index.js';
 
 const signHandOff = (ledger, edit, author) => {
   const handOff = ledger.get('handOffs', edit.id);
@@ -29,10 +29,10 @@ export const judgeSitting = (ledger, change, author) => {
   for (const { type, id } of edits) {
     const record = ledger.get(type, id);
     if (record && type !== 'handOffs') {
-      throw refusal('signed', 'A signed record already has this id');
+      throw ruleError('signed_id_taken');
     }
     if (record && record.shipmentId !== fields.shipmentId) {
-      throw refusal('invalid', 'Its hand-off belongs to another shipment');
+      throw ruleError('hand_off_of_other_shipment');
     }
   }
   for (const edit of edits) {

@@ -1,4 +1,4 @@
-import { refusal } from './refusals.js';
+import { ruleError } from '../errors/index.js';
 
 // Files are named by their hash, so none is ever overwritten.
 const keyMaker = (folder, ending) => hash =>
@@ -10,7 +10,7 @@ export const snapshotKey = keyMaker('snapshots', 'json');
 
 export const checkHash = (actual, claimed) => {
   if (claimed && claimed !== actual) {
-    throw refusal('hash_mismatch', 'The file does not match its hash');
+    throw ruleError('hash_mismatch');
   }
 };
 
@@ -28,13 +28,13 @@ export const attachPhoto = async (ledger, { id, hash }) => {
 export const attachPdf = async (ledger, { id, hash }, user) => {
   const document = await ledger.fetch('documents', id);
   if (!document) {
-    throw refusal('waiting', 'The document has not arrived yet');
+    throw ruleError('document_not_arrived');
   }
   if (document.pdfHash && document.pdfHash !== hash) {
-    throw refusal('signed', 'The document already has its PDF');
+    throw ruleError('pdf_already_kept');
   }
   if (document.createdBy !== user.id) {
-    throw refusal('forbidden', 'Only the signing phone sends the PDF');
+    throw ruleError('pdf_from_other_phone');
   }
   ledger.derive('documents', id, { pdfKey: pdfKey(hash), pdfHash: hash });
   return { pdfKey: pdfKey(hash) };

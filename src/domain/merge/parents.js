@@ -1,4 +1,4 @@
-import { refusal } from './refusals.js';
+import { ruleError } from '../errors/index.js';
 
 const inShipment = { shipmentId: 'shipments' };
 
@@ -42,13 +42,13 @@ export const checkParents = (ledger, type, fields) => {
     const record = ledger.get(parent.type, parent.id);
     const noun = nouns[parent.type];
     if (!record) {
-      throw refusal('waiting', `Its ${noun} has not arrived yet`);
+      throw ruleError('parent_not_arrived', { parent: noun });
     }
     if (
       parent.type !== 'shipments' &&
       record.shipmentId !== fields.shipmentId
     ) {
-      throw refusal('invalid', `Its ${noun} belongs to another shipment`);
+      throw ruleError('parent_of_other_shipment', { parent: noun });
     }
   }
 };

@@ -1,8 +1,7 @@
-import { orderFields } from '../orders/schemas.js';
+import { orderFields } from '../records/schemas/shipments.js';
 import { canManageRolls, isAdmin } from '../roles.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { isBeingTagged } from '../tags/picker.js';
-import { refusal } from './refusals.js';
 
 const fixedFields = {
   shipments: ['number', 'source'],
@@ -29,26 +28,23 @@ const lockedBySignature = [...Object.keys(orderFields), 'deleted'];
 
 const packersRollFields = ['nextNo', 'shipmentId', 'holderUserId'];
 
-const forbidIf = (isForbidden, message) => {
+const forbidIf = (isForbidden, problem) => {
   if (isForbidden) {
-    throw refusal('forbidden', message);
+    throw ruleError(problem);
   }
 };
 
 const isAnother = (userId, user) => Boolean(userId) && userId !== user.id;
 
-const ASSIGNING = 'Only an admin assigns shipments';
-const REASSIGNING = 'Packers cannot reassign a roll';
-
 export const checkNewRecord = ({ type, fields }, user) => {
   if (type === 'shipments' && !isAdmin(user)) {
     forbidIf(
       fields.source === 'assigned' || fields.assignedUserIds.length > 0,
-      ASSIGNING,
+      'only_admin_assigns',
     );
   }
   if (type === 'tagRolls' && !canManageRolls(user)) {
-    forbidIf(isAnother(fields.holderUserId, user), REASSIGNING);
+    forbidIf(isAnother(fields.holderUserId, user), 'packer_reassigns_roll');
   }
 };
 
@@ -57,18 +53,18 @@ export const checkNewRecord = ({ type, fields }, user) => {
 const checkPackersRoll = (ledger, roll, { changed, winning }, user) => {
   forbidIf(
     Object.keys(changed).some(name => !packersRollFields.includes(name)),
-    'Packers cannot edit or delete a roll',
+    'packer_edits_roll',
   );
   const after = { ...roll, ...winning };
   if (after.holderUserId !== roll.holderUserId) {
-    forbidIf(isAnother(after.holderUserId, user), REASSIGNING);
+    forbidIf(isAnother(after.holderUserId, user), 'packer_reassigns_roll');
   }
   if (isAnother(roll.holderUserId, user)) {
-    forbidIf(after.holderUserId === null, REASSIGNING);
+    forbidIf(after.holderUserId === null, 'packer_reassigns_roll');
     forbidIf(
       after.shipmentId !== roll.shipmentId &&
         isBeingTagged(ledger.get('shipments', roll.shipmentId)),
-      'Another crew member is using this roll on another shipment',
+      'roll_used_by_colleague',
     );
   }
 };
@@ -77,12 +73,15 @@ const checkPackersRoll = (ledger, roll, { changed, winning }, user) => {
 export const checkEdit = (ledger, { type, record, changed, winning }, user) => {
   const fixed = fixedFields[type].find(name => name in changed);
   if (fixed) {
-    throw new RuleError('invalid', 'This cannot change once it is set', fixed);
+    throw ruleError('field_fixed', { field: fixed });
   }
   if (type === 'shipments') {
-    forbidIf('assignedUserIds' in changed && !isAdmin(user), ASSIGNING);
+    forbidIf(
+      'assignedUserIds' in changed && !isAdmin(user),
+      'only_admin_assigns',
+    );
     if (record.signed && lockedBySignature.some(name => name in changed)) {
-      throw refusal('signed', 'The order has signed paperwork, so it is fixed');
+      throw ruleError('order_fixed');
     }
   }
   if (type === 'tagRolls' && !canManageRolls(user)) {

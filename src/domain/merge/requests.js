@@ -7,7 +7,7 @@ import {
   recordTypes,
   writableFields,
 } from '../records/types.js';
-import { refusal } from './refusals.js';
+import { ruleError } from '../errors/index.js';
 
 export const changeTypes = [...Object.keys(writableFields), 'sittings'];
 
@@ -78,8 +78,6 @@ export const typesIn = ({ scope, shipment }) => {
 
 export const checkEpoch = (sent, epoch) => {
   if (sent && sent !== epoch) {
-    throw refusal('epoch_changed', 'The server was restored from a backup', {
-      epoch,
-    });
+    throw ruleError('epoch_changed', { epoch });
   }
 };

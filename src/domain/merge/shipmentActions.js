@@ -1,6 +1,6 @@
 import { isAdmin } from '../roles.js';
 import { putServerRecord } from './lastWriter.js';
-import { notFound, refusal } from './refusals.js';
+import { notFound, ruleError } from '../errors/index.js';
 
 const fetchShipment = async (ledger, id) => {
   const shipment = await ledger.fetch('shipments', id);
@@ -12,7 +12,7 @@ const fetchShipment = async (ledger, id) => {
 
 export const closeShipment = async (ledger, id, user) => {
   if (!isAdmin(user)) {
-    throw refusal('forbidden', 'Only an admin closes a shipment');
+    throw ruleError('only_admin_closes');
   }
   await fetchShipment(ledger, id);
   ledger.derive('shipments', id, { status: 'closed' });
@@ -43,13 +43,13 @@ export const linkLoad = async (
 ) => {
   const shipment = await fetchShipment(ledger, shipmentId);
   if (shipment.source === 'training') {
-    throw refusal('training', 'A training order cannot be linked to a load');
+    throw ruleError('training');
   }
   if (loadId !== null && !load) {
     throw notFound('load');
   }
   if (load && !maySeeLoad(author.user, load)) {
-    throw refusal('forbidden', 'That load is not one of yours');
+    throw ruleError('load_of_other_driver');
   }
   if (!load && !shipment.linkedLoadId) {
     return { loadLink: (await ledger.fetch('loadLinks', shipmentId)) ?? null };

@@ -1,4 +1,4 @@
-import { compact } from '../search/text.js';
+import { compact } from '../words.js';
 import {
   COMPASS_WORDS,
   COUNTRIES,

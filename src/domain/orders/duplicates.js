@@ -1,5 +1,5 @@
 import { DAY } from '../durations.js';
-import { compact, wordsOf } from '../search/text.js';
+import { compact, wordsOf } from '../words.js';
 import { streetOf } from './addresses.js';
 import { lastName } from './names.js';
 import { STREET_TYPES } from './places.js';

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { statuses } from '../custody/summary.js';
+import { statuses } from './statuses.js';
 import { isOwnShipment } from './ownership.js';
 
 export const noFilters = { everyone: false, source: 'any', when: 'any' };

@@ -1,4 +1,4 @@
-import { compact, wordSet } from '../search/text.js';
+import { compact, wordSet } from '../words.js';
 
 const TITLES = wordSet(`mr mrs ms miss mx dr prof rev fr sir dame hon sr sra
   pvt spc cpl sgt ssg ssgt sfc msgt tsgt lt capt cpt maj col ltc gen cdr adm`);

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { pick } from '../collections.js';
 import { randomCode } from '../ids.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { cityOf } from './addresses.js';
-import { orderFields } from './schemas.js';
+import { orderFields } from '../records/schemas/shipments.js';
 
 const NUMBER_PREFIXES = { local: 'L', training: 'T' };
 
@@ -35,10 +35,7 @@ const withCorrectedCities = order => ({
 
 const refuseIfSigned = ({ shipment }) => {
   if (shipment.signed) {
-    throw new RuleError(
-      'signed',
-      'This order has signed paperwork, so it can no longer be changed or deleted.',
-    );
+    throw ruleError('order_signed');
   }
 };
 
@@ -68,10 +65,7 @@ export const changedOrderEdits = (job, before, order) => {
 export const deleteOrderEdits = job => {
   refuseIfSigned(job);
   if (!job.downloaded) {
-    throw new RuleError(
-      'not_downloaded',
-      'This order’s items are not on this phone yet. Connect, and see them before you delete it.',
-    );
+    throw ruleError('order_not_downloaded');
   }
   const seenItemIds = job.contents.all('items').map(item => item.id);
   return [

@@ -1,4 +1,4 @@
-import { wordSet } from '../search/text.js';
+import { wordSet } from '../words.js';
 
 const phrases = list => list.split(',').map(name => name.trim());
 

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { mapValues } from '../collections.js';
-import { checkFields, extraFields, handOffFields } from '../custody/schemas.js';
-import { damageFields, itemFields, photoFields } from '../inventory/schemas.js';
-import { shipmentFields } from '../orders/schemas.js';
-import { RuleError } from '../RuleError.js';
-import { rollFields, voidFields } from '../tags/schemas.js';
+import { checkFields, extraFields, handOffFields } from './schemas/handOffs.js';
+import { damageFields, itemFields, photoFields } from './schemas/items.js';
+import { shipmentFields } from './schemas/shipments.js';
+import { ruleError } from '../errors/index.js';
+import { rollFields, voidFields } from './schemas/tags.js';
 
 // Every phone holds these for the whole organisation.
 export const directoryTypes = [
@@ -74,7 +74,10 @@ export const parseOrThrow = (schema, input) => {
   const result = v.safeParse(schema, input, { abortEarly: true });
   if (!result.success) {
     const [issue] = result.issues;
-    throw new RuleError('invalid', issue.message, v.getDotPath(issue));
+    throw ruleError('invalid_field', {
+      reason: issue.message,
+      field: v.getDotPath(issue),
+    });
   }
   return result.output;
 };

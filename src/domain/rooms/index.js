@@ -1,7 +1,7 @@
-import { itemFields } from '../inventory/schemas.js';
+import { itemFields } from '../records/schemas/items.js';
 import { parseOrThrow } from '../records/types.js';
-import { RuleError } from '../RuleError.js';
-import { fold } from '../search/text.js';
+import { ruleError } from '../errors/index.js';
+import { fold } from '../words.js';
 
 const keyOf = name => fold(name).replace(/\s+/g, ' ').trim();
 
@@ -13,7 +13,7 @@ export const roomsOfJob = ({ shipment, contents }) => {
 
 const checkedName = typed => {
   if (typed.trim() === '') {
-    throw new RuleError('invalid', 'Name the room');
+    throw ruleError('room_unnamed');
   }
   return parseOrThrow(itemFields.room, typed.replace(/\s+/g, ' '));
 };
@@ -61,10 +61,7 @@ export const renameRoom = (job, room, typed) => {
     other => other !== room && keyOf(other) === keyOf(name),
   );
   if (twin) {
-    throw new RuleError(
-      'room_exists',
-      `${twin} already exists. To join the two, move the items there.`,
-    );
+    throw ruleError('room_exists', { room: twin });
   }
   return [
     listRooms(
@@ -77,7 +74,7 @@ export const renameRoom = (job, room, typed) => {
 
 export const removeRoom = (job, room) => {
   if (job.contents.where('items', 'room', room).length > 0) {
-    throw new RuleError('room_in_use', `Move the items out of ${room} first`);
+    throw ruleError('room_in_use', { room });
   }
   const rooms = job.shipment.rooms.filter(other => other !== room);
   return [listRooms(job, rooms)];

@@ -1,4 +1,4 @@
-import { fold, splitWords } from './text.js';
+import { fold, splitWords } from '../words.js';
 
 const PAGE_SIZE = 256;
 

@@ -1,6 +1,6 @@
 import { PARTICLES } from '../orders/names.js';
 import { STREET_WORDS } from '../orders/places.js';
-import { fold, isUnspaced, splitWords, wordSet, wordsOf } from './text.js';
+import { fold, isUnspaced, splitWords, wordSet, wordsOf } from '../words.js';
 
 const LONGEST_TEXT = 500;
 const LONGEST_UNSPACED_WORD = 30;

@@ -1,5 +1,5 @@
 import { SHORTEST_RUN, readingsOf, synonymsOf } from './query.js';
-import { fold, hasDigit, isUnspaced, splitWords } from './text.js';
+import { fold, hasDigit, isUnspaced, splitWords } from '../words.js';
 import { createVocabulary } from './vocabulary.js';
 
 const LONGEST_TEXT = 1000;

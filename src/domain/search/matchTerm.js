@@ -10,7 +10,7 @@ import {
   SURNAME,
 } from './fields.js';
 import { SHORTEST_RUN, synonymsOf } from './query.js';
-import { hasDigit } from './text.js';
+import { hasDigit } from '../words.js';
 import { canBeMisspelt } from './typos.js';
 
 /** Postings and marks pack a source into the low end of one integer. */

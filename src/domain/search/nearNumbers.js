@@ -1,6 +1,6 @@
 import { END_OF_PART, END_OF_WHOLE, START, entryAt } from './column.js';
 import { SHORTEST_RUN, termsOf } from './query.js';
-import { hasDigit } from './text.js';
+import { hasDigit } from '../words.js';
 import { swapsOf } from './typos.js';
 
 const LONGEST_NUMBER = 64;

@@ -1,6 +1,6 @@
 import { REGION_NAMES, STREET_TYPES } from '../orders/places.js';
 import { JOINING_WORDS } from './fields.js';
-import { fold, hasDigit, splitWords, wordSet } from './text.js';
+import { fold, hasDigit, splitWords, wordSet } from '../words.js';
 
 const LONGEST_QUERY = 256;
 const MOST_TERMS = 16;

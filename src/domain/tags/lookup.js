@@ -1,4 +1,4 @@
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { labelOf, parseTag, sortByTag } from './labels.js';
 import {
   advancePast,
@@ -85,11 +85,10 @@ export const findByCode = (job, text, rollInHand) => {
   );
 };
 
-export const tagInUse = item =>
-  new RuleError('tag_in_use', `Tag in use by ${item.name}`, 'tag');
+export const tagInUse = item => ruleError('tag_in_use', { name: item.name });
 
 export const tagIsVoid = ({ tagLabel, reason }) =>
-  new RuleError('tag_void', `${tagLabel} is void: ${reason}`, 'tag');
+  ruleError('tag_void', { tag: tagLabel, reason });
 
 export const checkTagIsFree = (job, { tagLabel }) => {
   const { item, voided } = findTaken(job, tagLabel) ?? {};
@@ -105,13 +104,9 @@ const freeTagOf = (job, text, roll) => {
   }
   if (!tag) {
     const label = parseTag(text)?.tagLabel;
-    throw new RuleError(
-      'not_on_roll',
-      label
-        ? `${label} is on none of this shipment’s rolls`
-        : 'A tag is a number, with the roll’s prefix if it has one',
-      'tag',
-    );
+    throw label
+      ? ruleError('not_on_roll', { tag: label })
+      : ruleError('not_a_tag');
   }
   return tag;
 };

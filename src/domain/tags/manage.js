@@ -1,6 +1,6 @@
 import { newId } from '../ids.js';
 import { canManageRolls } from '../roles.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { labelOf } from './labels.js';
 import { checkNoOverlap } from './picker.js';
 import { rollEdit, storedNextNo } from './rolls.js';
@@ -26,7 +26,7 @@ export const visibleRolls = (directory, user) =>
 
 const requireManager = user => {
   if (!canManageRolls(user)) {
-    throw new RuleError('forbidden', 'Only drivers and admins manage rolls');
+    throw ruleError('only_drivers_manage_rolls');
   }
 };
 
@@ -44,8 +44,7 @@ const checkKeepsUsedTags = (roll, after) => {
     after.endNo < lastUsed && 'endNo',
   ].find(Boolean);
   if (field) {
-    const message = `Tags up to ${labelOf(roll, lastUsed)} are already used`;
-    throw new RuleError('roll_used', message, field);
+    throw ruleError('roll_used', { tag: labelOf(roll, lastUsed), field });
   }
 };
 

@@ -1,5 +1,5 @@
 import { newId } from '../ids.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { prefixOfColour } from './rollForm.js';
 import {
   claimOf,
@@ -10,7 +10,7 @@ import {
   rollsOnJob,
   storedNextNo,
 } from './rolls.js';
-import { rollColours } from './schemas.js';
+import { rollColours } from '../records/schemas/tags.js';
 import { rollsOfJob } from './tally.js';
 
 export const isBeingTagged = shipment =>
@@ -28,11 +28,10 @@ export const checkNoOverlap = (job, roll, leaving = []) => {
         claim && claim.startNo <= roll.endNo && roll.startNo <= claim.endNo,
     );
   if (clash) {
-    throw new RuleError(
-      'roll_overlap',
-      `${rollRange(clash)} is already on this shipment (${rollName(clash)}). Use another prefix or other numbers.`,
-      'prefix',
-    );
+    throw ruleError('roll_overlap', {
+      range: rollRange(clash),
+      roll: rollName(clash),
+    });
   }
 };
 
@@ -69,10 +68,10 @@ const isBusyElsewhere = (job, user, roll) =>
 export const takeRoll = (job, user, rollId) => {
   const roll = job.directory.get('tagRolls', rollId);
   if (!roll || roll.deleted) {
-    throw new RuleError('not_found', 'That roll was deleted');
+    throw ruleError('roll_deleted');
   }
   if (isBusyElsewhere(job, user, roll)) {
-    throw new RuleError('roll_busy', 'That roll is in use on another shipment');
+    throw ruleError('roll_busy');
   }
   return switchTo(job, user, roll);
 };

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { rollFields } from './schemas.js';
+import { rollFields } from '../records/schemas/tags.js';
 
 const DEFAULT_SIZE = 200;
 

@@ -1,5 +1,5 @@
 import { inCreationOrder } from '../records/lists.js';
-import { RuleError } from '../RuleError.js';
+import { ruleError } from '../errors/index.js';
 import { capitalised } from '../strings.js';
 import { labelOf } from './labels.js';
 import { tallyRoll } from './tally.js';
@@ -111,12 +111,9 @@ export const takeTags = (job, roll, count, user) => {
   while (tags.length < count) {
     tagNo = firstFreeFrom(job, roll, tagNo + 1);
     if (tagNo > roll.endNo) {
-      throw new RuleError(
-        'roll_ended',
-        tags.length === 0
-          ? 'This roll has ended. Start a new roll.'
-          : `This needs ${count} tags, and the roll has ${tags.length} left. Start a new roll.`,
-      );
+      throw tags.length === 0
+        ? ruleError('roll_ended')
+        : ruleError('roll_too_short', { needed: count, left: tags.length });
     }
     tags.push(tagOf(roll, tagNo));
   }

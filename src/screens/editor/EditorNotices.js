@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { errorMessage, Notice, showError } from '../../components';
 import { buzz } from '../../device/haptics';
-import { areItemsLocked } from '../../domain/documents/signed';
+import { areItemsLocked } from '../../domain/records/signedDocuments';
 import { hasUnsavedWork } from '../../domain/inventory/itemForm';
 import { tagRange } from '../../domain/inventory/wording';
 import { fieldsOfCode } from '../../store/actions/items';

@@ -9,7 +9,7 @@ import {
   showToast,
 } from '../../components';
 import { buzz } from '../../device/haptics';
-import { rollsToType } from '../../domain/checkOff/rows';
+import { rollsToType } from '../../domain/custody/checkOff/rows';
 import { isHere } from '../../domain/custody/line';
 import { startDamageForm } from '../../domain/inventory/damageForm';
 import { damagesOf } from '../../domain/inventory/damages';

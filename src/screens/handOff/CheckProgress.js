@@ -4,7 +4,7 @@ import {
   exceptionWords,
   progressOf,
   progressWords,
-} from '../../domain/checkOff/wording';
+} from '../../domain/custody/checkOff/wording';
 import { space } from '../../theme';
 
 const CheckProgress = ({ handOff, summary }) => {

@@ -1,5 +1,5 @@
 import { Card } from '../../components';
-import { earlierDamage } from '../../domain/checkOff/wording';
+import { earlierDamage } from '../../domain/custody/checkOff/wording';
 import { useCheckOff } from '../../store/handOffs';
 import DamageNote from '../history/DamageNote';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { PillFooter, Sheet, TextField, useForm } from '../../components';
-import { extraFields } from '../../domain/custody/schemas';
+import { extraFields } from '../../domain/records/schemas/handOffs';
 import { logExtra } from '../../store/actions/handOffs';
 import { useCheckOff } from '../../store/handOffs';
 import MatchChoices from './MatchChoices';

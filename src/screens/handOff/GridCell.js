@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
-import { stateNames, stateOf } from '../../domain/checkOff/wording';
+import { stateNames, stateOf } from '../../domain/custody/checkOff/wording';
 import { colors, radius } from '../../theme';
 import cellStyles from './cellStyles';
 import { lineLooks } from './looks';

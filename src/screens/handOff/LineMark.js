@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components';
-import { stateOf } from '../../domain/checkOff/wording';
+import { stateOf } from '../../domain/custody/checkOff/wording';
 import { radius } from '../../theme';
 import { lineLooks } from './looks';
 

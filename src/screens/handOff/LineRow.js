@@ -1,5 +1,5 @@
 import { ListRow, TagSticker } from '../../components';
-import { lineWords, pieceName } from '../../domain/checkOff/wording';
+import { lineWords, pieceName } from '../../domain/custody/checkOff/wording';
 import { useCheckOff } from '../../store/handOffs';
 import LineMark from './LineMark';
 

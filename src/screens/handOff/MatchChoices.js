@@ -7,7 +7,7 @@ import {
   SearchField,
   showToast,
 } from '../../components';
-import { likelyMatches } from '../../domain/checkOff/rows';
+import { likelyMatches } from '../../domain/custody/checkOff/rows';
 import { dropExtra, matchExtraTo } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';
 import LineRow from './LineRow';

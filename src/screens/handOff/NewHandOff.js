@@ -4,7 +4,7 @@ import {
   likelyEvent,
   receiverForm,
   usualReceiver,
-} from '../../domain/checkOff/receivers';
+} from '../../domain/custody/checkOff/receivers';
 import { eventNames } from '../../domain/custody';
 import { hasSignedInventory } from '../../domain/documents';
 import { beginHandOff } from '../../store/actions/handOffs';

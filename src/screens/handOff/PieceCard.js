@@ -5,7 +5,7 @@ import {
   earlierDamageWords,
   lineWords,
   pieceName,
-} from '../../domain/checkOff/wording';
+} from '../../domain/custody/checkOff/wording';
 import { isHere } from '../../domain/custody/line';
 import { checkPiece, uncheckPiece } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppText, Card, PillFooter, Row, Sheet } from '../../components';
-import { lineWords, pieceName } from '../../domain/checkOff/wording';
+import { lineWords, pieceName } from '../../domain/custody/checkOff/wording';
 import { isHere } from '../../domain/custody/line';
 import { checkPiece } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';

@@ -2,7 +2,7 @@ import { ChipGroup, Dropdown, TextField } from '../../components';
 import {
   nameToOffer,
   possibleReceivers,
-} from '../../domain/checkOff/receivers';
+} from '../../domain/custody/checkOff/receivers';
 import { receiverKinds } from '../../domain/custody';
 
 const KIND_NAMES = {

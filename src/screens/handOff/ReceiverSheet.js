@@ -1,5 +1,8 @@
 import { PillFooter, Sheet, useForm } from '../../components';
-import { receiverForm, receiverValues } from '../../domain/checkOff/receivers';
+import {
+  receiverForm,
+  receiverValues,
+} from '../../domain/custody/checkOff/receivers';
 import { beginHandOff } from '../../store/actions/handOffs';
 import { useWorkspace } from '../../store/workspace';
 import ReceiverFields from './ReceiverFields';

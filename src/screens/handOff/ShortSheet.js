@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { AppText, PillFooter, Row, Sheet, Stepper } from '../../components';
-import { pieceName } from '../../domain/checkOff/wording';
+import { pieceName } from '../../domain/custody/checkOff/wording';
 import { checkPiece } from '../../store/actions/handOffs';
 import { useCheckOff } from '../../store/handOffs';
 

@@ -4,7 +4,7 @@ import {
   numberRows,
   outstandingRows,
   roomRows,
-} from '../../domain/checkOff/rows';
+} from '../../domain/custody/checkOff/rows';
 import { useChecked, useCheckOff } from '../../store/handOffs';
 
 const PAUSE_MS = 1500;

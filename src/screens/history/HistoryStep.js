@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components';
-import { stepWords } from '../../domain/checkOff/wording';
+import { stepWords } from '../../domain/custody/checkOff/wording';
 import { partyName } from '../../domain/custody';
 import { colors, space } from '../../theme';
 import { formatDateTime } from '../../utils/dates';

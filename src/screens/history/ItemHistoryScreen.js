@@ -6,7 +6,7 @@ import {
   Screen,
   TagSticker,
 } from '../../components';
-import { pieceName } from '../../domain/checkOff/wording';
+import { pieceName } from '../../domain/custody/checkOff/wording';
 import { itemTimeline } from '../../domain/custody';
 import { photosOf } from '../../domain/inventory/photos';
 import PhotoStrip from '../damage/PhotoStrip';

@@ -1,5 +1,5 @@
 import { AppText, Card, Notice } from '../../components';
-import { describeChange } from '../../domain/records/describeChange';
+import { describeChange } from '../../domain/merge/describeChange';
 import { useJob } from '../../store/job';
 import { useWorkspace } from '../../store/workspace';
 import { formatDateTime } from '../../utils/dates';

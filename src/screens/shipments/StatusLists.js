@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { TabStrip } from '../../components';
-import { statuses } from '../../domain/custody/summary';
+import { statuses } from '../../domain/orders/statuses';
 import { noFilters } from '../../domain/orders/listing';
 import { useShipmentList, useShipmentSearch } from '../../store/shipmentSearch';
 import { useWorkspace } from '../../store/workspace';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
 import { colourName } from '../../domain/tags/rolls';
-import { rollColours } from '../../domain/tags/schemas';
+import { rollColours } from '../../domain/records/schemas/tags';
 import { colors, radius, rollColors, space } from '../../theme';
 
 const ColourPicker = ({ value, onChange }) => (

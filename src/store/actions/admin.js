@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { assignmentEdits } from '../../domain/accounts/crew.js';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '../../domain/limits.js';
-import { RuleError } from '../../domain/RuleError.js';
+import { ruleError } from '../../domain/errors/index.js';
 import { checked, listIn } from './replies.js';
 
 const REPORT_PATH = 'reports/shipments.csv';
@@ -35,7 +35,7 @@ const linkFrom = async (workspace, request) => {
 export const inviteMember = (workspace, member) =>
   linkFrom(workspace, workspace.api.invite(member)).catch(error => {
     throw error.code === 'conflict'
-      ? new RuleError(error.code, error.message, 'email')
+      ? ruleError('email_taken', { field: 'email' })
       : error;
   });
 
@@ -71,10 +71,7 @@ export const createKey = async ({ api }, name) =>
 
 export const importFile = async (workspace, kind, { blob }, dateOrder) => {
   if (blob.size > MAX_IMPORT_BYTES) {
-    throw new RuleError(
-      'too_large',
-      `The file is over ${MAX_IMPORT_MEGABYTES} MB. Split it and import each part.`,
-    );
+    throw ruleError('import_too_large', { megabytes: MAX_IMPORT_MEGABYTES });
   }
   return thenSync(
     workspace,

@@ -6,7 +6,7 @@ import {
   searchCatalog,
 } from '../../domain/catalog/index.js';
 import { HOUR } from '../../domain/durations.js';
-import { itemFields } from '../../domain/inventory/schemas.js';
+import { itemFields } from '../../domain/records/schemas/items.js';
 
 const PATH = 'catalog.json';
 const CHECK_EVERY_MS = 6 * HOUR;

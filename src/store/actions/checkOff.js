@@ -1,4 +1,4 @@
-import { followChecklist } from '../../domain/checkOff/liveChecklist.js';
+import { followChecklist } from '../../domain/custody/checkOff/liveChecklist.js';
 import { createListeners } from '../../domain/listeners.js';
 
 // A checklist that follows this phone's taps and other phones' alike, and the

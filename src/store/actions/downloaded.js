@@ -1,12 +1,9 @@
-import { RuleError } from '../../domain/RuleError.js';
+import { ruleError } from '../../domain/errors/index.js';
 
 // Until a shipment is here whole, a checklist or a document would lack pieces.
 export const requireDownloaded = job => {
   if (!job.downloaded) {
-    throw new RuleError(
-      'not_downloaded',
-      'This shipment has not fully reached this phone. Sync, then try again.',
-    );
+    throw ruleError('not_downloaded');
   }
   return job;
 };

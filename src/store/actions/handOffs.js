@@ -1,4 +1,4 @@
-import { lineOfCode } from '../../domain/checkOff/codes.js';
+import { lineOfCode } from '../../domain/custody/checkOff/codes.js';
 import { requireOpen } from '../../domain/custody/handOffs.js';
 import {
   addExtra,

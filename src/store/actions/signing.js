@@ -8,7 +8,7 @@ import {
   signingWarnings,
   snapshotPhotos,
 } from '../../domain/documents/index.js';
-import { RuleError } from '../../domain/RuleError.js';
+import { ruleError } from '../../domain/errors/index.js';
 import { requireDownloaded } from './downloaded.js';
 import { loadSnapshots } from './snapshots.js';
 
@@ -25,10 +25,7 @@ export const signable = async (workspace, shipmentId) => {
 
 const requireSame = (job, sitting, snapshots) => {
   if (contentChanged(job, sitting, snapshots)) {
-    throw new RuleError(
-      'content_changed',
-      'The paperwork changed after it was reviewed. Please review it again.',
-    );
+    throw ruleError('content_changed');
   }
 };
 

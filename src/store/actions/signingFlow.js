@@ -1,7 +1,7 @@
 import { sumOf } from '../../domain/collections.js';
 import { openEvents } from '../../domain/custody/index.js';
 import { limits } from '../../domain/limits.js';
-import { RuleError } from '../../domain/RuleError.js';
+import { RuleError, ruleError } from '../../domain/errors/index.js';
 import { createTurns } from '../../domain/turns.js';
 import {
   briefCrew,
@@ -51,14 +51,11 @@ const withRemark = (remarks, remark) => {
   );
   const all = remark.text === '' ? others : [...others, remark];
   if (remark.text.length > limits.note) {
-    throw new RuleError('invalid', `Use at most ${limits.note} characters`);
+    throw ruleError('remark_too_long', { count: limits.note });
   }
   const length = sumOf(all, one => one.text.length);
   if (length > MOST_REMARK_CHARACTERS) {
-    throw new RuleError(
-      'too_large',
-      `The remarks can hold ${MOST_REMARK_CHARACTERS} characters in all. Shorten the longest.`,
-    );
+    throw ruleError('remarks_too_long', { count: MOST_REMARK_CHARACTERS });
   }
   return all;
 };

@@ -1,5 +1,5 @@
 import { prepareSitting } from '../../domain/documents/index.js';
-import { RuleError } from '../../domain/RuleError.js';
+import { RuleError } from '../../domain/errors/index.js';
 import { signable, sittingKey } from './signing.js';
 
 // A sitting is kept as what it was made from, with the hashes of its texts: the

@@ -1,6 +1,6 @@
-import { checklistOf, countLines } from '../custody/checklist.js';
-import { extrasOf } from '../custody/extras.js';
-import { isOutstanding, lineOf } from '../custody/line.js';
+import { checklistOf, countLines } from '../checklist.js';
+import { extrasOf } from '../extras.js';
+import { isOutstanding, lineOf } from '../line.js';
 
 const LISTING_TYPES = ['items', 'handOffs', 'tagVoids'];
 // The field by which each kind of mark names its piece.

@@ -1,8 +1,8 @@
-import { checkOffGrid, matchCandidates } from '../custody/index.js';
-import { isOutstanding } from '../custody/line.js';
-import { itemMatcher } from '../inventory/itemMatcher.js';
-import { groupByRoom } from '../rooms/listing.js';
-import { rollName } from '../tags/rolls.js';
+import { checkOffGrid, matchCandidates } from '../index.js';
+import { isOutstanding } from '../line.js';
+import { itemMatcher } from '../../inventory/itemMatcher.js';
+import { groupByRoom } from '../../rooms/listing.js';
+import { rollName } from '../../tags/rolls.js';
 import { stateOf } from './wording.js';
 
 // The rows of each view of a checklist. They name pieces by id and hold no

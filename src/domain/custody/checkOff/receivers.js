@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { activeCrew } from '../accounts/crew.js';
-import { custodianOf, receiverKinds } from '../custody/index.js';
-import { handOffFields } from '../custody/schemas.js';
-import { optionalText } from '../records/fields.js';
+import { activeCrew } from '../../accounts/crew.js';
+import { custodianOf, receiverKinds } from '../index.js';
+import { handOffFields } from '../../records/schemas/handOffs.js';
+import { optionalText } from '../../records/fields.js';
 
 // Which fields an event needs is for `startHandOff` to say.
 export const receiverForm = v.object({

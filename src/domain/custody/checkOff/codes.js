@@ -1,7 +1,7 @@
-import { isHere, lineOf } from '../custody/line.js';
-import { RuleError } from '../RuleError.js';
-import { parseTag } from '../tags/labels.js';
-import { findByCode, tagIsVoid } from '../tags/lookup.js';
+import { isHere, lineOf } from '../line.js';
+import { ruleError } from '../../errors/index.js';
+import { parseTag } from '../../tags/labels.js';
+import { findByCode, tagIsVoid } from '../../tags/lookup.js';
 
 const LONGEST_SHOWN = 40;
 
@@ -37,10 +37,10 @@ export const lineOfCode = (job, handOff, text) => {
   const labels = [...new Set(lines.map(line => line.item.tagLabel))];
   if (labels.length === 0) {
     const shown = parseTag(code)?.tagLabel ?? code.slice(0, LONGEST_SHOWN);
-    throw new RuleError('not_listed', `${shown} is not on this checklist`);
+    throw ruleError('not_listed', { tag: shown });
   }
   if (labels.length > 1) {
-    throw new RuleError('ambiguous', `Which one: ${labels.join(' or ')}?`);
+    throw ruleError('ambiguous', { tags: labels.join(' or ') });
   }
   return (
     lines.find(line => line.item.barcode === code) ??

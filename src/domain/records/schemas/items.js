@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { limits } from '../limits.js';
+import { limits } from '../../limits.js';
 import {
   flag,
   hexHash,
@@ -11,8 +11,8 @@ import {
   requiredText,
   text,
   wholeNumber,
-} from '../records/fields.js';
-import { tagFields } from '../tags/schemas.js';
+} from '../fields.js';
+import { tagFields } from './tags.js';
 
 export const itemFields = {
   shipmentId: id,

@@ -1,6 +1,6 @@
 import { describeDamage } from '../damage/index.js';
 import { kindNames } from '../documents/wording.js';
-import { isContentType } from './types.js';
+import { isContentType } from '../records/types.js';
 
 const subjects = {
   shipments: 'Order',

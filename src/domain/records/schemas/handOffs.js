@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { limits } from '../limits.js';
+import { limits } from '../../limits.js';
 import {
   flag,
   id,
@@ -7,7 +7,7 @@ import {
   orNull,
   requiredText,
   wholeNumber,
-} from '../records/fields.js';
+} from '../fields.js';
 
 export const handOffFields = {
   shipmentId: id,

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { limits } from '../limits.js';
+import { limits } from '../../limits.js';
 import {
   calendarDate,
   flag,
@@ -7,7 +7,7 @@ import {
   listOf,
   optionalText,
   requiredText,
-} from '../records/fields.js';
+} from '../fields.js';
 
 // What a person types on the order form.
 export const orderFields = {

@@ -1,8 +1,8 @@
-import { isFound, isNewlyShort, itemTimeline } from '../custody/index.js';
-import { describeDamage } from '../damage/index.js';
-import { methodNames } from '../documents/wording.js';
-import { counted } from '../plural.js';
-import { capitalised } from '../strings.js';
+import { isFound, isNewlyShort, itemTimeline } from '../index.js';
+import { describeDamage } from '../../damage/index.js';
+import { methodNames } from '../methodNames.js';
+import { counted } from '../../plural.js';
+import { capitalised } from '../../strings.js';
 
 // The one thing that a cell or a row shows of its line.
 export const stateOf = line => {

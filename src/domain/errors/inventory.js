@@ -1,0 +1,15 @@
+export default {
+  damage_unsaid: { message: 'Say what the damage is', field: 'conditionCodes' },
+  item_limit: {
+    message:
+      'A shipment holds at most {count} items. Put the rest on a second order.',
+  },
+  photo_limit: {
+    message: 'At most {count} photos fit here. Remove one to add another.',
+  },
+  room_unnamed: { message: 'Name the room' },
+  room_exists: {
+    message: '{room} already exists. To join the two, move the items there.',
+  },
+  room_in_use: { message: 'Move the items out of {room} first' },
+};

@@ -1,0 +1,43 @@
+export default {
+  earlier_change_waiting: {
+    code: 'waiting',
+    message: 'An earlier change to it is waiting',
+  },
+  record_not_arrived: {
+    code: 'waiting',
+    message: 'The record has not arrived yet, and {reason}',
+  },
+  hand_off_fixed: {
+    code: 'signed',
+    message: 'The hand-off is signed, so it cannot change',
+  },
+  signed_id_taken: {
+    code: 'signed',
+    message: 'A signed record already has this id',
+  },
+  hand_off_of_other_shipment: {
+    code: 'invalid',
+    message: 'Its hand-off belongs to another shipment',
+  },
+  document_not_arrived: {
+    code: 'waiting',
+    message: 'The document has not arrived yet',
+  },
+  parent_not_arrived: {
+    code: 'waiting',
+    message: 'Its {parent} has not arrived yet',
+  },
+  parent_of_other_shipment: {
+    code: 'invalid',
+    message: 'Its {parent} belongs to another shipment',
+  },
+  field_fixed: {
+    code: 'invalid',
+    message: 'This cannot change once it is set',
+  },
+  order_fixed: {
+    code: 'signed',
+    message: 'The order has signed paperwork, so it is fixed',
+  },
+  epoch_changed: { message: 'The server was restored from a backup' },
+};

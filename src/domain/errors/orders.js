@@ -1,0 +1,32 @@
+export default {
+  only_admin_assigns: {
+    code: 'forbidden',
+    message: 'Only an admin assigns shipments',
+  },
+  only_admin_closes: {
+    code: 'forbidden',
+    message: 'Only an admin closes a shipment',
+  },
+  training: { message: 'A training order cannot be linked to a load' },
+  load_of_other_driver: {
+    code: 'forbidden',
+    message: 'That load is not one of yours',
+  },
+  order_signed: {
+    code: 'signed',
+    message:
+      'This order has signed paperwork, so it can no longer be changed or deleted.',
+  },
+  order_not_downloaded: {
+    message:
+      'This order’s items are not on this phone yet. Connect, and see them before you delete it.',
+  },
+  import_too_large: {
+    code: 'too_large',
+    message: 'The file is over {megabytes} MB. Split it and import each part.',
+  },
+  not_downloaded: {
+    message:
+      'This shipment has not fully reached this phone. Sync, then try again.',
+  },
+};

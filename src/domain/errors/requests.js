@@ -1,0 +1,31 @@
+export default {
+  nested_too_deep: {
+    code: 'invalid',
+    message: 'Nest at most {levels} levels deep',
+  },
+  invalid_field: { code: 'invalid', message: '{reason}' },
+  upload_unreadable: {
+    code: 'invalid',
+    message: 'The upload could not be read: {reason}',
+  },
+  upload_without_file: {
+    code: 'invalid',
+    message: 'Send the file in a part named file',
+  },
+  not_a_pdf: { code: 'invalid', message: 'The file is not a whole PDF' },
+  not_a_jpeg: { code: 'invalid', message: 'The file is not a JPEG photo' },
+  photo_too_wide: {
+    code: 'invalid',
+    message: 'A photo is at most {pixels} pixels on its long edge',
+  },
+  hash_mismatch: { message: 'The file does not match its hash' },
+  body_too_large: {
+    code: 'too_large',
+    message: 'The body may be at most {bytes} bytes',
+  },
+  file_too_large: {
+    code: 'too_large',
+    message: 'The file may be at most {bytes} bytes',
+  },
+  not_found: { message: 'No such {thing} exists' },
+};

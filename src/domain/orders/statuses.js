@@ -1,0 +1,11 @@
+export const statuses = [
+  'draft',
+  'inventorying',
+  'inventoried',
+  'in_transit',
+  'delivered',
+  'closed',
+];
+
+export const laterStatus = (a, b) =>
+  statuses.indexOf(a) > statuses.indexOf(b) ? a : b;
