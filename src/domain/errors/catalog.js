@@ -5,6 +5,7 @@ import documents from './documents.js';
 import inventory from './inventory.js';
 import merge from './merge.js';
 import orders from './orders.js';
+import passing from './passing.js';
 import requests from './requests.js';
 import tags from './tags.js';
 
@@ -20,6 +21,7 @@ export const problemsBySubject = {
   inventory,
   merge,
   orders,
+  passing,
   requests,
   tags,
 };

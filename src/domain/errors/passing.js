@@ -1,0 +1,33 @@
+export default {
+  passing_not_work: {
+    message:
+      'That is not a colleague’s work. Ask them to open the shipment and choose Pass work.',
+  },
+  passing_damaged: {
+    code: 'invalid',
+    message:
+      'That work arrived damaged, so nothing was changed. Ask for it again.',
+  },
+  passing_foreign: {
+    message: 'That work belongs to another carrier, so it cannot be opened.',
+  },
+  passing_newer: {
+    message:
+      'That work comes from a newer version of the app. Update this phone, then try again.',
+  },
+  passing_key_missing: {
+    message:
+      'One of the two phones has not synced for a long time. Sync it, then try again.',
+  },
+  passing_too_large: {
+    code: 'too_large',
+    message: 'That work is too large to pass between phones. Sync it instead.',
+  },
+  passing_too_large_for_code: {
+    message: 'That work is too large for a moving code. Send it as a file.',
+  },
+  passing_unproven: {
+    code: 'forbidden',
+    message: 'That work does not carry its author’s signature.',
+  },
+};
