@@ -16,6 +16,8 @@ const hardware = [
   'react-native-webview',
 ];
 const views = ['screens', 'components', 'navigation'];
+const behindActions =
+  '/^(replica|api|sync|save|drafts|changes|directory|user|organisation)$/';
 const react = ['react', 'react-*', '@react-*', 'recoil'];
 
 // A folder of the domain may import only those before it.
@@ -87,6 +89,24 @@ module.exports = {
       ['sync', 'db', 'api'],
       hardware,
     ),
+    {
+      files: views.map(folder => `src/${folder}/**`),
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          ...[
+            `MemberExpression[object.name='workspace'][property.name=${behindActions}]`,
+            `MemberExpression[object.callee.name='useWorkspace'][property.name=${behindActions}]`,
+            `VariableDeclarator:matches([init.name='workspace'], [init.callee.name='useWorkspace']) > ObjectPattern > Property[key.name=${behindActions}]`,
+            `ImportSpecifier[imported.name=/^useSyncExternalStore/]`,
+          ].map(selector => ({
+            selector,
+            message:
+              'Read with useSelected, and write through an action: see docs/architecture.md.',
+          })),
+        ],
+      },
+    },
     mayNotImport(['src/store/**'], views, hardware),
     mayNotImport(['src/sync/**'], [...views, 'store'], hardware),
     mayNotImport(

@@ -3,7 +3,6 @@ import { device } from '../../src/device';
 import { catalog, catalogUpdatedAt } from '../../src/domain/catalog';
 import { hasUnsavedWork } from '../../src/domain/inventory/itemForm';
 import {
-  catalogOf,
   loadStoredCatalog,
   refreshCatalog,
 } from '../../src/store/actions/catalog';
@@ -175,12 +174,12 @@ describe('the catalogue', () => {
     await refreshCatalog(workspace);
     await restart();
     await loadStoredCatalog(workspace);
-    expect(catalogOf(workspace).search('zorbing')[0]).toEqual(ball);
+    expect(workspace.catalog.search('zorbing')[0]).toEqual(ball);
   });
 
   test('a malformed edition changes nothing', async () => {
     serve([{ id: 'broken' }]);
     await expect(refreshCatalog(workspace)).rejects.toThrow();
-    expect(catalogOf(workspace).updatedAt).toBe(catalogUpdatedAt);
+    expect(workspace.catalog.updatedAt).toBe(catalogUpdatedAt);
   });
 });

@@ -72,19 +72,20 @@ const prepare = async () => {
 const sign = async () => (await (await prepare())())[0];
 
 const openFlow = async () => {
-  const opened = {};
-  const flow = createSigningFlow(
-    phone.workspace,
-    { shipmentId, ...request },
-    state => Object.assign(opened, { state }),
-  );
+  const flow = createSigningFlow(phone.workspace, { shipmentId, ...request });
   await flow.followJob();
   const accept = () => {
-    const { state } = opened;
+    const state = flow.read();
     const signer = state.sitting.signers[state.signings.length];
     return flow.accept(turnOf(state), entryOf(signer), null);
   };
-  return Object.assign(opened, { flow, accept });
+  return {
+    flow,
+    accept,
+    get state() {
+      return flow.read();
+    },
+  };
 };
 
 const signFirst = async () => {

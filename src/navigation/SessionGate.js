@@ -13,7 +13,7 @@ const SessionGate = () => {
   switch (phase) {
     case 'signedIn':
       return (
-        <WorkspaceContext key={workspace.replica.instance} value={workspace}>
+        <WorkspaceContext key={workspace.instance} value={workspace}>
           <AppNavigator />
         </WorkspaceContext>
       );

@@ -23,7 +23,7 @@ import ShipmentsScreen from '../screens/shipments/ShipmentsScreen';
 import SigningScreen from '../screens/signing/SigningScreen';
 import TagTallyScreen from '../screens/tags/TagTallyScreen';
 import { finishPdfs } from '../store/paperwork';
-import { keepSearchIndex } from '../store/shipmentSearch';
+import { keepSearchIndex } from '../store/actions/searchIndex';
 import { keepCatalogFresh } from '../store/actions/catalog';
 
 export const tabs = [

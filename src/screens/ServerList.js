@@ -1,6 +1,6 @@
 import { EmptyState, List, Loading } from '../components';
 
-// A list of what `useServerData` gives. `empty` holds an EmptyState's props.
+// A list of what `useAsync` gives. `empty` holds an EmptyState's props.
 const ServerList = ({ source, data = source.data, empty, ...list }) => {
   const { error, reload } = source;
   const withoutRows = error ? (

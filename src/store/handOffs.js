@@ -5,11 +5,12 @@ import {
   useMemo,
   useRef,
   useState,
-  useSyncExternalStore,
 } from 'react';
 import { createCheckOff } from './actions/checkOff';
+import { readDraft } from './actions/drafts';
 import { findingDraftKey } from './actions/handOffs';
-import { useWorkspace } from './workspace';
+import { useAsync } from './useAsync';
+import { useSelected, useWorkspace } from './workspace';
 
 export const CheckOffContext = createContext(null);
 
@@ -26,27 +27,23 @@ export const useNewCheckOff = (shipmentId, handOffId) => {
   return checkOff;
 };
 
-// Renders again only when what `select(checkOff)` gives has changed.
+// `useSelected`, for the check-off in hand.
 export const useChecked = select => {
   const checkOff = useCheckOff();
-  return useSyncExternalStore(checkOff.subscribe, () => select(checkOff));
+  return useSelected(() => select(checkOff));
 };
 
 // The open damage form, `{ itemId, form }` or null. It comes back after a restart.
 export const useFindingDraft = handOff => {
   const { drafts } = useWorkspace();
   const key = findingDraftKey(handOff);
-  const [finding, setFinding] = useState(null);
+  const kept = useAsync(readDraft, [key]).data;
+  const [edited, setFinding] = useState(undefined);
+  const finding = edited === undefined ? (kept ?? null) : edited;
   const latest = useRef(finding);
-  latest.current = finding;
-
   useEffect(() => {
-    drafts.read(key).then(
-      saved => saved && setFinding(open => open ?? saved),
-      // Only a closed database fails to be read, and its screens are leaving.
-      () => {},
-    );
-  }, [drafts, key]);
+    latest.current = finding;
+  }, [finding]);
 
   const store = value => {
     latest.current = value;

@@ -1,7 +1,11 @@
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { catalogOf } from './actions/catalog';
+import { useEffect, useMemo } from 'react';
 import { createItemEditor } from './actions/itemEditor';
-import { useWorkspace } from './workspace';
+import { useAsync } from './useAsync';
+import { useSelected, useWorkspace } from './workspace';
+
+const UNREAD = { form: null };
+
+const openItem = (workspace, editor, itemId) => editor.open(itemId);
 
 // `[editor, state]`. The state's form is null until that of `itemId` is read.
 export const useItemEditor = (shipmentId, itemId = null) => {
@@ -10,23 +14,17 @@ export const useItemEditor = (shipmentId, itemId = null) => {
     () => createItemEditor(workspace, shipmentId),
     [workspace, shipmentId],
   );
-  const state = useSyncExternalStore(editor.subscribe, editor.read);
-  const [, fail] = useState();
-
-  useEffect(() => {
-    editor.open(itemId).catch(error =>
-      fail(() => {
-        throw error;
-      }),
-    );
-  }, [editor, itemId]);
-
-  return [editor, state.form?.itemId === itemId ? state : { form: null }];
+  const state = useSelected(editor.read);
+  const { error } = useAsync(openItem, [editor, itemId]);
+  if (error) {
+    throw error;
+  }
+  return [editor, state.form?.itemId === itemId ? state : UNREAD];
 };
 
 // The search index is built after the first paint, ahead of the first letter.
 export const useCatalog = () => {
-  const catalog = catalogOf(useWorkspace());
+  const catalog = useSelected(workspace => workspace.catalog);
   useEffect(() => {
     const timer = setTimeout(() => catalog.search(''), 0);
     return () => clearTimeout(timer);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { atom, useRecoilValue, useSetRecoilState } from 'recoil';
 import { device } from '../device';
 import { defaultServerUrl } from '../device/appInfo';
@@ -10,6 +10,7 @@ import {
 import { createSessionControl } from './actions/session';
 import { beginSignIn, readLastSignIn } from './actions/signIn';
 import { useCurrentShipmentId } from './currentShipment';
+import { useAsync } from './useAsync';
 
 const sessionState = atom({
   key: 'session',
@@ -39,16 +40,11 @@ export const useSession = () => useRecoilValue(sessionState);
 export const signIn = async ({ serverUrl, email }) =>
   openSignInPage(await beginSignIn(device, { serverUrl, email, redirectUri }));
 
-// What the sign-in form starts with; null while it is being read.
-export const useLastSignIn = () => {
-  const [last, setLast] = useState(null);
-  useEffect(() => {
-    readLastSignIn(device).then(saved =>
-      setLast(saved ?? { email: '', serverUrl: defaultServerUrl }),
-    );
-  }, []);
-  return last;
-};
+const findLastSignIn = async () =>
+  (await readLastSignIn(device)) ?? { email: '', serverUrl: defaultServerUrl };
+
+// What the sign-in form starts with; undefined while it is being read.
+export const useLastSignIn = () => useAsync(findLastSignIn).data;
 
 // The next person to sign in must not start on the last one's shipment.
 export const useForgetOpenShipment = () => {

@@ -1,41 +1,34 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { likelyDuplicates, suspectsOf } from '../domain/orders/duplicates';
 import { byStatus, createListing, filterOf } from '../domain/orders/listing';
 import { todayIso } from '../utils/dates';
-import { followShipments } from './actions/searchIndex';
-import { useRevision, useWorkspace } from './workspace';
+import { readDraft } from './actions/drafts';
+import { useAsync } from './useAsync';
+import { useDirectory, useSelected, useWorkspace } from './workspace';
 
 const MOST_RESULTS = 60;
 const PAGE = 100;
 const MOST_RECENT_SEARCHES = 6;
 const RECENT_SEARCHES = 'recent-searches';
 
-const followers = new WeakMap();
-const listings = new WeakMap();
-
-export const keepSearchIndex = (workspace, revise) => {
-  const follower = followShipments(workspace, () => revise(['search']));
-  followers.set(workspace, follower);
-  return follower.stop;
-};
+const NO_SEARCHES = [];
 
 const countsOf = lists =>
   Object.fromEntries(
     Object.entries(lists).map(([status, rows]) => [status, rows.length]),
   );
 
-const listingOf = ({ directory, user }) => {
-  if (!listings.has(directory)) {
-    listings.set(directory, createListing(directory, user.id));
-  }
-  return listings.get(directory);
-};
+const findListing = workspace =>
+  (workspace.listShipments ??= createListing(
+    workspace.directory,
+    workspace.user.id,
+  ));
 
 // The list with no query: `{ shipments, counts, view, showMore }`. It grows a
 // page at a time, since a list lays out every row that it is given.
 export const useShipmentList = (status, filters) => {
-  const list = listingOf(useWorkspace());
-  const revision = useRevision('directory');
+  const list = useSelected(findListing);
+  const { revision } = useDirectory();
   const today = todayIso();
   const view = `${status} ${JSON.stringify(filters)}`;
   const [grown, setGrown] = useState({ view, limit: PAGE });
@@ -55,7 +48,8 @@ export const useShipmentList = (status, filters) => {
   return { ...listed, view, showMore };
 };
 
-const search = (index, query, status, passes) => {
+const search = ({ index, isComplete }, query, status, filters) => {
+  const passes = filterOf(filters, todayIso());
   const options = { limit: MOST_RESULTS, filter: passes };
   const found = index.search(query, options);
   const isCut = found.length === MOST_RESULTS;
@@ -69,6 +63,7 @@ const search = (index, query, status, passes) => {
       : lists[status];
   return {
     results,
+    isComplete,
     isCut: results.length === MOST_RESULTS,
     // Counts of a cut list would be wrong.
     counts: isCut ? {} : countsOf(lists),
@@ -78,47 +73,30 @@ const search = (index, query, status, passes) => {
 
 // A query searches everyone's shipments. Null when there is no query.
 export const useShipmentSearch = (query, status, filters) => {
-  const follower = followers.get(useWorkspace());
-  const revision = useRevision('search');
+  const hasQuery = query.trim() !== '';
+  const source = useSelected(workspace => hasQuery && workspace.shipmentSearch);
   return useMemo(
-    () =>
-      follower && query.trim() !== ''
-        ? {
-            ...search(
-              follower.index,
-              query,
-              status,
-              filterOf(filters, todayIso()),
-            ),
-            isComplete: follower.isComplete(),
-            revision,
-          }
-        : null,
-    [follower, query, status, filters, revision],
+    () => (source ? search(source, query, status, filters) : null),
+    [source, query, status, filters],
   );
 };
 
 // The index narrows the search, once it has every shipment.
 export const duplicatesOf = (workspace, order) => {
-  const follower = followers.get(workspace);
+  const { shipmentSearch } = workspace;
   return likelyDuplicates(
     order,
-    follower?.isComplete()
-      ? suspectsOf(order, follower.index)
+    shipmentSearch?.isComplete
+      ? suspectsOf(order, shipmentSearch.index)
       : workspace.directory.all('shipments'),
   );
 };
 
 export const useRecentSearches = () => {
   const { drafts } = useWorkspace();
-  const [recent, setRecent] = useState([]);
-
-  useEffect(() => {
-    drafts.read(RECENT_SEARCHES).then(
-      saved => setRecent(saved ?? []),
-      () => {},
-    );
-  }, [drafts]);
+  const kept = useAsync(readDraft, [RECENT_SEARCHES]).data;
+  const [latest, setRecent] = useState(null);
+  const recent = latest ?? kept ?? NO_SEARCHES;
 
   const remember = useCallback(
     query => {

@@ -8,12 +8,13 @@ import {
 } from '../../components';
 import { organisationSchema } from '../../domain/accounts/schemas';
 import { saveCarrier } from '../../store/actions/admin';
-import { useWorkspace } from '../../store/workspace';
+import { selectOrganisation } from '../../store/selectors';
+import { useSelected, useWorkspace } from '../../store/workspace';
 import useLeaveGuard from '../useLeaveGuard';
 
 const CarrierScreen = ({ navigation }) => {
   const workspace = useWorkspace();
-  const { name, dotNumber } = workspace.organisation;
+  const { name, dotNumber } = useSelected(selectOrganisation);
   const form = useForm(organisationSchema, {
     name,
     dotNumber: dotNumber ?? '',

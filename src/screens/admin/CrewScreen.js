@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ListRow, PillFooter, Screen, StatusChip } from '../../components';
 import { roleName } from '../../domain/roles';
 import { fetchCrew, inviteMember } from '../../store/actions/admin';
-import { useServerData } from '../../store/serverData';
+import { useAsync } from '../../store/useAsync';
 import { useWorkspace } from '../../store/workspace';
 import ServerList from '../ServerList';
 import InviteSheet from './InviteSheet';
@@ -18,7 +18,7 @@ const chipOf = ({ removed, invited }) =>
 
 const CrewScreen = ({ navigation }) => {
   const workspace = useWorkspace();
-  const crew = useServerData(fetchCrew);
+  const crew = useAsync(fetchCrew);
   const [{ sheet, member, link }, setOpen] = useState({});
   const close = () => setOpen({});
 

@@ -9,8 +9,12 @@ import {
   Screen,
 } from '../../components';
 import { counted } from '../../domain/plural';
-import { acceptHandIn, fetchHandIns } from '../../store/actions/admin';
-import { useServerData } from '../../store/serverData';
+import {
+  acceptHandIn,
+  discardHandIn,
+  fetchHandIns,
+} from '../../store/actions/admin';
+import { useAsync } from '../../store/useAsync';
 import { useWorkspace } from '../../store/workspace';
 import { space } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
@@ -38,7 +42,7 @@ const noticeOf = ({ accepted, refused }) => {
 
 const HandInsScreen = ({ navigation }) => {
   const workspace = useWorkspace();
-  const handIns = useServerData(fetchHandIns);
+  const handIns = useAsync(fetchHandIns);
   const [outcome, setOutcome] = useState(null);
   const [discarding, setDiscarding] = useState(null);
 
@@ -76,7 +80,7 @@ const HandInsScreen = ({ navigation }) => {
         title={`Discard ${discarding?.userName}’s work?`}
         message="It will reach no shipment, even if it holds signed paperwork. You cannot accept it later."
         confirmLabel="Yes, discard"
-        onConfirm={() => workspace.api.discardHandIn(discarding.id)}
+        onConfirm={() => discardHandIn(workspace, discarding.id)}
         onClose={() => setDiscarding(null)}
         onDone={handIns.reload}
       />

@@ -6,8 +6,8 @@ import {
   PillFooter,
   Screen,
 } from '../../components';
-import { createKey, fetchKeys } from '../../store/actions/admin';
-import { useServerData } from '../../store/serverData';
+import { createKey, fetchKeys, revokeKey } from '../../store/actions/admin';
+import { useAsync } from '../../store/useAsync';
 import { useWorkspace } from '../../store/workspace';
 import { colors } from '../../theme';
 import { formatDate } from '../../utils/dates';
@@ -24,7 +24,7 @@ const NO_KEYS = {
 
 const KeysScreen = ({ navigation }) => {
   const workspace = useWorkspace();
-  const keys = useServerData(fetchKeys);
+  const keys = useAsync(fetchKeys);
   const [{ isNaming, secret, revoking }, setOpen] = useState({});
   const close = () => setOpen({});
 
@@ -81,7 +81,7 @@ const KeysScreen = ({ navigation }) => {
         title={`Revoke ${revoking?.name}?`}
         message="The app that uses this key loses access at once."
         confirmLabel="Yes, revoke"
-        onConfirm={() => workspace.api.revokeKey(revoking.id)}
+        onConfirm={() => revokeKey(workspace, revoking.id)}
         onClose={close}
         onDone={keys.reload}
       />

@@ -13,12 +13,13 @@ import {
   removeMember,
   resetMember,
 } from '../../store/actions/admin';
-import { useWorkspace } from '../../store/workspace';
+import { useUser, useWorkspace } from '../../store/workspace';
 import { colors } from '../../theme';
 import roleDuties from './roleDuties';
 
 const MemberSheet = ({ member, onLink, onChanged, onClose }) => {
   const workspace = useWorkspace();
+  const user = useUser();
   const [isRemoving, setRemoving] = useState(false);
   const { id, name } = member;
   const resetLabel = member.invited ? 'New invite link' : 'Reset password';
@@ -39,7 +40,7 @@ const MemberSheet = ({ member, onLink, onChanged, onClose }) => {
         onPress={async () => onLink(await resetMember(workspace, id))}
       />
       {/* Another admin does these, so that nobody locks themselves out. */}
-      {id !== workspace.user.id && (
+      {id !== user.id && (
         <>
           <ListRow
             plain

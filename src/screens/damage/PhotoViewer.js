@@ -7,14 +7,14 @@ import {
   Row,
   Screen,
 } from '../../components';
-import { useWorkspace } from '../../store/workspace';
+import { useDirectory } from '../../store/workspace';
 import { formatDateTime } from '../../utils/dates';
 import ZoomablePhoto from './ZoomablePhoto';
 
 const CLOSE_UP = 2.5;
 
 const PhotoViewer = ({ photos, startAt = 0, onClose, onRemove }) => {
-  const { directory } = useWorkspace();
+  const directory = useDirectory();
   const [wantedAt, setAt] = useState(startAt);
   const [zoom, setZoom] = useState(1);
   const [asking, setAsking] = useState(false);

@@ -8,7 +8,7 @@ import {
 import { eventNames } from '../../domain/custody';
 import { hasSignedInventory } from '../../domain/documents';
 import { beginHandOff } from '../../store/actions/handOffs';
-import { useWorkspace } from '../../store/workspace';
+import { useUser, useWorkspace } from '../../store/workspace';
 import HandOffFrame from './HandOffFrame';
 import { eventIcons } from './looks';
 import ReceiverFields from './ReceiverFields';
@@ -16,7 +16,7 @@ import ReceiverFields from './ReceiverFields';
 const NewHandOff = ({ job, events, pieceFound, onStarted }) => {
   const navigation = useNavigation();
   const workspace = useWorkspace();
-  const { user } = workspace;
+  const user = useUser();
   const shipmentId = job.shipment.id;
   const form = useForm(
     receiverForm,

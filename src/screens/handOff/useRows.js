@@ -11,22 +11,16 @@ const PAUSE_MS = 1500;
 
 // Checked rows leave Outstanding only after a pause in the tapping, so the next
 // piece never slides under a finger.
-const usePauses = (checkOff, isWanted) => {
+const usePauses = isWanted => {
   const [pauses, setPauses] = useState(0);
+  const lastTap = useChecked(
+    ({ summary, touchedId }) => isWanted && [summary(), touchedId()],
+  );
   useEffect(() => {
-    if (!isWanted) {
-      return undefined;
-    }
-    let timer;
-    const stop = checkOff.subscribe(() => {
-      clearTimeout(timer);
-      timer = setTimeout(() => setPauses(count => count + 1), PAUSE_MS);
-    });
-    return () => {
-      stop();
-      clearTimeout(timer);
-    };
-  }, [checkOff, isWanted]);
+    const timer =
+      lastTap && setTimeout(() => setPauses(count => count + 1), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [lastTap]);
   return pauses;
 };
 
@@ -34,7 +28,7 @@ const useRows = (view, columns) => {
   const checkOff = useCheckOff();
   const listing = useChecked(({ summary }) => summary().listing);
   const extras = useChecked(({ summary }) => summary().extras);
-  const pauses = usePauses(checkOff, view === 'outstanding');
+  const pauses = usePauses(view === 'outstanding');
   return useMemo(() => {
     const checklist = checkOff.whole();
     return view === 'numbers'

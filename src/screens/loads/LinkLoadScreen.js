@@ -9,7 +9,7 @@ import {
 import { matchingLoads } from '../../domain/accounts/loads';
 import { isAdmin } from '../../domain/roles';
 import { fetchLoads, linkLoad } from '../../store/actions/loads';
-import { useServerData } from '../../store/serverData';
+import { useAsync } from '../../store/useAsync';
 import { useDirectory, useUser, useWorkspace } from '../../store/workspace';
 import { space } from '../../theme';
 import ServerList from '../ServerList';
@@ -31,7 +31,7 @@ const LinkLoadScreen = ({ navigation, job }) => {
   const workspace = useWorkspace();
   const directory = useDirectory();
   const seesAll = isAdmin(useUser());
-  const loads = useServerData(fetchLoads);
+  const loads = useAsync(fetchLoads);
   const [query, setQuery] = useState('');
   const [chosenId, setChosenId] = useState(null);
   const shown = useMemo(

@@ -16,7 +16,7 @@ import {
 } from '../../domain/orders/orders';
 import { changeOrder, createOrder } from '../../store/actions/orders';
 import { duplicatesOf } from '../../store/shipmentSearch';
-import { useWorkspace } from '../../store/workspace';
+import { useDirectory, useWorkspace } from '../../store/workspace';
 import { formatDate, todayIso } from '../../utils/dates';
 import useLeaveGuard from '../useLeaveGuard';
 import AddressFields from './AddressFields';
@@ -29,7 +29,7 @@ const TYPES = [
 const OrderFormScreen = ({ navigation, route }) => {
   const shipmentId = route.params?.shipmentId;
   const workspace = useWorkspace();
-  const { directory } = workspace;
+  const directory = useDirectory();
   const [before] = useState(() =>
     shipmentId
       ? orderOf(directory.get('shipments', shipmentId))

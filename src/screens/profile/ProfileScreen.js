@@ -1,14 +1,16 @@
 import { AppText, Card, LabelValue, Row, Screen } from '../../components';
 import { appVersion } from '../../device/appInfo';
 import { isAdmin, roleName } from '../../domain/roles';
-import { useUser, useWorkspace } from '../../store/workspace';
+import { selectOrganisation } from '../../store/selectors';
+import { useSelected, useUser, useWorkspace } from '../../store/workspace';
 import AdminMenu from '../admin/AdminMenu';
 import RollsCard from './RollsCard';
 import SignOut from './SignOut';
 import SyncCard from './SyncCard';
 
 const ProfileScreen = ({ navigation }) => {
-  const { organisation, serverUrl } = useWorkspace();
+  const { serverUrl } = useWorkspace();
+  const organisation = useSelected(selectOrganisation);
   const user = useUser();
 
   return (

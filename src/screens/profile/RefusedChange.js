@@ -1,11 +1,11 @@
 import { AppText, Card, Notice } from '../../components';
 import { describeChange } from '../../domain/merge/describeChange';
 import { useJob } from '../../store/job';
-import { useWorkspace } from '../../store/workspace';
+import { useDirectory } from '../../store/workspace';
 import { formatDateTime } from '../../utils/dates';
 
 const RefusedChange = ({ change, shipmentId, refusal }) => {
-  const { directory } = useWorkspace();
+  const directory = useDirectory();
   const job = useJob(shipmentId);
   const { title, details } = describeChange(job ?? { directory }, change);
   const shipment = directory.get('shipments', shipmentId);

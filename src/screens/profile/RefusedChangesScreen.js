@@ -8,20 +8,23 @@ import {
   Screen,
 } from '../../components';
 import { counted } from '../../domain/plural';
+import {
+  dismissRejectedChanges,
+  retryRejectedChanges,
+} from '../../store/actions/unsentWork';
 import { useRefusedChanges, useUnsentWork } from '../../store/syncStatus';
 import { useWorkspace } from '../../store/workspace';
 import RefusedChange from './RefusedChange';
 
 const RefusedChangesScreen = ({ navigation }) => {
-  const { replica, sync } = useWorkspace();
+  const workspace = useWorkspace();
   const entries = useRefusedChanges();
   const { refused } = useUnsentWork();
   const [isDismissing, setDismissing] = useState(false);
 
   // Profile shows how the new attempt goes.
   const retry = async () => {
-    await replica.retryRefused();
-    sync.soon();
+    await retryRejectedChanges(workspace);
     navigation.goBack();
   };
 
@@ -58,7 +61,7 @@ const RefusedChangesScreen = ({ navigation }) => {
         title={`Dismiss ${counted(entries.length, 'change')}?`}
         message="Dismissed changes are not sent again, and leave this list. Note down anything that you still need."
         confirmLabel="Yes, dismiss"
-        onConfirm={replica.dismissRefused}
+        onConfirm={() => dismissRejectedChanges(workspace)}
         onClose={() => setDismissing(false)}
         onDone={navigation.goBack}
       />

@@ -3,7 +3,7 @@ import { ConfirmDialog, Dropdown, LinkButton, Sheet } from '../../components';
 import { activeCrew } from '../../domain/accounts/crew';
 import { rollName } from '../../domain/tags/rolls';
 import { addRoll, changeRoll, deleteRoll } from '../../store/actions/rolls';
-import { useWorkspace } from '../../store/workspace';
+import { useDirectory, useWorkspace } from '../../store/workspace';
 import { colors } from '../../theme';
 import RollForm from '../tags/RollForm';
 
@@ -12,11 +12,12 @@ const NOBODY = '';
 // A `roll` without an id is a new one.
 const RollEditor = ({ roll, onClose }) => {
   const workspace = useWorkspace();
+  const directory = useDirectory();
   const [holder, setHolder] = useState(roll.holderUserId ?? NOBODY);
   const [isDeleting, setDeleting] = useState(false);
   const holders = [
     { value: NOBODY, label: 'Nobody' },
-    ...activeCrew(workspace.directory).map(({ id, name }) => ({
+    ...activeCrew(directory).map(({ id, name }) => ({
       value: id,
       label: name,
     })),

@@ -9,16 +9,18 @@ import {
   useAction,
 } from '../../components';
 import { counted } from '../../domain/plural';
-import { useSyncStatus, useUnsentWork } from '../../store/syncStatus';
-import { useWorkspace } from '../../store/workspace';
+import { syncNow } from '../../store/actions/unsentWork';
+import { selectSyncStatus } from '../../store/selectors';
+import { useUnsentWork } from '../../store/syncStatus';
+import { useSelected, useWorkspace } from '../../store/workspace';
 import { colors } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 
 const SyncCard = ({ onShowRefused }) => {
-  const { sync } = useWorkspace();
-  const { error, lastSyncedAt } = useSyncStatus();
+  const workspace = useWorkspace();
+  const { error, lastSyncedAt } = useSelected(selectSyncStatus);
   const { changes, refused, photos, pdfs, failedUploads } = useUnsentWork();
-  const [syncNow, isSyncing] = useAction(sync.now);
+  const [startSync, isSyncing] = useAction(() => syncNow(workspace));
 
   const counts = [
     ['image-outline', photos, counted(photos, 'pending upload')],
@@ -64,7 +66,7 @@ const SyncCard = ({ onShowRefused }) => {
         label={isSyncing ? 'Syncing…' : 'Sync now'}
         icon="sync"
         disabled={isSyncing}
-        onPress={syncNow}
+        onPress={startSync}
       />
       <AppText variant="label" center>
         {lastSyncedAt

@@ -2,8 +2,9 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { ListRow, Scanner, Screen, TrainingContext } from '../../components';
 import { identifyCode } from '../../domain/tags/scan';
+import { holdShipment } from '../../store/actions/jobs';
 import { useCurrentShipmentId } from '../../store/currentShipment';
-import { useDirectory, useWorkspace } from '../../store/workspace';
+import { useDirectory, useUser, useWorkspace } from '../../store/workspace';
 import { shipmentTitle } from '../shipment/shipmentTitle';
 import ScanResult from './ScanResult';
 import ShipmentChooser from './ShipmentChooser';
@@ -11,6 +12,7 @@ import ShipmentChooser from './ShipmentChooser';
 const ScanScreen = ({ navigation }) => {
   const workspace = useWorkspace();
   const directory = useDirectory();
+  const user = useUser();
   const isFocused = useIsFocused();
   const [currentId, setCurrentId] = useCurrentShipmentId();
   // `{ code? }` while the user is asked which shipment.
@@ -24,7 +26,7 @@ const ScanScreen = ({ navigation }) => {
 
   const follow = async (code, shipmentId) => {
     const job = shipmentId ? await workspace.loadJob(shipmentId) : null;
-    const found = identifyCode({ directory, job, user: workspace.user }, code);
+    const found = identifyCode({ directory, job, user }, code);
     setResult(null);
     if (!found) {
       setAsking({ code });
@@ -42,8 +44,7 @@ const ScanScreen = ({ navigation }) => {
     setAsking(null);
     setResult(null);
     setCurrentId(shipment.id);
-    await workspace.replica.hold(shipment);
-    workspace.sync.soon();
+    await holdShipment(workspace, shipment);
     if (asking.code) {
       await follow(asking.code, shipment.id);
     }

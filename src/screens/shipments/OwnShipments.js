@@ -1,7 +1,17 @@
 import { EmptyState, Loading } from '../../components';
-import { useSyncStatus } from '../../store/syncStatus';
-import { useWorkspace } from '../../store/workspace';
+import { selectDirectory, selectSyncStatus } from '../../store/selectors';
+import { useSelected } from '../../store/workspace';
 import ShipmentList from './ShipmentList';
+
+// A large carrier's first sync has many pages, and the user's jobs may come last.
+const selectIsFetching = workspace => {
+  const { running, error, lastSyncedAt } = selectSyncStatus(workspace);
+  return (
+    !lastSyncedAt &&
+    !error &&
+    (running || !selectDirectory(workspace).hasAny('crew'))
+  );
+};
 
 const OwnShipments = ({
   shipments,
@@ -9,8 +19,7 @@ const OwnShipments = ({
   onShowEveryone,
   ...list
 }) => {
-  const { directory } = useWorkspace();
-  const { running, error, lastSyncedAt } = useSyncStatus();
+  const isFetching = useSelected(selectIsFetching);
 
   if (shipments.length > 0) {
     return <ShipmentList rows={shipments} {...list} />;
@@ -25,8 +34,7 @@ const OwnShipments = ({
       />
     );
   }
-  // A large carrier's first sync has many pages, and the user's jobs may come last.
-  if (!lastSyncedAt && !error && (running || !directory.hasAny('crew'))) {
+  if (isFetching) {
     return <Loading label="Fetching your carrier’s shipments…" />;
   }
   return (

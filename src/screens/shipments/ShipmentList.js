@@ -1,17 +1,25 @@
 import { memo, useEffect, useRef } from 'react';
 import { List } from '../../components';
-import { useUnsentWork } from '../../store/syncStatus';
-import { useRevision, useWorkspace } from '../../store/workspace';
+import { selectHasUnsentChanges, selectIsOnPhone } from '../../store/selectors';
+import { useUnsentFiles } from '../../store/syncStatus';
+import { useSelected } from '../../store/workspace';
 import ShipmentCard from './ShipmentCard';
 
+const ShipmentRow = ({ hasUnsentFiles, ...card }) => {
+  const { shipment } = card;
+  const sync = useSelected(workspace => ({
+    unsent: hasUnsentFiles || selectHasUnsentChanges(workspace, shipment.id),
+    onPhone: selectIsOnPhone(workspace, shipment),
+  }));
+  return <ShipmentCard {...card} {...sync} />;
+};
+
 // The list is drawn again after any change to any shipment.
-const StillCard = memo(ShipmentCard);
+const StillRow = memo(ShipmentRow);
 
 // Rows are shipments or search results. A new `view` starts at the top.
 const ShipmentList = ({ rows, view, query, onOpen, ...list }) => {
-  const { holdings } = useWorkspace().replica;
-  const { isUnsent } = useUnsentWork();
-  useRevision('holdings');
+  const files = useUnsentFiles();
   const listRef = useRef(null);
 
   useEffect(() => {
@@ -27,13 +35,12 @@ const ShipmentList = ({ rows, view, query, onOpen, ...list }) => {
       renderItem={({ item: row }) => {
         const shipment = row.shipment ?? row;
         return (
-          <StillCard
+          <StillRow
             shipment={shipment}
             query={query}
             field={row.field}
             near={row.near}
-            unsent={isUnsent(shipment.id)}
-            onPhone={holdings.isDownloaded(shipment.id) || !shipment.contentsAt}
+            hasUnsentFiles={files.some(file => file.shipmentId === shipment.id)}
             onOpen={onOpen}
           />
         );

@@ -10,6 +10,7 @@ import {
 import { limits } from '../../domain/limits';
 import { shipmentOfCode } from '../../domain/orders/barcode';
 import { noFilters } from '../../domain/orders/listing';
+import { selectDirectory } from '../../store/selectors';
 import { useRecentSearches } from '../../store/shipmentSearch';
 import { useUser, useWorkspace } from '../../store/workspace';
 import { space } from '../../theme';
@@ -19,7 +20,7 @@ import RecentSearches from './RecentSearches';
 import StatusLists from './StatusLists';
 
 const ShipmentsScreen = ({ navigation }) => {
-  const { directory } = useWorkspace();
+  const workspace = useWorkspace();
   const user = useUser();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(noFilters);
@@ -43,7 +44,7 @@ const ShipmentsScreen = ({ navigation }) => {
 
   // A code that names no shipment exactly may still be part of a number.
   const openScanned = code => {
-    const shipment = shipmentOfCode(directory, code);
+    const shipment = shipmentOfCode(selectDirectory(workspace), code);
     return shipment ? open(shipment) : setQuery(code);
   };
 

@@ -3,7 +3,7 @@ import { TabStrip } from '../../components';
 import { statuses } from '../../domain/orders/statuses';
 import { noFilters } from '../../domain/orders/listing';
 import { useShipmentList, useShipmentSearch } from '../../store/shipmentSearch';
-import { useWorkspace } from '../../store/workspace';
+import { useDirectory } from '../../store/workspace';
 import { statusLooks } from '../../theme';
 import OwnShipments from './OwnShipments';
 import SearchResults from './SearchResults';
@@ -16,7 +16,7 @@ const statusTabs = counts =>
   }));
 
 const StatusLists = ({ query, filters, onFilters, onOpen }) => {
-  const { directory } = useWorkspace();
+  const directory = useDirectory();
   const [status, setStatus] = useState('all');
   const list = useShipmentList(status, filters);
   const search = useShipmentSearch(query, status, filters);

@@ -100,7 +100,7 @@ const SignStep = ({
           }
           primary={{
             label: 'Accept',
-            onPress: form.submit(entry => flow.accept(turn, entry, position())),
+            onPress: form.submit(entry => flow.accept(turn, entry, position)),
           }}
         />
       }

@@ -64,6 +64,10 @@ export const acceptHandIn = (workspace, id) =>
     workspace.api.acceptHandIn(id),
   );
 
+export const discardHandIn = ({ api }, id) => api.discardHandIn(id);
+
+export const revokeKey = ({ api }, id) => api.revokeKey(id);
+
 export const fetchKeys = async ({ api }) => listIn('keys', await api.keys());
 
 export const createKey = async ({ api }, name) =>

@@ -37,20 +37,21 @@ const editionOf = (updatedAt, entries, search) => {
   };
 };
 
-const bundled = editionOf(catalogUpdatedAt, catalog, searchCatalog);
-const refreshed = new WeakMap();
-
 // `{ updatedAt, search, entryOf, cartonSizes }`
-export const catalogOf = workspace => refreshed.get(workspace) ?? bundled;
+export const bundledCatalog = editionOf(
+  catalogUpdatedAt,
+  catalog,
+  searchCatalog,
+);
 
 // An app update may bundle a newer edition than the stored one.
 const adoptIfNewer = (workspace, reply) => {
   const { updatedAt, items } = v.parse(editionSchema, reply);
-  const isNewer =
-    items.length > 0 && updatedAt > catalogOf(workspace).updatedAt;
+  const isNewer = items.length > 0 && updatedAt > workspace.catalog.updatedAt;
   if (isNewer) {
     const { search } = createCatalogIndex(items);
-    refreshed.set(workspace, editionOf(updatedAt, items, search));
+    workspace.catalog = editionOf(updatedAt, items, search);
+    workspace.changes.announce();
   }
   return isNewer;
 };
@@ -62,7 +63,7 @@ export const loadStoredCatalog = async workspace => {
 };
 
 export const refreshCatalog = async workspace => {
-  const reply = await workspace.api.catalog(catalogOf(workspace).updatedAt);
+  const reply = await workspace.api.catalog(workspace.catalog.updatedAt);
   if (adoptIfNewer(workspace, reply)) {
     await workspace.folder.writeText(PATH, JSON.stringify(reply));
   }

@@ -1,5 +1,4 @@
 import { followChecklist } from '../../domain/custody/checkOff/liveChecklist.js';
-import { createListeners } from '../../domain/listeners.js';
 
 // A checklist that follows this phone's taps and other phones' alike, and the
 // piece that was touched last.
@@ -7,10 +6,10 @@ export const createCheckOff = (workspace, shipmentId, handOffId) => {
   const job = workspace.replica.loadedJob(shipmentId);
   const handOff = job.contents.get('handOffs', handOffId);
   const { refresh, watch, ...checklist } = followChecklist(job, handOff);
-  const listeners = createListeners();
+  const { announce } = workspace.changes;
   let touchedId = null;
 
-  const catchUp = () => refresh() && listeners.tell();
+  const catchUp = () => refresh() && announce();
 
   return {
     ...checklist,
@@ -20,9 +19,9 @@ export const createCheckOff = (workspace, shipmentId, handOffId) => {
     touchedId: () => touchedId,
     touch: itemId => {
       touchedId = itemId;
-      listeners.tell();
+      announce();
     },
-    subscribe: listeners.subscribe,
+
     // Gives the function that stops following.
     follow: () => {
       const stops = [watch(), workspace.replica.subscribe(catchUp)];

@@ -5,7 +5,7 @@ import {
   withFreeText,
   withLastKind,
 } from '../../domain/inventory/itemForm.js';
-import { createListeners } from '../../domain/listeners.js';
+
 import { createTurns } from '../../domain/turns.js';
 import { discardUnsavedPhotos } from './damagePhotos.js';
 import {
@@ -26,7 +26,7 @@ const idsOf = batch => batch.items.map(item => item.id);
 // no saved form comes back as a draft.
 export const createItemEditor = (workspace, shipmentId) => {
   const inTurn = createTurns();
-  const listeners = createListeners();
+
   const photosTaken = new Set();
   let state = { form: null, picks: [], saved: [], undone: null };
   let storedForm = null;
@@ -35,7 +35,7 @@ export const createItemEditor = (workspace, shipmentId) => {
   const set = changes => {
     state = { ...state, ...changes };
     photoIdsIn(state.form).forEach(id => photosTaken.add(id));
-    listeners.tell();
+    workspace.changes.announce();
   };
 
   const exclusively = task => {
@@ -177,7 +177,7 @@ export const createItemEditor = (workspace, shipmentId) => {
 
   return {
     read: () => state,
-    subscribe: listeners.subscribe,
+
     open,
     change,
     flush,

@@ -9,9 +9,6 @@ import { signable } from './signing.js';
 // One render at a time, whoever is signed in: each takes much of a phone's memory.
 const inTurn = createTurns();
 
-// The originals being made, by workspace and document.
-const rendersByWorkspace = new WeakMap();
-
 const render = (workspace, parts) =>
   renderPdf({
     ...parts,
@@ -54,10 +51,7 @@ const makeOriginal = async (workspace, document, onProgress) => {
 // Renders a document that was signed on this phone, keeps it and queues it.
 // Callers share one render. After a failure it can be called again.
 export const keepPdf = (workspace, document, onProgress) => {
-  if (!rendersByWorkspace.has(workspace)) {
-    rendersByWorkspace.set(workspace, new Map());
-  }
-  const renders = rendersByWorkspace.get(workspace);
+  const renders = workspace.pdfRenders;
   if (!renders.has(document.id)) {
     const watchers = [];
     const tell = fraction => watchers.forEach(watch => watch?.(fraction));

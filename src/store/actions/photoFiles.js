@@ -48,3 +48,8 @@ export const discardPhoto = async ({ folder }, id) => {
     }
   }
 };
+
+export const findPhotoUri = async (workspace, id, size) => {
+  const path = await photoFile(workspace, id, size);
+  return path && workspace.folder.uri(path);
+};

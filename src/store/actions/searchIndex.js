@@ -5,8 +5,9 @@ const PROGRESS_MS = 1000;
 
 // Keeps a search index level with the workspace's shipments. A large backlog
 // is worked off in slices, between which the screen stays responsive.
-// `onProgress` is called now and then meanwhile, and at the end.
-export const followShipments = (workspace, onProgress) => {
+// `workspace.shipmentSearch` is renewed now and then meanwhile, and at the end.
+// Gives the function that stops it.
+export const keepSearchIndex = workspace => {
   const { directory, replica } = workspace;
   const index = createShipmentIndex();
   const backlog = new Set(directory.all('shipments').map(({ id }) => id));
@@ -15,6 +16,11 @@ export const followShipments = (workspace, onProgress) => {
   let toldAt = Date.now();
 
   const isComplete = () => isLoaded && backlog.size === 0;
+
+  const publish = () => {
+    workspace.shipmentSearch = { index, isComplete: isComplete() };
+    workspace.changes.announce();
+  };
 
   const work = () => {
     timer = null;
@@ -34,7 +40,7 @@ export const followShipments = (workspace, onProgress) => {
     }
     if (isComplete() || Date.now() - toldAt > PROGRESS_MS) {
       toldAt = Date.now();
-      onProgress();
+      publish();
     }
   };
 
@@ -59,15 +65,13 @@ export const followShipments = (workspace, onProgress) => {
     () => {},
   );
   schedule();
+  publish();
 
-  return {
-    index,
-    isComplete,
-    stop: () => {
-      unsubscribe();
-      clearTimeout(timer);
-      backlog.clear();
-      isLoaded = false;
-    },
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+    backlog.clear();
+    isLoaded = false;
+    workspace.shipmentSearch = null;
   };
 };

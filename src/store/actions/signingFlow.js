@@ -28,7 +28,7 @@ const CHANGED =
 // Stands in until the crew has said who did not sign, and why.
 const SOME_REFUSAL = { side: 'giving', reason: 'refused' };
 
-export const startingState = {
+const startingState = {
   step: 'opening',
   isLocked: false,
   remarks: [],
@@ -63,7 +63,7 @@ const withRemark = (remarks, remark) => {
 // Takes a sitting through its steps: briefing (the crew alone), review, sign and
 // signed, or refusal, or halted when it cannot go on. Steps take turns, so a
 // sync that arrives in the middle of one is looked at after it.
-export const createSigningFlow = (workspace, target, onState) => {
+export const createSigningFlow = (workspace, target) => {
   const { shipmentId } = target;
   const recordsRefusal = target.purpose === 'refusal';
   const inTurn = createTurns();
@@ -71,7 +71,7 @@ export const createSigningFlow = (workspace, target, onState) => {
 
   const show = changes => {
     state = { ...state, ...changes };
-    onState(state);
+    workspace.changes.announce();
   };
 
   // Nothing is shown as done before it is stored.
@@ -257,10 +257,13 @@ export const createSigningFlow = (workspace, target, onState) => {
       abandonSitting(workspace, shipmentId, state.request, state.remarks),
   };
 
-  return Object.fromEntries(
-    Object.entries(steps).map(([name, step]) => [
-      name,
-      (...args) => inTurn(() => step(...args)),
-    ]),
-  );
+  return {
+    ...Object.fromEntries(
+      Object.entries(steps).map(([name, step]) => [
+        name,
+        (...args) => inTurn(() => step(...args)),
+      ]),
+    ),
+    read: () => state,
+  };
 };

@@ -1,13 +1,11 @@
 import { snapshotPath } from '../../db/paths.js';
 import { lockingDocuments } from '../../domain/documents/index.js';
 
-// A signed text never changes, so it is parsed once while its job is in memory.
-const parsedByJob = new WeakMap();
-
 // The snapshots that say what a job's items were when last signed for, by
-// content hash. One that has not reached this phone is left out.
-export const loadSnapshots = async ({ folder }, job) => {
-  const known = parsedByJob.get(job.contents) ?? {};
+// content hash. One that has not reached this phone is left out. A signed
+// text never changes, so it is parsed once.
+export const loadSnapshots = async ({ folder, parsedSnapshots }, job) => {
+  const known = parsedSnapshots.get(job.shipment?.id) ?? {};
   const snapshots = { ...known };
   for (const { contentHash } of lockingDocuments(job)) {
     const path = snapshotPath(contentHash);
@@ -15,6 +13,6 @@ export const loadSnapshots = async ({ folder }, job) => {
       snapshots[contentHash] = JSON.parse(await folder.readText(path));
     }
   }
-  parsedByJob.set(job.contents, snapshots);
+  parsedSnapshots.set(job.shipment?.id, snapshots);
   return snapshots;
 };

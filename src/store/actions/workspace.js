@@ -2,6 +2,8 @@ import { sha256 } from 'js-sha256';
 import { createApi } from '../../api/index.js';
 import { openReplica } from '../../db/index.js';
 import { createSync } from '../../sync/index.js';
+import { bundledCatalog } from './catalog.js';
+import { createChanges } from './changes.js';
 
 // Each server, organisation and user has its own database and media folder.
 export const storageNameOf = ({ serverUrl, user }) =>
@@ -52,6 +54,17 @@ export const openWorkspace = async ({
     sync,
     directory,
     directoryLoaded,
+    changes: createChanges({ replica, sync, directoryLoaded }),
+    // Replaced by a newer edition from the server.
+    catalog: bundledCatalog,
+    // `{ index, isComplete }` and the list's piles, while the screens are up.
+    shipmentSearch: null,
+    listShipments: null,
+    // The original PDFs being made, by document.
+    pdfRenders: new Map(),
+    // The signed texts that have been parsed, by shipment.
+    parsedSnapshots: new Map(),
+    instance: replica.instance,
     serverUrl: session.serverUrl,
     drafts: replica.drafts,
     save: replica.save,

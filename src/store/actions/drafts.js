@@ -1,0 +1,1 @@
+export const readDraft = ({ drafts }, key) => drafts.read(key);
