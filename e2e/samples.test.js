@@ -85,7 +85,7 @@ test('names print in Vietnamese, Greek and Cyrillic, and nothing is dropped', as
   const move = createMove({
     order: { customerName: names.join(' ').normalize('NFD') },
   });
-  move.addItem('B1', { name: 'Vase 王' });
+  move.addItem('B1', { name: 'Vase ქ' });
   move.addPhoto('B1', { hash: 'c'.repeat(64) });
   const file = join(folder, 'names.pdf');
   writeFileSync(file, await renderPdf(move.sign({ purpose: 'inventory' })[0]));
@@ -93,7 +93,7 @@ test('names print in Vietnamese, Greek and Cyrillic, and nothing is dropped', as
   const text = run('pdftotext', file, '-').toString();
   for (const part of [
     ...names,
-    'Vase [U+738B]',
+    'Vase [U+10E5]',
     'Photo not on this device',
     'c'.repeat(32),
   ]) {

@@ -4,7 +4,9 @@ import { join, resolve } from 'node:path';
 import { hashOf } from '../src/domain/documents/canonical.js';
 import { renderPdf } from '../src/domain/pdf/index.js';
 import { createHouse, deliver } from '../server/demo/sample/house.js';
-import { atPrintSize, drawPhotos } from '../server/demo/sample/pictures.js';
+import { drawPhotos } from '../server/demo/sample/pictures.js';
+import { loadFont } from '../server/fonts.js';
+import { atPrintSize } from '../server/printPhotos.js';
 
 const [name] = process.argv.slice(2);
 if (!name) {
@@ -31,10 +33,10 @@ for (const [file, signed] of Object.entries({
   'handoff-receipt.pdf': receipt,
   'inventory-2000.pdf': large,
 })) {
-  const loadPhoto = ({ id }) => atPrintSize(photos.get(id));
+  const loadPhoto = ({ id }, size) => atPrintSize(photos.get(id), size);
   await writeFile(
     join(folder, file),
-    await renderPdf({ ...signed, loadPhoto }),
+    await renderPdf({ ...signed, loadPhoto, loadFont }),
   );
   console.log(join(folder, file));
 }

@@ -1,26 +1,38 @@
 /* eslint-env serviceworker */
 /* global BUILD */
 
-// The build puts `BUILD = { id, files }` above this text. Only those files are
-// ever answered from the cache, so API calls and sign-in pages always reach the server.
+// The build puts `BUILD = { app, fonts }` above this text, each `{ id, files }`.
+// Only those files are ever answered from the cache, so API calls and sign-in
+// pages always reach the server. The PDF's fonts are large and seldom change,
+// so they have a cache of their own, which outlives the app's.
+
+const parts = [BUILD.fonts, BUILD.app];
+
+const keep = async ({ id, files }) => {
+  const cache = await caches.open(id);
+  if ((await cache.keys()).length < files.length) {
+    await cache.addAll(
+      files.map(file => new Request(file, { cache: 'no-cache' })),
+    );
+  }
+};
 
 const install = async () => {
-  const cache = await caches.open(BUILD.id);
-  await cache.addAll(
-    BUILD.files.map(file => new Request(file, { cache: 'no-cache' })),
-  );
+  await Promise.all(parts.map(keep));
   await self.skipWaiting();
 };
 
 const activate = async () => {
-  const others = (await caches.keys()).filter(id => id !== BUILD.id);
+  const others = (await caches.keys()).filter(id =>
+    parts.every(part => part.id !== id),
+  );
   // A page that is still open may yet load a part of the build before this one.
   await Promise.all(others.slice(0, -1).map(id => caches.delete(id)));
   await self.clients.claim();
 };
 
 const answer = async (path, request) =>
-  (await caches.match(path, { cacheName: BUILD.id, ignoreVary: true })) ??
+  (await caches.match(path, { cacheName: BUILD.app.id, ignoreVary: true })) ??
   (await caches.match(path, { ignoreVary: true })) ??
   fetch(request);
 
@@ -32,7 +44,8 @@ self.addEventListener('message', event =>
 self.addEventListener('fetch', event => {
   const { origin, pathname } = new URL(event.request.url);
   const built =
-    BUILD.files.includes(pathname) || pathname.startsWith('/assets/');
+    parts.some(({ files }) => files.includes(pathname)) ||
+    pathname.startsWith('/assets/');
   if (event.request.method === 'GET' && origin === location.origin && built) {
     event.respondWith(answer(pathname, event.request));
   }

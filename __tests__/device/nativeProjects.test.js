@@ -1,9 +1,12 @@
 // No compiler checks these files here, so this keeps them in step with the app.
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { Platform } from 'react-native';
 import { name } from '../../app.json';
 import { version } from '../../package.json';
+import { readFont } from '../../src/device/fonts';
 import { redirectUri } from '../../src/device/signInLink';
+import { scriptFonts } from '../../src/domain/pdf/scriptFonts';
 
 const inProject = path => join(__dirname, '../..', path);
 const read = path => readFileSync(inProject(path), 'utf8');
@@ -36,6 +39,24 @@ test('iOS bundles and declares every font', () => {
     expect(infoPlist).toContain(`<string>${font}</string>`);
     expect(xcodeProject).toContain(`/* ${font} in Resources */,`);
   }
+});
+
+test('both systems ship the fonts that PDFs need for other scripts', () => {
+  for (const { fileName, modulePath } of Object.values(scriptFonts)) {
+    expect(xcodeProject).toContain(`path = "../node_modules/${modulePath}"`);
+    expect(xcodeProject).toContain(`/* ${fileName} in Resources */,`);
+    expect(modulePath).toMatch(/^@expo-google-fonts.[^/]+.400Regular.[^/]+$/);
+  }
+  expect(read('android/app/build.gradle')).toMatch(
+    /node_modules\/@expo-google-fonts".*"\*\/400Regular\/\*\.ttf"/,
+  );
+});
+
+test.each(['ios', 'android'])('%s reads a font from its assets', async os => {
+  jest.replaceProperty(Platform, 'OS', os);
+  const { emoji } = scriptFonts;
+  const shipped = readFileSync(require.resolve(emoji.modulePath));
+  expect(Buffer.compare(await readFont(emoji), shipped)).toBe(0);
 });
 
 test("iOS has the package's version", () => {

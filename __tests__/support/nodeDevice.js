@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as fs from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { loadFont } from '../../server/fonts.js';
 import { DeviceError } from '../../src/device/DeviceError.js';
 import { pathSegments } from '../../src/device/pathSegments.js';
 import { openAndroidSqlite } from './androidSqlite.js';
@@ -98,6 +99,7 @@ export function createNodeDevice(directory) {
       resizeFile(cache, uri, options).catch(error => {
         throw new DeviceError('not_an_image', error);
       }),
+    readFont: loadFont,
     readSecret: secrets.read,
     writeSecret: secrets.write,
     removeSecret: secrets.remove,

@@ -1,5 +1,7 @@
 import { photoKey } from '../../src/domain/merge/index.js';
-import { printPhoto, renderPdf } from '../../src/domain/pdf/index.js';
+import { renderPdf } from '../../src/domain/pdf/index.js';
+import { loadFont } from '../fonts.js';
+import { atPrintSize } from '../printPhotos.js';
 import { createReader } from '../storage/records.js';
 import { readSnapshot } from './documents.js';
 
@@ -8,20 +10,12 @@ export const renderReprint = async (backend, document) => {
   const { orgId, shipmentId } = document;
   const reader = createReader(backend.db, orgId);
 
-  const loadPhoto = async ({ id, hash }) => {
+  const loadPhoto = async ({ id, hash }, size) => {
     const uploads = await reader.uploads([id]);
     if (!uploads.some(upload => upload.hash === hash)) {
       return null;
     }
-    // Slow to load, and most commands that import this file never reprint.
-    const { default: sharp } = await import('sharp');
-    const { longEdge, quality } = printPhoto;
-    return sharp(backend.media.pathOf(orgId, photoKey(hash)), {
-      failOn: 'none',
-    })
-      .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality })
-      .toBuffer();
+    return atPrintSize(backend.media.pathOf(orgId, photoKey(hash)), size);
   };
 
   const signatures = (await reader.contents(shipmentId, 'signatures'))
@@ -33,6 +27,7 @@ export const renderReprint = async (backend, document) => {
     snapshotText: await readSnapshot(backend, document),
     mark: 'reprint',
     loadPhoto,
+    loadFont,
   });
   return Buffer.from(pdf.buffer, pdf.byteOffset, pdf.byteLength);
 };

@@ -1,10 +1,11 @@
 import { DAY, MINUTE, SECOND } from '../domain/durations.js';
 import { limits } from '../domain/limits.js';
-import { printPhoto } from '../domain/pdf/index.js';
 
 export const timeouts = {
   request: 60 * SECOND,
   probe: 10 * SECOND,
+  // For a signed PDF to arrive, before a reprint is shown in its place.
+  preview: 5 * SECOND,
   file: 10 * MINUTE,
 };
 
@@ -18,6 +19,5 @@ export const syncTiming = {
 
 export const photoSizes = {
   full: { longEdge: limits.photoLongEdge, quality: 80 },
-  print: printPhoto,
   thumbnail: { longEdge: 240, quality: 70 },
 };

@@ -4,6 +4,8 @@ const messages = {
   camera_unavailable:
     'No camera is available. Choose a photo from the gallery instead.',
   disk_full: 'This device is out of storage. Free some space and try again.',
+  font_missing:
+    'This document needs a font that the browser has not saved yet. Connect once and open it again.',
   in_use:
     'Moving Inventory is open in another tab. Close that tab, then reload this one.',
   insecure_page:

@@ -1,5 +1,6 @@
 import { appVersion } from './appInfo';
 import { openFolder } from './files';
+import { readFont } from './fonts';
 import { readSecret, removeSecret, writeSecret } from './keystore';
 import { pickPhotos, resizePhoto } from './photos';
 import { readSetting, removeSetting, writeSetting } from './settings';
@@ -12,6 +13,7 @@ export const device = {
   openFolder,
   pickPhotos,
   resizePhoto,
+  readFont,
   readSecret,
   writeSecret,
   removeSecret,

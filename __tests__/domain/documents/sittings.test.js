@@ -207,11 +207,10 @@ describe('warnings', () => {
     expect(
       unprintableNotice(['Nguye\u0302\u0303n', 'Παππάς\nЖуков']),
     ).toBeNull();
-    expect(unprintableCharacters({ lines: [{ name: '王 vase 🏺' }] })).toEqual([
-      '王',
-      '🏺',
-    ]);
-    expect(unprintableNotice('王')).toContain('[U+738B]');
+    expect(
+      unprintableCharacters({ lines: [{ name: 'ქ 王 vase 🏺 𓀀' }] }),
+    ).toEqual(['ქ', '𓀀']);
+    expect(unprintableNotice('ქ')).toContain('[U+10E5]');
   });
 });
 

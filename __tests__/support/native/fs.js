@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { Platform } from 'react-native';
+import { scriptFonts } from '../../../src/domain/pdf/scriptFonts';
 import { currentPhone } from './state';
 
 const onIos = () => Platform.OS === 'ios';
@@ -23,6 +24,15 @@ function needNoFile(path) {
   }
 }
 
+const BUNDLE = '/MovingInventory.app';
+
+// The fonts that the native projects copy into the app, as `/NAME`.
+const findAsset = path =>
+  require.resolve(
+    Object.values(scriptFonts).find(({ fileName }) => path === `/${fileName}`)
+      .modulePath,
+  );
+
 const calls = {
   exists: path => fs.existsSync(path),
   mkdir(path, options) {
@@ -43,7 +53,19 @@ const calls = {
     needSpace(path);
     fs.appendFileSync(path, contents, encoding);
   },
-  readFile: (path, encoding) => fs.readFileSync(path, encoding),
+  readFile: (path, encoding) =>
+    fs.readFileSync(
+      onIos() && path.startsWith(BUNDLE)
+        ? findAsset(path.slice(BUNDLE.length))
+        : path,
+      encoding,
+    ),
+  readFileAssets(path, encoding) {
+    if (onIos()) {
+      throw failure('RNFS', 'readFileAssets is only available on Android');
+    }
+    return fs.readFileSync(findAsset(path.replace(/^fonts/, '')), encoding);
+  },
   read: (path, length, position, encoding) =>
     fs
       .readFileSync(path)
@@ -78,6 +100,9 @@ const promised =
 
 export const fakeFs = {
   __esModule: true,
+  get MainBundlePath() {
+    return onIos() ? BUNDLE : undefined;
+  },
   get DocumentDirectoryPath() {
     return currentPhone().documents;
   },

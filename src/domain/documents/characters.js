@@ -1,78 +1,66 @@
-// The characters that both weights of the PDF font draw, left to right and
-// without shaping. A test holds this list against the font files.
-export const printableRanges = [
-  [0x20, 0x7e],
-  [0xa0, 0x377],
-  [0x37a, 0x37f],
-  [0x384, 0x38a],
-  [0x38c, 0x38c],
-  [0x38e, 0x3a1],
-  [0x3a3, 0x3e1],
-  [0x3f0, 0x52f],
-  [0x1d00, 0x1df9],
-  [0x1dfb, 0x1f15],
-  [0x1f18, 0x1f1d],
-  [0x1f20, 0x1f45],
-  [0x1f48, 0x1f4d],
-  [0x1f50, 0x1f57],
-  [0x1f59, 0x1f59],
-  [0x1f5b, 0x1f5b],
-  [0x1f5d, 0x1f5d],
-  [0x1f5f, 0x1f7d],
-  [0x1f80, 0x1fb4],
-  [0x1fb6, 0x1fc4],
-  [0x1fc6, 0x1fd3],
-  [0x1fd6, 0x1fdb],
-  [0x1fdd, 0x1fef],
-  [0x1ff2, 0x1ff4],
-  [0x1ff6, 0x1ffe],
-  [0x2000, 0x200a],
-  [0x2010, 0x2027],
-  [0x202f, 0x205f],
-  [0x2070, 0x2071],
-  [0x2074, 0x208e],
-  [0x2090, 0x209c],
-  [0x20a0, 0x20c0],
-  [0x2100, 0x215f],
-  [0x2212, 0x2212],
-  [0x2c60, 0x2c7f],
-  [0xa640, 0xa69f],
-  [0xa722, 0xa7ca],
-  [0xfb00, 0xfb06],
-];
-
-const escaped = code => `\\u${code.toString(16).padStart(4, '0')}`;
-
-const LACKING = new RegExp(
-  `[\\ud800-\\udbff][\\udc00-\\udfff]|[^\\n${printableRanges
-    .map(range => range.map(escaped).join('-'))
-    .join('')}]`,
-  'g',
-);
+import { fontCoverage } from './fontCoverage.js';
 
 const NOT_PLAIN = /[^ -~]/;
 
+// One character, where a string's own idea of one would split an emoji.
+const BEYOND_PLAIN = /[\ud800-\udbff][\udc00-\udfff]|[^\n -~]/g;
+
+// Marks that draw nothing. Direction overrides go too, so that no text can
+// make its neighbors read backwards.
+const INVISIBLE =
+  /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]|[\ufe00-\ufe0f]/g;
+
+// These two decide whether their neighbors join, so they go with their font.
+export const isJoiner = code => code === 0x200c || code === 0x200d;
+
+const fontsByCode = new Map();
+
+// The name of the font that draws a code point, or null.
+export const findFont = code => {
+  if (!fontsByCode.has(code)) {
+    const name = Object.keys(fontCoverage).find(font =>
+      fontCoverage[font].some(([first, last]) => code >= first && code <= last),
+    );
+    fontsByCode.set(code, name ?? null);
+  }
+  return fontsByCode.get(code);
+};
+
+const isLacking = character => {
+  const code = character.codePointAt(0);
+  return !findFont(code) && !isJoiner(code);
+};
+
 const tidy = text =>
-  text.normalize('NFC').replace(/\r\n?/g, '\n').replace(/\t/g, ' ');
+  text
+    .replace(INVISIBLE, '')
+    .normalize('NFC')
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/\t/g, ' ');
 
-const codeName = character =>
-  `U+${character.codePointAt(0).toString(16).toUpperCase().padStart(4, '0')}`;
+export const spellCode = character =>
+  `[U+${character.codePointAt(0).toString(16).toUpperCase().padStart(4, '0')}]`;
 
-// Text as a PDF prints it: a character that the font lacks becomes its code.
+// Text as a PDF prints it: a character that no font has becomes its code.
 export const printable = text =>
   NOT_PLAIN.test(text)
-    ? tidy(text).replace(LACKING, character => `[${codeName(character)}]`)
+    ? tidy(text).replace(BEYOND_PLAIN, character =>
+        isLacking(character) ? spellCode(character) : character,
+      )
     : text;
 
-// The characters that the font lacks in a text, or in any text within a value.
-export const unprintableCharacters = value => {
+// The characters beyond ASCII in a text, or in any text within a value.
+const listCharacters = value => {
   const found = new Set();
   const visit = part => {
     if (typeof part !== 'string') {
       Object.values(part ?? {}).forEach(visit);
-    } else if (NOT_PLAIN.test(part)) {
-      tidy(part)
-        .match(LACKING)
+      return;
+    }
+    // A snapshot runs to megabytes, so only these stretches are tidied.
+    for (const stretch of new Set(part.match(/[ -~]?[^\n -~]+/g))) {
+      tidy(stretch)
+        .match(BEYOND_PLAIN)
         ?.forEach(character => found.add(character));
     }
   };
@@ -80,15 +68,28 @@ export const unprintableCharacters = value => {
   return [...found];
 };
 
+// The fonts that a value's texts need besides the app's own.
+export const listScriptFonts = value => {
+  const needed = new Set(
+    listCharacters(value).map(character => findFont(character.codePointAt(0))),
+  );
+  return Object.keys(fontCoverage).filter(
+    name => name !== 'latin' && needed.has(name),
+  );
+};
+
+export const unprintableCharacters = value =>
+  listCharacters(value).filter(isLacking);
+
 const SHOWN = 12;
 
-// What to tell a signer about those characters, or null.
+// What to tell a signer about characters that no font has, or null.
 export const unprintableNotice = value => {
   const characters = unprintableCharacters(value);
   if (characters.length === 0) {
     return null;
   }
   const shown = characters.slice(0, SHOWN).join(' ');
-  const more = characters.length > SHOWN ? ' and others' : '';
-  return `The PDF cannot draw ${shown}${more}. Each prints as its code, such as [${codeName(characters[0])}]. The exact text stays in the signed record.`;
+  const more = characters.length > SHOWN ? ' …' : '';
+  return `The PDF cannot draw ${shown}${more}. Each prints as its code, such as ${spellCode(characters[0])}. The exact text stays in the signed record.`;
 };

@@ -6,6 +6,8 @@ const SLICE_BYTES = 256 * 1024;
 // The most that a zip holds without the 64-bit extension, less its index.
 const MOST_BYTES = 2 ** 32 - 32 * 1024 * 1024;
 const MOST_FILES = 65535;
+const UNIX = 3;
+const READABLE_FILE = 0o100644 * 2 ** 16;
 
 const joined = chunks => {
   const bytes = new Uint8Array(sumOf(chunks, chunk => chunk.length));
@@ -45,6 +47,10 @@ export const createZip = ({ write, pace, now }) => {
     }
     const file = new ZipDeflate(name, { level });
     file.mtime = now;
+    // unzip reads the names in a zip from MS-DOS as code page 437, even those
+    // that are marked as UTF-8.
+    file.os = UNIX;
+    file.attrs = READABLE_FILE;
     zip.add(file);
     let at = 0;
     do {

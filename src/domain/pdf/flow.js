@@ -112,7 +112,12 @@ export const createFlow = ({ typesetter, pace, frame }) => {
     const edges = [MARGIN];
     columns.forEach(([, width], at) => edges.push(edges[at] + width));
     const widths = columns.map(([, width]) => width - 2 * PAD_X);
-    const headerHeight = columns[0][0] ? styles.column.leading + 6 : 0;
+    const titles = columns.map(([text], at) =>
+      piecesOf([text && { text, style: styles.column }], widths[at] + PAD_X),
+    );
+    const headerHeight = columns[0][0]
+      ? Math.max(...titles.map(heightOf)) + 6
+      : 0;
     const tallestRow = frame.bottom - frame.top - headerHeight - 20;
     let top = null;
 
@@ -120,9 +125,7 @@ export const createFlow = ({ typesetter, pace, frame }) => {
       top = flow.y;
       if (headerHeight > 0) {
         flow.page.fill(MARGIN, top, WIDTH, headerHeight, greys.shade);
-        columns.forEach(([name], at) =>
-          flow.page.text(name, edges[at] + PAD_X, top + 3, styles.column),
-        );
+        titles.forEach((lines, at) => place(lines, edges[at] + PAD_X, top + 3));
         flow.y += headerHeight;
       }
       flow.page.fill(MARGIN, top - 0.4, WIDTH, 0.8, greys.ink);

@@ -1,4 +1,6 @@
 /* global atob */
+import { listScriptFonts } from '../documents/characters.js';
+import { scriptFonts } from './scriptFonts.js';
 
 const bytesOf = base64 => {
   const binary = atob(base64);
@@ -16,4 +18,14 @@ export const bundledFonts = async () => {
   const { regular, bold } = await import('./fonts.generated.js');
   loaded ??= { regular: bytesOf(regular), bold: bytesOf(bold) };
   return loaded;
+};
+
+// The bytes of the other fonts that a value's texts need, by name.
+// `loadFont` reads an entry of `scriptFonts` in its platform's way.
+export const loadScriptFonts = async (value, loadFont) => {
+  const scripts = {};
+  for (const name of listScriptFonts(value)) {
+    scripts[name] = await loadFont(scriptFonts[name]);
+  }
+  return scripts;
 };

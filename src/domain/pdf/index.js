@@ -1,10 +1,12 @@
-// The size at which `loadPhoto` should give photos: about 270 dots an inch.
-export const printPhoto = { longEdge: 640, quality: 65 };
-
 // pdfkit and the fonts take a while to load, so they wait until first use.
-export const renderPdf = async options => {
+export const loadRenderer = async () => {
   const { default: PDFDocument } = await import('pdfkit');
   const { toBytes } = await import('pdfkit/output');
   const { renderWith } = await import('./render.js');
-  return renderWith({ PDFDocument, toBytes }, options);
+  await (await import('./fonts.js')).bundledFonts();
+  return options => renderWith({ PDFDocument, toBytes }, options);
 };
+
+// `loadPhoto(photo, size)` gives a JPEG in one of the `printSizes`, or null.
+// `loadFont(font)` gives the bytes of one of the `scriptFonts`.
+export const renderPdf = async options => (await loadRenderer())(options);

@@ -1,6 +1,8 @@
 import { sumOf } from '../collections.js';
 import { parseStrokes, signatureBox } from '../documents/strokes.js';
+import { toCubic } from './curves.js';
 import { shapesOf } from './page.js';
+import { choosePrintSize } from './printSizes.js';
 import { greys, PAGE, styles } from './styles.js';
 
 const PEN_WIDTH = 3.5;
@@ -12,10 +14,8 @@ const inkOperators = strokes => {
   for (const [letter, ...numbers] of parseStrokes(strokes)) {
     const [x, y] = numbers.slice(-2);
     if (letter === 'Q') {
-      // PDF has only cubic curves.
-      const toward = (fromX, fromY) =>
-        point((fromX + 2 * numbers[0]) / 3, (fromY + 2 * numbers[1]) / 3);
-      path += `${toward(penX, penY)} ${toward(x, y)} ${point(x, y)} c\n`;
+      const points = toCubic([penX, penY], numbers);
+      path += `${points.map(pair => point(...pair)).join(' ')} c\n`;
     } else {
       path += `${point(x, y)} ${letter.toLowerCase()}\n`;
     }
@@ -73,6 +73,10 @@ export const paintPages = async (
 ) => {
   const paintInk = createInkPainter(doc);
   const images = new Map();
+  const size = choosePrintSize(
+    new Set(pages.flatMap(page => page.photos.map(({ photo }) => photo.id)))
+      .size,
+  );
   const steps = sumOf(pages, page => 1 + page.photos.length);
   let done = 0;
   const advance = () => {
@@ -86,7 +90,7 @@ export const paintPages = async (
     for (const placed of page.photos) {
       const { photo, x, y, width, height } = placed;
       if (!images.has(photo.id)) {
-        const bytes = await loadPhoto({ id: photo.id, hash: photo.hash });
+        const bytes = await loadPhoto(photo, size);
         images.set(photo.id, bytes && doc.openImage(bytes));
       }
       if (images.get(photo.id)) {

@@ -1,6 +1,6 @@
 import { createPace } from '../pace.js';
 import { attachRecord } from './attachments.js';
-import { bundledFonts } from './fonts.js';
+import { bundledFonts, loadScriptFonts } from './fonts.js';
 import { layOut } from './layOut.js';
 import { paintPages } from './paint.js';
 import { createTypesetter } from './typesetter.js';
@@ -17,6 +17,7 @@ export const renderWith = async (
     snapshotText,
     signatures = [],
     fonts,
+    loadFont = () => null,
     loadPhoto = () => null,
     mark = null,
     onProgress = () => {},
@@ -51,7 +52,13 @@ export const renderWith = async (
     },
   });
   const bytes = toBytes(doc);
-  const typesetter = openTypesetter(doc, fonts ?? (await bundledFonts()));
+  const typesetter = openTypesetter(doc, {
+    ...(fonts ?? (await bundledFonts())),
+    scripts: await loadScriptFonts(
+      [snapshotText, record.signatures.map(({ signerName }) => signerName)],
+      loadFont,
+    ),
+  });
   await pace.rest();
 
   const pages = await layOut(record, { typesetter, pace });

@@ -1,5 +1,10 @@
 import { printable } from '../documents/characters.js';
 
+// What a line never breaks inside: a missing character's code, or a letter with
+// its marks, the letters joined to it and the punctuation that closes it.
+const CLUSTER =
+  /\[U\+[0-9A-F]{4,6}\]|[\u0e40-\u0e44（「『]?(?:\p{Regional_Indicator}{2}|[^])(?:[\u094d\u200d][^]|[\p{M}\p{Emoji_Modifier}\u0e30\u0e32\u0e33、。，）」』！？]){0,6}/gu;
+
 // Breaks text into lines no wider than `width`. Nothing is dropped: a word
 // that is too long for a line runs on to the next.
 export const wrap = (typesetter, raw, style, width) => {
@@ -27,8 +32,7 @@ export const wrap = (typesetter, raw, style, width) => {
         add(word, wordWidth, ' ', space);
         continue;
       }
-      // A missing character's code stays in one piece.
-      word.match(/\[U\+[0-9A-F]{4,6}\]|[^]/g).forEach((letter, at) => {
+      word.match(CLUSTER).forEach((letter, at) => {
         add(letter, widthOf(letter), at === 0 ? ' ' : '', at === 0 ? space : 0);
       });
     }

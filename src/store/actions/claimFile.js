@@ -1,3 +1,4 @@
+import { timeouts } from '../../config/index.js';
 import { photoPath } from '../../db/paths.js';
 import { writeClaimFile } from '../../domain/documents/claimFile.js';
 import { openPdf } from './pdfs.js';
@@ -18,7 +19,12 @@ export const makeClaimFile = async (workspace, shipmentId, onProgress) => {
     onProgress,
     write: bytes => folder.appendBytes(PATH, bytes),
     readPdf: async document => {
-      const { path, mark } = await openPdf(workspace, document);
+      const { path, mark } = await openPdf(
+        workspace,
+        document,
+        undefined,
+        timeouts.request,
+      );
       return { bytes: await folder.readBytes(path), reprint: mark !== null };
     },
     readPhoto: async ({ id }) =>

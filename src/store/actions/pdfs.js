@@ -1,22 +1,17 @@
+import { timeouts } from '../../config/index.js';
 import { pdfPath, snapshotPath } from '../../db/paths.js';
 import { prepareSitting } from '../../domain/documents/index.js';
 import { renderPdf } from '../../domain/pdf/index.js';
 import { createTurns } from '../../domain/turns.js';
 import { downloadFile } from '../../sync/transfers.js';
-import { photoFile } from './photoFiles.js';
+import { createPdfLoaders } from './pdfAssets.js';
 import { signable } from './signing.js';
 
 // One render at a time, whoever is signed in: each takes much of a phone's memory.
 const inTurn = createTurns();
 
 const render = (workspace, parts) =>
-  renderPdf({
-    ...parts,
-    loadPhoto: async ({ id }) => {
-      const path = await photoFile(workspace, id, 'print');
-      return path && workspace.folder.readBytes(path);
-    },
-  });
+  renderPdf({ ...parts, ...createPdfLoaders(workspace) });
 
 const renderSigned = async (workspace, document, { mark, onProgress }) => {
   const { contents } = await workspace.loadJob(document.shipmentId);
@@ -74,29 +69,44 @@ export const keepUnrenderedPdfs = async workspace => {
   }
 };
 
-const fetchOriginal = async (workspace, row) => {
-  // The probe gives up in seconds on a bad signal; a download takes minutes to.
-  await workspace.api.health();
-  await downloadFile(workspace, row);
-};
+// Gives up waiting, not downloading: a slow original is there the next time.
+const fetchOriginal = (workspace, row, patience) =>
+  new Promise(resolve => {
+    const timer = setTimeout(resolve, patience, false);
+    // On a dead signal the probe fails in seconds, and a download in minutes.
+    workspace.api
+      .health()
+      .then(() => downloadFile(workspace, row))
+      .then(
+        () => resolve(true),
+        () => resolve(false),
+      )
+      .finally(() => clearTimeout(timer));
+  });
 
-const hasOriginal = async (workspace, document, onProgress) => {
-  const row = await workspace.replica.media.find('pdf', document.id);
+const hasOriginal = async (workspace, document, onProgress, patience) => {
+  const { folder, replica } = workspace;
+  const path = pdfPath(document.id);
+  const row = await replica.media.find('pdf', document.id);
   if (row?.state === 'unrendered') {
     await keepPdf(workspace, document, onProgress);
-  } else if (row?.state === 'wanted') {
-    return fetchOriginal(workspace, row).then(
-      () => true,
-      () => false,
-    );
+    return folder.exists(path);
   }
-  return workspace.folder.exists(pdfPath(document.id));
+  const isHere =
+    (await folder.exists(path)) && (await folder.hash(path)) === row?.hash;
+  const isOnServer = ['wanted', 'fetched', 'uploaded'].includes(row?.state);
+  return isHere || (isOnServer && fetchOriginal(workspace, row, patience));
 };
 
 // A signed document's file as `{ path, mark }`: the original if it is here or
-// can be fetched, and otherwise a copy with the mark 'reprint'.
-export const openPdf = async (workspace, document, onProgress) => {
-  if (await hasOriginal(workspace, document, onProgress)) {
+// can be fetched within `patience`, and otherwise a copy marked 'reprint'.
+export const openPdf = async (
+  workspace,
+  document,
+  onProgress,
+  patience = timeouts.preview,
+) => {
+  if (await hasOriginal(workspace, document, onProgress, patience)) {
     return { document, path: pdfPath(document.id), mark: null };
   }
   const file = {

@@ -2,6 +2,7 @@ import { photoSizes } from '../../config/index.js';
 import { photoPath } from '../../db/paths.js';
 import { newId } from '../../domain/ids.js';
 import { createTurns } from '../../domain/turns.js';
+import { discardPrintPhotos, preparePrintPhoto } from './printPhotos.js';
 
 // One at a time: a decoded photo takes tens of megabytes.
 const inTurn = createTurns();
@@ -37,16 +38,19 @@ export const keepPhoto = (workspace, uri, source) =>
     const id = newId();
     const { width, height } = await storeCopy(workspace, uri, id, 'full');
     const hash = await workspace.folder.hash(photoPath(id));
+    preparePrintPhoto(workspace, id);
     return { id, hash, width, height, source, takenAt: workspace.now() };
   });
 
 // Only for a photo that was never saved to a record.
-export const discardPhoto = async ({ folder }, id) => {
+export const discardPhoto = async (workspace, id) => {
+  const { folder } = workspace;
   for (const size of Object.keys(photoSizes)) {
     if (await folder.exists(photoPath(id, size))) {
       await folder.remove(photoPath(id, size));
     }
   }
+  await discardPrintPhotos(workspace, id);
 };
 
 export const findPhotoUri = async (workspace, id, size) => {
