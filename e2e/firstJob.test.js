@@ -53,6 +53,8 @@ test('a job is tagged and signed offline, and reaches a second phone', async t =
   await createOrder(ana);
   await ana.tap('Choose a tag roll');
   await screenshot(ana.page, 'roll');
+  await ana.tap('Blue');
+  await ana.type('First number', '1');
   await ana.tap('Start roll');
   await ana.tap('Add item');
   for (const [at, [words, entry]] of pieces.entries()) {

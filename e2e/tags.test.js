@@ -28,7 +28,7 @@ const itemRow = (page, text) =>
 
 const fromMenu = (phone, name) => tapsOf(phone, ['More actions', name]);
 
-test('a roll starts in two taps, and a void or a retag takes at most four', async t => {
+test('a roll starts from its colour and first number, and a void or a retag takes at most four', async t => {
   const phone = await openHouse(t, move => {
     move.edit('tagRolls', 'roll-B', {
       shipmentId: null,
@@ -38,7 +38,9 @@ test('a roll starts in two taps, and a void or a retag takes at most four', asyn
   const { page } = phone;
   await page.getByText('No items yet').waitFor();
   await screenshot(page, 'shipment-empty');
-  assert.equal(await tapsOf(phone, ['Choose a tag roll', 'Start roll']), 2);
+  assert.equal(await tapsOf(phone, ['Choose a tag roll', 'Blue']), 2);
+  await phone.type('First number', '1');
+  await phone.tap('Start roll');
   await page.getByRole('button', { name: /200 of 200 left/ }).waitFor();
 
   await phone.tap('Add item');

@@ -1,11 +1,7 @@
 import { parseOrThrow } from '../../src/domain/records/types.js';
 import { tagsOfRun } from '../../src/domain/tags/gaps.js';
 import { claimTag, findByCode } from '../../src/domain/tags/lookup.js';
-import {
-  rollsToTake,
-  suggestRoll,
-  takeRoll,
-} from '../../src/domain/tags/picker.js';
+import { rollsToTake, takeRoll } from '../../src/domain/tags/picker.js';
 import {
   rollFormSchema,
   rollFormValues,
@@ -75,7 +71,7 @@ describe('a roll', () => {
     expect(() => start(job, { startNo: 200 }, ben)).toThrow(
       'B1–B200 is already on this shipment',
     );
-    start(job, suggestRoll(job), ben);
+    start(job, { colour: 'red' }, ben);
     addAs(job, 'R7');
     expect([next(job).tagLabel, next(job, ben).tagLabel]).toEqual(['B1', 'R1']);
   });
@@ -98,6 +94,7 @@ describe('a roll', () => {
   });
 
   test.each([
+    [rollFormValues(), 'Choose a colour'],
     [{ prefix: 'ABCD' }, 'at most 3 letters'],
     [{ prefix: 'B1' }, 'at most 3 letters'],
     [{ startNo: '' }, 'The first number must be a whole number'],
@@ -106,7 +103,10 @@ describe('a roll', () => {
     [{ startNo: '9', endNo: '8' }, 'cannot be below the first'],
   ])('is refused with %j', (typed, message) => {
     expect(() =>
-      parseOrThrow(rollFormSchema, { ...rollFormValues(), ...typed }),
+      parseOrThrow(rollFormSchema, {
+        ...rollFormValues({ colour: 'blue', startNo: 1 }),
+        ...typed,
+      }),
     ).toThrow(message);
   });
 });

@@ -112,6 +112,8 @@ test('a roll that runs out asks for another, and the pieces in hand wait', async
   await tap('×3');
   await tap('Save & next');
   await see('This roll has run out');
+  await tap('Red');
+  await type('First number', '1');
   await tap('Start roll');
   await seeButton('Tag R1 +2');
   await tap('Save & next');

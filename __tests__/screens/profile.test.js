@@ -155,6 +155,8 @@ describe('a driver’s rolls', () => {
     await openRolls();
     await screen.findByText('No rolls yet');
     await tap('New roll');
+    await tap('Blue');
+    await type('First number', '1');
     await tap('Held by: Nobody');
     await tap('Ana Ruiz');
     await tap('Save roll');

@@ -172,6 +172,9 @@ test('a roll that overlaps a colleague’s is refused, and the form is kept', as
   await openShipment();
   await screen.findByText('Sofa, 3 cushion');
   await tap('Choose a tag roll');
+  await tap('Start roll');
+  await screen.findByText('Choose a colour');
+  await tap('Red');
   await type('Prefix', 'b');
   await type('First number', '0');
   await tap('Start roll');

@@ -13,6 +13,8 @@ export const openEditor = async ({ lastNo = 100 } = {}) => {
   await fillOrder();
   await tap('Save order');
   await tap('Add item');
+  await tap('Blue');
+  await type('First number', '1');
   await type('Last number', String(lastNo));
   await tap('Start roll');
   await seeButton('Tag B1');

@@ -9,7 +9,10 @@ import { currentRoll, nextTag, takeTags } from '../../src/domain/tags/rolls.js';
 import { ana, memoryJob } from './memoryJob.js';
 
 export const rollOf = known =>
-  parseOrThrow(rollFormSchema, rollFormValues(known));
+  parseOrThrow(
+    rollFormSchema,
+    rollFormValues({ colour: 'blue', startNo: 1, ...known }),
+  );
 
 export const start = (job, known, user = ana) => {
   job.apply(startRoll(job, user, rollOf(known)), user);

@@ -10,6 +10,8 @@ export const openEditor = async (t, { lastNo = 500, ...options } = {}) => {
   const phone = await openApp(carrier, carrier.packer, { t, ...options });
   await createOrder(phone);
   await phone.tap('Add item');
+  await phone.tap('Blue');
+  await phone.type('First number', '1');
   await phone.type('Last number', String(lastNo));
   await phone.tap('Start roll');
   await button(phone.page, 'Tag B1').waitFor();

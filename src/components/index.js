@@ -11,6 +11,7 @@ export { default as DiscardDialog } from './DiscardDialog';
 export { default as Divider } from './Divider';
 export { default as Dropdown } from './Dropdown';
 export { default as EmptyState } from './EmptyState';
+export { default as FieldNote } from './FieldNote';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as LabelValue } from './LabelValue';

@@ -1,6 +1,5 @@
 import { newId } from '../ids.js';
 import { ruleError } from '../errors/index.js';
-import { prefixOfColour } from './rollForm.js';
 import {
   claimOf,
   currentRoll,
@@ -10,7 +9,6 @@ import {
   rollsOnJob,
   storedNextNo,
 } from './rolls.js';
-import { rollColours } from '../records/schemas/tags.js';
 import { rollsOfJob } from './tally.js';
 
 export const isBeingTagged = shipment =>
@@ -92,17 +90,4 @@ export const rollsToTake = (job, user) => {
     .sort(
       (a, b) => rankOf(a) - rankOf(b) || (a.updatedAt > b.updatedAt ? -1 : 1),
     );
-};
-
-// A new roll whose labels clash with nothing on the job.
-export const suggestRoll = job => {
-  const rolls = rollsOfJob(job);
-  const endsOf = colour =>
-    rolls
-      .filter(roll => roll.prefix === prefixOfColour(colour))
-      .map(roll => roll.endNo);
-  const colour =
-    rollColours.find(candidate => endsOf(candidate).length === 0) ??
-    rollColours[0];
-  return { colour, startNo: Math.max(0, ...endsOf(colour)) + 1 };
 };

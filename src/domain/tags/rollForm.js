@@ -31,12 +31,18 @@ export const rollFormSchema = v.pipe(
 
 export const prefixOfColour = colour => colour[0].toUpperCase();
 
-// What the form shows for a roll, or for the part of one that is known.
+// The last number of a roll of the usual size, as the form holds numbers.
+export const usualEndNo = startNo =>
+  /^\d+$/.test(startNo) ? String(Number(startNo) + DEFAULT_SIZE - 1) : '';
+
+// What the form shows for a roll. A new one has no colour or number until the
+// user reads them off the roll in hand: with a default, colleagues who have no
+// signal would all start the same roll.
 export const rollFormValues = ({
-  colour = 'blue',
-  prefix = prefixOfColour(colour),
-  startNo = 1,
-  endNo = startNo + DEFAULT_SIZE - 1,
+  colour = null,
+  prefix = colour ? prefixOfColour(colour) : '',
+  startNo = '',
+  endNo = usualEndNo(startNo),
   lotNo = '',
 } = {}) => ({
   colour,

@@ -1,34 +1,37 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Touchable } from '../../components';
+import { AppText, FieldNote, Icon, Touchable } from '../../components';
 import { colourName } from '../../domain/tags/rolls';
 import { rollColours } from '../../domain/records/schemas/tags';
 import { colors, radius, rollColors, space } from '../../theme';
 
-const ColourPicker = ({ value, onChange }) => (
-  <View role="group" aria-label="Colour" style={styles.grid}>
-    {rollColours.map(colour => {
-      const { fill, ink, edge } = rollColors[colour];
-      const selected = colour === value;
-      return (
-        <Touchable
-          key={colour}
-          label={colourName(colour)}
-          selected={selected}
-          onPress={() => onChange(colour)}
-          style={[styles.option, selected && styles.selected]}
-        >
-          <View
-            style={[
-              styles.swatch,
-              { backgroundColor: fill, borderColor: edge },
-            ]}
+const ColourPicker = ({ value, error, onChange }) => (
+  <View>
+    <View role="group" aria-label="Colour" style={styles.grid}>
+      {rollColours.map(colour => {
+        const { fill, ink, edge } = rollColors[colour];
+        const selected = colour === value;
+        return (
+          <Touchable
+            key={colour}
+            label={colourName(colour)}
+            selected={selected}
+            onPress={() => onChange(colour)}
+            style={[styles.option, selected && styles.selected]}
           >
-            {selected && <Icon name="check" size={18} color={ink} />}
-          </View>
-          <AppText color={colors.navy}>{colourName(colour)}</AppText>
-        </Touchable>
-      );
-    })}
+            <View
+              style={[
+                styles.swatch,
+                { backgroundColor: fill, borderColor: edge },
+              ]}
+            >
+              {selected && <Icon name="check" size={18} color={ink} />}
+            </View>
+            <AppText color={colors.navy}>{colourName(colour)}</AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+    <FieldNote error={error} />
   </View>
 );
 

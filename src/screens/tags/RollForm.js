@@ -4,15 +4,18 @@ import {
   prefixOfColour,
   rollFormSchema,
   rollFormValues,
+  usualEndNo,
 } from '../../domain/tags/rollForm';
 import ColourPicker from './ColourPicker';
 
 // `onSubmit` gets `{ colour, prefix, startNo, endNo, lotNo }`, checked.
 const RollForm = ({ roll, submitLabel, onSubmit, children }) => {
   const form = useForm(rollFormSchema, rollFormValues(roll));
-  const { colour, prefix } = form.values;
+  const { colour, prefix, startNo, endNo } = form.values;
   // A saved roll's prefix is on its items, so it never follows the colour.
-  const prefixFollows = !roll?.id && prefix === prefixOfColour(colour);
+  const prefixFollows =
+    !roll?.id && prefix === rollFormValues({ colour }).prefix;
+  const endFollows = !roll?.id && endNo === usualEndNo(startNo);
 
   const chooseColour = chosen =>
     form.setValues({
@@ -20,9 +23,15 @@ const RollForm = ({ roll, submitLabel, onSubmit, children }) => {
       ...(prefixFollows && { prefix: prefixOfColour(chosen) }),
     });
 
+  const typeStart = typed =>
+    form.setValues({
+      startNo: typed,
+      ...(endFollows && { endNo: usualEndNo(typed) }),
+    });
+
   return (
     <>
-      <ColourPicker value={colour} onChange={chooseColour} />
+      <ColourPicker {...form.field('colour')} onChange={chooseColour} />
       <Row top>
         <TextField
           label="Prefix"
@@ -43,6 +52,7 @@ const RollForm = ({ roll, submitLabel, onSubmit, children }) => {
           kind="number"
           style={styles.half}
           {...form.field('startNo')}
+          onChange={typeStart}
         />
         <TextField
           label="Last number"

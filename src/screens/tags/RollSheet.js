@@ -1,5 +1,4 @@
-import { Notice, SectionHeading, Sheet } from '../../components';
-import { suggestRoll } from '../../domain/tags/picker';
+import { AppText, Notice, SectionHeading, Sheet } from '../../components';
 import { currentRoll } from '../../domain/tags/rolls';
 import { startNewRoll, takeExistingRoll } from '../../store/actions/tags';
 import { useUser, useWorkspace } from '../../store/workspace';
@@ -39,8 +38,10 @@ const RollSheet = ({ job, visible, ended, onClose, onChosen }) => {
         onTake={({ id }) => choose(takeExistingRoll, id)}
       />
       <SectionHeading title="Start a new roll" />
+      <AppText>
+        Copy the colour and first number from the roll in your hand.
+      </AppText>
       <RollForm
-        roll={suggestRoll(job)}
         submitLabel="Start roll"
         onSubmit={fields => choose(startNewRoll, fields)}
       />
