@@ -37,6 +37,11 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: testsIn(inNode),
+      // These can be imported, but not required.
+      moduleNameMapper: {
+        '^(@jsfkit/utils|@borgar/zip)$':
+          '<rootDir>/node_modules/$1/dist/index.js',
+      },
       transform: {
         '\\.m?js$': [
           'babel-jest',

@@ -26,8 +26,8 @@ export const describeError = (error, request) => {
     ];
   }
   if (error instanceof ImportError) {
-    const { code, message, problems } = error;
-    return [400, { code, message, problems }];
+    const { code, message, problems, reading } = error;
+    return [400, { code, message, problems, reading }];
   }
   if (error instanceof RuleError) {
     return [httpStatus(error), httpBody(error)];

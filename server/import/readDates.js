@@ -1,9 +1,10 @@
 import moment from 'moment';
-import { fileError, quoted } from './readError.js';
+import { quoted } from './readError.js';
 
-const ORDERS = ['mdy', 'dmy'];
 const LONGEST_DATE = 60;
 const MONTHS = 12;
+const ENOUGH_PROOFS = 3;
+const UNCLEAR_DATES_PER_PROOF = 10;
 const SERIAL_EPOCH = '1899-12-30';
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 const TIME = /(t|,? (at )?)\d{1,2}(:\d\d|\s?[ap]m).*$/i;
@@ -45,53 +46,92 @@ function toMoment(text, order) {
   return moment.utc(parts, formats, 'en', true);
 }
 
-/** The order of day and month that the file's own dates prove. */
-function provenOrder(cells) {
-  const first = {};
+/** The distinct dates that read only month first, only day first, or either way. */
+function sortByOrder(cells) {
+  const found = { mdy: [], dmy: [], either: [] };
+  const seen = new Set();
   for (const cell of cells) {
-    const [, a, b] = YEAR_LAST.exec(partsOf(cell.text))?.map(Number) ?? [];
-    if (a !== b && Math.min(a, b) <= MONTHS) {
-      const either = Math.max(a, b) <= MONTHS;
-      first[either ? 'either' : ORDERS[a > b ? 1 : 0]] ??= cell;
+    const parts = partsOf(cell.text);
+    const [, a, b] = YEAR_LAST.exec(parts)?.map(Number) ?? [];
+    if (a !== b && Math.min(a, b) <= MONTHS && !seen.has(parts)) {
+      seen.add(parts);
+      const order = a > b ? 'dmy' : 'mdy';
+      if (toMoment(cell.text, order).isValid()) {
+        found[Math.max(a, b) <= MONTHS ? 'either' : order].push(cell);
+      }
     }
   }
-  const { mdy, dmy, either } = first;
-  if (mdy && dmy) {
-    throw fileError(
-      'bad_rows',
-      `${quoted(dmy.text)} has the day first, but ${quoted(mdy.text)} on line ${mdy.line} has the month first. Write all dates one way.`,
-      dmy.line,
-    );
-  }
-  if (either && !mdy && !dmy) {
-    throw fileError(
-      'date_order',
-      `Day and month cannot be told apart in ${quoted(either.text)}. Give the date order: mdy (month first) or dmy (day first).`,
-      either.line,
-    );
-  }
-  return dmy ? 'dmy' : 'mdy';
+  return found;
+}
+
+// One slip of the finger can look like proof. The usual order for the way
+// that the dates are written (dots for day first) takes a little less.
+function isProven(order, found) {
+  const unclear = found.either.length;
+  const against = found[order === 'dmy' ? 'mdy' : 'dmy'].length;
+  const isUsual = /\d\.\d/.test(found.either[0].text) === (order === 'dmy');
+  const needed = Math.max(
+    Math.min(ENOUGH_PROOFS, isUsual ? unclear : unclear + 1),
+    unclear / UNCLEAR_DATES_PER_PROOF,
+  );
+  return found[order].length - against >= needed;
+}
+
+function askForOrder({ text, line }, proof) {
+  const doubt = proof
+    ? ` ${quoted(proof.text)} on line ${proof.line} reads only one way, but it may be a slip.`
+    : '';
+  return {
+    line,
+    message: `Day and month cannot be told apart in ${quoted(text)}.${doubt} Give the date order: mdy (month first) or dmy (day first).`,
+  };
 }
 
 /**
- * Takes a column's `{ line, text }` cells, and gives a function from one text
- * to YYYY-MM-DD, or to null when it is no date.
+ * Takes a column's `{ line, text }` cells. `readDate(text)` gives `{ date }` as
+ * YYYY-MM-DD, or `{ problem }`. `dates` says how they were read: the `order`
+ * (null when it makes no difference), an `example`, and any open `question`.
  */
 export function createDateReader(cells, dateOrder) {
-  if (dateOrder && !ORDERS.includes(dateOrder)) {
-    throw fileError(
-      'date_order',
-      'The date order is mdy (month first) or dmy (day first).',
-    );
-  }
-  const order = dateOrder || provenOrder(cells);
-  const dates = new Map();
-  return text => {
-    if (!dates.has(text)) {
-      const date = toMoment(text, order);
-      const plausible = date.year() >= 1970 && date.year() < 2100;
-      dates.set(text, plausible ? date.format('YYYY-MM-DD') : null);
+  const found = sortByOrder(cells);
+  const order =
+    dateOrder ?? (found.dmy.length > found.mdy.length ? 'dmy' : 'mdy');
+  const [unclear] = found.either;
+  const isOpen = !dateOrder && unclear && !isProven(order, found);
+  const otherOrder = order === 'dmy' ? 'mdy' : 'dmy';
+
+  const toDate = (text, inOrder) => {
+    const date = toMoment(text, inOrder);
+    const isPlausible = date.year() >= 1970 && date.year() < 2100;
+    return isPlausible ? date.format('YYYY-MM-DD') : null;
+  };
+
+  const read = text => {
+    const date = toDate(text, order);
+    const turned = !date && toDate(text, otherOrder);
+    if (date || (turned && isOpen)) {
+      return { date: date ?? turned };
     }
-    return dates.get(text);
+    const [first, rest] = order === 'dmy' ? ['month', 'day'] : ['day', 'month'];
+    return {
+      problem: turned
+        ? `${quoted(text)} has the ${first} first, but the file is read with the ${rest} first. Write all dates one way`
+        : `${quoted(text)} is not a date. Write it like 2027-03-25`,
+    };
+  };
+  const known = new Map();
+  const readDate = text =>
+    known.get(text) ?? known.set(text, read(text)).get(text);
+
+  const telling = unclear ?? found[order][0];
+  const example = telling ?? cells.find(({ text }) => readDate(text).date);
+  const date = example && readDate(example.text).date;
+  return {
+    readDate,
+    dates: {
+      order: telling && !isOpen ? order : null,
+      example: date && !isOpen ? { text: example.text, date } : null,
+      ...(isOpen && { question: askForOrder(unclear, found[order][0]) }),
+    },
   };
 }

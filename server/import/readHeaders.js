@@ -1,5 +1,7 @@
 import { compact } from '../../src/domain/words.js';
+import { fileError, quoted } from './readError.js';
 
+export const MOST_COLUMNS = 500;
 const LONGEST_HEADER = 200;
 
 /** "Order #", "order_no" and "ORDERNUMBER" all give "ordernumber". */
@@ -85,24 +87,60 @@ export function addressOf(cells, end) {
     .join(', ');
 }
 
+/** A name for each column that no other has, by which an admin can choose it. */
+export function labelHeaders(headers) {
+  const seen = new Set();
+  return headers.map((text, at) => {
+    const header = text.slice(0, LONGEST_HEADER).replace(/\s+/g, ' ');
+    const isRepeated = seen.has(header);
+    seen.add(header);
+    if (!header) {
+      return `Column ${at + 1}`;
+    }
+    return isRepeated ? `${header} (column ${at + 1})` : header;
+  });
+}
+
+function checkChoices(columns, chosen) {
+  const fields = Object.values(chosen).filter(Boolean);
+  const unknown = fields.find(field => !Object.hasOwn(columns, field));
+  if (unknown) {
+    throw fileError(
+      'no_header',
+      `No column can be read as ${quoted(unknown)}. Choose from ${Object.keys(columns).join(', ')}.`,
+    );
+  }
+}
+
 /**
  * Gives a function from a header row to `{ positions, repeated }`. `columns`
  * lists each column's names, and an earlier name wins over a later one.
+ * `chosen` overrules them: it maps a label to a column, or to null to ignore it.
  */
-export function createHeaderMatcher(columns) {
+export function createHeaderMatcher(columns, chosen = {}) {
+  checkChoices(columns, chosen);
   const keysByColumn = Object.entries(columns).map(([column, headers]) => [
     column,
     headers.map(headerKey),
   ]);
   return headers => {
-    const keys = headers.map(headerKey);
-    const bareKeys = headers.map(header => headerKey(withoutRemark(header)));
     const positions = {};
+    const unchosen = labelHeaders(headers).map((label, at) => {
+      if (!Object.hasOwn(chosen, label)) {
+        return headers[at];
+      }
+      if (chosen[label]) {
+        positions[chosen[label]] = at;
+      }
+      return '';
+    });
+    const keys = unchosen.map(headerKey);
+    const bareKeys = unchosen.map(header => headerKey(withoutRemark(header)));
+    const present = new Set([...keys, ...bareKeys]);
     let repeated;
     for (const [column, known] of keysByColumn) {
-      const key = known.find(
-        each => keys.includes(each) || bareKeys.includes(each),
-      );
+      const key =
+        !(column in positions) && known.find(each => present.has(each));
       if (key) {
         const at = (keys.includes(key) ? keys : bareKeys).indexOf(key);
         positions[column] = at;

@@ -1,9 +1,14 @@
+import * as v from 'valibot';
 import { limits } from '../../src/domain/limits.js';
 import { requiredText, text } from '../../src/domain/records/fields.js';
+import { loadId } from '../services/schemas.js';
 import { addressColumns, addressOf, combined, names } from './readHeaders.js';
-import { email, readRows, unrounded } from './readRows.js';
+import { email, unrounded } from './readRows.js';
 
-const layout = {
+const optionalLine = v.lazy(id => (id ? loadId : v.string()));
+
+// Empty optional cells are left out of a row.
+export const loadLayout = {
   columns: {
     loadNumber: [
       ...combined('load, trip', 'number'),
@@ -22,7 +27,7 @@ const layout = {
   },
   required: [{ header: 'Load #', anyOf: ['loadNumber', 'loadId'] }],
   fields: {
-    loadId: ['Load id', unrounded(text(limits.code))],
+    loadId: ['Load id', unrounded(optionalLine)],
     loadNumber: [
       'Load number',
       unrounded(requiredText('This is empty', limits.code)),
@@ -43,7 +48,3 @@ const layout = {
     pickupDate: cells.pickupDate || undefined,
   }),
 };
-
-/** Loads from a CSV or TSV file. Empty optional cells are left out of a row. */
-export const readLoadFile = (buffer, { dateOrder } = {}) =>
-  readRows(buffer, layout, dateOrder);

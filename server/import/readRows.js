@@ -1,9 +1,8 @@
 import * as v from 'valibot';
+import { isEmailAddress } from '../../src/domain/records/fields.js';
 import { createDateReader } from './readDates.js';
-import { ImportError, quoted } from './readError.js';
+import { quoted } from './readError.js';
 import { readTable } from './readTable.js';
-
-const MOST_PROBLEMS = 200;
 
 const keepsItsDigits = v.check(
   text => !/^\d([.,]\d+)?e\+\d+$/i.test(text),
@@ -16,7 +15,10 @@ export const unrounded = schema => v.pipe(schema, keepsItsDigits);
 
 export const email = v.pipe(
   v.string(),
-  v.rfcEmail(issue => `${quoted(issue.input)} is not an e-mail address`),
+  v.check(
+    isEmailAddress,
+    issue => `${quoted(issue.input)} is not an e-mail address`,
+  ),
   v.toLowerCase(),
 );
 
@@ -26,62 +28,61 @@ const withoutUndefined = row =>
   );
 
 /**
- * Reads a file into checked rows, each with a hidden `line`, or throws with
- * the bad ones. Besides what `readTable` needs, the layout has `toRow(cells)`,
+ * Reads sheets into `{ rows, problems, reading }`. Each row has its `line`,
+ * bad ones too. Besides what `readTable` needs, the layout has `toRow(cells)`,
  * `fields` (each one's label and schema), `dateField` and the unique `keyField`.
  */
-export function readRows(buffer, layout, dateOrder) {
+export function readRows(sheets, layout, options) {
   const { fields, dateField, keyField, toRow } = layout;
-  const table = readTable(buffer, layout);
-  const dateCells = table
+  const table = readTable(sheets, layout, options);
+  const dateCells = table.rows
     .filter(({ cells, problem }) => cells[dateField] && !problem)
     .map(({ cells, line }) => ({ text: cells[dateField], line }));
-  const readDate = createDateReader(dateCells, dateOrder);
+  const { readDate, dates } = createDateReader(dateCells, options.dateOrder);
   const rowsByKey = new Map();
+  const rows = [];
   const problems = [];
 
-  function check(cells, complain) {
-    const row = withoutUndefined(toRow(cells));
-    for (const [field, value] of Object.entries(row)) {
-      const [label, schema] = fields[field];
-      const input = field === dateField && value ? readDate(value) : value;
-      if (input === null) {
-        complain(
-          `${label}: ${quoted(value)} is not a date. Write it like 2027-03-25.`,
-        );
-        continue;
-      }
-      const { output, issues } = v.safeParse(schema, input);
-      if (issues) {
-        complain(`${label}: ${issues[0].message}.`);
-      }
-      row[field] = output;
+  function checkValue(field, value) {
+    if (field === dateField && value) {
+      const { date, problem } = readDate(value);
+      return { output: date, messages: problem ? [problem] : [] };
     }
-    return row;
+    const { output, issues = [] } = v.safeParse(fields[field][1], value);
+    return { output, messages: issues.map(issue => issue.message) };
   }
 
-  for (const { line, cells, problem } of table) {
-    if (problems.length >= MOST_PROBLEMS) {
-      break;
+  function checkRow(cells, complain) {
+    const values = withoutUndefined(toRow(cells));
+    for (const [field, value] of Object.entries(values)) {
+      const { output, messages } = checkValue(field, value);
+      messages.forEach(message => complain(`${fields[field][0]}: ${message}.`));
+      values[field] = messages.length > 0 ? undefined : output;
     }
+    return values;
+  }
+
+  for (const { line, cells, problem } of table.rows) {
     const complain = message => problems.push({ line, message });
     if (problem) {
       complain(problem);
       continue;
     }
-    const row = check(cells, complain);
-    const key = row[keyField].toLowerCase();
-    const earlier = rowsByKey.get(key);
+    const values = checkRow(cells, complain);
+    const key = values[keyField]?.toLowerCase();
+    const earlier = key && rowsByKey.get(key);
     if (!earlier) {
-      rowsByKey.set(key, Object.defineProperty(row, 'line', { value: line }));
-    } else if (key && JSON.stringify(earlier) !== JSON.stringify(row)) {
+      rows.push({ line, values });
+      rowsByKey.set(key, rows.at(-1));
+    } else if (JSON.stringify(earlier.values) !== JSON.stringify(values)) {
       complain(
-        `${quoted(row[keyField])} is also on line ${earlier.line}, with other details. Keep one of the two.`,
+        `${quoted(values[keyField])} is also on line ${earlier.line}, with other details. Keep one of the two.`,
       );
     }
   }
-  if (problems.length > 0) {
-    throw new ImportError('bad_rows', problems);
-  }
-  return [...rowsByKey.values()];
+  return {
+    rows: rows.map(({ line, values }) => ({ line, ...values })),
+    problems,
+    reading: { ...table.reading, dates },
+  };
 }

@@ -1,6 +1,10 @@
 import * as v from 'valibot';
 import { limits } from '../../src/domain/limits.js';
-import { requiredText, text } from '../../src/domain/records/fields.js';
+import {
+  optionalEmail,
+  requiredText,
+  text,
+} from '../../src/domain/records/fields.js';
 import {
   addressColumns,
   addressOf,
@@ -8,14 +12,15 @@ import {
   combined,
   names,
 } from './readHeaders.js';
-import { email, readRows, unrounded } from './readRows.js';
+import { email, unrounded } from './readRows.js';
 
 const CUSTOMER = 'customer, shipper, client, transferee';
 const EMPTY = 'This is empty';
 
 const ofCustomer = parts => [...combined(CUSTOMER, parts), ...names(parts)];
 
-const layout = {
+// An optional field is in a row only when the file has its column.
+export const shipmentLayout = {
   columns: {
     number: [
       ...combined('shipment, order', 'number'),
@@ -47,6 +52,7 @@ const layout = {
     phone: ofCustomer(
       'phone, phone number, telephone, tel, mobile, cell, cell phone, mobile phone, contact phone, contact number',
     ),
+    customerEmail: ofCustomer('email, email address, contact email'),
     reference: [
       ...names('reference, bill of lading, bol, bl, gbl'),
       ...combined('reference, bill of lading, bol, bl, gbl, po', 'number'),
@@ -71,6 +77,7 @@ const layout = {
     moveDate: ['Move date', requiredText(EMPTY)],
     notes: ['Notes', text(limits.note)],
     phone: ['Phone', unrounded(text(limits.code))],
+    customerEmail: ['Customer e-mail', optionalEmail],
     reference: ['Reference', unrounded(text(limits.code))],
     assignedTo: ['Assigned to', v.array(email)],
   },
@@ -88,16 +95,10 @@ const layout = {
     originAddress: addressOf(cells, 'origin'),
     destAddress: addressOf(cells, 'dest'),
     moveDate: cells.moveDate,
-    notes: cells.notes ?? '',
+    notes: cells.notes,
     phone: cells.phone,
+    customerEmail: cells.customerEmail,
     reference: cells.reference,
     assignedTo: cells.assignedTo?.split(/[\s,;|]+/).filter(Boolean),
   }),
 };
-
-/**
- * Shipments from a CSV or TSV file. `phone`, `reference` and `assignedTo` (an
- * array of e-mail addresses) are present only when the file has their column.
- */
-export const readShipmentFile = (buffer, { dateOrder } = {}) =>
-  readRows(buffer, layout, dateOrder);

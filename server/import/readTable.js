@@ -1,56 +1,23 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
-import { isUtf8 } from 'node:buffer';
-import Papa from 'papaparse';
+import { fileError, quoted, tooMany } from './readError.js';
 import {
-  MAX_IMPORT_BYTES,
-  MAX_IMPORT_MEGABYTES,
-} from '../../src/domain/limits.js';
-import { fileError, quoted } from './readError.js';
-import { createHeaderMatcher } from './readHeaders.js';
+  createHeaderMatcher,
+  labelHeaders,
+  MOST_COLUMNS,
+} from './readHeaders.js';
 
 const MAX_IMPORT_ROWS = 100000;
 
 const MOST_TITLE_LINES = 50;
-const LONGEST_HEADER = 8000;
-// A spreadsheet may save all of its million rows, though they are empty.
-const MOST_LINES = 1100000;
+const LONGEST_EXAMPLE = 60;
 const FORMULA_ERROR =
-  /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|ERROR!)$/;
+  /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|CALC!|ERROR!)$/;
 const RULE = /^[-=_*`~]*$/;
 const FOOTER =
   /^((grand |sub)?totals?|generated|exported|printed|end of)\b|^# /i;
 
-const tooMany = (limit, what) =>
-  fileError(
-    'too_large',
-    `The file has more than ${limit.toLocaleString('en-US')} ${what}. Split it and import each part.`,
-  );
-
-function decode(buffer) {
-  if (buffer.length > MAX_IMPORT_BYTES) {
-    throw fileError(
-      'too_large',
-      `The file is larger than ${MAX_IMPORT_MEGABYTES} MB. Split it and import each part.`,
-    );
-  }
-  // Guessing takes seconds on a large file. UTF-16 may pass for UTF-8, but has zeros.
-  const encoding =
-    isUtf8(buffer) && !buffer.includes(0) ? 'utf8' : chardet.detect(buffer);
-  const text = iconv.encodingExists(encoding)
-    ? iconv.decode(buffer, encoding)
-    : null;
-  if (text === null || text.includes('\0')) {
-    throw fileError(
-      'not_text',
-      'This is not a CSV or TSV file. In the spreadsheet, use Save As and choose CSV UTF-8.',
-    );
-  }
-  return text.replace(/\r\r\n|\r\n?/g, '\n');
-}
-
 /** Trims a cell, and undoes ="007" and '007, which keep a spreadsheet off it. */
 const clean = cell =>
+  cell &&
   cell
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/[\u00a0\u202f]/g, ' ')
@@ -59,123 +26,160 @@ const clean = cell =>
     .replace(/^'(?=[\d=+@-])/, '')
     .normalize('NFC');
 
-/** The row that names the most columns. Titles may come before it. */
-function findHeader(text, { columns, required }) {
-  const match = createHeaderMatcher(columns);
-  let best = { missing: required, found: 0, line: null };
-  let start = 0;
-  for (const [at, lineText] of text.split('\n', MOST_TITLE_LINES).entries()) {
-    const { delimiter } = Papa.parse(lineText.slice(0, LONGEST_HEADER)).meta;
-    const sample = text.slice(start, start + LONGEST_HEADER);
-    const [headers = []] = Papa.parse(sample, { delimiter, preview: 1 }).data;
+const isBetterHeader = (a, b) =>
+  (b.missing.length - a.missing.length ||
+    a.found - b.found ||
+    (a.found === 0 && a.filled - b.filled)) > 0;
+
+const pickBestHeader = headers =>
+  headers.reduce((best, each) => (isBetterHeader(each, best) ? each : best));
+
+/** The row that names the most columns, or else the fullest. Titles may come first. */
+function findHeader(sheet, { required }, match) {
+  const rows = sheet.listFirstRows(MOST_TITLE_LINES).map(row => {
+    const headers = row.values.slice(0, MOST_COLUMNS).map(clean);
     const { positions, repeated } = match(headers);
-    const missing = required.filter(
-      ({ anyOf }) => !anyOf.some(column => column in positions),
-    );
-    const found = Object.keys(positions).length;
-    if (found > best.found && missing.length <= best.missing.length) {
-      best = {
-        start,
-        line: at + 1,
-        delimiter,
-        positions,
-        repeated,
-        missing,
-        found,
-      };
-    }
-    start += lineText.length + 1;
+    return {
+      ...row,
+      sheet: sheet.name,
+      headers,
+      positions,
+      repeated,
+      missing: required.filter(
+        ({ anyOf }) => !anyOf.some(column => column in positions),
+      ),
+      found: Object.keys(positions).length,
+      filled: headers.filter(Boolean).length,
+    };
+  });
+  return rows.some(row => row.filled > 0) ? [pickBestHeader(rows)] : [];
+}
+
+const listWanted = columns =>
+  columns.map(({ header }) => `"${header}"`).join(', ');
+
+const noHeaderRow = required =>
+  `No header row was found. Start the table with a row that names its columns: ${listWanted(required)}.`;
+
+// Of sheets that have every required column, the first is read.
+function chooseHeader(sheets, layout, { sheet: wanted, columns }) {
+  const match = createHeaderMatcher(layout.columns, columns);
+  const found = sheets.flatMap(sheet => findHeader(sheet, layout, match));
+  if (found.length === 0) {
+    throw fileError('no_header', noHeaderRow(layout.required));
   }
-  const { line, missing, repeated } = best;
-  if (missing.length > 0) {
-    const wanted = missing.map(({ header }) => `"${header}"`).join(', ');
-    const message = line
-      ? `The header row has no column for ${wanted}. Add or rename one.`
-      : `No header row was found. Start the table with a row that names its columns: ${wanted}.`;
-    throw fileError('no_header', message, line);
-  }
-  if (repeated) {
+  const names = found.map(({ sheet }) => sheet).filter(Boolean);
+  if (wanted && names.length > 0 && !names.includes(wanted)) {
     throw fileError(
       'no_header',
-      `Two columns are named ${quoted(repeated)}. Rename or remove one.`,
-      line,
+      `The workbook has no sheet ${quoted(wanted)}. Its sheets are ${names.map(quoted).join(', ')}.`,
     );
   }
-  return best;
+  const header =
+    found.find(({ sheet }) => sheet === wanted) ??
+    found.find(({ missing }) => missing.length === 0) ??
+    pickBestHeader(found);
+  return { ...header, sheets: names };
 }
 
-function countLines(text, from, to) {
-  let count = 0;
-  for (let at = from; at < to; at++) {
-    count += text[at] === '\n' ? 1 : 0;
-  }
-  return count;
-}
-
-function problemWith(values, errors, headers, positions) {
-  if (errors.length > 0) {
+function findRowProblem({ isMisquoted }, values, header) {
+  const { headers, positions } = header;
+  if (isMisquoted) {
     return 'A quotation mark is out of place or never closed.';
   }
-  const [, failed] =
-    positions.find(([, at]) => FORMULA_ERROR.test(values[at])) ?? [];
+  const failed = Object.values(positions).find(at =>
+    FORMULA_ERROR.test(values[at]),
+  );
   if (failed !== undefined) {
-    return `${headers[failed]}: The spreadsheet saved the error ${values[failed]}. Correct its formula.`;
+    return `${labelHeaders(headers)[failed]}: The spreadsheet saved the error ${values[failed]}. Correct its formula.`;
   }
-  return values.slice(headers.length).some(Boolean)
-    ? `The row has ${values.length} cells but the header has ${headers.length}. Put quotation marks around text that holds the separator.`
+  return values.slice(header.values.length).some(Boolean)
+    ? `The row has ${values.length} cells but the header has ${header.values.length}. Put quotation marks around text that holds the separator.`
     : undefined;
 }
 
-/**
- * The rows under a CSV or TSV file's header, as `{ line, cells, problem }`.
- * `cells` has a text for each of the layout's columns that the file has.
- */
-export function readTable(buffer, layout) {
-  const text = decode(buffer);
-  if (countLines(text, 0, text.length) > MOST_LINES) {
-    throw tooMany(MOST_LINES, 'lines');
-  }
-  const header = findHeader(text, layout);
+function readBody(header) {
+  const { headers } = header;
   const positions = Object.entries(header.positions);
-  const body = text.slice(header.start);
   const rows = [];
-  let headers;
-  let nextLine = header.line;
-  let cursor = 0;
-
-  function step({ data, errors, meta }) {
-    const line = nextLine;
-    nextLine += countLines(body, cursor, meta.cursor);
-    cursor = meta.cursor;
-    const values = data.map(cell => cell && clean(cell));
-    headers ??= values;
+  const examples = [];
+  header.readOn(row => {
+    const values = row.values.map(clean);
     const filled = values.filter(cell => !RULE.test(cell));
-    const isHeader = positions.every(([, at]) => values[at] === headers[at]);
+    const isHeader =
+      row.line === header.line ||
+      (positions.length > 0 &&
+        positions.every(([, at]) => values[at] === headers[at]));
     const isFooter =
       FOOTER.test(filled[0] ?? '') &&
       filled.slice(1).every(cell => /^[\d\s.,$]+$/.test(cell));
-    if (errors.length === 0 && (filled.length === 0 || isHeader || isFooter)) {
+    if (!row.isMisquoted && (filled.length === 0 || isHeader || isFooter)) {
       return;
     }
     if (rows.length === MAX_IMPORT_ROWS) {
       throw tooMany(MAX_IMPORT_ROWS, 'rows');
     }
+    values.forEach((value, at) => (examples[at] ||= value));
     rows.push({
-      line,
+      line: row.line,
       cells: Object.fromEntries(
         positions.map(([column, at]) => [column, values[at] ?? '']),
       ),
-      problem: problemWith(values, errors, headers, positions),
+      problem: findRowProblem(row, values, header),
     });
-  }
+  });
+  return { rows, examples };
+}
 
-  Papa.parse(body, { delimiter: header.delimiter, newline: '\n', step });
-  if (rows.length === 0) {
-    throw fileError(
-      'no_rows',
-      'There are no rows under the header.',
-      header.line,
-    );
+function describeColumns({ headers, positions }, examples) {
+  const fields = new Map(
+    Object.entries(positions).map(([field, at]) => [at, field]),
+  );
+  return labelHeaders(headers)
+    .map((header, at) => ({
+      header,
+      field: fields.get(at) ?? null,
+      example: (examples[at] ?? '').slice(0, LONGEST_EXAMPLE),
+    }))
+    .filter(({ example }, at) => example || headers[at]);
+}
+
+function findHeaderProblem({ found, missing, repeated }) {
+  if (found === 0) {
+    return noHeaderRow(missing);
   }
-  return rows;
+  if (missing.length > 0) {
+    return `The header row has no column for ${listWanted(missing)}. Add one, or say which column it is.`;
+  }
+  return (
+    repeated &&
+    `Two columns are named ${quoted(repeated)}. Remove one, or say which to read.`
+  );
+}
+
+/**
+ * The rows under a table's header as `{ line, cells, problem }`, where `cells`
+ * has a text for each of the layout's columns that the file has, and `reading`.
+ *
+ * A sheet is `{ name, listFirstRows(count) }`. Each of those rows is `{ line,
+ * values, readOn(visit) }`, and `readOn` visits it and every row below it.
+ */
+export function readTable(sheets, layout, options) {
+  const header = chooseHeader(sheets, layout, options);
+  const { rows, examples } = readBody(header);
+  const reading = {
+    sheet: header.sheet,
+    sheets: header.sheets,
+    columns: describeColumns(header, examples),
+  };
+  const problem = findHeaderProblem(header);
+  if (problem) {
+    const line = header.found > 0 ? header.line : null;
+    throw fileError('no_header', problem, line, reading);
+  }
+  if (rows.length === 0) {
+    const message = 'There are no rows under the header.';
+    throw fileError('no_rows', message, header.line, reading);
+  }
+  return { rows, reading };
 }

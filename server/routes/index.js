@@ -1,5 +1,6 @@
 import { adminRoutes } from './admin.js';
 import { authRoutes } from './auth.js';
+import { importRoutes } from './imports.js';
 import { loadRoutes } from './loads.js';
 import { mediaRoutes } from './media.js';
 import { officeRoutes } from './office.js';
@@ -12,6 +13,7 @@ export const routes = [
   ...mediaRoutes,
   ...loadRoutes,
   ...adminRoutes,
+  ...importRoutes,
   ...officeRoutes,
   ...operationRoutes,
 ];

@@ -1,112 +1,86 @@
-import { makeRecord, mergeEdit } from '../../src/domain/merge/index.js';
-import { RuleError, ruleError } from '../../src/domain/errors/index.js';
-import { changedFields } from '../../src/domain/records/edits.js';
-import { ImportError } from '../import/readError.js';
-import { readLoadFile } from '../import/readLoads.js';
-import { readShipmentFile } from '../import/readShipments.js';
-import { appendHistory } from '../storage/records.js';
+import { createLedger } from '../../src/domain/merge/index.js';
+import { throwProblems } from '../import/readError.js';
+import { saveImportedRows } from '../storage/importedRows.js';
+import { createReader } from '../storage/records.js';
 import { transact } from '../storage/transaction.js';
-import { saveLoads } from './loads.js';
-import { sha256 } from './secrets.js';
-import { officeEntry } from './shipments.js';
+import { loadImporter } from './importLoads.js';
+import { orderImporter } from './importOrders.js';
 
-// The id follows from the number, so importing again after a restore gives
-// the phones' unsent work its shipment back.
-const importedId = number => sha256(number.toUpperCase()).slice(0, 20);
+// `plan` gives a step for each row and writes nothing, so that a preview is
+// what saving does. `save` takes the steps that change something.
+const importers = { shipments: orderImporter, loads: loadImporter };
 
-const crewByEmail = async ({ db, orgId }) => {
-  const crew = await db
-    .selectFrom('users')
-    .select(['id', 'email'])
-    .where('orgId', '=', orgId)
-    .where('removed', '=', 0)
-    .execute();
-  return new Map(crew.map(({ id, email }) => [email, id]));
-};
+const WRITING = ['created', 'updated', 'restored'];
 
-// A file may repeat a shipment that an admin made with another id.
-const fetchExisting = async ({ ledger, reader }, numbers) => {
-  const found = (await reader.lookUp('shipments', numbers)).filter(
-    ({ record }) => record.source === 'assigned',
+async function planImport(source, { kind, file, restore = [] }) {
+  const restored = new Set(restore.map(number => number.toUpperCase()));
+  const steps = await importers[kind].plan(source, file.rows, number =>
+    restored.has(number?.toUpperCase()),
   );
-  found.forEach(ledger.remember);
-  const idByNumber = new Map(
-    found.map(({ record }) => [record.number, record.id]),
+  throwProblems(
+    file,
+    steps.flatMap(({ line, problems = [] }) =>
+      problems.map(message => ({ line, message })),
+    ),
   );
-  const ids = numbers.map(
-    number => idByNumber.get(number) ?? importedId(number),
-  );
-  await ledger.load(ids.map(id => ({ type: 'shipments', id })));
-  return ids;
-};
+  return steps;
+}
 
-const fieldsOf = ({ number, assignedTo, ...order }, shipment, crew) => {
-  const fields = shipment ? order : { ...order, number, source: 'assigned' };
-  if (shipment && !order.notes) {
-    // An empty cell must not wipe what the crew has written.
-    delete fields.notes;
-  }
-  if (assignedTo) {
-    fields.assignedUserIds = assignedTo.map(email => {
-      if (!crew.has(email)) {
-        throw ruleError('not_in_crew', { email });
-      }
-      return crew.get(email);
-    });
-  }
-  return changedFields(shipment, { type: 'shipments', fields });
-};
+function describeImport(steps, { reading }) {
+  const count = outcome =>
+    steps.filter(step => step.outcome === outcome).length;
+  const listNumbers = test => steps.filter(test).map(step => step.number);
+  const isLocked = step => step.kept?.length > 0;
+  return {
+    created: count('created'),
+    updated: count('updated'),
+    unchanged: count('unchanged'),
+    restored: count('restored'),
+    locked: listNumbers(isLocked),
+    deleted: listNumbers(step => step.outcome === 'deleted'),
+    rows: steps
+      .filter(step => step.outcome !== 'unchanged' || isLocked(step))
+      .map(({ line, number, name, outcome, ...step }) => ({
+        line,
+        number,
+        name,
+        outcome,
+        changes: step.changes ?? [],
+        ...(isLocked(step) && { kept: step.kept }),
+        ...(step.removedCrew?.length > 0 && { removedCrew: step.removedCrew }),
+      })),
+    reading,
+  };
+}
 
-export const importShipments = (backend, orgId, rows) =>
+// A request is `{ kind, file, restore }`: the file as `readImportFile` gives
+// it, and the numbers of deleted orders or withdrawn loads to bring back.
+export async function previewImport({ db }, orgId, request) {
+  const reader = createReader(db, orgId);
+  const source = { db, orgId, reader, ledger: createLedger(reader) };
+  return describeImport(await planImport(source, request), request.file);
+}
+
+export const saveImport = (backend, orgId, request) =>
   transact(backend, orgId, async transaction => {
-    const { db, ledger, now, authorFor } = transaction;
-    const crew = await crewByEmail(transaction);
-    const ids = await fetchExisting(
+    const steps = await planImport(transaction, request);
+    await importers[request.kind].save(
       transaction,
-      rows.map(row => row.number),
+      steps.filter(step => WRITING.includes(step.outcome)),
     );
-    const author = authorFor();
-    const result = { created: 0, updated: 0, unchanged: 0, locked: [] };
-    const history = [];
-
-    const importRow = (row, id) => {
-      const shipment = ledger.get('shipments', id);
-      let fields = fieldsOf(row, shipment, crew);
-      const { assignedUserIds, ...order } = fields;
-      if (shipment?.signed && Object.keys(order).length > 0) {
-        result.locked.push(row.number);
-        fields = assignedUserIds ? { assignedUserIds } : {};
-      }
-      if (Object.keys(fields).length === 0) {
-        result.unchanged += 1;
-        return;
-      }
-      const write = shipment ? mergeEdit : makeRecord;
-      write(ledger, { type: 'shipments', id, fields }, author);
-      history.push(officeEntry(id, fields, author));
-      result[shipment ? 'updated' : 'created'] += 1;
-    };
-
-    const problems = [];
-    rows.forEach((row, index) => {
-      try {
-        importRow(row, ids[index]);
-      } catch (error) {
-        if (!(error instanceof RuleError)) {
-          throw error;
-        }
-        const message = `Order ${row.number}: ${error.message}`;
-        problems.push({ line: null, message });
-      }
-    });
-    if (problems.length > 0) {
-      throw new ImportError('bad_rows', problems.slice(0, 100));
-    }
-    await appendHistory(db, orgId, history, now);
-    return result;
+    await saveImportedRows(
+      transaction,
+      request.kind,
+      steps
+        .filter(step => step.remember)
+        .map(({ id, remember }) => ({ id, values: remember })),
+    );
+    return describeImport(steps, request.file);
   });
 
-export const importers = {
-  shipments: { read: readShipmentFile, save: importShipments },
-  loads: { read: readLoadFile, save: saveLoads },
-};
+/** Imports orders that come from no file. */
+export const importShipments = (backend, orgId, rows) =>
+  saveImport(backend, orgId, {
+    kind: 'shipments',
+    file: { rows, problems: [], reading: {} },
+  });

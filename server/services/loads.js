@@ -82,36 +82,45 @@ export const refreshDriver = async (transaction, email) => {
   );
 };
 
-// Adds or updates loads. A field that is left out keeps its value.
-export const saveLoads = (backend, orgId, loads) =>
-  transact(backend, orgId, async transaction => {
-    const sent = new Map(loads.map(load => [load.loadId, load]));
-    const found = await findLoads(transaction, [...sent.keys()]);
-    const stored = new Map(found.map(row => [row.loadId, row.data]));
-    const rows = Array.from(sent, ([loadId, fields]) => {
-      const before = JSON.parse(stored.get(loadId) ?? '{}');
-      const load = parseOrThrow(loadSchema, { ...before, ...fields });
-      const { driverEmail } = load;
-      return { orgId, loadId, driverEmail, data: JSON.stringify(load) };
-    }).filter(row => row.data !== stored.get(row.loadId));
+export const findStoredLoads = async (source, ids) =>
+  new Map(
+    (await findLoads(source, ids)).map(row => [
+      row.loadId,
+      JSON.parse(row.data),
+    ]),
+  );
 
-    await inSlices(rows, slice =>
-      transaction.db
-        .insertInto('loads')
-        .values(slice)
-        .onConflict(orUpdate(['orgId', 'loadId'], ['driverEmail', 'data'])),
-    );
-    await markStale(
-      transaction,
-      rows.map(row => row.loadId),
-    );
-    const created = sent.size - stored.size;
-    return {
-      created,
-      updated: rows.length - created,
-      unchanged: sent.size - rows.length,
-    };
-  });
+// Adds or updates loads. A field that is left out keeps its value.
+export const storeLoads = async (transaction, loads) => {
+  const { db, orgId } = transaction;
+  const sent = new Map(loads.map(load => [load.loadId, load]));
+  const stored = await findStoredLoads(transaction, [...sent.keys()]);
+  const rows = Array.from(sent, ([loadId, fields]) => {
+    const load = parseOrThrow(loadSchema, { ...stored.get(loadId), ...fields });
+    const { driverEmail } = load;
+    return { orgId, loadId, driverEmail, data: JSON.stringify(load) };
+  }).filter(row => row.data !== JSON.stringify(stored.get(row.loadId)));
+
+  await inSlices(rows, slice =>
+    db
+      .insertInto('loads')
+      .values(slice)
+      .onConflict(orUpdate(['orgId', 'loadId'], ['driverEmail', 'data'])),
+  );
+  await markStale(
+    transaction,
+    rows.map(row => row.loadId),
+  );
+  const created = sent.size - stored.size;
+  return {
+    created,
+    updated: rows.length - created,
+    unchanged: sent.size - rows.length,
+  };
+};
+
+export const saveLoads = (backend, orgId, loads) =>
+  transact(backend, orgId, transaction => storeLoads(transaction, loads));
 
 export const withdrawLoad = (backend, orgId, loadId) =>
   transact(backend, orgId, async transaction => {

@@ -4,8 +4,10 @@ import { ImportError } from '../import/readError.js';
 
 const IDLE_MS = 60 * 1000;
 
-const errorOf = ({ code, problem, parameters, problems }) =>
-  problems ? new ImportError(code, problems) : ruleError(problem, parameters);
+const errorOf = ({ code, problem, parameters, problems, reading }) =>
+  problems
+    ? new ImportError(code, problems, reading)
+    : ruleError(problem, parameters);
 
 // Runs the long jobs of tasks.js on other threads, so that this one goes on
 // answering phones. Threads start when they are needed.

@@ -1,16 +1,25 @@
 import { RuleError } from '../../src/domain/errors/index.js';
 import { openBackend } from '../backend.js';
+import { readImportFile } from '../import/index.js';
 import { ImportError } from '../import/readError.js';
-import { importers } from '../services/imports.js';
+import { previewImport, saveImport } from '../services/imports.js';
 import { shipmentReport } from '../services/reports.js';
 import { renderReprint } from '../services/reprints.js';
 
-// Rows travel as text, which the main thread passes on without unpacking.
+// A file's rows travel as text, which the main thread passes on without unpacking.
+const withFile =
+  run =>
+  (backend, { orgId, file, ...request }) =>
+    run(backend, orgId, { ...request, file: JSON.parse(file) });
+
 const tasks = {
-  readImport: (backend, { kind, bytes, options }) =>
-    JSON.stringify(importers[kind].read(Buffer.from(bytes), options)),
-  saveImport: (backend, { kind, orgId, rows }) =>
-    importers[kind].save(backend, orgId, JSON.parse(rows)),
+  readImport: async (backend, { kind, bytes, options }) => {
+    const file = await readImportFile(kind, Buffer.from(bytes), options);
+    const isSound = file.problems.length === 0 && !file.reading.dates.question;
+    return { file: JSON.stringify(file), isSound };
+  },
+  previewImport: withFile(previewImport),
+  saveImport: withFile(saveImport),
   report: (backend, { orgId, dates }) => shipmentReport(backend, orgId, dates),
   reprint: renderReprint,
 };

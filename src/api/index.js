@@ -81,8 +81,18 @@ export const createApi = options => {
     keys: () => client.get('/keys'),
     createKey: name => client.post('/keys', { name }),
     revokeKey: id => client.delete(`/keys/${id}`),
-    importFile: (kind, file, dateOrder) =>
-      upload(`/import/${kind}`, {}, file, { dateOrder }),
+    importFile: (
+      kind,
+      file,
+      dateOrder,
+      { columns, restore, ...choices } = {},
+    ) =>
+      upload(`/import/${kind}`, {}, file, {
+        ...choices,
+        dateOrder,
+        columns: JSON.stringify(columns),
+        restore: JSON.stringify(restore),
+      }),
     shipmentReport: (from, to) =>
       download('/reports/shipments.csv', { from, to }),
   };

@@ -1,7 +1,11 @@
 import * as firstTables from './001-first-tables.js';
+import * as importedRows from './002-imported-rows.js';
 
 // A released migration never changes. Add the next number instead.
-export const migrations = { '001-first-tables': firstTables };
+export const migrations = {
+  '001-first-tables': firstTables,
+  '002-imported-rows': importedRows,
+};
 
 // Every table with its primary key, for backups.
 export const tableKeys = {
@@ -15,6 +19,7 @@ export const tableKeys = {
   history: ['orgId', 'id'],
   photoUploads: ['orgId', 'photoId', 'hash'],
   loads: ['orgId', 'loadId'],
+  importedRows: ['orgId', 'kind', 'id'],
   handIns: ['id'],
   handInChanges: ['handInId', 'changeId'],
   handInPdfs: ['handInId', 'documentId'],

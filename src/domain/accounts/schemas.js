@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 import { limits } from '../limits.js';
-import { calendarDate, optionalText, requiredText } from '../records/fields.js';
+import {
+  calendarDate,
+  ENTER_EMAIL,
+  isEmailAddress,
+  optionalText,
+  requiredText,
+} from '../records/fields.js';
 import { roles } from '../roles.js';
 
 // For text that has a column of its own: PostgreSQL cannot store a NUL.
@@ -11,9 +17,9 @@ export const line = (whenEmpty, max) =>
   );
 
 export const email = v.pipe(
-  line('Enter an e-mail address', 254),
+  line('Enter an e-mail address'),
   v.toLowerCase(),
-  v.regex(/^[^\s@]+@[^\s@]+$/, 'Enter an e-mail address'),
+  v.check(isEmailAddress, ENTER_EMAIL),
 );
 
 export const role = v.picklist(roles, `A role is one of ${roles.join(', ')}`);

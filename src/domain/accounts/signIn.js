@@ -1,6 +1,7 @@
 import { sha256 } from 'js-sha256';
 import * as v from 'valibot';
 import { limits } from '../limits.js';
+import { isEmailAddress } from '../records/fields.js';
 
 const ORIGIN = /^(https?):\/\/([a-z0-9.-]+|\[[0-9a-f:]+\])(:\d{1,5})?$/;
 const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
@@ -18,7 +19,7 @@ export const signInSchema = ({ allowHttp }) =>
       v.trim(),
       v.toLowerCase(),
       v.maxLength(limits.name, 'That e-mail address is too long'),
-      v.rfcEmail('Enter your work e-mail address'),
+      v.check(isEmailAddress, 'Enter your work e-mail address'),
     ),
     serverUrl: v.pipe(
       v.string(),

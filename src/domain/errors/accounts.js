@@ -18,10 +18,6 @@ export default {
     message: 'That e-mail already has an account',
   },
   last_admin: { code: 'conflict', message: 'Make someone else an admin first' },
-  not_in_crew: {
-    code: 'invalid',
-    message: '{email} is not in the crew. Invite them first.',
-  },
   key_invalid: {
     code: 'unauthorized',
     message: 'Send a valid organisation key',

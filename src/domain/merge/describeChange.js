@@ -23,6 +23,7 @@ const fieldNames = {
   destCity: 'Destination city',
   moveDate: 'Move date',
   phone: 'Phone',
+  customerEmail: 'Customer e-mail',
   reference: 'Reference',
   rooms: 'Rooms',
   assignedUserIds: 'Crew',

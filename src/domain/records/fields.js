@@ -46,6 +46,20 @@ export const requiredText = (whenEmpty, max) =>
 
 export const optionalText = max => v.optional(text(max), '');
 
+// The rule of a browser's e-mail field, and so of the sign-in page.
+export const isEmailAddress = value => v.RFC_EMAIL_REGEX.test(value);
+
+export const ENTER_EMAIL = 'Enter an e-mail address, such as ana@example.com';
+
+export const optionalEmail = v.optional(
+  v.pipe(
+    text(limits.name),
+    v.toLowerCase(),
+    v.check(value => value === '' || isEmailAddress(value), ENTER_EMAIL),
+  ),
+  '',
+);
+
 export const wholeNumber = (name, min, max) => {
   const message = `${name} must be a whole number from ${min} to ${max}`;
   return v.pipe(

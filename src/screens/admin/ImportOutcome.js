@@ -1,5 +1,5 @@
 import { AppText, Card, Notice, PillFooter } from '../../components';
-import { describeProblem } from '../../domain/orders/importProblem';
+import { describeProblem } from '../../domain/orders/importWording';
 import { counted } from '../../domain/plural';
 
 const MOST_LOCKED = 10;

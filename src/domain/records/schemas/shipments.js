@@ -5,6 +5,7 @@ import {
   flag,
   id,
   listOf,
+  optionalEmail,
   optionalText,
   requiredText,
 } from '../fields.js';
@@ -18,6 +19,7 @@ export const orderFields = {
   destCity: optionalText(),
   moveDate: calendarDate,
   phone: optionalText(limits.code),
+  customerEmail: optionalEmail,
   reference: optionalText(limits.code),
   notes: optionalText(limits.note),
 };
