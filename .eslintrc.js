@@ -36,6 +36,7 @@ const domainOrder = [
   'documents',
   'pdf',
   'merge',
+  'notices',
   'passing',
   'office',
 ];

@@ -42,7 +42,9 @@ const withoutAuthors = records =>
         createdBy: 0,
         updatedAt: 0,
         updatedBy: 0,
-        editors: 0,
+        versions: 0,
+        sentBy: 0,
+        receivedAt: 0,
       },
     ]),
   );

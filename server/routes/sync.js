@@ -62,6 +62,7 @@ export const syncRoutes = [
     replies: v.object({
       ...stamped,
       results: v.array(changeResult),
+      blanks: v.optional(v.record(v.string(), v.looseObject({}))),
       advanced: v.array(
         v.object({ shipmentId: v.string(), from: v.number(), to: v.number() }),
       ),

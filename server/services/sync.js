@@ -10,9 +10,20 @@ import { notFound } from '../../src/domain/errors/index.js';
 import { appendHistory, createReader, feedOf } from '../storage/records.js';
 import { transact } from '../storage/transaction.js';
 
-export const applyChanges = async (media, transaction, user, changes) => {
+export const applyChanges = async (
+  media,
+  transaction,
+  user,
+  changes,
+  authors,
+) => {
   const { db, orgId, ledger, reader, now } = transaction;
-  const batch = await judgeBatch(ledger, reader, { changes, user, now });
+  const batch = await judgeBatch(ledger, reader, {
+    changes,
+    user,
+    now,
+    authors,
+  });
   // Files go first: a row must never name one that is not there.
   for (const [hash, text] of Object.entries(batch.snapshots)) {
     await media.write(orgId, snapshotKey(hash), text);

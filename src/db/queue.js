@@ -1,3 +1,4 @@
+import { applyChange } from '../domain/merge/applyChange.js';
 import { applyEdit, editsOf } from '../domain/records/edits.js';
 import { recordKey, recordTypes } from '../domain/records/types.js';
 import * as changeRows from './changeRows.js';
@@ -171,7 +172,10 @@ export const openQueue = async database => {
     let view = record;
     editsTo(type, record.id)?.forEach((edit, change) => {
       if (!except.has(change.id)) {
-        view = applyEdit(view, edit, { updatedAt: change.updatedAt, user });
+        view =
+          change.type === 'sittings'
+            ? applyEdit(view, edit, { updatedAt: change.updatedAt, user })
+            : applyChange(view, change, user);
       }
     });
     return view;

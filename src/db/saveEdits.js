@@ -1,5 +1,12 @@
 import { newId } from '../domain/ids.js';
-import { applyEdit, changedFields, editsOf } from '../domain/records/edits.js';
+import { applyChange } from '../domain/merge/applyChange.js';
+import { createSeenDescriber } from '../domain/merge/describeSeen.js';
+import {
+  applyEdit,
+  changedFields,
+  editsOf,
+  withInseparableFields,
+} from '../domain/records/edits.js';
 import { newRecord, shortened } from '../domain/records/newRecord.js';
 import { isContentType, recordKey } from '../domain/records/types.js';
 import { summarised } from './summaries.js';
@@ -30,28 +37,49 @@ export const saveEdits = async (parts, transaction, shipmentId, edits) => {
 
   const changes = [];
   const made = new Map();
-  for (const { type, id, fields: asked } of edits) {
-    const fields =
-      type === 'sittings'
-        ? asked
-        : changedFields(current(type, id), { type, fields: asked });
-    if (Object.keys(fields).length > 0) {
-      const change = { id: newId(), type, recordId: id, updatedAt, fields };
-      const isNew = type !== 'sittings' && !current(type, id);
-      const queued = isNew ? shortened(change) : change;
-      changes.push(queued);
-      for (const edit of editsOf(change)) {
-        const before = current(edit.type, edit.id);
-        const after = before
-          ? applyEdit(before, edit, author)
-          : newRecord(edit, author);
-        put(edit.type, edit.id, after);
-      }
-      if (isNew) {
-        made.set(queued, current(type, id));
-      }
+  const describeSeen = createSeenDescriber(contents);
+
+  const saveSitting = ({ type, id, fields }) => {
+    const change = { id: newId(), type, recordId: id, updatedAt, fields };
+    changes.push(change);
+    for (const edit of editsOf(change)) {
+      const before = current(edit.type, edit.id);
+      const after = before
+        ? applyEdit(before, edit, author)
+        : newRecord(edit, author);
+      put(edit.type, edit.id, after);
     }
-  }
+  };
+
+  const saveEdit = asked => {
+    const { type, id } = asked;
+    const before = current(type, id);
+    const edit = { ...asked, fields: changedFields(before, asked) };
+    if (Object.keys(edit.fields).length === 0) {
+      return;
+    }
+    if (before) {
+      edit.fields = withInseparableFields(before, edit);
+    }
+    const change = {
+      id: newId(),
+      type,
+      recordId: id,
+      updatedAt,
+      fields: edit.fields,
+      seen: describeSeen(current('shipments', shipmentId), before, edit),
+    };
+    const queued = before ? change : shortened(change);
+    changes.push(queued);
+    put(type, id, applyChange(before, change, user));
+    if (!before) {
+      made.set(queued, current(type, id));
+    }
+  };
+
+  edits.forEach(edit =>
+    (edit.type === 'sittings' ? saveSitting : saveEdit)(edit),
+  );
   if (changes.length === 0) {
     return;
   }

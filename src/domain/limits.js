@@ -19,6 +19,10 @@ export const limits = {
   note: 4000,
   strokes: 60000,
 
+  versionsPerField: 50,
+  editsPerList: 500,
+  idsSeen: 100000,
+
   changesPerPush: 2000,
   recordsPerPull: 5000,
   nesting: 16,

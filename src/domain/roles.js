@@ -6,4 +6,10 @@ export const isAdmin = user => user.role === 'admin';
 
 export const canManageRolls = user => user.role !== 'packer';
 
+export const canDeleteOrder = (user, order) =>
+  isAdmin(user) || (order.source !== 'assigned' && order.createdBy === user.id);
+
+export const canUnlinkLoad = (user, shipment) =>
+  isAdmin(user) || shipment.loadDriverId === user.id;
+
 export const roleName = capitalised;

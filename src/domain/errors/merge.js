@@ -39,5 +39,9 @@ export default {
     code: 'signed',
     message: 'The order has signed paperwork, so it is fixed',
   },
+  list_edited_too_often: {
+    code: 'invalid',
+    message: 'A shipment’s rooms or crew can be changed at most {most} times',
+  },
   epoch_changed: { message: 'The server was restored from a backup' },
 };

@@ -7,6 +7,15 @@ export default {
     code: 'forbidden',
     message: 'Only an admin closes a shipment',
   },
+  only_admin_or_maker_deletes: {
+    code: 'forbidden',
+    message:
+      'Only an admin, or the person who made a local or training order, can delete or restore it',
+  },
+  only_admin_or_driver_unlinks: {
+    code: 'forbidden',
+    message: 'Only an admin, or the driver of load {loadNumber}, can unlink it',
+  },
   training: { message: 'A training order cannot be linked to a load' },
   load_of_other_driver: {
     code: 'forbidden',

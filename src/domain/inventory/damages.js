@@ -67,7 +67,7 @@ export const damageEdits = (
       ? changedFields(old, { type: 'damages', fields: words })
       : { shipmentId: job.shipment.id, itemId, phase, handOffId, ...words };
     return [
-      { type: 'damages', id: damage.id, fields },
+      { type: 'damages', id: damage.id, fields, startedWith: old },
       ...photoEdits(job, {
         ownerType: 'damage',
         ownerId: damage.id,

@@ -112,7 +112,7 @@ export const changedItemEdits = (job, form) => {
   const edit = { type: 'items', id: itemId, fields: checkedFields(form) };
   checkBarcode(job, form);
   return [
-    { ...edit, fields: changedFields(startedWith, edit) },
+    { ...edit, fields: changedFields(startedWith, edit), startedWith },
     ...damageEdits(job, { itemId, damages, before: startedWith.damages }),
     ...photoEdits(job, {
       ownerType: 'item',

@@ -1,8 +1,11 @@
 import { itemStatuses } from '../custody/index.js';
 import { summarise } from '../custody/summary.js';
 import { isLive } from '../records/lists.js';
-import { shipmentIdOf } from '../records/types.js';
+import { contentTypes, shipmentIdOf } from '../records/types.js';
+import { reviewDeletedContents, reviewDeletedOrder } from './deletions.js';
 import { photoKey } from './media.js';
+import { deriveRooms } from './roomRenames.js';
+import { fixSignedFindings, fixSignedOrder } from './signedValues.js';
 
 const listPhoto = (ledger, photo) => {
   const { photoIds } = ledger.get('damages', photo.ownerId);
@@ -32,13 +35,13 @@ const derivePhotos = async (ledger, reader, photos) => {
 const effectsOn = (ledger, written) => {
   const effects = new Map();
   for (const { type, record } of written) {
-    if (['shipments', 'items', 'documents'].includes(type)) {
+    if (['shipments', 'items', 'documents', 'handOffs'].includes(type)) {
       const id = shipmentIdOf(type, record);
       if (!effects.has(id)) {
         effects.set(id, { gained: 0, newItems: [], hasSitting: false });
       }
       const effect = effects.get(id);
-      effect.hasSitting ||= type === 'documents';
+      effect.hasSitting ||= type === 'documents' || type === 'handOffs';
       if (type === 'items') {
         const before = ledger.before(type, record.id);
         effect.gained += Number(isLive(record)) - Number(isLive(before));
@@ -78,30 +81,45 @@ const deriveSummary = async (ledger, id, { gained, newItems, hasSitting }) => {
   }
 };
 
-// Work that the deleter had not seen brings an order back, flagged.
-const reviewDeletion = async (ledger, id) => {
-  const { deleted, signed, seenItemIds } = ledger.get('shipments', id);
-  if (deleted) {
-    const seen = new Set(seenItemIds);
-    const restored =
-      signed ||
-      (await ledger.contents(id, 'items')).some(
-        item => isLive(item) && !seen.has(item.id),
-      );
-    ledger.derive('shipments', id, { deleted: !restored, restored });
+const shipmentTypes = ['shipments', ...contentTypes];
+
+// By shipment, and then by type, the records that the batch wrote.
+const groupWritten = ledger => {
+  const byShipment = new Map();
+  for (const { type, record } of ledger.written()) {
+    if (shipmentTypes.includes(type)) {
+      const id = shipmentIdOf(type, record);
+      if (!byShipment.has(id)) {
+        byShipment.set(
+          id,
+          Object.fromEntries(shipmentTypes.map(name => [name, []])),
+        );
+      }
+      byShipment.get(id)[type].push(record);
+    }
   }
+  return byShipment;
 };
 
-// Brings the server's own fields into line with what a batch wrote.
+// Brings what follows from several records into line with what a batch wrote.
 export const deriveFields = async (ledger, reader) => {
-  const written = ledger.written();
+  const byShipment = groupWritten(ledger);
+  for (const [id, written] of byShipment) {
+    await deriveRooms(ledger, id, written);
+    await fixSignedFindings(ledger, id, written);
+    await reviewDeletedContents(ledger, id, written);
+  }
+  const all = ledger.written();
   await derivePhotos(
     ledger,
     reader,
-    written.filter(({ type }) => type === 'photos').map(({ record }) => record),
+    all.filter(({ type }) => type === 'photos').map(({ record }) => record),
   );
-  for (const [id, effect] of effectsOn(ledger, written)) {
+  for (const [id, effect] of effectsOn(ledger, all)) {
     await deriveSummary(ledger, id, effect);
-    await reviewDeletion(ledger, id);
+  }
+  for (const [id, written] of byShipment) {
+    await fixSignedOrder(ledger, id, written);
+    await reviewDeletedOrder(ledger, id);
   }
 };

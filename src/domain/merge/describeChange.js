@@ -12,6 +12,7 @@ const subjects = {
   handOffs: 'Hand-off',
   checks: 'Hand-off check',
   extras: 'Extra piece',
+  dismissals: 'Dismissed notice',
 };
 
 // The fields that a person enters. Ids and hashes would tell them nothing.

@@ -1,5 +1,6 @@
+export { applyChange, holdsChange, mergeCopies } from './applyChange.js';
 export { judgeBatch } from './judgeBatch.js';
-export { makeRecord, mergeEdit, putServerRecord } from './lastWriter.js';
+export { makeRecord, mergeEdit, putServerRecord } from './writes.js';
 export { createLedger } from './ledger.js';
 export * from './media.js';
 export { replyToBatch } from './pushReply.js';

@@ -54,7 +54,14 @@ const resultOf = (change, { status, code, message, updatedAt }) => {
 // ledger. Besides the ledger's needs, `reader` gives:
 //   history(changeIds)   the entries that earlier batches returned
 //   uploads(photoIds)    `{ photoId, hash }` for the bytes that are here
-export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
+// `user` is the account that sent the batch. `authors` gives, by change id, the
+// user who made a change that it only relays. `onPhone` leaves stamps alone,
+// and records no arrival.
+export const judgeBatch = async (ledger, reader, batch) => {
+  const { changes, user: sender, now, authors, onPhone } = batch;
+  const arrival = onPhone
+    ? null
+    : { sentBy: sender.id, receivedAt: new Date(now).toISOString() };
   const named = changes.flatMap(namedBy).filter(isSound);
   await fetchAffected(ledger, changes, named);
   const earlier = await reader.history(changes.map(change => change.id));
@@ -74,8 +81,15 @@ export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
       if (heldUp.has(before)) {
         throw ruleError('earlier_change_waiting');
       }
-      const stamp = Math.min(Math.max(Date.parse(change.updatedAt), 0), now);
-      const author = { updatedAt: new Date(stamp).toISOString(), user };
+      const stamp = Math.max(Date.parse(change.updatedAt), 0);
+      const user = authors?.get(change.id) ?? sender;
+      const author = {
+        updatedAt: new Date(
+          onPhone ? stamp : Math.min(stamp, now),
+        ).toISOString(),
+        user,
+        arrival,
+      };
       entry = {
         id: change.id,
         type: change.type,
@@ -83,6 +97,7 @@ export const judgeBatch = async (ledger, reader, { changes, user, now }) => {
         fields: change.fields,
         updatedAt: author.updatedAt,
         userId: user.id,
+        sentBy: sender.id,
         status: 200,
       };
       if (change.type === 'sittings') {

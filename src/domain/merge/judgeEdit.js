@@ -1,8 +1,8 @@
 import { changedFields } from '../records/edits.js';
 import { parseChangedFields, parseNewFields } from '../records/types.js';
-import { makeRecord, mergeEdit, winningFields } from './lastWriter.js';
+import { applyChange, holdsChange } from './applyChange.js';
 import { checkParents } from './parents.js';
-import { checkEdit, checkNewRecord } from './permissions.js';
+import { checkEdit, checkNewRecord, losesToSignature } from './permissions.js';
 import { ruleError } from '../errors/index.js';
 
 // Sound fields that do not make a whole record are an edit that has come
@@ -16,28 +16,54 @@ const wholeFields = (type, fields) => {
   }
 };
 
-const judgeNew = (ledger, { type, recordId: id, fields: sent }, author) => {
-  const edit = { type, id, fields: wholeFields(type, sent) };
-  checkNewRecord(edit, author.user);
-  checkParents(ledger, type, edit.fields);
-  makeRecord(ledger, edit, author);
-  return edit.fields;
+const judgeNew = (ledger, sent, { updatedAt, user }) => {
+  const { type } = sent;
+  const fields = wholeFields(type, sent.fields);
+  checkNewRecord({ type, fields }, user);
+  checkParents(ledger, type, fields);
+  ledger.put(type, applyChange(null, { ...sent, fields, updatedAt }, user), {});
+  return fields;
 };
 
-const judgeChanged = (ledger, record, { type, fields: sent }, author) => {
-  const edit = { type, id: record.id, fields: parseChangedFields(type, sent) };
+// Two phones can open one hand-off. Joining it never changes its terms.
+const joinsHandOff = (record, { type, fields }) =>
+  type === 'handOffs' && fields.shipmentId === record.shipmentId;
+
+const judgeChanged = (ledger, record, sent, { updatedAt, user }) => {
+  const { type } = sent;
+  const fields = parseChangedFields(type, sent.fields);
+  const change = { ...sent, fields, updatedAt };
+  if (joinsHandOff(record, change) || holdsChange(record, change, user)) {
+    return;
+  }
   if (type === 'handOffs' && record.state === 'signed') {
-    // After a restore, a hand-off's opening can come after its signing.
-    if (edit.fields.shipmentId === record.shipmentId && sent.state === 'open') {
-      return;
-    }
     throw ruleError('hand_off_fixed');
   }
-  const changed = changedFields(record, edit);
-  const winning = winningFields(ledger, edit, author.updatedAt);
-  checkEdit(ledger, { type, record, changed, winning }, author.user);
+  // An edit that says what it saw counts even where the record agrees with it.
+  const changed = changedFields(record, change);
+  const written = change.seen?.versions ? fields : changed;
+  const stamps = ledger.stampsOf(type, record.id);
+  const after = applyChange(record, change, user, stamps);
+  checkEdit(ledger, { type, record, changed, written, after }, user);
   checkParents(ledger, type, { ...record, ...changed });
-  mergeEdit(ledger, edit, author);
+  // What loses to a signature is kept as a version, just as it would be had it
+  // come first. A change with no `seen` may have known, and is only turned down.
+  const loses = type === 'shipments' && losesToSignature(record, change);
+  if (!loses || change.seen) {
+    ledger.put(type, after);
+  }
+  if (loses) {
+    throw ruleError('order_fixed');
+  }
+};
+
+const flagIfClosed = (ledger, { type, recordId }, { user, arrival }) => {
+  const { shipmentId } = ledger.get(type, recordId);
+  if (arrival && ledger.get('shipments', shipmentId)?.status === 'closed') {
+    ledger.derive(type, recordId, {
+      afterClosing: { by: user.id, receivedAt: arrival.receivedAt },
+    });
+  }
 };
 
 const noteLot = (ledger, shipmentId, lotNo) => {
@@ -57,6 +83,12 @@ export const judgeEdit = (ledger, change, author) => {
     judgeChanged(ledger, record, change, author);
   } else {
     fields = judgeNew(ledger, change, author);
+  }
+  if (
+    ['items', 'damages', 'photos'].includes(change.type) &&
+    ledger.get(change.type, change.recordId) !== record
+  ) {
+    flagIfClosed(ledger, change, author);
   }
   if (change.type === 'tagRolls') {
     // A take that was overtaken has still put the roll's stickers on the job.

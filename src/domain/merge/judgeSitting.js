@@ -1,8 +1,23 @@
 import { checkSitting } from '../documents/index.js';
+import { MINUTE } from '../durations.js';
 import { applyEdit, editsOf } from '../records/edits.js';
-import { makeRecord } from './lastWriter.js';
+import { makeRecord } from './writes.js';
+import { describeSignedFor } from './signedValues.js';
 import { checkParents } from './parents.js';
 import { ruleError } from '../errors/index.js';
+
+// Phones follow the server's clock, so this much is more than drift.
+const CLOCK_SLACK = 5 * MINUTE;
+
+// Anyone can name a colleague as a signer, so say who sent it, and when.
+const describeArrival = ({ signatures }, arrival) =>
+  arrival && {
+    ...arrival,
+    signedInFuture: signatures.some(
+      ({ signedAt }) =>
+        Date.parse(signedAt) > Date.parse(arrival.receivedAt) + CLOCK_SLACK,
+    ),
+  };
 
 const signHandOff = (ledger, edit, author) => {
   const handOff = ledger.get('handOffs', edit.id);
@@ -11,7 +26,8 @@ const signHandOff = (ledger, edit, author) => {
   } else if (handOff.state !== 'signed') {
     // Signed beats open and cancelled, whatever the stamps say. A rival
     // sitting leaves it alone, and is kept through its own documents.
-    ledger.put('handOffs', applyEdit(handOff, edit, author));
+    const { versions, ...signed } = applyEdit(handOff, edit, author);
+    ledger.put('handOffs', signed);
   }
 };
 
@@ -38,6 +54,12 @@ export const judgeSitting = (ledger, change, author) => {
   for (const edit of edits) {
     const write = edit.type === 'handOffs' ? signHandOff : makeRecord;
     write(ledger, edit, author);
+  }
+  for (const { id, contentHash } of fields.documents) {
+    ledger.derive('documents', id, {
+      signedFor: describeSignedFor(JSON.parse(change.snapshots[contentHash])),
+      ...describeArrival(fields, author.arrival),
+    });
   }
   ledger.derive('shipments', fields.shipmentId, { signed: true });
 

@@ -9,6 +9,7 @@ const parentFields = {
   tagVoids: inShipment,
   handOffs: inShipment,
   sittings: inShipment,
+  dismissals: inShipment,
   damages: { ...inShipment, itemId: 'items' },
   checks: { ...inShipment, handOffId: 'handOffs', itemId: 'items' },
   extras: { ...inShipment, handOffId: 'handOffs' },

@@ -1,7 +1,11 @@
 import { orderFields } from '../records/schemas/shipments.js';
-import { canManageRolls, isAdmin } from '../roles.js';
+import { canDeleteOrder, canManageRolls, isAdmin } from '../roles.js';
 import { ruleError } from '../errors/index.js';
 import { isBeingTagged } from '../tags/picker.js';
+import { limits } from '../limits.js';
+import { changedFields } from '../records/edits.js';
+import { setFields } from '../records/versions.js';
+import { signedOrderFields } from './signedValues.js';
 
 const fixedFields = {
   shipments: ['number', 'source'],
@@ -9,7 +13,8 @@ const fixedFields = {
   items: ['shipmentId'],
   tagVoids: ['shipmentId'],
   handOffs: ['shipmentId'],
-  damages: ['shipmentId', 'itemId', 'handOffId'],
+  damages: ['shipmentId', 'itemId', 'handOffId', 'phase'],
+  dismissals: ['shipmentId', 'key'],
   checks: ['shipmentId', 'handOffId', 'itemId'],
   extras: ['shipmentId', 'handOffId'],
   photos: [
@@ -24,7 +29,21 @@ const fixedFields = {
   ],
 };
 
-const lockedBySignature = [...Object.keys(orderFields), 'deleted'];
+const fixedBySignature = [
+  ...signedOrderFields,
+  'originCity',
+  'destCity',
+  'deleted',
+];
+
+// A phone edits no order that it knows is signed, so a note or phone number
+// that says what it saw was saved in good faith, and is on no signed page.
+export const losesToSignature = (order, change) =>
+  order.signed &&
+  Object.keys(changedFields(order, change)).some(
+    name =>
+      fixedBySignature.includes(name) || (!change.seen && name in orderFields),
+  );
 
 const packersRollFields = ['nextNo', 'shipmentId', 'holderUserId'];
 
@@ -50,12 +69,11 @@ export const checkNewRecord = ({ type, fields }, user) => {
 
 // Only the fields that would win count as a take: one that a later take has
 // overtaken moves nothing, so it is no offence.
-const checkPackersRoll = (ledger, roll, { changed, winning }, user) => {
+const checkPackersRoll = (ledger, roll, { changed, after }, user) => {
   forbidIf(
     Object.keys(changed).some(name => !packersRollFields.includes(name)),
     'packer_edits_roll',
   );
-  const after = { ...roll, ...winning };
   if (after.holderUserId !== roll.holderUserId) {
     forbidIf(isAnother(after.holderUserId, user), 'packer_reassigns_roll');
   }
@@ -69,22 +87,37 @@ const checkPackersRoll = (ledger, roll, { changed, winning }, user) => {
   }
 };
 
-// `changed` holds the fields of the edit that differ from the record.
-export const checkEdit = (ledger, { type, record, changed, winning }, user) => {
+const checkOrder = ({ record, written, after }, user) => {
+  forbidIf(
+    'assignedUserIds' in written && !isAdmin(user),
+    'only_admin_assigns',
+  );
+  forbidIf(
+    'deleted' in written && !canDeleteOrder(user, record),
+    'only_admin_or_maker_deletes',
+  );
+  const most = limits.editsPerList;
+  if (
+    setFields.some(
+      name => name in written && after.versions[name].length > most,
+    )
+  ) {
+    throw ruleError('list_edited_too_often', { most });
+  }
+};
+
+// `changed` holds the fields of the edit that differ from the record, `written`
+// those that need the right to write them, and `after` the record with the edit.
+export const checkEdit = (ledger, edit, user) => {
+  const { type, record, changed } = edit;
   const fixed = fixedFields[type].find(name => name in changed);
   if (fixed) {
     throw ruleError('field_fixed', { field: fixed });
   }
   if (type === 'shipments') {
-    forbidIf(
-      'assignedUserIds' in changed && !isAdmin(user),
-      'only_admin_assigns',
-    );
-    if (record.signed && lockedBySignature.some(name => name in changed)) {
-      throw ruleError('order_fixed');
-    }
+    checkOrder(edit, user);
   }
   if (type === 'tagRolls' && !canManageRolls(user)) {
-    checkPackersRoll(ledger, record, { changed, winning }, user);
+    checkPackersRoll(ledger, record, edit, user);
   }
 };

@@ -11,12 +11,32 @@ import { ruleError } from '../errors/index.js';
 
 export const changeTypes = [...Object.keys(writableFields), 'sittings'];
 
+const listUpTo = (schema, most) => v.pipe(v.array(schema), v.maxLength(most));
+const versionIds = listUpTo(id, limits.editsPerList);
+const members = listUpTo(v.pipe(v.string(), v.maxLength(limits.name)), 2000);
+
+// What a change's author had seen. A change that makes a record has no
+// `versions`, and one with no `seen` at all replaces whatever is older.
+const seenSchema = v.object({
+  // By field, the versions that the change replaces.
+  versions: v.optional(v.record(v.string(), versionIds)),
+  // By field, the members that a set had.
+  members: v.optional(v.record(v.string(), members)),
+  // For a deletion, the records and edits under the deleted record.
+  work: v.optional(listUpTo(id, limits.idsSeen)),
+  // The renames of the rooms that the change names.
+  renames: v.optional(versionIds),
+  // The change only carries out a room's rename.
+  follows: v.optional(v.boolean()),
+});
+
 export const changeSchema = v.object(
   {
     id,
     type: v.picklist(changeTypes, 'No such type can be written'),
     recordId: id,
     updatedAt: instant,
+    seen: v.optional(seenSchema),
     fields: v.pipe(
       v.any(),
       v.check(

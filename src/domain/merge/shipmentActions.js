@@ -1,5 +1,5 @@
-import { isAdmin } from '../roles.js';
-import { putServerRecord } from './lastWriter.js';
+import { canUnlinkLoad, isAdmin } from '../roles.js';
+import { putServerRecord } from './writes.js';
 import { notFound, ruleError } from '../errors/index.js';
 
 const fetchShipment = async (ledger, id) => {
@@ -50,6 +50,13 @@ export const linkLoad = async (
   }
   if (load && !maySeeLoad(author.user, load)) {
     throw ruleError('load_of_other_driver');
+  }
+  // Linking another load unlinks the first.
+  const isUnlinking = shipment.linkedLoadId && shipment.linkedLoadId !== loadId;
+  if (isUnlinking && !canUnlinkLoad(author.user, shipment)) {
+    throw ruleError('only_admin_or_driver_unlinks', {
+      loadNumber: shipment.loadNumber,
+    });
   }
   if (!load && !shipment.linkedLoadId) {
     return { loadLink: (await ledger.fetch('loadLinks', shipmentId)) ?? null };

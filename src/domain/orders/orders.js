@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { pick } from '../collections.js';
 import { randomCode } from '../ids.js';
 import { ruleError } from '../errors/index.js';
+import { canDeleteOrder } from '../roles.js';
 import { cityOf } from './addresses.js';
 import { orderFields } from '../records/schemas/shipments.js';
 
@@ -59,20 +60,24 @@ export const changedOrderEdits = (job, before, order) => {
     after,
     Object.keys(orderFields).filter(name => after[name] !== before[name]),
   );
-  return [{ type: 'shipments', id: job.shipment.id, fields }];
+  return [
+    { type: 'shipments', id: job.shipment.id, fields, startedWith: before },
+  ];
 };
 
-export const deleteOrderEdits = job => {
+const setDeleted = ({ shipment }, user, deleted) => {
+  if (!canDeleteOrder(user, shipment)) {
+    throw ruleError('only_admin_or_maker_deletes');
+  }
+  return [{ type: 'shipments', id: shipment.id, fields: { deleted } }];
+};
+
+export const deleteOrderEdits = (job, user) => {
   refuseIfSigned(job);
   if (!job.downloaded) {
     throw ruleError('order_not_downloaded');
   }
-  const seenItemIds = job.contents.all('items').map(item => item.id);
-  return [
-    {
-      type: 'shipments',
-      id: job.shipment.id,
-      fields: { deleted: true, seenItemIds },
-    },
-  ];
+  return setDeleted(job, user, true);
 };
+
+export const restoreOrderEdits = (job, user) => setDeleted(job, user, false);

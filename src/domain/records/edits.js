@@ -1,6 +1,10 @@
+import { pick } from '../collections.js';
+import { findWinner, isFirstVersion } from './versions.js';
 import { parseChangedFields, parseNewFields } from './types.js';
 
-// An edit is `{ type, id, fields }`. It makes the record if there is none.
+// An edit is `{ type, id, fields }`. It makes the record if there is none. A
+// form adds `startedWith`, the values that it showed, so that an edit which
+// synced while it was open does not count as seen.
 
 export const deletion = (type, id) => ({ type, id, fields: { deleted: true } });
 
@@ -17,6 +21,21 @@ export const changedFields = (record, { type, fields }) =>
         ),
       )
     : parseNewFields(type, fields);
+
+// Half of one person's value and half of another's would be nobody's.
+const inseparableFields = {
+  items: [
+    ['tagRollId', 'tagNo', 'tagLabel'],
+    ['partNo', 'partCount'],
+  ],
+  handOffs: [['toKind', 'toParty', 'toCompany', 'toUserId']],
+};
+
+// The changed `fields` of a record, and those that must change with them.
+export const withInseparableFields = (record, { type, fields }) =>
+  (inseparableFields[type] ?? [])
+    .filter(names => names.some(name => name in fields))
+    .reduce((all, names) => ({ ...pick(record, names), ...all }), fields);
 
 // A sitting is one change that writes several records; any other writes one.
 export const editsOf = ({ type, recordId, fields }) => {
@@ -40,16 +59,24 @@ const withEditor = (editors, fields, stamp) => ({
   ...Object.fromEntries(Object.keys(fields).map(name => [name, stamp])),
 });
 
+const findLastEditor = (record, name) => {
+  const version = record.versions?.[name] && findWinner(record.versions[name]);
+  return version && !isFirstVersion(version)
+    ? { updatedAt: version.at, updatedBy: version.by }
+    : record.editors?.[name];
+};
+
 // The `{ updatedAt, updatedBy }` of the last edit to any of the named fields.
 export const lastEditOf = (record, names) =>
   names
-    .map(name => record.editors?.[name])
+    .map(name => findLastEditor(record, name))
     .filter(Boolean)
     .reduce((last, edit) => (edit.updatedAt >= last.updatedAt ? edit : last), {
       updatedAt: record.createdAt,
       updatedBy: record.createdBy,
     });
 
+// Overwrites, for a record with one writer. Colleagues' changes are merged.
 export const applyEdit = (
   record,
   { type, id, fields },

@@ -14,6 +14,12 @@ export const newRecord = ({ type, id, fields }, { updatedAt, user }) => ({
   ...fields,
 });
 
+// What a new record holds where its change says nothing.
+export const listBlankFields = type => ({
+  ...startingFields(type),
+  ...defaultFields[type],
+});
+
 // The change that makes an item, less the blanks that the server fills in. Two
 // phones can make one check or damage, so there a blank may be an edit.
 export const shortened = change => {

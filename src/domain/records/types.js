@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { mapValues } from '../collections.js';
 import { checkFields, extraFields, handOffFields } from './schemas/handOffs.js';
 import { damageFields, itemFields, photoFields } from './schemas/items.js';
+import { dismissalFields } from './schemas/dismissals.js';
 import { shipmentFields } from './schemas/shipments.js';
 import { ruleError } from '../errors/index.js';
 import { rollFields, voidFields } from './schemas/tags.js';
@@ -26,6 +27,7 @@ export const contentTypes = [
   'extras',
   'documents',
   'signatures',
+  'dismissals',
 ];
 
 export const recordTypes = [...directoryTypes, ...contentTypes];
@@ -48,6 +50,7 @@ export const writableFields = {
   handOffs: handOffFields,
   checks: checkFields,
   extras: extraFields,
+  dismissals: dismissalFields,
 };
 
 // What each field is when a new record leaves it out. Keeping an object of this

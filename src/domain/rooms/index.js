@@ -1,4 +1,5 @@
 import { itemFields } from '../records/schemas/items.js';
+import { newId } from '../ids.js';
 import { parseOrThrow } from '../records/types.js';
 import { ruleError } from '../errors/index.js';
 import { fold } from '../words.js';
@@ -63,12 +64,19 @@ export const renameRoom = (job, room, typed) => {
   if (twin) {
     throw ruleError('room_exists', { room: twin });
   }
+  if (name === room) {
+    return [];
+  }
+  const { id, rooms } = job.shipment;
+  const fields = {
+    rooms: rooms.map(other => (other === room ? name : other)),
+    renamedRoom: { id: newId(), from: room, to: name },
+  };
   return [
-    listRooms(
-      job,
-      job.shipment.rooms.map(other => (other === room ? name : other)),
-    ),
-    ...job.contents.where('items', 'room', room).map(placeIn(name)),
+    { type: 'shipments', id, fields },
+    ...job.contents
+      .where('items', 'room', room)
+      .map(item => ({ ...placeIn(name)(item), followsRename: true })),
   ];
 };
 

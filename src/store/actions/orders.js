@@ -3,6 +3,7 @@ import {
   changedOrderEdits,
   deleteOrderEdits,
   newOrderEdits,
+  restoreOrderEdits,
 } from '../../domain/orders/orders.js';
 
 export const createOrder = async (workspace, order) => {
@@ -15,4 +16,7 @@ export const changeOrder = (workspace, shipmentId, before, order) =>
   workspace.save(shipmentId, job => changedOrderEdits(job, before, order));
 
 export const deleteOrder = (workspace, shipmentId) =>
-  workspace.save(shipmentId, deleteOrderEdits);
+  workspace.save(shipmentId, job => deleteOrderEdits(job, workspace.user));
+
+export const restoreOrder = (workspace, shipmentId) =>
+  workspace.save(shipmentId, job => restoreOrderEdits(job, workspace.user));

@@ -7,6 +7,7 @@ import {
   listOf,
   optionalEmail,
   optionalText,
+  orNull,
   requiredText,
 } from '../fields.js';
 
@@ -24,13 +25,17 @@ export const orderFields = {
   notes: optionalText(limits.note),
 };
 
+const roomName = requiredText('Name the room', limits.code);
+
 export const shipmentFields = {
   ...orderFields,
   number: requiredText('A shipment needs a number', limits.code),
   source: v.picklist(['assigned', 'local', 'training']),
   assignedUserIds: listOf(id, 200),
-  rooms: listOf(requiredText('Name the room', limits.code), 200),
+  rooms: listOf(roomName, 200),
+  // The latest rename. Its versions are all the renames, which late items follow.
+  renamedRoom: orNull(v.strictObject({ id, from: roomName, to: roomName })),
   deleted: flag,
-  // The items that the deleter saw. Any other item brings the order back.
+  // The items that the deleter saw, for a deletion that has no `seen`.
   seenItemIds: listOf(id, limits.itemsPerShipment * 2),
 };

@@ -1,0 +1,74 @@
+import { damageShorthand } from '../damage/describe.js';
+import { findWinner, listVersions, setFields } from '../records/versions.js';
+import { listMembers } from './sets.js';
+
+const cityFields = { originCity: 'originAddress', destCity: 'destAddress' };
+
+// A city corrects the address that its author had, which may have lost.
+const findSignedCity = (order, name) => {
+  const address = cityFields[name];
+  const fitsSignedAddress = city => {
+    const typed = listVersions(order, address)
+      .filter(({ by, at }) => by === city.by && at <= city.at)
+      .pop();
+    return (
+      !typed ||
+      typed.at === order.createdAt ||
+      typed.value === order.signedAs[address]
+    );
+  };
+  return listVersions(order, name).filter(fitsSignedAddress).pop()?.value ?? '';
+};
+
+// A snapshot holds a finding's codes as printed, so find the lists that print so.
+const findSignedCodes = damage => {
+  for (const { value: conditionCodes } of listVersions(
+    damage,
+    'conditionCodes',
+  )) {
+    for (const { value: locationCodes } of listVersions(
+      damage,
+      'locationCodes',
+    )) {
+      const codes = { conditionCodes, locationCodes };
+      if (damageShorthand(codes) === damage.signedAs.codes) {
+        return codes;
+      }
+    }
+  }
+  return {};
+};
+
+const signedValues = {
+  shipments: order => ({
+    ...order.signedAs,
+    originCity: findSignedCity(order, 'originCity'),
+    destCity: findSignedCity(order, 'destCity'),
+  }),
+  damages: damage => ({
+    ...findSignedCodes(damage),
+    note: damage.signedAs.note,
+  }),
+  photos: () => ({}),
+};
+
+// The record with the named fields as its versions have them. What a signed
+// document says of it, in `signedAs`, beats every version.
+export const settleFields = (type, record, names) => {
+  const settled = { ...record };
+  for (const name of names) {
+    settled[name] = setFields.includes(name)
+      ? listMembers(record, name)
+      : findWinner(listVersions(record, name)).value;
+  }
+  if (names.includes('renamedRoom')) {
+    settled.versions = {
+      ...record.versions,
+      rooms: listVersions(record, 'rooms'),
+    };
+    settled.rooms = listMembers(record, 'rooms');
+  }
+  return record.signedAs
+    ? { ...settled, ...signedValues[type](record), deleted: false }
+    : settled;
+};
