@@ -16,6 +16,8 @@ import {
 
 const LONGEST_ADDRESS = 1000;
 const LONGEST_PLACE = 4;
+// Each line passed over is read in two ways, so the work doubles with each.
+const MOST_LINES_AFTER_CITY = 3;
 const POSTCODE =
   /^(\d{5}( ?\d{4})?|[a-z]\d[a-z] ?\d[a-z]\d|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}|(nsw|vic|qld|tas|act) \d{4})$/;
 const PHONE =
@@ -62,7 +64,8 @@ const withoutEnding = (tokens, test) =>
 
 /** Where the unit at `at` ends ("Apt 4 B", "#12", "2nd floor"), or `at`. */
 function skipUnit(tokens, at) {
-  const [token, next] = tokens.slice(at);
+  const token = tokens[at];
+  const next = tokens[at + 1];
   if (!token) {
     return at;
   }
@@ -157,7 +160,7 @@ function isStreetLine(tokens, isOnlyLine) {
   );
 }
 
-function splitAtCity(tokens) {
+function splitAtCity(tokens, linesPassed = 0) {
   const lastLine = tokens.filter(
     t => t.line === tokens[tokens.length - 1].line,
   );
@@ -179,15 +182,19 @@ function splitAtCity(tokens) {
   if (
     !city.length &&
     !isOnlyLine &&
+    linesPassed < MOST_LINES_AFTER_CITY &&
     skipStreetTail(lastLine, 0) >= lastLine.length
   ) {
-    const beforeUnit = splitAtCity(withoutRegion(earlier));
+    const beforeUnit = splitAtCity(
+      withoutRegion(earlier, linesPassed + 1),
+      linesPassed + 1,
+    );
     return beforeUnit.city.length ? beforeUnit : { street: tokens, city };
   }
   return { street: dropLast(tokens, city.length), city };
 }
 
-function withoutRegion(tokens) {
+function withoutRegion(tokens, linesPassed = 0) {
   const place = withoutEnding(
     withoutEnding(
       withoutEnding(tokens, key => COUNTRIES.has(key)),
@@ -209,7 +216,7 @@ function withoutRegion(tokens) {
     REGIONS_THAT_ARE_CITIES.has(region) ||
     STREET_WORDS.has(region) ||
     DIRECTIONS.has(region);
-  const { city } = mayStay ? splitAtCity(rest) : {};
+  const { city } = mayStay ? splitAtCity(rest, linesPassed) : {};
   const stays =
     mayStay && (!city.length || /^(port|fort|mount|west)$/.test(keyOf(city)));
   return stays ? place : rest;
@@ -251,7 +258,7 @@ export function cityOf(address) {
   const { city } = parse(address);
   return city.length > LONGEST_PLACE + 1
     ? ''
-    : tidyCase(textOf(city).replace(/[.!]+$/, ''));
+    : tidyCase(textOf(city).replace(/[.!]{1,3}$/, ''));
 }
 
 /** What comes before the city, on one line. */

@@ -38,21 +38,21 @@ function exactRanges({ letters, words, spaced }, term) {
   const inNumber = hasDigit(term) || (hasDigit(letters) && !spaced);
   const anywhere =
     isUnspaced(term) || (inNumber && term.length >= SHORTEST_RUN);
-  const startsPart = at =>
-    words.some(
-      ({ start }) =>
-        start === at ||
-        (start < at &&
-          /^\d/.test(term) &&
-          /^[a-z]*0*$/.test(letters.slice(start, at))),
-    );
+  const partStarts = new Set();
+  for (const { start, text } of words) {
+    // Digits may be typed without the letters and zeros in front of them.
+    const lead = /^\d/.test(term) ? /^[a-z]*0*/.exec(text)[0].length : 0;
+    for (let at = start; at <= start + lead; at++) {
+      partStarts.add(at);
+    }
+  }
   const ranges = [];
   for (
     let at = letters.indexOf(term);
     at >= 0;
     at = letters.indexOf(term, at + 1)
   ) {
-    if (anywhere || startsPart(at)) {
+    if (anywhere || partStarts.has(at)) {
       ranges.push([at, at + term.length]);
     }
   }

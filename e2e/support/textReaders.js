@@ -1,0 +1,51 @@
+import { searchCatalog } from '../../src/domain/catalog/index.js';
+import { csvRows } from '../../src/domain/csv.js';
+import { parseDamage } from '../../src/domain/damage/index.js';
+import { namePart } from '../../src/domain/documents/fileNames.js';
+import { itemMatcher } from '../../src/domain/inventory/itemMatcher.js';
+import { limits } from '../../src/domain/limits.js';
+import { cityOf, streetOf } from '../../src/domain/orders/addresses.js';
+import { likelyDuplicates } from '../../src/domain/orders/duplicates.js';
+import { lastName } from '../../src/domain/orders/names.js';
+import {
+  createShipmentIndex,
+  highlight,
+} from '../../src/domain/search/index.js';
+import { parseTag } from '../../src/domain/tags/labels.js';
+
+const orderSaying = text => ({
+  id: text.length,
+  number: text.slice(0, limits.code),
+  reference: text.slice(0, limits.code),
+  phone: text.slice(0, limits.code),
+  customerName: text.slice(0, limits.name),
+  originAddress: text,
+  destAddress: text,
+  moveDate: '2027-01-06',
+});
+
+const upTo = (limit, read) => ({ limit, read });
+
+// Everything that takes apart what a person typed, with the longest text that it gets.
+export const textReaders = {
+  city: upTo(limits.address, cityOf),
+  street: upTo(limits.address, streetOf),
+  surname: upTo(limits.name, lastName),
+  'duplicate orders': upTo(limits.address, text =>
+    likelyDuplicates(orderSaying(text), [{ ...orderSaying(text), id: 'b' }]),
+  ),
+  'shipment search': upTo(limits.address, text => {
+    const index = createShipmentIndex([orderSaying(text)]);
+    index.search(text);
+    index.nearNumbers(text);
+  }),
+  highlighting: upTo(limits.address, text =>
+    highlight(text, text.slice(0, 25)),
+  ),
+  'catalogue search': upTo(limits.note, searchCatalog),
+  damage: upTo(limits.note, parseDamage),
+  'finding an item': upTo(limits.name, itemMatcher),
+  tag: upTo(limits.barcode, parseTag),
+  'file name': upTo(limits.name, namePart),
+  'spreadsheet cell': upTo(limits.note, text => csvRows([[text]])),
+};
