@@ -111,7 +111,7 @@ const unaccented = text =>
     .replace(/[\u0300-\u036f'’]/g, '')
     .replace(/[øłßđ]/g, letter => PLAIN[letter]);
 
-function misspell(word, { below, pick }) {
+export function misspell(word, { below, pick }) {
   if (word.length < 5) {
     return word;
   }

@@ -1,10 +1,8 @@
 import moment from 'moment';
-import { statuses } from './statuses.js';
+import { isFinished, statuses } from './statuses.js';
 import { isOwnShipment } from './ownership.js';
 
 export const noFilters = { everyone: false, source: 'any', when: 'any' };
-
-const FINISHED = new Set(['delivered', 'closed']);
 
 const daysAfter = (date, days) =>
   moment(date).add(days, 'days').format('YYYY-MM-DD');
@@ -12,7 +10,7 @@ const daysAfter = (date, days) =>
 const dateRangeOf = ({ when, date }, today) =>
   ({
     today: [today, today],
-    week: [today, daysAfter(today, 7)],
+    week: [today, daysAfter(today, 6)],
     past: ['', daysAfter(today, -1)],
     date: [date, date],
   })[when];
@@ -31,7 +29,7 @@ export const filterOf = (filters, today) => {
 
 // Today's jobs, jobs under way, jobs to come, jobs never started, then the rest.
 const groupOf = ({ status, moveDate }, today) => {
-  if (FINISHED.has(status)) {
+  if (isFinished({ status })) {
     return moveDate === today ? 3 : 5;
   }
   if (moveDate === today) {

@@ -9,3 +9,6 @@ export const statuses = [
 
 export const laterStatus = (a, b) =>
   statuses.indexOf(a) > statuses.indexOf(b) ? a : b;
+
+export const isFinished = ({ status }) =>
+  status === 'delivered' || status === 'closed';

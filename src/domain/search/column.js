@@ -18,7 +18,7 @@ function valueEntry(value) {
       entry += START + word + END_OF_PART;
     }
     // People leave out the letters and zeros in front: 123 for SO000123.
-    const digits = /^[a-z]*(0*(\d+))$/.exec(word);
+    const digits = /^[a-z]*(0*([1-9]\d*|0))$/.exec(word);
     if (digits && digits[1] !== word) {
       entry += START + digits[1] + END_OF_PART;
     }

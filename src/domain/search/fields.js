@@ -14,7 +14,7 @@ export const JOINING_WORDS = new Set([
   ...wordSet('o d new fort'),
 ]);
 
-/** Scores below this are near matches. */
+/** Scores below this are near matches: the typo finder's, plus a source's `near`. */
 export const EXACT = 32;
 
 /**

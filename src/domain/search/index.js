@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { createColumn, numberEntry, wholeEntry } from './column.js';
 import {
   CODES,
@@ -10,7 +11,8 @@ import {
 import { SOURCE_COUNT, matchTerm } from './matchTerm.js';
 import { slotsNear } from './nearNumbers.js';
 import { foldQuery, readingsOf } from './query.js';
-import { rankReadings, urgencyOf } from './rank.js';
+import { rankReadings } from './rank.js';
+import { createUrgency } from './urgency.js';
 import { createVocabulary } from './vocabulary.js';
 
 export { highlight } from './highlight.js';
@@ -19,8 +21,9 @@ export { highlight } from './highlight.js';
  * An index that follows `put` and `remove` with no rebuild. Each shipment has
  * a slot. Numbers live in columns, which match any run of digits; names and
  * addresses live in a vocabulary of distinct words, which forgives typos.
+ * The shipments of `userId` come first among equal matches.
  */
-export function createShipmentIndex(shipments = []) {
+export function createShipmentIndex(shipments = [], { userId } = {}) {
   const slotsById = new Map();
   const freeSlots = [];
   const stored = [];
@@ -30,6 +33,19 @@ export function createShipmentIndex(shipments = []) {
   const columns = SOURCES.map(createColumn);
   // While someone types, all terms but the last repeat the previous query's.
   let recentMatches = new Map();
+  let rankedOn;
+  let urgency;
+
+  // An index outlives midnight.
+  function rankFor(today = moment().format('YYYY-MM-DD')) {
+    if (today !== rankedOn) {
+      rankedOn = today;
+      urgency = createUrgency({ userId, today });
+      stored.forEach((shipment, slot) => {
+        urgencies[slot] = shipment ? urgency(shipment) : 0;
+      });
+    }
+  }
 
   function writeTexts(slot, texts) {
     const posting = source => slot * SOURCE_COUNT + source;
@@ -72,7 +88,7 @@ export function createShipmentIndex(shipments = []) {
     const texts = textsOf(shipment);
     slotsById.set(shipment.id, slot);
     stored[slot] = shipment;
-    urgencies[slot] = urgencyOf(shipment);
+    urgencies[slot] = urgency(shipment);
     if (!storedTexts[slot]?.every((text, at) => text === texts[at])) {
       writeTexts(slot, texts);
     }
@@ -102,7 +118,8 @@ export function createShipmentIndex(shipments = []) {
   }
 
   /** `[{ shipment, field, near }]`, best first. `filter` applies before `limit`. */
-  function search(query, { limit = 50, filter } = {}) {
+  function search(query, { limit = 50, filter, today } = {}) {
+    rankFor(today);
     const literal = foldQuery(query);
     return rankReadings(matchReadings(query), {
       limit,
@@ -117,7 +134,8 @@ export function createShipmentIndex(shipments = []) {
   }
 
   /** Shipments whose number is one slip from the query, shaped as in `search`. */
-  function nearNumbers(query, { limit = 10, filter } = {}) {
+  function nearNumbers(query, { limit = 10, filter, today } = {}) {
+    rankFor(today);
     return [...slotsNear(columns[NUMBER], query)]
       .filter(([slot]) => !filter || filter(stored[slot]))
       .sort(
@@ -132,6 +150,7 @@ export function createShipmentIndex(shipments = []) {
       }));
   }
 
+  rankFor();
   for (const shipment of shipments) {
     put(shipment);
   }

@@ -11,7 +11,7 @@ import {
 } from './fields.js';
 import { SHORTEST_RUN, synonymsOf } from './query.js';
 import { hasDigit } from '../words.js';
-import { canBeMisspelt } from './typos.js';
+import { canBeMisspelt } from '../spelling/typos.js';
 
 /** Postings and marks pack a source into the low end of one integer. */
 export const SOURCE_COUNT = 16;
@@ -119,8 +119,10 @@ export function matchTerm({ vocabulary, columns, size }, term, joined) {
     };
     markColumn(id, term, isNumber ? SOURCES[id] : letters);
   }
-  if (/^1\d{10}$/.test(term)) {
-    markColumn(PHONE, term.slice(1), SOURCES[PHONE]);
+  // The 1 that North Americans dial before an area code.
+  if (/^1\d{6,10}$/.test(term)) {
+    const { whole, start } = SOURCES[PHONE];
+    markColumn(PHONE, term.slice(1), { whole, part: start, start });
   }
   if (term.length >= SHORTEST_FULL_NAME) {
     const { whole, start } = SOURCES[FULL_NAME];

@@ -1,7 +1,7 @@
 import { END_OF_PART, END_OF_WHOLE, START, entryAt } from './column.js';
 import { SHORTEST_RUN, termsOf } from './query.js';
 import { hasDigit } from '../words.js';
-import { swapsOf } from './typos.js';
+import { swapsOf } from '../spelling/typos.js';
 
 const LONGEST_NUMBER = 64;
 const ANY = `[^${START}${END_OF_PART}${END_OF_WHOLE}]`;

@@ -4,6 +4,8 @@ import { fold, hasDigit, splitWords, wordSet } from '../words.js';
 
 const LONGEST_QUERY = 256;
 const MOST_TERMS = 16;
+// Most numbers are stored without it, and the rest match from their area code.
+const COUNTRY_CODE = /\+ ?1(?=[ (.-]*\d)/;
 const FILLERS = wordSet(`to from in at on of the and for mr mrs ms miss family
   order shipment job number no ref reference load lot phone usa`);
 
@@ -59,6 +61,7 @@ const continuesName = (before, term) =>
 /** The query's terms. Punctuation splits words, but never a number. */
 export function termsOf(query) {
   const terms = foldQuery(query)
+    .replace(COUNTRY_CODE, '')
     .split(/[\s,;]+/)
     .flatMap(chunk =>
       hasDigit(chunk) ? splitWords(chunk).join('') : splitWords(chunk),

@@ -1,11 +1,10 @@
-import { DAY } from '../durations.js';
 import { EXACT, NUMBER, SOURCES } from './fields.js';
 import { SOURCE_COUNT } from './matchTerm.js';
+import { URGENCIES } from './urgency.js';
 
 // A rank packs, from the top: closeness, score, urgency, slot and source. It
 // fits a double, so ranks sort as plain numbers.
 const SLOTS = 2 ** 21;
-const URGENCIES = 2 ** 16;
 const SCORES = 2 ** 10;
 const SLOT = SOURCE_COUNT;
 const URGENCY = SLOT * SLOTS;
@@ -13,16 +12,8 @@ const SCORE = URGENCY * URGENCIES;
 const CLOSENESS = SCORE * SCORES;
 const NO_NEAR_TERMS = 3;
 const SCORE_STEPS = 8;
-const DAYS = URGENCIES / 2;
 const EXACT_MARK = EXACT * SOURCE_COUNT;
 const WHOLE_NUMBER_MARK = SOURCES[NUMBER].whole * SOURCE_COUNT + NUMBER;
-
-/** Breaks ties: unfinished shipments first, then the latest move. */
-export function urgencyOf({ status, moveDate }) {
-  const day = Math.floor(new Date(moveDate).getTime() / DAY) || 0;
-  const finished = status === 'delivered' || status === 'closed';
-  return Math.min(Math.max(day, 0), DAYS - 1) + (finished ? 0 : DAYS);
-}
 
 /** Offers `best` each shipment that has every term of the reading. */
 function rankReading({ matches, penalty }, { urgencies, isLiteral }, best) {

@@ -11,6 +11,7 @@ const SPELLINGS = {
   ts: 's',
   ph: 'f',
   th: 't',
+  ght: 't',
   gh: '',
   dg: 'j',
   ce: 'se',

@@ -84,8 +84,8 @@ export const swapsOf = term =>
  * The vocabulary entries that `term` may be a misspelling of, as
  * `{ entry, typos, partial }`; `partial` means that it spells only the start.
  */
-export function misspellings(term, entries) {
-  const allowed = term.length >= TWO_TYPOS_FROM ? 2 : 1;
+export function misspellings(term, entries, twoTyposFrom = TWO_TYPOS_FROM) {
+  const allowed = term.length >= twoTyposFrom ? 2 : 1;
   const candidates = candidatesFor(term, entries, allowed);
   if (!candidates.length) {
     return [];
