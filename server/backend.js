@@ -4,13 +4,21 @@ import { openMedia } from './storage/media.js';
 import { createWriteGate } from './storage/writeGate.js';
 
 // The database and the media folder. Every service takes this first, so
-// commands use the same code as the HTTP API.
-export const openBackend = async ({ dataDir, databaseUrl, now = Date.now }) => {
+// commands use the same code as the HTTP API. A backup must not `upgrade`.
+export const openBackend = async ({
+  dataDir,
+  databaseUrl,
+  now = Date.now,
+  onFileFault,
+  upgrade = true,
+}) => {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  const media = await openMedia(dataDir);
+  const media = await openMedia(dataDir, onFileFault);
   const db = connect({ dataDir, databaseUrl });
   try {
-    await migrate(db);
+    if (upgrade) {
+      await migrate(db);
+    }
     const { value: epoch } = await db
       .selectFrom('settings')
       .select('value')

@@ -10,8 +10,9 @@ export const startServer = async ({
   port = 0,
   ...options
 }) => {
+  const onFileFault = file => app.log.error(file, 'stored file');
   const backend = {
-    ...(await openBackend(options)),
+    ...(await openBackend({ ...options, onFileFault })),
     workers: createWorkers(options),
   };
   const app = await createApp(backend, options);

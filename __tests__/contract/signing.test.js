@@ -1,5 +1,6 @@
+import { hashOf, sealHashOf } from '../../src/domain/documents/canonical.js';
 import { createMove } from '../../server/demo/sample/move.js';
-import { change, newItem, pdf } from '../support/backendFixtures.js';
+import { asFile, change, newItem, pdf } from '../support/backendFixtures.js';
 import { describeBothBackends } from './backends.js';
 
 describeBothBackends(world => {
@@ -102,22 +103,56 @@ describeBothBackends(world => {
   test('a PDF is written once, by its signer, after its document', async () => {
     const { admin, driver } = world;
     const move = moveBy(driver);
-    const [{ document }] = move.sign({ purpose: 'inventory' });
-    const original = pdf();
+    const [signed] = move.sign({ purpose: 'inventory' });
+    const { document } = signed;
+    const [original, other] = [await pdf(signed), await pdf(signed)];
     const upload = (phone, { hash, file }) =>
       phone.uploadPdf(document.id, hash, file).catch(error => error.status);
     expect(await upload(driver, original)).toBe(424);
     await sendAll(driver, move);
-    expect(await upload(admin, pdf())).toBe(403);
-    expect(await upload(driver, { ...original, file: pdf().file })).toBe(400);
+    expect(await upload(admin, other)).toBe(403);
+    expect(await upload(driver, { ...original, file: other.file })).toBe(400);
     const { pdfKey } = await upload(driver, original);
     expect(await upload(driver, original)).toEqual({ pdfKey });
-    expect(await upload(driver, pdf())).toBe(409);
+    expect(await upload(driver, other)).toBe(409);
     expect(await admin.get('documents', document.id)).toMatchObject({
       pdfKey,
       pdfHash: original.hash,
     });
     const downloaded = await admin.downloadPdf(document.id);
     expect(Buffer.from(downloaded)).toEqual(original.bytes);
+  });
+
+  test('a PDF is kept only if it carries its document’s snapshot and seal', async () => {
+    const { driver } = world;
+    const move = moveBy(driver);
+    const [signed, receipt] = move.sign({ purpose: 'inventoryAndPickup' });
+    await sendAll(driver, move);
+    const { document } = signed;
+    const reworded = signed.snapshotText.replace('Schmidt', 'Smith');
+    const renamed = signed.signatures.map(one => ({ ...one, signerName: 'X' }));
+    const withOwnHashes = (snapshotText, signatures) => {
+      const contentHash = hashOf(snapshotText);
+      const sealHash = sealHashOf(contentHash, signatures);
+      const forged = { ...document, contentHash, sealHash };
+      return pdf({ document: forged, snapshotText, signatures });
+    };
+    for (const { hash, file } of [
+      asFile(Buffer.from('%PDF-1.7\n% not a page\n%%EOF\n')),
+      await pdf(receipt),
+      await pdf(signed, { mark: 'draft' }),
+      await pdf(signed, { mark: 'reprint' }),
+      await pdf(signed, { snapshotText: reworded }),
+      await pdf(signed, { signatures: renamed }),
+      await withOwnHashes(reworded, signed.signatures),
+      await withOwnHashes(signed.snapshotText, renamed),
+    ]) {
+      await expect(
+        driver.uploadPdf(document.id, hash, file),
+      ).rejects.toMatchObject({ status: 400 });
+    }
+    const { hash, file } = await pdf(signed);
+    await driver.uploadPdf(document.id, hash, file);
+    expect((await driver.get('documents', document.id)).pdfHash).toBe(hash);
   });
 });

@@ -14,7 +14,7 @@ const furnish = async () => {
   const { server, orgId, admin, driver, packer, join } = world;
   const move = createMove({ shipmentId: 'job', crew: [driver.user] });
   move.addItem('B1');
-  const [{ document }] = move.sign({ purpose: 'inventory' });
+  const [inventory] = move.sign({ purpose: 'inventory' });
   await driver.send(...move.changes);
   const photo = await jpeg();
   await driver.uploadPhoto('photo', photo.hash, photo.file);
@@ -29,12 +29,12 @@ const furnish = async () => {
   const stranger = (await newCarrier(server)).admin;
   return {
     photo,
-    pdf: pdf(),
+    pdf: await pdf(inventory),
     ids: {
       shipments: 'job',
       photos: 'photo',
       loads: 'load',
-      documents: document.id,
+      documents: inventory.document.id,
       crew: packer.user.id,
       keys: key.id,
       'hand-ins': (await admin.handIns()).handIns[0].id,
@@ -130,7 +130,8 @@ const table = {
   'GET /documents/:id/snapshot': [crew(404)],
   'GET /documents/:id/pdf': [crew(404)],
   'POST /documents/:id/pdf': [
-    { ...crew(424), packer: 403, admin: 403 },
+    // The admin comes after the signer, and repeats bytes that are known by then.
+    { ...crew(424), packer: 403 },
     ({ pdf: { hash, file: blob } }) => ({ parts: { hash, file: blob } }),
   ],
   'GET /loads': [crew()],

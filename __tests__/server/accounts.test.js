@@ -162,11 +162,13 @@ describe('the crew', () => {
 describe('a removed user’s unsent work', () => {
   const handIn = async () => {
     const { admin, packer } = world;
-    const [photo, signed] = [await jpeg(), pdf()];
+    const photo = await jpeg();
     const move = createMove({ shipmentId: 'job', crew: [packer.user] });
     move.addItem('B1');
     move.addPhoto('B1', { id: 'photo', hash: photo.hash });
-    const [{ document }] = move.sign({ purpose: 'inventory' });
+    const [inventory] = move.sign({ purpose: 'inventory' });
+    const { document } = inventory;
+    const signed = await pdf(inventory);
     const changes = [...move.changes, newOrder('x', { source: 'assigned' })];
     await admin.removeMember(packer.user.id);
     await packer.handIn(changes.slice(0, 3));

@@ -130,11 +130,13 @@ describe('a backup of a running server', () => {
   const backUp = async () => {
     const source = { dataDir: join(folder, 'source') };
     const { driver, admin } = await newCarrier(await serving(source));
-    const [photo, signed] = [await jpeg(), pdf()];
+    const photo = await jpeg();
     const move = createMove({ shipmentId: 'job', crew: [driver.user] });
     move.addItem('B1');
     move.addPhoto('B1', { id: 'photo', hash: photo.hash });
-    const [{ document }] = move.sign({ purpose: 'inventory' });
+    const [inventory] = move.sign({ purpose: 'inventory' });
+    const { document } = inventory;
+    const signed = await pdf(inventory);
     const many = Array.from({ length: 1200 }, (_, n) => newItem(`item-${n}`));
     await driver.send(...move.changes, ...many);
     await driver.uploadPhoto('photo', photo.hash, photo.file);

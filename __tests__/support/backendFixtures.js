@@ -1,5 +1,6 @@
 import { createApi } from '../../src/api/index.js';
 import { newId } from '../../src/domain/ids.js';
+import { renderPdf } from '../../src/domain/pdf/index.js';
 import { samplePhoto } from './photoFiles.js';
 import { sha256 } from './sha256.js';
 
@@ -61,7 +62,7 @@ export const newPhoto = maker('photos', {
   takenAt: at(0),
 });
 
-const asFile = bytes => ({
+export const asFile = bytes => ({
   bytes,
   hash: sha256(bytes),
   file: new Blob([bytes]),
@@ -70,8 +71,14 @@ const asFile = bytes => ({
 export const jpeg = async (size = { width: 64, height: 48 }) =>
   asFile(await samplePhoto(size));
 
-export const pdf = (text = newId()) =>
-  asFile(Buffer.from(`%PDF-1.7\n% ${text}\n%%EOF\n`));
+// A PDF of what `move.sign` gave. Each call gives other bytes.
+export const pdf = async (signed, options) =>
+  asFile(
+    Buffer.concat([
+      await renderPdf({ ...signed, ...options }),
+      Buffer.from(`% ${newId()}\n`),
+    ]),
+  );
 
 // A user, with the phone's own api layer pointed at the backend.
 export const connect = ({ serverUrl, adapter }, user) => {

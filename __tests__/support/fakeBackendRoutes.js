@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { findCarriedRecord } from '../../server/verify/carriedRecord.js';
 import { catalog, catalogUpdatedAt } from '../../src/domain/catalog/index.js';
 import { newId } from '../../src/domain/ids.js';
 import { limits } from '../../src/domain/limits.js';
@@ -89,9 +90,12 @@ export const handInRoutes = {
 
   'POST /documents/:id/pdf': async ({ store, user, id, body }) => {
     const { hash, bytes } = await readForm(body);
+    const carried = findCarriedRecord(bytes, bytes, id);
     const reply = user.removed
       ? { pdfKey: pdfKey(hash) }
-      : await store.transact(ledger => attachPdf(ledger, { id, hash }, user));
+      : await store.transact(ledger =>
+          attachPdf(ledger, { id, hash, ...carried }, user),
+        );
     store.files.set(reply.pdfKey, bytes);
     return reply;
   },

@@ -115,3 +115,25 @@ test('a PDF that was damaged on the phone is fetched again, not shown', async ()
   const { path, mark } = await openPdf(scene.ana.workspace, document);
   expect([mark, await folder.hash(path)]).toEqual([null, hash]);
 });
+
+test('signed PDFs upload before photos, even in the middle of them', async () => {
+  const { ana, shipmentId } = scene;
+  const { workspace } = ana;
+  const photos = [await takePhoto(workspace), await takePhoto(workspace)];
+  await signInventory({ damages: [scratchWith(photos)] });
+  await tagItem(workspace, shipmentId, { name: 'Lamp' });
+  const uploads = [];
+  ana.controls.network = async (request, send) => {
+    const [kind] = /(pdf|photos)$/.exec(request.url) ?? [];
+    if (kind && uploads.push(kind) === 2) {
+      const [report] = await sign(workspace, shipmentId, {
+        purpose: 'changes',
+      });
+      await keepPdf(workspace, report);
+      await workspace.sync.syncRecords();
+    }
+    return send();
+  };
+  await workspace.sync.run();
+  expect(uploads).toEqual(['pdf', 'photos', 'pdf', 'photos']);
+});

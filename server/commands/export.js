@@ -5,6 +5,7 @@ import { ruleError } from '../../src/domain/errors/index.js';
 import { counted } from '../../src/domain/plural.js';
 import { exportClaimFile, findShipment } from '../services/claimFiles.js';
 import { chooseOrganisation } from '../services/organisations.js';
+import { reportFileFaults } from './fileFaults.js';
 import { dataOption, orgOption, withBackend } from './options.js';
 
 // Never replaces a file, and leaves none behind when it fails.
@@ -31,8 +32,9 @@ export const exportClaim = new Command('export')
   )
   .addOption(orgOption())
   .addOption(dataOption())
-  .action((number, options) =>
-    withBackend(options, async backend => {
+  .action(async (number, options) => {
+    const faults = [];
+    const writeClaim = async backend => {
       const { id } = await chooseOrganisation(backend, options.org);
       const shipment = await findShipment(backend, id, number);
       const path = options.out ?? claimFileName(shipment);
@@ -43,7 +45,11 @@ export const exportClaim = new Command('export')
         `Wrote ${counted(documents, 'document')} and ${counted(photos, 'photo')} to ${path}`,
       );
       if (absent.length > 0) {
-        console.log(`Not uploaded yet: ${absent.join(', ')}`);
+        console.log(`Left out, as the server lacks them: ${absent.join(', ')}`);
       }
-    }),
-  );
+    };
+    await withBackend(options, writeClaim, {
+      onFileFault: fault => faults.push(fault),
+    });
+    reportFileFaults(faults);
+  });

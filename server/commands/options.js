@@ -42,8 +42,8 @@ export const storageOf = ({ data }) => ({
   databaseUrl: process.env.DATABASE_URL,
 });
 
-export const withBackend = async (options, work) => {
-  const backend = await openBackend(storageOf(options));
+export const withBackend = async (options, work, settings) => {
+  const backend = await openBackend({ ...storageOf(options), ...settings });
   try {
     return await work(backend);
   } finally {

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
+import { recheckFiles } from '../services/storedFiles.js';
 import { restoreBackup } from '../storage/restore.js';
-import { dataOption, storageOf } from './options.js';
+import { dataOption, storageOf, withBackend } from './options.js';
 
 export const restore = new Command('restore')
   .description('load a backup into an empty SQLite or PostgreSQL database')
@@ -8,11 +9,15 @@ export const restore = new Command('restore')
   .option('--skip-damaged', 'go on without media that is damaged or missing')
   .addOption(dataOption())
   .action(async (folder, options) => {
-    const { records, files } = await restoreBackup(
+    const { records, files, lacking, mistaken } = await restoreBackup(
       storageOf(options),
       folder,
       options,
     );
+    await withBackend(options, backend => recheckFiles(backend, mistaken));
+    for (const { orgId, key } of lacking) {
+      console.error(`The backup lacks media/${orgId}/${key}.`);
+    }
     console.log(
       `Restored ${records} records and ${files} files. Phones will send again what the backup lacks.`,
     );

@@ -1,21 +1,16 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
 import * as v from 'valibot';
+import { notFound } from '../../src/domain/errors/index.js';
 import { limits } from '../../src/domain/limits.js';
-import { snapshotKey } from '../../src/domain/merge/index.js';
 import { hexHash, id } from '../../src/domain/records/fields.js';
-import { getDocument, savePdf } from '../services/documents.js';
-import { photoPath, savePhoto } from '../services/photos.js';
+import { sendPdf } from '../http/files.js';
+import { savePdf } from '../services/documents.js';
+import { savePhoto } from '../services/photos.js';
+import {
+  findPhotoBytes,
+  getDocument,
+  readSnapshot,
+} from '../services/storedFiles.js';
 import { byId } from './replies.js';
-
-const sendFile = async (reply, type, path) => {
-  const { size } = await stat(path);
-  return reply
-    .type(type)
-    .header('content-length', size)
-    .send(createReadStream(path));
-};
 
 export const mediaRoutes = [
   {
@@ -31,8 +26,7 @@ export const mediaRoutes = [
       maxBytes: limits.photoBytes,
     },
     replies: v.object({ remoteKey: v.string() }),
-    handle: async ({ backend, user, body }) =>
-      savePhoto(backend, user, { ...body, bytes: await buffer(body.chunks) }),
+    handle: ({ backend, user, body }) => savePhoto(backend, user, body),
   },
   {
     method: 'GET',
@@ -41,12 +35,13 @@ export const mediaRoutes = [
     access: 'member',
     params: byId,
     produces: 'image/jpeg',
-    handle: async ({ backend, user, params, reply }) =>
-      sendFile(
-        reply,
-        'image/jpeg',
-        await photoPath(backend, user.orgId, params.id),
-      ),
+    handle: async ({ backend, user, params, reply }) => {
+      const bytes = await findPhotoBytes(backend, user.orgId, params.id);
+      if (!bytes) {
+        throw notFound('photo');
+      }
+      return reply.type('image/jpeg').send(bytes);
+    },
   },
   {
     method: 'GET',
@@ -56,9 +51,9 @@ export const mediaRoutes = [
     params: byId,
     produces: 'application/json',
     handle: async ({ backend, user: { orgId }, params, reply }) => {
-      const { contentHash } = await getDocument(backend, orgId, params.id);
-      const path = backend.media.pathOf(orgId, snapshotKey(contentHash));
-      return sendFile(reply, 'application/json; charset=utf-8', path);
+      const document = await getDocument(backend, orgId, params.id);
+      const text = await readSnapshot(backend, document);
+      return reply.type('application/json; charset=utf-8').send(text);
     },
   },
   {
@@ -84,15 +79,7 @@ export const mediaRoutes = [
     produces: 'application/pdf',
     handle: async ({ backend, user: { orgId }, params, reply }) => {
       const document = await getDocument(backend, orgId, params.id);
-      if (document.pdfKey) {
-        const path = backend.media.pathOf(orgId, document.pdfKey);
-        return sendFile(reply, 'application/pdf', path);
-      }
-      const reprint = await backend.workers.run('reprint', document);
-      return reply
-        .type('application/pdf')
-        .header('x-reprint', 'true')
-        .send(reprint);
+      return sendPdf(backend, reply, document);
     },
   },
 ];

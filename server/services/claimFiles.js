@@ -1,10 +1,10 @@
 import { writeClaimFile } from '../../src/domain/documents/claimFile.js';
 import { lockingDocuments } from '../../src/domain/documents/index.js';
-import { photoKey } from '../../src/domain/merge/index.js';
 import { ruleError } from '../../src/domain/errors/index.js';
 import { createReader } from '../storage/records.js';
+import { readPdf } from './documents.js';
 import { loadDirectory, loadJob, loadSnapshots } from './jobs.js';
-import { renderReprint } from './reprints.js';
+import { findPhotoBytes } from './storedFiles.js';
 
 export const findShipment = async ({ db }, orgId, numberOrId) => {
   const reader = createReader(db, orgId);
@@ -23,14 +23,9 @@ export const findShipment = async ({ db }, orgId, numberOrId) => {
   return found[0];
 };
 
-// The signing phone's file, or a reprint until that arrives.
-export const readPdf = async (backend, document) =>
-  document.pdfKey
-    ? {
-        bytes: await backend.media.read(document.orgId, document.pdfKey),
-        reprint: false,
-      }
-    : { bytes: await renderReprint(backend, document), reprint: true };
+// A document whose PDF and snapshot are both lost is left out.
+const unlessLost = error =>
+  error.problem === 'snapshot_lost' ? null : Promise.reject(error);
 
 export const exportClaimFile = async (backend, shipment, write) => {
   const { orgId } = shipment;
@@ -41,10 +36,11 @@ export const exportClaimFile = async (backend, shipment, write) => {
   );
   return writeClaimFile(job, {
     write,
-    snapshots: await loadSnapshots(backend, lockingDocuments(job)),
+    snapshots:
+      (await loadSnapshots(backend, lockingDocuments(job)).catch(unlessLost)) ??
+      {},
     now: new Date(backend.now()).toISOString(),
-    readPdf: document => readPdf(backend, document),
-    readPhoto: ({ remoteKey, hash }) =>
-      remoteKey ? backend.media.read(orgId, photoKey(hash)) : null,
+    readPdf: document => readPdf(backend, document).catch(unlessLost),
+    readPhoto: ({ id }) => findPhotoBytes(backend, orgId, id),
   });
 };

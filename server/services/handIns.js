@@ -1,5 +1,5 @@
 import { newId } from '../../src/domain/ids.js';
-import { attachPdf } from '../../src/domain/merge/index.js';
+import { attachPdf, pdfKey } from '../../src/domain/merge/index.js';
 import {
   RuleError,
   notFound,
@@ -7,6 +7,7 @@ import {
 } from '../../src/domain/errors/index.js';
 import { inSlices, orIgnore, orUpdate } from '../storage/database.js';
 import { transact } from '../storage/transaction.js';
+import { readCarriedRecord } from '../verify/carriedRecord.js';
 import { applyChanges } from './sync.js';
 
 const pending = (db, orgId) =>
@@ -106,19 +107,21 @@ export const discardHandIn = async ({ db }, orgId, id) => {
   await decide({ db, orgId }, id, 'discarded');
 };
 
-const attachHeldPdfs = async ({ db, ledger }, handInId, user) => {
+const attachHeldPdfs = async (media, { db, orgId, ledger }, handInId, user) => {
   const pdfs = await db
     .selectFrom('handInPdfs')
     .select(['documentId as id', 'hash'])
     .where('handInId', '=', handInId)
     .execute();
   for (const pdf of pdfs) {
-    await attachPdf(ledger, pdf, user).catch(error => {
-      // A PDF whose sitting was refused stays held.
-      if (!(error instanceof RuleError)) {
-        throw error;
-      }
-    });
+    await readCarriedRecord(media.pathOf(orgId, pdfKey(pdf.hash)), pdf.id)
+      .then(carried => attachPdf(ledger, { ...pdf, ...carried }, user))
+      .catch(error => {
+        // One whose sitting was rejected, or whose file is lost, stays held.
+        if (!(error instanceof RuleError) && error.code !== 'ENOENT') {
+          throw error;
+        }
+      });
   }
 };
 
@@ -144,7 +147,7 @@ export const acceptHandIn = (backend, orgId, id) =>
       user,
       changes,
     );
-    await attachHeldPdfs(transaction, id, user);
+    await attachHeldPdfs(backend.media, transaction, id, user);
     const refused = results.filter(result => result.status !== 200);
     return { accepted: results.length - refused.length, refused };
   });

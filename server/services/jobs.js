@@ -1,7 +1,7 @@
 import { createRecordSet } from '../../src/domain/records/recordSet.js';
 import { contentTypes } from '../../src/domain/records/types.js';
 import { createReader } from '../storage/records.js';
-import { readSnapshot } from './documents.js';
+import { readSnapshot } from './storedFiles.js';
 
 const recordSetOf = entries => {
   const records = createRecordSet();

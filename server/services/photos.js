@@ -5,19 +5,22 @@ import {
   checkHash,
   photoKey,
 } from '../../src/domain/merge/index.js';
-import { notFound, ruleError } from '../../src/domain/errors/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { orIgnore } from '../storage/database.js';
+import { readFilePart } from '../storage/media.js';
 import { createReader } from '../storage/records.js';
 import { transact } from '../storage/transaction.js';
-import { sha256 } from './secrets.js';
+
+// Its cache would keep uploads open after they are moved or removed.
+sharp.cache(false);
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 // The first bytes are checked here, so no other format's decoder ever runs.
-const checkJpeg = async bytes => {
+const checkJpeg = async path => {
   const size =
-    bytes.subarray(0, 3).equals(JPEG_START) &&
-    (await sharp(bytes)
+    (await readFilePart(path, 3)).equals(JPEG_START) &&
+    (await sharp(path)
       .metadata()
       .catch(() => null));
   if (!size) {
@@ -28,14 +31,17 @@ const checkJpeg = async bytes => {
   }
 };
 
-export const savePhoto = async (backend, user, { id, hash: claim, bytes }) => {
+// `chunks` is a stream, or a list of buffers.
+export const savePhoto = async (backend, user, { id, hash: claim, chunks }) => {
   const { orgId } = user;
-  const hash = sha256(bytes);
-  checkHash(hash, claim);
-  await checkJpeg(bytes);
-  const photo = await createReader(backend.db, orgId).get('photos', id);
-  checkHash(hash, photo?.hash);
-  await backend.media.write(orgId, photoKey(hash), bytes);
+  const hash = await backend.media.receive(orgId, chunks, async file => {
+    checkHash(file.hash, claim);
+    await checkJpeg(file.path);
+    const photo = await createReader(backend.db, orgId).get('photos', id);
+    checkHash(file.hash, photo?.hash);
+    await file.keepAs(photoKey(file.hash));
+    return file.hash;
+  });
   return transact(backend, orgId, async ({ db, ledger }) => {
     // A removed user's photo is out of sight until a record vouches for it.
     await db
@@ -45,16 +51,4 @@ export const savePhoto = async (backend, user, { id, hash: claim, bytes }) => {
       .execute();
     return attachPhoto(ledger, { id, hash });
   });
-};
-
-export const photoPath = async ({ db, media }, orgId, id) => {
-  const reader = createReader(db, orgId);
-  const photo = await reader.get('photos', id);
-  const upload = (await reader.uploads([id])).find(({ hash, held }) =>
-    photo ? hash === photo.hash : !held,
-  );
-  if (!upload) {
-    throw notFound('photo');
-  }
-  return media.pathOf(orgId, photoKey(upload.hash));
 };

@@ -1,9 +1,9 @@
-import { photoKey } from '../../src/domain/merge/index.js';
 import { renderPdf } from '../../src/domain/pdf/index.js';
 import { loadFont } from '../fonts.js';
 import { atPrintSize } from '../printPhotos.js';
 import { createReader } from '../storage/records.js';
-import { readSnapshot } from './documents.js';
+import { sha256 } from './secrets.js';
+import { findPhotoBytes, readSnapshot } from './storedFiles.js';
 
 // A copy of a document whose PDF has not arrived, made from the signed text.
 export const renderReprint = async (backend, document) => {
@@ -11,11 +11,8 @@ export const renderReprint = async (backend, document) => {
   const reader = createReader(backend.db, orgId);
 
   const loadPhoto = async ({ id, hash }, size) => {
-    const uploads = await reader.uploads([id]);
-    if (!uploads.some(upload => upload.hash === hash)) {
-      return null;
-    }
-    return atPrintSize(backend.media.pathOf(orgId, photoKey(hash)), size);
+    const bytes = await findPhotoBytes(backend, orgId, id);
+    return bytes && sha256(bytes) === hash ? atPrintSize(bytes, size) : null;
   };
 
   const signatures = (await reader.contents(shipmentId, 'signatures'))

@@ -4,14 +4,13 @@ import { mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { ruleError } from '../../src/domain/errors/index.js';
 import { connect, latestMigration } from './database.js';
-import { copyMedia, writeDurably } from './media.js';
+import { copyMedia, locateFile, writeDurably } from './media.js';
 import { tableKeys } from './migrations/index.js';
+import { compareWithMedia, tableFile } from './namedFiles.js';
 import { sqliteFile } from './sqlite.js';
 
 export const MANIFEST = 'backup.json';
 export const FORMAT = 1;
-
-export const tableFile = (folder, table) => join(folder, `${table}.ndjson`);
 
 const PAGE = 1000;
 
@@ -80,10 +79,15 @@ export const writeBackup = async (storage, folder) => {
   // Files are stored before their rows and never change, so a copy made after
   // the dump holds every file that the dump names.
   const { files, damaged } = await copyMedia(dataDir, folder);
+  const { lacking, mistaken } = await compareWithMedia(folder, folder);
+  const faults = lacking
+    .map(({ orgId, key }) => locateFile(dataDir, orgId, key))
+    .concat(damaged)
+    .map(path => ({ path, fault: existsSync(path) ? 'damaged' : 'missing' }));
   // Written last: a folder without it is an unfinished backup.
   const manifest = { format: FORMAT, madeAt: new Date(), ...database, files };
   await writeDurably(join(folder, MANIFEST), [
     Buffer.from(JSON.stringify(manifest, null, 2)),
   ]);
-  return { records: database.tables.records.rows, files, damaged };
+  return { records: database.tables.records.rows, files, faults, mistaken };
 };

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import {
   mkdir,
   open,
@@ -10,7 +10,10 @@ import {
   stat,
 } from 'node:fs/promises';
 import { dirname, join, parse, relative, resolve } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { DAY } from '../../src/domain/durations.js';
+
+const MB = 1024 * 1024;
 
 const flush = async path => {
   const handle = await open(path, 'r');
@@ -59,6 +62,36 @@ export const writeDurably = async (path, chunks) => {
 
 const mediaFolder = dataDir => resolve(dataDir, 'media');
 
+// A path is made of an organisation's id and a hash, never of a client's text.
+export const locateFile = (dataDir, orgId, key) =>
+  join(mediaFolder(dataDir), orgId, key);
+
+// A file's first bytes or, when `length` is negative, its last.
+export const readFilePart = async (path, length) => {
+  const { size } = await stat(path);
+  const range =
+    length < 0 ? { start: Math.max(0, size + length) } : { end: length - 1 };
+  return buffer(createReadStream(path, { ...range, highWaterMark: MB }));
+};
+
+const faultsByCode = { ENOENT: 'missing', EIO: 'damaged' };
+
+// Gives null, or says whether a file is 'missing' or 'damaged'. `copy` reads
+// the file and gives the hash of what it read.
+const findFault = (path, copy) =>
+  copy().then(
+    hash => (hash === parse(path).name ? null : 'damaged'),
+    error => faultsByCode[error.code] ?? Promise.reject(error),
+  );
+
+const hashChunks = async chunks => {
+  const hash = createHash('sha256');
+  for await (const chunk of chunks) {
+    hash.update(chunk);
+  }
+  return hash.digest('hex');
+};
+
 const INCOMING = '.incoming';
 
 // Uploads that a crash cut short. Another process may own the newer ones.
@@ -72,12 +105,12 @@ const sweep = async folder => {
   }
 };
 
-// A path is made of an organisation's id and a hash, never of a client's text.
-export const openMedia = async dataDir => {
+// `onFault({ path, fault })` hears of each stored file that is not as it was.
+export const openMedia = async (dataDir, onFault = () => {}) => {
   const root = mediaFolder(dataDir);
   await mkdir(join(root, INCOMING), { recursive: true, mode: 0o700 });
   await sweep(join(root, INCOMING));
-  const pathOf = (orgId, key) => join(root, orgId, key);
+  const pathOf = (orgId, key) => locateFile(dataDir, orgId, key);
 
   // Gives `decide` a flushed temporary file, which is gone unless it is kept.
   const receive = async (orgId, chunks, decide) => {
@@ -91,10 +124,34 @@ export const openMedia = async dataDir => {
     }
   };
 
+  const check = async (path, hashFile) => {
+    const fault = await findFault(path, hashFile);
+    if (fault) {
+      onFault({ path, fault });
+    }
+    return !fault;
+  };
+
+  const isSound = (orgId, key) => {
+    const path = pathOf(orgId, key);
+    return check(path, () =>
+      hashChunks(createReadStream(path, { highWaterMark: MB })),
+    );
+  };
+
+  // Null when the file is missing or damaged.
+  const read = async (orgId, key) => {
+    const path = pathOf(orgId, key);
+    let bytes;
+    const hashFile = async () => hashChunks([(bytes = await readFile(path))]);
+    return (await check(path, hashFile)) ? bytes : null;
+  };
+
   return {
     pathOf,
     receive,
-    read: (orgId, key) => readFile(pathOf(orgId, key)),
+    isSound,
+    read,
     write: (orgId, key, content) =>
       receive(orgId, [Buffer.from(content)], file => file.keepAs(key)),
   };
@@ -116,19 +173,19 @@ export const copyMedia = async (fromDataDir, toDataDir) => {
   const from = mediaFolder(fromDataDir);
   const media = await openMedia(toDataDir);
   const copied = { files: 0, damaged: [] };
-  for await (const path of filesIn(from)) {
-    await media.receive(
-      '',
-      createReadStream(path),
-      async ({ hash, keepAs }) => {
+  for await (const path of existsSync(from) ? filesIn(from) : []) {
+    const copy = () =>
+      media.receive('', createReadStream(path), async ({ hash, keepAs }) => {
         if (hash === parse(path).name) {
           await keepAs(relative(from, path));
-          copied.files += 1;
-        } else {
-          copied.damaged.push(path);
         }
-      },
-    );
+        return hash;
+      });
+    if (await findFault(path, copy)) {
+      copied.damaged.push(path);
+    } else {
+      copied.files += 1;
+    }
   }
   return copied;
 };

@@ -2,14 +2,14 @@ import { createHash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
 import { mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
 import { newId } from '../../src/domain/ids.js';
 import { ruleError } from '../../src/domain/errors/index.js';
-import { FORMAT, MANIFEST, tableFile } from './backup.js';
+import { FORMAT, MANIFEST } from './backup.js';
 import { connect, migrate } from './database.js';
 import { copyMedia } from './media.js';
 import { migrations } from './migrations/index.js';
+import { compareWithMedia, readTable, tableFile } from './namedFiles.js';
 
 const ROWS_PER_INSERT = 500;
 
@@ -47,10 +47,9 @@ const requireEmpty = async db => {
 const loadTable = async (db, table, folder) => {
   const insert = rows => db.insertInto(table).values(rows).execute();
   await db.deleteFrom(table).execute();
-  const input = createReadStream(tableFile(folder, table));
   let rows = [];
-  for await (const line of createInterface({ input })) {
-    rows.push(JSON.parse(line));
+  for await (const row of readTable(folder, table)) {
+    rows.push(row);
     if (rows.length === ROWS_PER_INSERT) {
       await insert(rows);
       rows = [];
@@ -89,7 +88,11 @@ export const restoreBackup = async (storage, folder, { skipDamaged } = {}) => {
         .execute();
     });
     await migrate(connection);
-    return { records: manifest.tables.records.rows, files };
+    const { lacking, mistaken } = await compareWithMedia(
+      folder,
+      storage.dataDir,
+    );
+    return { records: manifest.tables.records.rows, files, lacking, mistaken };
   } finally {
     await connection.destroy();
   }

@@ -3,9 +3,9 @@ import { stat } from 'node:fs/promises';
 import { MINUTE } from '../../src/domain/durations.js';
 import { ruleError } from '../../src/domain/errors/index.js';
 import { withBackend } from '../commands/options.js';
-import { readPdf } from '../services/claimFiles.js';
-import { getDocument } from '../services/documents.js';
+import { readPdf } from '../services/documents.js';
 import { chooseOrganisation } from '../services/organisations.js';
+import { getDocument } from '../services/storedFiles.js';
 
 // Both ways give the server's PDF of a document, as `{ bytes, reprint }`.
 

@@ -34,9 +34,9 @@ export const openMedia = (database, transact) => {
     write(transaction, insertRows(INSERT, rows));
   };
 
-  // A file that the server has is wanted here. One that it lacks, as after a
-  // restore, is sent again by a phone that has it. It takes a PDF only from
-  // the user who sent the sitting.
+  // A file that the server has is wanted here. One that it lacks, after a
+  // restore or damage, is sent again by a phone that has it. It takes a PDF
+  // that it has never had only from the user who sent the sitting.
   const noteOnServer = (transaction, { photos = [], documents = [] }, user) =>
     write(transaction, [
       ...insertRows(INSERT, [
@@ -47,6 +47,15 @@ export const openMedia = (database, transact) => {
           .filter(document => document.pdfKey)
           .map(one => ['pdf', one.id, one.shipmentId, one.pdfHash, 'wanted']),
       ]),
+      // This phone's copy may be the damaged one, and a colleague's has arrived.
+      ...forIds(
+        `UPDATE media SET state = 'wanted', attempts = 0, retry_at = ''
+          WHERE state IN ('pending', 'failed') AND attempts > 0 AND id IN`,
+        [
+          ...photos.filter(photo => photo.remoteKey),
+          ...documents.filter(document => document.pdfKey),
+        ].map(({ id }) => id),
+      ),
       ...forIds(
         `UPDATE media SET state = 'pending', attempts = 0, retry_at = ''
           WHERE kind = 'photo' AND state IN ('uploaded', 'fetched') AND id IN`,
@@ -56,7 +65,9 @@ export const openMedia = (database, transact) => {
         `UPDATE media SET state = 'pending', attempts = 0, retry_at = ''
           WHERE kind = 'pdf' AND state IN ('uploaded', 'fetched') AND id IN`,
         documents
-          .filter(one => !one.pdfKey && one.createdBy === user.id)
+          .filter(
+            one => !one.pdfKey && (one.pdfHash || one.createdBy === user.id),
+          )
           .map(one => one.id),
       ),
     ]);
@@ -96,7 +107,10 @@ export const openMedia = (database, transact) => {
     noteOnServer,
     update,
     retryNow,
-    inState: state => select('state = ?', [state]),
+    inState: (state, kind) =>
+      kind
+        ? select('state = ? AND kind = ?', [state, kind])
+        : select('state = ?', [state]),
     find: async (kind, id) =>
       (await select('kind = ? AND id = ?', [kind, id]))[0],
     unsentCounts: () =>

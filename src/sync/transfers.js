@@ -75,14 +75,28 @@ const tryDownload = async (link, file) => {
   }
 };
 
-// A file follows its record.
+// A file follows its record. Signed PDFs go before photos, also one that is
+// signed while photos are on their way.
 export const uploadFiles = async link => {
   const { media, queue } = link.replica;
-  const due = (await media.inState('pending')).filter(
-    file => isDue(link, file) && !queue.touches(kinds[file.kind].type, file.id),
-  );
-  for (const file of due) {
+  const tried = new Set();
+  const listDue = async kind =>
+    (await media.inState('pending', kind)).filter(
+      file =>
+        !tried.has(file.id) &&
+        isDue(link, file) &&
+        !queue.touches(kinds[kind].type, file.id),
+    );
+  const uploadPdfs = async () => {
+    for (const file of await listDue('pdf')) {
+      tried.add(file.id);
+      await tryUpload(link, file);
+    }
+  };
+  await uploadPdfs();
+  for (const file of await listDue('photo')) {
     await tryUpload(link, file);
+    await uploadPdfs();
   }
 };
 

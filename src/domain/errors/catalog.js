@@ -2,6 +2,7 @@ import accounts from './accounts.js';
 import commands from './commands.js';
 import custody from './custody.js';
 import documents from './documents.js';
+import files from './files.js';
 import inventory from './inventory.js';
 import merge from './merge.js';
 import orders from './orders.js';
@@ -18,6 +19,7 @@ export const problemsBySubject = {
   commands,
   custody,
   documents,
+  files,
   inventory,
   merge,
   orders,

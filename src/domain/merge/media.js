@@ -25,15 +25,21 @@ export const attachPhoto = async (ledger, { id, hash }) => {
   return { remoteKey };
 };
 
-export const attachPdf = async (ledger, { id, hash }, user) => {
+// `pdf` has the file's `hash`, and the hashes of the record that it carries.
+export const attachPdf = async (ledger, pdf, user) => {
+  const { id, hash, contentHash, sealHash } = pdf;
   const document = await ledger.fetch('documents', id);
   if (!document) {
     throw ruleError('document_not_arrived');
   }
+  if (document.contentHash !== contentHash || document.sealHash !== sealHash) {
+    throw ruleError('pdf_of_other_record');
+  }
   if (document.pdfHash && document.pdfHash !== hash) {
     throw ruleError('pdf_already_kept');
   }
-  if (document.createdBy !== user.id) {
+  // Once its hash is known, anyone may replace a file that the server has lost.
+  if (!document.pdfHash && document.createdBy !== user.id) {
     throw ruleError('pdf_from_other_phone');
   }
   ledger.derive('documents', id, { pdfKey: pdfKey(hash), pdfHash: hash });

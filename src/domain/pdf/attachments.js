@@ -38,19 +38,16 @@ const attach = async (doc, name, text, pace) => {
   doc.addNamedEmbeddedFile(name, file);
 };
 
+export const describeAttachedDocument = ({ id, contentHash, sealHash }, mark) =>
+  canonicalText({ id, contentHash, sealHash, reprint: mark === 'reprint' });
+
 // The SHA-256 of the first file is the content hash, and of the second the seal.
 export const attachRecord = async (doc, record, pace) => {
   const { document, snapshotText, signatures, mark } = record;
-  const { id, contentHash, sealHash } = document;
   const texts = {
     snapshot: snapshotText,
-    seal: canonicalText(sealOf(contentHash, signatures)),
-    document: canonicalText({
-      id,
-      contentHash,
-      sealHash,
-      reprint: mark === 'reprint',
-    }),
+    seal: canonicalText(sealOf(document.contentHash, signatures)),
+    document: describeAttachedDocument(document, mark),
   };
   for (const [part, text] of Object.entries(texts)) {
     await attach(doc, attachmentNames[part], text, pace);

@@ -27,8 +27,9 @@ export const makeClaimFile = async (workspace, shipmentId, onProgress) => {
       );
       return { bytes: await folder.readBytes(path), reprint: mark !== null };
     },
-    readPhoto: async ({ id }) =>
-      (await folder.exists(photoPath(id)))
+    readPhoto: async ({ id, hash }) =>
+      (await folder.exists(photoPath(id))) &&
+      (await folder.hash(photoPath(id))) === hash
         ? folder.readBytes(photoPath(id))
         : null,
   });

@@ -76,6 +76,7 @@ const fetchOriginal = (workspace, row, patience) =>
     // On a dead signal the probe fails in seconds, and a download in minutes.
     workspace.api
       .health()
+      .catch(error => error.status || Promise.reject(error))
       .then(() => downloadFile(workspace, row))
       .then(
         () => resolve(true),
