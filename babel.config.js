@@ -13,4 +13,5 @@ const withoutImportMeta = ({ types }) => ({
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [withoutImportMeta, 'react-native-worklets/plugin'],
+  overrides: [require('./reactCompiler.config')],
 };

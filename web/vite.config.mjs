@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { pdfFonts, serviceWorker, worklets } from './plugins.mjs';
+import { reactCompiler } from './reactCompiler.mjs';
 
 const root = fileURLToPath(new URL('.', import.meta.url));
 
@@ -9,7 +10,7 @@ export default defineConfig({
   root,
   publicDir: false,
   logLevel: 'warn',
-  plugins: [worklets(), pdfFonts(), serviceWorker()],
+  plugins: [reactCompiler(), worklets(), pdfFonts(), serviceWorker()],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

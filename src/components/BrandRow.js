@@ -1,42 +1,46 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, readableWidth, space } from '../theme';
 import { formatWeekday } from '../utils/dates';
+import { useToday } from '../utils/useToday';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
 
-const BrandRow = ({ userName }) => (
-  <Row style={styles.row}>
-    <Icon name="truck-outline" size={28} color={colors.onDark} />
-    <AppText
-      variant="title"
-      color={colors.onDark}
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.2}
-      style={styles.name}
-    >
-      Moving Inventory
-    </AppText>
-    <View style={styles.greeting}>
-      {Boolean(userName) && (
+const BrandRow = ({ userName }) => {
+  const today = useToday();
+  return (
+    <Row style={styles.row}>
+      <Icon name="truck-outline" size={28} color={colors.onDark} />
+      <AppText
+        variant="title"
+        color={colors.onDark}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.name}
+      >
+        Moving Inventory
+      </AppText>
+      <View style={styles.greeting}>
+        {Boolean(userName) && (
+          <AppText
+            color={colors.onDark}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
+            Hello {userName.split(' ')[0]}
+          </AppText>
+        )}
         <AppText
+          variant="label"
           color={colors.onDark}
-          numberOfLines={1}
           maxFontSizeMultiplier={1.2}
         >
-          Hello {userName.split(' ')[0]}
+          {formatWeekday(today)}
         </AppText>
-      )}
-      <AppText
-        variant="label"
-        color={colors.onDark}
-        maxFontSizeMultiplier={1.2}
-      >
-        {formatWeekday(Date.now())}
-      </AppText>
-    </View>
-  </Row>
-);
+      </View>
+    </Row>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {

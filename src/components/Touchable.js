@@ -15,7 +15,11 @@ const Touchable = ({
   children,
   ...rest
 }) => {
-  const [run, busy] = useAction(handler => handler?.(), { restMs });
+  const [run, busy] = useAction(
+    isLong => (isLong ? onLongPress : onPress)?.(),
+    { restMs },
+  );
+  const longPress = () => run(true);
   return (
     <Pressable
       role={role}
@@ -25,8 +29,8 @@ const Touchable = ({
       aria-pressed={selected}
       accessibilityState={{ selected }}
       disabled={disabled || busy || resting}
-      onPress={() => run(onPress)}
-      onLongPress={onLongPress && (() => run(onLongPress))}
+      onPress={() => run(false)}
+      onLongPress={onLongPress && longPress}
       style={({ pressed }) => [
         styles.target,
         style,

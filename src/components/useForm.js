@@ -2,6 +2,14 @@ import { useState } from 'react';
 import { getDotPath, safeParse } from 'valibot';
 import { hideToast, showError } from './toasts';
 
+const findMessages = issues => {
+  const found = {};
+  for (const issue of issues) {
+    found[getDotPath(issue)?.split('.')[0] ?? ''] ??= issue.message;
+  }
+  return found;
+};
+
 const useForm = (schema, initial) => {
   const [start, setStart] = useState(initial);
   const [values, replaceValues] = useState(start);
@@ -26,10 +34,7 @@ const useForm = (schema, initial) => {
   };
 
   const showIssues = issues => {
-    const found = {};
-    for (const issue of issues) {
-      found[getDotPath(issue)?.split('.')[0] ?? ''] ??= issue.message;
-    }
+    const found = findMessages(issues);
     setErrors(found);
     // The field may be scrolled out of view, or the issue may have no field.
     const homeless = Object.keys(found).find(name => !(name in values));

@@ -9,6 +9,7 @@ import {
 import { createCheckOff } from './actions/checkOff';
 import { readDraft } from './actions/drafts';
 import { findingDraftKey } from './actions/handOffs';
+import { useJob } from './job';
 import { useAsync } from './useAsync';
 import { useSelected, useWorkspace } from './workspace';
 
@@ -32,6 +33,9 @@ export const useChecked = select => {
   const checkOff = useCheckOff();
   return useSelected(() => select(checkOff));
 };
+
+// The job to draw from. `checkOff.job` changes in place, and is for handlers.
+export const useCheckOffJob = () => useJob(useCheckOff().handOff.shipmentId);
 
 // The open damage form, `{ itemId, form }` or null. It comes back after a restart.
 export const useFindingDraft = handOff => {

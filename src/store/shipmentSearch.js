@@ -1,10 +1,11 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { likelyDuplicates, suspectsOf } from '../domain/orders/duplicates';
 import { byStatus, createListing, filterOf } from '../domain/orders/listing';
-import { todayIso } from '../utils/dates';
+import { useToday } from '../utils/useToday';
 import { readDraft } from './actions/drafts';
+import { selectDirectory } from './selectors';
 import { useAsync } from './useAsync';
-import { useDirectory, useSelected, useWorkspace } from './workspace';
+import { useSelected, useWorkspace } from './workspace';
 
 const MOST_RESULTS = 60;
 const PAGE = 100;
@@ -18,28 +19,28 @@ const countsOf = lists =>
     Object.entries(lists).map(([status, rows]) => [status, rows.length]),
   );
 
-const findListing = workspace =>
-  (workspace.listShipments ??= createListing(
+// The piles change in place, so the revision gives them a new identity.
+const selectListing = workspace => {
+  workspace.listShipments ??= createListing(
     workspace.directory,
     workspace.user.id,
-  ));
+  );
+  const { revision } = selectDirectory(workspace);
+  return { list: workspace.listShipments, revision };
+};
 
 // The list with no query: `{ shipments, counts, view, showMore }`. It grows a
 // page at a time, since a list lays out every row that it is given.
 export const useShipmentList = (status, filters) => {
-  const list = useSelected(findListing);
-  const { revision } = useDirectory();
-  const today = todayIso();
+  const listing = useSelected(selectListing);
+  const today = useToday();
   const view = `${status} ${JSON.stringify(filters)}`;
   const [grown, setGrown] = useState({ view, limit: PAGE });
   if (grown.view !== view) {
     setGrown({ view, limit: PAGE });
   }
   const { limit } = grown;
-  const listed = useMemo(
-    () => ({ ...list({ filters, status, today, limit }), revision }),
-    [list, filters, status, today, limit, revision],
-  );
+  const listed = listing.list({ filters, status, today, limit });
   const showMore = () => {
     if (limit < listed.counts[status]) {
       setGrown({ view, limit: limit + PAGE });
@@ -48,8 +49,7 @@ export const useShipmentList = (status, filters) => {
   return { ...listed, view, showMore };
 };
 
-const search = ({ index, isComplete }, query, status, filters) => {
-  const passes = filterOf(filters, todayIso());
+const search = ({ index, isComplete }, query, status, passes) => {
   const options = { limit: MOST_RESULTS, filter: passes };
   const found = index.search(query, options);
   const isCut = found.length === MOST_RESULTS;
@@ -73,12 +73,12 @@ const search = ({ index, isComplete }, query, status, filters) => {
 
 // A query searches everyone's shipments. Null when there is no query.
 export const useShipmentSearch = (query, status, filters) => {
+  const today = useToday();
   const hasQuery = query.trim() !== '';
   const source = useSelected(workspace => hasQuery && workspace.shipmentSearch);
-  return useMemo(
-    () => (source ? search(source, query, status, filters) : null),
-    [source, query, status, filters],
-  );
+  return source
+    ? search(source, query, status, filterOf(filters, today))
+    : null;
 };
 
 // The index narrows the search, once it has every shipment.

@@ -67,14 +67,14 @@ const deletedByItem = new WeakMap();
 // The record set indexes only what is live.
 const deletedDamagesOf = ({ contents }, itemId) => {
   const version = contents.version('damages');
-  if (deletedByItem.get(contents)?.version !== version) {
+  if (deletedByItem.get(contents.identity)?.version !== version) {
     const deleted = contents
       .everything('damages')
       .filter(damage => damage.deleted && !damage.handOffId);
     const index = groupBy(deleted, damage => damage.itemId);
-    deletedByItem.set(contents, { version, index });
+    deletedByItem.set(contents.identity, { version, index });
   }
-  return deletedByItem.get(contents).index.get(itemId) ?? [];
+  return deletedByItem.get(contents.identity).index.get(itemId) ?? [];
 };
 
 // An item's life in order. Each step's `damages` first appeared in the custody

@@ -71,6 +71,8 @@ export const createRecordSet = (recordsByType = {}) => {
 
   // `get`, `everything` and `hasAny` include deleted records; the rest do not.
   return {
+    // A key for caches, which a set shares with the views that screens get of it.
+    identity: tables,
     get: (type, id) => tableOf(type).records.get(id),
     everything,
     hasAny: type => tableOf(type).records.size > 0,

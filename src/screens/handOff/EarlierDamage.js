@@ -1,10 +1,11 @@
 import { Card } from '../../components';
 import { earlierDamage } from '../../domain/custody/checkOff/wording';
-import { useCheckOff } from '../../store/handOffs';
+import { useCheckOff, useCheckOffJob } from '../../store/handOffs';
 import DamageNote from '../history/DamageNote';
 
 const EarlierDamage = ({ itemId }) => {
-  const { job, handOff } = useCheckOff();
+  const { handOff } = useCheckOff();
+  const job = useCheckOffJob();
   const steps = earlierDamage(job, handOff, itemId);
   return (
     <Card

@@ -1,8 +1,10 @@
 import { ListRow } from '../../components';
-import { useCheckOff } from '../../store/handOffs';
+import { useChecked } from '../../store/handOffs';
 
 const ExtraRow = ({ extra, onOpen }) => {
-  const match = useCheckOff().job.contents.get('items', extra.matchedItemId);
+  const match = useChecked(({ job }) =>
+    job.contents.get('items', extra.matchedItemId),
+  );
   const untagged = extra.carriedFrom
     ? `No tag · logged at ${extra.carriedFrom}`
     : 'No tag';

@@ -1,13 +1,13 @@
 import { discardUnsavedPhotos } from '../../store/actions/damagePhotos';
 import { saveFindings } from '../../store/actions/handOffs';
-import { useCheckOff } from '../../store/handOffs';
+import { useChecked, useCheckOff } from '../../store/handOffs';
 import DamageEditor from '../damage/DamageEditor';
 import EarlierDamage from './EarlierDamage';
 
 const FindingEditor = ({ draft }) => {
-  const { workspace, job, handOff, touch } = useCheckOff();
+  const { workspace, handOff, touch } = useCheckOff();
   const { itemId, form } = draft.finding;
-  const item = job.contents.get('items', itemId);
+  const item = useChecked(({ job }) => job.contents.get('items', itemId));
 
   const leave = async () => {
     touch(itemId);

@@ -6,7 +6,7 @@ import { lineOfCode } from '../../domain/custody/checkOff/codes';
 import { pieceName } from '../../domain/custody/checkOff/wording';
 import { isHere } from '../../domain/custody/line';
 import { limits } from '../../domain/limits';
-import { useCheckOff } from '../../store/handOffs';
+import { useChecked } from '../../store/handOffs';
 import { colors, space } from '../../theme';
 import KeypadKey from './KeypadKey';
 import KeypadRolls from './KeypadRolls';
@@ -27,13 +27,14 @@ const lookUp = ({ job, handOff }, code) => {
 };
 
 const Keypad = ({ rolls, onCode }) => {
-  const checkOff = useCheckOff();
   const { height } = useWindowDimensions();
   const [rollAt, setRollAt] = useState(0);
   const [digits, setDigits] = useState('');
   const [refusal, setRefusal] = useState(null);
   const code = `${rolls[rollAt]?.prefix ?? ''}${digits}`;
-  const found = digits ? lookUp(checkOff, code) : null;
+  const found = useChecked(checkOff =>
+    digits ? lookUp(checkOff, code) : null,
+  );
 
   // The number clears at once, so the next can be typed while this one saves.
   const enter = () => {

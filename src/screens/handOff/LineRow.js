@@ -1,12 +1,13 @@
 import { ListRow, TagSticker } from '../../components';
 import { lineWords, pieceName } from '../../domain/custody/checkOff/wording';
-import { useCheckOff } from '../../store/handOffs';
+import { useChecked } from '../../store/handOffs';
 import LineMark from './LineMark';
 
 const LineRow = ({ line, ...row }) => {
-  const { directory } = useCheckOff().job;
   const { item } = line;
-  const colour = directory.get('tagRolls', item.tagRollId)?.colour;
+  const colour = useChecked(
+    ({ job }) => job.directory.get('tagRolls', item.tagRollId)?.colour,
+  );
   return (
     <ListRow
       title={pieceName(item)}

@@ -9,21 +9,23 @@ import {
 } from '../../components';
 import { likelyMatches } from '../../domain/custody/checkOff/rows';
 import { dropExtra, matchExtraTo } from '../../store/actions/handOffs';
-import { useChecked, useCheckOff } from '../../store/handOffs';
+import { useChecked, useCheckOff, useCheckOffJob } from '../../store/handOffs';
 import LineRow from './LineRow';
 
 const MOST_SHOWN = 5;
 
 const MatchChoices = ({ extraId, onDone }) => {
-  const { workspace, job, handOff, whole, touch } = useCheckOff();
+  const { workspace, handOff, touch } = useCheckOff();
+  const job = useCheckOffJob();
   const { extras } = useChecked(({ summary }) => summary());
   const [query, setQuery] = useState('');
+  const matches = useChecked(({ whole }) => likelyMatches(whole(), query));
   const extra = extras.find(({ id }) => id === extraId);
   if (!extra) {
     return <AppText>This piece was removed.</AppText>;
   }
   const matched = job.contents.get('items', extra.matchedItemId);
-  const lines = matched ? [] : likelyMatches(whole(), query);
+  const lines = matched ? [] : matches;
   const match = itemId => matchExtraTo(workspace, handOff, { extraId, itemId });
   const choose = async item => {
     await match(item.id);

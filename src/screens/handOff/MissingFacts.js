@@ -1,17 +1,19 @@
 import { Card, LabelValue, Row } from '../../components';
 import { missingPieceFacts } from '../../domain/custody';
-import { useCheckOff } from '../../store/handOffs';
+import { useChecked, useCheckOffJob } from '../../store/handOffs';
 import { formatDateTime } from '../../utils/dates';
 import PhotoStrip from '../damage/PhotoStrip';
 import LineRow from './LineRow';
 
 const MissingFacts = ({ itemId }) => {
-  const checkOff = useCheckOff();
+  const job = useCheckOffJob();
   const { item, room, photos, neighbours, lastSeen } = missingPieceFacts(
-    checkOff.job,
+    job,
     itemId,
   );
-  const lines = neighbours.map(({ id }) => checkOff.line(id)).filter(Boolean);
+  const lines = useChecked(({ line }) =>
+    neighbours.map(({ id }) => line(id)).filter(Boolean),
+  );
   return (
     <>
       <Card title="Where to look">

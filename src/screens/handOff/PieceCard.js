@@ -28,8 +28,11 @@ const captionOf = (job, handOff, line) => {
 // The piece touched last. The card keeps its size and its buttons their places,
 // so nothing new ever appears under a finger.
 const PieceCard = ({ onOpen, onDamage }) => {
-  const { workspace, job, handOff } = useCheckOff();
+  const { workspace, handOff } = useCheckOff();
   const line = useChecked(checkOff => checkOff.line(checkOff.touchedId()));
+  const caption = useChecked(
+    ({ job }) => line && captionOf(job, handOff, line),
+  );
   const item = line?.item;
   const isMissing = line?.result === 'missing';
   const mark = result => () =>
@@ -57,7 +60,7 @@ const PieceCard = ({ onOpen, onDamage }) => {
                 {...ONE_LINE}
               >{`${item.tagLabel} ${pieceName(item)}`}</AppText>
               <AppText variant="label" {...ONE_LINE}>
-                {captionOf(job, handOff, line)}
+                {caption}
               </AppText>
             </View>
             <Icon name="chevron-right" color={colors.muted} />

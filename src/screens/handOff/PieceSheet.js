@@ -3,7 +3,7 @@ import { AppText, Card, PillFooter, Row, Sheet } from '../../components';
 import { lineWords, pieceName } from '../../domain/custody/checkOff/wording';
 import { isHere } from '../../domain/custody/line';
 import { checkPiece } from '../../store/actions/handOffs';
-import { useChecked, useCheckOff } from '../../store/handOffs';
+import { useChecked, useCheckOff, useCheckOffJob } from '../../store/handOffs';
 import DamageNote from '../history/DamageNote';
 import EarlierDamage from './EarlierDamage';
 import LineMark from './LineMark';
@@ -11,7 +11,8 @@ import MissingFacts from './MissingFacts';
 
 const PieceSheet = ({ itemId, onClose }) => {
   const navigation = useNavigation();
-  const { workspace, job, handOff } = useCheckOff();
+  const { workspace, handOff } = useCheckOff();
+  const job = useCheckOffJob();
   const line = useChecked(checkOff => checkOff.line(itemId));
   if (!line) {
     return null;
