@@ -18,7 +18,8 @@ export const keepSearchIndex = workspace => {
   const isComplete = () => isLoaded && backlog.size === 0;
 
   const publish = () => {
-    workspace.shipmentSearch = { index, isComplete: isComplete() };
+    const revision = workspace.changes.countAnnouncements();
+    workspace.shipmentSearch = { index, isComplete: isComplete(), revision };
     workspace.changes.announce();
   };
 
