@@ -36,6 +36,7 @@ test('check 10: a linked load shows as linked, with its number', async () => {
   ]);
 
   await tap('Unlink');
+  await tap('Yes, unlink');
   await screen.findByText('No load linked');
   expect((await carrier.records()).shipments[0].linkedLoadId).toBeNull();
 });

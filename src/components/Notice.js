@@ -17,7 +17,9 @@ const Notice = ({
   icon,
   title,
   message,
+  detail,
   action,
+  secondAction,
   floating,
   style,
 }) => {
@@ -41,9 +43,19 @@ const Notice = ({
             </AppText>
           ) : null}
           {message ? <AppText color={ink}>{message}</AppText> : null}
+          {detail ? (
+            <AppText variant="label" color={ink}>
+              {detail}
+            </AppText>
+          ) : null}
         </View>
       </View>
-      {action && <LinkButton color={ink} {...action} />}
+      {(action || secondAction) && (
+        <View style={styles.actions}>
+          {action && <LinkButton color={ink} {...action} />}
+          {secondAction && <LinkButton color={ink} {...secondAction} />}
+        </View>
+      )}
     </View>
   );
 };
@@ -65,6 +77,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.sm,
     paddingVertical: 13,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    columnGap: space.lg,
   },
   // Only its button takes touches, so what is under it stays usable.
   floating: { ...shadow, borderRadius: radius.lg, pointerEvents: 'box-none' },

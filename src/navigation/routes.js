@@ -1,6 +1,7 @@
 import AssignCrewScreen from '../screens/admin/AssignCrewScreen';
 import CarrierScreen from '../screens/admin/CarrierScreen';
 import CrewScreen from '../screens/admin/CrewScreen';
+import DeletedOrdersScreen from '../screens/admin/DeletedOrdersScreen';
 import HandInsScreen from '../screens/admin/HandInsScreen';
 import ImportScreen from '../screens/admin/ImportScreen';
 import KeysScreen from '../screens/admin/KeysScreen';
@@ -10,6 +11,7 @@ import LinkLoadScreen from '../screens/loads/LinkLoadScreen';
 import CheckOffScreen from '../screens/handOff/CheckOffScreen';
 import HandOffScreen from '../screens/handOff/HandOffScreen';
 import ItemHistoryScreen from '../screens/history/ItemHistoryScreen';
+import EditHistoryScreen from '../screens/notices/EditHistoryScreen';
 import OrderFormScreen from '../screens/order/OrderFormScreen';
 import DocumentScreen from '../screens/paperwork/DocumentScreen';
 import PaperworkScreen from '../screens/paperwork/PaperworkScreen';
@@ -38,6 +40,7 @@ export const stackScreens = [
   { name: 'ItemHistory', component: ItemHistoryScreen },
   { name: 'HandOff', component: HandOffScreen },
   { name: 'CheckOff', component: CheckOffScreen },
+  { name: 'EditHistory', component: EditHistoryScreen },
   { name: 'OrderForm', component: OrderFormScreen },
   { name: 'Shipment', component: ShipmentScreen },
   { name: 'ShipmentPaperwork', component: ShipmentPaperworkScreen },
@@ -47,6 +50,7 @@ export const stackScreens = [
   { name: 'AssignCrew', component: AssignCrewScreen },
   { name: 'Carrier', component: CarrierScreen },
   { name: 'Crew', component: CrewScreen },
+  { name: 'DeletedOrders', component: DeletedOrdersScreen },
   { name: 'HandIns', component: HandInsScreen },
   { name: 'Import', component: ImportScreen },
   { name: 'Keys', component: KeysScreen },

@@ -16,7 +16,7 @@ const subjects = {
 };
 
 // The fields that a person enters. Ids and hashes would tell them nothing.
-const fieldNames = {
+export const fieldNames = {
   customerName: 'Customer',
   originAddress: 'Origin',
   destAddress: 'Destination',
@@ -61,13 +61,25 @@ const fieldNames = {
 
 const crewFields = ['assignedUserIds', 'holderUserId'];
 
-const inWords = (directory, name, value) => {
+export const describeValue = (directory, name, value) => {
   const nameOf = id => directory.get('crew', id)?.name;
   if (typeof value === 'boolean') {
     return value ? 'yes' : 'no';
   }
   const values = [value ?? []].flat();
   return (crewFields.includes(name) ? values.map(nameOf) : values).join(', ');
+};
+
+// A line for each entry. A new record lists every field, and its blanks were
+// never typed.
+export const describeFields = (directory, fields) => {
+  const isNew = 'deleted' in fields && Object.keys(fields).length > 2;
+  const lines = Object.entries(fields)
+    .filter(([name, value]) => name in fieldNames && (value || !isNew))
+    .map(([name, value]) => [name, describeValue(directory, name, value)])
+    .filter(([, words]) => words || !isNew)
+    .map(([name, words]) => `${fieldNames[name]}: ${words || 'cleared'}`);
+  return [describeDamage(fields), ...lines].filter(Boolean);
 };
 
 const describeSitting = ({ documents, signatures }) => ({
@@ -93,15 +105,8 @@ export const describeChange = ({ directory, contents }, change) => {
   const item = contents?.get('items', owner.itemId ?? owner.ownerId);
   const which =
     (item ?? record).tagLabel ?? record.number ?? record.prefix ?? '';
-  // A new record lists every field, and its blanks were never typed.
-  const isNew = 'deleted' in fields && Object.keys(fields).length > 2;
-  const details = Object.entries(fields)
-    .filter(([name, value]) => name in fieldNames && (value || !isNew))
-    .map(([name, value]) => [name, inWords(directory, name, value)])
-    .filter(([, words]) => words || !isNew)
-    .map(([name, words]) => `${fieldNames[name]}: ${words || 'cleared'}`);
   return {
     title: `${subjects[type]} ${which}`.trim(),
-    details: [describeDamage(fields), ...details].filter(Boolean),
+    details: describeFields(directory, fields),
   };
 };

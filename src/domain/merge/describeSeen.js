@@ -1,5 +1,6 @@
 import { sameValue } from '../records/edits.js';
 import {
+  holdsNote,
   listStanding,
   listVersions,
   noteFields,
@@ -13,15 +14,17 @@ const listIds = list => Array.from(new Set(list.map(({ id }) => id)));
 
 // An open form goes on showing the value that it started with. Writing a note
 // does not clear a colleague's that shows beside it.
-const listSeenVersions = (record, { type, startedWith }, name) => {
+const listSeenVersions = (record, { type, fields, startedWith }, name) => {
   const versions = listVersions(record, name);
   const shown = startedWith?.[name] ?? record[name];
-  const isShown = version => sameValue(version.value, shown);
   if (!sameValue(shown, record[name])) {
-    return versions.filter(isShown);
+    return versions.filter(({ value }) => sameValue(value, shown));
   }
   return noteFields[type] === name
-    ? listStanding(versions).filter(one => isShown(one) || !one.value)
+    ? listStanding(versions).filter(
+        ({ value }) =>
+          !value || [shown, fields[name]].some(note => holdsNote(note, value)),
+      )
     : listStanding(versions);
 };
 

@@ -1,3 +1,4 @@
+import { isClosed } from '../orders/statuses.js';
 import { changedFields } from '../records/edits.js';
 import { parseChangedFields, parseNewFields } from '../records/types.js';
 import { applyChange, holdsChange } from './applyChange.js';
@@ -59,7 +60,7 @@ const judgeChanged = (ledger, record, sent, { updatedAt, user }) => {
 
 const flagIfClosed = (ledger, { type, recordId }, { user, arrival }) => {
   const { shipmentId } = ledger.get(type, recordId);
-  if (arrival && ledger.get('shipments', shipmentId)?.status === 'closed') {
+  if (arrival && isClosed(ledger.get('shipments', shipmentId))) {
     ledger.derive(type, recordId, {
       afterClosing: { by: user.id, receivedAt: arrival.receivedAt },
     });

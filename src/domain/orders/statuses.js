@@ -12,3 +12,7 @@ export const laterStatus = (a, b) =>
 
 export const isFinished = ({ status }) =>
   status === 'delivered' || status === 'closed';
+
+export const isClosed = shipment => shipment.status === 'closed';
+
+export const canEditOrder = shipment => !shipment.signed && !isClosed(shipment);

@@ -26,6 +26,9 @@ export const noteFields = {
   damages: 'note',
 };
 
+export const holdsNote = (note, other) =>
+  `\n${note}\n`.includes(`\n${other}\n`);
+
 // Release 0.2.0 kept a field's last edit in `editors`, or the server's `stamps`.
 const findEarlierEdit = (record, name, stamps) => {
   const editor = record.editors?.[name];

@@ -4,6 +4,7 @@ const entries = [
   ['Carrier', 'domain', 'Carrier details'],
   ['Crew', 'account-multiple-outline', 'Crew'],
   ['HandIns', 'tray-arrow-down', 'Handed-in work'],
+  ['DeletedOrders', 'delete-restore', 'Deleted orders'],
   ['Import', 'file-upload-outline', 'Import'],
   ['Report', 'file-chart-outline', 'Shipment report'],
   ['Keys', 'key-outline', 'Load app keys'],

@@ -7,6 +7,7 @@ import { hasUnsavedWork } from '../../domain/inventory/itemForm';
 import { tagRange } from '../../domain/inventory/wording';
 import { fieldsOfCode } from '../../store/actions/items';
 import { useWorkspace } from '../../store/workspace';
+import OtherItemNotes from '../notices/OtherItemNotes';
 
 const EditorNotices = ({ job, item, scanned, editor, state }) => {
   const { form, undone, error, draftError, wasRestored } = state;
@@ -69,6 +70,14 @@ const EditorNotices = ({ job, item, scanned, editor, state }) => {
           tone="error"
           title="The draft is not being kept"
           message={errorMessage(draftError)}
+        />
+      )}
+      {item && (
+        <OtherItemNotes
+          job={job}
+          item={item}
+          form={form}
+          change={editor.change}
         />
       )}
       {areItemsLocked(job) && (

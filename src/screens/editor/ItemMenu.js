@@ -35,6 +35,12 @@ const ItemMenu = ({ item, editor, visible, onClose }) => {
               navigation.navigate('ItemHistory', { shipmentId, itemId }),
           },
           {
+            label: 'Earlier values',
+            icon: 'undo-variant',
+            onPress: () =>
+              navigation.navigate('EditHistory', { shipmentId, itemId }),
+          },
+          {
             label: 'Delete item',
             icon: 'delete-outline',
             danger: true,

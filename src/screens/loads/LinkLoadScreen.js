@@ -1,13 +1,14 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
+  ConfirmDialog,
   PillFooter,
   Screen,
   SearchField,
   SectionHeading,
 } from '../../components';
 import { matchingLoads } from '../../domain/accounts/loads';
-import { isAdmin } from '../../domain/roles';
+import { canUnlinkLoad, isAdmin } from '../../domain/roles';
 import { fetchLoads, linkLoad } from '../../store/actions/loads';
 import { useAsync } from '../../store/useAsync';
 import { useDirectory, useUser, useWorkspace } from '../../store/workspace';
@@ -30,7 +31,9 @@ const NO_MATCH = { icon: 'magnify', title: 'No load matches' };
 const LinkLoadScreen = ({ navigation, job }) => {
   const workspace = useWorkspace();
   const directory = useDirectory();
-  const seesAll = isAdmin(useUser());
+  const user = useUser();
+  const seesAll = isAdmin(user);
+  const [isUnlinking, setUnlinking] = useState(false);
   const loads = useAsync(fetchLoads);
   const [query, setQuery] = useState('');
   const [chosenId, setChosenId] = useState(null);
@@ -57,7 +60,13 @@ const LinkLoadScreen = ({ navigation, job }) => {
       scroll={false}
       footer={
         <PillFooter
-          secondary={link && { label: 'Unlink', onPress: () => linkTo(null) }}
+          secondary={
+            link &&
+            canUnlinkLoad(user, job.shipment) && {
+              label: 'Unlink',
+              onPress: () => setUnlinking(true),
+            }
+          }
           primary={{
             label: 'Link',
             disabled: chosenId === null,
@@ -95,6 +104,15 @@ const LinkLoadScreen = ({ navigation, job }) => {
             onPress={() => setChosenId(load.loadId)}
           />
         )}
+      />
+      <ConfirmDialog
+        danger
+        visible={isUnlinking}
+        title={`Unlink load ${job.shipment.loadNumber}?`}
+        message="The load app will no longer show this shipment on the load."
+        confirmLabel="Yes, unlink"
+        onConfirm={() => linkTo(null)}
+        onClose={() => setUnlinking(false)}
       />
     </Screen>
   );

@@ -9,7 +9,7 @@ const shortened = code =>
 // A code that opened nothing, and what can be done about it.
 const ScanResult = ({ result }) => {
   const navigation = useNavigation();
-  const { shipmentId, code, downloaded, voided, tag } = result;
+  const { shipmentId, code, downloaded, closed, voided, tag } = result;
   const open = (route, params) => () =>
     navigation.navigate(route, { shipmentId, ...params });
 
@@ -35,11 +35,16 @@ const ScanResult = ({ result }) => {
   }
   return (
     <>
-      <Notice title={`No item has ${tag?.tagLabel ?? shortened(code)}`} />
-      <PillButton
-        label="Add item with this tag"
-        onPress={open('ItemEditor', { scanned: code })}
+      <Notice
+        title={`No item has ${tag?.tagLabel ?? shortened(code)}`}
+        message={closed && 'This shipment is closed.'}
       />
+      {!closed && (
+        <PillButton
+          label="Add item with this tag"
+          onPress={open('ItemEditor', { scanned: code })}
+        />
+      )}
     </>
   );
 };

@@ -1,6 +1,7 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { ListRow, Scanner, Screen, TrainingContext } from '../../components';
+import { isClosed } from '../../domain/orders/statuses';
 import { identifyCode } from '../../domain/tags/scan';
 import { holdShipment } from '../../store/actions/jobs';
 import { useCurrentShipmentId } from '../../store/currentShipment';
@@ -36,7 +37,13 @@ const ScanScreen = ({ navigation }) => {
       const itemId = found.item.id;
       navigation.navigate('ItemEditor', { shipmentId, itemId, scanned: code });
     } else {
-      setResult({ ...found, shipmentId, code, downloaded: job.downloaded });
+      setResult({
+        ...found,
+        shipmentId,
+        code,
+        downloaded: job.downloaded,
+        closed: isClosed(job.shipment),
+      });
     }
   };
 

@@ -1,4 +1,5 @@
 import { EmptyState } from '../../components';
+import { isClosed } from '../../domain/orders/statuses';
 
 const NoItems = ({ job, finding }) => {
   if (!job.downloaded) {
@@ -18,7 +19,11 @@ const NoItems = ({ job, finding }) => {
   ) : (
     <EmptyState
       title="No items yet"
-      message="Put a sticker on the first piece, then tap Add item."
+      message={
+        isClosed(job.shipment)
+          ? 'This shipment is closed.'
+          : 'Put a sticker on the first piece, then tap Add item.'
+      }
     />
   );
 };

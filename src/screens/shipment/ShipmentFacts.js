@@ -4,6 +4,7 @@ import { counted } from '../../domain/plural';
 import { sizeOf } from '../../domain/rooms/listing';
 import { space } from '../../theme';
 import { formatDate } from '../../utils/dates';
+import OtherOrderNotes from '../notices/OtherOrderNotes';
 
 const totalOf = ({ shipment, contents, downloaded }) => {
   if (!downloaded) {
@@ -54,6 +55,7 @@ const ShipmentFacts = ({ job }) => {
           <AppText>{shipment.notes}</AppText>
         </View>
       ) : null}
+      <OtherOrderNotes job={job} />
     </Card>
   );
 };

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActionMenu, ConfirmDialog, showToast } from '../../components';
+import { canEditOrder, isClosed } from '../../domain/orders/statuses';
 import { counted } from '../../domain/plural';
-import { isAdmin } from '../../domain/roles';
+import { canDeleteOrder, isAdmin } from '../../domain/roles';
 import { closeShipment } from '../../store/actions/closeShipment';
 import { deleteOrder } from '../../store/actions/orders';
 import { useUser, useWorkspace } from '../../store/workspace';
@@ -22,7 +23,8 @@ const ShipmentMenu = ({ job, visible, onClose, onChooseItems, onShowRoom }) => {
     disabled: true,
     detail: 'Once its items are on this phone',
   };
-  const administers = isAdmin(user) && shipment.status !== 'closed';
+  const isOpen = !isClosed(shipment);
+  const administers = isAdmin(user) && isOpen;
 
   const remove = async () => {
     await deleteOrder(workspace, shipmentId);
@@ -31,28 +33,34 @@ const ShipmentMenu = ({ job, visible, onClose, onChooseItems, onShowRoom }) => {
   };
 
   const actions = [
-    {
+    isOpen && {
       label: 'Rooms',
       icon: 'floor-plan',
       onPress: () => setOver('rooms'),
       ...needsItems,
     },
-    itemCount > 0 && {
-      label: 'Move items',
-      icon: 'checkbox-multiple-marked-outline',
-      onPress: onChooseItems,
-      ...needsItems,
-    },
+    isOpen &&
+      itemCount > 0 && {
+        label: 'Move items',
+        icon: 'checkbox-multiple-marked-outline',
+        onPress: onChooseItems,
+        ...needsItems,
+      },
     {
       label: 'Tag tally',
       icon: 'tag-multiple-outline',
       onPress: open('TagTally'),
       ...needsItems,
     },
-    !shipment.signed && {
+    canEditOrder(shipment) && {
       label: 'Edit order',
       icon: 'pencil-outline',
       onPress: open('OrderForm'),
+    },
+    {
+      label: 'Earlier values',
+      icon: 'history',
+      onPress: open('EditHistory'),
     },
     administers && {
       label: 'Assign crew',
@@ -64,13 +72,14 @@ const ShipmentMenu = ({ job, visible, onClose, onChooseItems, onShowRoom }) => {
       icon: 'archive-check-outline',
       onPress: () => setOver('close'),
     },
-    !shipment.signed && {
-      label: 'Delete order',
-      icon: 'delete-outline',
-      danger: true,
-      onPress: () => setOver('delete'),
-      ...needsItems,
-    },
+    canEditOrder(shipment) &&
+      canDeleteOrder(user, shipment) && {
+        label: 'Delete order',
+        icon: 'delete-outline',
+        danger: true,
+        onPress: () => setOver('delete'),
+        ...needsItems,
+      },
   ];
 
   return (
@@ -88,7 +97,7 @@ const ShipmentMenu = ({ job, visible, onClose, onChooseItems, onShowRoom }) => {
         danger
         visible={over === 'delete'}
         title="Delete this order?"
-        message={`${number}${itemCount > 0 ? `, with its ${counted(itemCount, 'item')},` : ''} will be removed from every phone.`}
+        message={`${number}${itemCount > 0 ? `, with its ${counted(itemCount, 'item')},` : ''} will be removed from every phone. An admin can restore it.`}
         confirmLabel="Delete"
         onConfirm={remove}
         onClose={dismiss}
@@ -96,7 +105,7 @@ const ShipmentMenu = ({ job, visible, onClose, onChooseItems, onShowRoom }) => {
       <ConfirmDialog
         visible={over === 'close'}
         title="Close this shipment?"
-        message={`${shipment.status === 'delivered' ? '' : 'It has not been delivered. '}A closed shipment takes no more hand-offs, and cannot be reopened.`}
+        message={`${shipment.status === 'delivered' ? '' : 'It has not been delivered. '}A closed shipment takes no more items, edits or hand-offs, and cannot be reopened.`}
         confirmLabel="Close it"
         workingMessage="Closing…"
         onConfirm={() => closeShipment(workspace, shipmentId)}

@@ -1,5 +1,6 @@
 import { Notice } from '../../components';
 import { duplicateTags } from '../../domain/tags/tally';
+import ColleagueNotices from '../notices/ColleagueNotices';
 
 const DUPLICATES_SHOWN = 3;
 
@@ -8,18 +9,12 @@ const latestOf = items =>
   items.reduce((a, b) => (a.createdAt > b.createdAt ? a : b));
 
 const ShipmentNotices = ({ job, onRetag }) => {
-  const { restored, contested } = job.shipment;
+  const { contested } = job.shipment;
   const duplicates = duplicateTags(job);
   const unshown = duplicates.length - DUPLICATES_SHOWN;
   return (
     <>
-      {restored && (
-        <Notice
-          icon="restore"
-          title="This order was deleted, and is back"
-          message="Work arrived that the person who deleted it had not seen."
-        />
-      )}
+      <ColleagueNotices job={job} />
       {contested && (
         <Notice
           tone="warning"

@@ -7,6 +7,7 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { PillFooter, Screen } from '../../components';
 import { hasSignedInventory } from '../../domain/documents';
 import { itemMatcher } from '../../domain/inventory/itemMatcher';
+import { isClosed } from '../../domain/orders/statuses';
 import { counted } from '../../domain/plural';
 import { itemFilters } from '../../domain/rooms/listing';
 import { useCurrentShipmentId } from '../../store/currentShipment';
@@ -111,7 +112,9 @@ const ShipmentScreen = ({ navigation, job }) => {
           onPress: () => setOver('menu'),
         },
       ]}
-      footer={(chosen || !search) && <PillFooter {...pills} />}
+      footer={
+        !isClosed(shipment) && (chosen || !search) && <PillFooter {...pills} />
+      }
     >
       {search && <ItemFinder job={job} value={search} onChange={find} />}
       <ItemList

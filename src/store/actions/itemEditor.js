@@ -107,6 +107,15 @@ export const createItemEditor = (workspace, shipmentId) => {
       show(form, { picks, wasRestored: hasUnsavedWork(form) });
     });
 
+  // Another screen may have changed the item. A draft is left as it is.
+  const refresh = () =>
+    exclusively(async () => {
+      const { form } = state;
+      if (form?.itemId && !form.damageForm && !hasUnsavedWork(form)) {
+        show(await openForm(workspace, shipmentId, form.itemId));
+      }
+    });
+
   const saveForm = async form => {
     if (form.itemId) {
       await saveItemChanges(workspace, shipmentId, form);
@@ -179,6 +188,7 @@ export const createItemEditor = (workspace, shipmentId) => {
     read: () => state,
 
     open,
+    refresh,
     change,
     flush,
     save: () => save(),

@@ -41,7 +41,16 @@ export const storeDraft = ({ drafts }, shipmentId, form) =>
 
 // The draft gives way to the next blank form in the items' own transaction,
 // so a kill leaves either the draft or the items, and never both.
-export const saveNewItems = async (workspace, shipmentId, form, picks = []) => {
+export const saveNewItems = async (
+  workspace,
+  shipmentId,
+  typed,
+  picks = [],
+) => {
+  // A colleague may have renamed the room while the form was open.
+  const form = workspace.directory.get('shipments', shipmentId)?.renamedRoom
+    ? withRoomFollowed(await workspace.loadJob(shipmentId), typed)
+    : typed;
   const itemId = newId();
   const next = {
     form: formAfterSaving(form, itemId),

@@ -1,0 +1,104 @@
+import { renumberEdits } from '../inventory/sets.js';
+import {
+  listDeletions,
+  listRevivingWork,
+  listUnseenWork,
+} from '../merge/deletions.js';
+import { describeFields } from '../merge/describeChange.js';
+import { createWorkFinder, listEdits } from '../merge/work.js';
+import { isClosed } from '../orders/statuses.js';
+import { isLive } from '../records/lists.js';
+import { findItem, nameAuthors, nameItem, openItem } from './wording.js';
+
+const restoredTitles = {
+  shipments: () => 'This order was deleted, and is back',
+  items: item => `${nameItem(item)} was deleted, and is back`,
+  damages: item => `Damage on ${nameItem(item)} was deleted, and is back`,
+};
+
+const deletedTitles = {
+  items: item => `${nameItem(item)} was deleted while it was being changed`,
+  damages: item =>
+    `Damage on ${nameItem(item)} was deleted while it was being changed`,
+};
+
+const explainReturn = (job, deletions, work) => {
+  if (deletions.length === 0 || work.length === 0) {
+    return 'Work arrived that the person who deleted it had not seen.';
+  }
+  const deleter = nameAuthors(job, deletions);
+  return work.some(({ type }) => type === 'documents')
+    ? `${deleter} deleted it, but it is on signed paperwork.`
+    : `${deleter} deleted it without seeing what ${nameAuthors(job, work)} had added.`;
+};
+
+const describeRestored = (job, type, record, findWork) => {
+  const deletions = listDeletions(record);
+  const item = type !== 'shipments' && findItem(job, record);
+  const work = listRevivingWork(type, record, findWork);
+  return {
+    key: `restored/${record.id}/${deletions[0]?.id}`,
+    icon: 'restore',
+    title: restoredTitles[type](item),
+    message: explainReturn(job, deletions, work),
+    action: item ? openItem(item) : undefined,
+    dismissible: true,
+  };
+};
+
+const describeLostEdits = (job, type, record) => {
+  const edits = listUnseenWork(record, listEdits(record));
+  const item = findItem(job, record);
+  if (edits.length === 0 || !item) {
+    return [];
+  }
+  const fields = Object.fromEntries(
+    edits.map(({ name }) => [name, record[name]]),
+  );
+  const restore = one => ({
+    type: one === item ? 'items' : type,
+    id: one.id,
+    fields: { deleted: false },
+  });
+  return {
+    key: `deleted/${record.id}/${edits[edits.length - 1].id}`,
+    tone: 'warning',
+    icon: 'delete-alert-outline',
+    title: deletedTitles[type](item),
+    message: [
+      `${nameAuthors(job, listDeletions(record))} deleted it without seeing a change by ${nameAuthors(job, edits)}.`,
+      ...describeFields(job.directory, fields),
+    ].join('\n'),
+    action: !isClosed(job.shipment) && {
+      label: 'Bring it back',
+      edits: [
+        ...Array.from(new Set([record, item]), restore),
+        ...(item.deleted ? renumberEdits(job, [item], { deleted: false }) : []),
+      ],
+    },
+    dismissible: true,
+  };
+};
+
+export const findDeletionNotices = job => {
+  const { shipment, contents } = job;
+  const findWork = createWorkFinder(type => contents.everything(type));
+  const describe = type => record => {
+    if (record.deleted) {
+      return record.versions ? describeLostEdits(job, type, record) : [];
+    }
+    const isShown =
+      record.restored &&
+      (type === 'shipments' || isLive(findItem(job, record)));
+    return isShown ? describeRestored(job, type, record, findWork) : [];
+  };
+  return [
+    ...(shipment.deleted ? [] : [shipment]).flatMap(describe('shipments')),
+    ...['items', 'damages'].flatMap(type =>
+      contents
+        .everything(type)
+        .filter(record => record.deleted || record.restored)
+        .flatMap(describe(type)),
+    ),
+  ];
+};

@@ -1,0 +1,61 @@
+import { limits } from '../limits.js';
+import { isLive } from '../records/lists.js';
+import { holdsNote, listStanding, noteFields } from '../records/versions.js';
+import { isDismissed } from './dismissals.js';
+import { findItem, nameAuthor, nameItem, openItem } from './wording.js';
+
+// The notes that lost to one whose author had not seen them, until cleared.
+// A signed finding's are exception records instead.
+export const listOtherNotes = (job, type, record) => {
+  const name = noteFields[type];
+  const versions = record.versions?.[name];
+  if (!versions || (type === 'damages' && record.signedAs)) {
+    return [];
+  }
+  return listStanding(versions)
+    .filter(({ value }) => value && !holdsNote(record[name], value))
+    .map(({ id, value, at, by }) => ({
+      key: `note/${record.id}/${id}`,
+      type,
+      recordId: record.id,
+      text: value,
+      author: nameAuthor(job, by),
+      at,
+    }))
+    .filter(({ key }) => !isDismissed(job, key));
+};
+
+// Those of an item, and of its damage.
+export const listOtherItemNotes = (job, item) => [
+  ...listOtherNotes(job, 'items', item),
+  ...job.contents
+    .where('damages', 'itemId', item.id)
+    .flatMap(damage => listOtherNotes(job, 'damages', damage)),
+];
+
+// Both notes as one, or null if that would be too long.
+export const joinNotes = (note, other) => {
+  const joined = [note.trim(), other.text].filter(Boolean).join('\n');
+  return joined.length > limits.note ? null : joined;
+};
+
+// An order's other note shows beside its own, on the same screen as these.
+export const findNoteNotices = job =>
+  ['items', 'damages'].flatMap(type =>
+    job.contents
+      .all(type)
+      .filter(record => record.versions && isLive(findItem(job, record)))
+      .flatMap(record =>
+        listOtherNotes(job, type, record).map(other => {
+          const item = findItem(job, record);
+          return {
+            key: `notice/${other.key}`,
+            icon: 'note-multiple-outline',
+            title: `${nameItem(item)} has two notes`,
+            message: `${other.author} wrote one that a colleague had not seen. Both are kept.`,
+            action: openItem(item),
+            dismissible: true,
+          };
+        }),
+      ),
+  );

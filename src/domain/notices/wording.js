@@ -1,0 +1,19 @@
+import { crewName } from '../custody/parties.js';
+
+// An import has no author.
+export const nameAuthor = (job, userId) =>
+  userId ? crewName(job, userId) : 'The office';
+
+export const nameAuthors = (job, versions) =>
+  Array.from(new Set(versions.map(({ by }) => nameAuthor(job, by)))).join(', ');
+
+export const nameItem = item => `${item.tagLabel} ${item.name}`;
+
+export const findItem = ({ contents }, record) =>
+  record.itemId ? contents.get('items', record.itemId) : record;
+
+export const openItem = item => ({
+  label: `Open ${item.tagLabel}`,
+  route: 'ItemEditor',
+  params: { itemId: item.id },
+});
