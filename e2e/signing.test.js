@@ -100,7 +100,7 @@ test('inventory and pickup are signed offline in one sitting, through a restart'
   await page.reload();
   await openShipment(phone);
   await phone.tap('Review & sign');
-  await seeText(phone, 'Giving party · 2 of 2');
+  await seeText(phone, 'Customer · 2 of 2');
   await phone.tap('Crew: unlock');
   await look(phone, 'unlock');
   await phone.tap('Stay');

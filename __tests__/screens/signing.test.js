@@ -82,8 +82,8 @@ test('a signature needs a name, consent and ink, but no position', async () => {
   await type('Name', ' ');
   await tap('Accept');
   await screen.findByText('Enter your name');
-  await type('Name', 'Ana 李');
-  await screen.findByText(/^The PDF cannot draw 李/);
+  await type('Name', 'Ana 李 ᚠ');
+  await screen.findByText(/^The PDF cannot draw ᚠ/);
   await tap('Accept');
   await screen.findByText('Agree to sign electronically first');
   await giveConsent();
@@ -96,7 +96,7 @@ test('a signature needs a name, consent and ink, but no position', async () => {
 
   const signatures = await onServer(carrier, 'signatures', 2);
   expect(signatures.map(one => [one.signerName, one.gps]).sort()).toEqual([
-    ['Ana 李', null],
+    ['Ana 李 ᚠ', null],
     ['Maria Schmidt', null],
   ]);
 });

@@ -21,7 +21,13 @@ const INK = {
   strokeLinejoin: 'round',
 };
 
-const SignaturePad = ({ value, onChange, caption, error }) => {
+const SignaturePad = ({
+  value,
+  onChange,
+  caption,
+  error,
+  clearLabel = 'Clear',
+}) => {
   const points = useRef([]);
   const padWidth = useRef(width);
   const [stroke, setStroke] = useState('');
@@ -83,7 +89,7 @@ const SignaturePad = ({ value, onChange, caption, error }) => {
         <Row spread>
           <AppText variant="label">{caption}</AppText>
           <LinkButton
-            label="Clear"
+            label={clearLabel}
             disabled={!value}
             onPress={() => onChange('')}
           />

@@ -21,3 +21,8 @@ export const groupBy = (list, keyOf) => {
   }
   return groups;
 };
+
+export const inGroupsOf = (size, list) =>
+  Array.from({ length: Math.ceil(list.length / size) }, (_, at) =>
+    list.slice(at * size, (at + 1) * size),
+  );

@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { hideError, ToastHost } from '../components';
+import { readSigningLock } from '../store/actions/signingLock';
+import { useAsync } from '../store/useAsync';
 import { useWorkspace, useWorkspaceLifecycle } from '../store/workspace';
 import { colors } from '../theme';
 import { backgroundWork, stackScreens } from './routes';
@@ -16,10 +18,24 @@ const theme = {
 
 const documentTitle = { formatter: () => 'Moving Inventory' };
 
+const buildLockedState = params => ({
+  index: 2,
+  routes: [
+    { name: 'Tabs' },
+    { name: 'Shipment', params: { shipmentId: params.shipmentId } },
+    { name: 'Signing', params },
+  ],
+});
+
 const AppNavigator = () => {
   const workspace = useWorkspace();
   useWorkspaceLifecycle(workspace, backgroundWork);
   const [isOnTabs, setOnTabs] = useState(true);
+
+  const { data: lock, error } = useAsync(readSigningLock);
+  if (lock === undefined && !error) {
+    return null;
+  }
 
   const onMoved = state => {
     hideError();
@@ -28,6 +44,7 @@ const AppNavigator = () => {
 
   return (
     <NavigationContainer
+      initialState={lock ? buildLockedState(lock) : undefined}
       theme={theme}
       documentTitle={documentTitle}
       onStateChange={onMoved}

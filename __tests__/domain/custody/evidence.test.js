@@ -19,6 +19,7 @@ import {
   signingWarnings,
 } from '../../../src/domain/documents/index.js';
 import { listOf, toBen } from '../../support/custody.js';
+import { inEnglish } from '../../support/phrases.js';
 
 const toCustomer = { kind: 'customer' };
 
@@ -40,7 +41,7 @@ const finish = move => {
   return Object.fromEntries(
     signed.map(({ document }) => [
       document.kind,
-      move.snapshots[document.contentHash],
+      inEnglish(move.snapshots[document.contentHash]),
     ]),
   );
 };

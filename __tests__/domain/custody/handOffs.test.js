@@ -28,6 +28,7 @@ import {
   toBen,
   toWarehouse,
 } from '../../support/custody.js';
+import { readInEnglish } from '../../support/phrases.js';
 
 const toAna = { kind: 'crew', userId: ana.id };
 
@@ -145,7 +146,7 @@ test('the next checklist expects what was received, with shortages apart', () =>
   });
   const documents = finish(move);
   expect(documents).toHaveLength(1);
-  expect(JSON.parse(documents[0].snapshotText).handOff).toMatchObject({
+  expect(readInEnglish(documents[0]).handOff).toMatchObject({
     reconciliation: '3 listed = 3 received',
     noted: [
       { tag: 'B2', text: 'Missing since an earlier hand-off' },

@@ -8,12 +8,13 @@ import {
   contentChanged,
   documentFileName,
   draftSitting,
-  methodSummary,
   sealSitting,
   signingWarnings,
   unprintableCharacters,
   unprintableNotice,
 } from '../../../src/domain/documents/index.js';
+import { summariseMethods } from '../../../src/domain/documents/handOff/content.js';
+import { inEnglish, readInEnglish } from '../../support/phrases.js';
 import { sha256 } from '../../support/sha256.js';
 
 const house = options => {
@@ -31,7 +32,7 @@ const pickupWithLoss = () => {
   return { move, request: { purpose: 'handOff', handOffId } };
 };
 
-const snapshotOf = ({ snapshotText }) => JSON.parse(snapshotText);
+const methodSummary = sheets => inEnglish(summariseMethods(sheets));
 const lastChange = move => JSON.parse(JSON.stringify(move.changes.at(-1)));
 
 describe('signing', () => {
@@ -44,7 +45,7 @@ describe('signing', () => {
       purpose: 'inventory',
       remarks: [{ side: 'giving', itemId: 'B2', text: 'It was not scratched' }],
     });
-    const { inventory, remarks } = snapshotOf(signed);
+    const { inventory, remarks } = readInEnglish(signed);
     expect(signed.document.contentHash).toBe(sha256(signed.snapshotText));
     expect(signed.snapshotText).not.toContain('Gate code');
     expect(inventory.lines.map(({ tag }) => tag)).toEqual([
@@ -69,8 +70,8 @@ describe('signing', () => {
     const move = house();
     const [inventory, receipt] = move.sign({ purpose: 'inventoryAndPickup' });
     expect(inventory.document.sittingId).toBe(receipt.document.sittingId);
-    expect(snapshotOf(receipt).inventory).toBeUndefined();
-    expect(methodSummary(snapshotOf(receipt).handOff.sheets)).toBe(
+    expect(readInEnglish(receipt).inventory).toBeUndefined();
+    expect(methodSummary(readInEnglish(receipt).handOff.sheets)).toBe(
       '3 taken from the inventory',
     );
     expect(move.job.shipment).toMatchObject({
@@ -82,13 +83,13 @@ describe('signing', () => {
   test('a missing item forces an exception report, and the receipt locks the items', () => {
     const { move, request } = pickupWithLoss();
     const [receipt, report] = move.sign(request);
-    const { handOff } = snapshotOf(receipt);
+    const { handOff } = readInEnglish(receipt);
     expect(handOff.reconciliation).toBe('3 listed = 2 received + 1 missing');
     expect(methodSummary(handOff.sheets)).toBe(
       '1 scanned, 1 tapped, 1 marked in bulk',
     );
     expect(receipt.document.locksItems).toBe(true);
-    expect(snapshotOf(report).exceptions.missing).toMatchObject([
+    expect(readInEnglish(report).exceptions.missing).toMatchObject([
       { tag: 'B1', custody: 'Maria Schmidt' },
     ]);
     expect(move.job.shipment.status).toBe('in_transit');
@@ -106,7 +107,7 @@ describe('signing', () => {
     };
     handOver('transfer', { kind: 'crew', userId: ben.id }, 'G');
     move.edit('damages', originId, { conditionCodes: ['BR'] });
-    const { exceptions } = snapshotOf(
+    const { exceptions } = readInEnglish(
       handOver('delivery', { kind: 'customer' }, 'BR')[1],
     );
     expect(exceptions.damaged).toMatchObject([
@@ -253,7 +254,7 @@ describe('the server’s check', () => {
     ],
     [
       'an unknown version',
-      c => rehash(c, text => text.replace('"version":1', '"version":2')),
+      c => rehash(c, text => text.replace('"version":2', '"version":3')),
       'version',
     ],
     [

@@ -27,6 +27,9 @@ const signatureOnly = signature => ({
   utcOffset: signature.utcOffset,
   gps: signature.gps,
   consent: signature.consent,
+  // Canonical JSON leaves these out where they are absent, as in version 1.
+  language: signature.language,
+  relation: signature.relation,
 });
 
 // What the seal covers. The server's own fields on a signature stay out.

@@ -3,6 +3,7 @@ import { hexHash, id } from '../records/fields.js';
 import { parseOrThrow } from '../records/types.js';
 import { ruleError } from '../errors/index.js';
 import { canonicalText, hashOf, isTooLarge } from './canonical.js';
+import { checkHandOff } from './handOff/record.js';
 import { inSignersOrder, sittingFields } from './seal.js';
 import { snapshotSchema } from './snapshotSchema.js';
 
@@ -82,6 +83,11 @@ const readSnapshot = (text, contentHash) => {
     'A snapshot names the wrong signers',
   );
   requireThat(
+    snapshot.version === 1 ||
+      snapshot.headings.length === snapshot.signedTogether.length,
+    'A snapshot lacks a heading',
+  );
+  requireThat(
     !snapshot.refusal || snapshot.kind === 'exception',
     'Only an exception report can record a refusal',
   );
@@ -103,23 +109,7 @@ const checkTogether = snapshots => {
       snapshots[0].signedTogether.join(),
     'A document of the sitting is missing',
   );
-  const receipt = snapshots.find(({ kind }) => kind === 'handoff_receipt');
-  if (!receipt) {
-    return;
-  }
-  const marks = new Set(
-    receipt.handOff.sheets.flatMap(({ cells }) => cells.map(cell => cell.mark)),
-  );
-  requireThat(
-    receipt.handOffId === receipt.handOff.id,
-    'The receipt names another hand-off',
-  );
-  requireThat(!marks.has('unchecked'), 'An item was not checked');
-  requireThat(
-    !(marks.has('missing') || marks.has('damaged')) ||
-      snapshots.some(({ kind }) => kind === 'exception'),
-    'Missing or damaged items need an exception report',
-  );
+  checkHandOff(snapshots, requireThat);
 };
 
 // Compares without descending further than `expected` does.

@@ -1,106 +1,53 @@
+import { groupBy } from '../collections.js';
 import { crewName } from '../custody/parties.js';
-import { lastEditOf } from '../records/edits.js';
-import { ruleError } from '../errors/index.js';
-import { sortByTag } from '../tags/labels.js';
-import { printedLine, withoutBlanks } from './lines.js';
+import { lastEditOf, sameValue } from '../records/edits.js';
 import {
   areItemsLocked,
   lockingDocuments,
 } from '../records/signedDocuments.js';
-import { damageText } from './wording.js';
+import { sortByTag } from '../tags/labels.js';
+import { nameLine } from './content/inventory.js';
+import { lineFields, printFields } from './lineFields.js';
+import { freezeLine, listLinePhotos, withoutBlanks } from './lines.js';
+import { asDamage, joined, phrase } from './phrase.js';
+import { findSignedLines, mergeSignedLines } from './signedLines.js';
+import { sayInEnglish } from './speaker.js';
 
-export const hasSnapshots = (job, snapshots) =>
-  lockingDocuments(job).every(({ contentHash }) => snapshots[contentHash]);
-
-// The signed line of each item, by id. `snapshots` holds parsed snapshots by
-// content hash.
-export const signedLines = (job, snapshots) => {
-  if (!hasSnapshots(job, snapshots)) {
-    throw ruleError('snapshot_missing');
-  }
-  const lines = new Map();
-  for (const { contentHash } of lockingDocuments(job)) {
-    const { inventory, exceptions } = snapshots[contentHash];
-    if (inventory) {
-      lines.clear();
-      inventory.lines
-        .filter(line => !line.voided)
-        .forEach(line => lines.set(line.id, line));
-    }
-    for (const { itemId, line } of exceptions?.changes ?? []) {
-      if (line) {
-        lines.set(itemId, line);
-      } else {
-        lines.delete(itemId);
-      }
-    }
-  }
-  return lines;
-};
-
-const plain = value => value ?? '';
-const yesOrNo = value => (value ? 'Yes' : 'No');
-
-const printedFields = [
-  ['tag', 'Tag', plain],
-  ['name', 'Article', plain],
-  ['room', 'Room', plain],
-  ['quantity', 'Quantity', value => String(value ?? 1)],
-  ['ownerPacked', 'Packed by', value => (value ? 'Owner' : 'Carrier')],
-  ['carton', 'Carton', yesOrNo],
-  ['contents', 'Contents', plain],
-  ['highValue', 'High value', yesOrNo],
-  ['makeModel', 'Make and model', plain],
-  ['serial', 'Serial', plain],
-  ['part', 'Part', plain],
-  ['notes', 'Notes', plain],
-  ['formerTags', 'Former tags', plain],
-];
-
-// The item's fields behind a printed one, where their names differ.
-const sourcesOf = {
-  tag: ['tagLabel'],
-  ownerPacked: ['packedBy'],
-  part: ['partNo', 'partCount'],
-};
 const damageWording = ['conditionCodes', 'locationCodes', 'note', 'deleted'];
 
-const byId = (entries = []) => new Map(entries.map(entry => [entry.id, entry]));
+const detailFields = lineFields.filter(
+  ({ name }) => !['tag', 'name', 'quantity'].includes(name),
+);
 
-const pairsById = (before, after) => {
-  const [was, is] = [byId(before), byId(after)];
-  const ids = new Set([...was.keys(), ...is.keys()]);
-  return Array.from(ids, id => [id, was.get(id), is.get(id)]);
+const describeWholeLine = line =>
+  joined('; ', [
+    nameLine(line),
+    ...printFields(detailFields, line).map(
+      paragraph => paragraph?.meaning ?? paragraph?.text,
+    ),
+    ...(line.damages ?? []).map(damage => asDamage(damage)),
+  ]);
+
+// `[id, signed, current]` for whatever is not today as some signed line has it.
+const listDiffering = (signed, current = [], isSame) => {
+  const signedById = groupBy(signed, one => one.id);
+  const currentById = new Map(current.map(one => [one.id, one]));
+  const ids = new Set([...signedById.keys(), ...currentById.keys()]);
+  return Array.from(ids).flatMap(id => {
+    const [versions = [], now] = [signedById.get(id), currentById.get(id)];
+    return now && versions.some(version => isSame(version, now))
+      ? []
+      : [[id, versions[versions.length - 1], now]];
+  });
 };
 
-const photosIn = line => [
-  ...(line.photos ?? []),
-  ...(line.damages ?? []).flatMap(damage => damage.photos ?? []),
-];
-
-const photoText = photo => (photo ? `Photo ${photo.hash.slice(0, 12)}` : '');
-
-const lineText = line =>
-  [
-    `${line.quantity ? `${line.quantity} × ` : ''}${line.name}`,
-    line.part && `Part ${line.part}`,
-    line.room,
-    line.ownerPacked && 'Packed by owner',
-    line.highValue && 'High value',
-    line.contents,
-    line.makeModel,
-    line.serial && `Serial ${line.serial}`,
-    line.notes,
-    ...(line.damages ?? []).map(damageText),
-  ]
-    .filter(Boolean)
-    .join('; ');
-
-const differencesOf = (job, item, before, after) => {
+// Only facts are compared, so no rewording or translation makes a difference.
+const listDifferences = (job, item, signed, after) => {
   const differences = [];
-  const note = (label, was, is, record = item, photos = []) =>
+  const note = (field, was, is, record = item, photos = []) =>
     differences.push({
-      label,
+      field,
+      label: phrase(`field.${field}`),
       before: was,
       after: is,
       by: crewName(job, record.updatedBy),
@@ -108,83 +55,105 @@ const differencesOf = (job, item, before, after) => {
       ...withoutBlanks({ photos }),
     });
 
-  if (!before) {
+  if (!signed) {
     const addition = lastEditOf(item, ['deleted']);
-    note('Item', '', lineText(after), addition, photosIn(after));
+    note('item', '', describeWholeLine(after), addition, listLinePhotos(after));
     return differences;
   }
   if (!after) {
-    note('Item', lineText(before), '', lastEditOf(item, ['deleted']));
+    const before = describeWholeLine(mergeSignedLines(signed));
+    note('item', before, '', lastEditOf(item, ['deleted']));
     return differences;
   }
-  for (const [field, label, show] of printedFields) {
-    if (before[field] !== after[field]) {
-      const edit = lastEditOf(item, sourcesOf[field] ?? [field]);
-      note(label, show(before[field]), show(after[field]), edit);
+  for (const { name, sources, show, whenEmpty } of lineFields) {
+    if (!signed.some(line => sameValue(line[name], after[name]))) {
+      const [was, is] = [signed[signed.length - 1], after].map(line =>
+        line[name] === undefined ? whenEmpty : show(line[name]),
+      );
+      note(name, was, is, lastEditOf(item, sources));
     }
   }
-  if (!before.damages && !after.damages && !before.photos && !after.photos) {
+  if (![after, ...signed].some(line => line.damages || line.photos)) {
     return differences;
   }
-  const recordOf = (type, id) => job.contents.get(type, id);
-  for (const [id, was, is] of pairsById(before.damages, after.damages)) {
-    // Codes are compared, as a later release may word them differently.
-    if (!was || !is || was.codes !== is.codes || was.note !== is.note) {
-      const [from, to] = [was, is].map(side => (side ? damageText(side) : ''));
-      const damage = recordOf('damages', id);
-      note('Damage', from, to, damage && lastEditOf(damage, damageWording));
-    }
+  const find = (type, id) => job.contents.get(type, id);
+  for (const [id, was, is] of listDiffering(
+    signed.flatMap(line => line.damages ?? []),
+    after.damages,
+    (a, b) => a.codes === b.codes && a.note === b.note,
+  )) {
+    const [from, to] = [was, is].map(side => (side ? asDamage(side) : ''));
+    const damage = find('damages', id);
+    note('damage', from, to, damage && lastEditOf(damage, damageWording));
   }
-  for (const [id, was, is] of pairsById(photosIn(before), photosIn(after))) {
-    if (was?.hash !== is?.hash) {
-      const photo = recordOf('photos', id);
-      const owner = recordOf('damages', photo?.ownerId);
-      const cause = owner?.deleted ? lastEditOf(owner, ['deleted']) : photo;
-      note('Photo', photoText(was), photoText(is), cause, [is ?? was]);
-    }
+  for (const [id, was, is] of listDiffering(
+    signed.flatMap(listLinePhotos),
+    listLinePhotos(after),
+    (a, b) => a.hash === b.hash,
+  )) {
+    const photo = find('photos', id);
+    const owner = find('damages', photo?.ownerId);
+    const cause = owner?.deleted ? lastEditOf(owner, ['deleted']) : photo;
+    const [from, to] = [was, is].map(side => (side ? phrase('aPhoto') : ''));
+    note('photo', from, to, cause, [is ?? was]);
   }
   return differences;
 };
 
-const kindOf = (before, after) => {
-  if (before && after) {
+const classifyChange = (signed, after) => {
+  if (signed && after) {
     return 'edited';
   }
   return after ? 'added' : 'removed';
 };
 
-// One record for each item that differs from what was last signed. It follows
+// One change for each item that differs from what was last signed. It follows
 // from the records as they are, so the order of their arrival does not matter.
-export const exceptionRecords = (job, snapshots) => {
+export const listItemChanges = (job, snapshots) => {
   if (!areItemsLocked(job)) {
     return [];
   }
-  const signed = signedLines(job, snapshots);
+  const signedLines = findSignedLines(job, snapshots);
   return sortByTag(job.contents.everything('items')).flatMap(item => {
-    const before = signed.get(item.id);
-    const after = item.deleted ? undefined : printedLine(job, item);
+    const signed = signedLines.get(item.id);
+    const after = item.deleted ? undefined : freezeLine(job, item);
     const differences =
-      before || after ? differencesOf(job, item, before, after) : [];
+      signed || after ? listDifferences(job, item, signed, after) : [];
     if (differences.length === 0) {
       return [];
     }
-    const { tag, name } = after ?? before;
+    const { tag, name } = after ?? mergeSignedLines(signed);
     return {
       itemId: item.id,
       tag,
       name,
-      kind: kindOf(before, after),
+      kind: classifyChange(signed, after),
       differences,
       line: after ?? null,
     };
   });
 };
 
+const putInEnglish = change => ({
+  ...change,
+  differences: change.differences.map(difference => ({
+    ...difference,
+    label: sayInEnglish(difference.label),
+    before: sayInEnglish(difference.before),
+    after: sayInEnglish(difference.after),
+  })),
+});
+
+// The changes that nobody has signed for, in words, for screens and reports.
+export const exceptionRecords = (job, snapshots) =>
+  listItemChanges(job, snapshots).map(putInEnglish);
+
 // Every change since the first signature, signed for or not, by item id.
 export const changesByItem = (job, snapshots) => {
-  const signed = lockingDocuments(job).flatMap(
-    ({ contentHash }) => snapshots[contentHash].exceptions?.changes ?? [],
-  );
+  const signed = lockingDocuments(job).flatMap(({ contentHash }) => {
+    const { exceptions, inventory } = snapshots[contentHash];
+    return [...(exceptions?.changes ?? []), ...(inventory?.changes ?? [])];
+  });
   const byItem = new Map();
   const add = (changes, isSigned) =>
     changes.forEach(({ itemId, differences }) =>
@@ -193,7 +162,9 @@ export const changesByItem = (job, snapshots) => {
         ...differences.map(difference => ({ ...difference, isSigned })),
       ]),
     );
-  add(signed, true);
+  add(signed.map(putInEnglish), true);
   add(exceptionRecords(job, snapshots), false);
   return byItem;
 };
+
+export { hasSnapshots } from './signedLines.js';

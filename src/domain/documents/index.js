@@ -3,6 +3,7 @@ export { checkSitting } from './checkSitting.js';
 export { exceptionRecords } from './exceptions.js';
 export { claimFileName, documentFileName } from './fileNames.js';
 export { snapshotPhotos } from './photos.js';
+export { canReplaceInventory } from './plans.js';
 export { parseSigning, sealSitting } from './seal.js';
 export {
   hasSignedInventory,
@@ -11,12 +12,5 @@ export {
 } from '../records/signedDocuments.js';
 export { contentChanged, draftSitting, prepareSitting } from './sitting.js';
 export { signingWarnings } from './warnings.js';
-export {
-  damageText,
-  documentTitle,
-  inventorySummary,
-  kindNames,
-  methodNames,
-  methodSummary,
-  refusalText,
-} from './wording.js';
+export { documentTitle, kindNames } from './titles.js';
+export { refusalText } from './wording.js';

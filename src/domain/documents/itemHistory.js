@@ -1,8 +1,8 @@
 import { BYTE_ORDER_MARK, csvRows } from '../csv.js';
 import { chainOfCustody, itemTimeline } from '../custody/history.js';
+import { methodNames } from '../custody/methodNames.js';
 import { crewName, partyName } from '../custody/parties.js';
 import { damageShorthand, describeDamage } from '../damage/describe.js';
-import { methodNames } from './wording.js';
 
 const columns = {
   tag: 'Tag',

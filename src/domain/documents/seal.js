@@ -1,52 +1,55 @@
 import * as v from 'valibot';
-import { termsOf } from '../custody/handOffs.js';
 import { derivedId } from '../ids.js';
-import {
-  instant,
-  orNull,
-  requiredText,
-  wholeNumber,
-} from '../records/fields.js';
+import { instant, orNull, wholeNumber } from '../records/fields.js';
 import { parseOrThrow } from '../records/types.js';
 import { ruleError } from '../errors/index.js';
 import { sealHashOf } from './canonical.js';
-import { withoutBlanks } from './lines.js';
+import { buildSignedHandOff } from './handOff/record.js';
+import { languages } from './phrases/index.js';
+import { agentFields } from './signers.js';
 import { strokes } from './strokes.js';
 
 const degrees = limit =>
   v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
 
 const signingSchema = v.object({
-  signerName: requiredText('Enter your name'),
+  signerName: agentFields.signerName,
   consent: v.literal(true, 'Agree to sign electronically first'),
   strokes,
   signedAt: instant,
   // Minutes east of UTC, where the signer stood.
   utcOffset: wholeNumber('The time zone offset', -960, 960),
   gps: orNull(v.object({ lat: degrees(90), lng: degrees(180) })),
+  // The language in which the signer read. Version 1 did not record it.
+  language: v.exactOptional(v.picklist(languages)),
+  // Given by an agent who signs for the customer.
+  relation: v.exactOptional(agentFields.relation),
 });
 
 // One party's act of signing, checked.
 export const parseSigning = signing => parseOrThrow(signingSchema, signing);
 
-const RESULTS = ['present', 'damaged', 'missing'];
-
-const signedHandOffOf = ({ handOff, shipment }, completedAt) => ({
-  id: handOff.id,
-  shipmentId: shipment.id,
-  ...termsOf(handOff),
-  state: 'signed',
-  completedAt,
-  checks: handOff.sheets
-    .flatMap(sheet => sheet.cells)
-    .filter(cell => RESULTS.includes(cell.mark))
-    .map(({ itemId, mark, method, shortBy, damageIds }) =>
-      withoutBlanks({ itemId, result: mark, method, shortBy, damageIds }),
-    ),
-});
-
 const locksItems = ({ refusal, inventory, exceptions }) =>
   !refusal && (Boolean(inventory) || exceptions?.changes.length > 0);
+
+// Which items a document signs for, so that no snapshot need be read to tell
+// whether the signed and the listed ones differ.
+const listSignedItems = snapshot => {
+  if (snapshot.version === 1 || !locksItems(snapshot)) {
+    return {};
+  }
+  const { inventory, exceptions } = snapshot;
+  const changed = kind =>
+    (exceptions?.changes ?? [])
+      .filter(change => change.kind === kind)
+      .map(change => change.itemId);
+  return {
+    addedItemIds:
+      inventory?.lines.flatMap(line => line.id ?? []) ?? changed('added'),
+    removedItemIds: changed('removed'),
+    supersededIds: inventory?.supersededIds ?? [],
+  };
+};
 
 export const inSignersOrder = ({ signers }, signatures) =>
   signers.flatMap(({ side }) =>
@@ -61,6 +64,13 @@ export const sittingFields = (documents, signings) => {
     throw ruleError(first.refusal ? 'crew_must_sign' : 'both_must_sign');
   }
   const parsed = signings.map(parseSigning);
+  if (
+    parsed.some(
+      (one, at) => one.relation && first.signers[at].role !== 'customer',
+    )
+  ) {
+    throw ruleError('agent_only_for_customer');
+  }
   const shipmentId = first.shipment.id;
   const signedAt = new Date(parsed[parsed.length - 1].signedAt).toISOString();
   const signaturesOf = ({ documentId, signers }) =>
@@ -72,9 +82,6 @@ export const sittingFields = (documents, signings) => {
       signerRole: role,
       ...parsed[index],
     }));
-  const receipt = documents.find(
-    ({ snapshot }) => snapshot.kind === 'handoff_receipt',
-  );
   return {
     shipmentId,
     documents: documents.map(({ snapshot, contentHash }, position) => ({
@@ -92,9 +99,13 @@ export const sittingFields = (documents, signings) => {
       locksItems: locksItems(snapshot),
       refusal: snapshot.refusal?.reason ?? null,
       signedAt,
+      ...listSignedItems(snapshot),
     })),
     signatures: documents.flatMap(({ snapshot }) => signaturesOf(snapshot)),
-    handOff: receipt ? signedHandOffOf(receipt.snapshot, signedAt) : null,
+    handOff: buildSignedHandOff(
+      documents.map(({ snapshot }) => snapshot),
+      signedAt,
+    ),
   };
 };
 

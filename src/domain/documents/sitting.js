@@ -2,16 +2,21 @@ import * as v from 'valibot';
 import { derivedId, newId } from '../ids.js';
 import { limits } from '../limits.js';
 import { shipmentBarcode } from '../orders/barcode.js';
-import { id, text } from '../records/fields.js';
+import { flag, id, text } from '../records/fields.js';
 import { parseOrThrow } from '../records/types.js';
 import { RuleError, ruleError } from '../errors/index.js';
 import { canonicalText, hashOf, isTooLarge } from './canonical.js';
 import { withoutBlanks } from './lines.js';
+import { phrase } from './phrase.js';
 import { planSitting } from './plans.js';
+import { authorSchema, freezeRemarks } from './remarks.js';
 import { FORMAT, VERSION } from './snapshotSchema.js';
-import { consent } from './wording.js';
+import { sayInEnglish } from './speaker.js';
+import { collectWording } from './wording.js';
 
 const side = v.picklist(['receiving', 'giving'], 'Choose a party');
+
+const remarkFields = { itemId: v.nullish(id), text: text(limits.note) };
 
 const requestSchema = v.object({
   purpose: v.picklist([
@@ -21,23 +26,47 @@ const requestSchema = v.object({
     'changes',
   ]),
   handOffId: v.nullish(id),
+  // A new whole inventory, in place of the one that is signed.
+  isReplacement: flag,
   remarks: v.optional(
-    v.array(v.object({ side, itemId: v.nullish(id), text: text(limits.note) })),
+    v.array(
+      v.union([
+        v.object({ author: authorSchema, ...remarkFields }),
+        v.object({ side, ...remarkFields }),
+      ]),
+    ),
     [],
   ),
+  // Photos that are not on the signing phone.
+  unseenPhotoIds: v.optional(v.array(id), []),
   refusal: v.nullish(
     v.object({
-      side,
+      // By default, the party who does not hold this phone.
+      side: v.optional(side),
       reason: v.picklist(['refused', 'absent'], 'Say why they did not sign'),
       note: v.optional(text(limits.note), ''),
     }),
   ),
 });
 
+const consent = {
+  statement: phrase('consent'),
+  details: [
+    'consentScope',
+    'consentPaper',
+    'consentWithdrawal',
+    'consentFormat',
+  ].map(key => phrase(key)),
+};
+
 const headerOf = ({ shipment, directory }) => {
   const carrier = directory.get('organisations', shipment.orgId);
   return {
-    carrier: { name: carrier?.name ?? '', dotNumber: carrier?.dotNumber ?? '' },
+    carrier: {
+      name: carrier?.name ?? '',
+      dotNumber: carrier?.dotNumber ?? '',
+      ...withoutBlanks({ address: carrier?.address, phone: carrier?.phone }),
+    },
     shipment: {
       id: shipment.id,
       number: shipment.number,
@@ -52,18 +81,6 @@ const headerOf = ({ shipment, directory }) => {
   };
 };
 
-const remarksOf = (job, remarks, parties) =>
-  remarks
-    .filter(remark => remark.text !== '')
-    .map(remark => {
-      const { name, label } = parties.find(party => party.side === remark.side);
-      return withoutBlanks({
-        ...remark,
-        by: `${name} (${label.toLowerCase()})`,
-        tag: job.contents.get('items', remark.itemId)?.tagLabel,
-      });
-    });
-
 // The documents as they stand, for reading. Nothing is hashed yet.
 export const draftSitting = (
   job,
@@ -75,6 +92,8 @@ export const draftSitting = (
     user,
     snapshots,
   });
+  const headings = bodies.map(body => body.heading);
+  const titles = headings.map(heading => sayInEnglish(heading));
   const shared = {
     format: FORMAT,
     version: VERSION,
@@ -83,19 +102,22 @@ export const draftSitting = (
     preparedAt: now,
     ...headerOf(job),
     signers,
-    signedTogether: bodies.map(body => body.title),
-    remarks: remarksOf(job, request.remarks, parties),
+    signedTogether: titles,
+    headings,
+    remarks: freezeRemarks(job, request.remarks, parties),
+    ...withoutBlanks({ unseenPhotoIds: request.unseenPhotoIds }),
     consent,
   };
-  const documents = bodies.map(body => {
+  const documents = bodies.map(({ heading, ...body }, at) => {
     const documentId = derivedId('document', sittingId, body.kind);
     return {
       id: documentId,
       kind: body.kind,
-      title: body.title,
+      title: titles[at],
       snapshot: {
         ...shared,
         ...withoutBlanks(body),
+        title: titles[at],
         documentId,
         handOffId:
           body.kind === 'inventory'
@@ -111,11 +133,14 @@ export const draftSitting = (
 export const prepareSitting = (job, request, options) => {
   const sitting = draftSitting(job, request, options);
   const documents = sitting.documents.map(document => {
-    const snapshotText = canonicalText(document.snapshot);
+    const wording = collectWording(document.snapshot);
+    const snapshot = { ...document.snapshot, wording };
+    const snapshotText = canonicalText(snapshot);
     if (isTooLarge(snapshotText)) {
       throw ruleError('document_too_long', { title: document.title });
     }
-    return { ...document, snapshotText, contentHash: hashOf(snapshotText) };
+    const contentHash = hashOf(snapshotText);
+    return { ...document, snapshot, snapshotText, contentHash };
   });
   return { ...sitting, documents };
 };
@@ -123,7 +148,9 @@ export const prepareSitting = (job, request, options) => {
 // Whether a draft or prepared sitting no longer says what the job says.
 export const contentChanged = (job, sitting, snapshots) => {
   const contentOf = ({ documents }) =>
-    JSON.stringify(documents.map(document => document.snapshot));
+    JSON.stringify(
+      documents.map(({ snapshot: { wording, ...facts } }) => facts),
+    );
   try {
     const { id: sittingId, request, user, now } = sitting;
     const options = { id: sittingId, user, now, snapshots };

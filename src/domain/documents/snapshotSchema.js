@@ -1,161 +1,161 @@
 import * as v from 'valibot';
-import { handOffFields } from '../records/schemas/handOffs.js';
 import { limits } from '../limits.js';
 import { calendarDate, hexHash, id, instant } from '../records/fields.js';
-import { kindNames, methodNames, roleNames } from './wording.js';
+import {
+  chainSchema,
+  findingsEntries,
+  handOffSchema,
+} from './handOff/schema.js';
+import { lineFields } from './lineFields.js';
+import { languages } from './phrases/index.js';
+import { authorSchema } from './remarks.js';
+import {
+  anyPhrase,
+  count,
+  damages,
+  mark,
+  photos,
+  phrases,
+  rows,
+  shape,
+  text,
+  texts,
+} from './schemaParts.js';
+import { roles } from './signers.js';
+import { documentKinds } from './titles.js';
+import { version1Line } from './version1/schema.js';
 
 export const FORMAT = 'moving-inventory';
-export const VERSION = 1;
+export const VERSION = 2;
 
-const text = v.string();
-const count = v.pipe(v.number(), v.integer(), v.minValue(0));
-const mark = v.literal(true);
-const oneOf = names => v.picklist(Object.keys(names));
-const texts = (...names) => Object.fromEntries(names.map(name => [name, text]));
-const shape = (required, optional = {}) =>
-  v.strictObject({
-    ...required,
-    ...v.partial(v.object(optional)).entries,
-  });
-const rows = (required, optional) => v.array(shape(required, optional));
+const LONGEST_WORDING = 1000;
 
-const photos = rows({ id, hash: hexHash, takenAt: instant, source: text });
-const damageDetails = { ...texts('codes', 'words', 'note'), photos };
-const damages = rows({ id }, damageDetails);
+const listFieldSchemas = isRequired =>
+  Object.fromEntries(
+    lineFields
+      .filter(field => Boolean(field.isRequired) === isRequired)
+      .map(({ name, schema }) => [name, schema]),
+  );
 
-const line = shape(
-  { id, ...texts('tag', 'name', 'room') },
-  {
-    ...texts('formerTags', 'contents', 'makeModel', 'serial', 'part', 'notes'),
-    quantity: count,
-    ownerPacked: mark,
-    carton: mark,
-    highValue: mark,
-    damages,
-    photos,
-  },
+const currentLine = shape(
+  { id, ...listFieldSchemas(true) },
+  { ...listFieldSchemas(false), damages, photos },
 );
 
-const inventory = shape({
-  lines: v.array(v.union([line, shape(texts('tag', 'voided'))])),
-  rolls: rows({
-    ...texts('name', 'first', 'last', 'unaccounted'),
-    used: count,
-    voided: count,
-  }),
-});
-
-const extras = rows(
-  { id, description: text },
-  { matchedItemId: id, tag: text, withheld: mark },
+// With each fact used once, a text grows no faster than its snapshot.
+const wordingText = v.pipe(
+  text,
+  v.maxLength(LONGEST_WORDING),
+  v.check(wording => {
+    const facts = wording.match(/\{\w+\}/g) ?? [];
+    return new Set(facts).size === facts.length;
+  }, 'Wording names a fact twice'),
 );
 
-const cell = v.variant('mark', [
-  shape(
-    {
-      tag: text,
-      mark: v.picklist(['present', 'damaged', 'missing']),
-      itemId: id,
-      method: oneOf(methodNames),
-    },
-    { shortBy: count, damageIds: v.array(id) },
-  ),
-  shape(
-    { tag: text, mark: v.picklist(['void', 'earlier', 'unchecked']) },
-    { itemId: id },
-  ),
-]);
+const codes = v.array(v.strictTuple([text, anyPhrase]));
+const role = v.picklist(roles);
 
-const handOff = shape({
-  id,
-  event: handOffFields.event,
-  followUp: v.boolean(),
-  previousId: v.nullable(id),
-  fromParty: handOffFields.fromParty,
-  fromUserId: v.nullable(id),
-  toKind: handOffFields.toKind,
-  toParty: handOffFields.toParty,
-  toCompany: text,
-  toUserId: v.nullable(id),
-  counts: v.record(text, count),
-  reconciliation: text,
-  sheets: rows({ roll: text, cells: v.array(cell) }),
-  noted: rows({ itemId: id, ...texts('tag', 'name', 'kind', 'text') }),
-  extras,
-});
-
-const findings = rows(
-  { itemId: id, ...texts('tag', 'name', 'room', 'custody') },
-  {
-    lastSeen: shape({ ...texts('title', 'by'), at: instant }),
-    origin: damages,
-    photos,
-    earlier: rows(
-      { id, ...texts('title', 'custody'), at: instant },
-      damageDetails,
-    ),
-    finding: text,
-    findings: damages,
-  },
-);
-
-const exceptions = shape({
-  missing: findings,
-  damaged: findings,
-  extras,
-  changes: rows({
+const buildSchema = (line, ofVersion) => {
+  const changes = rows({
     itemId: id,
     ...texts('tag', 'name'),
     kind: v.picklist(['added', 'edited', 'removed']),
     differences: rows(
-      { ...texts('label', 'before', 'after', 'by'), at: instant },
-      { photos },
+      { ...phrases('label', 'before', 'after'), by: text, at: instant },
+      { field: text, photos },
     ),
     line: v.nullable(line),
-  }),
-});
+  });
+  const inventory = shape(
+    {
+      lines: v.array(v.union([line, shape(texts('tag', 'voided'))])),
+      rolls: rows({
+        name: anyPhrase,
+        ...texts('first', 'last', 'unaccounted'),
+        used: count,
+        voided: count,
+      }),
+    },
+    {
+      replaces: rows({
+        documentId: id,
+        contentHash: hexHash,
+        signedAt: instant,
+      }),
+      supersededIds: v.array(id),
+      changes,
+    },
+  );
+  return shape(
+    {
+      ...ofVersion,
+      format: v.literal(FORMAT),
+      documentId: id,
+      sittingId: id,
+      handOffId: v.nullable(id),
+      kind: v.picklist(documentKinds),
+      title: v.pipe(text, v.maxLength(limits.name)),
+      sequence: count,
+      preparedAt: instant,
+      carrier: shape(texts('name', 'dotNumber'), texts('address', 'phone')),
+      shipment: shape({
+        id,
+        barcode: v.pipe(text, v.maxLength(limits.barcode)),
+        ...texts('number', 'reference', 'customerName'),
+        ...texts('originAddress', 'destAddress'),
+        moveDate: calendarDate,
+        training: v.boolean(),
+      }),
+      signers: rows(
+        {
+          side: v.picklist(['receiving', 'giving', 'crew']),
+          role,
+          label: anyPhrase,
+          ...texts('name', 'company'),
+        },
+        { userId: id },
+      ),
+      signedTogether: v.array(text),
+      remarks: rows(
+        { by: anyPhrase, text },
+        {
+          ...texts('side', 'tag', 'name'),
+          author: authorSchema,
+          itemId: id,
+          isItemDeleted: mark,
+        },
+      ),
+      statement: anyPhrase,
+      consent: shape({ statement: anyPhrase, details: v.array(anyPhrase) }),
+    },
+    {
+      inventory,
+      handOff: handOffSchema,
+      exceptions: shape({ ...findingsEntries, changes }),
+      chain: chainSchema,
+      legend: shape({ conditions: codes, locations: codes, other: codes }),
+      refusal: shape(
+        {
+          ...texts('name', 'company', 'note'),
+          label: anyPhrase,
+          reason: v.picklist(['refused', 'absent']),
+        },
+        { role },
+      ),
+      unseenPhotoIds: v.array(id),
+    },
+  );
+};
 
-const codes = v.array(v.strictTuple([text, text]));
-
-export const snapshotSchema = shape(
-  {
-    format: v.literal(FORMAT),
-    version: v.literal(VERSION, `Only version ${VERSION} is known`),
-    documentId: id,
-    sittingId: id,
-    handOffId: v.nullable(id),
-    kind: oneOf(kindNames),
-    title: v.pipe(text, v.maxLength(limits.name)),
-    sequence: count,
-    preparedAt: instant,
-    carrier: shape(texts('name', 'dotNumber')),
-    shipment: shape({
-      id,
-      barcode: v.pipe(text, v.maxLength(limits.barcode)),
-      ...texts('number', 'reference', 'customerName'),
-      ...texts('originAddress', 'destAddress'),
-      moveDate: calendarDate,
-      training: v.boolean(),
+export const snapshotSchema = v.variant(
+  'version',
+  [
+    buildSchema(version1Line, { version: v.literal(1) }),
+    buildSchema(currentLine, {
+      version: v.literal(VERSION),
+      headings: v.array(anyPhrase),
+      wording: v.record(v.picklist(languages), v.record(text, wordingText)),
     }),
-    signers: rows({
-      side: v.picklist(['receiving', 'giving', 'crew']),
-      role: oneOf(roleNames),
-      ...texts('label', 'name', 'company'),
-    }),
-    signedTogether: v.array(text),
-    remarks: rows(texts('side', 'by', 'text'), { itemId: id, tag: text }),
-    statement: text,
-    consent: shape({ statement: text, details: v.array(text) }),
-  },
-  {
-    inventory,
-    handOff,
-    exceptions,
-    chain: rows({ ...texts('title', 'from', 'to'), at: instant }),
-    legend: shape({ conditions: codes, locations: codes, other: codes }),
-    refusal: shape({
-      ...texts('name', 'company', 'label', 'note'),
-      reason: v.picklist(['refused', 'absent']),
-    }),
-  },
+  ],
+  `Only versions 1 to ${VERSION} are known`,
 );

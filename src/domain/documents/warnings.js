@@ -1,9 +1,16 @@
 import { crewName } from '../custody/parties.js';
 import { counted } from '../plural.js';
 import { runLabel, sortByTag } from '../tags/labels.js';
+import { rollName } from '../tags/rolls.js';
 import { duplicateTags, rollsOfJob, tallyRoll } from '../tags/tally.js';
 import { areItemsLocked } from '../records/signedDocuments.js';
-import { printedRollName, someTags } from './wording.js';
+
+const TAGS_NAMED = 8;
+
+export const someTags = tags =>
+  tags.length > TAGS_NAMED
+    ? `${tags.slice(0, TAGS_NAMED).join(', ')} and ${tags.length - TAGS_NAMED} more`
+    : tags.join(', ');
 
 // A warning is `{ code, blocks, message, itemIds }`.
 
@@ -46,7 +53,7 @@ const rollWarnings = (job, roll, user) => {
     isAnothers &&
       warning(
         'other_roll',
-        `${crewName(job, roll.holderUserId)} holds ${printedRollName(roll)}. This phone has ${counted(used, 'item')} from it. Check that none is still on theirs.`,
+        `${crewName(job, roll.holderUserId)} holds ${rollName(roll)}. This phone has ${counted(used, 'item')} from it. Check that none is still on theirs.`,
       ),
   ];
 };
@@ -89,7 +96,7 @@ export const signingWarnings = (job, { user, purpose, absentPhotos = 0 }) => {
     absentPhotos > 0 &&
       warning(
         'absent_photos',
-        `${counted(absentPhotos, 'photo')} not on this phone. Each prints as a placeholder with its hash.`,
+        `${counted(absentPhotos, 'photo')} not on this phone. The PDF will say that the signers did not see them. Sync first to include them.`,
       ),
   ].filter(Boolean);
 };

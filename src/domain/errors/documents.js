@@ -10,6 +10,22 @@ export default {
       'The signed inventory has not reached this phone. Sync, then try again.',
   },
   already_signed: { message: 'The inventory is already signed' },
+  inventory_not_replaceable: {
+    message:
+      'Everything has been picked up, so the inventory stands. Sign the changes instead.',
+  },
+  own_refusal: {
+    field: 'side',
+    message: 'You are signed in on this phone. Choose the other party.',
+  },
+  agent_only_for_customer: {
+    code: 'invalid',
+    message: 'An agent can sign only for the customer',
+  },
+  declared_value_unreadable: {
+    field: 'declaredValue',
+    message: 'Enter whole dollars, from 1 to 99,999,999',
+  },
   no_items: { message: 'Add an item before signing' },
   duplicate_tags: { message: '{warning}' },
   no_changes: { message: 'Nothing has changed since signing' },

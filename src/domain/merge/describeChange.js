@@ -1,5 +1,5 @@
 import { describeDamage } from '../damage/index.js';
-import { kindNames } from '../documents/wording.js';
+import { kindNames } from '../documents/titles.js';
 import { isContentType } from '../records/types.js';
 
 const subjects = {

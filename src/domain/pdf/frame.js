@@ -1,5 +1,8 @@
 import { encode } from 'uqr';
 import { sumOf } from '../collections.js';
+import { findHeading, nameDotNumber } from '../documents/content/common.js';
+import { nameCapacity } from '../documents/content/signatures.js';
+import { joined, phrase } from '../documents/phrase.js';
 import { signatureBox } from '../documents/strokes.js';
 import { greys, MARGIN, PAGE, RIGHT, styles, WIDTH } from './styles.js';
 import { wrap } from './wrap.js';
@@ -17,14 +20,6 @@ const INK_WIDTH = (INK_HEIGHT * signatureBox.width) / signatureBox.height;
 // block have no such limit.
 const MOST_LINES = 5;
 
-const banners = {
-  draft: 'DRAFT · NOT SIGNED',
-  reprint: 'REPRINT FROM THE SIGNED RECORD',
-};
-
-export const carrierLine = ({ dotNumber }) =>
-  dotNumber ? `USDOT ${dotNumber}` : 'USDOT number not given';
-
 export const drawBarcode = (flow, text) => {
   const { data, size } = encode(text, { ecc: 'M', border: 0 });
   const unit = (BARCODE / size).toFixed(3);
@@ -40,7 +35,8 @@ export const drawBarcode = (flow, text) => {
 };
 
 export const createFrame = (typesetter, paper) => {
-  const { snapshot, document, mark, signers } = paper;
+  const { snapshot, document, mark, places, voice } = paper;
+  const { say, sayAll } = voice;
   const { carrier, shipment } = snapshot;
 
   const block = (width, ...paragraphs) =>
@@ -66,36 +62,37 @@ export const createFrame = (typesetter, paper) => {
     }
   };
 
-  const banner = [
-    shipment.training && 'TRAINING · NOT A REAL MOVE',
-    banners[mark],
-  ]
+  const banner = [shipment.training && 'training', mark]
     .filter(Boolean)
+    .map(name => sayAll(phrase(`banner.${name}`)))
     .join('   |   ');
   const firstTop = banner ? TOP + BANNER + 10 : TOP + 4;
   const half = WIDTH / 2 - 8;
   const left = block(
     half,
     [carrier.name, styles.value],
-    [carrierLine(carrier), styles.body],
+    [say(joined(' · ', [carrier.phone, nameDotNumber(carrier)])), styles.body],
   );
   const right = block(
     half,
-    [`${snapshot.title} · ${shipment.number}`, styles.value],
+    [`${sayAll(findHeading(snapshot))} · ${shipment.number}`, styles.value],
     [shipment.customerName, styles.body],
   );
   const headBottom = firstTop + heightOf(left, right) + 4;
 
-  const captions = signers.map(({ label, name, signature, status }) =>
+  const captions = places.map(({ label, name, signature, status }) =>
     block(
       half - INK_WIDTH - 6,
-      [label, styles.smallStrong],
+      [sayAll(label), styles.smallStrong],
       [signature?.signerName ?? name, styles.small],
-      [status, styles.small],
+      ...(signature?.relation
+        ? [[sayAll(nameCapacity({ name, signature })), styles.small]]
+        : []),
+      [say(status), styles.small],
     ),
   );
   const identity = block(WIDTH, [
-    `Document ${document.id} · SHA-256 ${document.contentHash}`,
+    say(phrase('identity', { id: document.id, hash: document.contentHash })),
     styles.small,
   ]);
   const identityTop = FOOT - heightOf(identity);
@@ -113,7 +110,7 @@ export const createFrame = (typesetter, paper) => {
       page.fill(MARGIN, headBottom, WIDTH, 1.2, greys.ink);
     }
     page.fill(MARGIN, footTop - 5, WIDTH, 0.8, greys.ink);
-    signers.forEach(({ signature }, at) => {
+    places.forEach(({ signature }, at) => {
       const x = MARGIN + (at * WIDTH) / 2;
       const baseline = footTop + INK_HEIGHT - 1;
       page.hairline(x, baseline, x + INK_WIDTH, baseline);
@@ -129,7 +126,7 @@ export const createFrame = (typesetter, paper) => {
     });
     draw(page, identity, MARGIN, identityTop);
     const number = {
-      text: `Page ${index + 1} of ${count}`,
+      text: say(phrase('pageNumber', { page: index + 1, pages: count })),
       style: styles.strong,
     };
     draw(page, [number], RIGHT, identityTop - 1.5, 1);

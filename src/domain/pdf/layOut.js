@@ -1,73 +1,50 @@
-import {
-  chainOfCustody,
-  legend,
-  masthead,
-  remarks,
-  signatureBlock,
-} from './commonParts.js';
-import { exceptionLists, refusalNotice } from './exceptionParts.js';
+import { describeDocument } from '../documents/content/index.js';
+import { listSigningPlaces } from '../documents/content/signatures.js';
+import { languages } from '../documents/phrases/index.js';
+import { createSpeaker } from '../documents/speaker.js';
+import { createSectionDrawer } from './drawSections.js';
 import { createFlow } from './flow.js';
 import { createFrame } from './frame.js';
-import { checkOff, handOffParties } from './handOffParts.js';
-import { inventoryLines, inventoryPhotos } from './inventoryParts.js';
-import { timeText } from './times.js';
 
-const unsignedStatus = {
-  refused: 'Refused to sign',
-  absent: 'Absent, did not sign',
+// A document prints in English, and in any other language that a signer read.
+const createVoice = ({ wording }, signatures, utcOffset) => {
+  const [say, ...others] = languages
+    .filter(
+      (language, at) =>
+        at === 0 || signatures.some(one => one.language === language),
+    )
+    .map(language => createSpeaker({ language, wording, utcOffset }));
+  const listLines = text =>
+    others.length === 0
+      ? [say(text)]
+      : [...new Set([say, ...others].map(speak => speak(text)))];
+  return { say, listLines, sayAll: text => listLines(text).join(' / ') };
 };
-
-// The two places for a signature, the giver's first. Only a signature of that
-// very side fills one.
-const signersOf = ({ signers, refusal }, signatures) => [
-  ...[...signers].reverse().map(signer => {
-    const signature = signatures.find(({ side }) => side === signer.side);
-    return {
-      ...signer,
-      signature,
-      status: signature
-        ? `Signed ${timeText(signature.signedAt, signature.utcOffset)}`
-        : 'Not signed',
-    };
-  }),
-  ...(refusal ? [{ ...refusal, status: unsignedStatus[refusal.reason] }] : []),
-];
-
-const partsOf = ({ inventory, handOff, handOffId, exceptions, refusal }) => [
-  masthead,
-  handOffId && !refusal && handOffParties,
-  refusal && refusalNotice,
-  handOff && checkOff,
-  exceptions && exceptionLists,
-  inventory && inventoryLines,
-  chainOfCustody,
-  remarks,
-  legend,
-  signatureBlock,
-  inventory && inventoryPhotos,
-];
 
 // The pages of a document, laid out and ready to paint.
 export const layOut = async (
   { document, snapshot, signatures, mark },
   { typesetter, pace },
 ) => {
-  const signers = signersOf(snapshot, signatures);
-  const offset = signers[0].signature?.utcOffset ?? 0;
-  const paper = {
+  const places = listSigningPlaces(snapshot, signatures);
+  // Other times print in the zone where the document was signed.
+  const utcOffset = places[0].signature?.utcOffset ?? 0;
+  const voice = createVoice(snapshot, signatures, utcOffset);
+  const frame = createFrame(typesetter, {
     document,
     snapshot,
     mark,
-    signers,
-    pace,
-    isSigned: signatures.length > 0,
-    // Other times print in the zone where the document was signed.
-    timeOf: instant => timeText(instant, offset),
-  };
-  const frame = createFrame(typesetter, paper);
+    places,
+    voice,
+  });
   const flow = createFlow({ typesetter, pace, frame });
-  for (const part of partsOf(snapshot).filter(Boolean)) {
-    await part(flow, paper);
+  const draw = createSectionDrawer(flow, { voice, pace });
+  for (const section of describeDocument(snapshot, {
+    signatures,
+    sealHash: document.sealHash,
+    isReprint: mark === 'reprint',
+  })) {
+    await draw(section);
   }
   flow.pages.forEach((page, at) => frame.decorate(page, at, flow.pages.length));
   return flow.pages;

@@ -55,7 +55,10 @@ export const renderWith = async (
   const typesetter = openTypesetter(doc, {
     ...(fonts ?? (await bundledFonts())),
     scripts: await loadScriptFonts(
-      [snapshotText, record.signatures.map(({ signerName }) => signerName)],
+      [
+        snapshotText,
+        record.signatures.map(one => [one.signerName, one.relation]),
+      ],
       loadFont,
     ),
   });

@@ -19,3 +19,17 @@ export const areItemsLocked = job => lockingDocuments(job).length > 0;
 
 export const hasSignedInventory = job =>
   job.contents.where('documents', 'kind', 'inventory').length > 0;
+
+// Without the documents that a later whole inventory has taken the place of.
+export const withoutSuperseded = documents => {
+  const superseded = new Set(
+    documents.flatMap(document => document.supersededIds ?? []),
+  );
+  return documents.filter(({ id }) => !superseded.has(id));
+};
+
+// More than one stands only when phones signed without knowing of each other.
+export const listStandingInventories = documents =>
+  inSigningOrder(withoutSuperseded(documents)).filter(
+    ({ kind }) => kind === 'inventory',
+  );

@@ -10,7 +10,7 @@ import { partyName } from '../../domain/custody/index';
 
 // What the crew settles before the phone changes hands.
 const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
-  const { request, sitting, warnings, offersPickup, notice } = state;
+  const { request, sitting, warnings, offersPickup } = state;
   const withPickup = request.purpose === 'inventoryAndPickup';
   const fix = ([itemId]) =>
     itemId && {
@@ -33,7 +33,12 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
         />
       }
     >
-      {notice && <Notice tone="warning" message={notice} />}
+      {request.isReplacement && (
+        <Notice
+          icon="file-replace-outline"
+          message="This is a new inventory of every item. It names the one that it replaces, which is kept unchanged."
+        />
+      )}
       {warnings.map(({ message, blocks, itemIds }) => (
         <Notice
           key={message}
@@ -57,14 +62,16 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
               title="Inventory only"
               subtitle="The goods stay with the customer until the pickup."
               selected={!withPickup}
-              onPress={() => flow.choosePurpose('inventory')}
+              onPress={() => flow.amendRequest({ purpose: 'inventory' })}
             />
             <ListRow
               icon="truck-outline"
               title="Inventory and pickup"
               subtitle={`${withPickup ? partyName(sitting.parties[0]) : 'The crew'} takes custody, with no second walk.`}
               selected={withPickup}
-              onPress={() => flow.choosePurpose('inventoryAndPickup')}
+              onPress={() =>
+                flow.amendRequest({ purpose: 'inventoryAndPickup' })
+              }
             />
           </Card>
         </>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   AppText,
@@ -9,29 +9,35 @@ import {
   SectionHeading,
   Sheet,
 } from '../../components';
+import { phrase } from '../../domain/documents/phrase';
 import { space } from '../../theme';
 
-const ConsentCard = ({ documents, ...field }) => {
+const ConsentCard = ({ review, say, ...field }) => {
   const [isReading, setReading] = useState(false);
-  const { statement, details } = documents[0].snapshot.consent;
+  const { statement, details } = review.consent;
   return (
     <Card>
       <Row style={styles.row}>
-        <Checkbox label={statement} style={styles.box} {...field} />
-        <LinkButton label="Details" onPress={() => setReading(true)} />
+        <Checkbox label={say(statement)} style={styles.box} {...field} />
+        <LinkButton
+          label={say(phrase('sign.details'))}
+          onPress={() => setReading(true)}
+        />
       </Row>
       <Sheet
         visible={isReading}
-        title="Signing electronically"
+        title={say(phrase('sign.electronically'))}
         onClose={() => setReading(false)}
       >
-        {details.map(detail => (
+        {details.map(say).map(detail => (
           <AppText key={detail}>{detail}</AppText>
         ))}
-        {documents.flatMap(({ id, title, snapshot }) => [
-          <SectionHeading key={title} title={title} style={styles.heading} />,
-          <AppText key={id}>{snapshot.statement}</AppText>,
-        ])}
+        {review.statements.map(section => (
+          <Fragment key={section.id}>
+            <SectionHeading title={say(section.about)} style={styles.heading} />
+            <AppText>{say(section.statement)}</AppText>
+          </Fragment>
+        ))}
       </Sheet>
     </Card>
   );

@@ -1,79 +1,120 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, LinkButton, List, Notice, TabStrip } from '../../components';
+import {
+  Card,
+  LinkButton,
+  List,
+  Notice,
+  Row,
+  TabStrip,
+} from '../../components';
+import { phrase } from '../../domain/documents/phrase';
+import { listReviewTabs } from '../../domain/documents/review';
 import { colors, space } from '../../theme';
 import Headlines from './Headlines';
+import LanguageSwitch from './LanguageSwitch';
+import NewsNotice from './NewsNotice';
 import RemarkLine from './RemarkLine';
-import ReviewRow from './ReviewRow';
-import Terms from './Terms';
+import ReviewEntry from './ReviewEntry';
 
-// Every line of a sitting's documents. Only the rows in view are mounted.
-const DocumentReader = ({ job, state, review, onRemark }) => {
-  const { sitting, remarks, notice } = state;
-  const remarkedOn = new Set(remarks.map(remark => remark.itemId));
-  const remarked = [...review.noted, ...review.all].filter(row =>
-    row.itemId ? remarkedOn.delete(row.itemId) : false,
+// A line that a colleague adds above must not move the one being read.
+const KEEP_PLACE = { disabled: false };
+
+const classifyEntry = ({ type, row }) =>
+  row?.damages || row?.photos ? 'tall' : type;
+
+// All that a sitting's documents say. Only the rows in view are mounted.
+const DocumentReader = ({ reading }) => {
+  const { state, review, remarks, say, onRemark, onValue } = reading;
+  const tabs = listReviewTabs(review, remarks, state.news?.entryIds);
+  const [chosen, setChosen] = useState(
+    review.lines ? 'lines' : tabs.find(({ name }) => name !== 'changed').name,
   );
-  const lists = { noted: review.noted, all: review.all, remarked, terms: [] };
-  const tabs = [
-    { value: 'noted', label: 'Noted', count: review.noted.length },
-    { value: 'all', label: 'Every line', count: review.all.length },
-    { value: 'remarked', label: 'Remarks', count: remarked.length },
-    { value: 'terms', label: 'Statement' },
-  ].filter(({ count }) => count !== 0);
-  const [chosen, setChosen] = useState(review.listsItems ? 'all' : null);
-  const tab = (tabs.find(({ value }) => value === chosen) ?? tabs[0]).value;
-  const general = remarks.filter(remark => remark.itemId === null);
+  const tab = tabs.find(({ name }) => name === chosen) ?? tabs[0];
+  const general = remarks.filter(remark => !remark.itemId);
+  const unvalued = (review.lines ?? []).filter(
+    line => line.highValue && !line.declaredValue,
+  );
+  const hasChanges = tabs[0].name === 'changed' && tab !== tabs[0];
 
   return (
-    <List
-      flush
-      data={lists[tab]}
-      extraData={remarks}
-      getItemType={row => (row.notes || row.photos ? 'tall' : 'plain')}
-      header={
-        <>
-          <View style={styles.summary}>
-            {notice && <Notice tone="warning" message={notice} />}
-            <Card>
-              <Headlines review={review} sitting={sitting} />
-              {general.map(remark => (
-                <RemarkLine
-                  key={remark.side}
-                  remark={remark}
-                  parties={sitting.parties}
+    <>
+      <List
+        flush
+        data={tab.entries}
+        extraData={reading}
+        getItemType={classifyEntry}
+        maintainVisibleContentPosition={KEEP_PLACE}
+        header={
+          <>
+            <View style={styles.summary}>
+              <Card>
+                <Headlines reading={reading} />
+                {general.map((remark, at) => (
+                  <RemarkLine key={at} remark={remark} say={say} />
+                ))}
+                <Row spread wrap gap={0} style={styles.last}>
+                  <LinkButton
+                    icon="comment-text-outline"
+                    label={say(
+                      phrase(
+                        general.length > 0
+                          ? 'remark.editGeneral'
+                          : 'remark.general',
+                      ),
+                    )}
+                    onPress={() => onRemark({})}
+                  />
+                  <LanguageSwitch reading={reading} />
+                </Row>
+              </Card>
+              {unvalued.length > 0 && tab.name !== 'highValue' && (
+                <Notice
+                  icon="diamond-stone"
+                  message={say(
+                    phrase('value.lacking', { count: unvalued.length }),
+                  )}
+                  action={{
+                    label: say(phrase('value.show')),
+                    onPress: () => setChosen('highValue'),
+                  }}
                 />
-              ))}
-              <LinkButton
-                icon="comment-text-outline"
-                label={
-                  general.length > 0 ? 'Edit general remarks' : 'General remark'
-                }
-                style={styles.last}
-                onPress={() => onRemark({})}
-              />
-            </Card>
-          </View>
-          <TabStrip
-            label="Parts of the paperwork"
-            options={tabs}
-            value={tab}
-            onChange={setChosen}
-            style={styles.ruled}
-          />
-        </>
-      }
-      footer={tab === 'terms' ? <Terms sitting={sitting} /> : undefined}
-      renderItem={({ item }) => (
-        <ReviewRow
-          job={job}
-          row={item}
-          state={state}
-          onRemark={onRemark}
-          style={[styles.ruled, styles.row]}
-        />
-      )}
-    />
+              )}
+            </View>
+            <TabStrip
+              label={say(phrase('review.parts'))}
+              options={tabs.map(({ name, count }) => ({
+                value: name,
+                label: say(phrase(`tab.${name}`)),
+                count,
+              }))}
+              value={tab.name}
+              onChange={setChosen}
+              style={styles.ruled}
+            />
+          </>
+        }
+        footer={
+          tab.name === 'highValue' ? (
+            <LinkButton
+              icon="plus"
+              label={say(phrase('value.declareAnother'))}
+              style={styles.another}
+              onPress={() => onValue({})}
+            />
+          ) : undefined
+        }
+        renderItem={({ item }) => (
+          <ReviewEntry entry={item} reading={reading} />
+        )}
+      />
+      <NewsNotice
+        news={state.news}
+        say={say}
+        style={styles.news}
+        onShow={hasChanges ? () => setChosen('changed') : undefined}
+      />
+    </>
   );
 };
 
@@ -81,11 +122,8 @@ const styles = StyleSheet.create({
   summary: { padding: space.md, gap: space.sm },
   last: { marginTop: -space.xs, marginBottom: -space.sm },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  row: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    backgroundColor: colors.card,
-  },
+  another: { paddingHorizontal: space.md },
+  news: { borderRadius: 0 },
 });
 
 export default DocumentReader;

@@ -1,15 +1,24 @@
 import { View } from 'react-native';
 import { AppText } from '../../components';
+import { partyName } from '../../domain/custody/index';
+import { joined, phrase } from '../../domain/documents/phrase';
 
 // What the documents come to, and which documents one signature covers.
-const Headlines = ({ review, sitting }) => {
+const Headlines = ({ reading }) => {
+  const { review, state, say } = reading;
   const [first, ...others] = review.headlines;
+  const [receiver, giver] = state.sitting.parties.map(partyName);
   return (
     <View>
-      <AppText variant="title">{first}</AppText>
-      {others.length > 0 && <AppText>{others.join(' · ')}</AppText>}
+      <AppText variant="title">{say(first)}</AppText>
+      {others.length > 0 && <AppText>{say(joined(' · ', others))}</AppText>}
+      {review.hasHandOff && (
+        <AppText>{say(phrase('review.handOver', { giver, receiver }))}</AppText>
+      )}
       <AppText variant="label">
-        To sign: {sitting.documents.map(({ title }) => title).join(' · ')}
+        {say(
+          phrase('review.toSign', { titles: joined(' · ', review.headings) }),
+        )}
       </AppText>
     </View>
   );

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { any } from 'valibot';
 import {
   Card,
@@ -5,10 +6,14 @@ import {
   Notice,
   PillFooter,
   Screen,
+  showError,
   TextField,
   useForm,
 } from '../../components';
 import { partyName } from '../../domain/custody/index';
+import { listAbsentable } from '../../domain/documents/plans';
+import { sayInEnglish } from '../../domain/documents/speaker';
+import NewsNotice from './NewsNotice';
 
 const REASONS = [
   { value: 'refused', label: 'Refuses to sign' },
@@ -16,12 +21,20 @@ const REASONS = [
 ];
 
 const RefusalStep = ({ frame, state, flow }) => {
-  const { sitting, request, notice } = state;
+  const { sitting, request, news, refusalEntry } = state;
+  const parties = listAbsentable(sitting.parties, sitting.user);
   const form = useForm(any(), {
-    side: sitting.parties.find(party => party.role !== 'crew')?.side,
+    side: parties[0].side,
     reason: undefined,
     note: '',
+    ...refusalEntry,
   });
+  const { values, dirty } = form;
+  useEffect(() => {
+    if (dirty) {
+      flow.noteRefusal(values).catch(showError);
+    }
+  }, [flow, values, dirty]);
   const outcome = request.handOffId
     ? 'The hand-off stays open, and custody does not move.'
     : 'The paperwork stays unsigned, and can be signed later.';
@@ -43,11 +56,11 @@ const RefusalStep = ({ frame, state, flow }) => {
         />
       }
     >
-      {notice && <Notice tone="warning" message={notice} />}
+      <NewsNotice news={news} say={sayInEnglish} />
       <Card>
         <ChipGroup
           label="Who can’t sign?"
-          options={sitting.parties.map(party => ({
+          options={parties.map(party => ({
             value: party.side,
             label: partyName(party),
           }))}

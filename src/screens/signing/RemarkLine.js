@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components';
+import { phrase } from '../../domain/documents/phrase';
 import { radius, space, tones } from '../../theme';
 
-const RemarkLine = ({ remark, parties }) => (
+const RemarkLine = ({ remark, say }) => (
   <View style={styles.remark}>
     <AppText variant="labelStrong" color={tones.info.ink}>
-      {parties.find(party => party.side === remark.side).name} says
+      {say(phrase('remark.says', { name: remark.author.name }))}
     </AppText>
     <AppText>{remark.text}</AppText>
   </View>

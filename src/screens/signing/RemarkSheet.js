@@ -1,83 +1,137 @@
 import { useState } from 'react';
 import {
+  Checkbox,
   ChipGroup,
-  Notice,
+  LinkButton,
   PillButton,
   Sheet,
   TextField,
 } from '../../components';
+import { phrase } from '../../domain/documents/phrase';
+import {
+  buildAuthor,
+  identifyAuthor,
+  listAuthors,
+  parseAgent,
+} from '../../domain/documents/remarks';
+import SignAgainNotice from './SignAgainNotice';
 
-const usualSide = ({ step, sitting, signings }) => {
-  const signer = step === 'sign' && sitting.signers[signings.length];
-  const { parties } = sitting;
-  const party =
-    parties.find(({ side }) => side === signer?.side) ??
-    parties.find(({ role }) => role !== 'crew') ??
-    parties[0];
-  return party.side;
-};
+const NO_AGENT = { name: '', relation: '' };
 
-// Either party's own words about one line, or about it all when `row` has no item.
-const RemarkSheet = ({ row, state, flow, onClose }) => {
-  const { parties } = state.sitting;
-  const itemId = row.itemId ?? null;
-  const savedText = side =>
-    state.remarks.find(one => one.side === side && one.itemId === itemId)
-      ?.text ?? '';
-  const [side, setSide] = useState(usualSide(state));
+// Anyone's own words about one line, or about it all when `subject` is no item.
+const RemarkSheet = ({ subject, reading, onClose }) => {
+  const { job, state, flow, say } = reading;
+  const itemId = subject.itemId ?? null;
+  const saved = state.remarks.filter(remark => remark.itemId === itemId);
+  const authors = listAuthors(job.shipment, state, saved);
+  const findSaved = key =>
+    saved.find(({ author }) => identifyAuthor(author) === key)?.text ?? '';
+  const [writer, setWriter] = useState(
+    identifyAuthor(subject.author ?? authors[0]),
+  );
   // An extra piece or a void tag is no item, so a general remark names it.
-  const lead = !itemId && row.name && `${row.tag ?? row.name}: `;
+  const lead = !itemId && !subject.author && (subject.tag ?? subject.name);
   const [typed, setTyped] = useState(
-    lead ? { [side]: `${savedText(side)}\n${lead}`.trimStart() } : {},
+    lead ? { [writer]: `${findSaved(writer)}\n${lead}: `.trimStart() } : {},
   );
+  const [newAgent, setNewAgent] = useState(null);
   const [error, setError] = useState(null);
-  const changed = Object.entries(typed).filter(
-    ([by, text]) => text.trim() !== savedText(by),
-  );
+  const changed = authors
+    .map(author => ({ author, itemId, text: typed[identifyAuthor(author)] }))
+    .filter(
+      ({ author, text }) =>
+        text !== undefined && text.trim() !== findSaved(identifyAuthor(author)),
+    );
+  const chosen = authors.find(author => identifyAuthor(author) === writer);
+  const mayBeAgent = chosen?.role === 'customer' && !chosen.relation;
+  const words = key => say(phrase(key, { name: chosen?.name }));
+  const fieldError = field => error?.field === field && words(`fix.${field}`);
 
-  const save = async () => {
+  const save = async (remarks, typedAgent) => {
     try {
-      for (const [by, text] of changed) {
-        await flow.remark({ side: by, itemId, text });
+      const agent = typedAgent ? parseAgent(typedAgent) : undefined;
+      const byAgent = remark =>
+        agent && remark.author === chosen
+          ? { ...remark, author: buildAuthor(job.shipment, chosen, agent) }
+          : remark;
+      if (remarks.length > 0) {
+        await flow.saveRemarks(remarks.map(byAgent), agent);
       }
       onClose();
     } catch (failure) {
-      setError(failure.message);
+      setError(failure);
     }
   };
 
   return (
     <Sheet
       visible
-      title={itemId ? `${row.tag} · ${row.name}` : 'General remark'}
+      title={
+        itemId ? `${subject.tag} · ${subject.name}` : words('remark.general')
+      }
       unsaved={changed.length > 0}
       onClose={onClose}
-      footer={<PillButton label="Save remark" onPress={save} />}
+      footer={
+        <PillButton
+          label={words('remark.save')}
+          onPress={() => save(changed, mayBeAgent && newAgent)}
+        />
+      }
     >
       <ChipGroup
-        label="Who is writing?"
-        options={parties.map(one => ({ value: one.side, label: one.name }))}
-        value={side}
-        onChange={setSide}
+        label={words('remark.who')}
+        options={authors.map(author => ({
+          value: identifyAuthor(author),
+          label: author.name,
+        }))}
+        value={writer}
+        onChange={setWriter}
       />
       <TextField
         autoFocus
         multiline
-        label="In your own words"
-        hint="It is printed on the signed paperwork. Empty it to take it back."
-        value={typed[side] ?? savedText(side)}
-        error={error}
+        label={words('remark.words')}
+        hint={words('remark.hint')}
+        value={typed[writer] ?? findSaved(writer)}
+        error={error && !error.field && error.message}
         onChange={text => {
           setError(null);
-          setTyped({ ...typed, [side]: text });
+          setTyped({ ...typed, [writer]: text });
         }}
       />
-      {state.signings.length > 0 && (
-        <Notice
-          tone="warning"
-          message={`${state.signings[0].signerName} will have to sign again, since a remark changes the paperwork.`}
+      {findSaved(writer) !== '' && (
+        <LinkButton
+          icon="delete-outline"
+          label={words('remark.remove')}
+          onPress={() => save([{ author: chosen, itemId, text: '' }])}
         />
       )}
+      {mayBeAgent && (
+        <Checkbox
+          label={words('agent.choice')}
+          value={newAgent !== null}
+          onChange={isAgent => setNewAgent(isAgent ? NO_AGENT : null)}
+        />
+      )}
+      {mayBeAgent && newAgent && (
+        <>
+          <TextField
+            kind="name"
+            label={words('agent.name')}
+            value={newAgent.name}
+            error={fieldError('signerName')}
+            onChange={name => setNewAgent({ ...newAgent, name })}
+          />
+          <TextField
+            label={words('agent.relation')}
+            hint={words('agent.hint')}
+            value={newAgent.relation}
+            error={fieldError('relation')}
+            onChange={relation => setNewAgent({ ...newAgent, relation })}
+          />
+        </>
+      )}
+      <SignAgainNotice reading={reading} />
     </Sheet>
   );
 };

@@ -1,73 +1,85 @@
-import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, LinkButton, Row } from '../../components';
+import { AppText, LinkButton, Row, StatusChip } from '../../components';
+import { phrase } from '../../domain/documents/phrase';
+import { describeEntry } from '../../domain/documents/reviewEntries';
 import { colors, size, space } from '../../theme';
-import PhotoStrip from '../damage/PhotoStrip';
 import ItemTag from './ItemTag';
 import RemarkLine from './RemarkLine';
+import ReviewBlock from './ReviewBlock';
 
-const PHOTO_SIDE = 56;
-
-const askOf = (row, remarks) => {
-  if (remarks.length > 0) {
-    return 'Edit remark';
+const chooseAsk = ({ subject, row }, remarks) => {
+  if (subject.asksValue) {
+    return row.declaredValue ? 'value.change' : 'value.declare';
   }
-  return row.isAbsent || row.isVoid ? 'Add a remark' : 'I disagree';
+  if (subject.author || remarks.length > 0) {
+    return 'remark.edit';
+  }
+  return subject.isAbsent || subject.isVoid ? 'remark.add' : 'remark.disagree';
 };
 
-// `brief` leaves out the photos and all but the first note.
-const ReviewRow = ({ job, row, state, brief, onRemark, style }) => {
-  const { itemId, tag, name, details } = row;
-  const remarks = state.remarks.filter(one => itemId && one.itemId === itemId);
-  const ask = askOf(row, remarks);
-  const [first, ...others] = row.notes ?? [];
-  const leadsWithNote = first !== undefined && (brief || !details);
-  const below = [
-    { photos: row.photos },
-    leadsWithNote ? { photos: first.photos } : first,
-    ...others,
-  ].filter(note => !brief && (note?.text || note?.photos?.length > 0));
+// One row of a document. `brief` gives only its first note.
+const ReviewRow = ({ entry, reading, brief, style }) => {
+  const { job, review, say, changedIds, onRemark, onValue } = reading;
+  const { subject } = entry;
+  const { itemId, tag } = subject;
+  // A check-off holds only the tags of pieces that are in order.
+  const name = say(subject.name ?? job.contents.get('items', itemId)?.name);
+  const { details, blocks } = describeEntry(entry, say);
+  const remarks = reading.remarks.filter(
+    remark => itemId && remark.itemId === itemId && !subject.author,
+  );
+  const ask = say(phrase(chooseAsk(entry, remarks)));
+  const below = brief ? [] : blocks;
 
   return (
     <View style={style}>
+      {changedIds.has(entry.id) && (
+        <Row>
+          <StatusChip
+            label={say(phrase('review.changedMark'))}
+            tone="warning"
+          />
+        </Row>
+      )}
       <Row>
         {tag !== undefined && (
-          <ItemTag job={job} itemId={itemId} tag={tag} voided={row.isVoid} />
+          <ItemTag
+            job={job}
+            itemId={itemId}
+            tag={tag}
+            voided={subject.isVoid}
+          />
         )}
         <View style={styles.words}>
           <AppText variant="strong">{name}</AppText>
-          <AppText
-            variant={leadsWithNote && !brief ? 'body' : 'label'}
-            color={leadsWithNote ? colors.warning : colors.muted}
-            numberOfLines={brief ? 2 : undefined}
-          >
-            {leadsWithNote ? first.text : details}
-          </AppText>
+          {brief && (
+            <AppText variant="label" color={colors.warning} numberOfLines={2}>
+              {blocks[0]?.lines[0].text}
+            </AppText>
+          )}
+          {details ? <AppText variant="label">{details}</AppText> : null}
         </View>
-        <LinkButton
-          maxFontSizeMultiplier={1.3}
-          label={ask}
-          aria-label={`${ask}: ${tag ?? name}`}
-          style={styles.ask}
-          onPress={() => onRemark(row)}
-        />
+        {!subject.isFixed && (
+          <LinkButton
+            maxFontSizeMultiplier={1.3}
+            label={ask}
+            aria-label={`${ask}: ${tag ?? name}`}
+            style={styles.ask}
+            onPress={() =>
+              subject.asksValue
+                ? onValue(entry.row)
+                : onRemark({ ...subject, name })
+            }
+          />
+        )}
       </Row>
       {below.length + remarks.length > 0 && (
-        <View style={styles.more}>
-          {below.map(({ text, photos }, at) => (
-            <Fragment key={at}>
-              {text ? <AppText color={colors.warning}>{text}</AppText> : null}
-              {photos?.length > 0 && (
-                <PhotoStrip photos={photos} side={PHOTO_SIDE} />
-              )}
-            </Fragment>
+        <View style={[styles.more, tag !== undefined && styles.underName]}>
+          {below.map((block, at) => (
+            <ReviewBlock key={at} block={block} review={review} say={say} />
           ))}
-          {remarks.map(remark => (
-            <RemarkLine
-              key={remark.side}
-              remark={remark}
-              parties={state.sitting.parties}
-            />
+          {remarks.map((remark, at) => (
+            <RemarkLine key={at} remark={remark} say={say} />
           ))}
         </View>
       )}
@@ -77,12 +89,9 @@ const ReviewRow = ({ job, row, state, brief, onRemark, style }) => {
 
 const styles = StyleSheet.create({
   words: { flex: 1 },
-  ask: { maxWidth: '36%' },
-  more: {
-    gap: space.xs,
-    paddingVertical: space.xs,
-    paddingLeft: size.target + space.sm,
-  },
+  ask: { maxWidth: '34%' },
+  more: { gap: space.xs, paddingBottom: space.xs },
+  underName: { paddingLeft: size.target + space.sm },
 });
 
 export default ReviewRow;

@@ -1,6 +1,7 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { any } from 'valibot';
 import {
+  Checkbox,
   Notice,
   PillFooter,
   Screen,
@@ -13,35 +14,35 @@ import {
   unprintableCharacters,
   unprintableNotice,
 } from '../../domain/documents/index';
-import { counted } from '../../domain/plural';
-import { turnOf } from '../../store/actions/signingFlow';
+import { phrase } from '../../domain/documents/phrase';
+import {
+  buildBlankEntry,
+  findSigner,
+  turnOf,
+} from '../../domain/documents/signingState';
 import ConsentCard from './ConsentCard';
-import DocumentReader from './DocumentReader';
 import SigningSummary from './SigningSummary';
 
 // One party's turn to sign. It is mounted anew for the next.
-const SignStep = ({
-  frame,
-  flow,
-  position,
-  isReading,
-  onReading,
-  ...reading
-}) => {
-  const { state } = reading;
-  const { sitting, signings, absentPhotos } = state;
-  const signer = sitting.signers[signings.length];
+const SignStep = ({ frame, reading, position, onRead }) => {
+  const { state, flow, review, language, say } = reading;
+  const { sitting, signings } = state;
+  const signer = findSigner(state);
   const turn = turnOf(state);
+  const words = (key, facts) =>
+    say(phrase(key, { name: signer.name, ...facts }));
   // The rules of signing check the entry, and name the field at fault.
-  const form = useForm(
-    any(),
-    state.entry ?? { signerName: signer.name, consent: false, strokes: '' },
-  );
+  const form = useForm(any(), { ...buildBlankEntry(state), ...state.entry });
   const { values, dirty } = form;
   const [wasEdited, setEdited] = useState(false);
   if (dirty && !wasEdited) {
     setEdited(true);
   }
+  const field = name => {
+    const { error, ...rest } = form.field(name);
+    const isTranslated = error && language !== 'en';
+    return { ...rest, error: isTranslated ? words(`fix.${name}`) : error };
+  };
 
   useEffect(() => {
     if (wasEdited) {
@@ -59,79 +60,92 @@ const SignStep = ({
     }
   }, [wantsPad, padError]);
 
-  const lacking = useMemo(
-    () => unprintableCharacters(sitting.documents.map(one => one.snapshot)),
-    [sitting],
+  const lacking = unprintableCharacters(
+    sitting.documents.map(one => one.snapshot),
   );
   const unprintable = unprintableNotice([
     lacking,
     values.signerName,
     signings.map(signing => signing.signerName),
   ]);
-
-  if (isReading) {
-    const close = () => onReading(false);
-    return (
-      <Screen
-        {...frame}
-        title="The whole document"
-        scroll={false}
-        onBack={close}
-        footer={
-          <PillFooter primary={{ label: 'Back to signing', onPress: close }} />
-        }
-      >
-        <DocumentReader {...reading} />
-      </Screen>
-    );
-  }
+  const unseenCount = review.unseenPhotoIds.length;
 
   return (
     <Screen
       {...frame}
-      title="Please review and sign"
+      title={words('review.signTitle')}
       scrollRef={page}
       footer={
         <PillFooter
           secondary={
             sitting.request.refusal
-              ? { label: 'Start over', onPress: flow.cancelRefusal }
-              : { label: 'Can’t sign', onPress: flow.beginRefusal }
+              ? {
+                  label: words('review.startOver'),
+                  onPress: flow.cancelRefusal,
+                }
+              : {
+                  label: words('review.cannotSign'),
+                  onPress: flow.beginRefusal,
+                }
           }
           primary={{
-            label: 'Accept',
+            label: words('review.accept'),
             onPress: form.submit(entry => flow.accept(turn, entry, position)),
           }}
         />
       }
     >
       {signings.length === 0 && sitting.signers.length > 1 && (
-        <Notice icon="draw-pen" message={`${signer.name} signs first.`} />
+        <Notice icon="draw-pen" message={words('sign.first')} />
       )}
       {signings.length > 0 && (
         <Notice
           tone="success"
-          message={`${signings[0].signerName} has signed. ${signer.name} is next.`}
+          message={words('sign.next', { signed: signings[0].signerName })}
         />
       )}
-      <SigningSummary {...reading} onRead={() => onReading(true)} />
-      {absentPhotos > 0 && (
+      <SigningSummary reading={reading} onRead={onRead} />
+      {unseenCount > 0 && (
         <Notice
           tone="warning"
-          message={`${counted(absentPhotos, 'photo')} not on this phone. The PDF shows a placeholder for each.`}
+          message={words('sign.unseenPhotos', { count: unseenCount })}
+        />
+      )}
+      {signer.role === 'customer' && (
+        <Checkbox
+          label={words('agent.choice')}
+          value={values.isAgent}
+          onChange={isAgent =>
+            form.setValues({
+              isAgent,
+              signerName: isAgent ? (state.agent?.name ?? '') : signer.name,
+            })
+          }
         />
       )}
       <TextField
         inline
         kind="name"
-        label="Name"
-        {...form.field('signerName')}
+        label={words('sign.name')}
+        {...field('signerName')}
       />
+      {values.isAgent && (
+        <TextField
+          label={words('agent.relation')}
+          hint={words('agent.hint')}
+          {...field('relation')}
+        />
+      )}
       {unprintable && <Notice tone="warning" message={unprintable} />}
-      <ConsentCard documents={sitting.documents} {...form.field('consent')} />
+      <ConsentCard review={review} say={say} {...field('consent')} />
       <SignaturePad
-        caption={`${signer.label} · ${signings.length + 1} of ${sitting.signers.length}`}
-        {...form.field('strokes')}
+        caption={words('sign.turn', {
+          party: signer.label,
+          turn: signings.length + 1,
+          turns: sitting.signers.length,
+        })}
+        clearLabel={words('review.clear')}
+        {...field('strokes')}
       />
     </Screen>
   );

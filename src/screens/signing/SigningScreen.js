@@ -1,34 +1,35 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Loading, Screen } from '../../components';
-import { turnOf } from '../../store/actions/signingFlow';
+import { turnOf } from '../../domain/documents/signingState';
 import { useLatestPosition, useSigningFlow } from '../../store/signing';
 import withJob from '../withJob';
 import BriefingStep from './BriefingStep';
 import HaltedStep from './HaltedStep';
 import RefusalStep from './RefusalStep';
 import RemarkSheet from './RemarkSheet';
-import { reviewOf } from './reviewRows';
 import ReviewStep from './ReviewStep';
 import SignedStep from './SignedStep';
 import SignStep from './SignStep';
+import useReading from './useReading';
 import useSigningLock from './useSigningLock';
+import ValueSheet from './ValueSheet';
 
 const SigningScreen = ({ navigation, route, job }) => {
   const { shipmentId, handOffId } = route.params;
   const [state, flow] = useSigningFlow(job, route.params);
   const position = useLatestPosition();
   const lockDialog = useSigningLock(state.isLocked, flow.stop);
-  const [remarkRow, setRemarkRow] = useState(null);
+  const [remarkSubject, setRemarkSubject] = useState(null);
+  const [valuedLine, setValuedLine] = useState(null);
   const [isReading, setReading] = useState(false);
-  const { sitting, step } = state;
+  const { step } = state;
   if (isReading && step !== 'sign') {
     setReading(false);
   }
-  const { contents } = job;
-  const review = useMemo(
-    () => sitting && reviewOf(sitting, id => contents.get('items', id).name),
-    [sitting, contents],
-  );
+  const reading = useReading(job, state, flow, {
+    onRemark: setRemarkSubject,
+    onValue: setValuedLine,
+  });
 
   const leave = () => navigation.goBack();
   const frame = state.isLocked
@@ -39,7 +40,6 @@ const SigningScreen = ({ navigation, route, job }) => {
       }
     : { onBack: leave };
   const shared = { frame, job, state, flow };
-  const reading = { ...shared, review, onRemark: setRemarkRow };
 
   const open = (screen, params) =>
     navigation.navigate(screen, { shipmentId, ...params });
@@ -62,14 +62,20 @@ const SigningScreen = ({ navigation, route, job }) => {
           onOpenItem={itemId => open('ItemEditor', { itemId })}
         />
       )}
-      {step === 'review' && <ReviewStep key={sitting.id} {...reading} />}
-      {step === 'sign' && (
+      {(step === 'review' || isReading) && (
+        <ReviewStep
+          frame={frame}
+          reading={reading}
+          onBackToSigning={isReading && (() => setReading(false))}
+        />
+      )}
+      {step === 'sign' && !isReading && (
         <SignStep
           key={turnOf(state)}
-          {...reading}
+          frame={frame}
+          reading={reading}
           position={position}
-          isReading={isReading}
-          onReading={setReading}
+          onRead={() => setReading(true)}
         />
       )}
       {step === 'refusal' && <RefusalStep {...shared} />}
@@ -81,12 +87,18 @@ const SigningScreen = ({ navigation, route, job }) => {
           onDone={finish}
         />
       )}
-      {remarkRow && sitting && (
+      {remarkSubject && reading && (
         <RemarkSheet
-          row={remarkRow}
-          state={state}
-          flow={flow}
-          onClose={() => setRemarkRow(null)}
+          subject={remarkSubject}
+          reading={reading}
+          onClose={() => setRemarkSubject(null)}
+        />
+      )}
+      {valuedLine && reading && (
+        <ValueSheet
+          line={valuedLine}
+          reading={reading}
+          onClose={() => setValuedLine(null)}
         />
       )}
       {lockDialog}

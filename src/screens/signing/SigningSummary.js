@@ -1,38 +1,34 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Divider, LinkButton, Row } from '../../components';
-import { counted } from '../../domain/plural';
+import { ifAny, joined, phrase } from '../../domain/documents/phrase';
 import { space } from '../../theme';
 import Headlines from './Headlines';
+import LanguageSwitch from './LanguageSwitch';
 import ReviewRow from './ReviewRow';
 
 // Few enough that the pad stays in view.
 const MOST_ROWS = 2;
 
-const SigningSummary = ({ job, state, review, onRemark, onRead }) => {
-  const more = review.noted.length - MOST_ROWS;
-  const unseen = [
-    more > 0 && `${more} more noted`,
-    state.remarks.length > 0 && counted(state.remarks.length, 'remark'),
-  ].filter(Boolean);
+const SigningSummary = ({ reading, onRead }) => {
+  const { review, remarks, say } = reading;
+  const { noted } = review.parts;
+  const unseen = joined(' · ', [
+    ifAny('review.moreNoted', noted.length - MOST_ROWS),
+    ifAny('review.remarkCount', remarks.length),
+  ]);
 
   return (
     <Card>
-      <Headlines review={review} sitting={state.sitting} />
-      {review.noted.length > 0 && <Divider />}
-      {review.noted.slice(0, MOST_ROWS).map(row => (
-        <ReviewRow
-          key={row.id}
-          brief
-          job={job}
-          row={row}
-          state={state}
-          onRemark={onRemark}
-        />
+      <Headlines reading={reading} />
+      {noted.length > 0 && <Divider />}
+      {noted.slice(0, MOST_ROWS).map(entry => (
+        <ReviewRow key={entry.id} brief entry={entry} reading={reading} />
       ))}
+      {unseen ? <AppText variant="label">{say(unseen)}</AppText> : null}
       <Divider />
       <Row spread wrap gap={0} style={styles.last}>
-        <LinkButton label="Read the whole document" onPress={onRead} />
-        <AppText variant="label">{unseen.join(' · ')}</AppText>
+        <LinkButton label={say(phrase('review.readAll'))} onPress={onRead} />
+        <LanguageSwitch reading={reading} />
       </Row>
     </Card>
   );

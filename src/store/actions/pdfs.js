@@ -1,11 +1,10 @@
 import { timeouts } from '../../config/index.js';
 import { pdfPath, snapshotPath } from '../../db/paths.js';
-import { prepareSitting } from '../../domain/documents/index.js';
 import { renderPdf } from '../../domain/pdf/index.js';
 import { createTurns } from '../../domain/turns.js';
 import { downloadFile } from '../../sync/transfers.js';
 import { createPdfLoaders } from './pdfAssets.js';
-import { signable } from './signing.js';
+import { prepareDraft } from './sittingInProgress.js';
 
 // One render at a time, whoever is signed in: each takes much of a phone's memory.
 const inTurn = createTurns();
@@ -127,8 +126,8 @@ export const openPdf = async (
 // The first document that `request` would sign, as it stands, marked 'draft'.
 export const openDraftPdf = (workspace, shipmentId, request, onProgress) =>
   inTurn(async () => {
-    const { job, options } = await signable(workspace, shipmentId);
-    const [document] = prepareSitting(job, request, options).documents;
+    const draft = await prepareDraft(workspace, shipmentId, request);
+    const [document] = draft.documents;
     const file = {
       document,
       path: `drafts/${document.kind}.pdf`,

@@ -9,6 +9,7 @@ import {
   readSession,
   saveSession,
 } from './signIn.js';
+import { releaseSigningLock } from './signingLock.js';
 import { openWorkspace } from './workspace.js';
 
 const EXPIRED = {
@@ -90,7 +91,7 @@ export const createSessionControl = (device, onChange) => {
       announce({ phase: 'failed', notice: error.message, canRetry: true }),
     );
 
-  const enter = async session => {
+  const enter = async (session, { isSignIn } = {}) => {
     if (session.removed) {
       await handIn(session);
       return;
@@ -103,6 +104,10 @@ export const createSessionControl = (device, onChange) => {
         step(() => workspace === opened && loseAccess(session, error)),
     });
     workspace = opened;
+    if (isSignIn) {
+      // Only the crew knows the password, so the phone is back in their hands.
+      await releaseSigningLock(opened);
+    }
     opened.sync.start();
     announce({ phase: 'signedIn', workspace });
   };
@@ -121,7 +126,7 @@ export const createSessionControl = (device, onChange) => {
       return;
     }
     await saveSession(device, session);
-    await enter(session);
+    await enter(session, { isSignIn: true });
   };
 
   return {

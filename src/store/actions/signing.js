@@ -10,6 +10,7 @@ import {
 } from '../../domain/documents/index.js';
 import { ruleError } from '../../domain/errors/index.js';
 import { requireDownloaded } from './downloaded.js';
+import { SIGNING_LOCK } from './signingLock.js';
 import { loadSnapshots } from './snapshots.js';
 
 // One sitting may be under way for each thing that a shipment has to sign.
@@ -40,11 +41,13 @@ export const startSitting = async (workspace, shipmentId, request) => {
   return draftSitting(job, request, options);
 };
 
-export const countAbsentPhotos = async ({ folder }, sitting) => {
+const listAbsentPhotoIds = async ({ folder }, sitting) => {
   const photos = sitting.documents.flatMap(one => snapshotPhotos(one.snapshot));
-  let absent = 0;
+  const absent = [];
   for (const id of new Set(photos.map(photo => photo.id))) {
-    absent += Number(!(await folder.exists(photoPath(id))));
+    if (!(await folder.exists(photoPath(id)))) {
+      absent.push(id);
+    }
   }
   return absent;
 };
@@ -56,7 +59,8 @@ export const briefCrew = async (workspace, shipmentId, request) => {
     signingWarnings(job, { ...options, ...request, absentPhotos });
   try {
     const draft = draftSitting(job, request, options);
-    return { draft, warnings: warn(await countAbsentPhotos(workspace, draft)) };
+    const absent = await listAbsentPhotoIds(workspace, draft);
+    return { draft, warnings: warn(absent.length) };
   } catch (error) {
     if (error.code !== 'duplicate_tags') {
       throw error;
@@ -67,12 +71,15 @@ export const briefCrew = async (workspace, shipmentId, request) => {
 
 // Fixes the text to be signed: what was reviewed, with `remarks` or a `refusal`.
 export const freezeSitting = async (workspace, shipmentId, reviewed, added) => {
+  const unseenPhotoIds = await listAbsentPhotoIds(workspace, reviewed);
   const { job, options } = await signable(workspace, shipmentId);
   requireSame(job, reviewed, options.snapshots);
-  return prepareSitting(job, { ...reviewed.request, ...added }, options);
+  const request = { ...reviewed.request, ...added, unseenPhotoIds };
+  return prepareSitting(job, request, options);
 };
 
-// One party's act of signing, from `{ signerName, consent, strokes }`.
+// One party's act of signing, from `{ signerName, consent, strokes }`, and
+// perhaps the `language` that they read and an agent's `relation`.
 export const signingOf = (workspace, entry, gps = null) =>
   parseSigning({
     ...entry,
@@ -99,7 +106,12 @@ export const finishSitting = async (
       }
       return [{ type: 'sittings', id: sitting.id, fields }];
     },
-    { drafts: { [sittingKey(shipmentId, sitting.request)]: null } },
+    {
+      drafts: {
+        [sittingKey(shipmentId, sitting.request)]: null,
+        [SIGNING_LOCK]: null,
+      },
+    },
   );
   return fields.documents;
 };

@@ -1,73 +1,49 @@
-import { sumOf } from '../../domain/collections.js';
-import { openEvents } from '../../domain/custody/index.js';
-import { limits } from '../../domain/limits.js';
-import { RuleError, ruleError } from '../../domain/errors/index.js';
+import { buildDeclarationEdits } from '../../domain/documents/declaredValues.js';
+import { isAnyItemAwaitingPickup } from '../../domain/documents/handOff/plan.js';
+import { withRemark } from '../../domain/documents/remarks.js';
+import {
+  chooseReadingLanguage,
+  chooseRequest,
+  describeNews,
+  findSigner,
+  startingState,
+  turnOf,
+} from '../../domain/documents/signingState.js';
+import { RuleError } from '../../domain/errors/index.js';
 import { createTurns } from '../../domain/turns.js';
+import { preparePdfs } from './pdfAssets.js';
 import {
   briefCrew,
-  countAbsentPhotos,
   finishSitting,
   freezeSitting,
   requireUnchanged,
+  signable,
   signingOf,
   startSitting,
 } from './signing.js';
+import { holdSigningLock, releaseSigningLock } from './signingLock.js';
 import {
   abandonSitting,
+  gatherRemarks,
   keepSitting,
+  PROGRESS,
   readKeptSitting,
   refreezeSitting,
 } from './sittingInProgress.js';
 
-// Keeps a sitting in progress well inside one database row.
-const MOST_REMARK_CHARACTERS = 200000;
-
-const CHANGED =
-  'The paperwork changed after it was reviewed. Please review it again. Earlier signatures no longer count.';
-
 // Stands in until the crew has said who did not sign, and why.
-const SOME_REFUSAL = { side: 'giving', reason: 'refused' };
+const SOME_REFUSAL = { reason: 'refused' };
 
-const startingState = {
-  step: 'opening',
-  isLocked: false,
-  remarks: [],
-  signings: [],
-  warnings: [],
-};
-
-const requestOf = ({ purpose, handOffId }) =>
-  handOffId
-    ? { purpose: 'handOff', handOffId }
-    : { purpose: purpose === 'exceptions' ? 'changes' : 'inventory' };
-
-// Names one party's turn at one frozen text.
-export const turnOf = ({ sitting, signings }) =>
-  `${sitting.id}/${signings.length}`;
-
-const withRemark = (remarks, remark) => {
-  const others = remarks.filter(
-    ({ side, itemId }) => side !== remark.side || itemId !== remark.itemId,
-  );
-  const all = remark.text === '' ? others : [...others, remark];
-  if (remark.text.length > limits.note) {
-    throw ruleError('remark_too_long', { count: limits.note });
-  }
-  const length = sumOf(all, one => one.text.length);
-  if (length > MOST_REMARK_CHARACTERS) {
-    throw ruleError('remarks_too_long', { count: MOST_REMARK_CHARACTERS });
-  }
-  return all;
-};
+const UNSIGNED = { signings: [], entry: null, problem: null };
 
 // Takes a sitting through its steps: briefing (the crew alone), review, sign and
 // signed, or refusal, or halted when it cannot go on. Steps take turns, so a
 // sync that arrives in the middle of one is looked at after it.
 export const createSigningFlow = (workspace, target) => {
-  const { shipmentId } = target;
+  const { shipmentId, isLocked = false } = target;
   const recordsRefusal = target.purpose === 'refusal';
   const inTurn = createTurns();
-  let state = { ...startingState, request: requestOf(target) };
+  let state = { ...startingState, isLocked, request: chooseRequest(target) };
 
   const show = changes => {
     state = { ...state, ...changes };
@@ -76,14 +52,9 @@ export const createSigningFlow = (workspace, target) => {
 
   // Nothing is shown as done before it is stored.
   const keep = async changes => {
-    const next = { ...state, ...changes };
-    const { sitting, remarks, signings, entry, isLocked } = next;
-    const progress = { remarks, signings, entry, isLocked };
-    await keepSitting(workspace, shipmentId, sitting, progress);
+    await keepSitting(workspace, shipmentId, { ...state, ...changes });
     show(changes);
   };
-
-  const unsigned = { signings: [], entry: null, problem: null };
 
   const haltOnRule = async task => {
     try {
@@ -92,41 +63,65 @@ export const createSigningFlow = (workspace, target) => {
       if (!(error instanceof RuleError)) {
         throw error;
       }
-      show({ ...unsigned, step: 'halted', problem: error.message });
+      show({ ...UNSIGNED, step: 'halted', problem: error.message });
     }
   };
 
-  const review = (sitting, notice = null) =>
-    keep({ ...unsigned, step: 'review', isLocked: true, sitting, notice });
+  const showSitting = async (sitting, changes) => {
+    const { job, options } = await signable(workspace, shipmentId);
+    await keep({
+      ...UNSIGNED,
+      ...gatherRemarks(job, options.snapshots, sitting.parties, state),
+      sitting,
+      ...changes,
+    });
+  };
 
-  const brief = (request, { maySkip } = {}) =>
+  const review = async (sitting, changes) => {
+    await holdSigningLock(workspace, { ...target, isLocked: true });
+    await showSitting(sitting, { step: 'review', isLocked: true, ...changes });
+    preparePdfs(workspace, sitting);
+  };
+
+  const brief = (wanted, { maySkip } = {}) =>
     haltOnRule(async () => {
-      const job = await workspace.loadJob(shipmentId);
       const offersPickup =
-        request.purpose.startsWith('inventory') &&
-        openEvents(job).includes('pickup');
+        wanted.purpose.startsWith('inventory') &&
+        isAnyItemAwaitingPickup(await workspace.loadJob(shipmentId));
+      const request =
+        wanted.purpose === 'inventoryAndPickup' && !offersPickup
+          ? { ...wanted, purpose: 'inventory' }
+          : wanted;
       const { draft, warnings } = await briefCrew(
         workspace,
         shipmentId,
         request,
       );
       if (maySkip && warnings.length === 0 && !offersPickup) {
-        return review(draft, state.notice);
+        return review(draft, { request });
       }
+      await abandonSitting(workspace, shipmentId, { ...state, request });
       const briefing = { request, warnings, offersPickup, sitting: draft };
-      return show({ ...unsigned, ...briefing, step: 'briefing' });
+      return show({ ...UNSIGNED, ...briefing, step: 'briefing' });
     });
 
-  const startOver = notice =>
+  // Reads the paperwork afresh. `findNews` says what is different about it.
+  const startOver = (findNews = () => null) =>
     haltOnRule(async () => {
       const sitting = await startSitting(workspace, shipmentId, {
         ...state.request,
         refusal: recordsRefusal ? SOME_REFUSAL : null,
       });
-      return recordsRefusal
-        ? keep({ ...unsigned, step: 'refusal', sitting, notice })
-        : review(sitting, notice);
+      const news = findNews(sitting);
+      const isRefusing =
+        state.step === 'refusal' || (news && state.sitting?.request.refusal);
+      return recordsRefusal || isRefusing
+        ? showSitting(sitting, { step: 'refusal', stepBefore: 'review', news })
+        : review(sitting, { news });
     });
+
+  const startOverChanged = () =>
+    startOver(sitting => describeNews(state, sitting));
 
   const orStartOver = async task => {
     try {
@@ -135,17 +130,12 @@ export const createSigningFlow = (workspace, target) => {
       if (error.code !== 'content_changed') {
         throw error;
       }
-      await startOver(CHANGED);
+      await startOverChanged();
     }
   };
 
-  const signingStep = async sitting => ({
-    ...unsigned,
-    step: 'sign',
-    sitting,
-    notice: null,
-    absentPhotos: await countAbsentPhotos(workspace, sitting),
-  });
+  const check = () =>
+    orStartOver(() => requireUnchanged(workspace, shipmentId, state.sitting));
 
   const freeze = ({ remarks = state.remarks, ...added }) =>
     orStartOver(async () => {
@@ -155,49 +145,45 @@ export const createSigningFlow = (workspace, target) => {
         state.sitting,
         { remarks, ...added },
       );
-      await keep({ ...(await signingStep(sitting)), remarks });
+      await keep({ ...UNSIGNED, step: 'sign', sitting, remarks, news: null });
     });
-
-  const resume = async kept => {
-    const sitting = await refreezeSitting(workspace, shipmentId, kept);
-    if (sitting) {
-      const { signings, entry, isLocked } = kept;
-      const request = { ...state.request, purpose: kept.request.purpose };
-      const step = await signingStep(sitting);
-      show({ ...step, request, signings, entry, isLocked });
-    } else {
-      show({ notice: CHANGED });
-    }
-    return sitting !== null;
-  };
 
   const open = () =>
     haltOnRule(async () => {
       const kept = await readKeptSitting(workspace, shipmentId, state.request);
-      show({ remarks: kept?.remarks ?? [] });
       // A refusal that the crew began alone is never resumed for a signer.
-      const isResumable = kept?.hashes && kept.isLocked !== recordsRefusal;
-      if (!(isResumable && (await resume(kept)))) {
-        await (recordsRefusal
-          ? startOver(state.notice)
-          : brief(state.request, { maySkip: true }));
+      const isOwn = kept?.basis && kept.isLocked !== recordsRefusal;
+      const restored = PROGRESS.filter(
+        name => kept?.[name] !== undefined && name !== 'isLocked',
+      ).map(name => [name, kept[name]]);
+      const request = chooseRequest(target, kept?.request, isOwn);
+      show({ ...Object.fromEntries(restored), request });
+      if (!isOwn) {
+        return recordsRefusal || state.isLocked
+          ? startOver()
+          : brief(request, { maySkip: true });
       }
+      if (kept.isLocked) {
+        await holdSigningLock(workspace, { ...target, isLocked: true });
+        show({ isLocked: true });
+      }
+      if (!kept.hashes) {
+        return startOver();
+      }
+      const sitting = await refreezeSitting(workspace, shipmentId, kept);
+      return sitting ? show({ step: 'sign', sitting }) : startOverChanged();
     });
 
   const follow = {
     opening: open,
     briefing: () => brief(state.request),
-    halted: () => (state.isLocked ? startOver(CHANGED) : open()),
+    halted: () => (state.isLocked ? startOverChanged() : open()),
     signed: () => {},
   };
 
   const steps = {
     // Called at the start, and whenever the shipment has changed.
     followJob: async () => {
-      const check = () =>
-        orStartOver(() =>
-          requireUnchanged(workspace, shipmentId, state.sitting),
-        );
       try {
         await (follow[state.step] ?? check)();
       } catch (error) {
@@ -205,26 +191,46 @@ export const createSigningFlow = (workspace, target) => {
       }
     },
 
-    choosePurpose: purpose => brief({ purpose }),
-    beginReview: () => review(state.sitting, state.notice),
+    amendRequest: changes => brief({ ...state.request, ...changes }),
+    beginReview: () => review(state.sitting),
     beginSigning: () => freeze({}),
     beginRefusal: () => show({ step: 'refusal', stepBefore: state.step }),
-    cancelRefusal: () =>
-      state.sitting.request.refusal
-        ? startOver(null)
-        : show({ step: state.stepBefore }),
+    noteRefusal: refusalEntry => keep({ refusalEntry }),
+    cancelRefusal: () => {
+      show({ step: state.stepBefore ?? 'review' });
+      return state.sitting.request.refusal && startOver();
+    },
     recordRefusal: refusal => freeze({ refusal }),
 
+    chooseLanguage: language =>
+      keep({
+        languages: {
+          ...state.languages,
+          [findSigner(state)?.side ?? 'review']: language,
+        },
+      }),
+
     // A remark changes the text, so whoever has signed must sign again.
-    remark: async ({ side, itemId = null, text }) => {
-      const remark = { side, itemId, text: text.trim() };
-      const remarks = withRemark(state.remarks, remark);
+    saveRemarks: async (written, agent = state.agent) => {
+      const remarks = written
+        .map(({ author, itemId = null, text }) => ({
+          author,
+          itemId,
+          text: text.trim(),
+        }))
+        .reduce(withRemark, state.remarks);
       if (state.step === 'sign') {
         await freeze({ remarks });
       }
-      if (state.remarks !== remarks) {
-        await keep({ remarks });
-      }
+      await keep({ remarks, agent });
+    },
+
+    // The signer's own change is no news to them, but a colleague's still is.
+    declareValue: async (itemId, typed) => {
+      const edits = buildDeclarationEdits(itemId, typed);
+      await check();
+      await workspace.save(shipmentId, () => edits);
+      await startOver(sitting => describeNews(state, sitting, itemId));
     },
 
     noteEntry: async (turn, entry) => {
@@ -233,13 +239,21 @@ export const createSigningFlow = (workspace, target) => {
       }
     },
 
-    accept: (turn, entry, gps) =>
+    accept: (turn, { isAgent, relation, ...entry }, gps) =>
       orStartOver(async () => {
         if (state.step !== 'sign' || turn !== turnOf(state)) {
           return;
         }
         const { sitting } = state;
-        const signings = [...state.signings, signingOf(workspace, entry, gps)];
+        const signing = {
+          ...entry,
+          ...(isAgent && { relation }),
+          language: chooseReadingLanguage(state),
+        };
+        const signings = [
+          ...state.signings,
+          signingOf(workspace, signing, gps),
+        ];
         if (signings.length < sitting.signers.length) {
           await keep({ signings, entry: null });
           return;
@@ -253,8 +267,10 @@ export const createSigningFlow = (workspace, target) => {
         show({ step: 'signed', isLocked: false, documents });
       }),
 
-    stop: () =>
-      abandonSitting(workspace, shipmentId, state.request, state.remarks),
+    stop: async () => {
+      await releaseSigningLock(workspace);
+      await abandonSitting(workspace, shipmentId, state);
+    },
   };
 
   return {

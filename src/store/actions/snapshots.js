@@ -1,13 +1,11 @@
 import { snapshotPath } from '../../db/paths.js';
-import { lockingDocuments } from '../../domain/documents/index.js';
 
-// The snapshots that say what a job's items were when last signed for, by
-// content hash. One that has not reached this phone is left out. A signed
-// text never changes, so it is parsed once.
+// A job's signed snapshots, by content hash. One that has not reached this phone
+// is left out. A signed text never changes, so it is parsed once.
 export const loadSnapshots = async ({ folder, parsedSnapshots }, job) => {
   const known = parsedSnapshots.get(job.shipment?.id) ?? {};
   const snapshots = { ...known };
-  for (const { contentHash } of lockingDocuments(job)) {
+  for (const { contentHash } of job.contents.all('documents')) {
     const path = snapshotPath(contentHash);
     if (!snapshots[contentHash] && (await folder.exists(path))) {
       snapshots[contentHash] = JSON.parse(await folder.readText(path));

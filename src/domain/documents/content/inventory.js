@@ -1,0 +1,267 @@
+import { groupBy, sumOf } from '../../collections.js';
+import { lineFields, printFields } from '../lineFields.js';
+import {
+  asDamage,
+  asDollars,
+  asTime,
+  ifAny,
+  joined,
+  phrase,
+} from '../phrase.js';
+import {
+  body,
+  column,
+  describeDamageLines,
+  describePhoto,
+  gap,
+  prose,
+  quiet,
+  small,
+  strong,
+  total,
+  value,
+} from './paragraphs.js';
+
+const PHOTO_HEIGHT = 126;
+
+const fieldsByColumn = groupBy(lineFields, field => field.column);
+const describingFields = lineFields.filter(field => field.describes);
+const ONE = [body('1')];
+
+const printColumn = (name, line) => printFields(fieldsByColumn.get(name), line);
+
+export const nameLine = ({ name, quantity }) =>
+  quantity ? phrase('several', { count: quantity, name }) : name;
+
+const identifyLine = line =>
+  line.voided
+    ? { tag: line.tag, name: phrase('tagNotUsed'), isVoid: true }
+    : { itemId: line.id, tag: line.tag, name: line.name };
+
+// Each photo of the lines, numbered in the order in which they are mentioned.
+const listPhotos = lines =>
+  lines
+    .filter(line => line.photos || line.damages)
+    .flatMap(line => [
+      ...(line.photos ?? []).map(photo => ({ photo, line })),
+      ...(line.damages ?? []).flatMap(damage =>
+        (damage.photos ?? []).map(photo => ({ photo, line, damage })),
+      ),
+    ])
+    .map((entry, at) => ({ ...entry, number: at + 1 }));
+
+const describeSummary = ({ lines, replaces = [] }) => {
+  const items = lines.filter(line => !line.voided);
+  const countWith = name => items.filter(line => line[name]).length;
+  return {
+    id: 'inventorySummary',
+    type: 'paragraphs',
+    part: 'summary',
+    paragraphs: [
+      gap(12),
+      total(
+        joined(' · ', [
+          phrase('itemCount', { count: items.length }),
+          phrase('damagedCount', { count: countWith('damages') }),
+          phrase('highValueCount', { count: countWith('highValue') }),
+        ]),
+      ),
+      ...replaces.map(({ documentId, signedAt }) =>
+        prose(phrase('replaces', { id: documentId, time: asTime(signedAt) })),
+      ),
+    ],
+  };
+};
+
+const describeLines = ({ snapshot }, photos) => {
+  const numbers = new Map(
+    photos.map(({ photo, number }) => [photo.id, number]),
+  );
+  const mention = mentioned =>
+    mentioned && {
+      ...quiet(
+        phrase('photoNumbers', {
+          count: mentioned.length,
+          numbers: mentioned.map(({ id }) => numbers.get(id)),
+        }),
+      ),
+      photos: mentioned,
+    };
+  const remarks = groupBy(snapshot.remarks, remark => remark.itemId);
+  const describeCondition = line => [
+    ...(line.damages?.flatMap(damage => [
+      ...describeDamageLines(damage),
+      mention(damage.photos),
+    ]) ?? []),
+    ...(remarks.get(line.id) ?? [])
+      .flatMap(({ by, text }) => [
+        strong(phrase('remarkBy', { author: by })),
+        body(text),
+      ])
+      .map(paragraph => ({ ...paragraph, isRemark: true })),
+  ];
+
+  return {
+    id: 'lines',
+    type: 'table',
+    part: 'lines',
+    title: phrase('articles'),
+    columns: [
+      column('field.tag', 52, 'detail'),
+      column('field.room', 80, 'detail'),
+      column('field.name', 170, 'detail'),
+      column('quantityColumn', 28, 'labelledDetail'),
+      column('packedColumn', 38, 'detail'),
+      column('originCondition', 172, 'finding'),
+    ],
+    rows: snapshot.inventory.lines,
+    identify: identifyLine,
+    listCells: line =>
+      line.voided
+        ? [
+            [strong(line.tag)],
+            [strong(phrase('voidMark'))],
+            [quiet(line.voided)],
+          ]
+        : [
+            printColumn('tag', line),
+            printColumn('room', line),
+            [...printColumn('article', line), mention(line.photos)],
+            line.quantity ? printColumn('quantity', line) : ONE,
+            printColumn('packedBy', line),
+            describeCondition(line),
+          ],
+    listNotes: line =>
+      line.damages?.map(damage => ({
+        text: asDamage(damage),
+        photos: damage.photos,
+      })),
+  };
+};
+
+// Version 1 listed these articles, but had no values and no declaration.
+const describeHighValue = ({ inventory, version }) => {
+  const lines = inventory.lines.filter(line => line.highValue);
+  const isDeclared = version > 1;
+  const sum = sumOf(lines, line => line.declaredValue ?? 0);
+  const statement = phrase(
+    lines.length > 0 ? 'statement.highValue' : 'statement.noHighValue',
+  );
+  const unvalued = lines.filter(line => !line.declaredValue);
+  return [
+    {
+      id: 'highValue',
+      type: 'table',
+      part: 'highValue',
+      title: phrase('highValueList'),
+      none: phrase('noneDeclared'),
+      columns: [
+        column('field.tag', 52, 'detail'),
+        column('field.name', 160, 'detail'),
+        column('description', isDeclared ? 228 : 328, 'detail'),
+        isDeclared && column('field.declaredValue', 100),
+      ].filter(Boolean),
+      rows: lines,
+      identify: line => ({
+        ...identifyLine(line),
+        name: nameLine(line),
+        asksValue: true,
+      }),
+      listCells: line =>
+        [
+          printColumn('tag', line),
+          [body(nameLine(line))],
+          printFields(describingFields, line),
+          isDeclared && [
+            line.declaredValue
+              ? strong(asDollars(line.declaredValue))
+              : quiet(phrase('noValueGiven')),
+          ],
+        ].filter(Boolean),
+    },
+    isDeclared && {
+      id: 'declaration',
+      type: 'paragraphs',
+      part: 'highValue',
+      paragraphs: [
+        gap(4),
+        sum > 0 && {
+          ...value(phrase('declaredTotal', { value: asDollars(sum) })),
+          isHeadline: true,
+        },
+        sum > 0 && prose(ifAny('unvaluedCount', unvalued.length)),
+        prose(statement),
+      ],
+      statement,
+      about: phrase('highValueList'),
+    },
+  ];
+};
+
+const describeRolls = ({ rolls }) => ({
+  id: 'rolls',
+  type: 'table',
+  part: 'lines',
+  title: phrase('tagRolls'),
+  columns: [
+    column('roll', 170, 'detail'),
+    column('firstTag', 56, 'labelledDetail'),
+    column('lastTag', 56, 'labelledDetail'),
+    column('usedTags', 44, 'labelledDetail'),
+    column('voidTags', 44, 'labelledDetail'),
+    column('unaccountedTags', 170),
+  ],
+  rows: rolls,
+  identify: ({ name }) => ({ name, isFixed: true }),
+  listCells: roll =>
+    [
+      roll.name,
+      roll.first,
+      roll.last,
+      String(roll.used),
+      String(roll.voided),
+      roll.unaccounted || phrase('none'),
+    ].map(text => [body(text)]),
+});
+
+const describeGallery = (paper, photos) => ({
+  id: 'photos',
+  type: 'gallery',
+  part: 'photos',
+  hasPhotos: true,
+  title: phrase('photos'),
+  rows: photos,
+  identify: ({ line }) => identifyLine(line),
+  listCells: ({ photo, line, damage, number }) => {
+    const [picture, space, ...below] = describePhoto(
+      paper,
+      photo,
+      PHOTO_HEIGHT,
+    );
+    const { tag, name } = line;
+    return [
+      [
+        picture,
+        space,
+        strong(phrase('photoTitle', { number, tag, name })),
+        small(joined(': ', [phrase('atOrigin'), damage && asDamage(damage)])),
+        ...below,
+      ],
+    ];
+  },
+});
+
+// The photos come apart, as they print after the signatures.
+export const describeInventory = paper => {
+  const { snapshot } = paper;
+  const photos = listPhotos(snapshot.inventory.lines);
+  return {
+    sections: [
+      describeSummary(snapshot.inventory),
+      describeLines(paper, photos),
+      ...describeHighValue(snapshot),
+      describeRolls(snapshot.inventory),
+    ],
+    gallery: describeGallery(paper, photos),
+  };
+};

@@ -1,0 +1,42 @@
+import { ruleError } from '../errors/index.js';
+
+const WHOLE_DOLLARS = /^\$?\s*([1-9]\d{0,7}|[1-9]\d{0,2}(,\d{3})+)(\.00?)?$/;
+const MOST_DOLLARS = 99999999;
+
+// "$1,200" gives 1200, and no text gives null.
+export const parseDollars = typed => {
+  const text = typed.trim();
+  if (text === '') {
+    return null;
+  }
+  const digits = text.length < 20 && WHOLE_DOLLARS.exec(text)?.[1];
+  const amount = digits && Number(digits.replace(/,/g, ''));
+  if (!amount || amount > MOST_DOLLARS) {
+    throw ruleError('declared_value_unreadable');
+  }
+  return amount;
+};
+
+// The customer's word at the review: the article is of high value, and worth this.
+export const buildDeclarationEdits = (itemId, typed) => [
+  {
+    type: 'items',
+    id: itemId,
+    fields: { highValue: true, declaredValue: parseDollars(typed) },
+  },
+];
+
+const MOST_CHOICES = 5;
+
+// The lines not yet declared whose tag or name holds what was typed.
+export const findUndeclaredLines = (lines, typed) => {
+  const wanted = typed.trim().toLowerCase();
+  const undeclared = lines.filter(line => line.id && !line.highValue);
+  const hasTag = line => line.tag.toLowerCase() === wanted;
+  return [
+    ...undeclared.filter(hasTag),
+    ...undeclared.filter(
+      line => !hasTag(line) && line.name.toLowerCase().includes(wanted),
+    ),
+  ].slice(0, MOST_CHOICES);
+};

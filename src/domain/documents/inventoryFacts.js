@@ -1,0 +1,64 @@
+import { standingVoids } from '../custody/grid.js';
+import { conditions, locations } from '../damage/codes.js';
+import {
+  listStandingInventories,
+  lockingDocuments,
+} from '../records/signedDocuments.js';
+import { labelOf, runLabel, sortByTag } from '../tags/labels.js';
+import { rollsOfJob, tallyRoll } from '../tags/tally.js';
+import { packingCodes } from './lineFields.js';
+import { freezeLine, withoutBlanks } from './lines.js';
+import { phrase } from './phrase.js';
+import { nameRoll } from './titles.js';
+
+export const freezeLegend = () => ({
+  conditions: conditions
+    .map(({ code }) => code)
+    .sort()
+    .map(code => [code, phrase(`condition.${code}`)]),
+  locations: [...locations]
+    .sort((a, b) => a.number - b.number)
+    .map(({ number, word }) => [String(number), phrase(`location.${word}`)]),
+  other: [
+    ...Object.entries(packingCodes).map(([packer, code]) => [
+      code,
+      phrase(`packedBy.${packer}`),
+    ]),
+    ['HV', phrase('field.highValue')],
+  ],
+});
+
+export const freezeInventory = job => ({
+  lines: sortByTag([...job.contents.all('items'), ...standingVoids(job)]).map(
+    record =>
+      record.reason && !record.name
+        ? { tag: record.tagLabel, voided: record.reason }
+        : freezeLine(job, record),
+  ),
+  rolls: rollsOfJob(job)
+    .map(roll => tallyRoll(job, roll))
+    .filter(({ used, voided }) => used + voided > 0)
+    .map(({ roll, firstNo, lastNo, used, voided, gaps }) => ({
+      name: nameRoll(roll),
+      first: labelOf(roll, firstNo),
+      last: labelOf(roll, lastNo),
+      used,
+      voided,
+      unaccounted: gaps.map(gap => runLabel(roll, gap)).join(', '),
+    })),
+});
+
+// A new whole inventory names those that it replaces. It also supersedes every
+// report of changes that this phone has seen, and no other.
+export const freezeReplacement = (job, changes) =>
+  withoutBlanks({
+    replaces: listStandingInventories(job.contents.all('documents')).map(
+      ({ id, contentHash, signedAt }) => ({
+        documentId: id,
+        contentHash,
+        signedAt,
+      }),
+    ),
+    supersededIds: lockingDocuments(job).map(({ id }) => id),
+    changes,
+  });

@@ -1,0 +1,123 @@
+import * as v from 'valibot';
+import { body, code, quiet, strong } from './content/paragraphs.js';
+import { asDollars, phrase } from './phrase.js';
+import { count, mark, text } from './schemaParts.js';
+
+const yesOrNo = isSet => phrase(isSet ? 'yes' : 'no');
+
+const quietly = say => value => quiet(phrase(say, { value }));
+
+const namePart = ([number, parts]) => phrase('partOf', { number, parts });
+
+export const packingCodes = { carrier: 'CP', owner: 'PBO' };
+
+// CP and PBO describe containers, not loose furniture.
+const isPacked = ({ carton, contents }) => Boolean(carton || contents);
+
+// "Carrier" is what every item starts with, so for a sofa it says nothing.
+export const freezePacker = item =>
+  item.packedBy === 'owner' ? 'owner' : isPacked(item) && 'carrier';
+
+// The one description of an item's signed fields. Freezing, the snapshot's
+// schema, exception records, the review and the PDF all follow from it.
+//   name      the field of the line; its label is the phrase `field.<name>`
+//   schema    its value; an empty value is left out of the line
+//   freeze    the value, from the item; by default the item's field of that name
+//   sources   the item's fields behind it, which tell who changed it
+//   show      the value in an exception record; by default the value itself
+//   whenEmpty what an exception record shows for no value
+//   print     its paragraph, from `(value, line)`
+//   column    where the inventory prints it; by default under the name
+//   describes whether the high-value list repeats it
+export const lineFields = [
+  {
+    name: 'tag',
+    schema: text,
+    isRequired: true,
+    freeze: item => item.tagLabel,
+    sources: ['tagLabel'],
+    print: strong,
+    column: 'tag',
+  },
+  { name: 'name', schema: text, isRequired: true, print: body },
+  { name: 'room', schema: text, isRequired: true, print: body, column: 'room' },
+  {
+    name: 'quantity',
+    schema: count,
+    freeze: item => item.quantity > 1 && item.quantity,
+    show: String,
+    whenEmpty: '1',
+    print: quantity => body(String(quantity)),
+    column: 'quantity',
+  },
+  {
+    name: 'part',
+    schema: v.strictTuple([count, count]),
+    freeze: item => item.partNo && [item.partNo, item.partCount ?? item.partNo],
+    sources: ['partNo', 'partCount'],
+    show: namePart,
+    print: part => quietly('part')(namePart(part)),
+    describes: true,
+  },
+  {
+    name: 'packedBy',
+    schema: v.picklist(Object.keys(packingCodes)),
+    freeze: freezePacker,
+    sources: ['packedBy', 'carton', 'contents'],
+    show: packer => phrase(`packer.${packer}`),
+    print: (packer, line) =>
+      (isPacked(line) || line.printsPacker) &&
+      code(packingCodes[packer], 'body', phrase(`packedBy.${packer}`)),
+    column: 'packedBy',
+  },
+  {
+    name: 'highValue',
+    schema: mark,
+    show: yesOrNo,
+    whenEmpty: yesOrNo(false),
+    print: () => strong(phrase('highValueMark')),
+  },
+  {
+    name: 'declaredValue',
+    schema: count,
+    freeze: item => item.highValue && item.declaredValue,
+    sources: ['declaredValue', 'highValue'],
+    show: asDollars,
+    print: amount => quietly('declaredValue')(asDollars(amount)),
+  },
+  {
+    name: 'carton',
+    schema: mark,
+    show: yesOrNo,
+    whenEmpty: yesOrNo(false),
+    print: (_, line) => !line.contents && quiet(phrase('cartonUnlisted')),
+  },
+  {
+    name: 'contents',
+    schema: text,
+    print: (contents, line) =>
+      quietly(line.carton ? 'cartonContents' : 'contents')(contents),
+    describes: true,
+  },
+  { name: 'makeModel', schema: text, print: quiet, describes: true },
+  { name: 'serial', schema: text, print: quietly('serial'), describes: true },
+  { name: 'notes', schema: text, print: quiet, describes: true },
+  { name: 'formerTags', schema: v.array(text), print: quietly('formerTags') },
+].map(field => ({
+  freeze: item => item[field.name],
+  sources: [field.name],
+  show: value => value,
+  whenEmpty: '',
+  column: 'article',
+  ...field,
+}));
+
+export const printFields = (fields, line) => {
+  const paragraphs = [];
+  for (const { name, print } of fields) {
+    if (line[name] !== undefined) {
+      paragraphs.push(print(line[name], line));
+    }
+  }
+  return paragraphs;
+};

@@ -1,0 +1,43 @@
+// A phrase says what is meant, and leaves the words to a language. It is a
+// key of the phrase table with its facts, or a person's own text, which is
+// never translated. Version 1 snapshots hold only such plain text.
+export const phrase = (say, facts) => ({ say, ...facts });
+
+// Parts that are empty are left out.
+export const joined = (separator, parts) => {
+  const present = parts.filter(Boolean);
+  return present.length > 1
+    ? phrase('joined', { separator, parts: present })
+    : (present[0] ?? '');
+};
+
+export const inLowerCase = text => phrase('lowerCase', { text });
+
+export const inUpperCase = text => phrase('upperCase', { text });
+
+export const withAside = (text, aside) =>
+  aside ? phrase('withAside', { text, aside }) : text;
+
+// In the document's zone, unless it has an offset of its own.
+export const asTime = (at, offset) => phrase('time', { at, offset });
+
+export const asDate = on => phrase('date', { on });
+
+export const asDollars = amount => phrase('dollars', { amount });
+
+// "3 missing", or nothing at all for none.
+export const ifAny = (say, count) => count > 0 && phrase(say, { count });
+
+// "Scratched: top left. Under the lamp", or within a sentence "scratched, top
+// left. Under the lamp". A version 1 damage has only its English `words`.
+export const asDamage = (damage, isInSentence = false) => {
+  const { words, conditionCodes = [], locationCodes = [], note } = damage;
+  const facts = { conditionCodes, locationCodes };
+  const isCoded = conditionCodes.length + locationCodes.length > 0;
+  return joined('. ', [
+    isCoded
+      ? phrase(isInSentence ? 'damageInSentence' : 'damage', facts)
+      : words,
+    note,
+  ]);
+};

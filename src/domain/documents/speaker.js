@@ -1,0 +1,106 @@
+import moment from 'moment';
+import { MINUTE } from '../durations.js';
+import { capitalised, twoDigits } from '../strings.js';
+import { languages, phraseTable } from './phrases/index.js';
+
+const own = (object, key) =>
+  object && Object.prototype.hasOwnProperty.call(object, key)
+    ? object[key]
+    : undefined;
+
+const asList = value => (Array.isArray(value) ? value : []);
+
+const nameZone = offset =>
+  offset === 0
+    ? 'UTC'
+    : `UTC${offset < 0 ? '-' : '+'}${twoDigits(Math.floor(Math.abs(offset) / 60))}:${twoDigits(Math.abs(offset) % 60)}`;
+
+// Gives the function that puts a phrase into words. The `wording` that a
+// snapshot was signed with outranks today's table. Times are given at
+// `utcOffset`, whatever zone this program is in. `onWording` hears of each key.
+export const createSpeaker = ({
+  language = 'en',
+  wording,
+  utcOffset = 0,
+  onWording,
+} = {}) => {
+  const column = languages.indexOf(language);
+  const signed = own(wording, language);
+  const templates = new Map();
+
+  // Text and the names of facts by turns, or null for an unknown key.
+  const findTemplate = key => {
+    if (!templates.has(key)) {
+      const row = own(phraseTable, key);
+      const text = own(signed, key) ?? row?.[column] ?? row?.[0];
+      templates.set(key, text?.split(/\{(\w+)\}/) ?? null);
+      if (row) {
+        onWording?.(key);
+      }
+    }
+    return templates.get(key);
+  };
+  const findWord = (kind, code) =>
+    findTemplate(`${kind}.${say(code)}`)?.[0] ?? say(code);
+
+  const sayDay = day =>
+    `${day.date()} ${findTemplate('months')[0].split(' ')[day.month()]} ${day.year()}`;
+
+  const sayDamage = ({ conditionCodes, locationCodes }, separator) =>
+    [
+      asList(conditionCodes)
+        .map(code => findWord('condition', code).toLowerCase())
+        .join(', '),
+      asList(locationCodes)
+        .map(code => findWord('location', code))
+        .join(' '),
+    ]
+      .filter(Boolean)
+      .join(separator);
+
+  const forms = {
+    joined: ({ separator, parts }) =>
+      asList(parts).map(say).join(say(separator).slice(0, 3)),
+    lowerCase: ({ text }) => say(text).toLowerCase(),
+    upperCase: ({ text }) => say(text).toUpperCase(),
+    date: ({ on }) => sayDay(moment.utc(Date.parse(say(on)))),
+    time: ({ at, offset = utcOffset }) => {
+      const local = moment.utc(Date.parse(say(at)) + offset * MINUTE);
+      return `${sayDay(local)}, ${twoDigits(local.hours())}:${twoDigits(local.minutes())} ${nameZone(offset)}`;
+    },
+    dollars: ({ amount }) =>
+      `$${say(amount)
+        .slice(0, 20)
+        .replace(/\B(?=(\d{3})+$)/g, ',')}`,
+    damage: facts => capitalised(sayDamage(facts, ': ')),
+    damageInSentence: facts => sayDamage(facts, ', '),
+  };
+
+  const say = text => {
+    if (typeof text !== 'object' || text === null) {
+      return String(text ?? '');
+    }
+    if (Array.isArray(text)) {
+      return text.map(say).join(', ');
+    }
+    const form = own(forms, text.say);
+    if (form) {
+      return form(text);
+    }
+    const template =
+      (text.count === 1 && findTemplate(`${text.say}_one`)) ||
+      findTemplate(text.say);
+    if (!template) {
+      return text.say;
+    }
+    let words = template[0];
+    for (let at = 1; at < template.length; at += 2) {
+      words += say(own(text, template[at])) + template[at + 1];
+    }
+    return words.trim();
+  };
+
+  return say;
+};
+
+export const sayInEnglish = createSpeaker();

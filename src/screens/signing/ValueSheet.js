@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import {
+  ListRow,
+  PillButton,
+  SearchField,
+  Sheet,
+  TextField,
+} from '../../components';
+import { findUndeclaredLines } from '../../domain/documents/declaredValues';
+import { phrase } from '../../domain/documents/phrase';
+import SignAgainNotice from './SignAgainNotice';
+
+// The customer's value for a line. With no line, she first picks one.
+const ValueSheet = ({ line: given, reading, onClose }) => {
+  const { review, flow, say } = reading;
+  const [line, setLine] = useState(given);
+  const [query, setQuery] = useState('');
+  const [typed, setTyped] = useState(String(given.declaredValue ?? ''));
+  const [error, setError] = useState(null);
+  const words = key => say(phrase(key));
+
+  const save = async () => {
+    try {
+      await flow.declareValue(line.id, typed);
+      onClose();
+    } catch (failure) {
+      setError(failure.field ? words('fix.declaredValue') : failure.message);
+    }
+  };
+
+  if (!line.id) {
+    return (
+      <Sheet visible title={words('value.declareAnother')} onClose={onClose}>
+        <SearchField
+          label={words('value.find')}
+          value={query}
+          onChange={setQuery}
+        />
+        {findUndeclaredLines(review.lines, query).map(choice => (
+          <ListRow
+            key={choice.id}
+            title={`${choice.tag} · ${choice.name}`}
+            subtitle={choice.room}
+            onPress={() => setLine(choice)}
+          />
+        ))}
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet
+      visible
+      title={`${line.tag} · ${line.name}`}
+      onClose={onClose}
+      footer={<PillButton label={words('value.save')} onPress={save} />}
+    >
+      <TextField
+        autoFocus
+        kind="number"
+        label={words('value.amount')}
+        hint={words('value.hint')}
+        value={typed}
+        error={error}
+        onChange={text => {
+          setError(null);
+          setTyped(text);
+        }}
+        onSubmit={save}
+      />
+      <SignAgainNotice reading={reading} />
+    </Sheet>
+  );
+};
+
+export default ValueSheet;
