@@ -6,26 +6,12 @@ import {
   locations,
   parseDamage,
 } from '../../src/domain/damage/index.js';
-
-// "SC,D top left [note]; CH leg"
-const read = line =>
-  parseDamage(line)
-    .map(({ conditionCodes, locationCodes, note }) =>
-      [conditionCodes.join(','), ...locationCodes, note && `[${note}]`]
-        .filter(Boolean)
-        .join(' '),
-    )
-    .join('; ');
+import { describeDamages, readTable } from '../support/lines/describe.js';
 
 const reads = (title, table) =>
   describe(`${title}`, () => {
-    test.each(
-      table
-        .trim()
-        .split('\n')
-        .map(row => row.split('=>').map(cell => cell.trim())),
-    )('%s', (line, expected) => {
-      expect(read(line)).toBe(expected);
+    test.each(readTable(table))('%s', (line, expected) => {
+      expect(describeDamages(parseDamage(line))).toBe(expected);
     });
   });
 
@@ -119,8 +105,10 @@ reads(
   `
   2 inch scratch on top => SC top [2 inch]
   SC 10 2 inch => SC top [2 inch]
-  two broken legs => BR leg [two]
-  drawer 2 scratched => SC drawer [2]
+  two broken legs => BR leg [two legs]
+  drawer 2 scratched => SC drawer [drawer 2]
+  3 scratches and 2 dents => SC,D [3 scratches and 2 dents]
+  deep scratch and small dent on top => SC,D top [deep scratch and small dent]
   there is a scratch so be careful => SC [so be careful]
   rubber feet torn => T leg [rubber]
   glass cracked top scratched => Z [glass]; SC top

@@ -9,6 +9,7 @@ export const limits = {
   photosPerOwner: 6,
   quantity: 99,
   tagNumber: 999999,
+  stickerCodesPerRoll: 4,
   photoLongEdge: 1600,
 
   // Text, in characters.

@@ -1,4 +1,6 @@
+import { fold } from '../words.js';
 import profiles from './data/rooms.js';
+import spanishRooms from './data/spanish/rooms.js';
 import { catalog } from './entries.js';
 
 export const rooms = Object.keys(profiles);
@@ -20,8 +22,21 @@ const byPrecedence = [
   ...last,
 ];
 
+const spanishNames = spanishRooms.map(([room, pattern]) => ({
+  room,
+  whole: new RegExp(`^(?:${pattern})$`),
+  start: new RegExp(`^(?:${pattern})\\b`),
+}));
+
+/** The English for a room's folded Spanish name. */
+export const translateRoom = (name, { isStartEnough } = {}) =>
+  spanishNames.find(({ whole, start }) =>
+    (isStartEnough ? start : whole).test(name),
+  )?.room;
+
 const profileOf = roomName => {
-  const name = String(roomName ?? '')
+  const typed = String(roomName ?? '');
+  const name = (translateRoom(fold(typed), { isStartEnough: true }) ?? typed)
     .toLowerCase()
     .replace(/’/g, "'")
     .replace(/[\d\s#_-]+/g, ' ');

@@ -1,4 +1,7 @@
+import { searchInBothLanguages } from './bilingual.js';
+import { createIdentifier } from './identify.js';
 import { readQuery } from './query.js';
+import { createWordChecks } from './spelling.js';
 import { createTypoFinder } from './typos.js';
 import { buildVocabulary } from './vocabulary.js';
 
@@ -118,19 +121,28 @@ const rank = (vocabulary, entries, wanted) => {
     .map(owner => entries[owner]);
 };
 
-/** A typeahead over catalogue entries. The index is built by the first search, even an empty one. */
+/**
+ * A typeahead over catalogue entries, and the `lexicon` that spoken lines are read with.
+ * The index is built by its first use, even an empty search.
+ */
 export const createCatalogIndex = entries => {
-  let vocabulary;
-  let findTypos;
-  return {
-    search: query => {
-      vocabulary ??= buildVocabulary(entries);
-      findTypos ??= createTypoFinder(vocabulary.sortedTerms);
-      return rank(
-        vocabulary,
+  let lexicon;
+  const loadLexicon = () => {
+    if (!lexicon) {
+      const vocabulary = buildVocabulary(entries);
+      const findTypos = createTypoFinder(vocabulary.sortedTerms);
+      lexicon = {
         entries,
-        readQuery(vocabulary, findTypos, String(query ?? '')),
-      );
-    },
+        ...createWordChecks(vocabulary, findTypos),
+        ...createIdentifier(vocabulary, entries),
+        search: text =>
+          rank(vocabulary, entries, readQuery(vocabulary, findTypos, text)),
+      };
+    }
+    return lexicon;
+  };
+  return {
+    search: query => searchInBothLanguages(loadLexicon(), String(query ?? '')),
+    loadLexicon,
   };
 };

@@ -11,7 +11,14 @@ const sizeRange = /(?:up|(\d+)) to (\d+) in$/;
  */
 export const buildVocabulary = entries => {
   const postings = new Map();
-  const phrases = { owners: [], lengths: [], heads: [], isName: [] };
+  const phrases = {
+    owners: [],
+    terms: [],
+    namings: [],
+    lengths: [],
+    heads: [],
+    isName: [],
+  };
   const ranges = [];
   const wholeNames = new Set();
   const knownWords = new Map();
@@ -44,6 +51,8 @@ export const buildVocabulary = entries => {
       wholeNames.add(naming[0]);
     }
     phrases.owners.push(owner);
+    phrases.terms.push(terms);
+    phrases.namings.push(naming);
     phrases.lengths.push(terms.length);
     phrases.heads.push(naming[naming.length - 1]);
     phrases.isName.push(isName);

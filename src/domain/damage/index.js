@@ -1,3 +1,3 @@
 export { conditions, locations } from './codes.js';
 export { damageShorthand, describeDamage } from './describe.js';
-export { parseDamage } from './parse.js';
+export { parseDamage, readDamageWords } from './parse.js';

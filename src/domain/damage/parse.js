@@ -3,6 +3,7 @@ import { isPart, readPhrases } from './phrases.js';
 import { settleSenses } from './senses.js';
 import { readTokens } from './tokens.js';
 import { opposites } from './vocabulary.js';
+import { putInEnglishOrder } from './wordOrder.js';
 
 const distinctValues = terms => [
   ...new Set(terms.map(term => term.value).filter(Boolean)),
@@ -54,7 +55,8 @@ const splitSpots = where => {
 const writeNote = (line, tokens, words) => {
   const stretches = [];
   let last;
-  for (const word of words.sort((a, b) => a.at - b.at)) {
+  const distinct = new Map(words.map(word => [word.at, word])).values();
+  for (const word of Array.from(distinct).sort((a, b) => a.at - b.at)) {
     const between =
       last && word.at - last.at <= 4 && tokens.slice(last.at + 1, word.at);
     if (
@@ -84,17 +86,34 @@ const writeNote = (line, tokens, words) => {
   return stretches.map(({ start, end }) => line.slice(start, end)).join(' ');
 };
 
+// "3 scratches and 2 dents" must not leave the note "3 2". A count needs what
+// it counts, and any other word needs its condition when there are several.
+const listNoteWords = (term, hasRivals) => {
+  const isDescribed = hasRivals && term.words.some(word => word.at < term.at);
+  return [
+    ...term.words,
+    ...term.words.flatMap(word => word.counted ?? []),
+    ...(isDescribed ? [term] : []),
+  ];
+};
+
+/** A line's words as the parser understands them, each with its `kind`. */
+export const readDamageWords = (line, options) => {
+  const tokens = readTokens(line, options);
+  tokens.forEach((token, at) => (token.at = at));
+  settleSenses(tokens);
+  return tokens;
+};
+
 /**
  * Reads a typed or dictated line into one entry for each damaged spot.
  * Words that are not understood stay in the note. A line that only denies damage gives no entry.
  */
-export const parseDamage = text => {
+export const parseDamage = (text, options) => {
   const line = String(text ?? '');
-  const tokens = readTokens(line);
-  tokens.forEach((token, at) => (token.at = at));
-  settleSenses(tokens);
+  const tokens = readDamageWords(line, options);
   markDenials(tokens);
-  const { phrases, loose } = readPhrases(tokens);
+  const { phrases, loose } = readPhrases(putInEnglishOrder(tokens));
 
   const entries = [];
   const asides = [];
@@ -112,9 +131,12 @@ export const parseDamage = text => {
       entries.push({
         conditionCodes: [...conditionCodes],
         locationCodes: distinctValues(spot),
-        words: (at === 0 ? [...what, ...spot] : spot).flatMap(
-          term => term.words,
-        ),
+        words: [
+          ...(at === 0 ? what : []).flatMap(term =>
+            listNoteWords(term, what.length > 1),
+          ),
+          ...spot.flatMap(term => listNoteWords(term, false)),
+        ],
       }),
     );
   }

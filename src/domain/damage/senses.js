@@ -71,7 +71,8 @@ const settleCondition = (tokens, at) => {
   ) {
     toNote(token);
   } else if (
-    (token.value === 'W' && isSlight(before)) ||
+    (token.value === 'W' &&
+      (isSlight(before) || (token.isSpanish && isSlight(next)))) ||
     (token.text === 'marked' && next.kind === 'other') ||
     /^(easily|\?)$/.test(next.text)
   ) {

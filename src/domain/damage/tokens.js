@@ -1,8 +1,10 @@
+import { fold, wordSet } from '../words.js';
 import { locations } from './codes.js';
-import { longestPhrase, meanings, units } from './vocabulary.js';
+import { alsoEnglish } from './spanish.js';
+import { longestPhrase, meanings, translations, units } from './vocabulary.js';
 
 const pieces =
-  /[a-z\u00c0-\u1fff]+(?:['’][a-z]+)?|\d+(?:st|nd|rd|th)\b|\d+|\n|\S/gi;
+  /[a-z\u00c0-\u00d6\u00d8-\u1fff]+(?:['’][a-z]+)?|\d+(?:st|nd|rd|th)\b|\d+|\n|\S/gi;
 const locationsByNumber = new Map(
   locations.map(({ word, number }) => [number, word]),
 );
@@ -31,40 +33,54 @@ const notADirection = new Set([
 
 const split = line =>
   Array.from(line.matchAll(pieces), ({ 0: raw, index: start }) => ({
-    text: raw.toLowerCase().replace(/\b['’]\b/, ''),
+    text: raw.length > 1 || /[à-ÿ]/i.test(raw) ? fold(raw) : raw.toLowerCase(),
     capitals: raw === raw.toUpperCase(),
     start,
     end: start + raw.length,
   }));
 
-const meaningOf = (word, next) => {
+const readSign = (word, next) => {
   if (/^\d+$/.test(word.text)) {
     return { kind: 'number', value: Number(word.text) };
   }
   const isFullStop = word.text === '.' && next?.start !== word.end;
-  return word.text === '\n' || isFullStop
-    ? { kind: 'stop' }
-    : (meanings.get(word.text) ?? { kind: 'other' });
+  return word.text === '\n' || isFullStop ? { kind: 'stop' } : undefined;
 };
 
+const ambiguous = wordSet(alsoEnglish);
+
+const isSurelySpanish = ({ text }) =>
+  translations.has(text) && !ambiguous.has(text) && !meanings.has(text);
+
 // The longest known phrase wins, and may be hyphenated ("moth-eaten").
-const lookUp = words => {
+const lookUp = (words, isSpanish) => {
+  const find = text => {
+    const translation = isSpanish && translations.get(text);
+    return translation
+      ? {
+          kind: 'other',
+          isSpanish,
+          ...translation,
+          ...meanings.get(translation.text),
+        }
+      : meanings.has(text) && { text, ...meanings.get(text) };
+  };
   const tokens = [];
   for (let at = 0; at < words.length; at += 1) {
-    let token = { ...words[at], ...meaningOf(words[at], words[at + 1]) };
+    let token = {
+      ...words[at],
+      ...(find(words[at].text) || { kind: 'other' }),
+      ...readSign(words[at], words[at + 1]),
+    };
     let phrase = words[at].text;
     const first = at;
     const limit = Math.min(words.length, at + longestPhrase);
     for (let last = first + 1; last < limit; last += 1) {
       if (words[last].text !== '-') {
         phrase += `_${words[last].text.replace('&', 'and')}`;
-        if (meanings.has(phrase)) {
-          token = {
-            ...words[first],
-            text: phrase,
-            end: words[last].end,
-            ...meanings.get(phrase),
-          };
+        const meaning = find(phrase);
+        if (meaning) {
+          token = { ...words[first], end: words[last].end, ...meaning };
           at = last;
         }
       }
@@ -136,6 +152,16 @@ const settleWords = tokens =>
     }
   });
 
+const findCounted = (tokens, at) => {
+  const following = tokens.slice(at + 1, at + 4);
+  const end = following.findIndex(
+    token => !['other', 'condition', 'location'].includes(token.kind),
+  );
+  return following
+    .slice(0, end < 0 ? undefined : end)
+    .find(token => token.kind !== 'other' && /s$|feet/.test(token.text));
+};
+
 // A number counts things in "2 scratches", "one deep chip" and "two broken legs", and names one in "drawer 2".
 const markCounts = tokens => {
   const before = neighbours(
@@ -145,6 +171,8 @@ const markCounts = tokens => {
   );
   tokens.forEach((token, at) => {
     if (token.kind !== 'number') {
+      token.counted =
+        token.text === 'both' ? findCounted(tokens, at) : undefined;
       return;
     }
     const { [at + 1]: next = edge, [at + 2]: after = edge } = tokens;
@@ -171,6 +199,7 @@ const markCounts = tokens => {
       ((countsNext || namesOne || isProse) && !inShorthand)
     ) {
       token.kind = 'other';
+      token.counted = namesOne ? tokens[at - 1] : findCounted(tokens, at);
     }
   });
 };
@@ -245,8 +274,16 @@ const settleNumbers = tokens => {
 };
 
 /** Splits a line into conditions, locations, grammar and words that are not understood ("other"). */
-export const readTokens = line => {
-  const tokens = lookUp(split(line));
+export const readTokens = (line, { isSpanish = false } = {}) => {
+  const words = split(line);
+  const hasSpanish =
+    isSpanish ||
+    /[áéíóúñ]/i.test(line) ||
+    words.some(isSurelySpanish) ||
+    words.every(word => translations.has(word.text) && word.text.length > 3) ||
+    words.filter(word => ambiguous.has(word.text) && word.text.length > 1)
+      .length > 1;
+  const tokens = lookUp(words, hasSpanish);
   [markSizes, settleWords, markCounts, settleLetters, settleNumbers].forEach(
     pass => pass(tokens),
   );

@@ -1,4 +1,10 @@
 import { conditions } from './codes.js';
+import {
+  spanishConditions,
+  spanishGrammar,
+  spanishParts,
+  spanishPlaces,
+} from './spanish.js';
 
 // Lists are split at spaces; an underscore joins the words of a phrase.
 const list = text => text.trim().split(/\s+/);
@@ -42,7 +48,7 @@ const locationForms = {
   left: 'left left_hand lefthand lt lf lft lh',
   right: 'right right_hand righthand rt rh rite write',
   front: 'front fronts frt frnt',
-  rear: 'rear back backs backside',
+  rear: 'rear back backs backside backrest',
   side: 'side sides',
   corner: 'corner corners cnr',
   edge: 'edge edges edging rim',
@@ -60,11 +66,13 @@ const locationForms = {
 
 // These say more than a code does, so the word itself also goes in the note.
 const uncodedFaults = `damage damaged missing gone hole holes warped warping sagging stuck sticks sticking
-  chewed punctured puncture tarnished pitted swollen repaired glued leaking leaks jammed wear_and_tear`;
+  chewed punctured puncture tarnished pitted swollen repaired glued leaking leaks jammed wear_and_tear
+  coming_apart falling_apart flat_tire flat_tires`;
 const hardware =
   'handle handles knob knobs hinge hinges pull pulls latch lock caster casters screw screws';
 const uncodedParts = `glass mirror lid cushion cushions fabric upholstery frame screen shade cord wheel wheels
-  headboard footboard rail rails panel trim zipper seam skirt`;
+  headboard footboard rail rails panel trim zipper seam skirt mattress box_spring slat slats keys
+  finial footrest headrest`;
 
 const grammar = {
   and: 'and & + or nor as_well_as',
@@ -141,7 +149,11 @@ const withSlips = table =>
       list(text)
         .slice(0, 3)
         .filter(word => word.length > 5)
-        .flatMap(slipsOf)
+        .flatMap(word =>
+          slipsOf(word.replace('*', '')).map(slip =>
+            word.endsWith('*') ? `${slip}*` : slip,
+          ),
+        )
         .concat(text)
         .join(' '),
     ]),
@@ -177,6 +189,26 @@ export const meanings = new Map([
     word,
     { kind: 'number', value: index + 1 },
   ]),
+]);
+
+const inflect = form =>
+  form.includes('*')
+    ? ['o', 'a', 'os', 'as'].map(ending => form.replace('*', ending))
+    : [form];
+
+const translationsIn = (table, more) =>
+  Object.entries(table).flatMap(([text, forms]) =>
+    list(forms)
+      .flatMap(inflect)
+      .map(form => [form, { text, ...more }]),
+  );
+
+/** The English word that each Spanish word or phrase is read as. */
+export const translations = new Map([
+  ...translationsIn(withSlips(spanishConditions)),
+  ...translationsIn(spanishParts, { comesFirst: true }),
+  ...translationsIn(spanishPlaces),
+  ...translationsIn(spanishGrammar),
 ]);
 
 export const longestPhrase = 4;

@@ -45,7 +45,13 @@ export const losesToSignature = (order, change) =>
       fixedBySignature.includes(name) || (!change.seen && name in orderFields),
   );
 
-const packersRollFields = ['nextNo', 'shipmentId', 'holderUserId'];
+const packersRollFields = [
+  'highestNo',
+  'stickerCodes',
+  'nextNo',
+  'shipmentId',
+  'holderUserId',
+];
 
 const forbidIf = (isForbidden, problem) => {
   if (isForbidden) {

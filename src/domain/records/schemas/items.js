@@ -35,7 +35,16 @@ export const itemFields = {
   partNo: orNull(wholeNumber('A part number', 1, 99)),
   partCount: orNull(wholeNumber('The number of parts', 1, 99)),
   notes: optionalText(limits.note),
+  // What forms ask of some items only.
+  declaredValue: orNull(wholeNumber('The value', 1, 99999999)),
+  caliber: optionalText(limits.code),
+  odometer: orNull(wholeNumber('The odometer', 0, 9999999)),
+  keyCount: orNull(wholeNumber('The number of keys', 0, 99)),
+  proGear: orNull(v.picklist(['member', 'spouse'])),
+  proGearPounds: orNull(wholeNumber('The weight', 1, 9999)),
+  disassembledBy: orNull(v.picklist(['carrier', 'owner'])),
   deleted: flag,
+  deletedReason: optionalText(),
 };
 
 export const damageFields = {

@@ -3,6 +3,7 @@ import { limits } from '../../limits.js';
 import {
   flag,
   id,
+  listOf,
   optionalText,
   orNull,
   requiredText,
@@ -31,7 +32,17 @@ export const rollFields = {
   startNo: tagNumber('The first number'),
   endNo: tagNumber('The last number'),
   nextNo: wholeNumber('The next number', 0, limits.tagNumber + 1),
+  // The highest number given so far, which `nextNo` may have gone back from.
+  highestNo: orNull(tagNumber('The highest number')),
   lotNo: optionalText(limits.code),
+  // Scanned stickers, from which the barcodes of the rest are worked out.
+  stickerCodes: listOf(
+    v.object({
+      code: requiredText('A sticker’s code cannot be empty', limits.barcode),
+      tagNo: tagNumber('A tag number'),
+    }),
+    limits.stickerCodesPerRoll,
+  ),
   shipmentId: orNull(id),
   holderUserId: orNull(id),
   deleted: flag,
@@ -41,6 +52,8 @@ export const tagFields = {
   tagRollId: id,
   tagNo: tagNumber('A tag number'),
   tagLabel: requiredText('An item needs a tag', 12),
+  // Set when an undo put the sticker back on its roll.
+  tagReturned: flag,
 };
 
 export const voidFields = {

@@ -1,0 +1,50 @@
+import { bundledIndex } from '../catalog/index.js';
+import { capitalised } from '../strings.js';
+import { readClauses } from './entryLine/clauses.js';
+import { describeMention } from './entryLine/describe.js';
+import { markFacts } from './entryLine/facts.js';
+import { joinFormalNames } from './entryLine/formalNames.js';
+import { gatherMentions } from './entryLine/gather.js';
+import { joinNumbers, markCounts, markSizes } from './entryLine/numbers.js';
+import { markThings } from './entryLine/things.js';
+import {
+  addTerms,
+  hasSpanish,
+  markDamageWords,
+  splitLine,
+} from './entryLine/words.js';
+
+/**
+ * Reads a typed or dictated line, in English, Spanish or both, into one
+ * `{ name, catalogItemId, count, room, contents, packedBy, damages }` for each
+ * kind of item. What the line does not say is null or empty, and other fields
+ * of an item, such as `serial`, are there only when it says them. Words that
+ * are not understood stay in the name, the contents or a damage's note.
+ */
+export const parseEntry = text =>
+  readEntryLine(text, bundledIndex).map(item =>
+    item.name ? item : { ...item, name: capitalised(String(text).trim()) },
+  );
+
+/** As `parseEntry`, in any catalog. A line that names nothing has no `name`. */
+export const readEntryLine = (text, catalogIndex) => {
+  const line = String(text ?? '').normalize('NFC');
+  const lexicon = catalogIndex.loadLexicon();
+  const split = splitLine(line);
+  const isSpanish = hasSpanish(lexicon, split);
+  markDamageWords(line, split, isSpanish);
+  const typed = joinFormalNames(line, split, lexicon);
+  markFacts(line, typed, lexicon);
+  const words = joinNumbers(line, addTerms(line, typed, lexicon, isSpanish));
+  markSizes(words, lexicon);
+  markThings(words, lexicon);
+  markCounts(words);
+  const items = [];
+  for (const mention of gatherMentions(readClauses(words), lexicon)) {
+    const previous = items.findLast(item => !item.name.startsWith('Chair'));
+    items.push(
+      describeMention(line, mention, { lexicon, isSpanish, previous }),
+    );
+  }
+  return items;
+};
