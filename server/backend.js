@@ -1,7 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import { connect, migrate } from './storage/database.js';
 import { openMedia } from './storage/media.js';
-import { createWriteGate } from './storage/writeGate.js';
 
 // The database and the media folder. Every service takes this first, so
 // commands use the same code as the HTTP API. A backup must not `upgrade`.
@@ -24,8 +23,14 @@ export const openBackend = async ({
       .select('value')
       .where('name', '=', 'epoch')
       .executeTakeFirstOrThrow();
-    const writeGate = createWriteGate();
-    return { db, media, epoch, now, writeGate, close: () => db.destroy() };
+    return {
+      db,
+      media,
+      epoch,
+      now,
+      writeTurns: new Map(),
+      close: () => db.destroy(),
+    };
   } catch (error) {
     await db.destroy();
     throw error;

@@ -31,7 +31,11 @@ const bodyOf = ({ json, text, form, parts }) => {
 };
 
 // `line` is written like 'GET /me'.
-export const call = async ({ serverUrl }, line, { token, ...content } = {}) => {
+export const call = async (
+  { serverUrl },
+  line,
+  { token, headers: extra, ...content } = {},
+) => {
   const [method, path] = line.split(' ');
   const { body, type } = { ...bodyOf(content), ...content };
   const response = await fetch(serverUrl + path, {
@@ -39,6 +43,7 @@ export const call = async ({ serverUrl }, line, { token, ...content } = {}) => {
     body,
     redirect: 'manual',
     headers: {
+      ...extra,
       ...(token && { authorization: `Bearer ${token}` }),
       ...(type && { 'content-type': type }),
     },

@@ -5,16 +5,15 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import { fileURLToPath } from 'node:url';
-import { MINUTE } from '../../src/domain/durations.js';
+import { DAY, MINUTE } from '../../src/domain/durations.js';
 import { notFound } from '../../src/domain/errors/index.js';
 import { routes } from '../routes/index.js';
+import { SMALL_BODY_BYTES } from './bodies.js';
 import { sendError } from './errors.js';
 import { acceptJson } from './json.js';
 import { openApiOptions } from './openApi.js';
-import { addRoute, compileValidator } from './routing.js';
+import { addRoute } from './routing.js';
 import { serveWebApp } from './webApp.js';
-
-const SMALL_BODY_BYTES = 64 * 1024;
 
 const safeHeaders = {
   'cache-control': 'no-store',
@@ -67,14 +66,14 @@ export const createApp = async (
     trustProxy,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: SMALL_BODY_BYTES,
-    // Long enough for the largest PDF on a poor signal; idle sockets go sooner.
-    requestTimeout: 60 * MINUTE,
+    // A PDF may take hours on one bar of signal, so it is a stall that is cut.
+    requestTimeout: DAY,
     connectionTimeout: 5 * MINUTE,
     routerOptions: { maxParamLength: 1000 },
     frameworkErrors: sendError,
   });
   app.decorateRequest('user', null);
-  app.setValidatorCompiler(compileValidator);
+  app.decorateRequest('denial', null);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(async () => Promise.reject(notFound('address')));
   app.addHook('onRequest', async (request, reply) => {
@@ -91,7 +90,9 @@ export const createApp = async (
     await api.register(rateLimit, {
       max: requestsPerMinute,
       timeWindow: MINUTE,
-      keyGenerator: request => request.user?.id ?? request.ip,
+      // Bad tokens count apart, so they keep nobody at that address from signing in.
+      keyGenerator: ({ user, ip, denial }) =>
+        user?.id ?? (denial ? `${ip} denied` : ip),
     });
     routes.forEach(route => addRoute(api, backend, route));
   });

@@ -5,6 +5,7 @@ import {
   ruleError,
 } from '../../src/domain/errors/index.js';
 import { ImportError } from '../import/readError.js';
+import { isDiskFull } from '../storage/diskSpace.js';
 
 const codeByStatus = { 404: 'not_found', 413: 'too_large', 429: 'throttled' };
 
@@ -24,6 +25,10 @@ export const describeError = (error, request) => {
         ruleError('body_too_large', { bytes: request.routeOptions.bodyLimit }),
       ),
     ];
+  }
+  if (isDiskFull(error)) {
+    request.log.error('The disk is full');
+    return describeError(ruleError('server_disk_full'), request);
   }
   if (error instanceof ImportError) {
     const { code, message, problems, reading } = error;

@@ -1,41 +1,60 @@
-import { limits } from '../../src/domain/limits.js';
+import secureJson from 'secure-json-parse';
 import { ruleError } from '../../src/domain/errors/index.js';
+import { limits } from '../../src/domain/limits.js';
 
-const [QUOTE, BACKSLASH, OPEN_LIST, OPEN_MAP, CLOSE_LIST, CLOSE_MAP] =
-  Buffer.from('"\\[{]}');
+const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, OPEN_MAP, CLOSE_LIST, CLOSE_MAP] =
+  Buffer.from('"\\,[{]}');
 
-// Looks before parsing, so a body of nothing but brackets builds nothing.
-const isTooDeep = bytes => {
+// Looks at JSON a chunk at a time, before any of it is parsed. Parsing builds
+// some fifty bytes for each value, so a body's length says little of its cost.
+export const createJsonGauge = (levels = limits.nesting) => {
+  const gauge = { bytes: 0, values: 0 };
   let depth = 0;
-  for (let at = 0; at < bytes.length && depth <= limits.nesting; at += 1) {
-    const byte = bytes[at];
-    if (byte === QUOTE) {
-      for (at += 1; at < bytes.length && bytes[at] !== QUOTE; at += 1) {
-        at += bytes[at] === BACKSLASH ? 1 : 0;
+  let isInText = false;
+  let isEscaped = false;
+
+  gauge.add = chunk => {
+    let { values } = gauge;
+    for (let at = 0; at < chunk.length && depth <= levels; at += 1) {
+      const byte = chunk[at];
+      if (isInText) {
+        isInText = isEscaped || byte !== QUOTE;
+        isEscaped = !isEscaped && byte === BACKSLASH;
+      } else if (byte === QUOTE) {
+        isInText = true;
+      } else if (byte === COMMA) {
+        values += 1;
+      } else if (byte === OPEN_LIST || byte === OPEN_MAP) {
+        depth += 1;
+        values += 1;
+      } else if (byte === CLOSE_LIST || byte === CLOSE_MAP) {
+        depth -= 1;
       }
-    } else if (byte === OPEN_LIST || byte === OPEN_MAP) {
-      depth += 1;
-    } else if (byte === CLOSE_LIST || byte === CLOSE_MAP) {
-      depth -= 1;
     }
-  }
-  return depth > limits.nesting;
+    gauge.values = values;
+    gauge.bytes += chunk.length;
+    if (depth > levels) {
+      throw ruleError('nested_too_deep', { levels });
+    }
+    if (values > limits.jsonValues) {
+      throw ruleError('too_many_values', { values: limits.jsonValues });
+    }
+  };
+  return gauge;
 };
 
+export const parseJson = bytes => {
+  try {
+    return bytes.length > 0 ? secureJson.parse(bytes) : undefined;
+  } catch {
+    throw ruleError('not_json');
+  }
+};
+
+// The body stays unread until its route asks for it: see bodies.js.
 export const acceptJson = app => {
-  const parse = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser(
-    'application/json',
-    { parseAs: 'buffer' },
-    (request, bytes, done) => {
-      if (bytes.length === 0) {
-        done(null, undefined);
-      } else if (isTooDeep(bytes)) {
-        done(ruleError('nested_too_deep', { levels: limits.nesting }));
-      } else {
-        parse(request, bytes.toString(), done);
-      }
-    },
+  app.addContentTypeParser('application/json', (request, stream, done) =>
+    done(null, stream),
   );
 };

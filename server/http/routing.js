@@ -1,62 +1,58 @@
-import * as v from 'valibot';
-import { ruleError } from '../../src/domain/errors/index.js';
 import { accessLevels, bearerOf } from './access.js';
+import { readBody } from './bodies.js';
 import { readUpload } from './uploads.js';
+import { checkPart } from './validation.js';
 
-const explain = issue =>
-  issue.kind === 'schema' && issue.received === 'undefined'
-    ? 'This is missing'
-    : `Expected ${issue.expected}`;
-
-export const compileValidator =
-  ({ schema, httpPart }) =>
-  input => {
-    const options = { abortEarly: true, message: explain };
-    const { success, output, issues } = v.safeParse(schema, input, options);
-    if (success) {
-      return { value: output };
-    }
-    const field = v.getDotPath(issues[0]) ?? httpPart;
-    return {
-      error: ruleError('invalid_field', { reason: issues[0].message, field }),
-    };
+const answer = async (backend, route, request, reply) => {
+  const { method, url, upload, handle } = route;
+  const asked = {
+    user: request.user,
+    params: checkPart(route.params, request.params, 'params'),
+    query: checkPart(route.query, request.query, 'querystring'),
   };
+  const run = body => handle({ backend, ...asked, body, request, reply });
+  if (upload) {
+    await backend.media.requireRoom();
+    return run(await readUpload(request, upload));
+  }
+  return readBody(request, {
+    media: backend.media,
+    mostBytes: route.bodyLimit,
+    handle: body => run(checkPart(route.body, body, 'body')),
+    handleApart: path => {
+      reply.type('application/json');
+      return backend.workers.run('route', { method, url, path, ...asked });
+    },
+  });
+};
 
 // A route is a plain description, from which the checks, the handler and the
 // OpenAPI entry all follow. With neither `replies` nor `produces`, it gives 204.
+// One with a `bodyLimit` may run on another thread, with no `request` or `reply`.
 export const addRoute = (app, backend, route) => {
-  const { method, url, access, params, query, body, upload, handle } = route;
-  const { identify } = accessLevels[access];
+  const { identify } = accessLevels[route.access];
   app.route({
-    method,
-    url,
-    bodyLimit: route.bodyLimit,
+    method: route.method,
+    url: route.url,
     errorHandler: route.sendError,
-    schema: {
-      ...(params && { params }),
-      ...(query && { querystring: query }),
-      ...(body && { body }),
-    },
     config: { route },
-    // Before the body is read, so strangers cannot make the server parse one.
+    // The rate limit runs between these two, so it counts bad tokens as well.
+    // Both come before the body, so strangers cannot make the server read one.
     onRequest: [
       async request => {
-        request.user = await identify(backend, bearerOf(request));
+        await identify(backend, bearerOf(request)).then(
+          user => (request.user = user),
+          error => (request.denial = error),
+        );
       },
     ],
-    handler: async (request, reply) => {
-      if (method !== 'GET') {
-        await backend.writeGate.pass();
+    preParsing: async request => {
+      if (request.denial) {
+        throw request.denial;
       }
-      const result = await handle({
-        backend,
-        user: request.user,
-        params: request.params,
-        query: request.query,
-        body: upload ? await readUpload(request, upload) : request.body,
-        request,
-        reply,
-      });
+    },
+    handler: async (request, reply) => {
+      const result = await answer(backend, route, request, reply);
       // A handler that has sent its own reply gives nothing back.
       return route.replies || route.produces
         ? (result ?? reply)

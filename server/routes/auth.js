@@ -106,7 +106,7 @@ export const authRoutes = [
     body: v.object({ ...signInRequest.entries, password: shortText }),
     handle: ({ backend, body, request, reply }) => {
       checkRedirect(body, request);
-      return signIn(backend, body).then(
+      return signIn(backend, body, request.ip).then(
         token => {
           const url = new URL(body.redirectUri);
           url.searchParams.set('token', token);

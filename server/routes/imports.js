@@ -1,4 +1,4 @@
-import { buffer } from 'node:stream/consumers';
+import { readFile } from 'node:fs/promises';
 import * as v from 'valibot';
 import { MAX_IMPORT_BYTES } from '../../src/domain/limits.js';
 import { outcomeLabels } from '../../src/domain/orders/importWording.js';
@@ -73,9 +73,9 @@ export const importRoutes = ['shipments', 'loads'].map(kind => ({
   query: importOptions,
   upload: { fields: v.object({}), maxBytes: MAX_IMPORT_BYTES },
   replies: importResult,
-  handle: async ({ backend: { workers, writeGate }, user, query, body }) => {
+  handle: async ({ backend: { workers, media }, user, query, body }) => {
     const { preview, restore, ...options } = query;
-    const bytes = await buffer(body.chunks);
+    const bytes = await media.spool(body.chunks, readFile);
     const { file, isSound } = await workers.run('readImport', {
       kind,
       bytes,
@@ -85,6 +85,6 @@ export const importRoutes = ['shipments', 'loads'].map(kind => ({
     // A preview of a bad file names all its problems, and holds up no phone.
     return preview === 'true' || !isSound
       ? workers.run('previewImport', request)
-      : writeGate.closeDuring(() => workers.run('saveImport', request));
+      : workers.run('saveImport', request);
   },
 }));

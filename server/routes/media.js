@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 import { notFound } from '../../src/domain/errors/index.js';
 import { limits } from '../../src/domain/limits.js';
+import { printSizes } from '../../src/domain/pdf/printSizes.js';
 import { hexHash, id } from '../../src/domain/records/fields.js';
 import { sendPdf } from '../http/files.js';
+import { atPrintSize } from '../printPhotos.js';
 import { savePdf } from '../services/documents.js';
 import { savePhoto } from '../services/photos.js';
 import {
@@ -31,16 +33,19 @@ export const mediaRoutes = [
   {
     method: 'GET',
     url: '/photos/:id',
-    summary: 'A photo; 404 until its bytes are here',
+    summary: 'A photo, or with `size` a small copy; 404 until it is here',
     access: 'member',
     params: byId,
+    query: v.object({ size: v.optional(v.picklist(Object.keys(printSizes))) }),
     produces: 'image/jpeg',
-    handle: async ({ backend, user, params, reply }) => {
+    handle: async ({ backend, user, params, query: { size }, reply }) => {
       const bytes = await findPhotoBytes(backend, user.orgId, params.id);
       if (!bytes) {
         throw notFound('photo');
       }
-      return reply.type('image/jpeg').send(bytes);
+      return reply
+        .type('image/jpeg')
+        .send(size ? await atPrintSize(bytes, size) : bytes);
     },
   },
   {

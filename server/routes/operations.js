@@ -4,11 +4,12 @@ export const operationRoutes = [
   {
     method: 'GET',
     url: '/health',
-    summary: 'Answers 200 while the database does',
+    summary: 'Answers 200 while the database does and the disk has room',
     access: 'anyone',
     replies: v.object({ status: v.literal('ok') }),
     handle: async ({ backend }) => {
       await backend.db.selectFrom('settings').select('name').execute();
+      await backend.media.requireRoom();
       return { status: 'ok' };
     },
   },

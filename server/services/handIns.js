@@ -41,7 +41,16 @@ const openHandIn = async ({ db, orgId, authorFor }, user) => {
   return { id };
 };
 
+// A hand-in is stored unjudged, and no edit that could be accepted is this long.
+const MOST_EDIT_BYTES = 512 * 1024;
+
+const isOversized = change =>
+  change.type !== 'sittings' && JSON.stringify(change).length > MOST_EDIT_BYTES;
+
 export const handIn = async (backend, user, changes) => {
+  if (changes.some(isOversized)) {
+    throw ruleError('change_too_large', { bytes: MOST_EDIT_BYTES });
+  }
   if (changes.length > 0) {
     await transact(backend, user.orgId, async transaction => {
       const { db } = transaction;

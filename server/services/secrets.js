@@ -1,5 +1,6 @@
 import { createHash, randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import pLimit from 'p-limit';
 
 export const newSecret = () => randomBytes(32).toString('base64url');
 
@@ -8,8 +9,11 @@ export const sha256 = (value, encoding = 'hex') =>
 
 const COST = { N: 2 ** 15, r: 8, p: 3 };
 
+// Node has four threads for hashing and files together. Guesses get two.
+const inTurn = pLimit(2);
+
 const stretch = (password, salt, cost) =>
-  promisify(scrypt)(password.normalize('NFKC'), salt, 32, {
+  inTurn(promisify(scrypt), password.normalize('NFKC'), salt, 32, {
     ...cost,
     maxmem: 256 * cost.N * cost.r,
   });

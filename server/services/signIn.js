@@ -1,8 +1,8 @@
-import { MINUTE } from '../../src/domain/durations.js';
 import { ruleError } from '../../src/domain/errors/index.js';
 import { parseOrThrow } from '../../src/domain/records/types.js';
 import { newPassword } from './schemas.js';
 import { hashPassword, passwordMatches, sha256 } from './secrets.js';
+import { countAttempt, forgetAttempts, noteSuccess } from './signInAttempts.js';
 import {
   holderOf,
   issueToken,
@@ -11,45 +11,14 @@ import {
   startSession,
 } from './tokens.js';
 
-const MAX_ATTEMPTS = 10;
-const LOCK_MINUTES = 15;
-
-// Counted by account, so a crew behind one address is not locked out, and
-// before the password is tried, so attempts in parallel count too.
-const countAttempt = async ({ db, now }, email) => {
-  await db
-    .deleteFrom('signInAttempts')
-    .where('expiresAt', '<=', now())
-    .execute();
-  const { attempts } = await db
-    .insertInto('signInAttempts')
-    .values({
-      emailHash: sha256(email),
-      attempts: 1,
-      expiresAt: now() + LOCK_MINUTES * MINUTE,
-    })
-    .onConflict(conflict =>
-      conflict.column('emailHash').doUpdateSet(eb => ({
-        attempts: eb('signInAttempts.attempts', '+', 1),
-      })),
-    )
-    .returning('attempts')
-    .executeTakeFirstOrThrow();
-  if (attempts > MAX_ATTEMPTS) {
-    throw ruleError('too_many_attempts', { minutes: LOCK_MINUTES });
-  }
-};
-
-const forgetAttempts = (db, email) =>
-  db
-    .deleteFrom('signInAttempts')
-    .where('emailHash', '=', sha256(email))
-    .execute();
-
 // Returns the token for the redirect, which only the holder of the
 // challenge's verifier can trade for a session.
-export const signIn = async (backend, { email, password, codeChallenge }) => {
-  await countAttempt(backend, email);
+export const signIn = async (
+  backend,
+  { email, password, codeChallenge },
+  address,
+) => {
+  await countAttempt(backend, email, address);
   const user = await backend.db
     .selectFrom('users')
     .select(['id', 'passwordHash'])
@@ -60,7 +29,7 @@ export const signIn = async (backend, { email, password, codeChallenge }) => {
   if (!(await passwordMatches(password, user?.passwordHash))) {
     throw ruleError('wrong_password');
   }
-  await forgetAttempts(backend.db, email);
+  await noteSuccess(backend, email, address);
   return issueToken(backend, 'redirect', user.id, codeChallenge);
 };
 

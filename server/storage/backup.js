@@ -48,6 +48,7 @@ const dumpDatabase = async (storage, folder) => {
   try {
     return await connection
       .transaction()
+      .setAccessMode('read only')
       .setIsolationLevel('repeatable read')
       .execute(async db => {
         const tables = {};

@@ -4,10 +4,9 @@ import {
   Kysely,
   Migrator,
   PostgresDialect,
-  SqliteDialect,
 } from 'kysely';
 import { migrations } from './migrations/index.js';
-import { openSqlite } from './sqlite.js';
+import { createSqliteDialect } from './sqliteDialect.js';
 
 // The driver is loaded only where PostgreSQL is used.
 const openPool = async connectionString => {
@@ -27,7 +26,7 @@ export const connect = ({ dataDir, databaseUrl }) =>
   new Kysely({
     dialect: databaseUrl
       ? new PostgresDialect({ pool: () => openPool(databaseUrl) })
-      : new SqliteDialect({ database: openSqlite(dataDir) }),
+      : createSqliteDialect(dataDir),
   });
 
 export const migrate = async (db, target = Object.keys(migrations).at(-1)) => {

@@ -8,10 +8,12 @@ import {
   rename,
   rm,
   stat,
+  writeFile,
 } from 'node:fs/promises';
 import { dirname, join, parse, relative, resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { DAY } from '../../src/domain/durations.js';
+import { requireRoom } from './diskSpace.js';
 
 const MB = 1024 * 1024;
 
@@ -124,6 +126,17 @@ export const openMedia = async (dataDir, onFault = () => {}) => {
     }
   };
 
+  // The same for a request's body, which need not outlive a crash.
+  const spool = async (chunks, consume) => {
+    const path = join(root, INCOMING, randomUUID());
+    try {
+      await writeFile(path, chunks, { flag: 'wx' });
+      return await consume(path);
+    } finally {
+      await rm(path, { force: true });
+    }
+  };
+
   const check = async (path, hashFile) => {
     const fault = await findFault(path, hashFile);
     if (fault) {
@@ -150,6 +163,8 @@ export const openMedia = async (dataDir, onFault = () => {}) => {
   return {
     pathOf,
     receive,
+    spool,
+    requireRoom: () => requireRoom(root),
     isSound,
     read,
     write: (orgId, key, content) =>

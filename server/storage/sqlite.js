@@ -31,7 +31,6 @@ const checkpoint = database => {
   }
 };
 
-// Gives what Kysely's dialect needs of a database.
 export const openSqlite = dataDir => {
   const database = new Database(sqliteFile(dataDir), { timeout: 30000 });
   database.pragma('journal_mode = WAL');
@@ -42,6 +41,8 @@ export const openSqlite = dataDir => {
   // The log is copied into the file at a quiet moment, so that no push waits
   // for that. A server that is never quiet does it every 10,000 pages.
   database.pragma('wal_autocheckpoint = 10000');
+  // From here on sqliteDialect.js does the waiting.
+  database.pragma('busy_timeout = 0');
   const whenQuiet = setTimeout(checkpoint, QUIET_MS, database).unref();
   const prepare = keepingStatements(database);
 
@@ -50,6 +51,7 @@ export const openSqlite = dataDir => {
       whenQuiet.refresh();
       return prepare(text);
     },
+    isInTransaction: () => database.inTransaction,
     close: () => {
       clearTimeout(whenQuiet);
       database.close();

@@ -1,5 +1,6 @@
 import { createLedger } from '../../src/domain/merge/index.js';
 import { notFound } from '../../src/domain/errors/index.js';
+import { createTurns } from '../../src/domain/turns.js';
 import { createReader, writeRecords } from './records.js';
 
 // Runs `work` in one transaction under the organisation's lock, then writes
@@ -7,11 +8,18 @@ import { createReader, writeRecords } from './records.js';
 // rise in the order of the commits and a pull can miss nothing.
 //
 // `reply(result, { ledger, advanced })` sees the records as they were stored.
-export const transact = async (backend, orgId, work, reply) => {
-  await backend.writeGate.pass();
-  return backend.db
-    .transaction()
-    .execute(db => transactIn({ ...backend, db }, orgId, work, reply));
+export const transact = (backend, orgId, work, reply) => {
+  // Waiting at the lock would take a connection, and one organisation's queue
+  // could take them all.
+  const { writeTurns } = backend;
+  if (!writeTurns.has(orgId)) {
+    writeTurns.set(orgId, createTurns());
+  }
+  return writeTurns.get(orgId)(() =>
+    backend.db
+      .transaction()
+      .execute(db => transactIn({ ...backend, db }, orgId, work, reply)),
+  );
 };
 
 // The same, where `backend.db` is a transaction that is already open.

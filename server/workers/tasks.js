@@ -5,6 +5,7 @@ import { ImportError } from '../import/readError.js';
 import { previewImport, saveImport } from '../services/imports.js';
 import { shipmentReport } from '../services/reports.js';
 import { renderReprint } from '../services/reprints.js';
+import { handleRoute } from './routeTask.js';
 
 // A file's rows travel as text, which the main thread passes on without unpacking.
 const withFile =
@@ -22,6 +23,7 @@ const tasks = {
   saveImport: withFile(saveImport),
   report: (backend, { orgId, dates }) => shipmentReport(backend, orgId, dates),
   reprint: renderReprint,
+  route: handleRoute,
 };
 
 // An error loses its class and fields between threads, so a refusal is a result.

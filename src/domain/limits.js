@@ -27,6 +27,7 @@ export const limits = {
   changesPerPush: 2000,
   recordsPerPull: 5000,
   nesting: 16,
+  jsonValues: 1000000,
   pushBytes: 48 * MB,
   snapshotBytes: 12 * MB,
   photoBytes: 8 * MB,

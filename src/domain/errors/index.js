@@ -33,6 +33,7 @@ const statusByCode = {
   too_large: 413,
   waiting: 424,
   throttled: 429,
+  unavailable: 503,
 };
 
 // Any other broken rule is the sender's mistake.

@@ -3,6 +3,28 @@ export default {
     code: 'invalid',
     message: 'Nest at most {levels} levels deep',
   },
+  too_many_values: {
+    code: 'too_large',
+    message: 'The body may hold at most {values} values',
+  },
+  change_too_large: {
+    code: 'too_large',
+    message: 'A change may be at most {bytes} bytes',
+  },
+  not_json: { code: 'invalid', message: 'The body is not valid JSON' },
+  encoding_unknown: {
+    code: 'invalid',
+    message: 'Send the body as it is, or with Content-Encoding: gzip',
+  },
+  server_busy: {
+    code: 'unavailable',
+    message: 'The server is busy with a long job. Try again shortly.',
+  },
+  server_disk_full: {
+    code: 'unavailable',
+    message:
+      'The server’s disk is full. Your work stays on this phone until it has room.',
+  },
   invalid_field: { code: 'invalid', message: '{reason}' },
   upload_unreadable: {
     code: 'invalid',

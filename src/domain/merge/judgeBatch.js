@@ -11,12 +11,16 @@ import { changeSchema, changeTypes } from './requests.js';
 // change is trusted here.
 const isSound = ({ type, id }) => recordTypes.includes(type) && isId(id);
 
+// Far more records of one type than any sitting has. A longer list is rejected
+// when the sitting is checked, and is not worth looking up first.
+const MOST_IN_A_SITTING = 16;
+
 const namedBy = ({ type, recordId, fields }) => {
   if (type !== 'sittings') {
     return [{ type, id: recordId }];
   }
   const named = (recordType, records) =>
-    Array.isArray(records)
+    Array.isArray(records) && records.length <= MOST_IN_A_SITTING
       ? records.map(record => ({ type: recordType, id: record?.id }))
       : [];
   return [

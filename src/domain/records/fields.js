@@ -34,9 +34,13 @@ export const calendarDate = v.pipe(
   ),
 );
 
+const MOST_PADDING = 1000;
+
 export const text = (max = limits.name) =>
   v.pipe(
     v.string('This must be text'),
+    // Padding counts too once it is plainly no slip.
+    v.maxLength(max + MOST_PADDING, `Use at most ${max} characters`),
     v.trim(),
     v.maxLength(max, `Use at most ${max} characters`),
   );
