@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
+import PartBoundary from './PartBoundary';
 
 // Holding the visible row in place would hide better search results above it.
 const START_AT_TOP = { disabled: true };
@@ -8,14 +9,32 @@ const START_AT_TOP = { disabled: true };
 const byId = item => item.id;
 const renderGap = () => <View style={styles.gap} />;
 
-const List = ({ spaced, flush, header, footer, empty, ...rest }) => (
+// A boundary catches only what is drawn beneath it.
+const ListEntry = ({ renderItem, info }) => renderItem(info);
+
+const List = ({
+  spaced,
+  flush,
+  header,
+  footer,
+  empty,
+  renderItem,
+  ...rest
+}) => (
   <FlashList
     tabIndex={0}
     keyExtractor={byId}
     keyboardShouldPersistTaps="handled"
     maintainVisibleContentPosition={START_AT_TOP}
     ItemSeparatorComponent={spaced ? renderGap : undefined}
-    ListHeaderComponent={header}
+    renderItem={info => (
+      <PartBoundary subject={info.item}>
+        <ListEntry renderItem={renderItem} info={info} />
+      </PartBoundary>
+    )}
+    ListHeaderComponent={
+      header && <PartBoundary subject={header}>{header}</PartBoundary>
+    }
     ListFooterComponent={footer}
     ListEmptyComponent={empty}
     contentContainerStyle={flush ? undefined : styles.padded}

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { Children, useContext } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -9,8 +9,12 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, readableWidth, space } from '../theme';
 import Header from './Header';
+import PartBoundary from './PartBoundary';
 import TrainingBanner from './TrainingBanner';
 import TrainingContext from './TrainingContext';
+
+const guard = part =>
+  part && <PartBoundary subject={part}>{part}</PartBoundary>;
 
 const Screen = ({
   scroll = true,
@@ -24,6 +28,7 @@ const Screen = ({
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const bottom = aboveTabs ? 0 : insets.bottom;
+  const parts = Children.map(children, guard);
   const clearance = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -46,10 +51,10 @@ const Screen = ({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {children}
+            {parts}
           </ScrollView>
         ) : (
-          <View style={wide ? styles.fill : styles.body}>{children}</View>
+          <View style={wide ? styles.fill : styles.body}>{parts}</View>
         )}
         {footer ? (
           <View style={styles.footerRule}>

@@ -7,6 +7,7 @@ import { useAsync } from '../store/useAsync';
 import { useWorkspace, useWorkspaceLifecycle } from '../store/workspace';
 import { colors } from '../theme';
 import { backgroundWork, stackScreens } from './routes';
+import { renderInBoundary } from './ScreenBoundary';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -49,7 +50,10 @@ const AppNavigator = () => {
       documentTitle={documentTitle}
       onStateChange={onMoved}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={renderInBoundary}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {stackScreens.map(screen => (
           <Stack.Screen key={screen.name} {...screen} />

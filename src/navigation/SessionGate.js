@@ -5,6 +5,7 @@ import StartFailedScreen from '../screens/signIn/StartFailedScreen';
 import { useSession, useSessionLifecycle } from '../store/session';
 import { WorkspaceContext } from '../store/workspace';
 import AppNavigator from './AppNavigator';
+import ScreenBoundary from './ScreenBoundary';
 
 const SessionGate = () => {
   useSessionLifecycle();
@@ -14,7 +15,9 @@ const SessionGate = () => {
     case 'signedIn':
       return (
         <WorkspaceContext key={workspace.instance} value={workspace}>
-          <AppNavigator />
+          <ScreenBoundary>
+            <AppNavigator />
+          </ScreenBoundary>
         </WorkspaceContext>
       );
     case 'signedOut':

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { renderInBoundary } from './ScreenBoundary';
 import TabBar from './TabBar';
 import { tabs } from './routes';
 
@@ -7,7 +8,11 @@ const Tabs = createBottomTabNavigator();
 const renderTabBar = props => <TabBar {...props} />;
 
 const TabNavigator = () => (
-  <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+  <Tabs.Navigator
+    screenLayout={renderInBoundary}
+    tabBar={renderTabBar}
+    screenOptions={{ headerShown: false }}
+  >
     {tabs.map(({ name, component, icon }) => (
       <Tabs.Screen
         key={name}

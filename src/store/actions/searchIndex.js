@@ -23,6 +23,20 @@ export const keepSearchIndex = workspace => {
     workspace.changes.announce();
   };
 
+  const reindex = id => {
+    const shipment = directory.get('shipments', id);
+    try {
+      if (shipment) {
+        index.put(shipment);
+      } else {
+        index.remove(id);
+      }
+    } catch (error) {
+      // Thrown from a timer, it would end the app at every start.
+      console.error(`Shipment ${id} cannot be searched`, error);
+    }
+  };
+
   const work = () => {
     timer = null;
     const deadline = Date.now() + SLICE_MS;
@@ -31,12 +45,7 @@ export const keepSearchIndex = workspace => {
         timer = setTimeout(work, 0);
         break;
       }
-      const shipment = directory.get('shipments', id);
-      if (shipment) {
-        index.put(shipment);
-      } else {
-        index.remove(id);
-      }
+      reindex(id);
       backlog.delete(id);
     }
     if (isComplete() || Date.now() - toldAt > PROGRESS_MS) {
