@@ -111,6 +111,9 @@ describeBothBackends(world => {
       linkedLoadId: 'mine',
       loadDriverId: driver.user.id,
     });
+    await expect(world.packer.linkLoad('job', null)).rejects.toMatchObject({
+      status: 403,
+    });
     await driver.linkLoad('job', null);
     expect((await admin.get('loadLinks', 'job')).deleted).toBe(true);
     expect((await admin.get('shipments', 'job')).linkedLoadId).toBeNull();

@@ -70,18 +70,32 @@ describeBothBackends(world => {
 
   test('a long pull comes in pages that miss nothing', async () => {
     const { packer } = world;
+    await packer.send(newItem('item'));
     for (let batch = 0; batch < 3; batch += 1) {
       const changes = Array.from({ length: limits.changesPerPush }, (_, n) =>
-        newItem(`item-${batch}-${n}`),
+        newDamage(`damage-${batch}-${n}`),
       );
       await packer.push({ changes });
     }
     const first = await packer.pull({ shipment: 'job' });
     const last = await packer.pull({ shipment: 'job', since: first.cursor });
     expect([first.more, last.more]).toEqual([true, false]);
-    expect(first.items).toHaveLength(limits.recordsPerPull);
-    const ids = [...first.items, ...last.items].map(item => item.id);
+    expect([...first.items, ...first.damages]).toHaveLength(
+      limits.recordsPerPull,
+    );
+    const ids = [...first.damages, ...last.damages].map(({ id }) => id);
     expect(new Set(ids).size).toBe(3 * limits.changesPerPush);
+  });
+
+  test('a shipment takes no item past its ceiling', async () => {
+    const { packer } = world;
+    const send = (from, length) =>
+      packer.statuses(
+        ...Array.from({ length }, (_, n) => newItem(`item-${from + n}`)),
+      );
+    await send(0, 2000);
+    await send(2000, limits.itemsAfterMerge - 2001);
+    expect(await send(9000, 2)).toEqual([200, 400]);
   });
 
   test('the last writer wins each field, and on a tie the later arrival', async () => {

@@ -1,5 +1,4 @@
 import { writeClaimFile } from '../../src/domain/documents/claimFile.js';
-import { lockingDocuments } from '../../src/domain/documents/index.js';
 import { ruleError } from '../../src/domain/errors/index.js';
 import { createReader } from '../storage/records.js';
 import { readPdf } from './documents.js';
@@ -37,8 +36,9 @@ export const exportClaimFile = async (backend, shipment, write) => {
   return writeClaimFile(job, {
     write,
     snapshots:
-      (await loadSnapshots(backend, lockingDocuments(job)).catch(unlessLost)) ??
-      {},
+      (await loadSnapshots(backend, job.contents.all('documents')).catch(
+        unlessLost,
+      )) ?? {},
     now: new Date(backend.now()).toISOString(),
     readPdf: document => readPdf(backend, document).catch(unlessLost),
     readPhoto: ({ id }) => findPhotoBytes(backend, orgId, id),

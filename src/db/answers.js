@@ -1,5 +1,6 @@
 import { parentsOf } from '../domain/merge/parents.js';
 import { recordKey } from '../domain/records/types.js';
+import { isEnquiry } from './dismissRejected.js';
 
 // The server has yet to get something that this change rests on.
 export const WAITING = 424;
@@ -46,6 +47,12 @@ export const answersOf = (queue, reply) => {
     }
     if (result.status === 200) {
       answers.push({ entry, result });
+    } else if (isEnquiry(entry.change) && !result.unjudged) {
+      const isAbsent = !isReturned(entry.change);
+      answers.push({
+        entry,
+        result: { id: result.id, status: 200, absent: isAbsent },
+      });
     } else if (result.status !== WAITING) {
       refuse(entry, result);
     } else {

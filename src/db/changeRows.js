@@ -41,9 +41,12 @@ export const markRefused = result => [
   [JSON.stringify(result, REFUSAL_FIELDS), result.id],
 ];
 
-export const markEveryRefused = state => [
-  `UPDATE unaccepted SET state = ? WHERE state = 'refused'`,
-  [state],
+export const markDismissed = ids =>
+  forIds(`UPDATE unaccepted SET state = 'dismissed' WHERE id IN`, ids);
+
+export const markEveryRefusedUnsent = () => [
+  `UPDATE unaccepted SET state = 'unsent' WHERE state = 'refused'`,
+  [],
 ];
 
 export const markEveryAcceptedUnsent = () => [

@@ -1,5 +1,6 @@
 import { letOthersRun } from '../domain/pace.js';
 import { createClock } from './clock.js';
+import { dismissRejected } from './dismissRejected.js';
 import { openDrafts } from './drafts.js';
 import { openHoldings } from './holdings.js';
 import { openMedia } from './media.js';
@@ -142,6 +143,7 @@ export const openReplica = async ({ database, user, phoneTime }) => {
     hold: shipment =>
       transact(transaction => holdings.hold(transaction, shipment)),
     retryRefused: () => transact(queue.retryRefused),
-    dismissRefused: () => transact(queue.dismissRefused),
+    dismissRefused: () =>
+      transact(transaction => dismissRejected(parts, transaction)),
   };
 };

@@ -2,6 +2,7 @@ import { applyChange } from '../domain/merge/applyChange.js';
 import { applyEdit, editsOf } from '../domain/records/edits.js';
 import { recordKey, recordTypes } from '../domain/records/types.js';
 import * as changeRows from './changeRows.js';
+import { isEnquiry } from './dismissRejected.js';
 
 const entryOf = row => ({
   change: JSON.parse(row.data),
@@ -122,6 +123,11 @@ export const openQueue = async database => {
     const refusals = answers.filter(({ result }) => result.status !== 200);
     transaction.add([
       ...changeRows.markAccepted(accepted.map(({ result }) => result.id)),
+      ...changeRows.remove(
+        accepted
+          .filter(({ entry }) => isEnquiry(entry.change))
+          .map(({ result }) => result.id),
+      ),
       // A clamped stamp is kept, so that a resend keeps its place in time.
       ...accepted
         .filter(({ result }) => result.updatedAt)
@@ -150,7 +156,7 @@ export const openQueue = async database => {
   const retryRefused = async transaction => {
     const rows = await rowsIn('unsent', 'refused');
     const retried = await refused();
-    transaction.add([changeRows.markEveryRefused('unsent')]);
+    transaction.add([changeRows.markEveryRefusedUnsent()]);
     changed(transaction, () => {
       rememberOnly(rows);
       refusedCount -= retried.length;
@@ -160,10 +166,10 @@ export const openQueue = async database => {
     });
   };
 
-  const dismissRefused = transaction => {
-    transaction.add([changeRows.markEveryRefused('dismissed')]);
+  const dismiss = (transaction, ids) => {
+    transaction.add(changeRows.markDismissed(ids));
     changed(transaction, () => {
-      refusedCount = 0;
+      refusedCount -= ids.length;
     });
   };
 
@@ -194,7 +200,7 @@ export const openQueue = async database => {
     settle,
     resendAccepted,
     retryRefused,
-    dismissRefused,
+    dismiss,
     replay,
   };
 };

@@ -6,6 +6,8 @@ export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * MB;
 
 export const limits = {
   itemsPerShipment: 2000,
+  // Offline phones can each fill a shipment, so a merge has more room.
+  itemsAfterMerge: 4000,
   photosPerOwner: 6,
   quantity: 99,
   tagNumber: 999999,

@@ -1,49 +1,31 @@
 import { strToU8 } from 'fflate';
+import { crewName } from '../custody/parties.js';
 import { createPace } from '../pace.js';
-import { compareText, twoDigits } from '../strings.js';
-import { sortByTag } from '../tags/labels.js';
+import { twoDigits } from '../strings.js';
+import { listEvidence } from './evidence.js';
 import { changesByItem, hasSnapshots } from './exceptions.js';
-import { documentFileName, namePart } from './fileNames.js';
+import { documentFileName } from './fileNames.js';
 import { itemHistoryCsv } from './itemHistory.js';
 import { inSigningOrder } from '../records/signedDocuments.js';
 import { createZip } from './zip.js';
 
-// What was deleted before anything was signed was a slip. What was deleted
-// later may be on a signed page, so it stays in the file.
-const evidenceOf = ({ contents }, documents) => {
-  const [firstSignedAt] = documents.map(({ signedAt }) => signedAt).sort();
-  const counts = record =>
-    Boolean(record) && (!record.deleted || record.updatedAt > firstSignedAt);
-  const perTag = new Map();
-  const photos = contents
-    .everything('photos')
-    .sort((a, b) => compareText(a.takenAt + a.id, b.takenAt + b.id))
-    .flatMap(photo => {
-      const damage =
-        photo.ownerType === 'damage' && contents.get('damages', photo.ownerId);
-      const item = contents.get(
-        'items',
-        damage ? damage.itemId : photo.ownerId,
-      );
-      if (![photo, damage || item, item].every(counts)) {
-        return [];
-      }
-      const tag = namePart(item.tagLabel);
-      perTag.set(tag, (perTag.get(tag) ?? 0) + 1);
-      const handOff = damage && contents.get('handOffs', damage.handOffId);
-      const phase = handOff ? handOff.event : 'origin';
-      return {
-        photo,
-        name: `photos/${tag}_${twoDigits(perTag.get(tag))}_${phase}.jpg`,
-      };
-    });
-  return {
-    photos,
-    items: sortByTag(contents.everything('items').filter(counts)),
-  };
-};
+// Anyone can name a colleague as a signer, so the file says whose account it was.
+const describeOrigin = (job, document, name) => [
+  name,
+  `  Signing time given: ${document.signedAt}`,
+  `  Signed on the phone of: ${crewName(job, document.createdBy)}`,
+  ...(document.receivedAt
+    ? [
+        `  Sent by the account of: ${crewName(job, document.sentBy)}`,
+        `  Reached the server: ${document.receivedAt}`,
+      ]
+    : ['  No arrival at the server is recorded.']),
+  ...(document.signedInFuture
+    ? ['  WARNING: the signing time is later than its arrival.']
+    : []),
+];
 
-const readMe = ({ shipment }, { now, hashes, absent, isCompared }) =>
+const readMe = ({ shipment }, { now, hashes, absent, isCompared, origins }) =>
   [
     `Claim file for shipment ${shipment.number}, ${shipment.customerName}`,
     ...(shipment.source === 'training' ? ['TRAINING. Not a real move.'] : []),
@@ -61,6 +43,9 @@ const readMe = ({ shipment }, { now, hashes, absent, isCompared }) =>
     ...(absent.length > 0
       ? ['', 'Not available when this file was made:', ...absent]
       : []),
+    ...(origins.length > 0
+      ? ['', 'Where each document came from:', ...origins]
+      : []),
     '',
     'The SHA-256 recorded for each photo when it was saved:',
     ...hashes,
@@ -75,8 +60,9 @@ export const writeClaimFile = async (
   const pace = createPace();
   const zip = createZip({ write, pace, now });
   const documents = inSigningOrder(job.contents.all('documents'));
-  const { photos, items } = evidenceOf(job, documents);
+  const { photos, items } = listEvidence(job, documents, snapshots);
   const written = { documents: 0, photos: 0, absent: [] };
+  const origins = [];
   let done = 0;
 
   const add = async (kind, name, bytes) => {
@@ -97,19 +83,19 @@ export const writeClaimFile = async (
       document,
       pdf?.reprint ? 'reprint' : null,
     );
-    await add(
-      'documents',
-      `documents/${twoDigits(at + 1)}_${name}`,
-      pdf?.bytes,
-    );
+    const path = `documents/${twoDigits(at + 1)}_${name}`;
+    await add('documents', path, pdf?.bytes);
+    origins.push(...describeOrigin(job, document, path));
   }
   const filesByOwner = new Map();
-  for (const { photo, name } of photos) {
+  for (const { photo, name, isLate } of photos) {
     await add('photos', name, await readPhoto(photo));
-    filesByOwner.set(photo.ownerId, [
-      ...(filesByOwner.get(photo.ownerId) ?? []),
-      name,
-    ]);
+    if (!isLate) {
+      filesByOwner.set(photo.ownerId, [
+        ...(filesByOwner.get(photo.ownerId) ?? []),
+        name,
+      ]);
+    }
   }
 
   const filesOf = ownerId => filesByOwner.get(ownerId)?.join(' ') ?? '';
@@ -120,7 +106,7 @@ export const writeClaimFile = async (
   const hashes = photos.map(({ photo, name }) => `${photo.hash}  ${name}`);
   await zip.add(
     'README.txt',
-    strToU8(readMe(job, { ...written, now, hashes, isCompared })),
+    strToU8(readMe(job, { ...written, now, hashes, isCompared, origins })),
     1,
   );
   await zip.end();

@@ -7,6 +7,7 @@ import {
 } from '../records/signedDocuments.js';
 import { sortByTag } from '../tags/labels.js';
 import { nameLine } from './content/inventory.js';
+import { createFindingDifferences } from './findingDifferences.js';
 import { lineFields, printFields } from './lineFields.js';
 import { freezeLine, listLinePhotos, withoutBlanks } from './lines.js';
 import { asDamage, joined, phrase } from './phrase.js';
@@ -114,11 +115,13 @@ export const listItemChanges = (job, snapshots) => {
     return [];
   }
   const signedLines = findSignedLines(job, snapshots);
+  const listFindingDifferences = createFindingDifferences(job, snapshots);
   return sortByTag(job.contents.everything('items')).flatMap(item => {
     const signed = signedLines.get(item.id);
     const after = item.deleted ? undefined : freezeLine(job, item);
     const differences =
       signed || after ? listDifferences(job, item, signed, after) : [];
+    differences.push(...(after ? listFindingDifferences(item) : []));
     if (differences.length === 0) {
       return [];
     }

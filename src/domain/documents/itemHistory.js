@@ -3,6 +3,7 @@ import { chainOfCustody, itemTimeline } from '../custody/history.js';
 import { methodNames } from '../custody/methodNames.js';
 import { crewName, partyName } from '../custody/parties.js';
 import { damageShorthand, describeDamage } from '../damage/describe.js';
+import { lastEditOf } from '../records/edits.js';
 
 const columns = {
   tag: 'Tag',
@@ -73,8 +74,12 @@ export const itemHistoryCsv = async (
     );
     rows.push(...(changes.get(item.id) ?? []).map(rowOfChange));
     if (item.deleted) {
-      const by = crewName(job, item.updatedBy);
-      rows.push({ title: 'Deleted after signing', at: item.updatedAt, by });
+      const { updatedAt: at, updatedBy } = lastEditOf(item, ['deleted']);
+      rows.push({
+        title: 'Deleted after signing',
+        at,
+        by: crewName(job, updatedBy),
+      });
     }
     csv += csvRows(
       rows

@@ -43,5 +43,10 @@ export default {
     code: 'invalid',
     message: 'A shipment’s rooms or crew can be changed at most {most} times',
   },
+  too_many_items: {
+    code: 'invalid',
+    message:
+      'The shipment already has {most} items. Put the rest on a second order.',
+  },
   epoch_changed: { message: 'The server was restored from a backup' },
 };

@@ -1,4 +1,3 @@
-import { describeDamage } from '../damage/describe.js';
 import { sameValue } from '../records/edits.js';
 import { isFirstVersion, listStanding } from '../records/versions.js';
 
@@ -7,11 +6,7 @@ const findOverruled = (record, name) =>
     .filter(one => !isFirstVersion(one) && !sameValue(one.value, record[name]))
     .pop();
 
-const describeFinding = damage =>
-  [describeDamage(damage), damage.note].filter(Boolean).join('. ');
-
 const listWordingChanges = damage => {
-  const before = describeFinding(damage);
   const byChange = new Map();
   for (const name of ['conditionCodes', 'locationCodes', 'note', 'deleted']) {
     const version = findOverruled(damage, name);
@@ -22,8 +17,8 @@ const listWordingChanges = damage => {
     }
   }
   return Array.from(byChange.values(), ({ by, at, fields }) => ({
-    before,
-    after: fields.deleted ? '' : describeFinding({ ...damage, ...fields }),
+    before: damage,
+    after: fields.deleted ? null : { ...damage, ...fields },
     by,
     at,
   }));
@@ -41,7 +36,7 @@ const listPhotoChanges = ({ contents }, damage) =>
   });
 
 // What people changed in a signed finding, which itself stays as signed. Each
-// is `{ by, at }` with `{ before, after }` or `{ photo, isAdded }`.
+// is `{ by, at }` with the damage `{ before, after }`, or `{ photo, isAdded }`.
 export const listFindingChanges = (job, damage) =>
   damage.signedAs
     ? [...listWordingChanges(damage), ...listPhotoChanges(job, damage)]

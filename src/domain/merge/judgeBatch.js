@@ -107,9 +107,9 @@ export const judgeBatch = async (ledger, reader, batch) => {
       if (change.type === 'sittings') {
         Object.assign(snapshots, judgeSitting(ledger, sent, author));
       } else {
-        entry.fields = judgeEdit(ledger, change, author);
+        const after = judgeEdit(ledger, change, author, entry);
         if (!before) {
-          made.set(change.id, ledger.get(change.type, change.recordId));
+          made.set(change.id, after);
         }
       }
     } catch (error) {

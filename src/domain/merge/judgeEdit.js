@@ -1,3 +1,4 @@
+import { limits } from '../limits.js';
 import { isClosed } from '../orders/statuses.js';
 import { changedFields } from '../records/edits.js';
 import { parseChangedFields, parseNewFields } from '../records/types.js';
@@ -17,11 +18,23 @@ const wholeFields = (type, fields) => {
   }
 };
 
+// A shipment's count is derived at the end of a batch.
+const checkRoomForItem = (ledger, { shipmentId }) => {
+  const most = limits.itemsAfterMerge;
+  const { itemCount } = ledger.get('shipments', shipmentId);
+  if (itemCount + ledger.tally(`items/${shipmentId}`) > most) {
+    throw ruleError('too_many_items', { most });
+  }
+};
+
 const judgeNew = (ledger, sent, { updatedAt, user }) => {
   const { type } = sent;
   const fields = wholeFields(type, sent.fields);
   checkNewRecord({ type, fields }, user);
   checkParents(ledger, type, fields);
+  if (type === 'items') {
+    checkRoomForItem(ledger, fields);
+  }
   ledger.put(type, applyChange(null, { ...sent, fields, updatedAt }, user), {});
   return fields;
 };
@@ -30,10 +43,8 @@ const judgeNew = (ledger, sent, { updatedAt, user }) => {
 const joinsHandOff = (record, { type, fields }) =>
   type === 'handOffs' && fields.shipmentId === record.shipmentId;
 
-const judgeChanged = (ledger, record, sent, { updatedAt, user }) => {
-  const { type } = sent;
-  const fields = parseChangedFields(type, sent.fields);
-  const change = { ...sent, fields, updatedAt };
+const judgeChanged = (ledger, record, change, user) => {
+  const { type, fields } = change;
   if (joinsHandOff(record, change) || holdsChange(record, change, user)) {
     return;
   }
@@ -76,26 +87,30 @@ const noteLot = (ledger, shipmentId, lotNo) => {
   }
 };
 
-// Gives the fields for the history, which for a new record include its defaults.
-export const judgeEdit = (ledger, change, author) => {
+// Puts the checked fields in the history's `entry`, even if the change then
+// loses to a signature. A new record's include its defaults. Gives the record as
+// the change alone left it.
+export const judgeEdit = (ledger, change, author, entry) => {
+  const { updatedAt, user } = author;
   const record = ledger.get(change.type, change.recordId);
-  let { fields } = change;
   if (record) {
-    judgeChanged(ledger, record, change, author);
+    const fields = parseChangedFields(change.type, change.fields);
+    entry.fields = fields;
+    judgeChanged(ledger, record, { ...change, fields, updatedAt }, user);
   } else {
-    fields = judgeNew(ledger, change, author);
+    entry.fields = judgeNew(ledger, change, author);
   }
+  const after = ledger.get(change.type, change.recordId);
   if (
-    ['items', 'damages', 'photos'].includes(change.type) &&
-    ledger.get(change.type, change.recordId) !== record
+    after !== record &&
+    ['items', 'damages', 'photos'].includes(change.type)
   ) {
     flagIfClosed(ledger, change, author);
   }
   if (change.type === 'tagRolls') {
     // A take that was overtaken has still put the roll's stickers on the job.
-    const roll = ledger.get('tagRolls', change.recordId);
-    noteLot(ledger, roll.shipmentId, roll.lotNo);
-    noteLot(ledger, change.fields.shipmentId, roll.lotNo);
+    noteLot(ledger, after.shipmentId, after.lotNo);
+    noteLot(ledger, change.fields.shipmentId, after.lotNo);
   }
-  return fields;
+  return after;
 };

@@ -8,6 +8,7 @@ export const createLedger = reader => {
   // A slot holds one record's `entry`, and its `stored` version if it has one.
   const slotsByType = new Map(recordTypes.map(type => [type, new Map()]));
   const writtenSlots = new Set();
+  const tallies = new Map();
 
   const findSlot = (type, id) => slotsByType.get(type)?.get(id);
 
@@ -111,6 +112,8 @@ export const createLedger = reader => {
     derive,
     settle,
     written,
+    // Counts one more of something in this transaction, and gives the count.
+    tally: key => tallies.set(key, (tallies.get(key) ?? 0) + 1).get(key),
     // The record as it was before this transaction.
     before: (type, id) => findSlot(type, id)?.stored,
   };

@@ -20,6 +20,9 @@ const RefusedChangesScreen = ({ navigation }) => {
   const workspace = useWorkspace();
   const entries = useRefusedChanges();
   const { refused } = useUnsentWork();
+  const dismissible = entries.filter(
+    ({ change }) => change.type !== 'sittings',
+  );
   const [isDismissing, setDismissing] = useState(false);
 
   // Profile shows how the new attempt goes.
@@ -36,7 +39,12 @@ const RefusedChangesScreen = ({ navigation }) => {
       footer={
         refused > 0 && (
           <PillFooter
-            secondary={{ label: 'Dismiss', onPress: () => setDismissing(true) }}
+            secondary={
+              dismissible.length > 0 && {
+                label: 'Dismiss',
+                onPress: () => setDismissing(true),
+              }
+            }
             primary={{ label: 'Try again', onPress: retry }}
           />
         )
@@ -58,8 +66,8 @@ const RefusedChangesScreen = ({ navigation }) => {
       <ConfirmDialog
         visible={isDismissing}
         danger
-        title={`Dismiss ${counted(entries.length, 'change')}?`}
-        message="Dismissed changes are not sent again, and leave this list. Note down anything that you still need."
+        title={`Dismiss ${counted(dismissible.length, 'change')}?`}
+        message="Dismissed changes are not sent again, and this phone goes back to what the server has. Note down anything that you still need. Signed paperwork stays listed until the server takes it."
         confirmLabel="Yes, dismiss"
         onConfirm={() => dismissRejectedChanges(workspace)}
         onClose={() => setDismissing(false)}

@@ -15,6 +15,8 @@ export const inventoryPhrases = {
   'field.formerTags': ['Former tags', 'Etiquetas anteriores'],
   'field.item': ['Item', 'Artículo'],
   'field.damage': ['Damage', 'Daño'],
+  'field.finding': ['Damage at a hand-off', 'Daño en un traspaso'],
+  'field.findingPhoto': ['Photo at a hand-off', 'Foto en un traspaso'],
   'field.photo': ['Photo', 'Foto'],
 
   'packer.carrier': ['Carrier', 'Transportista'],
