@@ -1,4 +1,5 @@
 import { mkdir } from 'node:fs/promises';
+import { createLastSyncs } from './services/lastSyncs.js';
 import { connect, migrate } from './storage/database.js';
 import { openMedia } from './storage/media.js';
 
@@ -18,15 +19,16 @@ export const openBackend = async ({
     if (upgrade) {
       await migrate(db);
     }
-    const { value: epoch } = await db
-      .selectFrom('settings')
-      .select('value')
-      .where('name', '=', 'epoch')
-      .executeTakeFirstOrThrow();
+    const settings = await db.selectFrom('settings').selectAll().execute();
+    const { epoch, passingSecret } = Object.fromEntries(
+      settings.map(({ name, value }) => [name, value]),
+    );
     return {
       db,
       media,
       epoch,
+      passingSecret,
+      lastSyncs: createLastSyncs(now),
       now,
       writeTurns: new Map(),
       close: () => db.destroy(),

@@ -121,6 +121,13 @@ const table = {
   'GET /sync': [crew(404), () => ({ query: { shipment: 'job' } })],
   'POST /sync': [crew(), edit],
   'POST /sync/hand-in': [{ ...admins(403, 403), removed: 200 }, edit],
+  'POST /sync/copies': [
+    { ...crew(204), packer: 204, driver: 204, admin: 204 },
+    json({ statements: [], snapshots: {} }),
+  ],
+  'POST /phones': [crew(), json({ phoneKey: `${'A'.repeat(43)}=` })],
+  'GET /phones/last-syncs': [crew()],
+  'GET /shipments/:id/copy': [crew(404)],
   'GET /catalog': [crew()],
   'POST /photos': [
     { ...crew(), removed: 200 },

@@ -19,8 +19,19 @@ import {
   typesIn,
 } from '../../src/domain/merge/index.js';
 import { notFound, ruleError } from '../../src/domain/errors/index.js';
+import {
+  deriveServerSecret,
+  issueKeys,
+} from '../../src/domain/passing/issuing.js';
+import { signCopy } from '../../src/domain/passing/proofs.js';
+import {
+  copyRequestSchema,
+  listNamedRecords,
+} from '../../src/domain/passing/shipmentCopies.js';
 import { parseOrThrow } from '../../src/domain/records/types.js';
 import { sha256 } from './sha256.js';
+
+const PASSING_SECRET = Buffer.alloc(32).toString('base64');
 
 const required = (value, what) => {
   if (!value) {
@@ -131,6 +142,34 @@ export const memberRoutes = {
     checkEpoch(epoch, server.epoch);
     const reply = await store.push(user, changes, { omitMade });
     return { epoch: server.epoch, serverTime: server.now(), ...reply };
+  },
+
+  'POST /phones': ({ server, user, body }) =>
+    issueKeys(PASSING_SECRET, user, { ...body, now: server.now() }),
+
+  'GET /phones/last-syncs': () => ({ lastSyncs: {} }),
+
+  // The whole of what is asked for, as one part.
+  'GET /shipments/:id/copy': ({ server, store, user, id, query }) => {
+    const { since, rolls } = parseOrThrow(copyRequestSchema, query);
+    const shipment = required(store.get('shipments', id), 'shipment');
+    const records = { shipments: [shipment] };
+    const add = (type, record) => record && (records[type] ??= []).push(record);
+    const rows = store.changedSince({ since, shipment: id });
+    rows.forEach(({ type, record }) => add(type, record));
+    listNamedRecords(shipment, records, rolls).forEach(named =>
+      add(named.type, store.get(named.type, named.id)),
+    );
+    const cursor = rows.at(-1)?.seq ?? since;
+    const head = { epoch: server.epoch, cursor, takenAt: server.now() };
+    const secret = deriveServerSecret(PASSING_SECRET, user.orgId);
+    const statement = signCopy(secret, {
+      ...head,
+      shipmentId: id,
+      since,
+      records,
+    });
+    return { ...head, more: false, statement };
   },
 
   'GET /catalog': ({ query }) => ({

@@ -5,11 +5,13 @@ import { loadRoutes } from './loads.js';
 import { mediaRoutes } from './media.js';
 import { officeRoutes } from './office.js';
 import { operationRoutes } from './operations.js';
+import { passingRoutes } from './passing.js';
 import { syncRoutes } from './sync.js';
 
 export const routes = [
   ...authRoutes,
   ...syncRoutes,
+  ...passingRoutes,
   ...mediaRoutes,
   ...loadRoutes,
   ...adminRoutes,

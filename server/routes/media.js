@@ -6,6 +6,7 @@ import { hexHash, id } from '../../src/domain/records/fields.js';
 import { sendPdf } from '../http/files.js';
 import { atPrintSize } from '../printPhotos.js';
 import { savePdf } from '../services/documents.js';
+import { tracePdfMaker } from '../services/passing.js';
 import { savePhoto } from '../services/photos.js';
 import {
   findPhotoBytes,
@@ -67,13 +68,19 @@ export const mediaRoutes = [
     summary: 'Upload the signing phone’s PDF, once',
     access: 'uploader',
     params: byId,
+    query: v.partial(v.object({ certificate: v.string(), batch: v.string() })),
     upload: {
       fields: v.object({ hash: hexHash }, 'Send this field before the file'),
       maxBytes: limits.pdfBytes,
     },
     replies: v.object({ pdfKey: v.string() }),
-    handle: ({ backend, user, params, body }) =>
-      savePdf(backend, user, { ...body, id: params.id }),
+    handle: async ({ backend, user, params, query, body }) => {
+      const pdf = { ...body, id: params.id };
+      const maker = query.batch
+        ? await tracePdfMaker(backend, user, pdf, query)
+        : user;
+      return savePdf(backend, maker, pdf);
+    },
   },
   {
     method: 'GET',

@@ -4,20 +4,29 @@ import { limits } from '../../src/domain/limits.js';
 import {
   changeSchema,
   changesSchema,
+  proofsSchema,
   pullSchema,
   pushSchema,
   sinceSchema,
 } from '../../src/domain/merge/index.js';
+import { id } from '../../src/domain/records/fields.js';
 import { writableFields } from '../../src/domain/records/types.js';
+import { bearerOf } from '../http/access.js';
 import { jsonWithLists } from '../http/jsonWithLists.js';
 import { handIn } from '../services/handIns.js';
+import { sha256 } from '../services/secrets.js';
 import { pull, push } from '../services/sync.js';
 import { changeResult, recordLists } from './replies.js';
 
 const stamped = { epoch: v.string(), serverTime: v.number() };
 
 const changeOf = (type, fields) =>
-  v.object({ ...changeSchema.entries, type: v.literal(type), fields });
+  v.object({
+    ...changeSchema.entries,
+    type: v.literal(type),
+    fields,
+    authorId: v.optional(id),
+  });
 
 // The merge holds each change to these, and answers for each by itself.
 const anyChange = v.variant('type', [
@@ -43,10 +52,15 @@ export const syncRoutes = [
       more: v.boolean(),
       ...recordLists,
     }),
-    handle: async ({ backend, user, query, reply }) =>
-      reply
+    handle: async ({ backend, user, query, request, reply }) => {
+      // A phone asks for the directory once it has sent its own work.
+      if (query.scope) {
+        backend.lastSyncs.note(user, sha256(bearerOf(request)));
+      }
+      return reply
         .type('application/json')
-        .send(jsonWithLists(await pull(backend, user, query))),
+        .send(jsonWithLists(await pull(backend, user, query)));
+    },
   },
   {
     method: 'POST',
@@ -76,9 +90,9 @@ export const syncRoutes = [
     summary: 'Leave unsent changes for an admin to accept or discard',
     access: 'removed',
     bodyLimit: limits.pushBytes,
-    body: v.object({ changes: changesSchema }),
+    body: v.object({ changes: changesSchema, proofs: proofsSchema }),
     replies: v.object({ kept: v.number() }),
-    handle: ({ backend, user, body }) => handIn(backend, user, body.changes),
+    handle: ({ backend, user, body }) => handIn(backend, user, body),
   },
   {
     method: 'GET',

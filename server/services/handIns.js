@@ -1,20 +1,16 @@
-import { newId } from '../../src/domain/ids.js';
+import { groupBy } from '../../src/domain/collections.js';
 import { attachPdf, pdfKey } from '../../src/domain/merge/index.js';
 import {
   RuleError,
   notFound,
   ruleError,
 } from '../../src/domain/errors/index.js';
-import { inSlices, orIgnore, orUpdate } from '../storage/database.js';
+import { orUpdate } from '../storage/database.js';
 import { transact } from '../storage/transaction.js';
 import { readCarriedRecord } from '../verify/carriedRecord.js';
+import { holdChanges, openHandIn, pending } from './heldChanges.js';
+import { traceAuthors } from './passing.js';
 import { applyChanges } from './sync.js';
-
-const pending = (db, orgId) =>
-  db
-    .selectFrom('handIns')
-    .where('handIns.orgId', '=', orgId)
-    .where('state', '=', 'pending');
 
 const countChanges = eb =>
   eb
@@ -23,54 +19,47 @@ const countChanges = eb =>
     .whereRef('handInId', '=', 'handIns.id')
     .as('changeCount');
 
-// All that a removed user sends joins one hand-in, until an admin decides it.
-const openHandIn = async ({ db, orgId, authorFor }, user) => {
-  const found = await pending(db, orgId)
-    .select('id')
-    .where('userId', '=', user.id)
-    .executeTakeFirst();
-  if (found) {
-    return found;
-  }
-  const id = newId();
-  const receivedAt = authorFor(user).updatedAt;
-  await db
-    .insertInto('handIns')
-    .values({ id, orgId, userId: user.id, state: 'pending', receivedAt })
-    .execute();
-  return { id };
-};
-
 // A hand-in is stored unjudged, and no edit that could be accepted is this long.
 const MOST_EDIT_BYTES = 512 * 1024;
 
 const isOversized = change =>
   change.type !== 'sittings' && JSON.stringify(change).length > MOST_EDIT_BYTES;
 
-export const handIn = async (backend, user, changes) => {
+// Colleagues' work that the phone carries is theirs, and needs no admin unless
+// it rests on the removed user's own.
+export const handIn = async (backend, user, { changes, proofs }) => {
   if (changes.some(isOversized)) {
     throw ruleError('change_too_large', { bytes: MOST_EDIT_BYTES });
   }
-  if (changes.length > 0) {
-    await transact(backend, user.orgId, async transaction => {
-      const { db } = transaction;
-      const { id: handInId } = await openHandIn(transaction, user);
-      const { last } = await db
-        .selectFrom('handInChanges')
-        .select(eb => eb.fn.max('position').as('last'))
-        .where('handInId', '=', handInId)
-        .executeTakeFirstOrThrow();
-      const rows = changes.map((change, index) => ({
-        handInId,
-        changeId: change.id,
-        data: JSON.stringify(change),
-        position: (last ?? 0) + index + 1,
-      }));
-      await inSlices(rows, slice =>
-        db.insertInto('handInChanges').values(slice).onConflict(orIgnore),
-      );
-    });
-  }
+  await transact(backend, user.orgId, async transaction => {
+    const own = changes.filter(change => !change.authorId);
+    await holdChanges(transaction, user, own);
+    const { changes: carried, ...traced } = await traceAuthors(
+      backend,
+      transaction,
+      {
+        changes: changes.filter(change => change.authorId),
+        proofs,
+      },
+    );
+    const { results } = await applyChanges(
+      backend.media,
+      transaction,
+      user,
+      carried,
+      traced,
+    );
+    const waiting = carried.filter(
+      ({ id }, at) =>
+        results[at].code === 'waiting' && !traced.obstacles.has(id),
+    );
+    for (const [, held] of groupBy(
+      waiting,
+      ({ id }) => traced.authors.get(id).id,
+    )) {
+      await holdChanges(transaction, traced.authors.get(held[0].id), held);
+    }
+  });
   return { kept: changes.length };
 };
 

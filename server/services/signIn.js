@@ -62,7 +62,7 @@ export const acceptInvite = async (backend, token, password) => {
     }
     await db
       .updateTable('users')
-      .set({ passwordHash })
+      .set({ passwordHash, passwordSetAt: backend.now() })
       .where('id', '=', user.id)
       .execute();
     await revokeTokens(db, user.id);

@@ -9,20 +9,21 @@ import {
 import { notFound } from '../../src/domain/errors/index.js';
 import { appendHistory, createReader, feedOf } from '../storage/records.js';
 import { transact } from '../storage/transaction.js';
+import { traceAuthors } from './passing.js';
 
 export const applyChanges = async (
   media,
   transaction,
   user,
   changes,
-  authors,
+  traced,
 ) => {
   const { db, orgId, ledger, reader, now } = transaction;
   const batch = await judgeBatch(ledger, reader, {
     changes,
     user,
     now,
-    authors,
+    ...traced,
   });
   // Files go first: a row must never name one that is not there.
   for (const [hash, text] of Object.entries(batch.snapshots)) {
@@ -32,12 +33,18 @@ export const applyChanges = async (
   return batch;
 };
 
-export const push = async (backend, user, { changes, epoch, omitMade }) => {
+// The same, where some of the changes may be colleagues' work.
+export const applyPush = async (backend, transaction, user, sent) => {
+  const { changes, ...traced } = await traceAuthors(backend, transaction, sent);
+  return applyChanges(backend.media, transaction, user, changes, traced);
+};
+
+export const push = async (backend, user, { epoch, omitMade, ...sent }) => {
   checkEpoch(epoch, backend.epoch);
   return transact(
     backend,
     user.orgId,
-    transaction => applyChanges(backend.media, transaction, user, changes),
+    transaction => applyPush(backend, transaction, user, sent),
     (batch, { ledger, advanced }) => ({
       epoch: backend.epoch,
       serverTime: backend.now(),

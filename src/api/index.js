@@ -45,18 +45,24 @@ export const createApi = options => {
 
     pull: params => client.get('/sync', { params }),
     push: body => client.post('/sync', body, { timeout: timeoutFor(body) }),
-    handIn: changes =>
+    handIn: (changes, proofs) =>
       client.post(
         '/sync/hand-in',
-        { changes },
+        { changes, proofs },
         { timeout: timeoutFor({ changes }) },
       ),
+    certifyPhone: phoneKey => client.post('/phones', { phoneKey }),
+    lastSyncs: () =>
+      client.get('/phones/last-syncs', { timeout: timeouts.probe }),
+    copy: (id, params) => client.get(`/shipments/${id}/copy`, { params }),
+    returnCopy: body =>
+      client.post('/sync/copies', body, { timeout: timeouts.file }),
     catalog: since => client.get('/catalog', { params: { since } }),
 
     uploadPhoto: (id, hash, file) => upload('/photos', { id, hash }, file),
     downloadPhoto: id => download(`/photos/${id}`),
-    uploadPdf: (id, hash, file) =>
-      upload(`/documents/${id}/pdf`, { hash }, file),
+    uploadPdf: (id, hash, file, proof) =>
+      upload(`/documents/${id}/pdf`, { hash }, file, proof),
     downloadPdf: id => download(`/documents/${id}/pdf`),
     downloadSnapshot: id =>
       client.get(`/documents/${id}/snapshot`, {

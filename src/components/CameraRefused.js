@@ -16,7 +16,7 @@ const WORDS = {
   },
 };
 
-const CameraRefused = ({ reason, onRetry }) => (
+const CameraRefused = ({ reason, instead, onRetry }) => (
   <ScrollView
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.fill}
@@ -24,6 +24,7 @@ const CameraRefused = ({ reason, onRetry }) => (
     <EmptyState
       icon="camera-off-outline"
       {...WORDS[reason]}
+      {...(instead && { message: instead })}
       action={
         reason === 'denied' && openSettings
           ? {

@@ -1,14 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { buzz } from '../device/haptics';
-import { requestCamera } from '../device/permissions';
 import { colors, space } from '../theme';
 import { createScanGate } from '../utils/scanGate';
-import CameraRefused from './CameraRefused';
+import CameraView from './CameraView';
 import LinkButton from './LinkButton';
 import TextField from './TextField';
 import { errorMessage, showError } from './toasts';
-import Viewfinder from './Viewfinder';
 
 const Scanner = ({
   onCode,
@@ -18,18 +16,14 @@ const Scanner = ({
   paused = false,
   children,
 }) => {
-  const [permission, setPermission] = useState('asking');
   const [typed, setTyped] = useState('');
   const [typedError, setTypedError] = useState();
   const [gate] = useState(createScanGate);
   const handling = useRef(false);
 
-  const ask = () => requestCamera().then(setPermission, showError);
-
   useEffect(() => {
     if (active) {
       gate.resume(Date.now());
-      ask();
     }
   }, [active, gate]);
 
@@ -65,15 +59,7 @@ const Scanner = ({
 
   return (
     <View style={styles.scanner}>
-      {permission === 'denied' || permission === 'unavailable' ? (
-        <CameraRefused reason={permission} onRetry={ask} />
-      ) : (
-        <Viewfinder
-          live={active && permission === 'granted'}
-          caption={caption}
-          onCode={onFrame}
-        />
-      )}
+      <CameraView active={active} caption={caption} onCode={onFrame} />
       <View style={styles.panel}>
         {children}
         <TextField

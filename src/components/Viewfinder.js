@@ -5,7 +5,7 @@ import { colors, radius, space } from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
-const Viewfinder = ({ live, caption, onCode }) => {
+const Viewfinder = ({ live, caption, square, onCode }) => {
   const [torch, setTorch] = useState(false);
   return (
     <View style={styles.view}>
@@ -16,7 +16,7 @@ const Viewfinder = ({ live, caption, onCode }) => {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={styles.frame} />
+      <View style={[styles.frame, square && styles.square]} />
       <View style={styles.caption}>
         <AppText
           maxFontSizeMultiplier={1.3}
@@ -32,7 +32,7 @@ const Viewfinder = ({ live, caption, onCode }) => {
           color={colors.onDark}
           center
         >
-          Code 128, Code 39, QR or EAN
+          {square ? 'Fill the frame with it' : 'Code 128, Code 39, QR or EAN'}
         </AppText>
       </View>
       <IconButton
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     // Dims everything outside the frame.
     boxShadow: `0 0 0 1000px ${colors.scrim}`,
   },
+  square: { width: 280, height: 280 },
   caption: {
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

@@ -1,6 +1,7 @@
 export { default as ActionMenu } from './ActionMenu';
 export { default as AppFrame } from './AppFrame';
 export { default as AppText } from './AppText';
+export { default as CameraView } from './CameraView';
 export { default as Card } from './Card';
 export { default as Checkbox } from './Checkbox';
 export { default as Chip } from './Chip';

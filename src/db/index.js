@@ -1,12 +1,15 @@
 import { letOthersRun } from '../domain/pace.js';
 import { createClock } from './clock.js';
 import { dismissRejected } from './dismissRejected.js';
+import { openCopies } from './copies.js';
 import { openDrafts } from './drafts.js';
 import { openHoldings } from './holdings.js';
 import { openMedia } from './media.js';
 import { openMeta } from './meta.js';
 import { migrate } from './migrations.js';
+import { openProofs } from './proofs.js';
 import { openQueue } from './queue.js';
+import { receiveParcel } from './receiveParcel.js';
 import { receiveReply } from './receiveReply.js';
 import { openRecords } from './records.js';
 import { saveEdits } from './saveEdits.js';
@@ -25,7 +28,19 @@ export const openReplica = async ({ database, user, phoneTime }) => {
   const drafts = openDrafts(database, transact);
   const spares = openSpares(database, meta);
   const clock = createClock(meta, phoneTime);
-  const parts = { records, queue, holdings, media, clock, user };
+  const proofs = openProofs(database);
+  const copies = await openCopies(database);
+  const parts = {
+    records,
+    queue,
+    holdings,
+    media,
+    meta,
+    proofs,
+    copies,
+    clock,
+    user,
+  };
   const { directory } = records;
 
   // The sets in a job are live, and so is its shipment.
@@ -75,6 +90,7 @@ export const openReplica = async ({ database, user, phoneTime }) => {
       }
       await receiveReply(parts, transaction, reply);
       if (shipmentId) {
+        copies.notePull(transaction, shipmentId, reply.cursor);
         holdings.set(transaction, shipmentId, {
           cursor: reply.cursor,
           complete: holdings.isDownloaded(shipmentId) || !reply.more,
@@ -93,6 +109,7 @@ export const openReplica = async ({ database, user, phoneTime }) => {
       await queue.resendAccepted(transaction);
       for (const id of holdings.ids()) {
         holdings.set(transaction, id, { ...holdings.get(id), cursor: 0 });
+        copies.notePull(transaction, id, 0);
       }
       meta.set(transaction, 'epoch', epoch);
     });
@@ -124,6 +141,8 @@ export const openReplica = async ({ database, user, phoneTime }) => {
     holdings,
     media,
     drafts,
+    proofs,
+    copies,
     now: clock.now,
     epoch: () => meta.get('epoch'),
     instance: meta.get('instance'),
@@ -142,6 +161,24 @@ export const openReplica = async ({ database, user, phoneTime }) => {
     loadJob: shipmentId => transact(() => loadJob(shipmentId)),
     hold: shipment =>
       transact(transaction => holdings.hold(transaction, shipment)),
+    receiveParcel: parcel =>
+      transact(transaction => receiveParcel(parts, transaction, parcel)),
+    keepOwnProofs: batches =>
+      transact(transaction =>
+        batches.forEach(batch =>
+          proofs.add(transaction, { ...batch, receivedAt: clock.now() }),
+        ),
+      ),
+    // `accepted` is what the server had before it was asked for the copy.
+    keepCopy: (place, copyParts, accepted) =>
+      transact(transaction => {
+        copies.replace(transaction, place, copyParts);
+        proofs.markInCopy(transaction, place.shipmentId, accepted);
+      }),
+    dropCopy: (shipmentId, epoch) =>
+      transact(transaction =>
+        copies.replace(transaction, { shipmentId, epoch, since: 0 }, []),
+      ),
     retryRefused: () => transact(queue.retryRefused),
     dismissRefused: () =>
       transact(transaction => dismissRejected(parts, transaction)),

@@ -1,6 +1,7 @@
 import { applyChange } from '../domain/merge/applyChange.js';
 import { sameValue } from '../domain/records/edits.js';
 import { listBlankFields } from '../domain/records/newRecord.js';
+import { findAuthor } from './queue.js';
 
 // The server does not send back a record that is just as this phone made it.
 // This gives the reply as it would have been with them. Another release may
@@ -15,7 +16,11 @@ export const withMadeRecords = (queue, reply, user) => {
     const blanks = reply.blanks?.[type] ?? own;
     const updatedAt = result.updatedAt ?? change.updatedAt;
     const fields = { ...blanks, ...change.fields };
-    const record = applyChange(null, { ...change, fields, updatedAt }, user);
+    const record = applyChange(
+      null,
+      { ...change, fields, updatedAt },
+      findAuthor(change, user),
+    );
     Object.keys(own)
       .filter(name => !(name in fields))
       .forEach(name => delete record[name]);

@@ -36,8 +36,12 @@ export const openMedia = (database, transact) => {
 
   // A file that the server has is wanted here. One that it lacks, after a
   // restore or damage, is sent again by a phone that has it. It takes a PDF
-  // that it has never had only from the user who sent the sitting.
-  const noteOnServer = (transaction, { photos = [], documents = [] }, user) =>
+  // that it has never had only from the user who signed, or with their proof.
+  const noteOnServer = (transaction, { photos = [], documents = [] }, user) => {
+    const stored = [
+      ...photos.filter(photo => photo.remoteKey),
+      ...documents.filter(document => document.pdfKey),
+    ].map(({ id }) => id);
     write(transaction, [
       ...insertRows(INSERT, [
         ...photos
@@ -51,10 +55,20 @@ export const openMedia = (database, transact) => {
       ...forIds(
         `UPDATE media SET state = 'wanted', attempts = 0, retry_at = ''
           WHERE state IN ('pending', 'failed') AND attempts > 0 AND id IN`,
-        [
-          ...photos.filter(photo => photo.remoteKey),
-          ...documents.filter(document => document.pdfKey),
-        ].map(({ id }) => id),
+        stored,
+      ),
+      // A file that was passed between phones need go up only once.
+      ...forIds(
+        `UPDATE media SET state = 'uploaded' WHERE state = 'pending' AND id IN`,
+        stored,
+      ),
+      ...forIds(
+        `UPDATE media SET state = 'pending', attempts = 0, retry_at = ''
+          WHERE kind = 'pdf' AND state IN ('uploaded', 'fetched') AND EXISTS (
+            SELECT 1 FROM proofs WHERE proofs.shipment_id = media.shipment_id
+            AND instr(pdfs, media.hash) > 0
+          ) AND id IN`,
+        documents.filter(one => !one.pdfKey).map(one => one.id),
       ),
       ...forIds(
         `UPDATE media SET state = 'pending', attempts = 0, retry_at = ''
@@ -71,6 +85,17 @@ export const openMedia = (database, transact) => {
           .map(one => one.id),
       ),
     ]);
+  };
+
+  const notePassed = ({ kind, id, shipmentId, hash, state }) =>
+    transact(transaction =>
+      write(
+        transaction,
+        insertRows(INSERT.replace('IGNORE', 'REPLACE'), [
+          [kind, id, shipmentId, hash, state],
+        ]),
+      ),
+    );
 
   const update = ({ kind, id, hash, state, attempts = 0, retryAt = '' }) =>
     transact(transaction =>
@@ -105,6 +130,7 @@ export const openMedia = (database, transact) => {
   return {
     noteMadeHere,
     noteOnServer,
+    notePassed,
     update,
     retryNow,
     inState: (state, kind) =>

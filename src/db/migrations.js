@@ -65,6 +65,40 @@ export const migrations = [
       SELECT position, id, shipment_id, data FROM old_changes`,
     `DROP TABLE old_changes`,
   ],
+  // Passing work between phones. Long texts come last, so that the rest of a
+  // row is quick to read.
+  [
+    `CREATE TABLE proofs (
+      id TEXT PRIMARY KEY,
+      shipment_id TEXT NOT NULL,
+      user_id TEXT NOT NULL,
+      signed_at TEXT NOT NULL,
+      received_at TEXT NOT NULL,
+      change_count INTEGER NOT NULL,
+      in_copy INTEGER NOT NULL DEFAULT 0,
+      pdfs TEXT NOT NULL,
+      certificate TEXT NOT NULL,
+      batch TEXT NOT NULL
+    )`,
+    `CREATE INDEX proofs_by_shipment ON proofs (shipment_id)`,
+    `CREATE TABLE vouched (
+      shipment_id TEXT NOT NULL,
+      id TEXT NOT NULL,
+      PRIMARY KEY (shipment_id, id)
+    ) WITHOUT ROWID`,
+    `CREATE TABLE copies (
+      shipment_id TEXT NOT NULL,
+      epoch TEXT NOT NULL,
+      since TEXT NOT NULL,
+      cursor TEXT NOT NULL,
+      taken_at TEXT NOT NULL,
+      size INTEGER NOT NULL,
+      mark TEXT NOT NULL,
+      statement TEXT NOT NULL
+    )`,
+    `CREATE TABLE pulls (shipment_id TEXT PRIMARY KEY, cursor TEXT NOT NULL)`,
+    `INSERT INTO pulls SELECT shipment_id, cursor FROM holdings`,
+  ],
 ];
 
 export const migrate = async (database, steps = migrations) => {

@@ -12,10 +12,17 @@ const entryOf = row => ({
 
 // Every new item moves its roll's counter on. The counter is only a hint, so
 // of several unsent moves the last is enough.
-const isCounterMove = ({ type, fields }) =>
-  type === 'tagRolls' && Object.keys(fields).join() === 'nextNo';
+const isCounterMove = ({ type, fields, authorId }) =>
+  !authorId && type === 'tagRolls' && Object.keys(fields).join() === 'nextNo';
 
-// The queue of this user's changes. A change is unsent, accepted, refused or,
+// A colleague's change that this phone's merge turned down changes no record.
+const listShownEdits = change => (change.unshown ? [] : editsOf(change));
+
+// A change that a colleague's phone passed to this one names its author.
+export const findAuthor = ({ authorId }, user) =>
+  authorId ? { id: authorId, orgId: user.orgId } : user;
+
+// The queue of this user's changes, and of those passed to them. A change is unsent, accepted, refused or,
 // once the user has seen why it was refused, dismissed.
 export const openQueue = async database => {
   const unsent = new Map();
@@ -37,7 +44,7 @@ export const openQueue = async database => {
     const { change } = entry;
     unsent.set(change.id, entry);
     count(entry.shipmentId, 1);
-    for (const edit of editsOf(change)) {
+    for (const edit of listShownEdits(change)) {
       const edits = editsTo(edit.type, edit.id) ?? new Map();
       editsByType.get(edit.type).set(edit.id, edits.set(change, edit));
     }
@@ -46,7 +53,7 @@ export const openQueue = async database => {
   const forget = ({ change, shipmentId }) => {
     unsent.delete(change.id);
     count(shipmentId, -1);
-    for (const edit of editsOf(change)) {
+    for (const edit of listShownEdits(change)) {
       const edits = editsTo(edit.type, edit.id);
       if (edits.size === 1) {
         editsByType.get(edit.type).delete(edit.id);
@@ -178,10 +185,14 @@ export const openQueue = async database => {
     let view = record;
     editsTo(type, record.id)?.forEach((edit, change) => {
       if (!except.has(change.id)) {
+        const author = findAuthor(change, user);
         view =
           change.type === 'sittings'
-            ? applyEdit(view, edit, { updatedAt: change.updatedAt, user })
-            : applyChange(view, change, user);
+            ? applyEdit(view, edit, {
+                updatedAt: change.updatedAt,
+                user: author,
+              })
+            : applyChange(view, change, author);
       }
     });
     return view;

@@ -27,6 +27,7 @@ export const limits = {
   idsSeen: 100000,
 
   changesPerPush: 2000,
+  proofsPerPush: 50,
   recordsPerPull: 5000,
   nesting: 16,
   jsonValues: 1000000,

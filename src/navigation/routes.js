@@ -16,6 +16,8 @@ import OrderFormScreen from '../screens/order/OrderFormScreen';
 import DocumentScreen from '../screens/paperwork/DocumentScreen';
 import PaperworkScreen from '../screens/paperwork/PaperworkScreen';
 import ShipmentPaperworkScreen from '../screens/paperwork/ShipmentPaperworkScreen';
+import GetWorkScreen from '../screens/passing/GetWorkScreen';
+import PassWorkScreen from '../screens/passing/PassWorkScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
 import RefusedChangesScreen from '../screens/profile/RefusedChangesScreen';
 import RollsScreen from '../screens/profile/RollsScreen';
@@ -46,6 +48,8 @@ export const stackScreens = [
   { name: 'ShipmentPaperwork', component: ShipmentPaperworkScreen },
   { name: 'Document', component: DocumentScreen },
   { name: 'Signing', component: SigningScreen },
+  { name: 'PassWork', component: PassWorkScreen },
+  { name: 'GetWork', component: GetWorkScreen },
   { name: 'TagTally', component: TagTallyScreen },
   { name: 'AssignCrew', component: AssignCrewScreen },
   { name: 'Carrier', component: CarrierScreen },

@@ -8,13 +8,16 @@ const BATCH_CHARACTERS = 500000;
 export const inBatches = entries => {
   const batches = [];
   let size = Infinity;
+  let proofIds = new Set();
   for (const entry of entries) {
     if (
+      proofIds.add(entry.change.proofId).size > limits.proofsPerPush ||
       size + entry.size > BATCH_CHARACTERS ||
       batches[batches.length - 1].length === limits.changesPerPush
     ) {
       batches.push([]);
       size = 0;
+      proofIds = new Set([entry.change.proofId]);
     }
     batches[batches.length - 1].push(entry.change);
     size += entry.change.type === 'sittings' ? Infinity : entry.size;
@@ -38,6 +41,12 @@ export const withSnapshots = async (folder, changes) => {
     }
   }
   return whole;
+};
+
+// The signed batches behind the changes that colleagues passed to this phone.
+export const findProofs = async ({ proofs }, changes) => {
+  const ids = new Set(changes.map(change => change.proofId).filter(Boolean));
+  return ids.size > 0 ? proofs.find(Array.from(ids)) : undefined;
 };
 
 export const lacksSnapshot = async (folder, { type, fields }) => {

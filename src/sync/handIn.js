@@ -1,4 +1,4 @@
-import { inBatches, withSnapshots } from './batches.js';
+import { findProofs, inBatches, withSnapshots } from './batches.js';
 import { checkHandInReply } from './replies.js';
 import { uploadFile } from './transfers.js';
 
@@ -8,7 +8,12 @@ export const handInWork = async link => {
   const { api, replica, folder } = link;
   await replica.retryRefused();
   for (const changes of inBatches(replica.queue.entries())) {
-    checkHandInReply(await api.handIn(await withSnapshots(folder, changes)));
+    checkHandInReply(
+      await api.handIn(
+        await withSnapshots(folder, changes),
+        await findProofs(replica, changes),
+      ),
+    );
   }
   await replica.media.retryNow();
   for (const file of await replica.media.inState('pending')) {

@@ -1,6 +1,7 @@
 import { syncTiming } from '../config/index.js';
 import { createListeners } from '../domain/listeners.js';
 import { createTurns } from '../domain/turns.js';
+import { prepareForPassing } from './copies.js';
 import { PartFault } from './faults.js';
 import { handInWork } from './handIn.js';
 import { pullContents, pullDirectory, pullHeldShipments } from './pull.js';
@@ -24,9 +25,9 @@ const coalesced = task => {
 
 const ignore = () => {};
 
-export const createSync = ({ api, replica, folder, device, cursorKey }) => {
-  const turns = createRequestTurns();
-  const link = { api, replica, folder, device, cursorKey, ...turns };
+export const createSync = parts => {
+  const { replica, keys } = parts;
+  const link = { ...parts, ...createRequestTurns() };
   const listeners = createListeners();
   let status = { running: false, error: null, lastSyncedAt: null };
   let timer = null;
@@ -75,6 +76,7 @@ export const createSync = ({ api, replica, folder, device, cursorKey }) => {
   });
 
   // Files go beside the records, and never hold them up.
+  const prepare = coalesced(() => prepareForPassing(link));
   const upload = coalesced(() => uploadFiles(link));
   const download = coalesced(() => downloadFiles(link));
 
@@ -85,6 +87,7 @@ export const createSync = ({ api, replica, folder, device, cursorKey }) => {
       }
       return error;
     });
+    await prepare();
     await upload();
     await download();
     if (fault) {
@@ -107,6 +110,7 @@ export const createSync = ({ api, replica, folder, device, cursorKey }) => {
 
   return {
     run,
+    keys,
     syncRecords,
     soon: () => runIn(0),
     status: () => status,
@@ -121,6 +125,7 @@ export const createSync = ({ api, replica, folder, device, cursorKey }) => {
     downloadShipment: async shipment => {
       await replica.hold(shipment);
       await followingEpoch(() => pullContents(link, shipment.id));
+      await prepare().catch(ignore);
       if (unsubscribe) {
         download().catch(ignore);
       }

@@ -1,6 +1,11 @@
 import { WAITING } from '../db/answers.js';
 import { recordKey } from '../domain/records/types.js';
-import { inBatches, lacksSnapshot, withSnapshots } from './batches.js';
+import {
+  findProofs,
+  inBatches,
+  lacksSnapshot,
+  withSnapshots,
+} from './batches.js';
 import { PartFault } from './faults.js';
 import { checkPushReply } from './replies.js';
 
@@ -57,6 +62,7 @@ const pushBatch = async (link, batch, run) => {
             epoch: replica.epoch(),
             omitMade: true,
             changes: await withSnapshots(folder, changes),
+            proofs: await findProofs(replica, changes),
           }),
         ),
       answer => storedBefore.then(() => replica.receive(answer)),

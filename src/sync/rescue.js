@@ -2,6 +2,7 @@ import { syncTiming } from '../config/index.js';
 import { snapshotPath } from '../db/paths.js';
 import { createRecordSet } from '../domain/records/recordSet.js';
 import { isContentType, recordTypes } from '../domain/records/types.js';
+import { returnOldCopies } from './copies.js';
 import { rethrowUnlessOwnFault, shipmentFault } from './faults.js';
 import { lostChanges } from './lostChanges.js';
 import { fetchPage } from './pull.js';
@@ -40,15 +41,19 @@ const rescueShipment = async (link, shipmentId, { headers, noticedAt }) => {
 };
 
 // After a restore each phone sends its own changes again. What is still
-// missing days later has lost its author, so this phone sends its copy.
+// missing days later has lost its author's phone, so this phone gives back the
+// server's signed copy. Only what no such copy holds goes under this user's name.
 // Gives the shipments' faults.
 export const rescueLostWork = async link => {
   const { replica } = link;
   const noticedAt = await replica.restore.noticedAt();
-  if (!noticedAt || replica.now() < noticedAt + syncTiming.waitForAuthors) {
+  if (noticedAt && replica.now() < noticedAt + syncTiming.waitForAuthors) {
     return [];
   }
-  const faults = [];
+  const faults = await returnOldCopies(link);
+  if (!noticedAt || faults.length > 0) {
+    return faults;
+  }
   const headers = await fetchAll(link, { scope: 'directory' });
   for (const id of await replica.restore.shipmentIds()) {
     // This also loads the rolls that its items name.

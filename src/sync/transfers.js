@@ -36,10 +36,18 @@ const retryLater = ({ replica }, file, wait) =>
     retryAt: new Date(replica.now() + wait).toISOString(),
   });
 
+// A colleague's PDF goes with the batch in which they signed its hash.
+const findCarriedProof = async ({ proofs }, file) => {
+  const proof = await proofs.findForPdf(file);
+  return proof && { certificate: proof.certificate, batch: proof.batch };
+};
+
 export const uploadFile = async ({ api, folder, replica }, file) => {
   const { pathOf, mimeType, upload } = kinds[file.kind];
   const part = await folder.formPart(pathOf(file.id), mimeType);
-  checkUploadReply(await api[upload](file.id, file.hash, part));
+  const proof =
+    file.kind === 'pdf' ? await findCarriedProof(replica, file) : undefined;
+  checkUploadReply(await api[upload](file.id, file.hash, part, proof));
   await replica.media.update({ ...file, state: 'uploaded' });
 };
 

@@ -1,12 +1,14 @@
 import * as firstTables from './001-first-tables.js';
 import * as importedRows from './002-imported-rows.js';
 import * as changeSenders from './003-change-senders.js';
+import * as passing from './004-passing.js';
 
 // A released migration never changes. Add the next number instead.
 export const migrations = {
   '001-first-tables': firstTables,
   '002-imported-rows': importedRows,
   '003-change-senders': changeSenders,
+  '004-passing': passing,
 };
 
 // Every table with its primary key, for backups.

@@ -26,6 +26,30 @@ export default {
   passing_too_large_for_code: {
     message: 'That work is too large for a moving code. Send it as a file.',
   },
+  passing_other_version: {
+    message:
+      'That work needs the same version of the app on both phones. Update them, then try again.',
+  },
+  passing_no_keys: {
+    message:
+      'This phone must sync once before it can pass work. Find a signal, then tap Sync now in Profile.',
+  },
+  passing_order_unknown: {
+    message:
+      'This phone does not know that order yet. Sync either phone, then try again.',
+  },
+  passing_author_unknown: {
+    code: 'waiting',
+    message: 'It is by {name}, who must be invited to the crew again',
+  },
+  passing_hand_in_pending: {
+    code: 'waiting',
+    message: 'It is by {name}, and waits for an admin to accept it',
+  },
+  passing_hand_in_discarded: {
+    code: 'forbidden',
+    message: 'It is by {name}, and an admin discarded it',
+  },
   passing_unproven: {
     code: 'forbidden',
     message: 'That work does not carry its author’s signature.',

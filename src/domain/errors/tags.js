@@ -19,6 +19,10 @@ export default {
       '{range} is already on this shipment ({roll}). Use another prefix or other numbers.',
     field: 'prefix',
   },
+  prefix_in_use: {
+    message: 'Another roll on this shipment has that prefix.',
+    field: 'prefix',
+  },
   roll_deleted: { code: 'not_found', message: 'That roll was deleted' },
   roll_busy: { message: 'That roll is in use on another shipment' },
   not_on_roll: {

@@ -59,10 +59,10 @@ const resultOf = (change, { status, code, message, updatedAt }) => {
 //   history(changeIds)   the entries that earlier batches returned
 //   uploads(photoIds)    `{ photoId, hash }` for the bytes that are here
 // `user` is the account that sent the batch. `authors` gives, by change id, the
-// user who made a change that it only relays. `onPhone` leaves stamps alone,
-// and records no arrival.
+// user who made a change that it only relays, and `obstacles` the error that
+// stops one. `onPhone` leaves stamps alone, and records no arrival.
 export const judgeBatch = async (ledger, reader, batch) => {
-  const { changes, user: sender, now, authors, onPhone } = batch;
+  const { changes, user: sender, now, authors, obstacles, onPhone } = batch;
   const arrival = onPhone
     ? null
     : { sentBy: sender.id, receivedAt: new Date(now).toISOString() };
@@ -80,6 +80,9 @@ export const judgeBatch = async (ledger, reader, batch) => {
   const judge = sent => {
     let entry;
     try {
+      if (obstacles?.has(sent.id)) {
+        throw obstacles.get(sent.id);
+      }
       const change = parseOrThrow(changeSchema, sent);
       const before = ledger.get(change.type, change.recordId);
       if (heldUp.has(before)) {

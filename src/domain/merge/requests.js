@@ -62,8 +62,23 @@ export const changesSchema = v.pipe(
   ),
 );
 
+// What shows who made the changes that the sender only carries.
+export const proofsSchema = v.optional(
+  v.pipe(
+    v.array(
+      v.object({
+        certificate: v.string(),
+        batch: v.string(),
+        receivedAt: v.optional(v.number()),
+      }),
+    ),
+    v.maxLength(limits.proofsPerPush),
+  ),
+);
+
 export const pushSchema = v.object({
   changes: changesSchema,
+  proofs: proofsSchema,
   epoch: v.nullish(v.string()),
   omitMade: v.optional(v.boolean()),
 });

@@ -110,6 +110,10 @@ const USUAL_OVERHEAD = 1.25;
 const NEARLY_DONE = 0.97;
 const CODES_KEPT = 4;
 
+// With some frames missed, as a hand-held camera does.
+export const estimateSeconds = ({ sliceCount }) =>
+  Math.ceil((sliceCount * USUAL_OVERHEAD * 1.25) / FRAMES_PER_SECOND);
+
 const finishReading = ({ decoder }) => {
   try {
     return decoder.getDecoded();

@@ -2,6 +2,7 @@ const MB = 1024 * 1024;
 
 export const passingLimits = {
   changesPerBatch: 500,
+  rollsPerCopy: 100,
   // About eight minutes of frames.
   codeBytes: MB,
   parcelBytes: 32 * MB,

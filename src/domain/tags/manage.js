@@ -3,6 +3,7 @@ import { canManageRolls } from '../roles.js';
 import { ruleError } from '../errors/index.js';
 import { labelOf } from './labels.js';
 import { checkNoOverlap } from './picker.js';
+import { applyReplacements } from './replacedRolls.js';
 import { rollEdit, storedNextNo } from './rolls.js';
 
 export const stickersLeft = roll =>
@@ -16,12 +17,17 @@ const inListOrder = rolls =>
       (a.updatedAt > b.updatedAt ? -1 : 1),
   );
 
+const listRolls = directory =>
+  applyReplacements(directory, directory.all('tagRolls'));
+
 export const heldRolls = (directory, user) =>
-  inListOrder(directory.where('tagRolls', 'holderUserId', user.id));
+  inListOrder(
+    listRolls(directory).filter(roll => roll.holderUserId === user.id),
+  );
 
 export const visibleRolls = (directory, user) =>
   canManageRolls(user)
-    ? inListOrder(directory.all('tagRolls'))
+    ? inListOrder(listRolls(directory))
     : heldRolls(directory, user);
 
 const requireManager = user => {

@@ -1,5 +1,6 @@
 import { newId } from '../ids.js';
 import { ruleError } from '../errors/index.js';
+import { applyReplacements } from './replacedRolls.js';
 import {
   claimOf,
   currentRoll,
@@ -79,8 +80,7 @@ export const rollsToTake = (job, user) => {
   const current = currentRoll(job, user);
   const rankOf = ({ holderUserId }) =>
     holderUserId ? Number(holderUserId !== user.id) * 2 : 1;
-  return job.directory
-    .all('tagRolls')
+  return applyReplacements(job.directory, job.directory.all('tagRolls'))
     .filter(
       roll =>
         roll.id !== current?.id &&

@@ -2,6 +2,7 @@ import { inCreationOrder } from '../records/lists.js';
 import { ruleError } from '../errors/index.js';
 import { capitalised } from '../strings.js';
 import { labelOf } from './labels.js';
+import { applyReplacements } from './replacedRolls.js';
 import { tallyRoll } from './tally.js';
 
 export const tagOf = (roll, tagNo) => ({
@@ -70,7 +71,12 @@ export const tagsLeft = (job, roll) => {
 };
 
 export const rollsOnJob = ({ shipment, directory }) =>
-  inCreationOrder(directory.where('tagRolls', 'shipmentId', shipment.id));
+  inCreationOrder(
+    applyReplacements(
+      directory,
+      directory.where('tagRolls', 'shipmentId', shipment.id),
+    ),
+  );
 
 // A roll cut to the numbers that it claims on this job: all of them while it
 // stays, and once it has left, those from the first to the last that it gave.

@@ -1,11 +1,15 @@
 import { sumOf } from '../collections.js';
 import { compareText } from '../strings.js';
 import { runLength, sortByTag } from './labels.js';
+import { applyReplacements } from './replacedRolls.js';
 
 // The rolls on this job now, and those that have since gone on to another.
 export const rollsOfJob = ({ shipment, directory, contents }) => {
   const ids = new Set(
-    directory.where('tagRolls', 'shipmentId', shipment.id).map(roll => roll.id),
+    applyReplacements(
+      directory,
+      directory.where('tagRolls', 'shipmentId', shipment.id),
+    ).map(roll => roll.id),
   );
   for (const type of ['items', 'tagVoids']) {
     contents.all(type).forEach(record => ids.add(record.tagRollId));

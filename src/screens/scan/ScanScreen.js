@@ -2,6 +2,7 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { ListRow, Scanner, Screen, TrainingContext } from '../../components';
 import { isClosed } from '../../domain/orders/statuses';
+import { isFrame } from '../../domain/passing/frames';
 import { identifyCode } from '../../domain/tags/scan';
 import { holdShipment } from '../../store/actions/jobs';
 import { useCurrentShipmentId } from '../../store/currentShipment';
@@ -26,6 +27,10 @@ const ScanScreen = ({ navigation }) => {
   useFocusEffect(useCallback(() => () => setResult(null), []));
 
   const follow = async (code, shipmentId) => {
+    if (isFrame(code)) {
+      navigation.navigate('GetWork');
+      return;
+    }
     const job = shipmentId ? await workspace.loadJob(shipmentId) : null;
     const found = identifyCode({ directory, job, user }, code);
     setResult(null);
@@ -59,7 +64,17 @@ const ScanScreen = ({ navigation }) => {
 
   return (
     <TrainingContext value={current?.source === 'training'}>
-      <Screen title="Scan" scroll={false}>
+      <Screen
+        title="Scan"
+        scroll={false}
+        actions={[
+          {
+            icon: 'cellphone-arrow-down',
+            label: 'Get a colleague’s work',
+            onPress: () => navigation.navigate('GetWork'),
+          },
+        ]}
+      >
         <ListRow
           chevron
           icon="truck-outline"

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Tile } from '../../components';
 import { space } from '../../theme';
+import RollClashNotices from '../tags/RollClashNotices';
 import RollSheet from '../tags/RollSheet';
 import TagSheet from '../tags/TagSheet';
 import DownloadState from './DownloadState';
@@ -20,6 +21,7 @@ const ShipmentOverview = ({ job, download }) => {
   return (
     <View style={styles.overview}>
       <DownloadState job={job} download={download} />
+      <RollClashNotices job={job} />
       <ShipmentNotices job={job} onRetag={setRetagging} />
       <ShipmentFacts job={job} />
       <RollCard job={job} onPress={() => setChoosingRoll(true)} />
@@ -35,6 +37,7 @@ const ShipmentOverview = ({ job, download }) => {
           icon="file-sign"
           onPress={open('ShipmentPaperwork')}
         />
+        <Tile label="Pass work" icon="qrcode" onPress={open('PassWork')} />
         {source !== 'training' && (
           <Tile
             label="Link load"

@@ -2,6 +2,7 @@ import { sha256 } from 'js-sha256';
 import { createApi } from '../../api/index.js';
 import { openReplica } from '../../db/index.js';
 import { createSync } from '../../sync/index.js';
+import { createPhoneKeys } from '../../sync/phoneKeys.js';
 import { bundledCatalog } from './catalog.js';
 import { createChanges } from './changes.js';
 
@@ -34,7 +35,8 @@ export const openWorkspace = async ({
     phoneTime,
   });
   const cursorKey = `${name}/cursor`;
-  const sync = createSync({ api, replica, folder, device, cursorKey });
+  const keys = createPhoneKeys({ api, device, replica, session, name });
+  const sync = createSync({ api, replica, folder, device, cursorKey, keys });
   const { directory } = replica;
 
   const directoryLoaded = replica.loadWholeDirectory();
@@ -91,6 +93,7 @@ export const openWorkspace = async ({
       await device.deleteDatabase(name);
       await folder.clear();
       await device.removeSetting(cursorKey);
+      await keys.erase();
     },
   };
 };

@@ -45,6 +45,8 @@ export const rollFields = {
   ),
   shipmentId: orNull(id),
   holderUserId: orNull(id),
+  replacesRollId: orNull(id),
+  replacesOnShipmentId: orNull(id),
   deleted: flag,
 };
 

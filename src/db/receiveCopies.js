@@ -1,0 +1,60 @@
+import { groupBy } from '../domain/collections.js';
+import { mergeCopies } from '../domain/merge/index.js';
+import { isContentType } from '../domain/records/types.js';
+
+const isSigned = record =>
+  Boolean(record.signed || record.signedAs) || record.state === 'signed';
+
+// Saved values are the union of both. What only the server derives comes from
+// the later of the two, but nothing that is signed becomes unsigned.
+const mergeRecord = (type, held, passed, isLater) => {
+  if (!held) {
+    return passed;
+  }
+  return isLater && (isSigned(passed) || !isSigned(held))
+    ? mergeCopies(type, passed, held)
+    : mergeCopies(type, held, passed);
+};
+
+const findLast = parts => parts[parts.length - 1];
+
+// Puts the records of a colleague's server copies into `working`, and keeps the
+// copies to pass on. Gives the cursor up to which this phone now knows the
+// shipment. Its own cursor stays, so the next sync pulls the real thing.
+export const receiveCopies = (parts, transaction, working, parcel) => {
+  const { copies, holdings, meta } = parts;
+  const { shipmentId } = parcel;
+  const ownEpoch = meta.get('epoch');
+  let known = Math.max(
+    holdings.get(shipmentId)?.cursor ?? 0,
+    findLast(copies.listParts(shipmentId, ownEpoch))?.cursor ?? 0,
+  );
+
+  for (const [epoch, passed] of groupBy(parcel.copies, part => part.epoch)) {
+    for (const { records, cursor } of passed) {
+      const isLater = (type, held, record) =>
+        epoch === ownEpoch &&
+        (isContentType(type)
+          ? cursor > known
+          : record.contentsAt > held?.contentsAt);
+      for (const [type, list] of Object.entries(records)) {
+        for (const record of list) {
+          const held = working.get(type, record.id);
+          working.put(
+            type,
+            mergeRecord(type, held, record, isLater(type, held, record)),
+          );
+        }
+      }
+    }
+    const { cursor, takenAt } = findLast(passed);
+    if (epoch === ownEpoch) {
+      known = Math.max(known, cursor);
+    }
+    const kept = findLast(copies.listParts(shipmentId, epoch));
+    if (!kept || takenAt > kept.takenAt) {
+      copies.replace(transaction, { shipmentId, epoch, since: 0 }, passed);
+    }
+  }
+  return known;
+};

@@ -1,0 +1,97 @@
+import { sha256 } from 'js-sha256';
+import * as v from 'valibot';
+import { deriveFields } from '../merge/derive.js';
+import { mergeCopies, sinceSchema } from '../merge/index.js';
+import { sameValue } from '../records/edits.js';
+import { id } from '../records/fields.js';
+import { createRecordSet } from '../records/recordSet.js';
+import { contentTypes } from '../records/types.js';
+import { passingLimits } from './limits.js';
+
+export const copyRequestSchema = v.object({
+  since: sinceSchema,
+  rolls: v.optional(
+    v.pipe(
+      v.string(),
+      v.transform(list => list.split(',').filter(Boolean)),
+      v.array(id),
+      v.maxLength(passingLimits.rollsPerCopy),
+    ),
+    '',
+  ),
+});
+
+// The directory's records without which a page of contents makes no sense.
+export const listNamedRecords = (shipment, page, rollIds) => {
+  const records = contentTypes.flatMap(type => page[type] ?? []);
+  const name = (type, ids) =>
+    Array.from(new Set(ids.filter(Boolean)), one => ({ type, id: one }));
+  return [
+    ...name('loadLinks', [shipment.id]),
+    ...name('tagRolls', [...rollIds, ...records.map(one => one.tagRollId)]),
+    ...name('crew', [
+      ...shipment.assignedUserIds,
+      ...records.flatMap(one => [one.createdBy, one.updatedBy, one.toUserId]),
+    ]),
+  ];
+};
+
+// What a restored server cannot claim to have until it gets it again.
+const notYetHere = {
+  shipments: {
+    itemCount: 0,
+    contentsAt: 0,
+    linkedLoadId: null,
+    loadNumber: null,
+    loadDriverId: null,
+  },
+  photos: { remoteKey: null },
+  documents: { pdfKey: null },
+};
+
+const restoreRecord = (type, held, copy) => {
+  if (!held) {
+    return { ...copy, ...notYetHere[type] };
+  }
+  if (type === 'handOffs' && [held.state, copy.state].includes('signed')) {
+    return held.state === 'signed' ? held : copy;
+  }
+  return mergeCopies(type, held, copy);
+};
+
+// Puts back what the server once signed for and has since lost, with its
+// authors and times. Gives the signed texts to keep, by hash.
+export const restoreCopies = async (ledger, reader, { copies, snapshots }) => {
+  const latest = createRecordSet();
+  for (const { records } of copies) {
+    for (const [type, list] of Object.entries(records)) {
+      list.forEach(record => latest.put(type, record));
+    }
+  }
+  const texts = {};
+  for (const { id: documentId, contentHash } of latest.all('documents')) {
+    const text = snapshots[contentHash];
+    if (text && sha256(text) === contentHash) {
+      texts[contentHash] = text;
+    } else {
+      latest.drop('documents', documentId);
+    }
+  }
+
+  for (const type of ['shipments', 'tagRolls', ...contentTypes]) {
+    const records = latest.everything(type);
+    await ledger.load(records.map(record => ({ type, id: record.id })));
+    for (const record of records) {
+      const held = ledger.get(type, record.id);
+      const restored = restoreRecord(type, held, record);
+      if (!sameValue(restored, held)) {
+        ledger.put(type, restored);
+      }
+    }
+  }
+  for (const { shipmentId } of latest.all('documents')) {
+    ledger.derive('shipments', shipmentId, { signed: true });
+  }
+  await deriveFields(ledger, reader);
+  return texts;
+};

@@ -1,0 +1,103 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  errorMessage,
+  Loading,
+  Notice,
+  PillFooter,
+  ProgressBar,
+  Screen,
+} from '../../components';
+import { shareFile } from '../../device/share';
+import { estimateSeconds } from '../../domain/passing/frames';
+import { counted } from '../../domain/plural';
+import { makeWorkFile, prepareMovingCode } from '../../store/actions/giveWork';
+import { useAsync } from '../../store/useAsync';
+import { useWorkspace } from '../../store/workspace';
+import { space } from '../../theme';
+import withJob from '../withJob';
+import MovingCode from './MovingCode';
+
+const PassWorkScreen = ({ navigation, job }) => {
+  const workspace = useWorkspace();
+  const { id: shipmentId, number, itemCount } = job.shipment;
+  // Work got on the next screen goes into the code on the way back.
+  const code = useAsync(useIsFocused() ? prepareMovingCode : null, [
+    shipmentId,
+  ]);
+  const [fileProgress, setFileProgress] = useState(null);
+
+  const sendFile = async () => {
+    setFileProgress(0);
+    const { path, fileName } = await makeWorkFile(
+      workspace,
+      shipmentId,
+      setFileProgress,
+    ).finally(() => setFileProgress(null));
+    await shareFile(workspace.folder, path, {
+      fileName,
+      mimeType: 'application/octet-stream',
+    });
+  };
+
+  return (
+    <Screen
+      title={`Pass work · ${number}`}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          {fileProgress !== null && (
+            <ProgressBar label="Making the file" value={fileProgress} />
+          )}
+          <PillFooter
+            secondary={{ label: 'Send as a file', onPress: sendFile }}
+            primary={{
+              label: 'Get their pieces',
+              onPress: () => navigation.navigate('GetWork'),
+            }}
+          />
+        </>
+      }
+    >
+      {code.error && (
+        <Notice
+          tone="error"
+          message={errorMessage(code.error)}
+          action={{ label: 'Try again', onPress: code.reload }}
+        />
+      )}
+      {!code.error && !code.data && <Loading label="Making the code…" />}
+      {code.data && (
+        <>
+          <View style={styles.edgeToEdge}>
+            <MovingCode frames={code.data.frames} />
+          </View>
+          <AppText variant="title" center>
+            {`${counted(itemCount, 'piece')} · about ${counted(estimateSeconds(code.data.frames), 'second')}`}
+          </AppText>
+          <AppText center>
+            On the other phone, open Scan and point it at this code. No signal
+            is needed.
+          </AppText>
+          <AppText variant="label" center>
+            The code leaves out photos. A file carries them too.
+          </AppText>
+          {!code.data.isWhole && (
+            <Notice
+              tone="warning"
+              message="Some of what this phone downloaded cannot be passed on until it next syncs. Your own work is all here."
+            />
+          )}
+        </>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -space.md, marginTop: -space.md },
+});
+
+export default withJob(PassWorkScreen);

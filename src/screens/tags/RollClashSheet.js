@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+import * as v from 'valibot';
+import {
+  AppText,
+  PillButton,
+  Row,
+  Sheet,
+  showToast,
+  TextField,
+  useForm,
+} from '../../components';
+import { rollFields } from '../../domain/records/schemas/tags';
+import { replaceClashingRoll } from '../../store/actions/rollClashes';
+import { useWorkspace } from '../../store/workspace';
+import ColourPicker from './ColourPicker';
+
+const schema = v.pick(v.object(rollFields), ['colour', 'prefix', 'lotNo']);
+
+const RollClashSheet = ({ job, clash: { roll, prefix }, holder, onClose }) => {
+  const workspace = useWorkspace();
+  const form = useForm(schema, {
+    colour: roll.colour,
+    prefix,
+    lotNo: roll.lotNo,
+  });
+  const typed = form.values.prefix.trim().toUpperCase();
+
+  const save = async fields => {
+    await replaceClashingRoll(workspace, job.shipment.id, roll.id, fields);
+    showToast(`${holder}’s tags now start with ${fields.prefix}`);
+    onClose();
+  };
+
+  return (
+    <Sheet visible title={`Rename ${holder}’s roll`} onClose={onClose}>
+      <AppText>
+        {`No sticker changes: ${roll.prefix}${roll.startNo} from this roll is listed as ${typed}${roll.startNo}, and so on. Its true colour and lot will tell the rolls apart at delivery.`}
+      </AppText>
+      <ColourPicker {...form.field('colour')} />
+      <Row top>
+        <TextField
+          label="Prefix"
+          kind="code"
+          style={styles.half}
+          {...form.field('prefix')}
+        />
+        <TextField
+          label="Lot (optional)"
+          kind="code"
+          style={styles.half}
+          {...form.field('lotNo')}
+        />
+      </Row>
+      <PillButton label="Rename roll" onPress={form.submit(save)} />
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+});
+
+export default RollClashSheet;
