@@ -86,18 +86,25 @@ const importWork = async office => {
   await see(office, 'Which comes first, day or month?');
   await review(office, 'import-dates');
   await office.tap('Day first');
+  await office.tap('Save import');
   await see(office, '2 added, 0 updated, 0 unchanged');
 
-  const unambiguous = text => text.replace('05/04', '15/04');
+  const unambiguous = text =>
+    text
+      .replace('03/04', '3 Apr')
+      .replace('05/04', '15/04')
+      .replace('Apr/', 'Apr ');
   await importText(office, 'moves.csv', unambiguous(shipmentsFile('')));
   await see(office, 'Nothing was imported');
   await office.page.getByText(/^Line 3: Customer/).waitFor();
   await review(office, 'import-bad-rows');
   await importText(office, 'moves.csv', unambiguous(shipmentsFile('Linh Vo')));
+  await office.tap('Save import');
   await see(office, '0 added, 1 updated, 1 unchanged');
 
   await office.tap('Loads');
   await importText(office, 'loads.csv', loadsFile);
+  await office.tap('Save import');
   await see(office, '2 added, 0 updated, 0 unchanged');
   await office.tap('Back');
 };

@@ -57,6 +57,28 @@ test('a corrected city is kept, and a training order is marked', async () => {
   expect(screen.getByText(/^T-\w{4}-\w{4}$/)).toBeOnTheScreen();
 });
 
+test('a corrected city outlasts a ZIP code, but not another address', async () => {
+  const destAddress = '902 Mesa Drive, Austin, TX';
+  await carrier.addShipment(carrier.packer, {
+    order: { destAddress, destCity: 'West Lake Hills' },
+  });
+  await openApp(carrier);
+  await openShipment();
+  await tap('More actions');
+  await tap('Edit order');
+  const city = () => screen.getByLabelText('Destination city');
+  await type('Destination address', '5 Elm St, Boise, ID');
+  expect(city()).toHaveDisplayValue('Boise');
+  await type('Destination address', `${destAddress} 78746`);
+  expect(city()).toHaveDisplayValue('West Lake Hills');
+  await tap('Save order');
+  await waitFor(async () =>
+    expect(await shipments()).toMatchObject([
+      { destAddress: `${destAddress} 78746`, destCity: 'West Lake Hills' },
+    ]),
+  );
+});
+
 test('a likely duplicate is pointed out, and can be saved anyway', async () => {
   await carrier.addShipment(carrier.packer, { order: { moveDate: inDays(2) } });
   await openApp(carrier);

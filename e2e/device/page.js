@@ -11,7 +11,7 @@ import PdfView from '../../src/device/PdfView';
 import { requestCamera } from '../../src/device/permissions';
 import { shareFile } from '../../src/device/share';
 import { watchSignInLink } from '../../src/device/signInLink';
-import { pickTextFile } from '../../src/device/textFile';
+import { pickSpreadsheet } from '../../src/device/spreadsheet';
 
 const views = { BarcodeCamera, DatePicker, PdfView };
 const root = createRoot(document.querySelector('main'));
@@ -20,7 +20,7 @@ const events = [];
 window.twins = {
   device,
   deviceContract,
-  pickTextFile,
+  pickSpreadsheet,
   readPosition,
   requestCamera,
   shareFile,

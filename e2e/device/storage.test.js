@@ -146,7 +146,7 @@ test('a picked text file keeps its name and bytes', async t => {
     }),
   );
   const picked = await page.evaluate(async () => {
-    const { name, blob } = await twins.pickTextFile();
+    const { name, blob } = await twins.pickSpreadsheet();
     return [name, await blob.text()];
   });
   assert.deepEqual(picked, ['orders.csv', 'a,b']);

@@ -78,13 +78,12 @@ function isProven(order, found) {
 }
 
 function askForOrder({ text, line }, proof) {
-  const doubt = proof
+  const slip = proof
     ? ` ${quoted(proof.text)} on line ${proof.line} reads only one way, but it may be a slip.`
     : '';
-  return {
-    line,
-    message: `Day and month cannot be told apart in ${quoted(text)}.${doubt} Give the date order: mdy (month first) or dmy (day first).`,
-  };
+  const doubt = `Day and month cannot be told apart in ${quoted(text)}.${slip}`;
+  const message = `${doubt} Give the date order: mdy (month first) or dmy (day first).`;
+  return { line, doubt, message };
 }
 
 /**

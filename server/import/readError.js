@@ -35,7 +35,11 @@ export function throwProblems({ problems, reading }, moreProblems = []) {
   const all = [...problems, ...moreProblems].sort((a, b) => a.line - b.line);
   const question = reading.dates?.question;
   if (question) {
-    throw new ImportError('date_order', [question, ...all], reading);
+    throw new ImportError(
+      'date_order',
+      [{ line: question.line, message: question.message }, ...all],
+      reading,
+    );
   }
   if (all.length > 0) {
     throw new ImportError('bad_rows', all, reading);

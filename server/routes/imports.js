@@ -42,6 +42,7 @@ const importResult = v.object({
       line: v.number(),
       number: v.string(),
       name: v.optional(v.string()),
+      details: v.optional(v.string()),
       outcome: v.picklist(Object.keys(outcomeLabels)),
       changes,
       kept: v.optional(changes),

@@ -27,6 +27,9 @@ async function plan(source, rows, mayRestore) {
     id,
     line,
     number: values.loadNumber,
+    details: [values.origin, values.destination, values.pickupDate]
+      .filter(Boolean)
+      .join(' · '),
     remember: updateLastImported(imported.get(id), values),
     ...planRow(
       loads.get(id),

@@ -120,6 +120,7 @@ async function plan(source, rows, mayRestore) {
       line,
       number,
       name: order.customerName,
+      details: `${order.originAddress} → ${order.destAddress} · ${order.moveDate}`,
       changes: step.changes.map(crew.describeChange),
       // Old orders go on naming people who have left, which needs no remark.
       removedCrew: step.outcome === 'unchanged' ? [] : members.removed,

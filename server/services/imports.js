@@ -40,10 +40,11 @@ function describeImport(steps, { reading }) {
     deleted: listNumbers(step => step.outcome === 'deleted'),
     rows: steps
       .filter(step => step.outcome !== 'unchanged' || isLocked(step))
-      .map(({ line, number, name, outcome, ...step }) => ({
+      .map(({ line, number, name, details, outcome, ...step }) => ({
         line,
         number,
         name,
+        ...(outcome === 'created' && { details }),
         outcome,
         changes: step.changes ?? [],
         ...(isLocked(step) && { kept: step.kept }),

@@ -3,7 +3,7 @@ import CarrierScreen from '../screens/admin/CarrierScreen';
 import CrewScreen from '../screens/admin/CrewScreen';
 import DeletedOrdersScreen from '../screens/admin/DeletedOrdersScreen';
 import HandInsScreen from '../screens/admin/HandInsScreen';
-import ImportScreen from '../screens/admin/ImportScreen';
+import ImportScreen from '../screens/import/ImportScreen';
 import KeysScreen from '../screens/admin/KeysScreen';
 import ReportScreen from '../screens/admin/ReportScreen';
 import ItemEditorScreen from '../screens/editor/ItemEditorScreen';

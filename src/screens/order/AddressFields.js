@@ -1,12 +1,22 @@
 import { useState } from 'react';
 import { TextField } from '../../components';
 import { cityOf } from '../../domain/orders/addresses';
+import { correctionStillHolds } from '../../domain/orders/correctedCity';
 
-// The city follows the address until the user corrects it.
+// The city follows the address until the user corrects it. The correction is
+// remembered with its address, so it returns if that is edited and put back.
 const AddressFields = ({ form, label, address, city }) => {
   const cityField = form.field(city);
-  const [isCorrected, setCorrected] = useState(cityField.value !== '');
   const typed = form.values[address];
+  const [correction, setCorrection] = useState(
+    cityField.value === '' ? null : { city: cityField.value, address: typed },
+  );
+  const holdsFor = text =>
+    correction !== null &&
+    correctionStillHolds(correction.city, correction.address, text);
+  const isCorrected =
+    cityField.value !== '' ||
+    (correction?.city === '' && correction.address === typed);
 
   return (
     <>
@@ -15,10 +25,12 @@ const AddressFields = ({ form, label, address, city }) => {
         kind="name"
         placeholder="Street, city, state and ZIP"
         {...form.field(address)}
-        onChange={text => {
-          setCorrected(false);
-          form.setValues({ [address]: text, [city]: '' });
-        }}
+        onChange={text =>
+          form.setValues({
+            [address]: text,
+            [city]: holdsFor(text) ? correction.city : '',
+          })
+        }
       />
       {typed.trim() !== '' && (
         <TextField
@@ -29,7 +41,7 @@ const AddressFields = ({ form, label, address, city }) => {
           {...cityField}
           value={isCorrected ? cityField.value : cityOf(typed)}
           onChange={text => {
-            setCorrected(true);
+            setCorrection({ city: text, address: typed });
             cityField.onChange(text);
           }}
         />

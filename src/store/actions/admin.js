@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { assignmentEdits } from '../../domain/accounts/crew.js';
-import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '../../domain/limits.js';
 import { ruleError } from '../../domain/errors/index.js';
 import { checked, listIn } from './replies.js';
 
@@ -72,17 +71,6 @@ export const fetchKeys = async ({ api }) => listIn('keys', await api.keys());
 
 export const createKey = async ({ api }, name) =>
   checked({ key: v.string() }, await api.createKey(name)).key;
-
-export const importFile = async (workspace, kind, { blob }, dateOrder) => {
-  if (blob.size > MAX_IMPORT_BYTES) {
-    throw ruleError('import_too_large', { megabytes: MAX_IMPORT_MEGABYTES });
-  }
-  return thenSync(
-    workspace,
-    { created: v.number() },
-    workspace.api.importFile(kind, blob, dateOrder),
-  );
-};
 
 // Syncs first, so that the report counts this phone's work. Gives its path.
 export const downloadReport = async ({ api, folder, sync }, { from, to }) => {

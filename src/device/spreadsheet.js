@@ -1,2 +1,2 @@
 // Importing a spreadsheet is office work, so only the browser offers it.
-export const pickTextFile = null;
+export const pickSpreadsheet = null;

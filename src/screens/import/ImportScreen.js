@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import {
+  AppText,
+  Card,
+  ChipGroup,
+  EmptyState,
+  PillFooter,
+  Screen,
+} from '../../components';
+import { pickSpreadsheet } from '../../device/spreadsheet';
+import { MAX_IMPORT_MEGABYTES } from '../../domain/limits';
+import { useWorkspace } from '../../store/workspace';
+import ImportReview from './ImportReview';
+
+const kinds = [
+  { value: 'shipments', label: 'Shipments' },
+  { value: 'loads', label: 'Loads' },
+];
+
+const columns = {
+  shipments:
+    'Columns: Order #, Customer, Origin, Destination and Move Date. Phone, Email, Reference, Notes and Assigned To are optional.',
+  loads:
+    'Columns: Load #. Driver Email, Origin, Destination and Pickup Date are optional.',
+};
+
+const ImportScreen = ({ navigation }) => {
+  const { serverUrl } = useWorkspace();
+  const [kind, setKind] = useState('shipments');
+  const [{ file, attempt }, setChosen] = useState({ attempt: 0 });
+
+  const chooseFile = async () => {
+    const chosen = await pickSpreadsheet();
+    if (chosen) {
+      setChosen({ file: chosen, attempt: attempt + 1 });
+    }
+  };
+
+  const kindChips = (
+    <ChipGroup
+      label="The file holds"
+      options={kinds}
+      value={kind}
+      onChange={chosen => {
+        setKind(chosen);
+        setChosen({ attempt });
+      }}
+    />
+  );
+  const choose = { label: 'Choose a file', onPress: chooseFile };
+
+  if (file) {
+    return (
+      <ImportReview
+        key={attempt}
+        kind={kind}
+        file={file}
+        kindChips={kindChips}
+        choose={choose}
+        onBack={navigation.goBack}
+      />
+    );
+  }
+  return (
+    <Screen
+      title="Import"
+      onBack={navigation.goBack}
+      footer={pickSpreadsheet && <PillFooter primary={choose} />}
+    >
+      {pickSpreadsheet ? (
+        <Card>
+          {kindChips}
+          <AppText>{columns[kind]}</AppText>
+          <AppText variant="label">
+            {`An .xlsx, CSV or TSV file of up to ${MAX_IMPORT_MEGABYTES} MB. You see what would change before anything is saved. Importing again changes only what the file has changed.`}
+          </AppText>
+        </Card>
+      ) : (
+        <EmptyState
+          icon="monitor"
+          title="Import in a browser"
+          message={`Open ${serverUrl} on the computer that has your spreadsheet, and sign in. Import is under Profile.`}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default ImportScreen;
