@@ -4,8 +4,9 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { openShipment, signIn, startBackend } from './support/app.js';
+import { openShipment, startBackend } from './support/app.js';
 import {
+  button,
   checkAccessibility,
   openPhone,
   screenshot,
@@ -44,6 +45,7 @@ const choosePassword = async (phone, { password }) => {
   await phone.page.getByLabel('New password').fill(password);
   await phone.tap('Set password');
   await phone.tap(phone.page.getByRole('link'));
+  await button(phone.page, 'New order').waitFor();
 };
 
 const importText = async (phone, name, text) => {
@@ -119,7 +121,6 @@ test('a carrier starts from an empty server', async t => {
   });
   await review(office, 'invite-page');
   await choosePassword(office, carla);
-  await signIn(office, carla, carla.password);
   await openProfile(office);
   await see(office, 'Alder Van Lines');
   await review(office, 'profile-admin');
@@ -128,7 +129,6 @@ test('a carrier starts from an empty server', async t => {
 
   const cab = await openPhone({ t, url: invite, width: 320, height: 568 });
   await choosePassword(cab, ben);
-  await signIn(cab, ben, ben.password);
   await openShipment(cab, '004471');
   await cab.tap('Link load');
   await cab.tap(cab.page.getByText('LD-5531'));

@@ -1,5 +1,6 @@
 import { openBackend } from './backend.js';
 import { createApp } from './http/app.js';
+import { createReviews } from './services/reviews.js';
 import { createWorkers } from './workers/pool.js';
 
 const GRACE_MS = 10 * 1000;
@@ -15,6 +16,7 @@ export const startServer = async ({
     ...(await openBackend({ ...options, onFileFault })),
     workers: createWorkers(options),
   };
+  backend.listReviews = createReviews(backend, backend.workers);
   const app = await createApp(backend, options);
   app.addHook('onClose', () => backend.workers.close().finally(backend.close));
 

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { readSecret } from '../../src/device/keystore';
 import {
   closeApp,
   launchApp,
@@ -21,6 +22,21 @@ let backend;
 beforeEach(async () => {
   carrier = await startCarrier();
   ({ backend } = carrier);
+});
+
+test('a sign-out with no signal is sent when there is one', async () => {
+  await openApp(carrier);
+  const { token } = JSON.parse(await readSecret('session'));
+  const checkSession = () => carrier.apiOf({ token }).me();
+  await setOnline(carrier, false);
+  await signOut();
+  await screen.findByLabelText('Work e-mail');
+  backend.setOffline(false);
+  await checkSession();
+  await setOnline(carrier, true);
+  await waitFor(() =>
+    expect(checkSession()).rejects.toMatchObject({ status: 401 }),
+  );
 });
 
 const submitForm = async (server = backend.serverUrl) => {

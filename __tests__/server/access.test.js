@@ -167,6 +167,8 @@ const table = {
     file('Order #,Customer,Origin,Destination,Move Date\n1,A,B,C,2027-01-06'),
   ],
   'POST /import/loads': [admins(), file('Load ID,Load #\nload,LD-2')],
+  'GET /attention': [admins()],
+  'GET /shipments/:id/documents': [crew(404)],
   'GET /reports/shipments.csv': [admins()],
   'PUT /companion/loads': [
     keys(),

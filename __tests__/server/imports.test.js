@@ -1,6 +1,10 @@
 import { createMove } from '../../server/demo/sample/move.js';
 import { up as addImportedRows } from '../../server/storage/migrations/002-imported-rows.js';
 import { citiesOf } from '../../src/domain/orders/addresses.js';
+import {
+  listStanding,
+  listVersions,
+} from '../../src/domain/records/versions.js';
 import { change } from '../support/backendFixtures.js';
 import { call, everythingIn, serverWorld } from './http.js';
 
@@ -191,6 +195,16 @@ describe.each([
     expect((await fetchOrder()).notes).toBe('Piano, and a safe');
   });
 
+  test('with a new note keeps the crew’s beside it', async () => {
+    await importThenEdit({ notes: 'Piano' }, { notes: 'Gate 4' });
+    await importOrder({ notes: 'Two pianos' });
+    const order = await fetchOrder();
+    expect(order.notes).toBe('Two pianos');
+    expect(
+      listStanding(listVersions(order, 'notes')).map(({ value }) => value),
+    ).toContain('Gate 4');
+  });
+
   test.each([
     ['5 Elm St, Boise, ID', 'Boise'],
     ['12 Oak St, Denver, CO 80226', 'Lakewood'],
@@ -245,6 +259,12 @@ test('unreadable rows and unknown crew come together, by line', async () => {
     '2,,A,B,soon,none@x.test',
   ]).catch(error => error);
   expect(body.problems.map(({ line }) => line)).toEqual([2, 3, 3, 3]);
+});
+
+test('a phone number needs digits', async () => {
+  await expect(importOrder({ phone: 'abc' })).rejects.toThrow(
+    'Line 2: Phone: "abc" is not a phone number.',
+  );
 });
 
 test('the customer’s e-mail is imported', async () => {

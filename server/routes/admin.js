@@ -3,10 +3,9 @@ import {
   keySchema,
   memberSchema,
   organisationSchema,
-  role,
 } from '../../src/domain/accounts/schemas.js';
 import {
-  changeRole,
+  changeMember,
   inviteMember,
   listCrew,
   removeMember,
@@ -26,6 +25,20 @@ const member = v.object({
   ...account.entries,
   removed: v.boolean(),
   invited: v.boolean(),
+  syncedAt: v.nullable(v.string()),
+});
+
+const described = v.array(
+  v.object({ title: v.string(), details: v.array(v.string()) }),
+);
+
+const handedInWork = v.object({
+  shipmentId: v.string(),
+  number: v.string(),
+  customerName: v.string(),
+  signed: described,
+  changeCount: v.number(),
+  changes: described,
 });
 
 export const adminRoutes = [
@@ -50,7 +63,7 @@ export const adminRoutes = [
   {
     method: 'GET',
     url: '/crew',
-    summary: 'The crew, with their e-mail addresses',
+    summary: 'The crew, with their e-mail addresses and when each last synced',
     replies: listed('crew', member),
     handle: async ({ backend, user }) => ({
       crew: await listCrew(backend, user.orgId),
@@ -77,12 +90,12 @@ export const adminRoutes = [
   {
     method: 'PATCH',
     url: '/crew/:id',
-    summary: 'Change a crew member’s role',
+    summary: 'Change a crew member’s role, name or e-mail address',
     params: byId,
-    body: v.object({ role }),
+    body: v.partial(memberSchema),
     replies: v.object({ user: member }),
     handle: ({ backend, user, params, body }) =>
-      changeRole(backend, user.orgId, params.id, body.role),
+      changeMember(backend, user.orgId, params.id, body),
   },
   {
     method: 'DELETE',
@@ -104,6 +117,7 @@ export const adminRoutes = [
         userName: v.string(),
         changeCount: v.number(),
         receivedAt: v.string(),
+        shipments: v.array(handedInWork),
       }),
     ),
     handle: async ({ backend, user }) => ({

@@ -7,16 +7,20 @@ import {
 } from '../../src/domain/errors/index.js';
 import { bearerOf } from '../http/access.js';
 import {
+  sendContinuePage,
   sendErrorPage,
   sendInvitePage,
   sendSignInPage,
   sendWelcomePage,
 } from '../http/pages/forms.js';
+import { readWelcomeCookie, setWelcomeCookie } from '../http/welcomeCookie.js';
 import { getOrganisation } from '../services/organisations.js';
 import {
   acceptInvite,
   inviteeOf,
+  isWelcomed,
   signIn,
+  signInWelcomed,
   tradeToken,
 } from '../services/signIn.js';
 import { endSession } from '../services/tokens.js';
@@ -64,6 +68,15 @@ const retryWith = (reply, sendForm, subject) => error => {
   return sendForm(reply.code(httpStatus(error)), subject, error.message);
 };
 
+const redirectWithToken =
+  (reply, { redirectUri, state }) =>
+  token => {
+    const url = new URL(redirectUri);
+    url.searchParams.set('token', token);
+    url.searchParams.set('state', state);
+    return reply.redirect(url.href, 303);
+  };
+
 const page = {
   access: 'anyone',
   produces: 'text/html',
@@ -94,25 +107,36 @@ export const authRoutes = [
     url: '/auth/sign-in',
     summary: 'The sign-in page',
     query: signInRequest,
-    handle: ({ query, request, reply }) => {
+    handle: async ({ backend, query, request, reply }) => {
       checkRedirect(query, request);
-      return sendSignInPage(reply, query);
+      const welcome = readWelcomeCookie(request);
+      if (!(await isWelcomed(backend, welcome, query.email))) {
+        return sendSignInPage(reply, query);
+      }
+      // Any app can claim the app's link, so that one takes a tap (RFC 8252, 8.6).
+      return query.redirectUri === APP_LINK
+        ? sendContinuePage(reply, query)
+        : signInWelcomed(backend, welcome, query).then(
+            redirectWithToken(reply, query),
+          );
     },
   },
   {
     ...form,
     url: '/auth/sign-in',
     summary: 'Check a password, then redirect (303) with a one-time token',
-    body: v.object({ ...signInRequest.entries, password: shortText }),
+    body: v.object({
+      ...signInRequest.entries,
+      password: v.optional(shortText),
+    }),
     handle: ({ backend, body, request, reply }) => {
       checkRedirect(body, request);
-      return signIn(backend, body, request.ip).then(
-        token => {
-          const url = new URL(body.redirectUri);
-          url.searchParams.set('token', token);
-          url.searchParams.set('state', body.state);
-          return reply.redirect(url.href, 303);
-        },
+      const signingIn =
+        body.password === undefined
+          ? signInWelcomed(backend, readWelcomeCookie(request), body)
+          : signIn(backend, body, request.ip);
+      return signingIn.then(
+        redirectWithToken(reply, body),
         retryWith(reply, sendSignInPage, body),
       );
     },
@@ -170,7 +194,12 @@ export const authRoutes = [
       const user = await inviteeOf(backend, params.token);
       const serverUrl = `${request.protocol}://${request.host}`;
       return acceptInvite(backend, params.token, body.password).then(
-        () => sendWelcomePage(reply, user, serverUrl),
+        ({ welcomeToken }) =>
+          sendWelcomePage(
+            setWelcomeCookie(request, reply, welcomeToken),
+            user,
+            serverUrl,
+          ),
         retryWith(reply, sendInvitePage, user),
       );
     },

@@ -27,6 +27,7 @@ export const loadRoutes = [
       v.object({
         ...v.omit(loadSchema, ['driverEmail']).entries,
         driverUserId: v.nullable(v.string()),
+        version: v.string(),
       }),
     ),
     handle: async ({ backend, user }) => ({
@@ -39,10 +40,13 @@ export const loadRoutes = [
     summary: 'Link a shipment to a load, or unlink it with null',
     access: 'member',
     params: byId,
-    body: v.object({ loadId: v.nullable(loadId) }),
+    body: v.object({
+      loadId: v.nullable(loadId),
+      version: v.optional(v.string()),
+    }),
     replies: linkReply,
     handle: ({ backend, user, params, body }) =>
-      linkShipment(backend, user, params.id, body.loadId),
+      linkShipment(backend, user, params.id, body.loadId, body.version),
   },
   {
     method: 'PUT',

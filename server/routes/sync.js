@@ -13,6 +13,7 @@ import { id } from '../../src/domain/records/fields.js';
 import { writableFields } from '../../src/domain/records/types.js';
 import { bearerOf } from '../http/access.js';
 import { jsonWithLists } from '../http/jsonWithLists.js';
+import { noteSync } from '../services/crew.js';
 import { handIn } from '../services/handIns.js';
 import { sha256 } from '../services/secrets.js';
 import { pull, push } from '../services/sync.js';
@@ -56,6 +57,7 @@ export const syncRoutes = [
       // A phone asks for the directory once it has sent its own work.
       if (query.scope) {
         backend.lastSyncs.note(user, sha256(bearerOf(request)));
+        await noteSync(backend, user);
       }
       return reply
         .type('application/json')

@@ -10,6 +10,8 @@ import { transact } from '../storage/transaction.js';
 import { readCarriedRecord } from '../verify/carriedRecord.js';
 import { holdChanges, openHandIn, pending } from './heldChanges.js';
 import { traceAuthors } from './passing.js';
+import { releaseMember } from './departures.js';
+import { describeHandIn } from './handInContents.js';
 import { applyChanges } from './sync.js';
 
 const countChanges = eb =>
@@ -78,12 +80,17 @@ export const holdPdf = async (transaction, user, { id, hash }) => {
   }
 };
 
-export const listHandIns = ({ db }, orgId) =>
-  pending(db, orgId)
+export const listHandIns = async (backend, orgId) => {
+  const handIns = await pending(backend.db, orgId)
     .innerJoin('users', 'users.id', 'handIns.userId')
     .select(['handIns.id', 'name as userName', countChanges, 'receivedAt'])
     .orderBy('receivedAt')
     .execute();
+  for (const row of handIns) {
+    row.shipments = await describeHandIn(backend, orgId, row.id);
+  }
+  return handIns;
+};
 
 // Either way the changes stay stored, so no decision destroys evidence.
 const decide = async ({ db, orgId }, id, state) => {
@@ -129,7 +136,7 @@ export const acceptHandIn = (backend, orgId, id) =>
     const { db } = transaction;
     const user = await db
       .selectFrom('users')
-      .select(['id', 'orgId', 'name', 'role'])
+      .select(['id', 'orgId', 'name', 'role', 'removed'])
       .where('id', '=', await decide(transaction, id, 'accepted'))
       .executeTakeFirstOrThrow();
     const rows = await db
@@ -146,6 +153,9 @@ export const acceptHandIn = (backend, orgId, id) =>
       changes,
     );
     await attachHeldPdfs(backend.media, transaction, id, user);
+    if (user.removed) {
+      await releaseMember(transaction, user.id);
+    }
     const refused = results.filter(result => result.status !== 200);
     return { accepted: results.length - refused.length, refused };
   });

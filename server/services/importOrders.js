@@ -1,11 +1,13 @@
 import { makeRecord, mergeEdit } from '../../src/domain/merge/index.js';
 import { clearOutdatedCities } from '../../src/domain/orders/correctedCity.js';
+import { isPhoneNumber } from '../../src/domain/records/fields.js';
 import { parseNewFields } from '../../src/domain/records/types.js';
 import {
   compareRow,
   listNewValues,
   updateLastImported,
 } from '../import/compareRow.js';
+import { quoted } from '../import/readError.js';
 import { findImportedRows } from '../storage/importedRows.js';
 import { appendHistory } from '../storage/records.js';
 import { sha256 } from './secrets.js';
@@ -95,6 +97,17 @@ function planChange(shipment, lastImported, values, isRestoring) {
   };
 }
 
+// Only a phone number that would be saved is checked, so that what an earlier
+// import let through does not block the file.
+const listProblems = (number, phone, unknownCrew) => [
+  ...(phone && !isPhoneNumber(phone)
+    ? [`Phone: ${quoted(phone)} is not a phone number.`]
+    : []),
+  ...unknownCrew.map(
+    email => `Order ${number}: ${email} is not in the crew. Invite them first.`,
+  ),
+];
+
 async function plan(source, rows, mayRestore) {
   const crew = createCrewReader(await fetchCrew(source));
   const numbers = rows.map(row => row.number ?? '');
@@ -124,10 +137,7 @@ async function plan(source, rows, mayRestore) {
       changes: step.changes.map(crew.describeChange),
       // Old orders go on naming people who have left, which needs no remark.
       removedCrew: step.outcome === 'unchanged' ? [] : members.removed,
-      problems: members.unknown.map(
-        email =>
-          `Order ${number}: ${email} is not in the crew. Invite them first.`,
-      ),
+      problems: listProblems(number, step.fields?.phone, members.unknown),
     };
   });
 }

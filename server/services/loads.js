@@ -5,6 +5,7 @@ import { isAdmin } from '../../src/domain/roles.js';
 import { inSlices, orUpdate } from '../storage/database.js';
 import { transact } from '../storage/transaction.js';
 import { loadSchema } from './schemas.js';
+import { sha256 } from './secrets.js';
 
 // A load names its driver by e-mail, so either may be added first.
 const loadsOf = (db, orgId) =>
@@ -22,7 +23,16 @@ const loadsOf = (db, orgId) =>
 const describe = ({ data, driverUserId }) => {
   const { loadId, loadNumber, origin, destination, pickupDate } =
     JSON.parse(data);
-  return { loadId, loadNumber, origin, destination, pickupDate, driverUserId };
+  const version = sha256(data).slice(0, 16);
+  return {
+    loadId,
+    loadNumber,
+    origin,
+    destination,
+    pickupDate,
+    driverUserId,
+    version,
+  };
 };
 
 const findLoads = ({ db, orgId }, ids) =>
@@ -34,12 +44,13 @@ export const listLoads = async ({ db }, user) => {
   return (await query.execute()).map(describe);
 };
 
-export const linkShipment = (backend, user, shipmentId, loadId) =>
+// With a `version`, the load must still be what the user was shown.
+export const linkShipment = (backend, user, shipmentId, loadId, version) =>
   transact(backend, user.orgId, async transaction => {
     const [row] = await findLoads(transaction, loadId === null ? [] : [loadId]);
     return linkLoad(
       transaction.ledger,
-      { shipmentId, loadId, load: row && describe(row) },
+      { shipmentId, loadId, version, load: row && describe(row) },
       transaction.authorFor(user),
     );
   });
@@ -63,11 +74,12 @@ const followLoads = async (transaction, loadIds) => {
   return links;
 };
 
-const markStale = async (transaction, loadIds) => {
+const markStale = async (transaction, loadIds, { withdrawn = false } = {}) => {
   const { ledger, authorFor } = transaction;
-  for (const { id, state } of await followLoads(transaction, loadIds)) {
-    if (state === 'linked') {
-      await writeLink(ledger, id, { state: 'stale' }, authorFor());
+  for (const link of await followLoads(transaction, loadIds)) {
+    const state = link.state === 'linked' ? 'stale' : link.state;
+    if (state !== link.state || withdrawn !== Boolean(link.withdrawn)) {
+      await writeLink(ledger, link.id, { state, withdrawn }, authorFor());
     }
   }
 };
@@ -132,7 +144,7 @@ export const withdrawLoad = (backend, orgId, loadId) =>
     if (!numDeletedRows) {
       throw notFound('load');
     }
-    await markStale(transaction, [loadId]);
+    await markStale(transaction, [loadId], { withdrawn: true });
   });
 
 export const rejectLink = (backend, orgId, shipmentId) =>

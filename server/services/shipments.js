@@ -1,6 +1,7 @@
+import { notFound } from '../../src/domain/errors/index.js';
 import { newId } from '../../src/domain/ids.js';
 import { closeShipment } from '../../src/domain/merge/index.js';
-import { appendHistory } from '../storage/records.js';
+import { appendHistory, createReader } from '../storage/records.js';
 import { transact } from '../storage/transaction.js';
 
 // The history of a change that came from the office, not from a phone.
@@ -25,3 +26,11 @@ export const close = (backend, user, id) =>
       return closed;
     },
   );
+
+export const listDocuments = async ({ db }, orgId, id) => {
+  const reader = createReader(db, orgId);
+  if (!(await reader.get('shipments', id))) {
+    throw notFound('shipment');
+  }
+  return (await reader.contents(id, 'documents')).map(entry => entry.record);
+};

@@ -68,5 +68,19 @@ export const acceptInvite = async (backend, token, password) => {
     await revokeTokens(db, user.id);
     await forgetAttempts(db, user.email);
   });
-  return user;
+  return { user, welcomeToken: await issueToken(backend, 'welcome', user.id) };
+};
+
+export const isWelcomed = async (backend, welcomeToken, email) =>
+  (await holderOf(backend, 'welcome', welcomeToken))?.email === email;
+
+// As `signIn`, once, for the browser in which the password was just chosen.
+export const signInWelcomed = async (backend, welcomeToken, request) => {
+  const userId =
+    (await isWelcomed(backend, welcomeToken, request.email)) &&
+    (await spendToken(backend, 'welcome', welcomeToken));
+  if (!userId) {
+    throw ruleError('wrong_password');
+  }
+  return issueToken(backend, 'redirect', userId, request.codeChallenge);
 };

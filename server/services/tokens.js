@@ -2,7 +2,12 @@ import { DAY, MINUTE } from '../../src/domain/durations.js';
 import { ruleError } from '../../src/domain/errors/index.js';
 import { newSecret, sha256 } from './secrets.js';
 
-const lifetimes = { session: 90 * DAY, invite: 7 * DAY, redirect: 5 * MINUTE };
+export const lifetimes = {
+  session: 90 * DAY,
+  invite: 7 * DAY,
+  welcome: 30 * MINUTE,
+  redirect: 5 * MINUTE,
+};
 
 // Only a token's hash is stored.
 export const issueToken = async ({ db, now }, purpose, userId, challenge) => {
@@ -36,7 +41,7 @@ export const holderOf = ({ db, now }, purpose, token) =>
   db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
-    .select(['id', 'orgId', 'name', 'role', 'email', 'removed'])
+    .select(['id', 'orgId', 'name', 'role', 'email', 'removed', 'syncedAt'])
     .where(matching(purpose, token, now))
     .executeTakeFirst();
 

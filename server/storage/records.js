@@ -53,6 +53,16 @@ export const createReader = (db, orgId) => {
         .execute()
     ).map(entryOf);
 
+  // The directory's records that hold an id anywhere, and perhaps a few more.
+  const mentioning = async (type, id) =>
+    (
+      await records
+        .where('feed', '=', feedOf(orgId))
+        .where('type', '=', type)
+        .where('data', 'like', `%"${id}"%`)
+        .execute()
+    ).map(entryOf);
+
   const directoryPage = async (type, since, limit) => {
     const rows = await records
       .select('seq')
@@ -83,6 +93,7 @@ export const createReader = (db, orgId) => {
     find,
     lookUp,
     inFeed,
+    mentioning,
     directoryPage,
     history,
     get: async (type, id) => (await find([{ type, id }]))[0]?.record,

@@ -6,6 +6,7 @@ import { previewImport, saveImport } from '../services/imports.js';
 import { shipmentReport } from '../services/reports.js';
 import { renderReprint } from '../services/reprints.js';
 import { handleRoute } from './routeTask.js';
+import { reviewChangedShipments } from '../services/reviews.js';
 
 // A file's rows travel as text, which the main thread passes on without unpacking.
 const withFile =
@@ -22,6 +23,7 @@ const tasks = {
   previewImport: withFile(previewImport),
   saveImport: withFile(saveImport),
   report: (backend, { orgId, dates }) => shipmentReport(backend, orgId, dates),
+  review: reviewChangedShipments,
   reprint: renderReprint,
   route: handleRoute,
 };

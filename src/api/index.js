@@ -71,8 +71,8 @@ export const createApi = options => {
       }),
 
     loads: () => client.get('/loads'),
-    linkLoad: (shipmentId, loadId) =>
-      client.post(`/shipments/${shipmentId}/link`, { loadId }),
+    linkLoad: (shipmentId, loadId, version) =>
+      client.post(`/shipments/${shipmentId}/link`, { loadId, version }),
     closeShipment: id => client.post(`/shipments/${id}/close`, {}),
 
     saveOrganisation: details => client.put('/organisation', details),
@@ -80,6 +80,7 @@ export const createApi = options => {
     invite: member => client.post('/crew', member),
     resetMember: id => client.post(`/crew/${id}/reset`, {}),
     changeRole: (id, role) => client.patch(`/crew/${id}`, { role }),
+    correctMember: (id, details) => client.patch(`/crew/${id}`, details),
     removeMember: id => client.delete(`/crew/${id}`),
     handIns: () => client.get('/hand-ins'),
     acceptHandIn: id => client.post(`/hand-ins/${id}/accept`, {}),
@@ -99,6 +100,8 @@ export const createApi = options => {
         columns: JSON.stringify(columns),
         restore: JSON.stringify(restore),
       }),
+    attention: () => client.get('/attention'),
+    documents: shipmentId => client.get(`/shipments/${shipmentId}/documents`),
     shipmentReport: (from, to) =>
       download('/reports/shipments.csv', { from, to }),
   };

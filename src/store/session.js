@@ -1,14 +1,16 @@
 import { useEffect } from 'react';
 import { atom, useRecoilValue, useSetRecoilState } from 'recoil';
 import { device } from '../device';
-import { defaultServerUrl } from '../device/appInfo';
+import { defaultServerUrl, isBrowser } from '../device/appInfo';
+import { watchForeground, watchNetwork } from '../device/network';
 import {
   openSignInPage,
   redirectUri,
   watchSignInLink,
 } from '../device/signInLink';
 import { createSessionControl } from './actions/session';
-import { beginSignIn, readLastSignIn } from './actions/signIn';
+import { beginSignIn, readLastSignIn, readSession } from './actions/signIn';
+import { sendSignOuts } from './actions/signOuts';
 import { useCurrentShipmentId } from './currentShipment';
 import { useAsync } from './useAsync';
 
@@ -18,6 +20,16 @@ const sessionState = atom({
   dangerouslyAllowMutability: true,
 });
 
+export const signIn = async ({ serverUrl, email }) =>
+  openSignInPage(await beginSignIn(device, { serverUrl, email, redirectUri }));
+
+// The page that set a password leads here. If this fails, the form is on show.
+const followInvite = async email => {
+  if (isBrowser && !(await readSession(device))) {
+    await signIn({ serverUrl: defaultServerUrl, email }).catch(() => {});
+  }
+};
+
 // Mounted once, above the navigator.
 export const useSessionLifecycle = () => {
   const setSession = useSetRecoilState(sessionState);
@@ -26,9 +38,15 @@ export const useSessionLifecycle = () => {
       setSession({ ...state, retry: control.resume, signOut: control.signOut }),
     );
     control.resume();
-    const unwatch = watchSignInLink(control.followLink);
+    const stops = [
+      watchSignInLink(link =>
+        link.invited ? followInvite(link.invited) : control.followLink(link),
+      ),
+      watchNetwork(online => online && sendSignOuts(device)),
+      watchForeground(() => sendSignOuts(device)),
+    ];
     return () => {
-      unwatch();
+      stops.forEach(stop => stop());
       control.stop();
     };
   }, [setSession]);
@@ -36,9 +54,6 @@ export const useSessionLifecycle = () => {
 
 // `{ phase, workspace, notice, canRetry, isHandingIn, retry, signOut }`
 export const useSession = () => useRecoilValue(sessionState);
-
-export const signIn = async ({ serverUrl, email }) =>
-  openSignInPage(await beginSignIn(device, { serverUrl, email, redirectUri }));
 
 const findLastSignIn = async () =>
   (await readLastSignIn(device)) ?? { email: '', serverUrl: defaultServerUrl };

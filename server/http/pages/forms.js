@@ -32,15 +32,29 @@ const passwordField = (label, problem, extra) =>
 const hidden = (name, value) =>
   html`<input type="hidden" name="${name}" value="${value}" />`;
 
+const requestFields = ({ redirectUri, state, codeChallenge }) =>
+  html`${hidden('redirectUri', redirectUri)} ${hidden('state', state)}
+  ${hidden('codeChallenge', codeChallenge)}`;
+
+export const sendContinuePage = (reply, request) =>
+  sendPage(
+    reply,
+    'Sign in',
+    html`<form method="post" action="/auth/sign-in">
+      ${requestFields(request)} ${emailField(request.email, html`readonly`)}
+      <p class="hint">
+        You have just chosen your password, so it is not needed.
+      </p>
+      <button>Sign in</button>
+    </form>`,
+  );
+
 export const sendSignInPage = (reply, request, problem) =>
   sendPage(
     reply,
     'Sign in',
     html`<form method="post" action="/auth/sign-in">
-        ${hidden('redirectUri', request.redirectUri)}
-        ${hidden('state', request.state)}
-        ${hidden('codeChallenge', request.codeChallenge)}
-        ${emailField(request.email, html`required`)}
+        ${requestFields(request)} ${emailField(request.email, html`required`)}
         ${passwordField('Password', problem, html`autocomplete="current-password"`)}
         <button>Sign in</button>
       </form>
@@ -72,10 +86,20 @@ export const sendWelcomePage = (reply, user, serverUrl) =>
     'Your password is set',
     html`<p>Open Moving Inventory and sign in as <b>${user.email}</b>.</p>
       <p>Your carrier’s server address is <b>${serverUrl}</b>.</p>
-      <a href="/">Open it in this browser</a>`,
+      <a href="/?${String(new URLSearchParams({ invited: user.email }))}"
+        >Open it in this browser</a
+      >`,
   );
 
 export const sendErrorPage = (error, request, reply) => {
   const [status, { message }] = describeError(error, request);
-  sendPage(reply.code(status), 'That did not work', problemNote(message));
+  const title =
+    error.problem === 'invite_spent'
+      ? 'Already chosen your password?'
+      : 'That did not work';
+  sendPage(
+    reply.code(status),
+    title,
+    html`${problemNote(message)} <a href="/">Sign in</a>`,
+  );
 };

@@ -2,6 +2,7 @@ import * as firstTables from './001-first-tables.js';
 import * as importedRows from './002-imported-rows.js';
 import * as changeSenders from './003-change-senders.js';
 import * as passing from './004-passing.js';
+import * as lastSyncs from './005-last-syncs.js';
 
 // A released migration never changes. Add the next number instead.
 export const migrations = {
@@ -9,6 +10,7 @@ export const migrations = {
   '002-imported-rows': importedRows,
   '003-change-senders': changeSenders,
   '004-passing': passing,
+  '005-last-syncs': lastSyncs,
 };
 
 // Every table with its primary key, for backups.

@@ -13,3 +13,32 @@ export const matchingLoads = (loads, query) => {
     .filter(load => words.length === 0 || matches(load))
     .sort((a, b) => compareText(dateOf(b), dateOf(a)));
 };
+
+// What is wrong with a link, as `{ label, message }`; undefined when it is sound.
+export const describeLinkTrouble = link => {
+  if (!link || link.deleted || link.state === 'linked') {
+    return undefined;
+  }
+  const { loadNumber, state, withdrawn } = link;
+  if (withdrawn) {
+    return {
+      label: 'Withdrawn',
+      message: `Load ${loadNumber} was withdrawn. Unlink it, or choose another.`,
+    };
+  }
+  return state === 'error'
+    ? {
+        label: 'Rejected',
+        message: `The load app rejected the link to load ${loadNumber}. Ask your office, then link it again.`,
+      }
+    : {
+        label: 'Stale',
+        message: `Load ${loadNumber} has changed. Check its route and date, then link it again.`,
+      };
+};
+
+// "LD-5521", or "LD-5521 (Withdrawn)".
+export const describeLinkedLoad = ({ loadNumber }, link) => {
+  const trouble = describeLinkTrouble(link);
+  return trouble ? `${loadNumber} (${trouble.label})` : loadNumber;
+};

@@ -34,6 +34,8 @@ export const organisationSchema = v.object({
   name: requiredText('Enter the carrier’s name'),
   dotNumber: v.pipe(
     v.nullish(optionalText(limits.code), ''),
+    v.transform(value => value.replace(/^(us ?)?dot[ #:]*/i, '')),
+    v.regex(/^\d{0,8}$/, 'A USDOT number is at most 8 digits'),
     v.transform(value => value || null),
   ),
 });

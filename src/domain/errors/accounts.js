@@ -18,6 +18,11 @@ export default {
     message: 'That e-mail already has an account',
   },
   last_admin: { code: 'conflict', message: 'Make someone else an admin first' },
+  load_changed: {
+    code: 'conflict',
+    message:
+      'Load {loadNumber} has just changed. Check its route and date, then link it again.',
+  },
   key_invalid: {
     code: 'unauthorized',
     message: 'Send a valid organisation key',
@@ -33,7 +38,7 @@ export default {
   invite_spent: {
     code: 'not_found',
     message:
-      'This link has been used or has expired. Ask your carrier for a new one.',
+      'This link has been used or has expired. If you have a password, sign in. If not, ask your carrier for a new one.',
   },
   no_org: { message: 'Ask your carrier for access' },
   only_admin: { code: 'forbidden', message: 'Only an admin may do this' },

@@ -66,12 +66,15 @@ export const createLedger = reader => {
     return get(type, id);
   };
 
-  const contents = async (shipmentId, type) => {
-    (await reader.contents(shipmentId, type)).forEach(remember);
-    return Array.from(
+  const listKnown = type =>
+    Array.from(
       slotsByType.get(type).values(),
       slot => slot.entry?.record,
-    ).filter(record => record?.shipmentId === shipmentId);
+    ).filter(Boolean);
+
+  const contents = async (shipmentId, type) => {
+    (await reader.contents(shipmentId, type)).forEach(remember);
+    return listKnown(type).filter(record => record.shipmentId === shipmentId);
   };
 
   // Gives every written record its place in the feed, after `clock`. Contents
@@ -106,6 +109,7 @@ export const createLedger = reader => {
     remember,
     fetch,
     contents,
+    listKnown,
     get,
     stampsOf,
     put,

@@ -38,7 +38,7 @@ export const writeLink = async (ledger, shipmentId, fields, author) => {
 // `load` is the load with `loadId`, if there is one. A null `loadId` unlinks.
 export const linkLoad = async (
   ledger,
-  { shipmentId, loadId, load },
+  { shipmentId, loadId, version, load },
   author,
 ) => {
   const shipment = await fetchShipment(ledger, shipmentId);
@@ -50,6 +50,9 @@ export const linkLoad = async (
   }
   if (load && !maySeeLoad(author.user, load)) {
     throw ruleError('load_of_other_driver');
+  }
+  if (load && version && version !== load.version) {
+    throw ruleError('load_changed', { loadNumber: load.loadNumber });
   }
   // Linking another load unlinks the first.
   const isUnlinking = shipment.linkedLoadId && shipment.linkedLoadId !== loadId;
@@ -68,7 +71,7 @@ export const linkLoad = async (
     loadDriverId: load?.driverUserId ?? null,
   });
   const fields = load
-    ? { loadId, loadNumber, state: 'linked', deleted: false }
+    ? { loadId, loadNumber, state: 'linked', withdrawn: false, deleted: false }
     : { deleted: true };
   return writeLink(ledger, shipmentId, fields, author);
 };

@@ -4,12 +4,17 @@ import { randomCode } from '../ids.js';
 import { ruleError } from '../errors/index.js';
 import { canDeleteOrder } from '../roles.js';
 import { cityOf } from './addresses.js';
+import { ENTER_PHONE, isPhoneNumber } from '../records/fields.js';
 import { orderFields } from '../records/schemas/shipments.js';
 
 const NUMBER_PREFIXES = { local: 'L', training: 'T' };
 
 export const orderFormSchema = v.object({
   ...orderFields,
+  phone: v.pipe(
+    orderFields.phone,
+    v.check(phone => phone === '' || isPhoneNumber(phone), ENTER_PHONE),
+  ),
   source: v.picklist(['assigned', 'local', 'training']),
 });
 

@@ -64,6 +64,12 @@ export const optionalEmail = v.optional(
   '',
 );
 
+// Any notation passes, with an extension or a name beside it. Records do not
+// insist, as older phones saved whatever was typed.
+export const isPhoneNumber = value => value.replace(/\D/g, '').length >= 7;
+
+export const ENTER_PHONE = 'Enter a phone number, such as 269-555-0142';
+
 export const wholeNumber = (name, min, max) => {
   const message = `${name} must be a whole number from ${min} to ${max}`;
   return v.pipe(

@@ -10,6 +10,7 @@ import {
   saveSession,
 } from './signIn.js';
 import { releaseSigningLock } from './signingLock.js';
+import { queueSignOut, sendSignOuts } from './signOuts.js';
 import { openWorkspace } from './workspace.js';
 
 const EXPIRED = {
@@ -126,6 +127,7 @@ export const createSessionControl = (device, onChange) => {
       return;
     }
     await saveSession(device, session);
+    sendSignOuts(device);
     await enter(session, { isSignIn: true });
   };
 
@@ -133,6 +135,7 @@ export const createSessionControl = (device, onChange) => {
     // Needs no network: the keystore holds who is signed in.
     resume: () =>
       step(async () => {
+        sendSignOuts(device);
         const session = await readSession(device);
         await (session ? enter(session) : leave({ phase: 'signedOut' }));
       }),
@@ -152,9 +155,13 @@ export const createSessionControl = (device, onChange) => {
     // Unsent work stays in the user's database for their next sign-in.
     signOut: () =>
       step(async () => {
+        const session = await readSession(device);
+        if (session && !session.removed) {
+          await queueSignOut(device, session);
+        }
         await forgetSession(device);
         await forgetEmail(device);
-        workspace?.api.signOut().catch(() => {});
+        sendSignOuts(device);
         await leave({ phase: 'signedOut' });
       }),
 
