@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import sharp from 'sharp';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { sha256 } from '../__tests__/support/sha256.js';
 import { createMove } from '../server/demo/sample/move.js';
 import { renderPdf } from '../src/domain/pdf/index.js';
+import { readCodes } from './support/barcodes.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'samples-'));
 
@@ -33,10 +32,6 @@ const tagsOf = ({ inventory, handOff, exceptions }) =>
 
 before(() => {
   run('npm', 'run', 'samples', '--', folder);
-  const wasm = createRequire(import.meta.url).resolve(
-    'zxing-wasm/reader/zxing_reader.wasm',
-  );
-  prepareZXingModule({ overrides: { wasmBinary: readFileSync(wasm) } });
 });
 
 after(() => rmSync(folder, { recursive: true }));
@@ -72,11 +67,7 @@ for (const [name, tagCount] of Object.entries({
       const { channels } = await sharp(pageImage(file, page, 50)).stats();
       assert.ok(channels[0].mean < 253, `Page ${page} is blank`);
     }
-    const codes = await readBarcodes(pageImage(file, 1, 100));
-    assert.deepEqual(
-      codes.map(code => code.text),
-      ['MI:schmidt'],
-    );
+    assert.deepEqual(await readCodes(pageImage(file, 1, 100)), ['MI:schmidt']);
   });
 }
 

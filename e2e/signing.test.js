@@ -4,7 +4,6 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { setTimeout as pause } from 'node:timers/promises';
 import { samplePhoto } from '../__tests__/support/photoFiles.js';
 import { sha256 } from '../__tests__/support/sha256.js';
 import { furnish } from '../__tests__/support/smallHouse.js';
@@ -24,6 +23,7 @@ import {
   startReview,
   waitForPdfs,
 } from './support/signing.js';
+import { until } from './support/until.js';
 
 const CHANGES = 'Exception report: changes after signing';
 
@@ -31,12 +31,6 @@ const textOf = bytes =>
   execFileSync('pdftotext', ['-', '-'], { input: bytes, maxBuffer: 2 ** 26 })
     .toString()
     .replace(/\s+/g, ' ');
-
-const until = async isDone => {
-  for (const end = Date.now() + 40_000; !(await isDone()); await pause(100)) {
-    assert.ok(Date.now() < end, `Timed out: ${isDone}`);
-  }
-};
 
 const share = async (phone, name, count = 1) => {
   const downloads = [];

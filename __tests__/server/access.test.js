@@ -141,6 +141,9 @@ const table = {
     { ...crew(424), packer: 403 },
     ({ pdf: { hash, file: blob } }) => ({ parts: { hash, file: blob } }),
   ],
+  // The link is the only key. customerCopy.test.js tries real ones.
+  'GET /copy/:orgId/:token': [everyone(404)],
+  'GET /copy/:orgId/:token/:documentId': [everyone(404)],
   'GET /loads': [crew()],
   'POST /shipments/:id/link': [
     { ...crew(404), packer: 403 },

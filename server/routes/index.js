@@ -1,6 +1,7 @@
 import { adminRoutes } from './admin.js';
 import { authRoutes } from './auth.js';
 import { importRoutes } from './imports.js';
+import { customerCopyRoutes } from './customerCopy.js';
 import { loadRoutes } from './loads.js';
 import { mediaRoutes } from './media.js';
 import { officeRoutes } from './office.js';
@@ -13,6 +14,7 @@ export const routes = [
   ...syncRoutes,
   ...passingRoutes,
   ...mediaRoutes,
+  ...customerCopyRoutes,
   ...loadRoutes,
   ...adminRoutes,
   ...importRoutes,

@@ -25,6 +25,7 @@ export { default as Overlay } from './Overlay';
 export { default as PillButton } from './PillButton';
 export { default as PillFooter } from './PillFooter';
 export { default as ProgressBar } from './ProgressBar';
+export { default as QrCode } from './QrCode';
 export { default as Row } from './Row';
 export { default as Scanner } from './Scanner';
 export { default as ScannerModal } from './ScannerModal';

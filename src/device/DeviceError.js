@@ -10,6 +10,7 @@ const messages = {
     'Moving Inventory is open in another tab. Close that tab, then reload this one.',
   insecure_page:
     'Browsers keep data only for secure pages. Open this address with https.',
+  no_mail_app: 'No mail app is set up on this device. Share the link instead.',
   not_an_image: 'That file is not a photo that this device can read.',
 };
 

@@ -25,6 +25,9 @@ export const selectIsOnPhone = ({ replica }, shipment) =>
 export const selectHasUnsentChanges = ({ replica }, shipmentId) =>
   replica.queue.countFor(shipmentId) > 0;
 
+export const selectIsUnsent = ({ replica }, type, id) =>
+  replica.queue.touches(type, id);
+
 export const selectQueueCounts = ({ replica: { queue } }) => ({
   changes: queue.count(),
   refused: queue.refusedCount(),

@@ -3,16 +3,16 @@ import { sha256 } from '../../services/secrets.js';
 
 class Markup extends String {}
 
+const toMarkup = value => {
+  if (Array.isArray(value)) {
+    return value.map(toMarkup).join('');
+  }
+  return value instanceof Markup ? value : escapeHtml(value || '');
+};
+
 // Every value is escaped, unless it is markup itself.
 export const html = (strings, ...values) =>
-  new Markup(
-    String.raw(
-      { raw: strings },
-      ...values.map(value =>
-        value instanceof Markup ? value : escapeHtml(value || ''),
-      ),
-    ),
-  );
+  new Markup(String.raw({ raw: strings }, ...values.map(toMarkup)));
 
 // The app's sign-in screen, in CSS. The fonts come with the browser build.
 const style = `
@@ -43,6 +43,11 @@ button { width: 100%; min-height: 56px; margin: 8px 0; font: inherit;
   background: #233e55; color: #fff; cursor: pointer; }
 button:active { opacity: 0.6; }
 a { display: inline-block; padding: 12px 0; color: #233e55; font-weight: 700; }
+ul { margin: 16px 0; padding: 0; list-style: none; }
+li { display: grid; margin: 12px 0; padding: 0 12px 12px; border-radius: 12px;
+  background: #fff; box-shadow: 0 1px 3px rgba(17, 24, 39, 0.14); }
+li a { padding: 14px 0 13px; }
+body:has(ul) header { min-height: 0; }
 .hint { color: #545c69; font-size: 13px; }
 .error { color: #b42318; font-weight: 700; }
 `;

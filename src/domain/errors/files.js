@@ -13,6 +13,11 @@ export default {
     message:
       'The PDF is a reprint, or does not carry this document’s snapshot and seal',
   },
+  copy_unavailable: {
+    code: 'not_found',
+    message:
+      'This link has no paperwork at the moment. If you have just signed, it will work once the crew’s phone has a signal, so keep it and try again later. Otherwise, ask your mover for a new link.',
+  },
   snapshot_lost: {
     code: 'not_found',
     message:

@@ -12,6 +12,7 @@ const subjects = {
   handOffs: 'Hand-off',
   checks: 'Hand-off check',
   extras: 'Extra piece',
+  customerLinks: 'Customer’s link',
   dismissals: 'Dismissed notice',
 };
 

@@ -10,6 +10,7 @@ const parentFields = {
   handOffs: inShipment,
   sittings: inShipment,
   dismissals: inShipment,
+  customerLinks: inShipment,
   damages: { ...inShipment, itemId: 'items' },
   checks: { ...inShipment, handOffId: 'handOffs', itemId: 'items' },
   extras: { ...inShipment, handOffId: 'handOffs' },

@@ -14,6 +14,7 @@ const fixedFields = {
   tagVoids: ['shipmentId'],
   handOffs: ['shipmentId'],
   damages: ['shipmentId', 'itemId', 'handOffId', 'phase'],
+  customerLinks: ['shipmentId', 'token'],
   dismissals: ['shipmentId', 'key'],
   checks: ['shipmentId', 'handOffId', 'itemId'],
   extras: ['shipmentId', 'handOffId'],
@@ -122,6 +123,9 @@ export const checkEdit = (ledger, edit, user) => {
   }
   if (type === 'shipments') {
     checkOrder(edit, user);
+  }
+  if (type === 'customerLinks') {
+    forbidIf('revoked' in changed && !isAdmin(user), 'only_admin');
   }
   if (type === 'tagRolls' && !canManageRolls(user)) {
     checkPackersRoll(ledger, record, edit, user);

@@ -6,7 +6,7 @@ const workUnderItems = ['damages', 'photos', 'checks', 'documents'];
 // For each type that can come back, the types of the work that brings it back.
 export const workTypes = {
   shipments: contentTypes.filter(
-    type => type !== 'dismissals' && type !== 'signatures',
+    type => !['dismissals', 'signatures', 'customerLinks'].includes(type),
   ),
   items: workUnderItems,
   damages: ['photos'],

@@ -29,7 +29,10 @@ export const blankOrder = today => ({
 });
 
 export const orderOf = shipment =>
-  pick(shipment, Object.keys(orderFormSchema.entries));
+  pick(
+    { customerEmail: '', ...shipment },
+    Object.keys(orderFormSchema.entries),
+  );
 
 // A city is stored only as a correction, so a new address gives a new city.
 const withCorrectedCities = order => ({

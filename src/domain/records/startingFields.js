@@ -18,6 +18,7 @@ const byType = {
   damages: () => ({ photoIds: [] }),
   photos: () => ({ remoteKey: null }),
   handOffs: () => ({ checks: [], completedAt: null }),
+  customerLinks: () => ({ openedAt: null }),
   documents: () => ({ pdfKey: null, pdfHash: null }),
 };
 

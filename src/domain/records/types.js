@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { mapValues } from '../collections.js';
 import { checkFields, extraFields, handOffFields } from './schemas/handOffs.js';
 import { damageFields, itemFields, photoFields } from './schemas/items.js';
+import { customerLinkFields } from './schemas/customerLinks.js';
 import { dismissalFields } from './schemas/dismissals.js';
 import { shipmentFields } from './schemas/shipments.js';
 import { ruleError } from '../errors/index.js';
@@ -28,6 +29,7 @@ export const contentTypes = [
   'documents',
   'signatures',
   'dismissals',
+  'customerLinks',
 ];
 
 export const recordTypes = [...directoryTypes, ...contentTypes];
@@ -51,6 +53,7 @@ export const writableFields = {
   checks: checkFields,
   extras: extraFields,
   dismissals: dismissalFields,
+  customerLinks: customerLinkFields,
 };
 
 // What each field is when a new record leaves it out. Keeping an object of this

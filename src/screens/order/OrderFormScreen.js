@@ -92,6 +92,12 @@ const OrderFormScreen = ({ navigation, route }) => {
           {...form.field('phone')}
         />
         <TextField
+          label="E-mail (optional)"
+          kind="plain"
+          hint="For sending the customer a link to the signed paperwork."
+          {...form.field('customerEmail')}
+        />
+        <TextField
           label="Reference (optional)"
           kind="code"
           placeholder="Such as a bill of lading number"

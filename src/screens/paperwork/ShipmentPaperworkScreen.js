@@ -16,6 +16,7 @@ import { usePaperwork } from '../../store/paperwork';
 import { space } from '../../theme';
 import withJob from '../withJob';
 import ClaimFileCard from './ClaimFileCard';
+import CustomerCopyCard from './CustomerCopyCard';
 import DocumentRows from './DocumentRows';
 import ExceptionRecord from './ExceptionRecord';
 import { nextStepOf } from './nextStep';
@@ -62,6 +63,7 @@ const ShipmentPaperworkScreen = ({ navigation, job }) => {
           <DocumentRows shipmentId={shipment.id} paperwork={paperwork} />
         </Card>
       )}
+      {isReady && <CustomerCopyCard job={job} />}
       {isReady && documents.length > 0 && <ClaimFileCard shipment={shipment} />}
       {changes.length > 0 && (
         <SectionHeading title="Changed after signing" detail={changes.length} />

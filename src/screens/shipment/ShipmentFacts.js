@@ -24,6 +24,7 @@ const ShipmentFacts = ({ job }) => {
     ['Custody', shipment.custodianName ?? 'Customer'],
     ['Total', totalOf(job)],
     ['Phone', shipment.phone],
+    ['E-mail', shipment.customerEmail],
     ['Reference', shipment.reference],
     ['Load', shipment.loadNumber],
     ['Crew', crew.join(', ')],

@@ -5,6 +5,7 @@ import { openPdf } from '../../store/actions/pdfs';
 import { sharePdfs } from '../../store/paperwork';
 import { useWorkspace } from '../../store/workspace';
 import { colors, space } from '../../theme';
+import SignedCopy from './SignedCopy';
 import SignedPdfRow from './SignedPdfRow';
 
 const SignedStep = ({ job, state, onOpenDocument, onDone }) => {
@@ -46,7 +47,7 @@ const SignedStep = ({ job, state, onOpenDocument, onDone }) => {
           {movedCustody && `${partyName(sitting.parties[0])} has custody. `}
           {isRefusal
             ? 'Only the crew signed this report.'
-            : 'Please hand the phone back to the crew, who will give you a copy.'}
+            : 'Please hand the phone back to the crew when you have your copy.'}
         </AppText>
       </View>
       <Card flush>
@@ -58,6 +59,7 @@ const SignedStep = ({ job, state, onOpenDocument, onDone }) => {
           />
         ))}
       </Card>
+      <SignedCopy job={job} documents={documents} />
     </Screen>
   );
 };

@@ -1,0 +1,33 @@
+import { Card, errorMessage, Notice } from '../../components';
+import { describeCustomerCopy } from '../../domain/documents/customerCopy';
+import { makeCustomerLink } from '../../store/actions/customerCopy';
+import { useAsync } from '../../store/useAsync';
+import CustomerLink from '../paperwork/CustomerLink';
+
+// Shows a customer who has just signed `documents` the way to her copy.
+const SignedCopy = ({ job, documents }) => {
+  const copy = describeCustomerCopy(job);
+  const isHers = Boolean(
+    copy?.documents.some(({ id }) => id === documents[0].id),
+  );
+  const { error, reload } = useAsync(isHers ? makeCustomerLink : null, [
+    job.shipment.id,
+  ]);
+  if (error) {
+    return (
+      <Notice
+        tone="error"
+        title="The signatures are saved, but the link could not be made"
+        message={errorMessage(error)}
+        action={{ label: 'Try again', onPress: reload }}
+      />
+    );
+  }
+  return isHers && copy.link ? (
+    <Card title="Your copy">
+      <CustomerLink job={job} copy={copy} />
+    </Card>
+  ) : null;
+};
+
+export default SignedCopy;
