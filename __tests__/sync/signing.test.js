@@ -1,5 +1,6 @@
 import { handwriting } from '../../server/demo/sample/handwriting.js';
 import { pdfPath } from '../../src/db/paths.js';
+import { turnOf } from '../../src/domain/documents/signingState.js';
 import { limits } from '../../src/domain/limits.js';
 import { listPaperwork } from '../../src/store/actions/paperwork.js';
 import {
@@ -14,10 +15,7 @@ import {
   sittingKey,
   startSitting,
 } from '../../src/store/actions/signing.js';
-import {
-  createSigningFlow,
-  turnOf,
-} from '../../src/store/actions/signingFlow.js';
+import { createSigningFlow } from '../../src/store/actions/signingFlow.js';
 import { addCarrier } from '../support/carrier.js';
 import { createFakeBackend } from '../support/fakeBackend.js';
 import { furnish } from '../support/smallHouse.js';
@@ -146,10 +144,11 @@ describe('a sitting', () => {
     await phone.restart();
     const { state } = await openFlow();
     expect(state).toMatchObject({
-      step: 'briefing',
+      step: 'review',
+      isLocked: true,
       signings: [],
       remarks: [{ text: 'Clean' }],
-      notice: expect.stringContaining('review it again'),
+      news: { voidsSignatures: true },
     });
   });
 

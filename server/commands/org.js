@@ -8,13 +8,20 @@ export const org = new Command('org')
   .requiredOption('--admin <e-mail>', 'the first admin’s e-mail')
   .requiredOption('--admin-name <name>', 'the first admin’s name')
   .option('--dot <number>', 'the carrier’s USDOT number')
+  .option('--address <text>', 'the carrier’s address, for its paperwork')
+  .option('--phone <number>', 'the carrier’s phone, for its paperwork')
   .addOption(urlOption())
   .addOption(dataOption())
   .action((name, options) =>
     withBackend(options, async backend => {
       const { organisation, user, inviteUrl } = await createOrganisation(
         backend,
-        { name, dotNumber: options.dot },
+        {
+          name,
+          dotNumber: options.dot,
+          address: options.address,
+          phone: options.phone,
+        },
         { name: options.adminName, email: options.admin },
       );
       console.log(`Made ${organisation.name}, with id ${organisation.id}.`);

@@ -1,5 +1,6 @@
 import { makeRecord, mergeEdit } from '../../src/domain/merge/index.js';
 import { clearOutdatedCities } from '../../src/domain/orders/correctedCity.js';
+import { isOrderLocked } from '../../src/domain/orders/statuses.js';
 import { isPhoneNumber } from '../../src/domain/records/fields.js';
 import { parseNewFields } from '../../src/domain/records/types.js';
 import {
@@ -76,7 +77,7 @@ function planChange(shipment, lastImported, values, isRestoring) {
     return { outcome: 'deleted', changes: [] };
   }
   const wanted = compareRow(shipment, lastImported ?? {}, values);
-  const isAllowed = field => !shipment.signed || field === CREW;
+  const isAllowed = field => !isOrderLocked(shipment) || field === CREW;
   const changes = wanted.filter(({ field }) => isAllowed(field));
   const kept = wanted.filter(({ field }) => !isAllowed(field));
   const taken = Object.entries(values).filter(([field]) => isAllowed(field));

@@ -6,6 +6,7 @@ import {
   isEmailAddress,
   optionalText,
   requiredText,
+  text,
 } from '../records/fields.js';
 import { roles } from '../roles.js';
 
@@ -38,6 +39,9 @@ export const organisationSchema = v.object({
     v.regex(/^\d{0,8}$/, 'A USDOT number is at most 8 digits'),
     v.transform(value => value || null),
   ),
+  // Left as they are by a request that does not name them.
+  address: v.optional(text(limits.address)),
+  phone: v.optional(text(limits.code)),
 });
 
 export const keySchema = v.object({ name: line('Name the key') });

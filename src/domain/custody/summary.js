@@ -1,4 +1,5 @@
-import { laterStatus } from '../orders/statuses.js';
+import { laterStatus, isOrderLocked } from '../orders/statuses.js';
+import { listStandingInventories } from '../records/signedDocuments.js';
 import { custodyChain } from './chain.js';
 
 const hasRepeat = values => new Set(values).size < values.length;
@@ -31,11 +32,15 @@ export const summarise = (
     ),
     itemCount,
     signed: documents.length > 0,
+    ...(documents.length > 0 && {
+      signedByCrewOnly:
+        documents.every(({ refusal }) => refusal) && !isOrderLocked(shipment),
+    }),
     custodianUserId: holder?.toUserId ?? null,
     custodianName: holder?.toParty ?? null,
     // Two sittings were signed with neither knowing of the other.
     contested:
-      ofKind('inventory').length > 1 ||
+      listStandingInventories(documents).length > 1 ||
       hasRepeat(ofKind('handoff_receipt').map(receipt => receipt.handOffId)) ||
       hasRepeat(chain.map(handOff => handOff.previousId)),
   };

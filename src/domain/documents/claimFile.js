@@ -6,6 +6,7 @@ import { listEvidence } from './evidence.js';
 import { changesByItem, hasSnapshots } from './exceptions.js';
 import { documentFileName } from './fileNames.js';
 import { itemHistoryCsv } from './itemHistory.js';
+import { listSignedRemarksByItem } from './remarks.js';
 import { inSigningOrder } from '../records/signedDocuments.js';
 import { createZip } from './zip.js';
 
@@ -101,7 +102,13 @@ export const writeClaimFile = async (
   const filesOf = ownerId => filesByOwner.get(ownerId)?.join(' ') ?? '';
   const isCompared = hasSnapshots(job, snapshots);
   const changes = isCompared ? changesByItem(job, snapshots) : new Map();
-  const history = await itemHistoryCsv(job, items, { filesOf, changes, pace });
+  const remarks = listSignedRemarksByItem(job, snapshots);
+  const history = await itemHistoryCsv(job, items, {
+    filesOf,
+    changes,
+    remarks,
+    pace,
+  });
   await zip.add('item-history.csv', strToU8(history), 1);
   const hashes = photos.map(({ photo, name }) => `${photo.hash}  ${name}`);
   await zip.add(

@@ -26,6 +26,7 @@ const columns = {
   photos: 'Photos',
   before: 'As signed',
   after: 'Changed to',
+  remark: 'Remark',
 };
 
 const rowsOfStep = (step, ownPhotos, filesOf) => {
@@ -48,21 +49,25 @@ const rowsOfStep = (step, ownPhotos, filesOf) => {
     : rows;
 };
 
-const rowOfChange = ({ label, isSigned, before, after, by, at }) => ({
+// The README gives the same hash beside the photo's file.
+const nameValue = (text, photo) =>
+  text && photo ? `Photo ${photo.hash.slice(0, 12)}` : text;
+
+const rowOfChange = ({ label, isSigned, before, after, by, at, photos }) => ({
   title: `Changed after signing${isSigned ? '' : ', not signed for'}: ${label.toLowerCase()}`,
-  before,
-  after,
+  before: nameValue(before, label === 'Photo' && photos?.[0]),
+  after: nameValue(after, label === 'Photo' && photos?.[0]),
   by,
   at,
 });
 
 // One row for each step of each item's timeline, for each further damage, and
-// for each of its `changes`.
+// for each of its `changes` and `remarks`.
 // `filesOf(ownerId)` names the photos of an item or a damage.
 export const itemHistoryCsv = async (
   job,
   items,
-  { filesOf, changes, pace },
+  { filesOf, changes, remarks, pace },
 ) => {
   const chain = chainOfCustody(job);
   const names = Object.keys(columns);
@@ -73,6 +78,15 @@ export const itemHistoryCsv = async (
       rowsOfStep(step, step.kind === 'listed' ? filesOf(item.id) : '', filesOf),
     );
     rows.push(...(changes.get(item.id) ?? []).map(rowOfChange));
+    for (const { title, signedAt, author, text } of remarks.get(item.id) ??
+      []) {
+      rows.push({
+        title: `Remark (${title})`,
+        at: signedAt,
+        by: author.name,
+        remark: text,
+      });
+    }
     if (item.deleted) {
       const { updatedAt: at, updatedBy } = lastEditOf(item, ['deleted']);
       rows.push({

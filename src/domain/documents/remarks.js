@@ -106,17 +106,22 @@ export const withRemark = (remarks, remark) => {
 };
 
 // A remark that names only a side is by the party on that side.
+export const withAuthor = (shipment, { side, author, ...remark }, parties) => ({
+  ...remark,
+  author:
+    author ??
+    buildAuthor(
+      shipment,
+      parties.find(party => party.side === side),
+    ),
+});
+
 export const freezeRemarks = (job, remarks, parties) =>
   remarks
     .filter(remark => remark.text !== '')
     .map(remark => {
       const { shipment, contents } = job;
-      const written =
-        remark.author ??
-        buildAuthor(
-          shipment,
-          parties.find(party => party.side === remark.side),
-        );
+      const written = withAuthor(shipment, remark, parties).author;
       const author = written.isOrderCustomer
         ? { ...written, name: shipment.customerName }
         : written;

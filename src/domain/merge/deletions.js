@@ -1,3 +1,4 @@
+import { isOrderLocked } from '../orders/statuses.js';
 import { isLive } from '../records/lists.js';
 import {
   isFirstVersion,
@@ -46,7 +47,7 @@ const review = (ledger, type, record, findWork) => {
   const isDeleted = listDeletions(record).length > 0;
   const restored =
     isDeleted &&
-    (Boolean(record.signed) ||
+    (isOrderLocked(record) ||
       listRevivingWork(type, record, findWork).length > 0);
   const deleted = isDeleted && !restored;
   if (deleted !== record.deleted || restored !== Boolean(record.restored)) {

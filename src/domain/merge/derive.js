@@ -6,6 +6,7 @@ import { reviewDeletedContents, reviewDeletedOrder } from './deletions.js';
 import { photoKey } from './media.js';
 import { deriveRooms } from './roomRenames.js';
 import { fixSignedFindings, fixSignedOrder } from './signedValues.js';
+import { deriveUnsignedItems } from './unsignedItems.js';
 
 const listPhoto = (ledger, photo) => {
   const { photoIds } = ledger.get('damages', photo.ownerId);
@@ -117,6 +118,9 @@ export const deriveFields = async (ledger, reader) => {
   );
   for (const [id, effect] of effectsOn(ledger, all)) {
     await deriveSummary(ledger, id, effect);
+  }
+  for (const [id, written] of groupWritten(ledger)) {
+    await deriveUnsignedItems(ledger, id, written);
   }
   for (const [id, written] of byShipment) {
     await fixSignedOrder(ledger, id, written);

@@ -1,5 +1,6 @@
 import { checkSitting } from '../documents/index.js';
 import { MINUTE } from '../durations.js';
+import { isOrderLocked } from '../orders/statuses.js';
 import { applyEdit, editsOf } from '../records/edits.js';
 import { makeRecord } from './writes.js';
 import { describeSignedFor } from './signedValues.js';
@@ -61,7 +62,12 @@ export const judgeSitting = (ledger, change, author) => {
       ...describeArrival(fields, author.arrival),
     });
   }
-  ledger.derive('shipments', fields.shipmentId, { signed: true });
+  ledger.derive('shipments', fields.shipmentId, {
+    signed: true,
+    signedByCrewOnly:
+      fields.documents.every(({ refusal }) => refusal) &&
+      !isOrderLocked(ledger.get('shipments', fields.shipmentId)),
+  });
 
   return change.snapshots;
 };

@@ -1,3 +1,4 @@
+import { isOrderLocked } from '../orders/statuses.js';
 import { orderFields } from '../records/schemas/shipments.js';
 import { canDeleteOrder, canManageRolls, isAdmin } from '../roles.js';
 import { ruleError } from '../errors/index.js';
@@ -40,7 +41,7 @@ const fixedBySignature = [
 // A phone edits no order that it knows is signed, so a note or phone number
 // that says what it saw was saved in good faith, and is on no signed page.
 export const losesToSignature = (order, change) =>
-  order.signed &&
+  isOrderLocked(order) &&
   Object.keys(changedFields(order, change)).some(
     name =>
       fixedBySignature.includes(name) || (!change.seen && name in orderFields),

@@ -83,7 +83,7 @@ export const fixSignedOrder = async (ledger, shipmentId, written) => {
   const documents = inSigningOrder(
     await ledger.contents(shipmentId, 'documents'),
   );
-  const first = documents.find(({ refusal }) => !refusal) ?? documents[0];
+  const first = documents.find(({ refusal }) => !refusal);
   if (first) {
     const signedAs =
       first.signedFor?.order ??

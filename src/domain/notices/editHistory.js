@@ -1,6 +1,6 @@
 import { describeDamage } from '../damage/describe.js';
 import { describeValue, fieldNames } from '../merge/describeChange.js';
-import { isClosed } from '../orders/statuses.js';
+import { isClosed, isOrderLocked } from '../orders/statuses.js';
 import { sameValue } from '../records/edits.js';
 import { inCreationOrder } from '../records/lists.js';
 import { setFields } from '../records/versions.js';
@@ -32,7 +32,9 @@ const describeVersion = ({ directory }, name, version) => {
 
 const isEditable = ({ shipment }, type, record) =>
   !isClosed(shipment) &&
-  !(type === 'shipments' ? record.signed : record.signedAs || record.deleted);
+  !(type === 'shipments'
+    ? isOrderLocked(record)
+    : record.signedAs || record.deleted);
 
 const listFieldHistories = (job, type, record) =>
   Object.keys(labels)

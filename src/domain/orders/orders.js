@@ -6,6 +6,7 @@ import { canDeleteOrder } from '../roles.js';
 import { cityOf } from './addresses.js';
 import { ENTER_PHONE, isPhoneNumber } from '../records/fields.js';
 import { orderFields } from '../records/schemas/shipments.js';
+import { isOrderLocked } from './statuses.js';
 
 const NUMBER_PREFIXES = { local: 'L', training: 'T' };
 
@@ -43,7 +44,7 @@ const withCorrectedCities = order => ({
 });
 
 const refuseIfSigned = ({ shipment }) => {
-  if (shipment.signed) {
+  if (isOrderLocked(shipment)) {
     throw ruleError('order_signed');
   }
 };

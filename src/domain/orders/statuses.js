@@ -15,4 +15,11 @@ export const isFinished = ({ status }) =>
 
 export const isClosed = shipment => shipment.status === 'closed';
 
-export const canEditOrder = shipment => !shipment.signed && !isClosed(shipment);
+// Only a document that both parties signed locks an order. Release 0.2.0 did
+// not record that, but each such document moved the status on.
+export const isOrderLocked = ({ signed, signedByCrewOnly, status }) =>
+  Boolean(signed) &&
+  !(signedByCrewOnly ?? (status === 'draft' || status === 'inventorying'));
+
+export const canEditOrder = shipment =>
+  !isOrderLocked(shipment) && !isClosed(shipment);

@@ -33,3 +33,26 @@ export const listStandingInventories = documents =>
   inSigningOrder(withoutSuperseded(documents)).filter(
     ({ kind }) => kind === 'inventory',
   );
+
+// How the listed items differ from the signed ones, as `{ added, removed }`
+// counts, or null when they do not.
+export const compareItemIds = (signedIds, listedIds) => {
+  const added = listedIds.filter(id => !signedIds.has(id)).length;
+  const removed = signedIds.size - (listedIds.length - added);
+  return added + removed > 0 ? { added, removed } : null;
+};
+
+// The same from the documents' records alone, for a shipment's header. A
+// version 1 document does not list its items, so nothing is said after one.
+export const findUnsignedItems = (documents, listListedIds) => {
+  const locking = withoutSuperseded(documents.filter(one => one.locksItems));
+  if (locking.length === 0 || locking.some(one => !one.addedItemIds)) {
+    return null;
+  }
+  const signedIds = new Set();
+  for (const { addedItemIds, removedItemIds } of inSigningOrder(locking)) {
+    addedItemIds.forEach(id => signedIds.add(id));
+    removedItemIds.forEach(id => signedIds.delete(id));
+  }
+  return compareItemIds(signedIds, listListedIds());
+};

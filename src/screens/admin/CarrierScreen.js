@@ -14,10 +14,17 @@ import useLeaveGuard from '../useLeaveGuard';
 
 const CarrierScreen = ({ navigation }) => {
   const workspace = useWorkspace();
-  const { name, dotNumber } = useSelected(selectOrganisation);
+  const {
+    name,
+    dotNumber,
+    address = '',
+    phone = '',
+  } = useSelected(selectOrganisation);
   const form = useForm(organisationSchema, {
     name,
     dotNumber: dotNumber ?? '',
+    address,
+    phone,
   });
   const guard = useLeaveGuard(form.dirty);
 
@@ -38,6 +45,16 @@ const CarrierScreen = ({ navigation }) => {
         label="USDOT number (optional)"
         kind="number"
         {...form.field('dotNumber')}
+      />
+      <TextField
+        label="Address (optional)"
+        kind="name"
+        {...form.field('address')}
+      />
+      <TextField
+        label="Phone (optional)"
+        kind="number"
+        {...form.field('phone')}
       />
       <AppText variant="label">
         New paperwork prints these. Signed paperwork stays as it is.

@@ -14,15 +14,22 @@ const REFUSALS = {
   absent: { label: 'Absent', tone: 'warning' },
 };
 
+const describeSigning = ({ signedAt, signerNames = [], isReplaced }) =>
+  [
+    isReplaced && 'Replaced by a later inventory',
+    signerNames.join(' and '),
+    formatDateTime(signedAt) || 'Not signed yet',
+  ]
+    .filter(Boolean)
+    .join('\n');
+
 const DocumentRow = ({ document, subtitle, onPress }) => {
   const status = REFUSALS[document.refusal] ?? statusLooks[document.state];
   return (
     <ListRow
       icon={ICONS[document.kind]}
       title={document.title}
-      subtitle={
-        subtitle ?? (formatDateTime(document.signedAt) || 'Not signed yet')
-      }
+      subtitle={subtitle ?? describeSigning(document)}
       right={<StatusChip {...status} />}
       onPress={onPress}
     />

@@ -4,12 +4,14 @@ import {
   EmptyState,
   errorMessage,
   List,
+  ListRow,
   Loading,
   Notice,
   PillFooter,
   Screen,
   SectionHeading,
 } from '../../components';
+import { canReplaceInventory } from '../../domain/documents/index';
 import { lastName } from '../../domain/orders/names';
 import { useDownload } from '../../store/job';
 import { usePaperwork } from '../../store/paperwork';
@@ -33,6 +35,11 @@ const ShipmentPaperworkScreen = ({ navigation, job }) => {
   const isReady = found !== null && job.downloaded;
   const isEmpty = documents.length + drafts.length === 0;
   const draft = drafts.find(({ kind }) => kind === 'exception') ?? drafts[0];
+
+  const replacement =
+    isReady &&
+    canReplaceInventory(job) &&
+    nextStepOf(navigation.navigate, shipment.id, { isReplacement: true });
 
   const header = (
     <View style={styles.header}>
@@ -64,6 +71,17 @@ const ShipmentPaperworkScreen = ({ navigation, job }) => {
         </Card>
       )}
       {isReady && <CustomerCopyCard job={job} />}
+      {replacement && (
+        <Card flush>
+          <ListRow
+            chevron
+            icon="file-replace-outline"
+            title={replacement.label}
+            subtitle="Every item as it is now, in place of the signed inventory."
+            onPress={replacement.onPress}
+          />
+        </Card>
+      )}
       {isReady && documents.length > 0 && <ClaimFileCard shipment={shipment} />}
       {changes.length > 0 && (
         <SectionHeading title="Changed after signing" detail={changes.length} />

@@ -1,6 +1,7 @@
 import { Notice } from '../../components';
 import { duplicateTags } from '../../domain/tags/tally';
 import ColleagueNotices from '../notices/ColleagueNotices';
+import UnsignedItemsNotice from '../paperwork/UnsignedItemsNotice';
 
 const DUPLICATES_SHOWN = 3;
 
@@ -15,6 +16,7 @@ const ShipmentNotices = ({ job, onRetag }) => {
   return (
     <>
       <ColleagueNotices job={job} />
+      <UnsignedItemsNotice job={job} />
       {contested && (
         <Notice
           tone="warning"

@@ -7,6 +7,7 @@ import {
   Row,
   StatusChip,
 } from '../../components';
+import { describeUnsignedItems } from '../../domain/documents/listing';
 import { citiesOf } from '../../domain/orders/addresses';
 import { lastName } from '../../domain/orders/names';
 import { highlight } from '../../domain/search';
@@ -88,6 +89,14 @@ const ShipmentCard = ({ shipment, query, field, near, onOpen, ...sync }) => {
         />
         <Icon name={icon} color={color} label={syncLabel} />
       </Row>
+      {shipment.unsignedItems && (
+        <Row gap={space.xs}>
+          <Icon name="file-compare" size={18} color={colors.warning} />
+          <AppText variant="labelStrong" color={colors.warning}>
+            {describeUnsignedItems(shipment.unsignedItems)}
+          </AppText>
+        </Row>
+      )}
       {FIELD_LABELS[field] && !isMatchShown && (
         <AppText variant="label" numberOfLines={2}>
           {FIELD_LABELS[field]}:{' '}

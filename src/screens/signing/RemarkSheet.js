@@ -54,8 +54,8 @@ const RemarkSheet = ({ subject, reading, onClose }) => {
         agent && remark.author === chosen
           ? { ...remark, author: buildAuthor(job.shipment, chosen, agent) }
           : remark;
-      if (remarks.length > 0) {
-        await flow.saveRemarks(remarks.map(byAgent), agent);
+      for (const remark of remarks) {
+        await flow.remark(byAgent(remark), agent);
       }
       onClose();
     } catch (failure) {

@@ -3,9 +3,18 @@ import {
   documentTitle,
   exceptionRecords,
   hasSignedInventory,
-  inSigningOrder,
   kindNames,
 } from '../../domain/documents/index.js';
+import { listSignedDocuments } from '../../domain/documents/listing.js';
+import { listSignedRemarksByItem } from '../../domain/documents/remarks.js';
+import {
+  findSignedLines,
+  hasSnapshots,
+} from '../../domain/documents/signedLines.js';
+import {
+  areItemsLocked,
+  compareItemIds,
+} from '../../domain/records/signedDocuments.js';
 import { readKeptSitting } from './sittingInProgress.js';
 import { loadSnapshots } from './snapshots.js';
 
@@ -34,7 +43,7 @@ const unsignedOf = (job, changes) => {
 // A shipment's signed `documents`, the `drafts` still to be signed, and the
 // `changes` to items since they were signed for.
 export const listPaperwork = async (workspace, job) => {
-  const documents = inSigningOrder(job.contents.all('documents'));
+  const documents = listSignedDocuments(job);
   if (!job.downloaded) {
     return { documents, drafts: [], changes: [] };
   }
@@ -51,4 +60,22 @@ export const listPaperwork = async (workspace, job) => {
     drafts.push({ ...draft, id: draft.kind, state });
   }
   return { documents, drafts, changes };
+};
+
+// `{ added, removed }`, or null while the listed items are the signed ones.
+export const compareSignedItems = async (workspace, shipmentId) => {
+  const job = await workspace.loadJob(shipmentId);
+  const snapshots = await loadSnapshots(workspace, job);
+  return job.downloaded && areItemsLocked(job) && hasSnapshots(job, snapshots)
+    ? compareItemIds(
+        findSignedLines(job, snapshots),
+        job.contents.all('items').map(({ id }) => id),
+      )
+    : null;
+};
+
+export const listItemRemarks = async (workspace, shipmentId, itemId) => {
+  const job = await workspace.loadJob(shipmentId);
+  const snapshots = await loadSnapshots(workspace, job);
+  return listSignedRemarksByItem(job, snapshots).get(itemId) ?? [];
 };

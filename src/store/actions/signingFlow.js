@@ -1,6 +1,6 @@
 import { buildDeclarationEdits } from '../../domain/documents/declaredValues.js';
 import { isAnyItemAwaitingPickup } from '../../domain/documents/handOff/plan.js';
-import { withRemark } from '../../domain/documents/remarks.js';
+import { withAuthor, withRemark } from '../../domain/documents/remarks.js';
 import {
   chooseReadingLanguage,
   chooseRequest,
@@ -211,14 +211,15 @@ export const createSigningFlow = (workspace, target) => {
       }),
 
     // A remark changes the text, so whoever has signed must sign again.
-    saveRemarks: async (written, agent = state.agent) => {
-      const remarks = written
-        .map(({ author, itemId = null, text }) => ({
-          author,
-          itemId,
-          text: text.trim(),
-        }))
-        .reduce(withRemark, state.remarks);
+    remark: async (written, agent = state.agent) => {
+      const { shipment } = await workspace.loadJob(shipmentId);
+      const {
+        author,
+        itemId = null,
+        text,
+      } = withAuthor(shipment, written, state.sitting.parties);
+      const remark = { author, itemId, text: text.trim() };
+      const remarks = withRemark(state.remarks, remark);
       if (state.step === 'sign') {
         await freeze({ remarks });
       }

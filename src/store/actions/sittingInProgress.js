@@ -1,9 +1,9 @@
 import { pick } from '../../domain/collections.js';
 import { draftSitting, prepareSitting } from '../../domain/documents/index.js';
 import {
-  buildAuthor,
   listUnansweredRefusals,
   readRemarks,
+  withAuthor,
   withRemark,
 } from '../../domain/documents/remarks.js';
 import { RuleError } from '../../domain/errors/index.js';
@@ -55,15 +55,7 @@ export const gatherRemarks = (job, snapshots, parties, kept) => {
   const reports = listUnansweredRefusals(job, snapshots, parties).filter(
     ({ documentId }) => !carriedReportIds.includes(documentId),
   );
-  const own = remarks.map(({ side, author, ...remark }) => ({
-    ...remark,
-    author:
-      author ??
-      buildAuthor(
-        job.shipment,
-        parties.find(party => party.side === side),
-      ),
-  }));
+  const own = remarks.map(remark => withAuthor(job.shipment, remark, parties));
   return {
     remarks: [...reports.flatMap(readRemarks), ...own].reduce(withRemark, []),
     carriedReportIds: [

@@ -102,13 +102,20 @@ export const describeSignatures = ({ snapshot, signatures, sealHash }) => {
       ]),
     },
     {
-      id: 'sitting',
+      id: `sitting/${kind}`,
       type: 'paragraphs',
-      part: 'terms',
+      part: 'statement',
       paragraphs: [
         gap(4),
         others.length > 0 &&
           small(phrase('sameSitting', { titles: joined('; ', others) })),
+      ],
+    },
+    {
+      id: 'electronicRecords',
+      type: 'paragraphs',
+      part: 'terms',
+      paragraphs: [
         small(
           phrase('electronicRecords', {
             details: joined(' ', consent.details),

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { AppText, Card } from '../../components';
+import { sayInEnglish } from '../../domain/documents/speaker';
+import { listItemRemarks } from '../../store/actions/paperwork';
+import { useAsync } from '../../store/useAsync';
+import { formatDateTime } from '../../utils/dates';
+import RemarkLine from '../signing/RemarkLine';
+
+// What people said of an item on signed paperwork, a report of a refusal included.
+const ItemRemarks = ({ job, itemId }) => {
+  const { data: remarks = [] } = useAsync(
+    listItemRemarks,
+    [job.shipment.id, itemId],
+    { refreshOn: job },
+  );
+  return remarks.length === 0 ? null : (
+    <Card title="Remarks">
+      {remarks.map((remark, at) => (
+        <View key={at}>
+          <RemarkLine remark={remark} say={sayInEnglish} />
+          <AppText variant="label">
+            {remark.title} · {formatDateTime(remark.signedAt)}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+};
+
+export default ItemRemarks;
