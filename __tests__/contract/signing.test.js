@@ -96,7 +96,7 @@ describeBothBackends(world => {
     }
     const { documents, shipments, handOffs } = await driver.pull();
     expect(documents).toMatchObject(signed.map(({ document }) => document));
-    expect(handOffs).toMatchObject([{ toUserId: driver.user.id }]);
+    expect(handOffs.map(({ state }) => state)).toEqual(['signed', 'signed']);
     expect(shipments).toMatchObject([{ contested: true }]);
   });
 

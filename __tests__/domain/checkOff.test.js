@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { ben, createMove } from '../../server/demo/sample/move.js';
+import { ana, ben, createMove } from '../../server/demo/sample/move.js';
 import { lineOfCode } from '../../src/domain/custody/checkOff/codes.js';
 import { followChecklist } from '../../src/domain/custody/checkOff/liveChecklist.js';
 import {
@@ -7,10 +7,11 @@ import {
   checklistOf,
   currentHandOff,
   findingEdits,
-  markLine,
+  checkItem,
   markRestPresent,
   matchExtra,
-  unmarkLine,
+  markRestStaying,
+  uncheckItem,
 } from '../../src/domain/custody/index.js';
 import { isOutstanding } from '../../src/domain/custody/line.js';
 import { blankDamage, damagesOf } from '../../src/domain/inventory/damages.js';
@@ -32,26 +33,37 @@ const atDelivery = () => {
 };
 
 const steps = {
-  tap: markLine,
-  scan: (job, at) => markLine(job, { ...at, method: 'scanned' }),
-  miss: (job, at) => markLine(job, { ...at, result: 'missing' }),
-  short: (job, at) => markLine(job, { ...at, shortBy: 1 }),
-  undo: unmarkLine,
+  tap: checkItem,
+  scan: (job, at, user) => checkItem(job, { ...at, method: 'scanned' }, user),
+  miss: (job, at, user) => checkItem(job, { ...at, result: 'missing' }, user),
+  short: (job, at, user) => checkItem(job, { ...at, shortBy: 1 }, user),
+  undo: uncheckItem,
+  stay: (job, at, user) =>
+    checkItem(job, { ...at, staying: 1, stayReason: 'storage' }, user),
+  leave: (job, at) => markRestStaying(job, { ...at, stayReason: 'nextTruck' }),
   rest: (job, at) => markRestPresent(job, { ...at, room: 'Living room' }),
-  damage: (job, at) =>
-    findingEdits(job, { ...at, damages: [{ ...blankDamage(), note: 'Bent' }] }),
-  mend: (job, at) =>
-    findingEdits(job, {
-      ...at,
-      damages: [],
-      before: damagesOf(job, at.itemId, at.handOffId),
-    }),
+  damage: (job, at, user) =>
+    findingEdits(
+      job,
+      { ...at, damages: [{ ...blankDamage(), note: 'Bent' }] },
+      user,
+    ),
+  mend: (job, at, user) =>
+    findingEdits(
+      job,
+      {
+        ...at,
+        damages: [],
+        before: damagesOf(job, at.itemId, at.handOffId),
+      },
+      user,
+    ),
   extra: (job, at) => addExtra(job, { ...at, description: 'Box' }),
-  match: (job, { itemId }) =>
+  match: (job, at) =>
     job.contents
       .all('extras')
       .slice(-1)
-      .flatMap(({ id }) => matchExtra(job, { extraId: id, itemId })),
+      .flatMap(({ id }) => matchExtra(job, { ...at, extraId: id, count: 1 })),
   move: (job, { itemId }) => [
     { type: 'items', id: itemId, fields: { room: 'Garage' } },
   ],
@@ -61,22 +73,26 @@ test('the live checklist always equals one worked out afresh', () => {
   const step = fc.tuple(
     fc.constantFrom(...Object.keys(steps)),
     fc.constantFrom(...TAGS),
+    fc.constantFrom(ana, ben),
   );
   fc.assert(
     fc.property(fc.array(step, { maxLength: 25, size: 'max' }), script => {
       const { move, job, handOff } = atDelivery();
       const live = followChecklist(job, handOff);
       live.watch();
-      for (const [name, itemId] of script) {
+      for (const [name, itemId, user] of script) {
+        move.user = user;
         try {
-          move.save(steps[name](job, { handOffId: handOff.id, itemId }));
+          move.save(
+            steps[name](job, { handOffId: handOff.id, itemId }, move.user),
+          );
         } catch (error) {
           expect(error).toBeInstanceOf(RuleError);
         }
         live.refresh();
         const { lines, extras, counts } = live.whole();
         expect({ lines, extras, counts }).toEqual(checklistOf(job, handOff));
-        expect(live.outstandingIn('Living room')).toBe(
+        expect(live.outstandingIn({ room: 'Living room' })).toBe(
           lines
             .filter(isOutstanding)
             .filter(({ item }) => item.room === 'Living room').length,
@@ -114,7 +130,9 @@ test('a write made before watching began is not missed', () => {
 test('a scanned piece stays scanned when it is tapped or damaged', () => {
   const { move, job, handOff } = atDelivery();
   for (const name of ['scan', 'tap', 'damage']) {
-    move.save(steps[name](job, { handOffId: handOff.id, itemId: 'B2' }));
+    move.save(
+      steps[name](job, { handOffId: handOff.id, itemId: 'B2' }, move.user),
+    );
   }
   expect(lineOfCode(job, handOff, 'B2')).toMatchObject({
     result: 'damaged',

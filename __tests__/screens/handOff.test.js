@@ -244,7 +244,9 @@ describe('the check-off', () => {
     await seeCell('B8', 'Present');
     expect(screen.getByText('2 of 6 checked')).toBeOnTheScreen();
 
-    move.save(cancelHandOff(move.job, currentHandOff(move.job).id));
+    move.save(
+      cancelHandOff(move.job, { handOffId: currentHandOff(move.job).id }),
+    );
     await carrier.send(move);
     await syncSoon();
     await see('This hand-off was cancelled');
@@ -265,9 +267,10 @@ describe('after a troubled pickup', () => {
   test('a receipt for found pieces needs one to be found', async () => {
     await openHandOff(afterTroubledPickup);
     await tap('Piece found');
+    await tap('Start pickup');
     await tap('Sign');
     await see('Check the pieces that were found');
-    await tapText('Carton, 1.5 cu ft');
+    await checkPieces(['B6']);
     await see('1 of 1 found');
   });
 

@@ -1,7 +1,7 @@
 import { checklistOf } from '../../src/domain/custody/index.js';
 import {
   beginHandOff,
-  checkPiece,
+  checkItem,
   checkTheRest,
 } from '../../src/store/actions/handOffs.js';
 import { sign, tagItem } from '../support/fieldWork.js';
@@ -24,7 +24,7 @@ test.each(['ana', 'ben'])(
       checklistOf(await workspace.loadJob(shipmentId), handOff).lines;
     const [{ item }] = await linesOn(ana);
 
-    await checkPiece(ana.workspace, handOff, {
+    await checkItem(ana.workspace, handOff, {
       itemId: item.id,
       result: 'missing',
     });

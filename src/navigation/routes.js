@@ -10,6 +10,8 @@ import ItemEditorScreen from '../screens/editor/ItemEditorScreen';
 import LinkLoadScreen from '../screens/loads/LinkLoadScreen';
 import CheckOffScreen from '../screens/handOff/CheckOffScreen';
 import HandOffScreen from '../screens/handOff/HandOffScreen';
+import LateFindingsScreen from '../screens/handOff/LateFindingsScreen';
+import VaultsScreen from '../screens/handOff/VaultsScreen';
 import ItemHistoryScreen from '../screens/history/ItemHistoryScreen';
 import EditHistoryScreen from '../screens/notices/EditHistoryScreen';
 import OrderFormScreen from '../screens/order/OrderFormScreen';
@@ -42,6 +44,8 @@ export const stackScreens = [
   { name: 'ItemHistory', component: ItemHistoryScreen },
   { name: 'HandOff', component: HandOffScreen },
   { name: 'CheckOff', component: CheckOffScreen },
+  { name: 'LateFindings', component: LateFindingsScreen },
+  { name: 'Vaults', component: VaultsScreen },
   { name: 'EditHistory', component: EditHistoryScreen },
   { name: 'OrderForm', component: OrderFormScreen },
   { name: 'Shipment', component: ShipmentScreen },

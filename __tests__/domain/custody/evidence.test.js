@@ -6,12 +6,11 @@ import {
   addExtra,
   currentHandOff,
   itemTimeline,
-  markLine,
+  checkItem,
   markRestPresent,
   matchExtra,
   removeExtra,
-  startFoundLater,
-  unmarkLine,
+  uncheckItem,
 } from '../../../src/domain/custody/index.js';
 import { writeClaimFile } from '../../../src/domain/documents/claimFile.js';
 import {
@@ -60,19 +59,23 @@ describe('a bulk mark', () => {
     };
     expect(resultAfter(markRestPresent(move.job, piece))).toBe('present');
     expect(
-      resultAfter(markLine(move.job, { ...piece, result: 'missing' })),
+      resultAfter(checkItem(move.job, { ...piece, result: 'missing' }, ana)),
     ).toBe('missing');
-    expect(resultAfter(unmarkLine(move.job, piece))).toBeNull();
+    expect(resultAfter(uncheckItem(move.job, piece, ana))).toBeNull();
   });
 
   test('that was signed for shows the word that came too late', () => {
     const move = loaded();
     const handOffId = move.start('transfer', toBen);
-    const late = markLine(move.job, {
-      handOffId,
-      itemId: 'B1',
-      result: 'missing',
-    });
+    const late = checkItem(
+      move.job,
+      {
+        handOffId,
+        itemId: 'B1',
+        result: 'missing',
+      },
+      ben,
+    );
     finish(move);
     move.user = ben;
     move.save(late);
@@ -98,7 +101,7 @@ describe('an extra piece with no match', () => {
 
   test('is listed at each later hand-off, and not on a found-later receipt', () => {
     const move = transferred();
-    move.save(startFoundLater(move.job, ana));
+    move.start('transfer', toBen, { followUp: true });
     move.check('B1');
     expect(finish(move).handoff_receipt.handOff.extras).toEqual([]);
     for (const [event, to] of [
@@ -117,9 +120,9 @@ describe('an extra piece with no match', () => {
 
   test('can be matched later', () => {
     const move = transferred();
-    move.start('delivery', toCustomer);
+    const handOffId = move.start('delivery', toCustomer);
     const [{ id: extraId }] = listOf(move).extras;
-    move.save(matchExtra(move.job, { extraId, itemId: 'B1' }));
+    move.save(matchExtra(move.job, { handOffId, extraId, itemId: 'B1' }));
     expect(listOf(move).extras).toHaveLength(1);
     const { handoff_receipt: receipt, exception } = finish(move);
     expect(receipt.handOff.counts.found).toBe(1);
@@ -128,8 +131,9 @@ describe('an extra piece with no match', () => {
 
   test('is reported once if its holder does not hand it over', () => {
     const move = transferred();
-    move.start('transfer', { kind: 'crew', userId: ana.id });
-    move.save(removeExtra(move.job, listOf(move).extras[0].id));
+    const handOffId = move.start('transfer', { kind: 'crew', userId: ana.id });
+    const extraId = listOf(move).extras[0].id;
+    move.save(removeExtra(move.job, { handOffId, extraId }));
     expect(finish(move).exception.exceptions.extras).toMatchObject([
       {
         description: 'Not handed over: Rake (first logged at the transfer)',
@@ -151,7 +155,7 @@ test('a shortage is charged to the holder only as far as it is new', () => {
   expect(finish(move).exception.exceptions.missing).toMatchObject([
     { finding: '2 of 4 short (1 already short before)', custody: ben.name },
   ]);
-  move.save(startFoundLater(move.job, ben));
+  move.start('delivery', toCustomer, { followUp: true });
   expect(() => move.check('B3', { shortBy: 3 })).toThrow('covers only the 2');
 });
 

@@ -133,7 +133,10 @@ describe('signing', () => {
         signatures: [{ side: 'crew', signerName: ana.name }],
       },
     ]);
-    expect(checkSitting(lastChange(move)).handOff).toBeNull();
+    expect(checkSitting(lastChange(move)).handOff).toMatchObject({
+      state: 'open',
+      completedAt: null,
+    });
     expect(currentHandOff(move.job).id).toBe(request.handOffId);
     expect(move.job.shipment.status).toBe('inventorying');
   });

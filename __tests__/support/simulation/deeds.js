@@ -9,7 +9,7 @@ import { nextTag, currentRoll } from '../../../src/domain/tags/rolls.js';
 import { duplicateTags } from '../../../src/domain/tags/tally.js';
 import {
   beginHandOff,
-  checkPiece,
+  checkItem,
   checkTheRest,
 } from '../../../src/store/actions/handOffs.js';
 import { deleteItem } from '../../../src/store/actions/items.js';
@@ -103,7 +103,7 @@ const handOver = async (workspace, job, world) => {
   const item = anyItem(job, world);
   if (item && random.chance(0.5)) {
     const result = random.pick(['present', 'missing']);
-    return checkPiece(workspace, handOff, { itemId: item.id, result });
+    return checkItem(workspace, handOff, { itemId: item.id, result });
   }
   await checkTheRest(workspace, handOff, {});
   return signAndPrint(workspace, job, world, {

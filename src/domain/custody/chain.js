@@ -1,67 +1,64 @@
 import { compareText } from '../strings.js';
+import { readGiver, receiverOf } from './parties.js';
 
-const byTime = (a, b) =>
-  Date.parse(a.completedAt) - Date.parse(b.completedAt) ||
-  compareText(a.id, b.id);
+// A hand-off moves items once both parties have signed it. It also does when
+// one would not sign and the crew sealed a report, though it then stays open.
+export const isRecorded = ({ state, unsigned }) =>
+  state === 'signed' || (state === 'open' && Boolean(unsigned));
 
-// The signed hand-offs, first to last. Each names the one before it, so the
-// order holds even when the phones' clocks disagree.
-export const signedHandOffs = handOffs => {
-  const signed = handOffs.filter(handOff => handOff.state === 'signed');
-  const byId = new Map(signed.map(handOff => [handOff.id, handOff]));
-  const depths = new Map();
-  for (const handOff of signed) {
+// Version 0.2.0 signed no step: each hand-off named the one before it.
+const measureSteps = (recorded, findHandOff) => {
+  const steps = new Map(
+    recorded.filter(({ step }) => step).map(one => [one, one.step]),
+  );
+  for (const handOff of recorded) {
     const unmeasured = new Set();
     let at = handOff;
-    while (at && !depths.has(at) && !unmeasured.has(at)) {
+    while (at && !steps.has(at) && !unmeasured.has(at)) {
       unmeasured.add(at);
-      at = byId.get(at.previousId);
+      at = findHandOff(at.previousId);
     }
-    let depth = (depths.get(at) ?? 0) + unmeasured.size;
-    unmeasured.forEach(later => depths.set(later, depth--));
+    let step = (steps.get(at) ?? 0) + unmeasured.size;
+    unmeasured.forEach(later => steps.set(later, step--));
   }
-  // A found-later receipt belongs before the next change of custody.
-  return signed.sort(
-    (a, b) =>
-      depths.get(a) - depths.get(b) ||
-      Number(!a.followUp) - Number(!b.followUp) ||
-      byTime(a, b),
-  );
+  return steps;
 };
 
-// The signed hand-offs that come before this one.
-export const signedBefore = ({ contents }, handOff) => {
-  const history = signedHandOffs(contents.all('handOffs'));
-  const position = history.findIndex(({ id }) => id === handOff.id);
-  return position < 0 ? history : history.slice(0, position);
+const readTime = ({ completedAt, unsigned }) => completedAt ?? unsigned.at;
+
+// The recorded hand-offs, first to last, each as a link:
+//   { handOff, step, giver, receiver, at }
+// A step is one more than any that the signing phone had seen, so the order
+// holds whatever the clocks say and whichever record arrives first.
+export const listLinks = handOffs => {
+  const recorded = handOffs.filter(isRecorded);
+  const byId = new Map(recorded.map(handOff => [handOff.id, handOff]));
+  const findHandOff = id => byId.get(id);
+  const steps = measureSteps(recorded, findHandOff);
+  return recorded
+    .map(handOff => ({
+      handOff,
+      step: steps.get(handOff),
+      giver: readGiver(handOff, findHandOff),
+      receiver: receiverOf(handOff),
+      at: readTime(handOff),
+    }))
+    .sort(
+      (a, b) =>
+        a.step - b.step ||
+        Number(!a.handOff.followUp) - Number(!b.handOff.followUp) ||
+        Date.parse(a.at) - Date.parse(b.at) ||
+        compareText(
+          a.handOff.sittingId ?? a.handOff.id,
+          b.handOff.sittingId ?? b.handOff.id,
+        ),
+    );
 };
 
-export const custodyChain = handOffs =>
-  signedHandOffs(handOffs).filter(handOff => !handOff.followUp);
+export const signedHandOffs = handOffs =>
+  listLinks(handOffs)
+    .map(link => link.handOff)
+    .filter(handOff => handOff.state === 'signed');
 
-// Each item's latest signed check, as `{ check, handOff }` by item id.
-export const latestChecks = orderedHandOffs => {
-  const latest = new Map();
-  for (const handOff of orderedHandOffs) {
-    for (const check of handOff.checks) {
-      latest.set(check.itemId, { check, handOff });
-    }
-  }
-  return latest;
-};
-
-const statusOf = ({ check, handOff }) => {
-  if (check.result === 'missing') {
-    return 'missing';
-  }
-  return handOff.event === 'delivery' ? 'delivered' : 'present';
-};
-
-// An item that no signed hand-off names is left out: it is present.
-export const itemStatuses = handOffs =>
-  new Map(
-    Array.from(latestChecks(signedHandOffs(handOffs)), ([itemId, latest]) => [
-      itemId,
-      statusOf(latest),
-    ]),
-  );
+// The id under which a hand-off was checked, which its twin shares.
+export const readCheckedId = handOff => handOff.twinOf ?? handOff.id;

@@ -1,134 +1,248 @@
-import { damageEdits, damagesOf } from '../inventory/damages.js';
+import { pick } from '../collections.js';
+import { ruleError } from '../errors/index.js';
+import { newId } from '../ids.js';
+import { damageEdits } from '../inventory/damages.js';
 import { deletion } from '../records/edits.js';
 import { without } from '../records/lists.js';
-import { ruleError } from '../errors/index.js';
 import { checklistOf } from './checklist.js';
-import { notListed, usualShortage } from './expectations.js';
+import { listFindings } from './findings.js';
 import { requireOpen } from './handOffs.js';
-import {
-  checkIdOf,
-  checksOf,
-  isHere,
-  isOutstanding,
-  lineOf,
-  standingCheck,
-} from './line.js';
+import { findUsualShortage, isHere, isOutstanding, lineOf } from './line.js';
+import { listMarks, readMarkAuthor } from './marks.js';
+import { crewName } from './parties.js';
+import { normalisePlace } from './places.js';
+import { requireStayReason } from './starting.js';
 
-const checkEdit = (handOff, itemId, fields) => ({
+export const markWords = [
+  'result',
+  'method',
+  'shortBy',
+  'shortBefore',
+  'staying',
+  'stayReason',
+  'place',
+];
+
+const buildMark = (handOff, { item, shortBefore }, fields) => ({
   type: 'checks',
-  id: checkIdOf(handOff.id, itemId, fields.method),
+  id: newId(),
   fields: {
     shipmentId: handOff.shipmentId,
     handOffId: handOff.id,
-    itemId,
-    deleted: false,
+    itemId: item.id,
+    shortBefore,
     ...fields,
   },
 });
 
-// `shortBy` counts from the line's full quantity. Left out, it stays as it is,
-// so scanning a piece twice does not wipe its shortage.
-const markEdit = (
-  job,
-  handOff,
-  line,
-  { result = 'present', method = 'tapped', shortBy },
-) => {
-  const { id: itemId, quantity } = line.item;
-  if (shortBy > quantity) {
-    throw ruleError('short_by_too_many', { quantity });
+const deleteMarks = marks => marks.map(({ id }) => deletion('checks', id));
+
+const isBy = user => mark => readMarkAuthor(mark) === user.id;
+
+const requireEntry = (job, handOff, itemId) => {
+  const entry = lineOf(job, handOff, itemId);
+  if (!entry) {
+    throw ruleError('item_not_listed');
   }
-  if (result === 'missing' || shortBy === quantity) {
-    return checkEdit(handOff, itemId, {
-      result: 'missing',
-      method,
-      shortBy: 0,
-    });
-  }
-  if (!line.expected && shortBy > line.shortBefore) {
-    throw ruleError('short_beyond_receipt', { count: line.shortBefore });
-  }
-  const old = standingCheck(job, handOff.id, itemId);
-  const usual =
-    old && old.result !== 'missing' ? old.shortBy : usualShortage(line);
-  return checkEdit(handOff, itemId, {
-    result,
-    method,
-    shortBy: shortBy ?? usual,
-  });
+  return entry;
 };
 
-// A match shows that a piece is here whole, so any other word on it ends that.
+// A match shows that a piece is here, so any other word on it ends that.
 const releaseMatches = (job, handOffId, itemId) =>
   job.contents
     .where('extras', 'matchedItemId', itemId)
     .filter(extra => extra.handOffId === handOffId)
     .map(({ id }) => ({ type: 'extras', id, fields: { matchedItemId: null } }));
 
-// `mark` is `{ result, method, shortBy }`. A piece that was scanned stays so
-// while it is here.
-export const markLine = (job, { handOffId, itemId, ...mark }) => {
-  const handOff = requireOpen(job, handOffId);
-  const line = lineOf(job, handOff, itemId);
-  if (!line) {
-    throw notListed();
+// What is left unsaid stays as `old` had it. So a second scan keeps a shortage,
+// and so does Missing, for when it is taken back.
+const inheritCounts = (entry, old) => {
+  if (!old || old.result === 'staying') {
+    return { shortBy: findUsualShortage(entry), staying: 0 };
   }
+  const seen = old.shortBefore ?? entry.shortBefore;
+  const shortBy = Math.max(old.shortBy - seen + entry.shortBefore, 0);
+  const staying = old.staying ?? 0;
+  const leavesNone = shortBy + staying >= entry.due + entry.shortBefore;
+  const isOlderLoss =
+    old.result === 'missing' && !Number.isInteger(old.shortBefore);
+  return {
+    shortBy: leavesNone || isOlderLoss ? findUsualShortage(entry) : shortBy,
+    staying,
+  };
+};
+
+const buildMarkFields = (handOff, entry, old, wanted) => {
+  const { due, shortBefore, item } = entry;
+  const inherited = inheritCounts(entry, old);
+  const { shortBy = inherited.shortBy, staying = inherited.staying } = wanted;
+  if (shortBy > due + shortBefore) {
+    throw due + shortBefore === item.quantity
+      ? ruleError('short_by_too_many', { quantity: item.quantity })
+      : ruleError('short_beyond_receipt', { count: due + shortBefore });
+  }
+  const staysWhole =
+    wanted.result === 'staying' || (staying > 0 && staying === due);
+  if (staying > due || (staysWhole && due === 0)) {
+    throw ruleError('staying_too_many', { count: due });
+  }
+  const stayReason =
+    staysWhole || staying > 0
+      ? requireStayReason(handOff.event, wanted.stayReason ?? old?.stayReason)
+      : null;
+  if (staysWhole) {
+    return {
+      result: 'staying',
+      method: 'tapped',
+      shortBy: shortBefore,
+      stayReason,
+    };
+  }
+  const isMissing =
+    wanted.result === 'missing' || shortBy + staying >= due + shortBefore;
+  // A piece that was scanned stays so while it is here.
   const staysScanned =
-    line.method === 'scanned' && isHere(line) && mark.result !== 'missing';
-  const isLoss = mark.result === 'missing' || mark.shortBy > 0;
+    entry.method === 'scanned' && isHere(entry) && !isMissing;
+  return {
+    result: isMissing ? 'missing' : (wanted.result ?? 'present'),
+    method: staysScanned ? 'scanned' : (wanted.method ?? 'tapped'),
+    shortBy,
+    staying,
+    stayReason,
+    place: normalisePlace(wanted.place || entry.place),
+  };
+};
+
+// `wanted` may hold `result`, `method`, `place`, `shortBy` (all the units that
+// are missing, earlier ones too), and `staying` with `stayReason`. With none of
+// the verdicts it is a plain tap, which replaces only the user's own mark. A
+// verdict replaces every mark, or those in `seenIds`.
+export const checkItem = (
+  job,
+  { handOffId, itemId, seenIds, ...wanted },
+  user,
+) => {
+  const handOff = requireOpen(job, handOffId);
+  const entry = requireEntry(job, handOff, itemId);
+  const marks = listMarks(job, handOffId, itemId);
+  const isPlain = [wanted.result, wanted.shortBy, wanted.staying].every(
+    verdict => verdict === undefined,
+  );
+  const counted = entry.words.map(word => word.mark);
+  const old = (isPlain && counted.find(isBy(user))) || counted[0];
+  const fields = buildMarkFields(handOff, entry, old, wanted);
+  const isRepeat = mark =>
+    isBy(user)(mark) &&
+    Object.keys(fields).every(name => fields[name] === mark[name]);
+  if (isPlain && counted.some(isRepeat)) {
+    return [];
+  }
+  const replaced = marks.filter(
+    mark =>
+      isBy(user)(mark) || (!isPlain && (seenIds?.includes(mark.id) ?? true)),
+  );
+  const isAbsence =
+    !isPlain && (fields.result !== 'present' || wanted.shortBy > 0);
   return [
-    markEdit(job, handOff, line, {
-      ...mark,
-      ...(staysScanned && { method: 'scanned' }),
-    }),
-    ...(isLoss ? releaseMatches(job, handOffId, itemId) : []),
+    buildMark(handOff, entry, fields),
+    ...deleteMarks(replaced),
+    ...(isAbsence ? releaseMatches(job, handOffId, itemId) : []),
   ];
 };
 
-export const unmarkLine = (job, { handOffId, itemId }) => {
-  const line = lineOf(job, requireOpen(job, handOffId), itemId);
-  if (line?.findings.length > 0) {
-    throw ruleError('has_findings', { tag: line.item.tagLabel });
+// Takes back the user's own mark. A colleague's goes only with `ofAnyone`.
+export const uncheckItem = (job, { handOffId, itemId, ofAnyone }, user) => {
+  const entry = requireEntry(job, requireOpen(job, handOffId), itemId);
+  const marks = listMarks(job, handOffId, itemId);
+  const undone = ofAnyone ? marks : marks.filter(isBy(user));
+  if (undone.length < marks.length && undone.length > 0) {
+    return deleteMarks(undone);
+  }
+  if (entry.findings.some(damage => damage.handOffId === handOffId)) {
+    throw ruleError('has_findings', { tag: entry.item.tagLabel });
+  }
+  if (undone.length < marks.length) {
+    throw ruleError('marked_by_another', {
+      tag: entry.item.tagLabel,
+      name: crewName(job, readMarkAuthor(marks[0])),
+    });
+  }
+  return [...deleteMarks(undone), ...releaseMatches(job, handOffId, itemId)];
+};
+
+// Makes one mark the word on an item. It is written anew, so that two people
+// who settle differently are shown to disagree again.
+export const settleDisagreement = (
+  job,
+  { handOffId, itemId, markId, seenIds },
+) => {
+  const handOff = requireOpen(job, handOffId);
+  const entry = requireEntry(job, handOff, itemId);
+  const marks = listMarks(job, handOffId, itemId);
+  const chosen = marks.find(({ id }) => id === markId);
+  if (!chosen) {
+    throw ruleError('mark_changed');
   }
   return [
-    ...checksOf(job, handOffId, itemId).map(({ id }) => deletion('checks', id)),
-    ...releaseMatches(job, handOffId, itemId),
+    buildMark(
+      handOff,
+      entry,
+      pick(
+        chosen,
+        markWords.filter(name => name in chosen),
+      ),
+    ),
+    ...deleteMarks(marks.filter(({ id }) => seenIds?.includes(id) ?? true)),
   ];
 };
 
-// With `room`, only that room's outstanding pieces.
-export const markRestPresent = (job, { handOffId, room }) => {
-  const handOff = requireOpen(job, handOffId);
-  return checklistOf(job, handOff)
+const markOutstanding = (job, handOff, { room, fromPlace }, fields) =>
+  checklistOf(job, handOff)
     .lines.filter(isOutstanding)
-    .filter(line => room === undefined || line.item.room === room)
-    .map(line =>
-      checkEdit(handOff, line.item.id, {
-        result: 'present',
+    .filter(entry => room === undefined || entry.item.room === room)
+    .filter(entry => fromPlace === undefined || entry.fromPlace === fromPlace)
+    .map(entry =>
+      buildMark(handOff, entry, {
         method: 'bulk',
-        shortBy: usualShortage(line),
+        shortBy: entry.shortBefore,
+        ...fields,
       }),
     );
+
+// With `room` or `fromPlace`, only the outstanding items there.
+export const markRestPresent = (job, { handOffId, place = '', ...where }) =>
+  markOutstanding(job, requireOpen(job, handOffId), where, {
+    result: 'present',
+    place: normalisePlace(place),
+  });
+
+export const markRestStaying = (job, { handOffId, stayReason, ...where }) => {
+  const handOff = requireOpen(job, handOffId);
+  return markOutstanding(job, handOff, where, {
+    result: 'staying',
+    stayReason: requireStayReason(handOff.event, stayReason),
+  });
 };
 
-// Saves a damage form as the hand-off's findings on one piece.
+// Saves a damage form as the hand-off's findings on one item.
 export const findingEdits = (
   job,
-  { handOffId, itemId, damages, before = [] },
+  { handOffId, itemId, damages, before = [], place },
+  user,
 ) => {
-  const { event } = requireOpen(job, handOffId);
+  const handOff = requireOpen(job, handOffId);
   if (damages.length === 0 && before.length === 0) {
     return [];
   }
-  const fromElsewhere = without(damagesOf(job, itemId, handOffId), before);
-  const isDamaged = damages.length + fromElsewhere.length > 0;
-  const phase = event === 'pickup' ? 'origin' : event;
+  const others = without(listFindings(job, handOff, itemId), before);
+  const isMended = damages.length + others.length === 0;
+  const phase = handOff.event === 'pickup' ? 'origin' : handOff.event;
+  const saidDamaged = listMarks(job, handOffId, itemId).filter(
+    mark => isMended && mark.result === 'damaged' && !isBy(user)(mark),
+  );
   return [
     ...damageEdits(job, { itemId, damages, before, phase, handOffId }),
-    ...markLine(job, {
-      handOffId,
-      itemId,
-      result: isDamaged ? 'damaged' : 'present',
-    }),
+    ...checkItem(job, { handOffId, itemId, place }, user),
+    ...deleteMarks(saidDamaged),
   ];
 };

@@ -1,56 +1,84 @@
-import { ruleError } from '../errors/index.js';
 import { sortByTag } from '../tags/labels.js';
-import { latestChecks, signedBefore } from './chain.js';
+import { findCustody, listAccountableItems, listLots } from './holders.js';
+import { countUnits, isIn, isWith } from './lots.js';
+import { giverOf, receiverOf } from './parties.js';
 
-// What a hand-off should find, before any piece is checked.
-
-const shortageOf = (item, latest) =>
-  latest?.check.result === 'missing'
-    ? item.quantity
-    : Math.min(latest?.check.shortBy ?? 0, item.quantity);
+// What a hand-off should find of an item, before anyone checks it. The counts
+// are of units, and add up to the item's quantity:
+//   due          the giver has them
+//   shortBefore  they were already missing
+//   before       they were handed over earlier
+//   elsewhere    someone else has them
+//   kept         the customer kept them
+// `expected` says that the item was chosen and must be checked, and `fromPlace`
+// is where the giver keeps it. `reported` is its check on the crew's report.
 
 const buildExpectations = (job, handOff) => {
-  const latest = latestChecks(signedBefore(job, handOff));
-  // Deleting a line does not excuse the holder from producing the piece.
-  const items = job.contents
-    .everything('items')
-    .filter(item => !item.deleted || latest.has(item.id));
-  const lines = sortByTag(items).map(item => {
-    const before = latest.get(item.id);
-    const wasMissing = before?.check.result === 'missing';
+  const custody = findCustody(job, handOff);
+  const chosen = handOff.itemIds && new Set(handOff.itemIds);
+  const isGivers = isWith(giverOf(job, handOff));
+  const isReceivers = isWith(receiverOf(handOff));
+  const isDue = lot => !handOff.followUp && isGivers(lot);
+  const reported = new Map(
+    (handOff.unsigned ? handOff.checks : []).map(check => [
+      check.itemId,
+      check,
+    ]),
+  );
+  const isPast = lot =>
+    lot.state === 'delivered' ||
+    (lot.state === 'held' && (handOff.event === 'pickup' || isReceivers(lot)));
+
+  return sortByTag(listAccountableItems(job, custody)).map(item => {
+    const lots = listLots(custody, item);
+    const [due, shortBefore, before, kept] = [
+      isDue,
+      isIn('missing'),
+      isPast,
+      isIn('kept'),
+    ].map(passes => countUnits(lots, passes));
     return {
       item,
-      wasMissing,
-      shortBefore: shortageOf(item, before),
-      expected: !wasMissing && !handOff.followUp,
+      lots,
+      dueLots: lots.filter(isDue),
+      due,
+      shortBefore,
+      before,
+      kept,
+      elsewhere: item.quantity - due - shortBefore - before - kept,
+      expected: due > 0 && (!chosen || chosen.has(item.id)),
+      reported: reported.get(item.id),
+      fromPlace: lots.find(lot => isDue(lot) && lot.place)?.place ?? '',
     };
   });
-  return handOff.followUp ? lines.filter(line => line.shortBefore > 0) : lines;
 };
 
-const cache = new WeakMap();
+const caches = new WeakMap();
 
-// Checking a piece changes neither items nor hand-offs, so this is reused.
+// `all` the inventory, and the part that can be `checked` here. Checking an
+// item changes neither items nor hand-offs, so this is reused.
 export const expectationsOf = (job, handOff) => {
   const { contents } = job;
-  const key = [
-    handOff.id,
-    contents.version('items'),
-    contents.version('handOffs'),
-  ].join();
-  if (cache.get(contents)?.key !== key) {
-    const lines = buildExpectations(job, handOff);
-    const byItemId = new Map(lines.map(line => [line.item.id, line]));
-    cache.set(contents, { key, lines, byItemId });
+  const key = [contents.version('items'), contents.version('handOffs')].join();
+  if (caches.get(contents.identity)?.key !== key) {
+    caches.set(contents.identity, { key, byHandOff: new Map() });
   }
-  return cache.get(contents);
+  const { byHandOff } = caches.get(contents.identity);
+  if (!byHandOff.has(handOff.id)) {
+    const stored = contents.get('handOffs', handOff.id) ?? handOff;
+    const all = buildExpectations(job, stored);
+    const checkable = all.filter(one => one.due + one.shortBefore > 0);
+    byHandOff.set(handOff.id, {
+      all,
+      checkable,
+      byItemId: new Map(checkable.map(one => [one.item.id, one])),
+      hasWork: stored.followUp
+        ? checkable.length > 0
+        : checkable.some(one => one.expected),
+    });
+  }
+  return byHandOff.get(handOff.id);
 };
 
 export const expectationOf = (job, handOff, itemId) =>
   expectationsOf(job, handOff).byItemId.get(itemId);
-
-// What a piece is short by when nobody says otherwise.
-export const usualShortage = ({ expected, shortBefore }) =>
-  expected ? shortBefore : 0;
-
-export const notListed = () => ruleError('item_not_listed');

@@ -1,12 +1,10 @@
-import { newId } from '../ids.js';
 import { ruleError } from '../errors/index.js';
-import { checklistOf } from './checklist.js';
-import { notListed } from './expectations.js';
+import { newId } from '../ids.js';
 import { extrasOf } from './extras.js';
-import { currentHandOff, requireOpen } from './handOffs.js';
-import { isHere } from './line.js';
+import { requireOpen } from './handOffs.js';
+import { lineOf } from './line.js';
 
-const extraEdit = (handOff, { id = newId(), description }, fields) => ({
+const buildExtraEdit = (handOff, { id = newId(), description }, fields) => ({
   type: 'extras',
   id,
   fields: {
@@ -18,42 +16,48 @@ const extraEdit = (handOff, { id = newId(), description }, fields) => ({
 });
 
 export const addExtra = (job, { handOffId, description }) => [
-  extraEdit(requireOpen(job, handOffId), { description }),
+  buildExtraEdit(requireOpen(job, handOffId), { description }),
 ];
 
 // An extra that an earlier hand-off logged may have no record of its own yet.
-const requireExtra = (job, extraId) => {
-  const record = job.contents.get('extras', extraId);
-  const handOff = requireOpen(
-    job,
-    record?.handOffId ?? currentHandOff(job)?.id,
-  );
-  const extra =
-    record ?? extrasOf(job, handOff).find(({ id }) => id === extraId);
+const changeExtra = (job, { handOffId, extraId }, fields) => {
+  const handOff = requireOpen(job, handOffId);
+  const extra = extrasOf(job, handOff).find(({ id }) => id === extraId);
   if (!extra) {
-    throw notListed();
+    throw ruleError('item_not_listed');
   }
-  return { handOff, extra };
+  return [buildExtraEdit(handOff, extra, fields)];
 };
 
-export const removeExtra = (job, extraId) => {
-  const { handOff, extra } = requireExtra(job, extraId);
-  return [extraEdit(handOff, extra, { deleted: true })];
-};
+export const removeExtra = (job, request) =>
+  changeExtra(job, request, { deleted: true });
 
-// The lines that an untagged piece could be: those not seen yet.
-export const matchCandidates = ({ lines }) =>
-  lines.filter(line => !isHere(line));
+// Says whether an extra from an earlier hand-off stays with the giver.
+export const leaveExtra = (job, request) =>
+  changeExtra(job, request, { staying: request.staying });
 
-// `itemId: null` undoes the match.
-export const matchExtra = (job, { extraId, itemId }) => {
-  const { handOff, extra } = requireExtra(job, extraId);
-  const checklist = checklistOf(job, handOff);
-  const isCandidate = matchCandidates(checklist).some(
-    line => line.item.id === itemId,
-  );
-  if (itemId !== null && !isCandidate) {
+// The units of an item that nobody has seen, which an untagged piece could be.
+export const countUnseen = ({ due, shortBefore, handed, staying }) =>
+  due + shortBefore - handed - staying;
+
+// `count` says how many of the item's units the extra is, and must be given
+// where that could be more than one. `itemId: null` undoes the match.
+export const matchExtra = (job, { itemId, count, ...request }) => {
+  if (itemId === null) {
+    return changeExtra(job, request, { matchedItemId: null });
+  }
+  const entry = lineOf(job, requireOpen(job, request.handOffId), itemId);
+  const unseen = entry ? countUnseen(entry) : 0;
+  if (unseen === 0) {
     throw ruleError('not_missing');
   }
-  return [extraEdit(handOff, extra, { matchedItemId: itemId })];
+  const matchedCount = count ?? (unseen === 1 ? 1 : 0);
+  if (matchedCount < 1 || matchedCount > unseen) {
+    throw ruleError('match_count_unchosen', { count: unseen });
+  }
+  return changeExtra(job, request, {
+    matchedItemId: itemId,
+    matchedCount,
+    staying: false,
+  });
 };

@@ -1,21 +1,26 @@
 import { derivedId } from '../ids.js';
 import { inCreationOrder } from '../records/lists.js';
-import { signedBefore } from './chain.js';
+import { findCustody } from './holders.js';
+import { isSameParty } from './lots.js';
+import { giverOf } from './parties.js';
 
-// Untagged pieces. One that matches no tag stays with the shipment, so every
-// later hand-off lists it with `carriedFrom`, the event that first logged it.
-// There it has a derived id, and a record only once it is matched or removed.
+// Untagged pieces. One that matches no tag stays with its holder, so their next
+// hand-off lists it with `carriedFrom`, the event that first logged it. There it
+// has a derived id, and a record only once it is matched, removed or left.
 
-const listedAt = ({ contents }, handOff, held) => {
-  const carried = held.map(({ id, description, carriedFrom }) => {
-    const carriedId = derivedId('extra', handOff.id, id);
+const listAt = ({ contents }, handOff, held) => {
+  const carried = held.map(heldExtra => {
+    const id = derivedId('extra', handOff.id, heldExtra.id);
+    const record = contents.get('extras', id);
     return {
-      id: carriedId,
+      id,
       handOffId: handOff.id,
-      description,
+      description: heldExtra.description,
       matchedItemId: null,
-      ...contents.get('extras', carriedId),
-      carriedFrom,
+      ...record,
+      // A hand-off of chosen items takes it only when the crew says so.
+      staying: record?.staying ?? Boolean(handOff.itemIds),
+      carriedFrom: heldExtra.carriedFrom,
     };
   });
   const carriedIds = new Set(carried.map(({ id }) => id));
@@ -25,29 +30,37 @@ const listedAt = ({ contents }, handOff, held) => {
   return [...carried, ...inCreationOrder(logged)];
 };
 
-const heldAfter = (job, held, handOff) => [
-  // A found-later receipt leaves the shipment, and these with it, where it is.
-  ...(handOff.followUp ? held : []),
-  ...listedAt(job, handOff, handOff.followUp ? [] : held)
-    .filter(extra => !extra.deleted && !extra.matchedItemId)
-    .map(extra => ({ carriedFrom: handOff.event, ...extra })),
-];
+const isOffered = (handOff, giver) => extra =>
+  !handOff.followUp && isSameParty(extra.party, giver);
 
-const allExtrasOf = (job, handOff) =>
-  listedAt(
+const passOn = (job, held, { handOff, giver, receiver }) => {
+  const offered = held.filter(isOffered(handOff, giver));
+  return [
+    ...held.filter(extra => !offered.includes(extra)),
+    ...listAt(job, handOff, offered)
+      .filter(extra => !extra.deleted && !extra.matchedItemId)
+      .filter(extra => extra.staying || handOff.event !== 'delivery')
+      .map(extra => ({
+        carriedFrom: handOff.event,
+        ...extra,
+        party: extra.staying ? giver : receiver,
+      })),
+  ];
+};
+
+const listAllExtras = (job, handOff) =>
+  listAt(
     job,
     handOff,
-    handOff.followUp
-      ? []
-      : signedBefore(job, handOff).reduce(
-          (held, earlier) => heldAfter(job, held, earlier),
-          [],
-        ),
+    findCustody(job, handOff)
+      .links.filter(link => !link.handOff.twinOf)
+      .reduce((held, link) => passOn(job, held, link), [])
+      .filter(isOffered(handOff, giverOf(job, handOff))),
   );
 
 export const extrasOf = (job, handOff) =>
-  allExtrasOf(job, handOff).filter(extra => !extra.deleted);
+  listAllExtras(job, handOff).filter(extra => !extra.deleted);
 
-// The pieces that the giver received as extras and is not handing over.
+// The pieces that the giver received as extras and cannot produce.
 export const withheldExtrasOf = (job, handOff) =>
-  allExtrasOf(job, handOff).filter(extra => extra.deleted);
+  listAllExtras(job, handOff).filter(extra => extra.deleted);

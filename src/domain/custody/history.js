@@ -1,66 +1,79 @@
 import { groupBy } from '../collections.js';
-import { lockingDocuments } from '../records/signedDocuments.js';
 import { inCreationOrder } from '../records/lists.js';
+import { lockingDocuments } from '../records/signedDocuments.js';
 import { sortByTag } from '../tags/labels.js';
-import { signedHandOffs } from './chain.js';
+import { readCheckedId } from './chain.js';
 import { handOffName } from './handOffs.js';
-import { checkIdOf } from './line.js';
-import { crewName, giverOf, partyName, receiverOf } from './parties.js';
+import { findCustody } from './holders.js';
+import { listLateFindings } from './lateFindings.js';
+import { listMarks, readMarkAuthor } from './marks.js';
+import { crewName, partyName } from './parties.js';
 
-const checksByItem = new WeakMap();
-
-// A signed hand-off never changes, so its index is built once.
-const signedCheck = (handOff, itemId) => {
-  if (!checksByItem.has(handOff)) {
-    checksByItem.set(
-      handOff,
-      new Map(handOff.checks.map(check => [check.itemId, check])),
-    );
-  }
-  return checksByItem.get(handOff).get(itemId);
-};
-
-// Every signed hand-off, first to last.
+// Every hand-off that moved items, first to last.
 export const chainOfCustody = job =>
-  signedHandOffs(job.contents.all('handOffs')).map(handOff => ({
+  findCustody(job).links.map(({ handOff, giver, receiver, at }) => ({
     handOff,
     title: handOffName(handOff),
-    from: giverOf(job, handOff),
-    to: receiverOf(handOff),
-    at: handOff.completedAt,
+    from: giver,
+    to: receiver,
+    at,
+    itemCount: handOff.checks.filter(({ result }) => result !== 'missing')
+      .length,
   }));
 
-const handOffSteps = (job, itemId, chain) => {
-  const steps = [];
-  let lostBy = null;
-  for (const { handOff, title, from, to, at } of chain) {
-    const check = signedCheck(handOff, itemId);
-    if (!check) {
-      continue;
-    }
-    const markId = checkIdOf(handOff.id, itemId, check.method);
-    const marked = job.contents.get('checks', markId);
-    steps.push({
-      kind: 'handOff',
-      title,
-      at,
-      by: crewName(job, marked?.updatedBy ?? handOff.updatedBy),
-      handOffId: handOff.id,
-      from,
-      to,
-      result: check.result,
-      method: check.method,
-      shortBy: check.shortBy ?? 0,
-      // A piece that turns up was last with whoever lost it.
-      custody: lostBy ?? partyName(from),
-      damages: (check.damageIds ?? [])
-        .map(id => job.contents.get('damages', id))
-        .filter(Boolean),
-    });
-    lostBy = check.result === 'missing' ? (lostBy ?? partyName(from)) : null;
-  }
-  return steps;
+const buildHandOffStep = (job, move) => {
+  const { handOff, giver, receiver, at, itemId, stay, watch } = move;
+  const check = move.check ?? { result: 'staying' };
+  const mark = listMarks(job, readCheckedId(handOff), itemId).find(
+    ({ method }) => method === check.method,
+  );
+  return {
+    key: handOff.id,
+    kind: 'handOff',
+    title: handOffName(handOff),
+    at,
+    by: crewName(job, mark ? readMarkAuthor(mark) : handOff.updatedBy),
+    handOffId: handOff.id,
+    isSigned: handOff.state === 'signed',
+    from: giver,
+    to: receiver,
+    shortBy: 0,
+    ...check,
+    stay,
+    custody: partyName(watch),
+    damages: (check.damageIds ?? [])
+      .map(id => job.contents.get('damages', id))
+      .filter(Boolean),
+  };
 };
+
+// To stay where it is, is no step in an item's story, unless it stays for good.
+const listHandOffSteps = (job, itemId) =>
+  (findCustody(job).movesByItem.get(itemId) ?? [])
+    .filter(({ check, stay }) => check || stay.reason === 'kept')
+    .map(move => buildHandOffStep(job, move));
+
+const lateTitles = {
+  missing: 'Marked missing on another phone, not on the receipt',
+  short: 'Marked short on another phone, not on the receipt',
+  staying: 'Marked as staying on another phone, not on the receipt',
+  present: 'Marked present on another phone, not on the receipt',
+  damage: 'Damage noted on another phone, not on the receipt',
+  extra: 'Matched to an untagged piece on another phone, not on the receipt',
+};
+
+const buildLateStep = ({ id, kind, record, link, watch, by, isSigned }) => ({
+  key: id,
+  kind: 'late',
+  title: lateTitles[kind],
+  at: record.createdAt,
+  by,
+  handOffId: link.handOff.id,
+  isSigned,
+  shortBy: kind === 'short' ? record.shortBy : 0,
+  custody: partyName(watch),
+  damages: kind === 'damage' ? [record] : [],
+});
 
 const deletedByItem = new WeakMap();
 
@@ -78,19 +91,36 @@ const deletedDamagesOf = ({ contents }, itemId) => {
 };
 
 // An item's life in order. Each step's `damages` first appeared in the custody
-// that its `custody` names. Pass `chain` when asking about many items.
-export const itemTimeline = (job, itemId, chain = chainOfCustody(job)) => {
+// that its `custody` names. `lateFindings: []` leaves those out, which is quicker.
+export const itemTimeline = (
+  job,
+  itemId,
+  { lateFindings = listLateFindings(job) } = {},
+) => {
   const item = job.contents.get('items', itemId);
   const [lockedAt] = lockingDocuments(job)
     .map(document => document.signedAt)
     .sort();
+  const signed = listHandOffSteps(job, itemId);
   const custodyAt = time => {
-    const link = chain.filter(({ at }) => at <= time).pop();
-    return link ? partyName(link.to) : job.shipment.customerName;
+    const step = signed
+      .filter(({ at, result }) => at <= time && result !== 'staying')
+      .pop();
+    if (!step) {
+      return job.shipment.customerName;
+    }
+    return step.result === 'missing' ? step.custody : partyName(step.to);
   };
-  const signed = handOffSteps(job, itemId, chain);
-  const signedIds = new Set(
-    signed.flatMap(step => step.damages.map(damage => damage.id)),
+  const late = lateFindings
+    .filter(finding => finding.item?.id === itemId)
+    .map(buildLateStep);
+  const steps = signed.flatMap(step => [
+    step,
+    ...late.filter(({ handOffId }) => handOffId === step.handOffId),
+  ]);
+  steps.push(...late.filter(step => !steps.includes(step)));
+  const placedIds = new Set(
+    steps.flatMap(step => step.damages.map(damage => damage.id)),
   );
   const listedUntil = item.createdAt > lockedAt ? item.createdAt : lockedAt;
   // What was deleted before signing was a slip; what was deleted later is evidence.
@@ -99,14 +129,14 @@ export const itemTimeline = (job, itemId, chain = chainOfCustody(job)) => {
     ...deletedDamagesOf(job, itemId).filter(
       damage => damage.updatedAt > listedUntil,
     ),
-  ]).filter(damage => !signedIds.has(damage.id));
+  ]).filter(damage => !placedIds.has(damage.id));
   const isLate = damage =>
     Boolean(damage.handOffId) || damage.createdAt > listedUntil;
 
-  const steps = [...signed];
   const note = (title, at, userId, details) => {
     const later = steps.findIndex(step => step.at > at);
     steps.splice(later < 0 ? steps.length : later, 0, {
+      key: details.damages[0].id,
       kind: 'noted',
       title,
       at,
@@ -114,20 +144,6 @@ export const itemTimeline = (job, itemId, chain = chainOfCustody(job)) => {
       ...details,
     });
   };
-  // A receipt cannot change, but the word of a phone that synced too late shows.
-  for (const step of signed.filter(({ method }) => method === 'bulk')) {
-    const own = job.contents.get('checks', checkIdOf(step.handOffId, itemId));
-    if (
-      own &&
-      !own.deleted &&
-      (own.result === 'missing' || own.shortBy > step.shortBy)
-    ) {
-      const word =
-        own.result === 'missing' ? 'missing' : `${own.shortBy} short`;
-      const title = `Marked ${word} on another phone, not on the receipt`;
-      note(title, own.updatedAt, own.updatedBy, { damages: [] });
-    }
-  }
   for (const damage of damages) {
     const { id, handOffId, createdAt, updatedAt } = damage;
     const custody = custodyAt(isLate(damage) ? createdAt : item.createdAt);
@@ -150,6 +166,7 @@ export const itemTimeline = (job, itemId, chain = chainOfCustody(job)) => {
   }
   return [
     {
+      key: 'listed',
       kind: 'listed',
       title: item.createdAt > lockedAt ? 'Listed after signing' : 'Listed',
       at: item.createdAt,
@@ -163,7 +180,10 @@ export const itemTimeline = (job, itemId, chain = chainOfCustody(job)) => {
 
 export const lastSighting = timeline =>
   timeline
-    .filter(step => step.kind !== 'noted' && step.result !== 'missing')
+    .filter(
+      ({ kind, result }) =>
+        kind === 'listed' || result === 'present' || result === 'damaged',
+    )
     .pop();
 
 // What helps a crew to find a piece.
@@ -184,6 +204,6 @@ export const missingPieceFacts = (job, itemId) => {
       ...others.filter(other => other.tagNo < item.tagNo).slice(-2),
       ...others.filter(other => other.tagNo >= item.tagNo).slice(0, 2),
     ],
-    lastSeen: lastSighting(itemTimeline(job, itemId)),
+    lastSeen: lastSighting(itemTimeline(job, itemId, { lateFindings: [] })),
   };
 };

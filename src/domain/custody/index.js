@@ -1,29 +1,31 @@
-export { itemStatuses, signedHandOffs } from './chain.js';
-export { checklistOf, reconcile, signingBlock } from './checklist.js';
+export { listCarryOvers } from './carryOver.js';
+export { signedHandOffs } from './chain.js';
+export { checklistOf, signingBlock } from './checklist.js';
 export {
+  checkItem,
   findingEdits,
-  markLine,
   markRestPresent,
-  unmarkLine,
+  markRestStaying,
+  uncheckItem,
 } from './checks.js';
-export {
-  addExtra,
-  matchCandidates,
-  matchExtra,
-  removeExtra,
-} from './extraEdits.js';
-export { checkOffGrid } from './grid.js';
+export { addExtra, matchExtra, removeExtra } from './extraEdits.js';
 export {
   cancelHandOff,
   currentHandOff,
   eventNames,
   handOffName,
-  hasShortages,
-  openEvents,
-  startFoundLater,
-  startHandOff,
+  listOpenHandOffs,
 } from './handOffs.js';
 export { chainOfCustody, itemTimeline, missingPieceFacts } from './history.js';
-export { isFound, isNewlyShort } from './line.js';
-export { custodianOf, partyName, receiverKinds } from './parties.js';
-export { factsOf, summarise } from './summary.js';
+export { listCustodyLabels } from './labels.js';
+export { listLateFindings, listUnsignedLateFindings } from './lateFindings.js';
+export { partyName, receiverKinds } from './parties.js';
+export { openEvents, startHandOff } from './starting.js';
+export { factsOf, itemStatuses, summarise } from './summary.js';
+export {
+  describeItemCustody,
+  describeWhereabouts,
+  hasItemMoved,
+  isAnyItemAwaitingPickup,
+  listHolders,
+} from './whereabouts.js';

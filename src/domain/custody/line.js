@@ -1,78 +1,124 @@
-import { derivedId } from '../ids.js';
-import { inCreationOrder } from '../records/lists.js';
-import { expectationOf, usualShortage } from './expectations.js';
+import { sumOf } from '../collections.js';
+import { expectationOf } from './expectations.js';
+import { listFindings } from './findings.js';
+import { doWordsAgree, listMarks, readMark, weighMarks } from './marks.js';
 
-export const checkIdOf = (handOffId, itemId, method) =>
-  derivedId(method === 'bulk' ? 'bulk' : 'check', handOffId, itemId);
-
-// A bulk mark has a record of its own. It therefore never overwrites what
-// another phone said of that very piece, whichever of them syncs last.
-export const checksOf = ({ contents }, handOffId, itemId) =>
-  contents
-    .where('checks', 'itemId', itemId)
-    .filter(check => check.handOffId === handOffId);
-
-export const outranks = (check, other) =>
-  !other || (other.method === 'bulk' && check.method !== 'bulk');
-
-export const standingCheck = (job, handOffId, itemId) =>
-  checksOf(job, handOffId, itemId).reduce(
-    (best, check) => (outranks(check, best) ? check : best),
-    undefined,
-  );
+// An entry of a checklist is an expectation (see expectations.js) and:
+//   result      null until checked, then present, damaged, missing or staying
+//   method      how it was checked
+//   handed, lost, found, staying   units, where `found` is part of `handed`
+//   shortBy     the units that are missing afterwards, lost here or before
+//   stayReason, place, findings
+//   words       what each person said, and `isDisputed` if they differ
 
 const NONE = [];
+const UNCHECKED = { handed: 0, lost: 0, found: 0, staying: 0 };
 
-export const isHere = line => line.result !== null && line.result !== 'missing';
+export const isHere = entry => entry.handed > 0;
 
-export const isOutstanding = line => line.expected && line.result === null;
+export const isOutstanding = entry => entry.expected && entry.result === null;
 
-export const isNewlyShort = line =>
-  line.expected && line.shortBy > line.shortBefore;
+export const isNewlyShort = entry => entry.lost > 0 && entry.handed > 0;
 
-export const isFound = line => isHere(line) && line.shortBy < line.shortBefore;
+export const isFound = entry => entry.found > 0;
 
-// A finding or a matched extra shows that the piece is here, whatever a second
-// phone's tap or bulk mark said.
-export const withMarks = (line, check, findings = NONE, isMatched) => {
-  let result = check?.result ?? (findings.length > 0 ? 'damaged' : null);
-  let method = check?.method ?? (result && 'tapped');
-  if (isMatched && !isHere({ result })) {
-    result = 'present';
-    method = 'matched';
+// Nobody has looked at it yet: it is unchecked, or stays only with the rest.
+export const isOpenToTap = ({ result, method }) =>
+  result === null || (result === 'staying' && (!method || method === 'bulk'));
+
+export const listMarkIds = ({ words }) => words.map(({ mark }) => mark.id);
+
+// A tap on an item that is wholly missing says that it has all turned up.
+export const findUsualShortage = ({ due, shortBefore }) =>
+  due > 0 ? shortBefore : 0;
+
+// An untagged piece that was matched to the item is here, whatever was marked.
+const addMatches = ({ due, shortBefore, expected }, units, matched) => {
+  if (!units && expected && matched < due) {
+    return undefined;
   }
-  if (result === 'present' && findings.length > 0) {
-    result = 'damaged';
-  }
-  const isSeen = isHere({ result });
-  const shortBy = check && !isMatched ? check.shortBy : usualShortage(line);
+  const staying = units?.staying ?? (expected ? 0 : due);
+  const handed = Math.min(
+    (units?.handed ?? 0) + matched,
+    due - staying + shortBefore,
+  );
+  const change = due - staying - handed;
   return {
-    item: line.item,
-    expected: line.expected,
-    wasMissing: line.wasMissing,
-    shortBefore: line.shortBefore,
-    result,
-    method,
-    shortBy: isSeen ? Math.min(shortBy, line.item.quantity - 1) : 0,
-    findings: isSeen ? findings : NONE,
+    handed,
+    staying,
+    lost: Math.max(change, 0),
+    found: Math.max(-change, 0),
   };
 };
 
-// One line of `checklistOf`, at a cost that does not grow with the shipment.
-// Undefined for a piece that is not on the checklist.
+const findResult = (units, isDamaged) => {
+  if (units.handed > 0) {
+    return isDamaged ? 'damaged' : 'present';
+  }
+  if (units.lost > 0) {
+    return 'missing';
+  }
+  return units.staying > 0 ? 'staying' : null;
+};
+
+export const buildEntry = (job, handOff, expectation) => {
+  const { item, due, shortBefore, expected } = expectation;
+  const words = weighMarks(expectation, listMarks(job, handOff.id, item.id));
+  const findings = listFindings(job, handOff, item.id);
+  const matched = sumOf(
+    job.contents.where('extras', 'matchedItemId', item.id),
+    extra =>
+      extra.handOffId === handOff.id
+        ? (extra.matchedCount ?? item.quantity)
+        : 0,
+  );
+
+  let [units] = words;
+  let method = units?.mark.method;
+  if (!units && findings.some(damage => damage.handOffId === handOff.id)) {
+    const shortBy = findUsualShortage(expectation);
+    units = readMark(expectation, { result: 'present', shortBy });
+    method = 'tapped';
+  }
+  // A pickup that was reported along with the inventory has no marks.
+  if (!units && expectation.reported?.method === 'inventoried') {
+    units = { ...UNCHECKED, handed: due };
+    method = 'inventoried';
+  }
+  const withMatches = matched > 0 && addMatches(expectation, units, matched);
+  if (withMatches && withMatches.handed > (units?.handed ?? 0)) {
+    units = withMatches;
+    method = 'matched';
+  }
+  const { handed, lost, found, staying } = units ?? {
+    ...UNCHECKED,
+    staying: expected ? 0 : due,
+  };
+  const isDamaged =
+    findings.length > 0 || words.some(({ mark }) => mark.result === 'damaged');
+
+  return {
+    ...expectation,
+    result: findResult({ handed, lost, staying }, isDamaged),
+    method: method ?? null,
+    handed,
+    lost,
+    found,
+    staying,
+    shortBy: shortBefore + lost - found,
+    stayReason:
+      staying > 0 ? (words[0]?.mark.stayReason ?? handOff.stayReason) : null,
+    place:
+      (handed > 0 && words.find(({ mark }) => mark.place)?.mark.place) || '',
+    findings: handed > 0 ? findings : NONE,
+    words,
+    isDisputed: words.some(word => !doWordsAgree(word, words[0])),
+  };
+};
+
+// One entry of `checklistOf`, at a cost that does not grow with the shipment.
+// Undefined for an item that is not on the checklist.
 export const lineOf = (job, handOff, itemId) => {
   const expectation = expectationOf(job, handOff, itemId);
-  const ofPiece = (type, field) =>
-    job.contents
-      .where(type, field, itemId)
-      .filter(record => record.handOffId === handOff.id);
-  return (
-    expectation &&
-    withMarks(
-      expectation,
-      standingCheck(job, handOff.id, itemId),
-      inCreationOrder(ofPiece('damages', 'itemId')),
-      ofPiece('extras', 'matchedItemId').length > 0,
-    )
-  );
+  return expectation && buildEntry(job, handOff, expectation);
 };

@@ -1,5 +1,4 @@
 import { ruleError } from '../errors/index.js';
-import { custodyChain } from './chain.js';
 
 // A party is `{ kind, name, company, userId }`.
 
@@ -30,32 +29,32 @@ export const receiverOf = handOff => ({
   userId: handOff.toUserId,
 });
 
-export const giverOf = (job, handOff) => {
-  if (handOff.fromUserId) {
-    return crewParty({ id: handOff.fromUserId, name: handOff.fromParty });
+export const readGiver = (handOff, findHandOff) => {
+  const { fromKind, fromParty: name, fromCompany, fromUserId } = handOff;
+  if (fromUserId) {
+    return crewParty({ id: fromUserId, name });
   }
-  const previous = job.contents.get('handOffs', handOff.previousId);
+  // Version 0.2.0 stored no kind: the giver had received the one before.
+  const previous = !fromKind && findHandOff(handOff.previousId);
   if (!previous) {
-    return { ...customerParty(job.shipment), name: handOff.fromParty };
+    const company = fromCompany ?? '';
+    return { kind: fromKind ?? 'customer', name, company, userId: null };
   }
-  return handOff.followUp ? giverOf(job, previous) : receiverOf(previous);
+  return handOff.followUp
+    ? readGiver({ ...previous, followUp: false }, findHandOff)
+    : receiverOf(previous);
 };
+
+export const giverOf = (job, handOff) =>
+  readGiver(handOff, id => job.contents.get('handOffs', id));
 
 export const partyName = ({ name, company }) =>
   company ? `${name} (${company})` : name;
 
-export const lastHandOff = job =>
-  custodyChain(job.contents.all('handOffs')).pop() ?? null;
-
-export const custodianOf = job => {
-  const last = lastHandOff(job);
-  return last ? receiverOf(last) : customerParty(job.shipment);
-};
-
 export const crewName = (job, userId) =>
   job.directory.get('crew', userId)?.name ?? 'A crew member';
 
-// Turns what the user chose into the party that receives the shipment.
+// Turns what the user chose into the party that receives the items.
 export const chosenReceiver = (job, event, to, user) => {
   if (!receiverKinds[event].includes(to.kind)) {
     throw ruleError('receiver_unchosen');

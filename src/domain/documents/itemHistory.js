@@ -1,5 +1,6 @@
 import { BYTE_ORDER_MARK, csvRows } from '../csv.js';
-import { chainOfCustody, itemTimeline } from '../custody/history.js';
+import { itemTimeline } from '../custody/history.js';
+import { listLateFindings } from '../custody/lateFindings.js';
 import { methodNames } from '../custody/methodNames.js';
 import { crewName, partyName } from '../custody/parties.js';
 import { damageShorthand, describeDamage } from '../damage/describe.js';
@@ -27,7 +28,15 @@ const columns = {
   before: 'As signed',
   after: 'Changed to',
   remark: 'Remark',
+  handed: 'Handed over',
+  found: 'Found',
+  staying: 'Staying',
+  place: 'Place',
+  signedFor: 'Signed by both parties',
 };
+
+const sayYesOrNo = isSigned =>
+  isSigned === undefined ? '' : (isSigned && 'Yes') || 'No';
 
 const rowsOfStep = (step, ownPhotos, filesOf) => {
   const shared = {
@@ -36,6 +45,8 @@ const rowsOfStep = (step, ownPhotos, filesOf) => {
     to: step.to && partyName(step.to),
     method: methodNames[step.method],
     shortBy: step.shortBy || '',
+    staying: step.stay?.count,
+    signedFor: sayYesOrNo(step.isSigned),
   };
   const rows = step.damages.map(damage => ({
     ...shared,
@@ -61,6 +72,20 @@ const rowOfChange = ({ label, isSigned, before, after, by, at, photos }) => ({
   at,
 });
 
+// An extra piece has no item, so no timeline would list it.
+const listLateExtraRows = job =>
+  listLateFindings(job)
+    .filter(({ item }) => !item)
+    .map(({ record, link, by, createdAt, isSigned }) => ({
+      name: record.description,
+      title: 'Extra piece logged on another phone, not on the receipt',
+      at: createdAt,
+      by,
+      from: partyName(link.giver),
+      to: partyName(link.receiver),
+      signedFor: sayYesOrNo(isSigned),
+    }));
+
 // One row for each step of each item's timeline, for each further damage, and
 // for each of its `changes` and `remarks`.
 // `filesOf(ownerId)` names the photos of an item or a damage.
@@ -69,12 +94,11 @@ export const itemHistoryCsv = async (
   items,
   { filesOf, changes, remarks, pace },
 ) => {
-  const chain = chainOfCustody(job);
   const names = Object.keys(columns);
   let csv = BYTE_ORDER_MARK + csvRows([Object.values(columns)]);
   for (const item of items) {
     const { tagLabel: tag, name, room, quantity, serial } = item;
-    const rows = itemTimeline(job, item.id, chain).flatMap(step =>
+    const rows = itemTimeline(job, item.id).flatMap(step =>
       rowsOfStep(step, step.kind === 'listed' ? filesOf(item.id) : '', filesOf),
     );
     rows.push(...(changes.get(item.id) ?? []).map(rowOfChange));
@@ -104,5 +128,6 @@ export const itemHistoryCsv = async (
       await pace.rest();
     }
   }
-  return csv;
+  const extras = listLateExtraRows(job);
+  return csv + csvRows(extras.map(row => names.map(column => row[column])));
 };

@@ -1,12 +1,14 @@
 import { crewParty, customerParty } from '../custody/parties.js';
+import { isAnyItemAwaitingPickup } from '../custody/whereabouts.js';
 import { ruleError } from '../errors/index.js';
 import {
   areItemsLocked,
   hasSignedInventory,
 } from '../records/signedDocuments.js';
 import { listItemChanges } from './exceptions.js';
-import { freezeChain, noFindings } from './handOff/facts.js';
-import { isAnyItemAwaitingPickup, planHandOff } from './handOff/plan.js';
+import { freezeChain } from './handOff/facts.js';
+import { noFindings } from './handOff/findings.js';
+import { planHandOff } from './handOff/plan.js';
 import {
   freezeInventory,
   freezeLegend,
@@ -56,11 +58,11 @@ const compareWithSigned = (job, { handOffId }, snapshots) => {
   };
 };
 
-const buildBody = (job, kind, subject, parts) => ({
+const buildBody = (job, kind, subject, { signingId, ...parts }) => ({
   kind,
   heading: buildHeading(kind, subject),
   statement: phrase(`statement.${kind}`),
-  chain: freezeChain(job),
+  chain: freezeChain(job, signingId),
   ...((parts.inventory || parts.exceptions) && { legend: freezeLegend() }),
   ...parts,
 });
@@ -147,10 +149,13 @@ export const planSitting = (job, request, { user, snapshots }) => {
     throw ruleError('no_changes');
   }
   const carriesItems = !listsItems && !areItemsLocked(job);
+  const signingId = handOff?.facts?.id;
   const bodies = [
-    listsItems && buildBody(job, 'inventory', null, { inventory: listItems() }),
+    listsItems &&
+      buildBody(job, 'inventory', null, { signingId, inventory: listItems() }),
     handOff?.facts &&
       buildBody(job, 'handoff_receipt', handOff.subject, {
+        signingId,
         handOff: handOff.facts,
         inventory: carriesItems && listItems(),
       }),
@@ -160,6 +165,7 @@ export const planSitting = (job, request, { user, snapshots }) => {
         'exception',
         handOff?.subject ?? phrase('changesSubject'),
         {
+          signingId,
           exceptions,
         },
       ),

@@ -4,7 +4,10 @@ import { instant, orNull, wholeNumber } from '../records/fields.js';
 import { parseOrThrow } from '../records/types.js';
 import { ruleError } from '../errors/index.js';
 import { sealHashOf } from './canonical.js';
-import { buildSignedHandOff } from './handOff/record.js';
+import {
+  buildSignedHandOff,
+  listSignedLateFindings,
+} from './handOff/record.js';
 import { languages } from './phrases/index.js';
 import { agentFields } from './signers.js';
 import { strokes } from './strokes.js';
@@ -100,6 +103,7 @@ export const sittingFields = (documents, signings) => {
       refusal: snapshot.refusal?.reason ?? null,
       signedAt,
       ...listSignedItems(snapshot),
+      ...listSignedLateFindings(snapshot),
     })),
     signatures: documents.flatMap(({ snapshot }) => signaturesOf(snapshot)),
     handOff: buildSignedHandOff(

@@ -24,6 +24,7 @@ const requestSchema = v.object({
     'inventoryAndPickup',
     'handOff',
     'changes',
+    'lateFindings',
   ]),
   handOffId: v.nullish(id),
   // A new whole inventory, in place of the one that is signed.

@@ -14,9 +14,41 @@ export default {
   },
   item_not_listed: { message: 'This piece is not on the checklist' },
   not_missing: { message: 'That piece is not missing' },
-  hand_off_open: {
-    message: 'Finish or cancel the open hand-off first: {name}',
+  match_count_unchosen: {
+    message: 'Say how many of them it is, from 1 to {count}',
+    field: 'count',
   },
+  held_elsewhere: { message: '{tag} is not in this hand-off. {whereabouts}.' },
+  marked_by_another: { message: '{name} checked {tag}, not you.' },
+  mark_changed: { message: 'The marks have changed. Look at them again.' },
+  staying_too_many: {
+    message: 'The giving party has only {count} of them',
+    field: 'staying',
+  },
+  stay_reason_unchosen: { message: 'Say why it stays', field: 'stayReason' },
+  giver_unchosen: { message: 'Choose who hands it over', field: 'from' },
+  items_unchosen: { message: 'Choose at least one item', field: 'itemIds' },
+  items_not_held: {
+    message: '{name} does not have all of these items',
+    field: 'itemIds',
+  },
+  tag_range_unreadable: {
+    message: 'Type tags or ranges, such as B1-B12, B20',
+    field: 'range',
+  },
+  tag_range_empty: {
+    message: 'No item on this list has a tag in {range}',
+    field: 'range',
+  },
+  regroup_not_held: { message: '{tag} is no longer with this holder' },
+  nothing_to_carry_over: { message: 'These marks were carried over already' },
+  hand_off_reported: {
+    message: 'The crew’s sealed report names the receiver, so it cannot change',
+  },
+  hand_off_relied_on: {
+    message: 'A later hand-off passed these items on, so this one must stay',
+  },
+  no_late_findings: { message: 'Every finding is on a signed document' },
   already_has_custody: {
     message: '{name} already has custody',
     field: 'userId',

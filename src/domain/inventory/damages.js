@@ -44,15 +44,18 @@ export const checkDamage = damage => {
   return parseOrThrow(wording, damage);
 };
 
+// A stored damage as a damage form holds it.
+export const describeDamageRecord = (job, damage) => ({
+  id: damage.id,
+  ...wordingOf(damage),
+  photos: photosOf(job, damage.id),
+});
+
 // An item's own damage, or with `handOffId` the findings of that hand-off.
 export const damagesOf = (job, itemId, handOffId = null) =>
   inCreationOrder(job.contents.where('damages', 'itemId', itemId))
     .filter(damage => (damage.handOffId ?? null) === handOffId)
-    .map(damage => ({
-      id: damage.id,
-      ...wordingOf(damage),
-      photos: photosOf(job, damage.id),
-    }));
+    .map(damage => describeDamageRecord(job, damage));
 
 // Writes only what differs from `before`, which is what the form started with.
 export const damageEdits = (

@@ -1,3 +1,4 @@
+import { buildTwinHandOff } from '../custody/twins.js';
 import { checkSitting } from '../documents/index.js';
 import { MINUTE } from '../durations.js';
 import { isOrderLocked } from '../orders/statuses.js';
@@ -25,10 +26,14 @@ const signHandOff = (ledger, edit, author) => {
   if (!handOff) {
     makeRecord(ledger, edit, author);
   } else if (handOff.state !== 'signed') {
-    // Signed beats open and cancelled, whatever the stamps say. A rival
-    // sitting leaves it alone, and is kept through its own documents.
+    // Signed beats open and cancelled, whatever the stamps say.
     const { versions, ...signed } = applyEdit(handOff, edit, author);
     ledger.put('handOffs', signed);
+  } else {
+    const twin = buildTwinHandOff(edit);
+    if (twin) {
+      makeRecord(ledger, twin, author);
+    }
   }
 };
 

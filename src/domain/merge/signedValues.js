@@ -32,6 +32,7 @@ export const describeSignedFor = snapshot => {
   const findings = [
     ...(exceptions?.damaged ?? []),
     ...(exceptions?.missing ?? []),
+    ...(exceptions?.late ?? []),
   ].flatMap(entry => entry.findings ?? []);
   return {
     order: pick(shipment, signedOrderFields),

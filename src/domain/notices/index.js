@@ -1,4 +1,5 @@
 import { findClosedNotices } from './closed.js';
+import { findCustodyNotices } from './custody.js';
 import { findDeletionNotices } from './deletions.js';
 import { isDismissedBy } from './dismissals.js';
 import { findNoteNotices } from './otherNotes.js';
@@ -11,6 +12,7 @@ import { findSigningNotices } from './signing.js';
 //   action        `{ label, route, params }` or `{ label, edits }`
 //   dismissible   each person may hide it, until its key changes
 const finders = [
+  findCustodyNotices,
   findSigningNotices,
   findDeletionNotices,
   findNoteNotices,

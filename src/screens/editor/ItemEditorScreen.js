@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { EmptyState, Screen } from '../../components';
+import { hasItemMoved } from '../../domain/custody';
 import { isClosed } from '../../domain/orders/statuses';
 import { restoreItems } from '../../store/actions/items';
 import { useItemEditor } from '../../store/itemEditor';
@@ -54,15 +55,22 @@ const ItemEditor = ({ job, navigation, route }) => {
   );
 };
 
-// Someone who is typing when the shipment is closed may still save.
+// An item that was picked up opens on its story. Someone who is typing when it
+// is, or when the shipment is closed, may still save.
 const ItemEditorScreen = props => {
   const { job, navigation, route } = props;
-  const [wasClosed] = useState(isClosed(job.shipment));
-  if (!wasClosed) {
+  const { itemId } = route.params;
+  const [showsForm, setShowsForm] = useState(
+    () => !isClosed(job.shipment) && !hasItemMoved(job, itemId),
+  );
+  if (showsForm) {
     return <ItemEditor {...props} />;
   }
-  return route.params.itemId ? (
-    <ItemHistoryScreen {...props} />
+  return itemId ? (
+    <ItemHistoryScreen
+      {...props}
+      onEdit={!isClosed(job.shipment) && (() => setShowsForm(true))}
+    />
   ) : (
     <Screen title="New item" onBack={navigation.goBack}>
       <EmptyState

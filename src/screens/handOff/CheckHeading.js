@@ -1,30 +1,55 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { TabStrip } from '../../components';
-import { useChecked, useCheckOff } from '../../store/handOffs';
+import { AppText, Chip, Row, TabStrip } from '../../components';
+import { describeParties } from '../../domain/custody/checkOff/wording';
+import { useChecked } from '../../store/handOffs';
 import { colors, space } from '../../theme';
 import CheckProgress from './CheckProgress';
 
 const NARROW_WINDOW = 375;
 
 // Without `view` there are no tabs.
-const CheckHeading = ({ view, onChange }) => {
-  const { handOff } = useCheckOff();
+const CheckHeading = ({ view, onChange, onOpen }) => {
+  // A colleague may change the receiver during the check-off.
+  const { parties, isStoring, place } = useChecked(({ job, ...checkOff }) => {
+    const handOff = job.contents.get('handOffs', checkOff.handOff.id);
+    return {
+      parties: describeParties(job, handOff),
+      isStoring: handOff.storage,
+      place: checkOff.place(),
+    };
+  });
   const summary = useChecked(checkOff => checkOff.summary());
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW;
   const views = [
     { value: 'numbers', label: 'Numbers' },
     {
       value: 'outstanding',
-      label: isNarrow ? 'Left' : 'Outstanding',
+      label: isNarrow || summary.hasPlaces ? 'Left' : 'Outstanding',
       count: summary.counts.unchecked,
     },
+    summary.hasPlaces && { value: 'places', label: 'By vault' },
     { value: 'rooms', label: 'By room' },
     { value: 'keypad', label: 'Keypad' },
-  ];
+  ].filter(Boolean);
   return (
     <View style={styles.heading}>
       <View style={[styles.progress, !view && styles.alone]}>
-        <CheckProgress handOff={handOff} summary={summary} />
+        <Row spread>
+          <AppText variant="label" maxFontSizeMultiplier={1.4}>
+            {parties}
+          </AppText>
+          {(isStoring || place !== '') && (
+            <Chip
+              icon="warehouse"
+              label={place || 'Set the vault'}
+              selected={place !== ''}
+              maxFontSizeMultiplier={1.2}
+              style={styles.place}
+              onPress={() => onOpen({ name: 'place' })}
+            />
+          )}
+        </Row>
+        <CheckProgress summary={summary} />
       </View>
       {view && (
         <TabStrip
@@ -46,6 +71,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.hairline,
   },
   progress: { paddingHorizontal: space.md, paddingTop: space.sm },
+  place: { flexShrink: 0, maxWidth: '55%' },
   alone: { paddingBottom: space.md },
 });
 

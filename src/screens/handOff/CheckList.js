@@ -1,13 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { EmptyState, List, SectionHeading } from '../../components';
+import { useCheckOff } from '../../store/handOffs';
 import { size, space } from '../../theme';
+import CarryOverOffers from './CarryOverOffers';
 import { CELL_GAP, CELL_SIDE } from './cellStyles';
 import ExtraRow from './ExtraRow';
 import GridRow from './GridRow';
+import GroupHeading from './GroupHeading';
 import PieceRow from './PieceRow';
 import RestHeading from './RestHeading';
-import RoomHeading from './RoomHeading';
 import useRows from './useRows';
 
 const MOST_COLUMNS = 10;
@@ -16,7 +18,7 @@ const ROWS = {
   heading: SectionHeading,
   cells: GridRow,
   piece: PieceRow,
-  room: RoomHeading,
+  group: GroupHeading,
   rest: RestHeading,
   extra: ExtraRow,
 };
@@ -37,11 +39,13 @@ const useColumns = () => {
 
 // Each cell and row watches its own piece, so a tap does not render the list.
 const CheckList = ({ view, onOpen }) => {
+  const { handOff } = useCheckOff();
   const rows = useRows(view, useColumns());
 
   return (
     <List
       data={rows}
+      header={<CarryOverOffers handOff={handOff} />}
       getItemType={typeOf}
       renderItem={({ item }) => renderRow(item, onOpen)}
       contentContainerStyle={styles.content}

@@ -10,9 +10,10 @@ import {
 } from '../../components';
 import { buzz } from '../../device/haptics';
 import { rollsToType } from '../../domain/custody/checkOff/rows';
+import { listFindings } from '../../domain/custody/findings';
 import { isHere } from '../../domain/custody/line';
 import { startDamageForm } from '../../domain/inventory/damageForm';
-import { damagesOf } from '../../domain/inventory/damages';
+import { describeDamageRecord } from '../../domain/inventory/damages';
 import { checkByCode, whyUnsignable } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff, useFindingDraft } from '../../store/handOffs';
 import CheckHeading from './CheckHeading';
@@ -25,20 +26,27 @@ import PieceCard from './PieceCard';
 const CheckOff = ({ title }) => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { workspace, job, handOff, touch } = useCheckOff();
-  const { id: handOffId, shipmentId, followUp } = handOff;
-  const listing = useChecked(({ summary }) => summary().listing);
+  const { workspace, job, handOff, touch, place, line, summary } =
+    useCheckOff();
+  const { id: handOffId, shipmentId } = handOff;
+  const listing = useChecked(checkOff => checkOff.summary().listing);
   const rolls = useMemo(() => rollsToType(job, listing), [job, listing]);
   const draft = useFindingDraft(handOff);
-  const [view, setView] = useState(followUp ? 'foundLater' : 'numbers');
+  const [view, setView] = useState('numbers');
   const [scanning, setScanning] = useState(false);
   const [shown, setShown] = useState(null);
 
   const onCode = async (code, source) => {
     const method = source === 'scanned' ? 'scanned' : 'tapped';
-    const before = await checkByCode(workspace, handOff, { code, method });
+    const before = await checkByCode(workspace, handOff, {
+      code,
+      method,
+      place: place(),
+    });
     touch(before.item.id);
-    if (isHere(before)) {
+    if (line(before.item.id)?.isDisputed) {
+      setShown({ name: 'settle', itemId: before.item.id });
+    } else if (isHere(before)) {
       showToast(`${before.item.tagLabel} was checked already.`, {
         tone: 'neutral',
       });
@@ -46,7 +54,9 @@ const CheckOff = ({ title }) => {
   };
 
   const openDamage = itemId => {
-    const damages = damagesOf(job, itemId, handOffId);
+    const damages = listFindings(job, handOff, itemId).map(damage =>
+      describeDamageRecord(job, damage),
+    );
     draft.open({ itemId, form: startDamageForm(damages, damages[0]?.id) });
   };
 
@@ -54,7 +64,8 @@ const CheckOff = ({ title }) => {
     const reason = await whyUnsignable(workspace, handOff);
     if (reason) {
       buzz('error');
-      setView(followUp ? view : 'outstanding');
+      const { unchecked, disputed } = summary().counts;
+      setView(unchecked + disputed > 0 ? 'outstanding' : view);
       return showError(reason);
     }
     hideToast();
@@ -101,14 +112,18 @@ const CheckOff = ({ title }) => {
           <>
             {card}
             <PillFooter
-              secondary={!followUp && extra}
+              secondary={extra}
               primary={{ label: 'Sign', onPress: sign }}
             />
           </>
         )
       }
     >
-      <CheckHeading view={!scanning && !followUp && view} onChange={setView} />
+      <CheckHeading
+        view={!scanning && view}
+        onChange={setView}
+        onOpen={setShown}
+      />
       {scanning && (
         <Scanner
           caption="Point at each tag in turn"

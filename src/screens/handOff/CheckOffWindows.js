@@ -1,28 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActionMenu } from '../../components';
+import { ActionMenu, ConfirmDialog } from '../../components';
+import { uncheckItem } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';
+import DisagreementSheet from './DisagreementSheet';
 import ExtraSheet from './ExtraSheet';
 import PieceSheet from './PieceSheet';
+import PlaceSheet from './PlaceSheet';
 import RestDialog from './RestDialog';
 import ShortSheet from './ShortSheet';
+import StaySheet from './StaySheet';
+
+const ITEM_SHEETS = {
+  piece: PieceSheet,
+  short: ShortSheet,
+  stay: StaySheet,
+  settle: DisagreementSheet,
+};
 
 // What opens over the check-off. `shown` is `{ name, … }`, or null.
 const CheckOffWindows = ({ shown, onOpen }) => {
   const navigation = useNavigation();
-  const { id: handOffId, shipmentId, followUp } = useCheckOff().handOff;
+  const { workspace, handOff, setPlace } = useCheckOff();
+  const { id: handOffId, shipmentId, event } = handOff;
   const isAllChecked = useChecked(
     ({ summary }) => summary().counts.unchecked === 0,
   );
-  const { name, itemId, extraId, room } = shown ?? {};
+  const place = useChecked(checkOff => checkOff.place());
+  const { name, itemId, extraId, group, message } = shown ?? {};
   const onClose = () => onOpen(null);
+  const ItemSheet = ITEM_SHEETS[name];
 
   const actions = [
-    !followUp && {
+    {
       label: 'Mark the rest present',
       detail: 'Without checking each piece',
       icon: 'check-all',
       disabled: isAllChecked,
       onPress: () => onOpen({ name: 'rest' }),
+    },
+    {
+      label: 'The rest stays',
+      detail: 'Only what is checked goes now',
+      icon: 'pause',
+      disabled: isAllChecked,
+      onPress: () => onOpen({ name: 'stay' }),
+    },
+    event !== 'delivery' && {
+      label: 'Set the vault or place',
+      detail: 'For the pieces that you check next',
+      icon: 'warehouse',
+      onPress: () => onOpen({ name: 'place' }),
     },
     {
       label: 'Record a refusal or absence',
@@ -57,9 +84,28 @@ const CheckOffWindows = ({ shown, onOpen }) => {
         onLogged={id => onOpen({ name: 'extra', extraId: id })}
         onClose={onClose}
       />
-      {name === 'piece' && <PieceSheet itemId={itemId} onClose={onClose} />}
-      {name === 'short' && <ShortSheet itemId={itemId} onClose={onClose} />}
-      {name === 'rest' && <RestDialog room={room} onClose={onClose} />}
+      {ItemSheet && <ItemSheet itemId={itemId} onClose={onClose} />}
+      {name === 'rest' && <RestDialog group={group} onClose={onClose} />}
+      {name === 'place' && (
+        <PlaceSheet
+          title="Where are they going?"
+          hint="It stays set for every piece that you check, until you change it."
+          place={place}
+          onSave={setPlace}
+          onClose={onClose}
+        />
+      )}
+      <ConfirmDialog
+        visible={name === 'undo'}
+        title="Remove a colleague’s mark?"
+        message={message}
+        cancelLabel="Keep it"
+        confirmLabel="Remove it"
+        onConfirm={() =>
+          uncheckItem(workspace, handOff, { itemId, ofAnyone: true })
+        }
+        onClose={onClose}
+      />
     </>
   );
 };

@@ -7,11 +7,11 @@ import {
 } from '../../domain/custody/checkOff/wording';
 import { space } from '../../theme';
 
-const CheckProgress = ({ handOff, summary }) => {
-  const progress = progressOf(handOff, summary);
+const CheckProgress = ({ summary }) => {
+  const progress = progressOf(summary);
   return (
     <View style={styles.progress}>
-      <Row spread>
+      <Row spread wrap gap={0} style={styles.words}>
         <AppText
           variant="title"
           maxFontSizeMultiplier={1.4}
@@ -19,9 +19,8 @@ const CheckProgress = ({ handOff, summary }) => {
         >
           {progressWords(progress)}
         </AppText>
-        {/* One line, or the grid would move under the finger as it grew. */}
-        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {exceptionWords(handOff, summary)}
+        <AppText variant="label" maxFontSizeMultiplier={1.4}>
+          {exceptionWords(summary)}
         </AppText>
       </Row>
       <ProgressBar
@@ -35,6 +34,7 @@ const CheckProgress = ({ handOff, summary }) => {
 
 const styles = StyleSheet.create({
   progress: { gap: space.xs },
+  words: { columnGap: space.sm },
   count: { flexShrink: 0 },
 });
 

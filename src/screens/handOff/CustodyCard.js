@@ -1,52 +1,39 @@
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import {
   AppText,
   Card,
-  Divider,
   LabelValue,
+  LinkButton,
   Row,
   StatusChip,
 } from '../../components';
-import { chainOfCustody, custodianOf, partyName } from '../../domain/custody';
-import { formatDateTime } from '../../utils/dates';
-import TimelineStep from '../history/TimelineStep';
-import { eventIcons } from './looks';
+import { describeWhereabouts, listHolders } from '../../domain/custody';
+import { nameCustodians } from '../../domain/custody/whereabouts';
+import CustodyLabels from './CustodyLabels';
 
 const CustodyCard = ({ job }) => {
-  const chain = chainOfCustody(job);
+  const navigation = useNavigation();
+  const { shipment } = job;
+  const whereabouts = describeWhereabouts(job);
   return (
     <Card>
       <Row>
-        <LabelValue
-          label="In the custody of"
-          value={partyName(custodianOf(job))}
-        />
-        <StatusChip status={job.shipment.status} />
+        <LabelValue label="In the custody of" value={nameCustodians(job)} />
+        <StatusChip status={shipment.status} />
       </Row>
-      {chain.length > 0 && (
-        <>
-          <Divider />
-          <View style={styles.chain}>
-            {chain.map(({ handOff, title, from, to, at }, index) => (
-              <TimelineStep
-                key={handOff.id}
-                icon={handOff.followUp ? 'magnify' : eventIcons[handOff.event]}
-                title={title}
-                time={formatDateTime(at)}
-                isLast={index === chain.length - 1}
-              >
-                <AppText>{`${partyName(from)} to ${partyName(to)}`}</AppText>
-              </TimelineStep>
-            ))}
-          </View>
-        </>
+      {whereabouts !== '' && <AppText>{whereabouts}</AppText>}
+      <CustodyLabels shipment={shipment} />
+      {listHolders(job).some(({ party }) => party.kind !== 'customer') && (
+        <LinkButton
+          label="Vaults and pull list"
+          icon="warehouse"
+          onPress={() =>
+            navigation.navigate('Vaults', { shipmentId: shipment.id })
+          }
+        />
       )}
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  chain: { paddingTop: 4 },
-});
 
 export default CustodyCard;

@@ -1,12 +1,13 @@
 import { Card } from '../../components';
 import { earlierDamage } from '../../domain/custody/checkOff/wording';
-import { useCheckOff, useCheckOffJob } from '../../store/handOffs';
+import { useChecked, useCheckOff, useCheckOffJob } from '../../store/handOffs';
 import DamageNote from '../history/DamageNote';
 
 const EarlierDamage = ({ itemId }) => {
   const { handOff } = useCheckOff();
   const job = useCheckOffJob();
-  const steps = earlierDamage(job, handOff, itemId);
+  const line = useChecked(checkOff => checkOff.line(itemId));
+  const steps = line ? earlierDamage(job, line, handOff) : [];
   return (
     <Card
       title={steps.length > 0 ? 'Already noted' : 'No damage was noted before'}

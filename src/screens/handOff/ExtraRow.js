@@ -5,9 +5,13 @@ const ExtraRow = ({ extra, onOpen }) => {
   const match = useChecked(({ job }) =>
     job.contents.get('items', extra.matchedItemId),
   );
-  const untagged = extra.carriedFrom
-    ? `No tag · logged at ${extra.carriedFrom}`
-    : 'No tag';
+  const untagged = [
+    'No tag',
+    extra.carriedFrom && `logged at ${extra.carriedFrom}`,
+    extra.staying && 'staying',
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <ListRow
       chevron

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { PillFooter, Sheet, TextField, useForm } from '../../components';
 import { extraFields } from '../../domain/records/schemas/handOffs';
-import { logExtra } from '../../store/actions/handOffs';
+import { addExtra } from '../../store/actions/handOffs';
 import { useCheckOff } from '../../store/handOffs';
 import MatchChoices from './MatchChoices';
 
@@ -14,7 +14,7 @@ const ExtraSheet = ({ visible, extraId, onLogged, onClose }) => {
   const { workspace, handOff } = useCheckOff();
   const form = useForm(schema, BLANK);
   const save = form.submit(async fields => {
-    const [{ id }] = await logExtra(workspace, handOff, fields);
+    const [{ id }] = await addExtra(workspace, handOff, fields);
     form.reset();
     onLogged(id);
   });

@@ -5,7 +5,7 @@ import DamageEditor from '../damage/DamageEditor';
 import EarlierDamage from './EarlierDamage';
 
 const FindingEditor = ({ draft }) => {
-  const { workspace, handOff, touch } = useCheckOff();
+  const { workspace, handOff, touch, place } = useCheckOff();
   const { itemId, form } = draft.finding;
   const item = useChecked(({ job }) => job.contents.get('items', itemId));
 
@@ -21,7 +21,12 @@ const FindingEditor = ({ draft }) => {
 
   const save = async damages => {
     const before = form.startedWith;
-    await saveFindings(workspace, handOff, { itemId, damages, before });
+    await saveFindings(workspace, handOff, {
+      itemId,
+      damages,
+      before,
+      place: place(),
+    });
     await leave();
   };
 

@@ -6,8 +6,8 @@ import cellStyles from './cellStyles';
 import { lineLooks } from './looks';
 import usePiece from './usePiece';
 
-const GridCell = ({ no, itemId }) => {
-  const { line, isTouched, ...press } = usePiece(itemId);
+const GridCell = ({ no, itemId, onOpen }) => {
+  const { line, isTouched, ...press } = usePiece(itemId, onOpen);
   if (!line) {
     return null;
   }

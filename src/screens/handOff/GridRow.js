@@ -4,9 +4,9 @@ import { colors, tones } from '../../theme';
 import cellStyles, { CELL_GAP } from './cellStyles';
 import GridCell from './GridCell';
 
-const renderCell = ({ no, itemId, voided }, at) =>
+const renderCell = ({ no, itemId, voided }, at, onOpen) =>
   itemId ? (
-    <GridCell key={at} no={no} itemId={itemId} />
+    <GridCell key={at} no={no} itemId={itemId} onOpen={onOpen} />
   ) : (
     <View
       key={at}
@@ -26,10 +26,10 @@ const renderCell = ({ no, itemId, voided }, at) =>
     </View>
   );
 
-const GridRow = ({ cells, columns }) => (
+const GridRow = ({ cells, columns, onOpen }) => (
   <Row top gap={CELL_GAP} style={styles.row}>
     {Array.from({ length: columns }, (_, at) =>
-      renderCell(cells[at] ?? {}, at),
+      renderCell(cells[at] ?? {}, at, onOpen),
     )}
   </Row>
 );

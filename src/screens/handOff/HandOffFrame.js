@@ -1,19 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { PillFooter, Screen } from '../../components';
 import { lastName } from '../../domain/orders/names';
+import ChainCard from './ChainCard';
 import CustodyCard from './CustodyCard';
 
-const HandOffFrame = ({ job, pills, children }) => {
+// `onBack` leaves a step within the screen, which then has no custody card.
+const HandOffFrame = ({ job, title = 'Hand-off', pills, onBack, children }) => {
   const navigation = useNavigation();
   const { customerName } = job.shipment;
   return (
     <Screen
-      title={`Hand-off · ${lastName(customerName)}`}
-      onBack={navigation.goBack}
+      title={`${title} · ${lastName(customerName)}`}
+      onBack={onBack ?? navigation.goBack}
       footer={pills && <PillFooter {...pills} />}
     >
-      {job.downloaded && <CustodyCard job={job} />}
+      {job.downloaded && !onBack && <CustodyCard job={job} />}
       {children}
+      {job.downloaded && !onBack && <ChainCard job={job} />}
     </Screen>
   );
 };

@@ -1,28 +1,42 @@
-import { EmptyState } from '../../components';
-import { currentHandOff, hasShortages, openEvents } from '../../domain/custody';
-import { beginFoundLater } from '../../store/actions/handOffs';
+import { useState } from 'react';
+import { EmptyState, LinkButton } from '../../components';
+import { listOpenHandOffs } from '../../domain/custody';
+import { listGivers } from '../../domain/custody/starting';
 import { useDownload } from '../../store/job';
-import { useWorkspace } from '../../store/workspace';
+import { useUser } from '../../store/workspace';
 import DownloadState from '../shipment/DownloadState';
 import withJob from '../withJob';
+import CancelDialog from './CancelDialog';
 import HandOffFrame from './HandOffFrame';
 import NewHandOff from './NewHandOff';
-import OpenHandOff from './OpenHandOff';
+import OpenHandOffCard from './OpenHandOffCard';
 
 const NOTHING_YET = {
   title: 'Nothing to hand off yet',
   message: 'List the goods first, then come back for the pickup.',
 };
 
+const NOTHING_LEFT = {
+  icon: 'check-all',
+  title: 'Nothing is left to hand off',
+};
+
 const ENDED = {
+  in_transit: NOTHING_LEFT,
   delivered: { icon: 'home-outline', title: 'This shipment is delivered' },
   closed: { icon: 'lock-outline', title: 'This shipment is closed' },
 };
 
+const STILL_MISSING =
+  'Something is still missing. If it turns up, it gets a signed receipt of its own.';
+
 const HandOffScreen = ({ job, navigation }) => {
-  const workspace = useWorkspace();
+  const user = useUser();
   const { id: shipmentId, status } = job.shipment;
   const download = useDownload(shipmentId);
+  // A form that the user asked for: 'found' or 'another'.
+  const [asked, setAsked] = useState(null);
+  const [cancelling, setCancelling] = useState(null);
 
   if (!job.downloaded) {
     return (
@@ -36,41 +50,87 @@ const HandOffScreen = ({ job, navigation }) => {
     );
   }
 
-  const checkOff = ({ id }) =>
+  const checkOff = ({ id }) => {
+    setAsked(null);
     navigation.navigate('CheckOff', { shipmentId, handOffId: id });
-  const open = currentHandOff(job);
-  if (open) {
-    return (
-      <OpenHandOff
-        key={open.id}
-        job={job}
-        handOff={open}
-        onResume={() => checkOff(open)}
-      />
-    );
+  };
+  const holders = listGivers(job, { user });
+  const finders = listGivers(job, { user, followUp: true });
+  const givers = asked === 'found' ? finders : holders;
+  const form = {
+    job,
+    givers,
+    followUp: asked === 'found',
+    onStarted: checkOff,
+  };
+  // The form starts afresh when a synced hand-off changes who holds what.
+  const formKey = [
+    asked,
+    ...givers.map(one => [one.key, one.items.length]),
+  ].join();
+  if (asked && givers.length > 0) {
+    return <NewHandOff key={formKey} {...form} onBack={() => setAsked(null)} />;
   }
 
-  const events = openEvents(job);
-  const pieceFound = hasShortages(job) && {
+  const open = listOpenHandOffs(job);
+  const checking = open.filter(handOff => !handOff.unsigned);
+  const sole = checking.length === 1 && checking[0];
+  const cards = (
+    <>
+      {open.map(handOff => (
+        <OpenHandOffCard
+          key={handOff.id}
+          job={job}
+          handOff={handOff}
+          onResume={handOff !== sole && (() => checkOff(handOff))}
+          onCancel={() => setCancelling(handOff)}
+        />
+      ))}
+      {cancelling && (
+        <CancelDialog
+          handOff={cancelling}
+          onClose={() => setCancelling(null)}
+        />
+      )}
+    </>
+  );
+  const pieceFound = finders.length > 0 && {
     label: 'Piece found',
-    onPress: () => beginFoundLater(workspace, shipmentId).then(checkOff),
+    onPress: () => setAsked('found'),
   };
-  return events.length > 0 ? (
-    <NewHandOff
-      key={events.join()}
-      job={job}
-      events={events}
-      pieceFound={pieceFound}
-      onStarted={checkOff}
-    />
+
+  if (checking.length > 0) {
+    const pills = sole && {
+      secondary: {
+        label: 'Cancel hand-off',
+        onPress: () => setCancelling(sole),
+      },
+      primary: { label: 'Resume', onPress: () => checkOff(sole) },
+    };
+    return (
+      <HandOffFrame job={job} pills={pills}>
+        {cards}
+        {holders.length > 0 && (
+          <LinkButton
+            label="Start another hand-off"
+            icon="plus"
+            onPress={() => setAsked('another')}
+          />
+        )}
+        {pieceFound && <LinkButton icon="magnify" {...pieceFound} />}
+      </HandOffFrame>
+    );
+  }
+  return holders.length > 0 ? (
+    <NewHandOff key={formKey} {...form} pieceFound={pieceFound}>
+      {cards}
+    </NewHandOff>
   ) : (
     <HandOffFrame job={job} pills={pieceFound && { primary: pieceFound }}>
+      {cards}
       <EmptyState
-        {...(ENDED[status] ?? NOTHING_YET)}
-        {...(pieceFound && {
-          message:
-            'Something is still missing. If it turns up, it gets a signed receipt of its own.',
-        })}
+        {...(ENDED[status] ?? (open.length > 0 ? NOTHING_LEFT : NOTHING_YET))}
+        {...(pieceFound && { message: STILL_MISSING })}
       />
     </HandOffFrame>
   );

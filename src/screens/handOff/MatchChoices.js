@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import {
   AppText,
+  Checkbox,
   Icon,
   Notice,
   PillFooter,
@@ -8,9 +9,15 @@ import {
   showToast,
 } from '../../components';
 import { likelyMatches } from '../../domain/custody/checkOff/rows';
-import { dropExtra, matchExtraTo } from '../../store/actions/handOffs';
+import { countUnseen } from '../../domain/custody/extraEdits';
+import {
+  leaveExtra,
+  matchExtra,
+  removeExtra,
+} from '../../store/actions/handOffs';
 import { useChecked, useCheckOff, useCheckOffJob } from '../../store/handOffs';
 import LineRow from './LineRow';
+import MatchCount from './MatchCount';
 
 const MOST_SHOWN = 5;
 
@@ -20,19 +27,30 @@ const MatchChoices = ({ extraId, onDone }) => {
   const { extras } = useChecked(({ summary }) => summary());
   const [query, setQuery] = useState('');
   const matches = useChecked(({ whole }) => likelyMatches(whole(), query));
+  const [counting, setCounting] = useState(null);
   const extra = extras.find(({ id }) => id === extraId);
   if (!extra) {
     return <AppText>This piece was removed.</AppText>;
   }
   const matched = job.contents.get('items', extra.matchedItemId);
   const lines = matched ? [] : matches;
-  const match = itemId => matchExtraTo(workspace, handOff, { extraId, itemId });
-  const choose = async item => {
-    await match(item.id);
+  const match = (itemId, count) =>
+    matchExtra(workspace, handOff, { extraId, itemId, count });
+  const choose = async (item, count) => {
+    await match(item.id, count);
     touch(item.id);
     onDone();
     showToast(`Matched to ${item.tagLabel} ${item.name}.`);
   };
+  if (counting) {
+    return (
+      <MatchCount
+        line={counting}
+        onMatch={count => choose(counting.item, count)}
+        onBack={() => setCounting(null)}
+      />
+    );
+  }
 
   return (
     <>
@@ -63,14 +81,25 @@ const MatchChoices = ({ extraId, onDone }) => {
           plain
           line={line}
           right={<Icon name="link-variant" />}
-          onPress={() => choose(line.item)}
+          onPress={() =>
+            countUnseen(line) > 1 ? setCounting(line) : choose(line.item)
+          }
         />
       ))}
+      {extra.carriedFrom && !matched && (
+        <Checkbox
+          label="It stays behind, and is not missing"
+          value={extra.staying}
+          onChange={staying =>
+            leaveExtra(workspace, handOff, { extraId, staying })
+          }
+        />
+      )}
       <PillFooter
         secondary={{
           label: 'Remove',
           onPress: () =>
-            dropExtra(workspace, handOff, { extraId }).then(onDone),
+            removeExtra(workspace, handOff, { extraId }).then(onDone),
         }}
         primary={{ label: matched ? 'Done' : 'Keep as extra', onPress: onDone }}
       />

@@ -1,68 +1,114 @@
 import { useNavigation } from '@react-navigation/native';
-import { Card, Notice, Row, Tile, useForm } from '../../components';
 import {
-  likelyEvent,
-  receiverForm,
-  usualReceiver,
-} from '../../domain/custody/checkOff/receivers';
-import { eventNames } from '../../domain/custody';
+  Card,
+  ChipGroup,
+  LabelValue,
+  Notice,
+  Row,
+  Tile,
+  useForm,
+} from '../../components';
+import { eventNames, partyName } from '../../domain/custody';
+import {
+  buildStartRequest,
+  buildStartValues,
+  listGiversAt,
+  startForm,
+} from '../../domain/custody/checkOff/startForm';
 import { hasSignedInventory } from '../../domain/documents';
 import { beginHandOff } from '../../store/actions/handOffs';
 import { useUser, useWorkspace } from '../../store/workspace';
 import HandOffFrame from './HandOffFrame';
+import ItemChoiceFields from './ItemChoiceFields';
 import { eventIcons } from './looks';
 import ReceiverFields from './ReceiverFields';
 
-const NewHandOff = ({ job, events, pieceFound, onStarted }) => {
+// With `followUp`, it hands over items that were missing. Nothing is saved
+// until Start.
+const NewHandOff = ({
+  job,
+  givers,
+  followUp,
+  pieceFound,
+  onStarted,
+  onBack,
+  children,
+}) => {
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const user = useUser();
   const shipmentId = job.shipment.id;
-  const form = useForm(
-    receiverForm,
-    usualReceiver(job, likelyEvent(job, events, user), user),
-  );
-  const start = form.submit(async ({ event, ...to }) =>
-    onStarted(await beginHandOff(workspace, shipmentId, { event, to })),
-  );
-  const chosen = form.values.event;
+  const offer = chosen => buildStartValues(job, user, { followUp, ...chosen });
+  const form = useForm(startForm, offer({}));
+  const { event, from } = form.values;
+  const choices = listGiversAt(givers, event);
+  const giver = givers.find(({ key }) => key === from);
+
+  const beginThen = next =>
+    form.submit(async values =>
+      next(
+        await beginHandOff(
+          workspace,
+          shipmentId,
+          buildStartRequest(values, followUp),
+        ),
+      ),
+    );
+  const signBoth = () =>
+    navigation.navigate('Signing', {
+      shipmentId,
+      purpose: 'inventoryAndPickup',
+    });
 
   return (
     <HandOffFrame
       job={job}
+      title={followUp ? 'Piece found' : undefined}
+      onBack={onBack}
       pills={{
         secondary: pieceFound,
-        primary: { label: `Start ${chosen}`, onPress: start },
+        primary: { label: `Start ${event}`, onPress: beginThen(onStarted) },
       }}
     >
-      <Card title="Next hand-off">
+      {children}
+      <Card title={followUp ? 'Hand over what was found' : 'Next hand-off'}>
         <Row top gap={6}>
-          {Object.entries(eventNames).map(([event, name]) => (
+          {Object.entries(eventNames).map(([option, name]) => (
             <Tile
-              key={event}
+              key={option}
               label={name}
-              icon={eventIcons[event]}
-              selected={event === chosen}
-              disabled={!events.includes(event)}
+              icon={eventIcons[option]}
+              selected={option === event}
+              disabled={listGiversAt(givers, option).length === 0}
               onPress={() =>
-                event !== chosen && form.reset(usualReceiver(job, event, user))
+                option !== event && form.reset(offer({ event: option, from }))
               }
             />
           ))}
         </Row>
+        {choices.length > 1 && (
+          <ChipGroup
+            label="Who hands it over?"
+            options={choices.map(({ key, party }) => ({
+              value: key,
+              label: party.company || party.name,
+            }))}
+            value={from}
+            onChange={key =>
+              key !== from && form.reset(offer({ event, from: key }))
+            }
+          />
+        )}
+        {choices.length === 1 && (followUp || givers.length > 1) && (
+          <LabelValue grow={0} label="From" value={partyName(giver.party)} />
+        )}
         <ReceiverFields job={job} form={form} />
+        {!followUp && <ItemChoiceFields job={job} giver={giver} form={form} />}
       </Card>
-      {chosen === 'pickup' && !hasSignedInventory(job) && (
+      {event === 'pickup' && !followUp && !hasSignedInventory(job) && (
         <Notice
           message="Loading as you list? Sign the inventory and the pickup together, with no second walk."
-          action={{
-            label: 'Sign both now',
-            onPress: () =>
-              navigation.navigate('Signing', {
-                shipmentId,
-                purpose: 'inventory',
-              }),
-          }}
+          action={{ label: 'Sign both now', onPress: beginThen(signBoth) }}
         />
       )}
     </HandOffFrame>

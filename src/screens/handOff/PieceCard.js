@@ -7,7 +7,7 @@ import {
   pieceName,
 } from '../../domain/custody/checkOff/wording';
 import { isHere } from '../../domain/custody/line';
-import { checkPiece, uncheckPiece } from '../../store/actions/handOffs';
+import { checkItem, uncheckItem } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';
 import { colors, size, space } from '../../theme';
 import LineMark from './LineMark';
@@ -15,11 +15,17 @@ import LineMark from './LineMark';
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
 const captionOf = (job, handOff, line) => {
+  if (line.isDisputed) {
+    return 'Marks disagree · Tap to settle';
+  }
   if (line.result === 'missing') {
     return 'Missing · See where to look';
   }
-  const earlier = earlierDamageWords(earlierDamage(job, handOff, line.item.id));
-  const isPlain = line.result === 'present' && line.shortBy === 0;
+  const earlier = earlierDamageWords(earlierDamage(job, line, handOff));
+  const isPlain =
+    line.result === 'present' &&
+    line.handed === line.item.quantity &&
+    !line.place;
   return isPlain && earlier
     ? earlier
     : `${lineWords(line)} · ${earlier || line.item.room}`;
@@ -36,7 +42,14 @@ const PieceCard = ({ onOpen, onDamage }) => {
   const item = line?.item;
   const isMissing = line?.result === 'missing';
   const mark = result => () =>
-    checkPiece(workspace, handOff, { itemId: item.id, result });
+    checkItem(workspace, handOff, { itemId: item.id, result });
+  const undo = () =>
+    uncheckItem(workspace, handOff, { itemId: item.id }).catch(error => {
+      if (error.problem !== 'marked_by_another') {
+        throw error;
+      }
+      onOpen({ name: 'undo', itemId: item.id, message: error.message });
+    });
   const chip = {
     disabled: !line,
     maxFontSizeMultiplier: 1.2,
@@ -51,7 +64,12 @@ const PieceCard = ({ onOpen, onDamage }) => {
             aria-live="polite"
             testID="touched-piece"
             style={styles.piece}
-            onPress={() => onOpen({ name: 'piece', itemId: item.id })}
+            onPress={() =>
+              onOpen({
+                name: line.isDisputed ? 'settle' : 'piece',
+                itemId: item.id,
+              })
+            }
           >
             <LineMark line={line} />
             <View style={styles.words}>
@@ -78,19 +96,24 @@ const PieceCard = ({ onOpen, onDamage }) => {
             </AppText>
           </View>
         )}
-        <Row top gap={6}>
+        <Row top gap={4}>
           <Chip
             {...chip}
             label="Undo"
-            disabled={!line?.result}
-            onPress={() =>
-              uncheckPiece(workspace, handOff, { itemId: item.id })
-            }
+            disabled={!line?.method}
+            onPress={undo}
+          />
+          <Chip
+            {...chip}
+            label="Stays"
+            disabled={!(line?.due > 0)}
+            selected={line?.staying > 0}
+            onPress={() => onOpen({ name: 'stay', itemId: item.id })}
           />
           <Chip
             {...chip}
             label="Short"
-            disabled={!(item?.quantity > 1)}
+            disabled={!(line?.due + line?.shortBefore > 1)}
             selected={line?.shortBy > 0}
             onPress={() => onOpen({ name: 'short', itemId: item.id })}
           />
@@ -104,7 +127,7 @@ const PieceCard = ({ onOpen, onDamage }) => {
             {...chip}
             label="Missing"
             restMs={400}
-            disabled={!line?.expected}
+            disabled={!(line?.due > 0)}
             selected={isMissing}
             onPress={mark(isMissing ? 'present' : 'missing')}
           />

@@ -3,8 +3,8 @@ import { colors } from '../../theme';
 import LineRow from './LineRow';
 import usePiece from './usePiece';
 
-const PieceRow = ({ itemId }) => {
-  const { line, isTouched, ...press } = usePiece(itemId);
+const PieceRow = ({ itemId, onOpen }) => {
+  const { line, isTouched, ...press } = usePiece(itemId, onOpen);
   return line ? (
     <LineRow
       testID="piece-row"

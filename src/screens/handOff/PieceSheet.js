@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { AppText, Card, PillFooter, Row, Sheet } from '../../components';
 import { lineWords, pieceName } from '../../domain/custody/checkOff/wording';
 import { isHere } from '../../domain/custody/line';
-import { checkPiece } from '../../store/actions/handOffs';
+import { checkItem } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff, useCheckOffJob } from '../../store/handOffs';
 import DamageNote from '../history/DamageNote';
 import EarlierDamage from './EarlierDamage';
@@ -11,7 +11,7 @@ import MissingFacts from './MissingFacts';
 
 const PieceSheet = ({ itemId, onClose }) => {
   const navigation = useNavigation();
-  const { workspace, handOff } = useCheckOff();
+  const { workspace, handOff, place } = useCheckOff();
   const job = useCheckOffJob();
   const line = useChecked(checkOff => checkOff.line(itemId));
   if (!line) {
@@ -23,7 +23,11 @@ const PieceSheet = ({ itemId, onClose }) => {
     navigation.navigate('ItemHistory', { shipmentId: item.shipmentId, itemId });
   };
   const markHere = () =>
-    checkPiece(workspace, handOff, { itemId }).then(onClose);
+    checkItem(workspace, handOff, {
+      itemId,
+      result: 'present',
+      place: place(),
+    }).then(onClose);
 
   return (
     <Sheet
@@ -45,7 +49,9 @@ const PieceSheet = ({ itemId, onClose }) => {
         <LineMark line={line} />
         <AppText variant="strong">{lineWords(line)}</AppText>
       </Row>
-      {(!isHere(line) || line.shortBy > 0) && <MissingFacts itemId={itemId} />}
+      {(line.result === null || line.shortBy > 0) && (
+        <MissingFacts itemId={itemId} />
+      )}
       {findings.length > 0 && (
         <Card title="New at this hand-off">
           {findings.map(damage => (

@@ -1,8 +1,8 @@
-import { ChipGroup, Dropdown, TextField } from '../../components';
+import { Checkbox, ChipGroup, Dropdown, TextField } from '../../components';
 import {
-  nameToOffer,
-  possibleReceivers,
-} from '../../domain/custody/checkOff/receivers';
+  buildBlankReceiver,
+  listPossibleReceivers,
+} from '../../domain/custody/checkOff/startForm';
 import { receiverKinds } from '../../domain/custody';
 
 const KIND_NAMES = {
@@ -12,7 +12,7 @@ const KIND_NAMES = {
 };
 
 const ReceiverFields = ({ job, form }) => {
-  const { event, kind } = form.values;
+  const { event, from, kind } = form.values;
   return (
     <>
       <ChipGroup
@@ -23,14 +23,13 @@ const ReceiverFields = ({ job, form }) => {
         }))}
         value={kind}
         onChange={next =>
-          next !== kind &&
-          form.setValues({ kind: next, name: nameToOffer(job, next) })
+          next !== kind && form.setValues(buildBlankReceiver(job, event, next))
         }
       />
       {kind === 'crew' ? (
         <Dropdown
           label="Receiver"
-          options={possibleReceivers(job).map(({ id, name }) => ({
+          options={listPossibleReceivers(job, from).map(({ id, name }) => ({
             value: id,
             label: name,
           }))}
@@ -55,6 +54,9 @@ const ReceiverFields = ({ job, form }) => {
           placeholder="A warehouse or another carrier"
           {...form.field('company')}
         />
+      )}
+      {event !== 'delivery' && (
+        <Checkbox label="Into storage" {...form.field('storage')} />
       )}
     </>
   );

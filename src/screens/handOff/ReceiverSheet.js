@@ -1,27 +1,32 @@
 import { PillFooter, Sheet, useForm } from '../../components';
 import {
-  receiverForm,
-  receiverValues,
-} from '../../domain/custody/checkOff/receivers';
-import { beginHandOff } from '../../store/actions/handOffs';
+  buildReceiverValues,
+  buildStartRequest,
+  startForm,
+} from '../../domain/custody/checkOff/startForm';
+import { buildPartyKey } from '../../domain/custody/lots';
+import { giverOf, receiverOf } from '../../domain/custody/parties';
+import { changeReceiver } from '../../store/actions/handOffs';
 import { useWorkspace } from '../../store/workspace';
 import ReceiverFields from './ReceiverFields';
 
-const ReceiverSheet = ({ job, handOff, visible, onClose }) => {
+const ReceiverSheet = ({ job, handOff, onClose }) => {
   const workspace = useWorkspace();
-  const form = useForm(receiverForm, receiverValues(handOff));
-  const save = form.submit(async ({ event, ...to }) => {
-    await beginHandOff(workspace, handOff.shipmentId, { event, to });
+  const form = useForm(startForm, {
+    event: handOff.event,
+    from: buildPartyKey(giverOf(job, handOff)),
+    ...buildReceiverValues(receiverOf(handOff), handOff.storage),
+  });
+  const save = form.submit(async values => {
+    const { to } = buildStartRequest(values);
+    await changeReceiver(workspace, handOff, { to });
     onClose();
   });
   return (
     <Sheet
-      visible={visible}
+      visible
       title="Change the receiver"
-      onClose={() => {
-        form.reset(receiverValues(handOff));
-        onClose();
-      }}
+      onClose={onClose}
       footer={<PillFooter primary={{ label: 'Save', onPress: save }} />}
     >
       <ReceiverFields job={job} form={form} />

@@ -3,19 +3,27 @@ import { counted } from '../../domain/plural';
 import { checkTheRest } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';
 
-const RestDialog = ({ room, onClose }) => {
-  const { workspace, handOff } = useCheckOff();
-  const left = useChecked(({ summary, outstandingIn }) =>
-    room === undefined ? summary().counts.unchecked : outstandingIn(room),
+// With `group`, only that room or vault.
+const RestDialog = ({ group, onClose }) => {
+  const { workspace, handOff, place } = useCheckOff();
+  const where = group?.where ?? {};
+  const left = counted(
+    useChecked(({ outstandingIn }) => outstandingIn(where)),
+    'item',
   );
-  const where = room === undefined ? '' : ` in ${room}`;
   return (
     <ConfirmDialog
       visible
-      title={`Mark ${counted(left, 'item')}${where} present?`}
+      title={
+        group
+          ? `Mark ${left} in ${group.title} present?`
+          : `Mark ${left} present?`
+      }
       message="Do this only if both parties agree that they are here. The receipt says which pieces were marked in bulk and not checked one by one."
       confirmLabel="Mark present"
-      onConfirm={() => checkTheRest(workspace, handOff, { room })}
+      onConfirm={() =>
+        checkTheRest(workspace, handOff, { ...where, place: place() })
+      }
       onClose={onClose}
     />
   );

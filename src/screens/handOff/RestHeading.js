@@ -1,27 +1,32 @@
-import { StyleSheet } from 'react-native';
-import { LinkButton, SectionHeading } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { LinkButton, Row, SectionHeading } from '../../components';
 import { useChecked } from '../../store/handOffs';
 
 const RestHeading = ({ title, onOpen }) => {
   const isDone = useChecked(({ summary }) => summary().counts.unchecked === 0);
   return (
-    <SectionHeading
-      title={title}
-      style={styles.heading}
-      action={
+    <View>
+      <SectionHeading title={title} style={styles.heading} />
+      <Row wrap spread gap={0}>
+        <LinkButton
+          icon="pause"
+          label="The rest stays"
+          disabled={isDone}
+          onPress={() => onOpen({ name: 'stay' })}
+        />
         <LinkButton
           icon="check-all"
           label="Mark all present"
           disabled={isDone}
           onPress={() => onOpen({ name: 'rest' })}
         />
-      }
-    />
+      </Row>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: 0, paddingBottom: 0 },
+  heading: { paddingBottom: 0 },
 });
 
 export default RestHeading;

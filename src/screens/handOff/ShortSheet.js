@@ -1,16 +1,27 @@
 import { useState } from 'react';
 import { AppText, PillFooter, Row, Sheet, Stepper } from '../../components';
 import { pieceName } from '../../domain/custody/checkOff/wording';
-import { checkPiece } from '../../store/actions/handOffs';
+import { listMarkIds } from '../../domain/custody/line';
+import { checkItem } from '../../store/actions/handOffs';
 import { useCheckOff } from '../../store/handOffs';
 
 const ShortSheet = ({ itemId, onClose }) => {
-  const { workspace, handOff, line } = useCheckOff();
-  const [{ item, shortBy: shortAtFirst }] = useState(() => line(itemId));
-  const [here, setHere] = useState(item.quantity - (shortAtFirst || 1));
-  const shortBy = item.quantity - here;
+  const { workspace, handOff, line, place } = useCheckOff();
+  const [entry] = useState(() => line(itemId));
+  const { item, due, shortBefore, handed } = entry;
+  const staying = entry.result === 'staying' ? 0 : entry.staying;
+  const most = due + shortBefore - staying;
+  const [here, setHere] = useState(
+    Math.max(handed > 0 && handed < most ? handed : most - 1, 1),
+  );
+  const shortBy = most - here;
   const save = () =>
-    checkPiece(workspace, handOff, { itemId, shortBy }).then(onClose);
+    checkItem(workspace, handOff, {
+      itemId,
+      shortBy,
+      seenIds: listMarkIds(entry),
+      place: place(),
+    }).then(onClose);
 
   return (
     <Sheet
@@ -27,11 +38,11 @@ const ShortSheet = ({ itemId, onClose }) => {
       }
     >
       <Row spread>
-        <AppText>{`How many of the ${item.quantity} are here?`}</AppText>
+        <AppText>{`How many of the ${most} are here?`}</AppText>
         <Stepper
           label="Pieces here"
           value={here}
-          max={item.quantity}
+          max={most}
           onChange={setHere}
         />
       </Row>

@@ -8,6 +8,10 @@ export const lineLooks = {
   missing: { ...tones.missing, icon: 'close' },
   damaged: { ...tones.damaged, icon: 'triangle' },
   short: { ...tones.error, icon: 'circle-half-full', edge: colors.danger },
+  staying: { ...tones.info, icon: 'pause', edge: tones.info.ink },
+  kept: { ...tones.info, icon: 'home-outline', edge: tones.info.ink },
+  part: { ...tones.success, icon: 'call-split', edge: tones.info.ink },
+  disputed: { ...tones.warning, icon: 'alert', edge: tones.warning.ink },
   lost: { ...tones.neutral, icon: 'help', edge: colors.inputBorder },
 };
 

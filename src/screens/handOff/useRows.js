@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 import {
-  foundLaterRows,
   numberRows,
   outstandingRows,
+  placeRows,
   roomRows,
 } from '../../domain/custody/checkOff/rows';
 import { useChecked, useCheckOff } from '../../store/handOffs';
@@ -32,11 +32,11 @@ const useRows = (view, columns) => {
   return useMemo(() => {
     const checklist = checkOff.whole();
     return view === 'numbers'
-      ? numberRows(checkOff.job, checkOff.handOff, checklist, columns)
+      ? numberRows(checkOff.job, checklist, columns)
       : {
           outstanding: outstandingRows,
           rooms: roomRows,
-          foundLater: foundLaterRows,
+          places: placeRows,
         }[view](checklist);
     // eslint-disable-next-line react-hooks/exhaustive-deps -- the checklist is live
   }, [checkOff, view, columns, listing, extras, pauses]);

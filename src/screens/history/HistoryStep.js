@@ -10,6 +10,8 @@ import TimelineStep from './TimelineStep';
 const LOOKS = {
   listed: { icon: 'tag-outline', tone: 'info' },
   noted: { icon: 'pencil-outline', tone: 'warning' },
+  late: { icon: 'cellphone-arrow-down', tone: 'warning' },
+  staying: { icon: 'home-outline', tone: 'info' },
   present: { icon: 'check', tone: 'success' },
   missing: { icon: 'close', tone: 'missing' },
   damaged: { icon: 'triangle', tone: 'damaged' },
@@ -20,7 +22,7 @@ const lookOf = ({ kind, result, shortBy }) =>
   LOOKS[result === 'present' && shortBy > 0 ? 'short' : (result ?? kind)];
 
 const HistoryStep = ({ job, item, step, isLast }) => {
-  const { kind, title, at, by, from, to, custody, damages } = step;
+  const { kind, title, at, by, from, to, custody, damages, isSigned } = step;
   return (
     <TimelineStep
       {...lookOf(step)}
@@ -28,12 +30,22 @@ const HistoryStep = ({ job, item, step, isLast }) => {
       time={formatDateTime(at)}
       isLast={isLast}
     >
-      {kind === 'handOff' && (
+      {kind === 'handOff' && step.result !== 'staying' && (
         <AppText>{`${partyName(from)} to ${partyName(to)}`}</AppText>
       )}
       <AppText variant="label">
         {kind === 'handOff' ? `${stepWords(step, item)} · ${by}` : `By ${by}`}
       </AppText>
+      {kind === 'handOff' && !isSigned && (
+        <AppText variant="label">
+          Only the crew’s report records this. It is not signed by both parties.
+        </AppText>
+      )}
+      {kind === 'late' && (
+        <AppText variant="label">
+          {isSigned ? 'Signed on an exception report' : 'Not signed for'}
+        </AppText>
+      )}
       {damages.length > 0 && (
         <View style={styles.damages}>
           <AppText variant="labelStrong" color={colors.warning}>

@@ -3,6 +3,7 @@ import {
   Card,
   EmptyState,
   ListRow,
+  PillFooter,
   Screen,
   TagSticker,
 } from '../../components';
@@ -12,8 +13,9 @@ import { photosOf } from '../../domain/inventory/photos';
 import PhotoStrip from '../damage/PhotoStrip';
 import withJob from '../withJob';
 import HistoryStep from './HistoryStep';
+import WhereItIs from './WhereItIs';
 
-const ItemHistoryScreen = ({ job, navigation, route }) => {
+const ItemHistoryScreen = ({ job, navigation, route, onEdit }) => {
   const item = job.contents.get('items', route.params.itemId);
   if (!item) {
     return (
@@ -32,7 +34,23 @@ const ItemHistoryScreen = ({ job, navigation, route }) => {
   ];
 
   return (
-    <Screen title={`History · ${item.tagLabel}`} onBack={navigation.goBack}>
+    <Screen
+      title={`History · ${item.tagLabel}`}
+      onBack={navigation.goBack}
+      footer={
+        <PillFooter
+          secondary={{
+            label: 'Earlier values',
+            onPress: () =>
+              navigation.navigate('EditHistory', {
+                shipmentId: item.shipmentId,
+                itemId: item.id,
+              }),
+          }}
+          primary={onEdit && { label: 'Edit item', onPress: onEdit }}
+        />
+      }
+    >
       <Card>
         <ListRow
           plain
@@ -42,11 +60,12 @@ const ItemHistoryScreen = ({ job, navigation, route }) => {
         />
         {photos.length > 0 && <PhotoStrip photos={photos} />}
       </Card>
+      <WhereItIs job={job} item={item} />
       <Card>
         <View>
           {steps.map((step, index) => (
             <HistoryStep
-              key={step.handOffId ?? step.damages[0]?.id ?? step.kind}
+              key={step.key}
               job={job}
               item={item}
               step={step}

@@ -5,6 +5,7 @@ const NEXT_STEPS = {
     'Signing',
     { purpose: 'inventory', isReplacement: true },
   ],
+  lateFindings: ['Review the findings', 'LateFindings'],
   changes: ['Sign changes', 'Signing', { purpose: 'exceptions' }],
   handOff: ['Go to check-off', 'CheckOff'],
 };

@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, LabelValue, Row, StatusChip } from '../../components';
+import { describeWhereabouts } from '../../domain/custody';
+import { nameCustodians } from '../../domain/custody/whereabouts';
 import { counted } from '../../domain/plural';
 import { sizeOf } from '../../domain/rooms/listing';
 import { space } from '../../theme';
 import { formatDate } from '../../utils/dates';
+import CustodyLabels from '../handOff/CustodyLabels';
 import OtherOrderNotes from '../notices/OtherOrderNotes';
 
 const totalOf = ({ shipment, contents, downloaded }) => {
@@ -18,10 +21,16 @@ const ShipmentFacts = ({ job }) => {
   const crew = shipment.assignedUserIds
     .map(id => directory.get('crew', id)?.name)
     .filter(Boolean);
+  const whereabouts = job.downloaded && describeWhereabouts(job);
   const facts = [
     ['From', shipment.originAddress],
     ['To', shipment.destAddress],
-    ['Custody', shipment.custodianName ?? 'Customer'],
+    [
+      'Custody',
+      whereabouts
+        ? nameCustodians(job)
+        : (shipment.custodianName ?? 'Customer'),
+    ],
     ['Total', totalOf(job)],
     ['Phone', shipment.phone],
     ['E-mail', shipment.customerEmail],
@@ -39,6 +48,10 @@ const ShipmentFacts = ({ job }) => {
         </View>
         <StatusChip status={shipment.status} />
       </Row>
+      <CustodyLabels shipment={shipment} />
+      {whereabouts ? (
+        <LabelValue grow={0} label="Where it is" value={whereabouts} />
+      ) : null}
       <View style={styles.grid}>
         {facts.map(([label, value]) => (
           <LabelValue

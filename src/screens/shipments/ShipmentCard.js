@@ -13,6 +13,7 @@ import { lastName } from '../../domain/orders/names';
 import { highlight } from '../../domain/search';
 import { colors, space } from '../../theme';
 import { formatShortDate } from '../../utils/dates';
+import CustodyLabels from '../handOff/CustodyLabels';
 import Highlighted from './Highlighted';
 
 // Fields that search covers and the card does not otherwise show whole.
@@ -97,6 +98,7 @@ const ShipmentCard = ({ shipment, query, field, near, onOpen, ...sync }) => {
           </AppText>
         </Row>
       )}
+      <CustodyLabels shipment={shipment} />
       {FIELD_LABELS[field] && !isMatchShown && (
         <AppText variant="label" numberOfLines={2}>
           {FIELD_LABELS[field]}:{' '}

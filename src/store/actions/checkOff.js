@@ -1,13 +1,15 @@
 import { followChecklist } from '../../domain/custody/checkOff/liveChecklist.js';
+import { findLastPlace, normalisePlace } from '../../domain/custody/places.js';
 
-// A checklist that follows this phone's taps and other phones' alike, and the
-// piece that was touched last.
+// A checklist that follows this phone's taps and other phones' alike, the item
+// that was touched last, and the place where checked items are going.
 export const createCheckOff = (workspace, shipmentId, handOffId) => {
   const job = workspace.replica.loadedJob(shipmentId);
   const handOff = job.contents.get('handOffs', handOffId);
   const { refresh, watch, ...checklist } = followChecklist(job, handOff);
   const { announce } = workspace.changes;
   let touchedId = null;
+  let place = findLastPlace(job, handOff, workspace.user);
 
   const catchUp = () => refresh() && announce();
 
@@ -19,6 +21,11 @@ export const createCheckOff = (workspace, shipmentId, handOffId) => {
     touchedId: () => touchedId,
     touch: itemId => {
       touchedId = itemId;
+      announce();
+    },
+    place: () => place,
+    setPlace: text => {
+      place = normalisePlace(text);
       announce();
     },
 

@@ -1,4 +1,9 @@
-import { currentHandOff, handOffName } from '../../domain/custody/index.js';
+import {
+  handOffName,
+  listOpenHandOffs,
+  listUnsignedLateFindings,
+} from '../../domain/custody/index.js';
+import { nameLateFindings } from '../../domain/documents/handOff/facts.js';
 import {
   documentTitle,
   exceptionRecords,
@@ -19,7 +24,9 @@ import { readKeptSitting } from './sittingInProgress.js';
 import { loadSnapshots } from './snapshots.js';
 
 const unsignedOf = (job, changes) => {
-  const handOff = currentHandOff(job);
+  const withLateFindings = new Set(
+    listUnsignedLateFindings(job).map(({ link }) => link.handOff),
+  );
   return [
     !hasSignedInventory(job) &&
       job.contents.count('items') > 0 && {
@@ -27,11 +34,16 @@ const unsignedOf = (job, changes) => {
         title: kindNames.inventory,
         request: { purpose: 'inventory' },
       },
-    handOff && {
+    ...listOpenHandOffs(job).map(handOff => ({
       kind: 'handoff_receipt',
       title: documentTitle('handoff_receipt', handOffName(handOff)),
       request: { purpose: 'handOff', handOffId: handOff.id },
-    },
+    })),
+    ...Array.from(withLateFindings, handOff => ({
+      kind: 'exception',
+      title: documentTitle('exception', nameLateFindings(handOff)),
+      request: { purpose: 'lateFindings', handOffId: handOff.id },
+    })),
     changes.length > 0 && {
       kind: 'exception',
       title: documentTitle('exception', 'Changes after signing'),
@@ -57,7 +69,11 @@ export const listPaperwork = async (workspace, job) => {
     );
     const isUnderWay = kept?.hashes && !kept.request.refusal;
     const state = isUnderWay ? 'awaiting_signature' : 'draft';
-    drafts.push({ ...draft, id: draft.kind, state });
+    drafts.push({
+      ...draft,
+      id: `${draft.kind}/${draft.request.handOffId}`,
+      state,
+    });
   }
   return { documents, drafts, changes };
 };

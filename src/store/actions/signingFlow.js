@@ -1,5 +1,5 @@
 import { buildDeclarationEdits } from '../../domain/documents/declaredValues.js';
-import { isAnyItemAwaitingPickup } from '../../domain/documents/handOff/plan.js';
+import { isAnyItemAwaitingPickup } from '../../domain/custody/index.js';
 import { withAuthor, withRemark } from '../../domain/documents/remarks.js';
 import {
   chooseReadingLanguage,

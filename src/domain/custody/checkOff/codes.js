@@ -1,4 +1,5 @@
 import { isHere, lineOf } from '../line.js';
+import { describeItemCustody, describeLot } from '../whereabouts.js';
 import { ruleError } from '../../errors/index.js';
 import { parseTag } from '../../tags/labels.js';
 import { findByCode, tagIsVoid } from '../../tags/lookup.js';
@@ -35,6 +36,11 @@ export const lineOfCode = (job, handOff, text) => {
     .map(({ id }) => lineOf(job, handOff, id))
     .filter(Boolean);
   const labels = [...new Set(lines.map(line => line.item.tagLabel))];
+  if (labels.length === 0 && item) {
+    const { lots } = describeItemCustody(job, item);
+    const whereabouts = [...new Set(lots.map(describeLot))].join('. ');
+    throw ruleError('held_elsewhere', { tag: item.tagLabel, whereabouts });
+  }
   if (labels.length === 0) {
     const shown = parseTag(code)?.tagLabel ?? code.slice(0, LONGEST_SHOWN);
     throw ruleError('not_listed', { tag: shown });

@@ -15,6 +15,8 @@ const versionsOf = ({ contents }) =>
     .map(type => contents.version(type))
     .join();
 
+const buildGroupKey = where => JSON.stringify(where);
+
 const recount = (counts, oldLine, newLine) => {
   const [less, more] = [countLines([oldLine]), countLines([newLine])];
   return Object.fromEntries(
@@ -30,14 +32,17 @@ const recount = (counts, oldLine, newLine) => {
 // there was anything. What did not change keeps its identity.
 export const followChecklist = (job, handOff) => {
   const lines = new Map();
-  const outstandingByRoom = new Map();
+  const outstanding = new Map();
   const changedIds = new Set();
   let summary, builtFrom, isListingStale, areExtrasStale;
 
   const tally = (line, step) => {
-    const { room } = line.item;
     if (isOutstanding(line)) {
-      outstandingByRoom.set(room, (outstandingByRoom.get(room) ?? 0) + step);
+      [{}, { room: line.item.room }, { fromPlace: line.fromPlace }]
+        .map(buildGroupKey)
+        .forEach(key =>
+          outstanding.set(key, (outstanding.get(key) ?? 0) + step),
+        );
     }
   };
 
@@ -49,9 +54,14 @@ export const followChecklist = (job, handOff) => {
   const rebuild = () => {
     const { lines: all, extras, counts } = checklistOf(job, handOff);
     lines.clear();
-    outstandingByRoom.clear();
+    outstanding.clear();
     all.forEach(put);
-    summary = { counts, extras, listing: all.map(line => line.item) };
+    summary = {
+      counts,
+      extras,
+      listing: all.map(line => line.item),
+      hasPlaces: all.some(line => line.fromPlace),
+    };
     builtFrom = versionsOf(job);
   };
 
@@ -84,8 +94,9 @@ export const followChecklist = (job, handOff) => {
 
   return {
     line: itemId => lines.get(itemId),
-    outstandingIn: room => outstandingByRoom.get(room) ?? 0,
-    // `{ counts, extras, listing }`, where the listing is the items in tag order.
+    // `where` is `{ room }`, `{ fromPlace }`, or empty for all.
+    outstandingIn: where => outstanding.get(buildGroupKey(where)) ?? 0,
+    // `{ counts, extras, listing, hasPlaces }`, where the listing is the items in tag order.
     summary: () => summary,
     whole: () => ({ ...summary, lines: Array.from(lines.values()) }),
 

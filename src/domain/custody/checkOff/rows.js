@@ -1,8 +1,12 @@
-import { checkOffGrid, matchCandidates } from '../index.js';
-import { isOutstanding } from '../line.js';
+import { groupBy } from '../../collections.js';
 import { itemMatcher } from '../../inventory/itemMatcher.js';
 import { groupByRoom } from '../../rooms/listing.js';
 import { rollName } from '../../tags/rolls.js';
+import { countUnseen } from '../extraEdits.js';
+import { checkOffGrid } from '../grid.js';
+import { isOutstanding } from '../line.js';
+import { comparePlaces } from '../places.js';
+import { readTagPrefix } from '../tagRuns.js';
 import { stateOf } from './wording.js';
 
 // The rows of each view of a checklist. They name pieces by id and hold no
@@ -28,11 +32,13 @@ const extrasSection = extras =>
     extras.map(extra => ({ id: extra.id, type: 'extra', extra })),
   );
 
+const isUnchosen = line => line.due > 0 && !line.expected;
+
 const listedApart = ({ lines, extras }) => [
   ...extrasSection(extras),
   ...pieceSection(
     'Missing before this hand-off',
-    lines.filter(line => !line.expected),
+    lines.filter(line => line.due === 0),
   ),
 ];
 
@@ -42,58 +48,102 @@ const cellOf = ({ no, line, voided }) => ({
   voided: Boolean(voided),
 });
 
-const rollRows = ({ rollId, roll, cells }, columns) => [
+const rollRows = ({ rollId, roll, cells }, columns, heading) => [
   {
-    id: `roll/${rollId}`,
+    id: `roll/${rollId}/${heading}`,
     type: 'heading',
-    title: roll ? rollName(roll) : 'A roll that has not reached this phone',
+    title: [
+      heading,
+      roll ? rollName(roll) : 'A roll that has not reached this phone',
+    ]
+      .filter(Boolean)
+      .join(': '),
     detail: `${cells[0].no}–${cells[cells.length - 1].no}`,
   },
   ...Array.from({ length: Math.ceil(cells.length / columns) }, (_, row) => ({
-    id: `cells/${rollId}/${row}`,
+    id: `cells/${rollId}/${heading}/${row}`,
     type: 'cells',
     columns,
     cells: cells.slice(row * columns, (row + 1) * columns).map(cellOf),
   })),
 ];
 
-export const numberRows = (job, handOff, checklist, columns) => [
-  ...checkOffGrid(job, handOff, checklist).flatMap(sheet =>
-    rollRows(sheet, columns),
+export const numberRows = (job, checklist, columns) => {
+  const { lines, extras } = checklist;
+  const gridRows = (some, heading) =>
+    checkOffGrid(job, {
+      lines: some,
+      isWhole: some.length >= job.contents.count('items'),
+    }).flatMap(sheet => rollRows(sheet, columns, heading));
+  return [
+    ...gridRows(lines.filter(line => !isUnchosen(line))),
+    // Where only missing items are listed, the grid has them all.
+    ...(lines.some(line => line.due > 0)
+      ? listedApart(checklist)
+      : extrasSection(extras)),
+    ...gridRows(lines.filter(isUnchosen), 'Not chosen'),
+  ];
+};
+
+// `where` picks the group's items for `markRestPresent`.
+const groupRows = (title, where, items) => [
+  { id: `group/${title}`, type: 'group', title, where, total: items.length },
+  ...items.map(pieceRow),
+];
+
+const listExpected = ({ lines }) => lines.filter(line => line.expected);
+
+export const roomRows = checklist => [
+  ...groupByRoom(listExpected(checklist).map(line => line.item)).flatMap(
+    ({ room, items }) => groupRows(room, { room }, items),
   ),
   ...listedApart(checklist),
 ];
 
-export const roomRows = checklist => [
-  ...groupByRoom(
-    checklist.lines.filter(line => line.expected).map(line => line.item),
-  ).flatMap(({ room, items }) => [
-    { id: `room/${room}`, type: 'room', room, total: items.length },
-    ...items.map(pieceRow),
-  ]),
+// The pull list: what goes, by where the giver keeps it.
+export const placeRows = checklist => [
+  ...Array.from(groupBy(listExpected(checklist), line => line.fromPlace))
+    .sort(([a], [b]) => comparePlaces(a, b))
+    .flatMap(([fromPlace, lines]) =>
+      groupRows(
+        fromPlace || 'No vault',
+        { fromPlace },
+        lines.map(line => line.item),
+      ),
+    ),
   ...listedApart(checklist),
 ];
 
 const EXCEPTIONS = ['missing', 'short', 'damaged'];
 
-export const outstandingRows = checklist => [
-  ...pieceSection('Not checked', checklist.lines.filter(isOutstanding), 'rest'),
-  ...pieceSection(
-    'Missing, short or damaged',
-    checklist.lines.filter(
-      line => line.expected && EXCEPTIONS.includes(stateOf(line)),
+export const outstandingRows = checklist => {
+  const { lines } = checklist;
+  return [
+    ...pieceSection(
+      'Disagreements to settle',
+      lines.filter(line => line.isDisputed),
     ),
-  ),
-  ...listedApart(checklist),
-];
-
-export const foundLaterRows = ({ lines }) =>
-  pieceSection('Tap each piece that turned up', lines);
+    ...pieceSection('Not checked', lines.filter(isOutstanding), 'rest'),
+    ...pieceSection(
+      'Missing, short or damaged',
+      lines.filter(line => line.due > 0 && EXCEPTIONS.includes(stateOf(line))),
+    ),
+    ...pieceSection(
+      'Staying',
+      listExpected(checklist).filter(line =>
+        ['staying', 'kept', 'part'].includes(stateOf(line)),
+      ),
+    ),
+    ...listedApart(checklist),
+  ];
+};
 
 // The lines that an untagged piece could be, those given up for lost first.
 export const likelyMatches = (checklist, query) => {
   const matches = itemMatcher(query);
-  const lines = matchCandidates(checklist).filter(line => matches(line.item));
+  const lines = checklist.lines.filter(
+    line => countUnseen(line) > 0 && matches(line.item),
+  );
   return [
     ...lines.filter(line => !isOutstanding(line)),
     ...lines.filter(isOutstanding),
@@ -103,10 +153,10 @@ export const likelyMatches = (checklist, query) => {
 // One `{ prefix, colour }` for each prefix on the checklist, in tag order.
 export const rollsToType = (job, items) => {
   const byPrefix = new Map();
-  for (const { tagLabel, tagNo, tagRollId } of items) {
-    const prefix = tagLabel.slice(0, -String(tagNo).length);
+  for (const item of items) {
+    const prefix = readTagPrefix(item);
     if (!byPrefix.has(prefix)) {
-      const colour = job.directory.get('tagRolls', tagRollId)?.colour;
+      const colour = job.directory.get('tagRolls', item.tagRollId)?.colour;
       byPrefix.set(prefix, { prefix, colour });
     }
   }

@@ -3,6 +3,7 @@ import {
   describeChain,
   describeCheckOff,
   describeFindings,
+  describeGaps,
   describeParties,
 } from '../handOff/content.js';
 import { ifAny, joined, phrase } from '../phrase.js';
@@ -72,6 +73,7 @@ export const describeDocument = (
     describeHeader(snapshot),
     handOffId && !refusal && describeParties(paper),
     refusal && describeRefusal(refusal),
+    describeGaps(paper),
     handOff && describeCheckOff(paper),
     exceptions && describeExceptions(paper),
     listing?.sections,

@@ -100,21 +100,27 @@ export const summariseMethods = sheets => {
 };
 
 // Each mark is a word as well as a look, so it survives a fax.
-const describeMark = ({ mark, method, shortBy }) => {
+const describeMark = cell => {
+  const { mark, method, shortBy, handed, quantity } = cell;
   if (mark === 'missing') {
     return { look: 'reversed', words: [phrase('cell.missing')] };
   }
-  if (mark === 'damaged' || shortBy) {
+  const isHere = mark === 'present' || mark === 'damaged';
+  const part =
+    handed + (shortBy ?? 0) < quantity &&
+    phrase('cell.part', { count: handed, quantity });
+  if (mark === 'damaged' || (isHere && shortBy)) {
     return {
       look: 'shaded',
       words: [
         mark === 'damaged' && phrase('cell.damaged'),
         ifAny('cell.short', shortBy),
+        part,
       ],
     };
   }
-  return mark === 'present'
-    ? { look: 'ticked', words: [phrase(`cell.${method}`)] }
+  return isHere
+    ? { look: 'ticked', words: [part || phrase(`cell.${method}`)] }
     : { look: 'quiet', words: [phrase(`cell.${mark}`)] };
 };
 
@@ -143,6 +149,52 @@ const describeSheet = ({ roll, cells }, at) => ({
       ],
     ];
   },
+});
+
+const describeWhereabouts = (rows = []) => ({
+  id: 'whereabouts',
+  type: 'table',
+  part: 'report',
+  title: phrase('whereabouts'),
+  columns: [
+    column('where', 200, 'detail'),
+    column('whereCount', 50, 'labelledDetail'),
+    column('whereTags', 290, 'labelledDetail'),
+  ],
+  rows,
+  identify: ({ where }) => ({ name: where, isFixed: true }),
+  listCells: ({ where, count, tags }) => [
+    [strong(where)],
+    [body(String(count))],
+    [body(tags)],
+  ],
+});
+
+const describeHandedOver = (rows = []) => ({
+  id: 'handedOver',
+  type: 'table',
+  part: 'report',
+  title: phrase('handedOver'),
+  columns: [
+    column('field.tag', 52, 'detail'),
+    column('field.name', 298, 'detail'),
+    column('handedCount', 70, 'labelledDetail'),
+    column('handedFrom', 120, 'labelledDetail'),
+  ],
+  rows,
+  identify: identifyItem,
+  listCells: ({ tag, name, count, quantity, fromPlace }) => [
+    [strong(tag)],
+    [body(name)],
+    [
+      body(
+        count < quantity
+          ? phrase('countOf', { count, quantity })
+          : String(count),
+      ),
+    ],
+    [body(fromPlace)],
+  ],
 });
 
 export const describeCheckOff = ({ snapshot }) => {
@@ -214,17 +266,20 @@ export const describeCheckOff = ({ snapshot }) => {
         'notedHere',
         noted.filter(note => !isEarlier(note)),
       ),
-      none: phrase('nothingNoted'),
+      none: phrase(noted.some(isEarlier) ? 'nothingNewNoted' : 'nothingNoted'),
     },
     describeNotes('earlierShortages', noted.filter(isEarlier)),
     !snapshot.exceptions && describeExtras('extras', extras),
+    describeWhereabouts(snapshot.handOff.whereabouts),
+    describeHandedOver(snapshot.handOff.handedOver),
     ...sheets.map(describeSheet),
   ];
 };
 
-export const countFindings = ({ missing, damaged, extras }) => [
+export const countFindings = ({ missing, damaged, extras, late = [] }) => [
   ifAny('missingOrShortCount', missing.length),
   ifAny('newlyDamagedCount', damaged.length),
+  ifAny('lateCount', late.length),
   ...countExtras(extras),
 ];
 
@@ -312,13 +367,79 @@ const describeFindingsTable = (paper, title, rows) => {
   };
 };
 
+const describeLateFindings = (paper, rows = []) => ({
+  id: 'late',
+  type: 'table',
+  part: 'report',
+  title: phrase('late'),
+  columns: [
+    column('field.item', 160),
+    column('onReceipt', 120),
+    column('newFinding', 260),
+  ],
+  padding: 4,
+  hasPhotos: true,
+  rows,
+  identify: row => ({ ...identifyItem(row), isAbsent: row.kind === 'missing' }),
+  listCells: ({
+    tag,
+    name,
+    custody,
+    onReceipt,
+    finding,
+    findings = [],
+    by,
+    at,
+  }) => [
+    [
+      strong(tag),
+      body(name),
+      gap(4),
+      label(phrase('custodyLabel')),
+      body(custody),
+    ],
+    [body(onReceipt)],
+    [
+      strong(finding),
+      ...findings.flatMap(damage => [
+        ...describeDamageLines(damage),
+        ...describePhotoStack(paper, damage.photos),
+      ]),
+      quiet(phrase('lateNotedBy', { by, time: asTime(at) })),
+    ],
+  ],
+  listNotes: ({ finding, findings: [damage] = [] }) => [
+    {
+      text: joined(': ', [finding, damage && asDamage(damage, true)]),
+      photos: damage?.photos,
+    },
+  ],
+});
+
 export const describeFindings = paper => {
-  const { missing, damaged, extras } = paper.snapshot.exceptions;
+  const { missing, damaged, extras, late } = paper.snapshot.exceptions;
   return [
     describeFindingsTable(paper, 'missingOrShort', missing),
     describeFindingsTable(paper, 'newlyDamaged', damaged),
     describeExtras('extras', extras),
+    describeLateFindings(paper, late),
   ];
+};
+
+// A hand-off that only the crew sealed is a gap, which every later document names.
+export const describeGaps = ({ snapshot: { chain = [] } }) => {
+  const gaps = chain.filter(link => link.unsigned);
+  return (
+    gaps.length > 0 && {
+      id: 'gaps',
+      type: 'paragraphs',
+      part: 'summary',
+      paragraphs: gaps.flatMap(({ unsigned }) => [
+        gap(8),
+        { ...strong(unsigned), isHeadline: true },
+      ]),
+    }
+  );
 };
 
 export const describeChain = ({ snapshot }) => ({
@@ -334,10 +455,10 @@ export const describeChain = ({ snapshot }) => ({
   ],
   rows: snapshot.chain,
   identify: ({ title }) => ({ name: title, isFixed: true }),
-  listCells: ({ title, from, to, at }) => [
-    [strong(title)],
+  listCells: ({ title, from, to, at, itemCount, unsigned }) => [
+    [strong(title), quiet(ifAny('chainItems', itemCount))],
     [body(from)],
     [body(to)],
-    [body(asTime(at))],
+    [unsigned && strong(phrase('chainUnsigned')), body(asTime(at))],
   ],
 });

@@ -1,92 +1,98 @@
-import { countLines } from '../../custody/checklist.js';
+import { pick } from '../../collections.js';
+import { accountTerms } from '../../custody/account.js';
 import { withheldExtrasOf } from '../../custody/extras.js';
 import { checkOffGrid } from '../../custody/grid.js';
-import { termsOf } from '../../custody/handOffs.js';
-import {
-  chainOfCustody,
-  itemTimeline,
-  lastSighting,
-} from '../../custody/history.js';
+import { chainOfCustody } from '../../custody/history.js';
+import { findCustody } from '../../custody/holders.js';
 import { isFound, isHere, isNewlyShort } from '../../custody/line.js';
 import { giverOf, partyName } from '../../custody/parties.js';
-import { freezeDamage, freezeLine, withoutBlanks } from '../lines.js';
-import {
-  asDamage,
-  ifAny,
-  inLowerCase,
-  joined,
-  phrase,
-  withAside,
-} from '../phrase.js';
+import { withoutBlanks } from '../lines.js';
+import { asDamage, ifAny, joined, phrase, withAside } from '../phrase.js';
 import { nameRoll } from '../titles.js';
+import { signedTerms } from './schema.js';
+import { freezeWhereabouts } from './whereabouts.js';
 
-// A hand-off as a snapshot holds it.
+// A hand-off as a snapshot holds it. `account` is from `accountForInventory`.
 
-export const noFindings = { missing: [], damaged: [], extras: [] };
+export const nameHandOff = ({ event }) => phrase(`event.${event}`);
 
-export const nameHandOff = ({ event, followUp }) =>
-  followUp
-    ? phrase('foundAfter', { event: inLowerCase(phrase(`event.${event}`)) })
-    : phrase(`event.${event}`);
+export const nameLateFindings = ({ event }) =>
+  phrase('lateSubject', { event: phrase(`eventInSentence.${event}`) });
 
-// "320 listed = 319 received + 1 missing"
-const reconcile = counts =>
-  counts.listed === 0
-    ? phrase('foundAndReceived', { count: counts.found })
-    : phrase('reconciliation', {
-        count: counts.listed,
-        terms: joined(' + ', [
-          phrase('receivedCount', { count: counts.received }),
-          ifAny('partlyShortCount', counts.short),
-          ifAny('missingCount', counts.missing),
-          ifAny('uncheckedCount', counts.unchecked),
-        ]),
-      });
+// "33 listed = 12 received + 20 staying + 1 kept by the customer"
+const reconcile = totals =>
+  phrase('reconciliation', {
+    count: totals.listed,
+    terms: joined(
+      ' + ',
+      accountTerms.map(term => ifAny(`term.${term}`, totals[term])),
+    ),
+  });
 
-const isMissing = line => line.expected && line.result === 'missing';
-
-const isStillMissing = line => !line.expected && !isHere(line);
-
-const freezeCell = line => {
-  const tag = line.item.tagLabel;
-  if (isStillMissing(line)) {
-    return { tag, mark: 'earlier' };
+const chooseMark = ({ result, term, stayReason }) => {
+  if (result === 'staying') {
+    return stayReason === 'kept' ? 'kept' : 'staying';
   }
+  return result ?? (term === 'missing' || term === 'short' ? 'earlier' : term);
+};
+
+const freezeCell = entry => {
+  const { item, result, findings } = entry;
   return withoutBlanks({
-    tag,
-    mark: line.result ?? 'unchecked',
-    itemId: line.item.id,
-    method: line.method,
-    shortBy: line.shortBy,
-    damageIds: line.findings.map(({ id }) => id),
+    tag: item.tagLabel,
+    mark: chooseMark(entry),
+    itemId: item.id,
+    ...(result && {
+      quantity: item.quantity > 1 && item.quantity,
+      ...pick(entry, ['handed', 'found', 'lost', 'shortBy', 'place']),
+      ...pick(entry, ['staying', 'stayReason']),
+      method: result !== 'staying' && entry.method,
+      damageIds: findings.map(({ id }) => id),
+    }),
   });
 };
 
-// What is out of the ordinary about a line, as `[kind, phrase]`.
-const listNotes = line => {
-  const short = count =>
-    phrase('shortOf', { count, quantity: line.item.quantity });
-  const since = shortage => ['earlier', phrase('sinceEarlier', { shortage })];
-  if (isStillMissing(line)) {
-    return [
-      since(line.wasMissing ? phrase('missing') : short(line.shortBefore)),
-    ];
-  }
-  // The giver answers only for what they received.
-  const besides = ifAny('alreadyShort', line.shortBefore);
+const sayShortage = (count, { quantity }) =>
+  count === quantity
+    ? phrase('missing')
+    : phrase('shortOf', { count, quantity });
+
+// The giver answers only for what they received.
+export const sayNewLoss = ({ item, shortBy, shortBefore }) =>
+  withAside(sayShortage(shortBy, item), ifAny('alreadyShort', shortBefore));
+
+export const sayEarlierLoss = ({ item, shortBy }) =>
+  phrase('sinceEarlier', { shortage: sayShortage(shortBy, item) });
+
+// What is out of the ordinary about an item, as `[kind, phrase]`.
+const listNotes = entry => {
+  const { item, handed, found, lost, staying, shortBefore, findings } = entry;
+  const { quantity } = item;
   return [
-    isMissing(line) && ['missing', withAside(phrase('missing'), besides)],
-    isNewlyShort(line) && ['short', withAside(short(line.shortBy), besides)],
-    isFound(line) && ['found', phrase('foundAfterShortage')],
-    line.shortBy > 0 && !isNewlyShort(line) && since(short(line.shortBy)),
-    line.method === 'matched' && ['matched', phrase('matchedToExtra')],
-    line.result === 'damaged' && [
+    lost > 0 && [isNewlyShort(entry) ? 'short' : 'missing', sayNewLoss(entry)],
+    isFound(entry) && [
+      'found',
+      quantity > 1
+        ? phrase('foundOfMissing', { count: found, missing: shortBefore })
+        : phrase('foundAfterShortage'),
+    ],
+    entry.shortBy > 0 && lost === 0 && ['earlier', sayEarlierLoss(entry)],
+    handed > 0 &&
+      staying > 0 && [
+        'part',
+        joined(', ', [
+          phrase('handedOf', { count: handed, quantity }),
+          phrase(`stayCount.${entry.stayReason}`, { count: staying }),
+        ]),
+      ],
+    entry.method === 'matched' && ['matched', phrase('matchedToExtra')],
+    entry.result === 'damaged' && [
       'damaged',
       phrase('newDamage', {
         findings:
           joined(
             '; ',
-            line.findings.map(finding => asDamage(finding, true)),
+            findings.map(finding => asDamage(finding, true)),
           ) || phrase('notDescribed'),
       }),
     ],
@@ -97,12 +103,16 @@ const describeExtra = ({ description, carriedFrom, deleted }) => {
   if (!carriedFrom) {
     return description;
   }
-  const extra = phrase('extraCarried', { description, handOff: carriedFrom });
+  const handOff = phrase(`eventInSentence.${carriedFrom}`);
+  const extra = phrase('extraCarried', { description, handOff });
   return deleted ? phrase('notHandedOver', { extra }) : extra;
 };
 
-const freezeExtras = (job, handOff, { extras }) =>
-  [...extras, ...withheldExtrasOf(job, handOff)].map(extra => {
+export const freezeExtras = (job, handOff, extras) =>
+  [
+    ...extras.filter(extra => !extra.staying),
+    ...withheldExtrasOf(job, handOff),
+  ].map(extra => {
     const matchedItemId = !extra.deleted && extra.matchedItemId;
     return withoutBlanks({
       id: extra.id,
@@ -113,94 +123,83 @@ const freezeExtras = (job, handOff, { extras }) =>
     });
   });
 
-export const freezeHandOff = (job, handOff, checklist) => {
-  const counts = countLines(checklist.lines);
+// One that the crew reported keeps its place when it is signed at last.
+const findStep = (job, handOff) =>
+  handOff.step ?? (findCustody(job).links.slice(-1)[0]?.step ?? 0) + 1;
+
+export const freezeHandOff = (job, handOff, { entries, totals, extras }) => {
+  const giver = giverOf(job, handOff);
+  const count = passes => entries.filter(passes).length;
   return {
     id: handOff.id,
-    ...termsOf(handOff),
-    counts,
-    reconciliation: reconcile(counts),
-    sheets: checkOffGrid(job, handOff, checklist).map(({ roll, cells }) => ({
-      roll: nameRoll(roll),
-      cells: cells
-        .filter(cell => !cell.unused)
-        .map(({ line, tag }) =>
-          line ? freezeCell(line) : { tag, mark: 'void' },
-        ),
-    })),
-    noted: checklist.lines.flatMap(line =>
-      listNotes(line).map(([kind, text]) => ({
-        itemId: line.item.id,
-        tag: line.item.tagLabel,
-        name: line.item.name,
+    ...pick(handOff, signedTerms),
+    fromKind: giver.kind,
+    fromCompany: giver.company,
+    storage: Boolean(handOff.storage),
+    step: findStep(job, handOff),
+    counts: {
+      ...totals,
+      damaged: count(entry => entry.result === 'damaged'),
+      found: count(isFound),
+    },
+    reconciliation: reconcile(totals),
+    whereabouts: freezeWhereabouts(entries),
+    // A grid of numbers does not tell a customer which part of her goods came.
+    handedOver: entries.some(
+      entry =>
+        entry.due > entry.handed + entry.lost ||
+        entry.before + entry.elsewhere > 0,
+    )
+      ? entries.filter(isHere).map(({ item, handed, fromPlace }) =>
+          withoutBlanks({
+            itemId: item.id,
+            tag: item.tagLabel,
+            name: item.name,
+            count: handed,
+            quantity: item.quantity,
+            fromPlace,
+          }),
+        )
+      : [],
+    sheets: checkOffGrid(job, { lines: entries, isWhole: true }).map(
+      ({ roll, cells }) => ({
+        roll: nameRoll(roll),
+        cells: cells
+          .filter(cell => !cell.unused)
+          .map(({ line, tag }) =>
+            line ? freezeCell(line) : { tag, mark: 'void' },
+          ),
+      }),
+    ),
+    noted: entries.flatMap(entry =>
+      listNotes(entry).map(([kind, text]) => ({
+        itemId: entry.item.id,
+        tag: entry.item.tagLabel,
+        name: entry.item.name,
         kind,
         text,
       })),
     ),
-    extras: freezeExtras(job, handOff, checklist),
+    extras: freezeExtras(job, handOff, extras),
   };
 };
 
-export const freezeChain = job =>
-  chainOfCustody(job).map(({ handOff, from, to, at }) => ({
-    title: nameHandOff(handOff),
-    from: partyName(from),
-    to: partyName(to),
-    at,
-  }));
-
-// The origin condition is the signed one, not what the item says today.
-export const freezeFindings = (job, handOff, checklist, signedLines) => {
-  const chain = chainOfCustody(job);
-  const giver = partyName(giverOf(job, handOff));
-  const nameStep = ({ handOffId }) =>
-    handOffId
-      ? nameHandOff(job.contents.get('handOffs', handOffId))
-      : phrase('listed');
-  const freezeEntry = (line, finding) => {
-    const { item } = line;
-    const origin = signedLines.get(item.id) ?? freezeLine(job, item);
-    const timeline = itemTimeline(job, item.id, chain);
-    const handOffs = timeline.filter(step => step.kind === 'handOff');
-    const sighting = lastSighting(timeline);
-    return withoutBlanks({
-      itemId: item.id,
-      tag: item.tagLabel,
-      name: item.name,
-      room: item.room,
-      custody: line.wasMissing ? handOffs[handOffs.length - 1].custody : giver,
-      lastSeen: finding && {
-        title: joined(', ', [
-          nameStep(sighting),
-          sighting.method && phrase(`method.${sighting.method}`),
-        ]),
-        by: sighting.by,
-        at: sighting.at,
-      },
-      origin: origin.damages,
-      photos: origin.photos,
-      earlier: handOffs.flatMap(step =>
-        step.damages.map(damage => ({
-          ...freezeDamage(job, damage),
-          title: nameStep(step),
-          at: step.at,
-          custody: step.custody,
-        })),
-      ),
-      finding,
-      findings:
-        !finding && line.findings.map(found => freezeDamage(job, found)),
-    });
-  };
-  return {
-    missing: checklist.lines
-      .filter(line => isMissing(line) || isNewlyShort(line))
-      .map(line => freezeEntry(line, listNotes(line)[0][1])),
-    damaged: checklist.lines
-      .filter(line => line.result === 'damaged')
-      .map(line => freezeEntry(line)),
-    extras: freezeExtras(job, handOff, checklist).filter(
-      extra => !extra.matchedItemId,
-    ),
-  };
-};
+// Every hand-off before this sitting, less the one that it is about to sign.
+export const freezeChain = (job, signingId) =>
+  chainOfCustody(job)
+    .filter(({ handOff }) => handOff.id !== signingId)
+    .map(({ handOff, from, to, at, itemCount }) =>
+      withoutBlanks({
+        title: nameHandOff(handOff),
+        from: partyName(from),
+        to: partyName(to),
+        at,
+        itemCount,
+        unsigned:
+          handOff.unsigned &&
+          phrase(`gap.${handOff.unsigned.reason}`, {
+            event: phrase(`eventInSentence.${handOff.event}`),
+            name: handOff.unsigned.name,
+          }),
+      }),
+    );

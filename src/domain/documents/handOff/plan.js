@@ -1,26 +1,28 @@
+import { accountForInventory } from '../../custody/account.js';
 import {
   checklistOf,
   countLines,
   signingBlock,
 } from '../../custody/checklist.js';
-import {
-  currentHandOff,
-  openEvents,
-  requireOpen,
-  startHandOff,
-} from '../../custody/handOffs.js';
+import { listOpenHandOffs, requireOpen } from '../../custody/handOffs.js';
+import { listUnsignedLateFindings } from '../../custody/lateFindings.js';
+import { isOutstanding } from '../../custody/line.js';
 import { giverOf, receiverOf } from '../../custody/parties.js';
+import { startHandOff } from '../../custody/starting.js';
 import { ruleError } from '../../errors/index.js';
 import { buildSigners } from '../signers.js';
-import { freezeFindings, freezeHandOff, nameHandOff } from './facts.js';
+import { freezeHandOff, nameHandOff, nameLateFindings } from './facts.js';
+import { freezeFindings, freezeLateFindings, noFindings } from './findings.js';
 
-export const isAnyItemAwaitingPickup = job =>
-  openEvents(job).includes('pickup');
-
+// The pickup that the crew set up last, or else one to the user.
 const findPickup = (job, user) => {
-  const open = currentHandOff(job);
-  if (open?.event === 'pickup' && !open.followUp) {
-    return open;
+  const open = listOpenHandOffs(job).filter(
+    ({ event, followUp }) => event === 'pickup' && !followUp,
+  );
+  const chosen =
+    open.filter(handOff => handOff.createdBy === user.id).pop() ?? open[0];
+  if (chosen) {
+    return chosen;
   }
   const to = { kind: 'crew', userId: user.id };
   const [{ id, fields }] = startHandOff(job, { event: 'pickup', to }, user);
@@ -30,40 +32,27 @@ const findPickup = (job, user) => {
 // The crew has just handled every piece to list it, so none is walked again.
 const withInventoryAsCheck = checklist => {
   const lines = checklist.lines.map(line =>
-    line.result ? line : { ...line, result: 'present', method: 'inventoried' },
+    isOutstanding(line)
+      ? { ...line, result: 'present', method: 'inventoried', handed: line.due }
+      : line,
   );
   return { ...checklist, lines, counts: countLines(lines) };
 };
 
-const findHandOff = (job, { purpose, handOffId, refusal }, user) => {
-  if (purpose === 'handOff') {
-    const handOff = requireOpen(job, handOffId);
-    return { handOff, checklist: checklistOf(job, handOff) };
-  }
-  if (purpose !== 'inventoryAndPickup') {
-    return null;
-  }
-  // A refusal can name only a hand-off that was really started.
-  const handOff = findPickup(job, user);
-  return refusal && !job.contents.get('handOffs', handOff.id)
-    ? null
-    : { handOff, checklist: withInventoryAsCheck(checklistOf(job, handOff)) };
-};
+const listParties = (job, handOff) =>
+  buildSigners(receiverOf(handOff), giverOf(job, handOff));
 
-// The hand-off's share of a sitting, or null when the request has none.
-// `signedLines` holds each item's signed line, by id.
-export const planHandOff = (job, request, { user, signedLines }) => {
-  const found = findHandOff(job, request, user);
-  if (!found) {
-    return null;
-  }
-  const { handOff, checklist } = found;
+const planReceipt = (job, handOff, checklist, signedLines) => {
+  const account = {
+    ...accountForInventory(job, handOff, checklist),
+    extras: checklist.extras,
+  };
   return {
     id: handOff.id,
     subject: nameHandOff(handOff),
-    parties: buildSigners(receiverOf(handOff), giverOf(job, handOff)),
-    facts: freezeHandOff(job, handOff, checklist),
-    findings: freezeFindings(job, handOff, checklist, signedLines),
+    parties: listParties(job, handOff),
+    facts: freezeHandOff(job, handOff, account),
+    findings: freezeFindings(job, handOff, account, signedLines),
     requireSignable: () => {
       const reason = signingBlock(handOff, checklist.counts);
       if (reason) {
@@ -71,4 +60,39 @@ export const planHandOff = (job, request, { user, signedLines }) => {
       }
     },
   };
+};
+
+// An exception report alone, for the two who signed the receipt.
+const planLateFindings = (job, handOffId) => {
+  const findings = listUnsignedLateFindings(job, handOffId);
+  if (!handOffId || findings.length === 0) {
+    throw ruleError('no_late_findings');
+  }
+  const { handOff } = findings[0].link;
+  return {
+    id: handOff.id,
+    subject: nameLateFindings(handOff),
+    parties: listParties(job, handOff),
+    findings: { ...noFindings, late: freezeLateFindings(job, findings) },
+    requireSignable: () => {},
+  };
+};
+
+// The hand-off's share of a sitting, or null when the request has none.
+// `signedLines` holds each item's signed line, by id.
+export const planHandOff = (job, request, { user, signedLines }) => {
+  const { purpose, handOffId } = request;
+  if (purpose === 'lateFindings') {
+    return planLateFindings(job, handOffId);
+  }
+  if (purpose === 'handOff') {
+    const handOff = requireOpen(job, handOffId);
+    return planReceipt(job, handOff, checklistOf(job, handOff), signedLines);
+  }
+  if (purpose !== 'inventoryAndPickup') {
+    return null;
+  }
+  const pickup = findPickup(job, user);
+  const checklist = withInventoryAsCheck(checklistOf(job, pickup));
+  return planReceipt(job, pickup, checklist, signedLines);
 };

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
+import { limits } from '../../limits.js';
 import { id, instant } from '../../records/fields.js';
-import { handOffFields } from '../../records/schemas/handOffs.js';
+import { handOffFields, stayReason } from '../../records/schemas/handOffs.js';
 import {
   anyPhrase,
   count,
@@ -25,6 +26,28 @@ export const checkMethods = [
   'matched',
 ];
 
+// What both parties sign for, in a snapshot and in the signed record alike.
+export const signedTerms = [
+  'event',
+  'followUp',
+  'previousId',
+  'fromParty',
+  'fromUserId',
+  'toKind',
+  'toParty',
+  'toCompany',
+  'toUserId',
+];
+
+const units = v.pipe(count, v.minValue(1), v.maxValue(limits.quantity));
+
+const unitsLeft = {
+  quantity: units,
+  shortBy: count,
+  staying: units,
+  stayReason,
+};
+
 const extras = rows(
   { id, description: anyPhrase },
   { matchedItemId: id, tag: text, withheld: mark },
@@ -38,31 +61,66 @@ const cell = v.variant('mark', [
       itemId: id,
       method: v.picklist(checkMethods),
     },
-    { shortBy: count, damageIds: v.array(id) },
+    {
+      ...unitsLeft,
+      handed: units,
+      found: units,
+      lost: units,
+      place: text,
+      damageIds: v.array(id),
+    },
   ),
   shape(
-    { tag: text, mark: v.picklist(['void', 'earlier', 'unchecked']) },
-    { itemId: id },
+    {
+      tag: text,
+      mark: v.picklist([
+        'void',
+        'earlier',
+        'unchecked',
+        'staying',
+        'kept',
+        'before',
+        'elsewhere',
+      ]),
+    },
+    { itemId: id, ...unitsLeft },
   ),
 ]);
 
-export const handOffSchema = shape({
-  id,
-  event: handOffFields.event,
-  followUp: v.boolean(),
-  previousId: v.nullable(id),
-  fromParty: handOffFields.fromParty,
-  fromUserId: v.nullable(id),
-  toKind: handOffFields.toKind,
-  toParty: handOffFields.toParty,
-  toCompany: text,
-  toUserId: v.nullable(id),
-  counts: v.record(text, count),
-  reconciliation: anyPhrase,
-  sheets: rows({ roll: anyPhrase, cells: v.array(cell) }),
-  noted: rows({ itemId: id, ...texts('tag', 'name', 'kind'), text: anyPhrase }),
-  extras,
-});
+export const handOffSchema = shape(
+  {
+    id,
+    event: handOffFields.event,
+    followUp: v.boolean(),
+    previousId: v.nullable(id),
+    fromParty: handOffFields.fromParty,
+    fromUserId: v.nullable(id),
+    toKind: handOffFields.toKind,
+    toParty: handOffFields.toParty,
+    toCompany: text,
+    toUserId: v.nullable(id),
+    counts: v.record(text, count),
+    reconciliation: anyPhrase,
+    sheets: rows({ roll: anyPhrase, cells: v.array(cell) }),
+    noted: rows({
+      itemId: id,
+      ...texts('tag', 'name', 'kind'),
+      text: anyPhrase,
+    }),
+    extras,
+  },
+  {
+    fromKind: handOffFields.toKind,
+    fromCompany: text,
+    storage: v.boolean(),
+    step: v.pipe(count, v.minValue(1)),
+    whereabouts: rows({ ...phrases('where', 'tags'), count }),
+    handedOver: rows(
+      { itemId: id, ...texts('tag', 'name'), count, quantity: count },
+      { fromPlace: text },
+    ),
+  },
+);
 
 const findings = rows(
   { itemId: id, ...texts('tag', 'name', 'room', 'custody') },
@@ -80,9 +138,27 @@ const findings = rows(
 );
 
 // The hand-off's share of an exception report.
-export const findingsEntries = { missing: findings, damaged: findings, extras };
+export const findingsEntries = {
+  missing: findings,
+  damaged: findings,
+  extras,
+  late: v.optional(
+    rows(
+      {
+        id,
+        ...texts('kind', 'name', 'custody', 'by'),
+        ...phrases('onReceipt', 'finding'),
+        at: instant,
+      },
+      { itemId: id, tag: text, findings: damages },
+    ),
+  ),
+};
 
-export const chainSchema = rows({
-  ...phrases('title', 'from', 'to'),
-  at: instant,
-});
+export const chainSchema = rows(
+  {
+    ...phrases('title', 'from', 'to'),
+    at: instant,
+  },
+  { itemCount: count, unsigned: anyPhrase },
+);

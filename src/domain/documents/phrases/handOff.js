@@ -2,7 +2,9 @@ export const handOffPhrases = {
   'event.pickup': ['Pickup', 'Recolección'],
   'event.transfer': ['Transfer', 'Traspaso'],
   'event.delivery': ['Delivery', 'Entrega'],
-  foundAfter: ['Found after {event}', 'Hallazgo posterior: {event}'],
+  'eventInSentence.pickup': ['the pickup', 'la recolección'],
+  'eventInSentence.transfer': ['the transfer', 'el traspaso'],
+  'eventInSentence.delivery': ['the delivery', 'la entrega'],
   rider: [
     'Also called a rider: whoever takes custody lists new damage and shortages here.',
     'También llamado “rider”: quien recibe la custodia anota aquí los daños nuevos y los faltantes.',
@@ -25,18 +27,61 @@ export const handOffPhrases = {
   ],
 
   reconciliation: ['{count} listed = {terms}', '{count} en lista = {terms}'],
-  receivedCount: ['{count} received', '{count} recibidos'],
-  partlyShortCount: ['{count} partly short', '{count} incompletos'],
-  missingCount: ['{count} missing', '{count} faltantes'],
-  uncheckedCount: ['{count} not checked', '{count} sin verificar'],
-  foundAndReceived: [
-    '{count} items found and received',
-    '{count} artículos hallados y recibidos',
+  'term.received': ['{count} received', '{count} recibidos'],
+  'term.part': ['{count} received in part', '{count} recibidos en parte'],
+  'term.short': ['{count} partly short', '{count} incompletos'],
+  'term.before': ['{count} handed over before', '{count} entregados antes'],
+  'term.staying': ['{count} staying', '{count} que se quedan'],
+  'term.elsewhere': ['{count} still to come', '{count} por llegar'],
+  'term.kept': [
+    '{count} kept by the customer',
+    '{count} que conserva el cliente',
   ],
-  foundAndReceived_one: [
-    '1 item found and received',
-    '1 artículo hallado y recibido',
+  'term.missing': ['{count} missing', '{count} faltantes'],
+  'term.unchecked': ['{count} not checked', '{count} sin verificar'],
+
+  whereabouts: ['Where everything is', 'Dónde está cada artículo'],
+  where: ['Where', 'Dónde'],
+  whereCount: ['Items', 'Artículos'],
+  whereTags: ['Tags', 'Etiquetas'],
+  'where.now': ['Handed over now', 'Se entrega ahora'],
+  'where.delivered': ['Delivered before', 'Entregado antes'],
+  'where.with': ['With {name}', 'Con {name}'],
+  'where.origin': ['Awaiting pickup', 'Por recolectar'],
+  'where.nextTruck': [
+    'Staying for the next truck',
+    'Queda para el próximo camión',
   ],
+  'where.storage': ['Staying in storage', 'Queda en el almacén'],
+  'where.kept': [
+    'Kept by the customer, not shipped',
+    'Lo conserva el cliente; no se envía',
+  ],
+  'where.missing': ['Missing', 'Falta'],
+  'where.unchecked': ['Not checked', 'Sin verificar'],
+  tagPart: ['{tag} ({count} of {quantity})', '{tag} ({count} de {quantity})'],
+  handedOver: ['Handed over now', 'Se entrega ahora'],
+  handedCount: ['Quantity', 'Cantidad'],
+  handedFrom: ['Taken from', 'Sale de'],
+  countOf: ['{count} of {quantity}', '{count} de {quantity}'],
+  handedOf: [
+    '{count} of {quantity} handed over',
+    'Se entregan {count} de {quantity}',
+  ],
+  'stayCount.nextTruck': [
+    '{count} for the next truck',
+    '{count} para el próximo camión',
+  ],
+  'stayCount.storage': ['{count} staying in storage', '{count} en el almacén'],
+  'stayCount.kept': [
+    '{count} kept by the customer',
+    '{count} que conserva el cliente',
+  ],
+  foundOfMissing: [
+    '{count} found, of {missing} missing until now',
+    'Hallados: {count} de {missing} que faltaban',
+  ],
+
   receivedDamagedCount: [
     '{count} of those received newly damaged',
     '{count} de los recibidos con daños nuevos',
@@ -85,6 +130,10 @@ export const handOffPhrases = {
     'No shortage and no new damage.',
     'Sin faltantes ni daños nuevos.',
   ],
+  nothingNewNoted: [
+    'Nothing new. The earlier shortages below still stand.',
+    'Nada nuevo. Siguen los faltantes anteriores, abajo.',
+  ],
   earlierShortages: ['Earlier shortages', 'Faltantes anteriores'],
   noted: ['Noted', 'Anotación'],
   checked: ['Checked', 'Verificado'],
@@ -94,8 +143,8 @@ export const handOffPhrases = {
   matchedTo: ['Matched to', 'Coincide con'],
   noMatch: ['No tag on the inventory', 'Sin etiqueta en el inventario'],
   extraCarried: [
-    '{description} (first logged at the {handOff})',
-    '{description} (anotada primero en: {handOff})',
+    '{description} (first logged at {handOff})',
+    '{description} (anotada primero en {handOff})',
   ],
   notHandedOver: ['Not handed over: {extra}', 'No se entregó: {extra}'],
 
@@ -108,6 +157,11 @@ export const handOffPhrases = {
   'cell.missing': ['MISSING', 'FALTA'],
   'cell.damaged': ['DAMAGED', 'DAÑADO'],
   'cell.short': ['{count} SHORT', 'FALTAN {count}'],
+  'cell.part': ['{count} of {quantity}', '{count} de {quantity}'],
+  'cell.staying': ['staying', 'se queda'],
+  'cell.kept': ['kept', 'conservado'],
+  'cell.before': ['went before', 'ya entregado'],
+  'cell.elsewhere': ['to come', 'por llegar'],
   'cell.void': ['void', 'anulada'],
   'cell.earlier': ['short earlier', 'ya faltaba'],
   'cell.unchecked': ['not checked', 'sin verificar'],
@@ -129,6 +183,46 @@ export const handOffPhrases = {
   ],
   listed: ['Listed', 'Inventariado'],
 
+  lateSubject: ['Findings after {event}', 'Hallazgos tras {event}'],
+  late: [
+    'Noted at the hand-off, but not on its receipt',
+    'Anotado en el cambio de custodia, pero no en su recibo',
+  ],
+  lateCount: [
+    '{count} findings not on the receipt',
+    '{count} hallazgos que no constan en el recibo',
+  ],
+  lateCount_one: [
+    '1 finding not on the receipt',
+    '1 hallazgo que no consta en el recibo',
+  ],
+  onReceipt: ['The receipt says', 'El recibo dice'],
+  notOnReceipt: ['Nothing', 'Nada'],
+  lateNotedBy: ['Noted by {by}, {time}', 'Anotado por {by}, {time}'],
+  'late.missing': ['Marked missing', 'Marcado como faltante'],
+  'late.short': [
+    'Marked {count} of {quantity} short',
+    'Marcado: faltan {count} de {quantity}',
+  ],
+  'late.staying': ['Marked as staying', 'Marcado: se queda'],
+  'late.present': ['Marked present', 'Marcado como presente'],
+  'late.damage': ['New damage', 'Daño nuevo'],
+  'late.extra': [
+    'Extra piece with no tag: {description}',
+    'Pieza de más sin etiqueta: {description}',
+  ],
+
+  'gap.absent': [
+    'Not signed: {name} was absent at {event}. Only the crew’s report records it.',
+    'Sin firmar: {name} no estuvo en {event}. Solo consta en el informe de la cuadrilla.',
+  ],
+  'gap.refused': [
+    'Not signed: {name} refused to sign for {event}. Only the crew’s report records it.',
+    'Sin firmar: {name} se negó a firmar {event}. Solo consta en el informe de la cuadrilla.',
+  ],
+  chainUnsigned: ['Not signed', 'Sin firmar'],
+  chainItems: ['{count} items', '{count} artículos'],
+  chainItems_one: ['1 item', '1 artículo'],
   chain: ['Earlier hand-offs', 'Cambios de custodia anteriores'],
   chainEvent: ['Event', 'Evento'],
   chainFrom: ['From', 'De'],

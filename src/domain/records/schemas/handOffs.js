@@ -6,34 +6,65 @@ import {
   optionalText,
   orNull,
   requiredText,
+  text,
   wholeNumber,
 } from '../fields.js';
+
+// A merge can leave a shipment with more items than its limit.
+const ids = v.pipe(v.array(id), v.maxLength(limits.itemsPerShipment * 4));
+
+const partyKind = v.picklist(['customer', 'crew', 'outside']);
+
+const units = (name, least = 0) => wholeNumber(name, least, limits.quantity);
+
+export const stayReason = v.picklist(['nextTruck', 'storage', 'kept']);
+
+// Where a holder keeps an item, for the units that these hand-offs brought.
+export const placement = v.strictObject({
+  place: text(limits.code),
+  handOffIds: v.pipe(v.array(id), v.maxLength(limits.quantity)),
+});
 
 export const handOffFields = {
   shipmentId: id,
   event: v.picklist(['pickup', 'transfer', 'delivery']),
+  fromKind: orNull(partyKind),
   fromParty: requiredText('Name the giving party'),
+  fromCompany: optionalText(),
   fromUserId: orNull(id),
-  toKind: v.picklist(['customer', 'crew', 'outside']),
+  toKind: partyKind,
   toParty: requiredText('Name the receiving party'),
   toCompany: optionalText(),
   toUserId: orNull(id),
+  storage: flag,
+  // The last hand-off that the phone had seen when this one began.
   previousId: orNull(id),
-  // A receipt for pieces found after a hand-off. It does not move custody.
+  // The chosen items, and why the others stay. Null is all that the giver has.
+  itemIds: orNull(ids),
+  stayReason: orNull(stayReason),
+  // It names only items that were missing.
   followUp: flag,
   // Only a sitting makes a hand-off signed.
   state: v.optional(v.picklist(['open', 'cancelled']), 'open'),
+  // The findings that whoever cancelled it had seen.
+  seenIds: v.optional(ids),
 };
 
-// One record per hand-off and item, so that two phones' checks merge, and a
-// second for a bulk mark.
+// One person's mark on one item: see custody/marks.js.
 export const checkFields = {
   shipmentId: id,
   handOffId: id,
   itemId: id,
-  result: v.picklist(['present', 'missing', 'damaged']),
+  result: v.picklist(['present', 'missing', 'damaged', 'staying']),
   method: v.picklist(['scanned', 'tapped', 'bulk']),
-  shortBy: v.optional(wholeNumber('The shortage', 0, limits.quantity), 0),
+  // All the units that are missing, and those of them that were so already.
+  shortBy: v.optional(units('The shortage'), 0),
+  shortBefore: v.optional(units('The earlier shortage')),
+  staying: v.optional(units('The number that stay')),
+  stayReason: v.nullish(stayReason),
+  place: v.optional(text(limits.code)),
+  // Its author, when another person carried it over from another hand-off.
+  markedBy: v.optional(id),
   deleted: flag,
 };
 
@@ -42,5 +73,8 @@ export const extraFields = {
   handOffId: id,
   description: requiredText('Describe the piece'),
   matchedItemId: orNull(id),
+  // How many of the item's units it is. Version 0.2.0 matched them all.
+  matchedCount: v.optional(units('The number of pieces', 1)),
+  staying: v.optional(v.boolean()),
   deleted: flag,
 };

@@ -12,6 +12,7 @@ import {
   text,
   wholeNumber,
 } from '../fields.js';
+import { placement } from './handOffs.js';
 import { tagFields } from './tags.js';
 
 export const itemFields = {
@@ -43,6 +44,8 @@ export const itemFields = {
   proGear: orNull(v.picklist(['member', 'spouse'])),
   proGearPounds: orNull(wholeNumber('The weight', 1, 9999)),
   disassembledBy: orNull(v.picklist(['carrier', 'owner'])),
+  // Where its holder keeps it. It is no part of the description.
+  placement: v.nullish(placement),
   deleted: flag,
   deletedReason: optionalText(),
 };

@@ -2,19 +2,20 @@ import { StyleSheet } from 'react-native';
 import { IconButton, SectionHeading } from '../../components';
 import { useChecked } from '../../store/handOffs';
 
-const RoomHeading = ({ room, total, onOpen }) => {
-  const left = useChecked(checkOff => checkOff.outstandingIn(room));
+// Heads a room, or a vault of the pull list.
+const GroupHeading = ({ title, where, total, onOpen }) => {
+  const left = useChecked(checkOff => checkOff.outstandingIn(where));
   return (
     <SectionHeading
-      title={room}
+      title={title}
       detail={`${total - left} of ${total}`}
       style={styles.heading}
       action={
         <IconButton
           icon="check-all"
-          label={`Mark the rest of ${room} present`}
+          label={`Mark the rest of ${title} present`}
           disabled={left === 0}
-          onPress={() => onOpen({ name: 'rest', room })}
+          onPress={() => onOpen({ name: 'rest', group: { title, where } })}
         />
       }
     />
@@ -25,4 +26,4 @@ const styles = StyleSheet.create({
   heading: { paddingTop: 0, paddingBottom: 0 },
 });
 
-export default RoomHeading;
+export default GroupHeading;

@@ -1,0 +1,53 @@
+import { inCreationOrder } from '../records/lists.js';
+import { findCustody, listLinksSince } from './holders.js';
+import { isSameParty } from './lots.js';
+import { giverOf } from './parties.js';
+
+// What becomes of damage that was noted at a hand-off. It is on a receipt, or
+// it waits for the giver's next one, or the item left without it and it is late.
+
+const listMoves = (job, itemId) =>
+  findCustody(job).movesByItem.get(itemId) ?? [];
+
+export const findSigningMove = (job, damage) =>
+  listMoves(job, damage.itemId).find(({ check }) =>
+    check?.damageIds?.includes(damage.id),
+  );
+
+// The moves by which the giver of `handOff` accounted for an item since then.
+export const listMovesSince = (job, handOff, itemId) => {
+  const since = listLinksSince(
+    findCustody(job),
+    handOff,
+    giverOf(job, handOff),
+  );
+  return listMoves(job, itemId).filter(move =>
+    since.some(link => link.handOff === move.handOff),
+  );
+};
+
+const isCarriedTo = (job, handOff, damage) => {
+  const source = job.contents.get('handOffs', damage.handOffId);
+  const signing = findSigningMove(job, damage);
+  if (signing) {
+    return signing.handOff.id === handOff.id;
+  }
+  return (
+    Boolean(source) &&
+    source.state !== 'open' &&
+    isSameParty(giverOf(job, source), giverOf(job, handOff)) &&
+    !listMovesSince(job, source, damage.itemId).some(move => move.check)
+  );
+};
+
+// The new damage that a hand-off's receipt will list for an item.
+export const listFindings = (job, handOff, itemId) =>
+  inCreationOrder(
+    job.contents
+      .where('damages', 'itemId', itemId)
+      .filter(
+        damage =>
+          damage.handOffId === handOff.id ||
+          (damage.handOffId && isCarriedTo(job, handOff, damage)),
+      ),
+  );

@@ -1,0 +1,161 @@
+import { inCreationOrder } from '../records/lists.js';
+import { readCheckedId } from './chain.js';
+import { expectationOf } from './expectations.js';
+import { findSigningMove, listMovesSince } from './findings.js';
+import { isUnderWay } from './handOffs.js';
+import { findCustody, listLinksSince } from './holders.js';
+import { isFinding, readMarkAuthor } from './marks.js';
+import { crewName, giverOf } from './parties.js';
+
+// A late finding is a mark, a damage or an extra that a receipt should have had,
+// from a phone that synced after the signing. The receipt cannot change, so it
+// is shown, and can be signed as an exception report:
+//   { id, kind, record, item, link, watch, by, createdAt, isSigned }
+// `kind` is missing, short, staying, present, damage or extra, and `link` is the
+// signed hand-off whose receipt lacks it.
+
+const isSigned = ({ handOff }) => handOff.state === 'signed';
+
+const classifyMark = mark => {
+  if (mark.result === 'missing' || mark.result === 'staying') {
+    return mark.result;
+  }
+  if (mark.shortBy > (mark.shortBefore ?? 0)) {
+    return 'short';
+  }
+  return mark.staying > 0 ? 'staying' : 'present';
+};
+
+const doesReceiptAgree = (mark, { check, stay }) => {
+  if (check?.method === 'matched') {
+    return true;
+  }
+  if (!check || mark.result === 'staying') {
+    return !check && mark.result === 'staying';
+  }
+  if (mark.result === 'missing' || check.result === 'missing') {
+    return (mark.result === 'missing') === (check.result === 'missing');
+  }
+  const hasSameShortage =
+    check.quantity && Number.isInteger(mark.shortBefore)
+      ? mark.shortBy - mark.shortBefore ===
+        (check.lost ?? 0) - (check.found ?? 0)
+      : mark.shortBy === (check.shortBy ?? 0);
+  return hasSameShortage && (mark.staying ?? 0) === (stay?.count ?? 0);
+};
+
+const listLateMarks = (job, source, isUnknown) =>
+  job.contents.where('checks', 'handOffId', source.id).flatMap(mark => {
+    const isOwn = source.state === 'signed';
+    const counts = isOwn
+      ? mark.method !== 'bulk'
+      : isFinding(mark) && isUnknown(mark);
+    if (!counts) {
+      return [];
+    }
+    const moves = isOwn
+      ? (findCustody(job).movesByItem.get(mark.itemId) ?? []).filter(
+          move => readCheckedId(move.handOff) === source.id,
+        )
+      : listMovesSince(job, source, mark.itemId)
+          .filter(move => move.check)
+          .slice(0, 1);
+    return moves.length === 0 ||
+      moves.some(move => doesReceiptAgree(mark, move))
+      ? []
+      : { kind: classifyMark(mark), record: mark, link: moves[0] };
+  });
+
+const listLateDamage = (job, source, isOpen) =>
+  job.contents.where('damages', 'handOffId', source.id).flatMap(damage => {
+    const link =
+      !findSigningMove(job, damage) &&
+      !(isOpen && expectationOf(job, source, damage.itemId)) &&
+      listMovesSince(job, source, damage.itemId).find(move => move.check);
+    return link ? { kind: 'damage', record: damage, link } : [];
+  });
+
+const listLateExtras = (job, source, isUnknown) => {
+  const since = listLinksSince(findCustody(job), source, giverOf(job, source));
+  const own = since.filter(link => readCheckedId(link.handOff) === source.id);
+  // A receipt of version 0.2.0 does not list its extras' ids.
+  const isListed = extra =>
+    own.some(({ handOff }) =>
+      handOff.extraIds
+        ? handOff.extraIds.includes(extra.id)
+        : extra.createdAt <= handOff.completedAt,
+    );
+  const link = own[0] ?? since[0];
+  return job.contents
+    .where('extras', 'handOffId', source.id)
+    .filter(extra => link && !extra.staying && !isListed(extra))
+    .filter(extra => own.length > 0 || isUnknown(extra))
+    .map(extra => ({ kind: 'extra', record: extra, link }));
+};
+
+const listLateAt = (job, source) => {
+  const isOpen = isUnderWay(job, source);
+  // Whoever cancelled a hand-off gave up the findings that they had seen.
+  const isUnknown = ({ id }) =>
+    source.state === 'open' || source.seenIds?.includes(id) === false;
+  return [
+    ...(isOpen ? [] : listLateMarks(job, source, isUnknown)),
+    ...listLateDamage(job, source, isOpen),
+    ...(isOpen ? [] : listLateExtras(job, source, isUnknown)),
+  ];
+};
+
+const buildLateFindings = job => {
+  const { contents } = job;
+  const signedIds = new Set(
+    contents.all('documents').flatMap(one => one.lateFindingIds ?? []),
+  );
+  const findings = contents
+    .all('handOffs')
+    .flatMap(source => listLateAt(job, source))
+    .filter(({ link }) => isSigned(link))
+    .map(({ kind, record, link }) => ({
+      id: record.id,
+      kind,
+      record,
+      item: contents.get('items', record.itemId ?? record.matchedItemId),
+      link,
+      watch: link.watch ?? link.giver,
+      by: crewName(
+        job,
+        record.method ? readMarkAuthor(record) : record.createdBy,
+      ),
+      createdAt: record.createdAt,
+      isSigned: signedIds.has(record.id),
+    }));
+  return inCreationOrder(findings);
+};
+
+const SOURCE_TYPES = [
+  'items',
+  'handOffs',
+  'checks',
+  'damages',
+  'extras',
+  'documents',
+];
+const cache = new WeakMap();
+
+export const listLateFindings = job => {
+  const { contents } = job;
+  if (findCustody(job).links.length === 0) {
+    return [];
+  }
+  const key = SOURCE_TYPES.map(type => contents.version(type)).join();
+  if (cache.get(contents.identity)?.key !== key) {
+    cache.set(contents.identity, { key, findings: buildLateFindings(job) });
+  }
+  return cache.get(contents.identity).findings;
+};
+
+// Those of one hand-off that no exception report holds yet.
+export const listUnsignedLateFindings = (job, handOffId) =>
+  listLateFindings(job).filter(
+    ({ link, isSigned: isReported }) =>
+      !isReported && (!handOffId || link.handOff.id === handOffId),
+  );

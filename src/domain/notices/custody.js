@@ -1,0 +1,48 @@
+import { findCustody } from '../custody/holders.js';
+import { listUnsignedLateFindings } from '../custody/lateFindings.js';
+import { listTagRuns } from '../custody/tagRuns.js';
+import { counted } from '../plural.js';
+import { sortByTag } from '../tags/labels.js';
+
+const RUNS_NAMED = 8;
+
+// It stays until they are signed for, or until this person hides it.
+const findLateFindings = job => {
+  const findings = listUnsignedLateFindings(job);
+  const latest = findings[findings.length - 1];
+  const names = [...new Set(findings.map(({ by }) => by))].join(' and ');
+  return latest
+    ? {
+        key: `late/${latest.id}/${findings.length}`,
+        tone: 'warning',
+        icon: 'cellphone-arrow-down',
+        title: `${counted(findings.length, 'finding')} not on the signed receipt`,
+        message: `The phone that signed did not have what ${names} noted at the hand-off.`,
+        action: { label: 'Review them', route: 'LateFindings' },
+        dismissible: true,
+      }
+    : [];
+};
+
+const findConflicts = job => {
+  const itemIds = new Set(findCustody(job).conflicts.map(one => one.itemId));
+  const runs = listTagRuns(
+    sortByTag([...itemIds].flatMap(id => job.contents.get('items', id) ?? [])),
+  );
+  const tags = `${runs.slice(0, RUNS_NAMED).join(', ')}${runs.length > RUNS_NAMED ? '…' : ''}`;
+  return itemIds.size > 0
+    ? {
+        key: `conflict/${itemIds.size}`,
+        tone: 'warning',
+        icon: 'call-split',
+        title: `Two hand-offs name ${tags}`,
+        message:
+          'Each item shows with the last party who signed for receiving it. Check where it really is.',
+        action: { label: 'See the hand-offs', route: 'HandOff' },
+        dismissible: true,
+      }
+    : [];
+};
+
+export const findCustodyNotices = job =>
+  [findLateFindings, findConflicts].flatMap(find => find(job));

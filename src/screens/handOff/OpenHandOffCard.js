@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import {
+  AppText,
+  Card,
+  LabelValue,
+  LinkButton,
+  Row,
+  StatusChip,
+} from '../../components';
+import { checklistOf, handOffName, partyName } from '../../domain/custody';
+import { giverOf, receiverOf } from '../../domain/custody/parties';
+import CarryOverOffers from './CarryOverOffers';
+import CheckProgress from './CheckProgress';
+import ReceiverSheet from './ReceiverSheet';
+
+const describeGap = ({ name, reason }) =>
+  reason === 'absent'
+    ? `${name} was absent. The crew sealed a report, so later hand-offs can go ahead. Resume to get the signature.`
+    : `${name} refused to sign. The crew sealed a report, so later hand-offs can go ahead. Resume to get the signature.`;
+
+// Without `onResume`, the screen's footer has the card's two actions.
+const OpenHandOffCard = ({ job, handOff, onResume, onCancel }) => {
+  const [isChanging, setChanging] = useState(false);
+  const { lines, ...summary } = checklistOf(job, handOff);
+  const { unsigned } = handOff;
+
+  return (
+    <Card>
+      <Row spread>
+        <AppText role="heading" aria-level={2} variant="title">
+          {handOffName(handOff)}
+        </AppText>
+        <StatusChip label="Not signed yet" tone="warning" />
+      </Row>
+      <Row top>
+        <LabelValue label="From" value={partyName(giverOf(job, handOff))} />
+        <LabelValue label="To" value={partyName(receiverOf(handOff))} />
+      </Row>
+      {unsigned ? (
+        <AppText>{describeGap(unsigned)}</AppText>
+      ) : (
+        <>
+          <CheckProgress summary={{ ...summary, listing: lines }} />
+          <CarryOverOffers handOff={handOff} />
+          <LinkButton
+            label="Change the receiver"
+            icon="account-edit-outline"
+            onPress={() => setChanging(true)}
+          />
+        </>
+      )}
+      {onResume && (
+        <Row spread wrap>
+          <LinkButton label="Cancel hand-off" icon="close" onPress={onCancel} />
+          <LinkButton label="Resume" icon="play-outline" onPress={onResume} />
+        </Row>
+      )}
+      {isChanging && (
+        <ReceiverSheet
+          job={job}
+          handOff={handOff}
+          onClose={() => setChanging(false)}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default OpenHandOffCard;
