@@ -47,6 +47,24 @@ test.each(Object.keys(beforeSyncing))(
   },
 );
 
+test('a server of another release fills in the blanks its own way', async () => {
+  const { ana } = scene;
+  ana.controls.network = async (request, send) => {
+    const response = await send();
+    const reply = JSON.parse(response.data);
+    if (reply.blanks?.items) {
+      const { serial, ...blanks } = reply.blanks.items;
+      reply.blanks.items = { ...blanks, packedBy: 'owner', weight: 0 };
+    }
+    return { ...response, data: JSON.stringify(reply) };
+  };
+  const id = await tagSofa();
+  await ana.workspace.sync.run();
+  const item = (await scene.contentsOn(ana)).get('items', id);
+  expect(item).toMatchObject({ name: 'Sofa', packedBy: 'owner', weight: 0 });
+  expect(item).not.toHaveProperty('serial');
+});
+
 test('a new item’s blanks are not sent, yet the history holds them', async () => {
   const { ana, server, shipmentId } = scene;
   const itemId = await tagSofa();

@@ -40,6 +40,15 @@ const brokenRules = {
     };
   },
 
+  'changes do not say what their authors had seen, as in 0.2.0': ({ api }) => {
+    const { push } = api;
+    api.push = (body, ...rest) =>
+      push(
+        { ...body, changes: body.changes.map(({ seen, ...change }) => change) },
+        ...rest,
+      );
+  },
+
   'a photo counts as uploaded with no answer': ({ api }) => {
     const { uploadPhoto } = api;
     api.uploadPhoto = (...args) =>

@@ -23,6 +23,7 @@ import {
   tagItem,
   takePhoto,
 } from '../fieldWork.js';
+import { teamwork } from './teamwork.js';
 
 const anyItem = ({ contents }, { random }) =>
   random.pick(contents.all('items'));
@@ -47,7 +48,6 @@ const edit = async (workspace, job, world) => {
     await editItem(workspace, job.shipment.id, item.id, {
       [field]: world.uniqueText(),
     });
-    world.overwritten.add(`${item.id} ${field} ${item[field]}`);
   }
 };
 
@@ -116,14 +116,15 @@ const weighted = pairs =>
   pairs.flatMap(([deed, weight]) => Array(weight).fill(deed));
 
 export const deeds = weighted([
-  [tag, 10],
+  ...teamwork,
+  [tag, 6],
   [photograph, 4],
-  [edit, 12],
+  [edit, 8],
   [remove, 2],
   [editOrder, 2],
   [removeOrder, 1],
-  [signPapers, 1],
-  [handOver, 6],
+  [signPapers, 2],
+  [handOver, 10],
 ]);
 
 // Quick enough to happen while a request is on its way.

@@ -102,8 +102,15 @@ export const openFaultyPhone = async (world, user) => {
   const watch = () => {
     const { workspace } = phone;
     const { save } = workspace;
-    workspace.save = async (...args) => {
-      const edits = await save(...args);
+    workspace.save = async (shipmentId, decide, options) => {
+      let record;
+      const watched = async job => {
+        const decided = await decide(job);
+        record = world.diary.prepare(job, decided);
+        return decided;
+      };
+      const edits = await save(shipmentId, watched, options);
+      record(shipmentId);
       state.saved.push(...edits);
       return edits;
     };

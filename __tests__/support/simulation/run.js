@@ -4,6 +4,8 @@ import { simulate } from './simulate.js';
 
 const [count = 1000, first = 1] = process.argv.slice(2).map(Number);
 const totals = { items: 0, photos: 0, checks: 0, documents: 0 };
+// In how many runs each kind of notice was due.
+const notices = {};
 let failed = 0;
 
 for (let seed = first; seed < first + count; seed += 1) {
@@ -11,6 +13,9 @@ for (let seed = first; seed < first + count; seed += 1) {
   try {
     const records = await simulate(server, seed);
     Object.keys(totals).forEach(type => (totals[type] += records[type].length));
+    records.noticeKinds.forEach(
+      kind => (notices[kind] = (notices[kind] ?? 0) + 1),
+    );
   } catch (error) {
     failed += 1;
     console.error(`Seed ${seed}:`, error);
@@ -19,6 +24,6 @@ for (let seed = first; seed < first + count; seed += 1) {
   }
 }
 
-console.log(totals);
+console.log(totals, notices);
 console.log(`${count - failed} passed, ${failed} failed`);
 process.exitCode = Number(failed > 0);

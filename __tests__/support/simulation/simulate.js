@@ -10,10 +10,12 @@ import { addCarrier } from '../carrier.js';
 import { download, newOrder } from '../fieldWork.js';
 import { createRandom } from '../sampleShipments.js';
 import { deeds, quickDeeds } from './deeds.js';
+import { createDiary } from './diary.js';
 import { Killed, openFaultyPhone, PLANNED_FAILURE } from './faultyPhone.js';
+import { importOrder } from './teamwork.js';
 import { judge } from './verdict.js';
 
-const STEPS = 90;
+const STEPS = 110;
 const YEAR = 365 * DAY;
 
 // A broken rule or a lost signal is an answer that users get; all else is a bug.
@@ -69,8 +71,9 @@ const sync = async (phone, world) => {
 };
 
 const events = [
-  [46, work],
-  [34, sync],
+  [60, work],
+  [28, sync],
+  [2, (phone, world) => importOrder(world)],
   [
     2,
     ({ workspace }) =>
@@ -159,7 +162,10 @@ export const simulate = async (server, seed, { breakRule } = {}) => {
     crew: [carrier.packer, carrier.driver, carrier.admin],
     restores: Boolean(server.restore) && seed % 4 === 0,
     uniqueText: () => `Text ${(texts += 1)}`,
-    overwritten: new Set(),
+    diary: createDiary(),
+    rooms: [],
+    assignments: [],
+    noticeKinds: new Set(),
     pdfHashes: new Map(),
     phones: [],
   };
@@ -184,7 +190,7 @@ export const simulate = async (server, seed, { breakRule } = {}) => {
       await endTheWaitForAuthors(world);
     }
     world.phones.forEach(phone => statusNeverGoesBack(phone, seen));
-    return await judge(world);
+    return { ...(await judge(world)), noticeKinds: world.noticeKinds };
   } finally {
     await Promise.all(world.phones.map(phone => phone.discard()));
   }

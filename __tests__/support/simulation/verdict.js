@@ -7,6 +7,7 @@ import {
   directoryTypes,
 } from '../../../src/domain/records/types.js';
 import { sha256 } from '../sha256.js';
+import { judgePromise } from './promise.js';
 
 const byId = records =>
   Object.fromEntries(records.map(record => [record.id, record]));
@@ -45,7 +46,7 @@ const withLastCounters = saved => {
   });
 };
 
-const nothingSavedIsLost = async ({ workspace, state }, onServer, history) => {
+const everySaveArrived = async ({ workspace, state }, onServer, history) => {
   const { queue, media } = workspace.replica;
   assert.equal(queue.count(), 0, 'A change is still unsent');
   assert.deepEqual(await media.unsentCounts(), [], 'A file is still unsent');
@@ -105,11 +106,11 @@ const filesAreWhole = async ({ workspace }, onServer, pdfHashes) => {
 };
 
 // Whatever the clocks said, no value beats an edit whose author had seen it.
-const laterEditsWon = (onServer, overwritten) => {
+const laterEditsWon = (onServer, { replaced }) => {
   for (const item of onServer.items) {
     for (const field of ['name', 'notes']) {
       assert.ok(
-        !overwritten.has(`${item.id} ${field} ${item[field]}`),
+        item[field] === '' || !replaced.has(item[field]),
         `An item's ${field} went back to a value that was edited away`,
       );
     }
@@ -117,7 +118,7 @@ const laterEditsWon = (onServer, overwritten) => {
 };
 
 export const judge = async world => {
-  const { phones, server, carrier, pdfHashes, overwritten } = world;
+  const { phones, server, carrier, pdfHashes, diary } = world;
   const onServer = await phones[0].workspace.api.pull({ since: 0 });
   const rows = await server.backend.db
     .selectFrom('history')
@@ -127,10 +128,12 @@ export const judge = async world => {
   const history = rows.map(row => ({ ...row, fields: JSON.parse(row.fields) }));
 
   for (const phone of phones) {
-    await nothingSavedIsLost(phone, onServer, history);
+    await everySaveArrived(phone, onServer, history);
     await allCopiesAgree(phone, onServer);
     await filesAreWhole(phone, onServer, pdfHashes);
   }
-  laterEditsWon(onServer, overwritten);
+  // The copies agree, so one phone's screens speak for all.
+  await judgePromise(world, phones[0]);
+  laterEditsWon(onServer, diary);
   return onServer;
 };

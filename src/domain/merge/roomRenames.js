@@ -1,4 +1,8 @@
-import { findWinner, listVersions } from '../records/versions.js';
+import {
+  compareVersions,
+  findWinner,
+  listVersions,
+} from '../records/versions.js';
 
 // The name that a room has now, to someone who had seen only `seenIds`.
 export const followRenames = (name, renames, seenIds = []) =>
@@ -12,12 +16,13 @@ export const followRenames = (name, renames, seenIds = []) =>
 // rename applies to the result of the earlier, so one room is left.
 export const listRenames = shipment => {
   const renames = [];
-  for (const version of shipment?.versions?.renamedRoom ?? []) {
-    if (version.value) {
-      const { from: typed, to } = version.value;
-      const from = followRenames(typed, renames, version.renames);
-      renames.push({ id: version.id, typed, from, to });
-    }
+  const versions = (shipment?.versions?.renamedRoom ?? [])
+    .filter(({ value }) => value)
+    .sort((a, b) => a.value.number - b.value.number || compareVersions(a, b));
+  for (const version of versions) {
+    const { from: typed, to } = version.value;
+    const from = followRenames(typed, renames, version.renames);
+    renames.push({ id: version.id, typed, from, to });
   }
   return renames;
 };

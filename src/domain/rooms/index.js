@@ -1,5 +1,4 @@
 import { itemFields } from '../records/schemas/items.js';
-import { newId } from '../ids.js';
 import { parseOrThrow } from '../records/types.js';
 import { ruleError } from '../errors/index.js';
 import { fold } from '../words.js';
@@ -56,6 +55,12 @@ const placeIn = room => item => ({
   fields: { room },
 });
 
+const countRenames = ({ versions }) =>
+  Math.max(
+    0,
+    ...(versions?.renamedRoom ?? []).map(one => one.value?.number ?? 0),
+  );
+
 export const renameRoom = (job, room, typed) => {
   const name = checkedName(typed);
   const twin = roomsOfJob(job).find(
@@ -70,7 +75,11 @@ export const renameRoom = (job, room, typed) => {
   const { id, rooms } = job.shipment;
   const fields = {
     rooms: rooms.map(other => (other === room ? name : other)),
-    renamedRoom: { id: newId(), from: room, to: name },
+    renamedRoom: {
+      number: countRenames(job.shipment) + 1,
+      from: room,
+      to: name,
+    },
   };
   return [
     { type: 'shipments', id, fields },

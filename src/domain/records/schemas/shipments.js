@@ -9,6 +9,7 @@ import {
   optionalText,
   orNull,
   requiredText,
+  wholeNumber,
 } from '../fields.js';
 
 // What a person types on the order form.
@@ -34,7 +35,13 @@ export const shipmentFields = {
   assignedUserIds: listOf(id, 200),
   rooms: listOf(roomName, 200),
   // The latest rename. Its versions are all the renames, which late items follow.
-  renamedRoom: orNull(v.strictObject({ id, from: roomName, to: roomName })),
+  renamedRoom: orNull(
+    v.strictObject({
+      number: wholeNumber('A rename’s number', 1, 1e6),
+      from: roomName,
+      to: roomName,
+    }),
+  ),
   deleted: flag,
   // The items that the deleter saw, for a deletion that has no `seen`.
   seenItemIds: listOf(id, limits.itemsPerShipment * 2),
