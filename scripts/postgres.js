@@ -1,10 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import * as fs from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { findFreePort } from '../__tests__/support/freePort.js';
 
 const DEBIAN_FOLDER = '/usr/lib/postgresql';
 
@@ -21,14 +20,6 @@ const findPrograms = () => {
   return join(DEBIAN_FOLDER, newest, 'bin');
 };
 
-const freePort = async () => {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-};
-
 // PostgreSQL refuses to run as root.
 const ordinaryUser = () => {
   const idOf = flag => Number(execFileSync('id', [flag, 'nobody']));
@@ -41,7 +32,7 @@ export const withPostgres = async work => {
   const folder = fs.mkdtempSync(join(tmpdir(), 'postgres-'));
   const user = ordinaryUser();
   const password = randomUUID();
-  const port = await freePort();
+  const port = await findFreePort();
   const run = (program, ...args) =>
     execFileSync(join(programs, program), ['-D', 'data', ...args], {
       cwd: folder,

@@ -9,6 +9,7 @@ import { createOrganisation } from '../../server/services/organisations.js';
 import { hashPassword } from '../../server/services/secrets.js';
 import { revokeTokens, startSession } from '../../server/services/tokens.js';
 import { newId } from '../../src/domain/ids.js';
+import { startNginx } from './nginx.js';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -77,12 +78,21 @@ export const accountsOn = backend => {
   };
 };
 
-// A real server on loopback. Takes the options of `startServer`; given a
+const startBehindNginx = async ({ port, ...settings }) => {
+  const server = await startServer({ trustProxy: '127.0.0.1', ...settings });
+  const { url, stop } = await startNginx(server.url, port);
+  return { ...server, url, close: () => stop().finally(server.close) };
+};
+
+// A real server on loopback, behind the nginx that TEST_NGINX names, if any.
+// Takes the options of `startServer`; given a
 // `dataDir`, it leaves the data there when it stops.
 export const startRealBackend = async (options = {}) => {
   const storage = options.dataDir ? undefined : await createStorage();
   const settings = { ...storage, ...options };
-  const { url, app, backend, close } = await startServer(settings);
+  const { url, app, backend, close } = await (
+    process.env.TEST_NGINX ? startBehindNginx : startServer
+  )(settings);
 
   // Fills in the sign-in page at `path`, and returns where it redirects.
   const completeSignIn = async (path, password = PASSWORD) => {

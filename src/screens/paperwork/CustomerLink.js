@@ -51,15 +51,6 @@ const CustomerLink = ({ job, copy: { link, documents } }) => {
       <View style={styles.code}>
         <QrCode text={url} label="QR code of the customer’s link" />
       </View>
-      <AppText selectable center variant="label" testID="customer-link">
-        {url}
-      </AppText>
-      {isWaiting && (
-        <Notice
-          tone="info"
-          message="The page will have this paperwork once this phone has synced. Keep the link, and open it later."
-        />
-      )}
       <Row wrap gap={space.lg} style={styles.actions}>
         <LinkButton
           icon={isBrowser ? 'content-copy' : 'share-variant-outline'}
@@ -79,6 +70,15 @@ const CustomerLink = ({ job, copy: { link, documents } }) => {
           {customerEmail}
         </AppText>
       ) : null}
+      {isWaiting && (
+        <Notice
+          tone="info"
+          message="The page will have this paperwork once this phone has synced. Keep the link, and open it later."
+        />
+      )}
+      <AppText selectable center variant="label" testID="customer-link">
+        {url}
+      </AppText>
     </View>
   );
 };

@@ -47,7 +47,7 @@ const SignedStep = ({ job, state, onOpenDocument, onDone }) => {
           {movedCustody && `${partyName(sitting.parties[0])} has custody. `}
           {isRefusal
             ? 'Only the crew signed this report.'
-            : 'Please hand the phone back to the crew when you have your copy.'}
+            : 'Please hand the phone back to the crew.'}
         </AppText>
       </View>
       <Card flush>
