@@ -119,6 +119,9 @@ const table = {
   ],
   'GET /me': [crew()],
   'GET /sync': [crew(404), () => ({ query: { shipment: 'job' } })],
+  'GET /sync/current': [crew()],
+  'GET /sync/shipments/:id': [crew(404)],
+  'GET /items': [crew(), () => ({ query: { q: '48213 1' } })],
   'POST /sync': [crew(), edit],
   'POST /sync/hand-in': [{ ...admins(403, 403), removed: 200 }, edit],
   'POST /sync/copies': [

@@ -13,6 +13,8 @@ import { pause } from '../../src/domain/pace.js';
 import { handInRoutes, memberRoutes, openRoutes } from './fakeBackendRoutes.js';
 import { createFakeStore } from './fakeBackendStore.js';
 
+import { readBodyText } from './requestBody.js';
+
 const SERVER_URL = 'https://fake.invalid';
 
 const cannedErrors = {
@@ -24,7 +26,7 @@ const cannedErrors = {
 
 const requestOf = ({ method, url, params = {}, data, headers }) => {
   const [, resource, id] =
-    /^\/(photos|documents|shipments)\/([^/]+)/.exec(url) ?? [];
+    /\/(photos|documents|shipments)\/([^/]+)/.exec(url) ?? [];
   const path = id ? url.replace(`/${resource}/${id}`, `/${resource}/:id`) : url;
   return {
     route: `${method.toUpperCase()} ${path}`,
@@ -34,7 +36,10 @@ const requestOf = ({ method, url, params = {}, data, headers }) => {
         .filter(([, value]) => value !== undefined && value !== null)
         .map(([name, value]) => [name, String(value)]),
     ),
-    body: typeof data === 'string' ? JSON.parse(data) : data,
+    body:
+      data instanceof FormData
+        ? data
+        : JSON.parse(readBodyText({ data }) || 'null'),
     token: headers.Authorization?.replace('Bearer ', ''),
   };
 };

@@ -4,6 +4,9 @@ import { findCarriedRecord } from '../../server/verify/carriedRecord.js';
 import { catalog, catalogUpdatedAt } from '../../src/domain/catalog/index.js';
 import { newId } from '../../src/domain/ids.js';
 import { limits } from '../../src/domain/limits.js';
+import { createCurrentTest } from '../../src/domain/orders/current.js';
+import { withholdNotesFrom } from '../../src/domain/orders/withheldNotes.js';
+import { findItems } from '../../src/domain/search/findItems.js';
 import {
   attachPdf,
   attachPhoto,
@@ -119,15 +122,24 @@ export const memberRoutes = {
     serverTime: server.now(),
   }),
 
-  'GET /sync': ({ server, store, query: sent }) => {
+  'GET /sync': ({ server, store, user, query: sent }) => {
     const query = parseOrThrow(pullSchema, sent);
     if (query.shipment) {
       required(store.get('shipments', query.shipment), 'shipment');
     }
     const rows = store.changedSince(query);
-    const page = rows.slice(0, server.pageSize ?? limits.recordsPerPull);
+    const page = rows.slice(
+      0,
+      server.pageSize ?? query.limit ?? limits.recordsPerPull,
+    );
     const lists = Object.fromEntries(typesIn(query).map(type => [type, []]));
-    page.forEach(row => lists[row.type].push(row.record));
+    page.forEach(({ type, record }) =>
+      lists[type].push(
+        query.scope && type === 'shipments'
+          ? withholdNotesFrom(user.id, record)
+          : record,
+      ),
+    );
     return {
       epoch: server.epoch,
       serverTime: server.now(),
@@ -136,6 +148,33 @@ export const memberRoutes = {
       ...lists,
     };
   },
+
+  'GET /sync/current': ({ server, store, user }) => ({
+    epoch: server.epoch,
+    serverTime: server.now(),
+    organisations: store.list('organisations'),
+    crew: store.list('crew'),
+    shipments: store
+      .list('shipments')
+      .filter(createCurrentTest(user.id, server.now()))
+      .map(shipment => withholdNotesFrom(user.id, shipment)),
+  }),
+
+  'GET /sync/shipments/:id': ({ server, store, id }) => ({
+    epoch: server.epoch,
+    serverTime: server.now(),
+    shipments: [required(store.get('shipments', id), 'shipment')],
+  }),
+
+  'GET /items': async ({ store, query }) => ({
+    found: await findItems(query.q, {
+      get: store.get,
+      listShipmentsByLot: () => store.list('shipments'),
+      listItemsByCodes: () => store.list('items'),
+      listItems: id =>
+        store.list('items').filter(item => item.shipmentId === id),
+    }),
+  }),
 
   'POST /sync': async ({ server, store, user, body }) => {
     const { changes, epoch, omitMade } = parseOrThrow(pushSchema, body);

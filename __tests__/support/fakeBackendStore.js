@@ -65,6 +65,10 @@ export const createFakeStore = now => {
     push,
     changedSince,
     get: (type, id) => rowOf({ type, id })?.record,
+    list: type =>
+      [...rows.values()]
+        .filter(row => row.type === type)
+        .map(row => row.record),
     history,
     uploads,
     snapshots,

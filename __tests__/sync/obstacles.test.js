@@ -15,6 +15,7 @@ import {
   passThrough,
   withTwoPhones,
 } from '../support/twoPhones.js';
+import { readBodyText } from '../support/requestBody.js';
 
 const scene = withTwoPhones();
 const inventory = { purpose: 'inventory' };
@@ -37,7 +38,7 @@ test('changes that rest on a refused one are set aside with it, and return with 
   const { ana, ben, shipmentId } = scene;
   const { itemId } = await photograph(ana, shipmentId, { name: 'Too large' });
   ana.controls.network = (request, send) =>
-    request.url === '/sync' && request.data?.includes('Too large')
+    request.url === '/sync' && readBodyText(request).includes('Too large')
       ? answerWith(request, 413)
       : send();
   await ana.workspace.sync.run();
@@ -71,7 +72,7 @@ const failPushes = ({ controls }, fails) => {
       return send();
     }
     pushes.push(request);
-    return fails(request.data) ? answerWith(request, 500) : send();
+    return fails(readBodyText(request)) ? answerWith(request, 500) : send();
   };
   return pushes;
 };

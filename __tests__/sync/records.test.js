@@ -17,6 +17,7 @@ import {
   passThrough,
   withTwoPhones,
 } from '../support/twoPhones.js';
+import { readBodyText } from '../support/requestBody.js';
 
 const YEAR = 365 * DAY;
 const scene = withTwoPhones();
@@ -190,7 +191,9 @@ test('a change that a proxy refuses is set aside, and can be tried again', async
   await tag(ana, 'Too large');
   await tag(ana, 'Lamp');
   ana.controls.network = (request, send) =>
-    request.data?.includes('Too large') ? answerWith(request, 413) : send();
+    readBodyText(request).includes('Too large')
+      ? answerWith(request, 413)
+      : send();
   await scene.syncBoth();
   expect(await scene.namesOn(ben)).toEqual(['Lamp', 'Sofa']);
   expect(await scene.namesOn(ana)).toHaveLength(3);

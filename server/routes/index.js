@@ -1,5 +1,6 @@
 import { adminRoutes } from './admin.js';
 import { authRoutes } from './auth.js';
+import { findingRoutes } from './finding.js';
 import { importRoutes } from './imports.js';
 import { customerCopyRoutes } from './customerCopy.js';
 import { loadRoutes } from './loads.js';
@@ -13,6 +14,7 @@ export const routes = [
   ...authRoutes,
   ...syncRoutes,
   ...passingRoutes,
+  ...findingRoutes,
   ...mediaRoutes,
   ...customerCopyRoutes,
   ...loadRoutes,

@@ -1,4 +1,5 @@
 import { limits } from '../../src/domain/limits.js';
+import { withholdNotesFrom } from '../../src/domain/orders/withheldNotes.js';
 import {
   checkEpoch,
   judgeBatch,
@@ -54,9 +55,13 @@ export const push = async (backend, user, { epoch, omitMade, ...sent }) => {
   );
 };
 
+// Most orders have never had a note, and need not be parsed.
+const mayHaveNotes = ({ type, data }) =>
+  type === 'shipments' && /"notes":(?!"")/.test(data);
+
 // Gives the page's records by type, as the JSON that is stored.
-export const pull = async (backend, { orgId }, query) => {
-  const { since = 0, scope, shipment } = query;
+export const pull = async (backend, { id: userId, orgId }, query) => {
+  const { since = 0, scope, shipment, limit = limits.recordsPerPull } = query;
   const { db, epoch } = backend;
   if (shipment && !(await createReader(db, orgId).get('shipments', shipment))) {
     throw notFound('shipment');
@@ -69,12 +74,20 @@ export const pull = async (backend, { orgId }, query) => {
     .where(column, '=', value)
     .where('seq', '>', since)
     .orderBy('seq')
-    .limit(limits.recordsPerPull + 1)
+    .limit(limit + 1)
     .execute();
 
-  const page = rows.slice(0, limits.recordsPerPull);
+  const page = rows.slice(0, limit);
   const lists = new Map(typesIn(query).map(type => [type, []]));
-  page.forEach(row => lists.get(row.type).push(row.data));
+  for (const row of page) {
+    lists
+      .get(row.type)
+      .push(
+        scope && mayHaveNotes(row)
+          ? JSON.stringify(withholdNotesFrom(userId, JSON.parse(row.data)))
+          : row.data,
+      );
+  }
   const head = {
     epoch,
     serverTime: backend.now(),

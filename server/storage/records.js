@@ -1,5 +1,6 @@
 import { isContentType } from '../../src/domain/records/types.js';
 import { bulkInsert, inSlices, orUpdate } from './database.js';
+import { addSearchCodes } from './searchCodes.js';
 
 // Each way of finding records has one column, which starts with the
 // organisation. No query can leave it out, and no planner can pick badly.
@@ -119,8 +120,8 @@ const putRecords = bulkInsert(
     insert.onConflict(orUpdate(['key'], ['lookup', 'data', 'stamps', 'seq'])),
 );
 
-export const writeRecords = (db, orgId, rows) =>
-  putRecords(
+export const writeRecords = async (db, orgId, rows) => {
+  await putRecords(
     db,
     rows.map(({ type, record, stamps, seq }) => [
       keyOf(orgId, type, record.id),
@@ -135,6 +136,16 @@ export const writeRecords = (db, orgId, rows) =>
       seq,
     ]),
   );
+  await addSearchCodes(
+    db,
+    rows.map(({ type, record }) => ({
+      orgId,
+      key: keyOf(orgId, type, record.id),
+      type,
+      record,
+    })),
+  );
+};
 
 const addHistory = bulkInsert('history', [
   'orgId',

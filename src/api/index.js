@@ -1,15 +1,8 @@
 import { timeouts } from '../config/index.js';
 import { createClient } from './client.js';
+import { postLarge, whileMoving } from './patience.js';
 
 export { ApiError } from './client.js';
-
-const FEW_CHANGES = 100;
-
-// A stalled push holds up every other, so only a large one gets a long wait.
-const timeoutFor = ({ changes }) =>
-  changes?.length > FEW_CHANGES || changes?.some?.(one => one?.snapshots)
-    ? timeouts.file
-    : timeouts.request;
 
 export const createApi = options => {
   const client = createClient(options);
@@ -18,20 +11,23 @@ export const createApi = options => {
     const form = new FormData();
     Object.entries(fields).forEach(([name, value]) => form.append(name, value));
     form.append('file', file);
-    return client.post(path, form, {
-      params,
-      timeout: timeouts.file,
-      headers: { 'Content-Type': 'multipart/form-data' },
-    });
+    return whileMoving(timeouts.upload, patience =>
+      client.post(path, form, {
+        ...patience,
+        params,
+        headers: { 'Content-Type': 'multipart/form-data' },
+      }),
+    );
   };
+
+  const getLarge = (path, settings) =>
+    whileMoving(timeouts.request, patience =>
+      client.get(path, { ...patience, ...settings }),
+    );
 
   const download = async (path, params) =>
     new Uint8Array(
-      await client.get(path, {
-        params,
-        responseType: 'arraybuffer',
-        timeout: timeouts.file,
-      }),
+      await getLarge(path, { params, responseType: 'arraybuffer' }),
     );
 
   return {
@@ -43,20 +39,19 @@ export const createApi = options => {
       client.post('/auth/signout', {}, { timeout: timeouts.probe }),
     me: () => client.get('/me'),
 
-    pull: params => client.get('/sync', { params }),
-    push: body => client.post('/sync', body, { timeout: timeoutFor(body) }),
+    pull: params => getLarge('/sync', { params }),
+    pullCurrent: () => getLarge('/sync/current'),
+    pullOrder: id => client.get(`/sync/shipments/${id}`),
+    push: body => postLarge(client, '/sync', body),
     handIn: (changes, proofs) =>
-      client.post(
-        '/sync/hand-in',
-        { changes, proofs },
-        { timeout: timeoutFor({ changes }) },
-      ),
+      postLarge(client, '/sync/hand-in', { changes, proofs }),
     certifyPhone: phoneKey => client.post('/phones', { phoneKey }),
     lastSyncs: () =>
       client.get('/phones/last-syncs', { timeout: timeouts.probe }),
-    copy: (id, params) => client.get(`/shipments/${id}/copy`, { params }),
-    returnCopy: body =>
-      client.post('/sync/copies', body, { timeout: timeouts.file }),
+    copy: (id, params) => getLarge(`/shipments/${id}/copy`, { params }),
+    returnCopy: body => postLarge(client, '/sync/copies', body),
+    findItems: query =>
+      client.get('/items', { params: { q: query }, timeout: timeouts.probe }),
     catalog: since => client.get('/catalog', { params: { since } }),
 
     uploadPhoto: (id, hash, file) => upload('/photos', { id, hash }, file),
@@ -65,10 +60,7 @@ export const createApi = options => {
       upload(`/documents/${id}/pdf`, { hash }, file, proof),
     downloadPdf: id => download(`/documents/${id}/pdf`),
     downloadSnapshot: id =>
-      client.get(`/documents/${id}/snapshot`, {
-        responseType: 'text',
-        timeout: timeouts.file,
-      }),
+      getLarge(`/documents/${id}/snapshot`, { responseType: 'text' }),
 
     loads: () => client.get('/loads'),
     linkLoad: (shipmentId, loadId, version) =>

@@ -10,9 +10,10 @@ const findMessages = issues => {
   return found;
 };
 
-const useForm = (schema, initial) => {
+// `resumed` is what had been typed into the form before it was last left.
+const useForm = (schema, initial, resumed = initial) => {
   const [start, setStart] = useState(initial);
-  const [values, replaceValues] = useState(start);
+  const [values, replaceValues] = useState(resumed);
   const [errors, setErrors] = useState({});
 
   const setValues = changes => {

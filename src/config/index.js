@@ -6,7 +6,8 @@ export const timeouts = {
   probe: 10 * SECOND,
   // For a signed PDF to arrive, before a reprint is shown in its place.
   preview: 5 * SECOND,
-  file: 10 * MINUTE,
+  // The system may hold megabytes of an upload, and tell nothing of their progress.
+  upload: 10 * MINUTE,
 };
 
 export const syncTiming = {

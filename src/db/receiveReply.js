@@ -1,4 +1,5 @@
 import { laterStatus } from '../domain/orders/statuses.js';
+import { withKnownNotes } from '../domain/orders/withheldNotes.js';
 import { isOwnShipment } from '../domain/orders/ownership.js';
 import { recordTypes, shipmentIdOf } from '../domain/records/types.js';
 import { answersOf } from './answers.js';
@@ -67,7 +68,11 @@ export const receiveReply = async (parts, transaction, received) => {
   const writes = [];
   for (const type of recordTypes) {
     for (const sent of reply[type] ?? []) {
-      const record = queue.replay(type, sent, { user, except });
+      const whole =
+        sent.notesWithheld && holdings.get(sent.id)
+          ? withKnownNotes(sent, records.directory.get(type, sent.id))
+          : sent;
+      const record = queue.replay(type, whole, { user, except });
       if (!records.isHeld(type, record)) {
         writes.push({ type, id: record.id, record });
       }

@@ -1,3 +1,4 @@
+import { listCurrentDays } from '../domain/orders/current.js';
 import { sameValue } from '../domain/records/edits.js';
 import { createRecordSet } from '../domain/records/recordSet.js';
 import {
@@ -8,6 +9,8 @@ import {
 import { forIds, insertRows } from './sql.js';
 
 const SLICE = 400;
+// As the index `shipments_by_day` spells it. SQLite 3.9 has no JSON functions.
+const MOVE_DATE = `substr(data, instr(data, '"moveDate":"') + 12, 10)`;
 const quoted = types => types.map(type => `'${type}'`).join(', ');
 
 const isSameRecord = (held, record) => {
@@ -41,8 +44,8 @@ export const openRecords = async database => {
     });
   };
 
-  // The user's own work is read first, so that a large organisation does not
-  // hold up the first screen.
+  // The user's own work and current jobs are read first, so that a large
+  // organisation does not hold up the first screen.
   await readInto(directory, [
     `SELECT type, data FROM records WHERE type IN ('organisations', 'crew')`,
   ]);
@@ -50,6 +53,13 @@ export const openRecords = async database => {
     `SELECT type, data FROM records
       WHERE shipment_id IN (SELECT shipment_id FROM holdings)
       AND type IN ('shipments', 'tagRolls', 'loadLinks')`,
+  ]);
+
+  const days = listCurrentDays(Date.now());
+  await readInto(directory, [
+    `SELECT type, data FROM records
+      WHERE type = 'shipments' AND ${MOVE_DATE} BETWEEN ? AND ?`,
+    [days[0], days[days.length - 1]],
   ]);
 
   // Gives the last id read, or null at the end.

@@ -4,7 +4,7 @@ import { DiscardDialog } from '../components';
 
 // Asks before typed text is lost to Back, a swipe or the system's button.
 // Render `dialog`, and call `leave(navigate)` once the form is saved.
-const useLeaveGuard = isDirty => {
+const useLeaveGuard = (isDirty, onLeave) => {
   const navigation = useNavigation();
   const isSaved = useRef(false);
   const [action, setAction] = useState(null);
@@ -16,12 +16,16 @@ const useLeaveGuard = isDirty => {
   return {
     leave: navigate => {
       isSaved.current = true;
+      onLeave?.();
       navigate();
     },
     dialog: (
       <DiscardDialog
         visible={action !== null}
-        onConfirm={() => navigation.dispatch(action)}
+        onConfirm={() => {
+          onLeave?.();
+          navigation.dispatch(action);
+        }}
         onClose={() => setAction(null)}
       />
     ),

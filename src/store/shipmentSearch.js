@@ -1,23 +1,18 @@
 import { useCallback, useState } from 'react';
 import { likelyDuplicates, suspectsOf } from '../domain/orders/duplicates';
-import { byStatus, createListing, filterOf } from '../domain/orders/listing';
+import { createListing } from '../domain/orders/listing';
+import { listResults } from '../domain/search/results';
 import { useToday } from '../utils/useToday';
 import { readDraft } from './actions/drafts';
-import { selectDirectory } from './selectors';
+import { selectDirectory, selectSyncStatus } from './selectors';
 import { useAsync } from './useAsync';
-import { useSelected, useWorkspace } from './workspace';
+import { useSelected, useUser, useWorkspace } from './workspace';
 
-const MOST_RESULTS = 60;
 const PAGE = 100;
 const MOST_RECENT_SEARCHES = 6;
 const RECENT_SEARCHES = 'recent-searches';
 
 const NO_SEARCHES = [];
-
-const countsOf = lists =>
-  Object.fromEntries(
-    Object.entries(lists).map(([status, rows]) => [status, rows.length]),
-  );
 
 // The piles change in place, so the revision gives them a new identity.
 const selectListing = workspace => {
@@ -49,37 +44,27 @@ export const useShipmentList = (status, filters) => {
   return { ...listed, view, showMore };
 };
 
-const search = ({ index, isComplete }, query, status, passes) => {
-  const options = { limit: MOST_RESULTS, filter: passes };
-  const found = index.search(query, options);
-  const isCut = found.length === MOST_RESULTS;
-  const lists = byStatus(found, result => result.shipment.status);
-  const results =
-    isCut && status !== 'all'
-      ? index.search(query, {
-          ...options,
-          filter: one => one.status === status && (!passes || passes(one)),
-        })
-      : lists[status];
-  return {
-    results,
-    isComplete,
-    isCut: results.length === MOST_RESULTS,
-    // Counts of a cut list would be wrong.
-    counts: isCut ? {} : countsOf(lists),
-    nearNumbers: found.length === 0 ? index.nearNumbers(query) : [],
-  };
-};
-
-// A query searches everyone's shipments. Null when there is no query.
+// Null when there is no query.
 export const useShipmentSearch = (query, status, filters) => {
   const today = useToday();
+  const { id: userId } = useUser();
   const hasQuery = query.trim() !== '';
   const source = useSelected(workspace => hasQuery && workspace.shipmentSearch);
   return source
-    ? search(source, query, status, filterOf(filters, today))
+    ? {
+        ...listResults(source.index, { query, status, filters, today, userId }),
+        isComplete: source.isComplete,
+      }
     : null;
 };
+
+// False while a large directory is being fetched, or read after a start.
+export const useIsDirectoryWhole = () =>
+  useSelected(
+    workspace =>
+      !workspace.shipmentSearch?.isBehind &&
+      !selectSyncStatus(workspace).lacksOlderShipments,
+  );
 
 // The index narrows the search, once it has every shipment.
 export const duplicatesOf = (workspace, order) => {

@@ -1,29 +1,32 @@
 import { snapshotPath } from '../db/paths.js';
 import { limits } from '../domain/limits.js';
 
-// Small enough to get through on a weak signal.
 const BATCH_CHARACTERS = 500000;
 
-// A sitting ends its batch, as its snapshots may be megabytes.
-export const inBatches = entries => {
-  const batches = [];
-  let size = Infinity;
+// Each batch is cut when it is asked for, to what the link has just shown that
+// it can carry. A sitting ends its batch, as its snapshots may be megabytes.
+export function* inBatches(entries, gauge) {
+  let batch = [];
+  let room = gauge.scale(BATCH_CHARACTERS);
   let proofIds = new Set();
-  for (const entry of entries) {
+  for (const { change, size } of entries) {
     if (
-      proofIds.add(entry.change.proofId).size > limits.proofsPerPush ||
-      size + entry.size > BATCH_CHARACTERS ||
-      batches[batches.length - 1].length === limits.changesPerPush
+      proofIds.add(change.proofId).size > limits.proofsPerPush ||
+      batch.length === limits.changesPerPush ||
+      (batch.length > 0 && size > room)
     ) {
-      batches.push([]);
-      size = 0;
-      proofIds = new Set([entry.change.proofId]);
+      yield batch;
+      batch = [];
+      proofIds = new Set([change.proofId]);
+      room = gauge.scale(BATCH_CHARACTERS);
     }
-    batches[batches.length - 1].push(entry.change);
-    size += entry.change.type === 'sittings' ? Infinity : entry.size;
+    batch.push(change);
+    room -= change.type === 'sittings' ? Infinity : size;
   }
-  return batches;
-};
+  if (batch.length > 0) {
+    yield batch;
+  }
+}
 
 export const withSnapshots = async (folder, changes) => {
   const whole = [];

@@ -7,7 +7,7 @@ import { uploadFile } from './transfers.js';
 export const handInWork = async link => {
   const { api, replica, folder } = link;
   await replica.retryRefused();
-  for (const changes of inBatches(replica.queue.entries())) {
+  for (const changes of inBatches(replica.queue.entries(), link.gauge)) {
     checkHandInReply(
       await api.handIn(
         await withSnapshots(folder, changes),

@@ -4,7 +4,13 @@ import { createTurns } from '../domain/turns.js';
 import { prepareForPassing } from './copies.js';
 import { PartFault } from './faults.js';
 import { handInWork } from './handIn.js';
-import { pullContents, pullDirectory, pullHeldShipments } from './pull.js';
+import { createLinkGauge } from './linkGauge.js';
+import {
+  pullContents,
+  pullDirectory,
+  pullHeldShipments,
+  readDirectoryCursor,
+} from './pull.js';
 import { pushChanges } from './push.js';
 import { createRequestTurns } from './requestTurns.js';
 import { rescueLostWork } from './rescue.js';
@@ -27,16 +33,29 @@ const ignore = () => {};
 
 export const createSync = parts => {
   const { replica, keys } = parts;
-  const link = { ...parts, ...createRequestTurns() };
   const listeners = createListeners();
-  let status = { running: false, error: null, lastSyncedAt: null };
+  let status = {
+    running: false,
+    error: null,
+    lastSyncedAt: null,
+    lacksOlderShipments: false,
+  };
   let timer = null;
   let dueAt = Infinity;
   let unsubscribe = null;
 
   const report = change => {
-    status = { ...status, ...change };
-    listeners.tell(status);
+    if (Object.keys(change).some(name => change[name] !== status[name])) {
+      status = { ...status, ...change };
+      listeners.tell(status);
+    }
+  };
+
+  const link = {
+    ...parts,
+    ...createRequestTurns(),
+    gauge: createLinkGauge(),
+    report,
   };
 
   const followingEpoch = async task => {
@@ -139,6 +158,12 @@ export const createSync = parts => {
           runIn(syncTiming.afterEdit);
         }
       });
+      // A first sync that was cut short may not be able to go on yet.
+      readDirectoryCursor(link).then(
+        ({ cursor, more }) =>
+          cursor > 0 && more && report({ lacksOlderShipments: true }),
+        ignore,
+      );
       runIn(0);
     },
 

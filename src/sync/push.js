@@ -37,7 +37,7 @@ const heldUpIn = (reply, changes) =>
     .map(({ type, recordId }) => recordKey(type, recordId));
 
 const pushBatch = async (link, batch, run) => {
-  const { api, replica, folder, sendAhead } = link;
+  const { api, replica, folder, gauge, sendAhead } = link;
   const { heldUp, faults, stored: storedBefore } = run;
   if (faults.length === MOST_FAILED_CHANGES) {
     return;
@@ -56,15 +56,15 @@ const pushBatch = async (link, batch, run) => {
   }
   try {
     const { reply, stored } = await sendAhead(
-      async () =>
-        checkPushReply(
-          await api.push({
-            epoch: replica.epoch(),
-            omitMade: true,
-            changes: await withSnapshots(folder, changes),
-            proofs: await findProofs(replica, changes),
-          }),
-        ),
+      async () => {
+        const body = {
+          epoch: replica.epoch(),
+          omitMade: true,
+          changes: await withSnapshots(folder, changes),
+          proofs: await findProofs(replica, changes),
+        };
+        return checkPushReply(await gauge.measure(() => api.push(body)));
+      },
       answer => storedBefore.then(() => replica.receive(answer)),
     );
     run.stored = stored;
@@ -96,7 +96,7 @@ const pushBatch = async (link, batch, run) => {
 export const pushChanges = async link => {
   const run = { heldUp: new Set(), faults: [], stored: Promise.resolve() };
   try {
-    for (const changes of inBatches(link.replica.queue.entries())) {
+    for (const changes of inBatches(link.replica.queue.entries(), link.gauge)) {
       await pushBatch(link, changes, run);
     }
   } finally {

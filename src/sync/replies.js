@@ -32,11 +32,17 @@ export const checkPage = checker(
   v.object({ ...common, cursor: v.number(), more: v.boolean() }),
 );
 
+export const checkRecords = checker(v.object(common));
+
 export const checkPushReply = checker(
   v.object({
     ...common,
     results: listOf(isResult),
   }),
+);
+
+export const checkFoundItems = checker(
+  v.object({ found: listOf(found => isRecord(found?.item)) }),
 );
 
 export const checkHandInReply = checker(v.object({ kept: v.number() }));

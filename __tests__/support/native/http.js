@@ -21,7 +21,8 @@ export class PhoneFormData extends FormData {
   }
 }
 
-export class PhoneXMLHttpRequest {
+export class PhoneXMLHttpRequest extends EventTarget {
+  upload = new EventTarget();
   status = 0;
   timeout = 0;
   responseType = '';

@@ -1,4 +1,5 @@
 import axios, { AxiosError } from 'axios';
+import { readBodyText } from '../requestBody.js';
 import { openTestPhone } from '../testPhone.js';
 import { answerWith } from '../twoPhones.js';
 
@@ -82,7 +83,10 @@ export const openFaultyPhone = async (world, user) => {
       lose();
     }
     const isPush = config.url === '/sync' && config.data;
-    if (isPush && JSON.parse(config.data).changes.some(failsTheServer)) {
+    if (
+      isPush &&
+      JSON.parse(readBodyText(config)).changes.some(failsTheServer)
+    ) {
       return answerWith(config, 500, { code: PLANNED_FAILURE });
     }
     if (fails()) {

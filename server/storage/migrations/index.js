@@ -3,6 +3,7 @@ import * as importedRows from './002-imported-rows.js';
 import * as changeSenders from './003-change-senders.js';
 import * as passing from './004-passing.js';
 import * as lastSyncs from './005-last-syncs.js';
+import * as searchCodes from './006-search-codes.js';
 
 // A released migration never changes. Add the next number instead.
 export const migrations = {
@@ -11,6 +12,7 @@ export const migrations = {
   '003-change-senders': changeSenders,
   '004-passing': passing,
   '005-last-syncs': lastSyncs,
+  '006-search-codes': searchCodes,
 };
 
 // Every table with its primary key, for backups.
@@ -22,6 +24,7 @@ export const tableKeys = {
   signInAttempts: ['emailHash'],
   apiKeys: ['hash'],
   records: ['key'],
+  searchCodes: ['code', 'key'],
   history: ['orgId', 'id'],
   photoUploads: ['orgId', 'photoId', 'hash'],
   loads: ['orgId', 'loadId'],

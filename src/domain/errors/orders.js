@@ -1,4 +1,12 @@
 export default {
+  order_deleted: {
+    message:
+      'This order was deleted, so it cannot be changed. An admin can restore it.',
+  },
+  notes_withheld: {
+    message:
+      'This order’s notes have not reached this phone. Sync, then change them.',
+  },
   only_admin_assigns: {
     code: 'forbidden',
     message: 'Only an admin assigns shipments',

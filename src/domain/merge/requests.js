@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { limits } from '../limits.js';
-import { id, instant, isId } from '../records/fields.js';
+import { id, instant, isId, wholeNumber } from '../records/fields.js';
 import {
   contentTypes,
   directoryTypes,
@@ -97,6 +97,13 @@ export const pullSchema = v.pipe(
     since: sinceSchema,
     scope: v.optional(v.literal('directory', 'The only scope is directory')),
     shipment: v.optional(id),
+    limit: v.optional(
+      v.pipe(
+        v.string(),
+        v.transform(Number),
+        wholeNumber('The limit', 1, limits.recordsPerPull),
+      ),
+    ),
   }),
   v.check(
     query => !(query.scope && query.shipment),

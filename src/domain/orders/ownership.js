@@ -1,6 +1,11 @@
+export const listOwnerIds = shipment =>
+  [
+    shipment.createdBy,
+    shipment.custodianUserId,
+    shipment.loadDriverId,
+    ...shipment.assignedUserIds,
+    ...(shipment.holderUserIds ?? []),
+  ].filter(Boolean);
+
 export const isOwnShipment = (shipment, userId) =>
-  shipment.createdBy === userId ||
-  shipment.custodianUserId === userId ||
-  shipment.holderUserIds?.includes(userId) ||
-  shipment.loadDriverId === userId ||
-  shipment.assignedUserIds.includes(userId);
+  listOwnerIds(shipment).includes(userId);

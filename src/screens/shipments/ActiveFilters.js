@@ -1,5 +1,4 @@
 import { Chip, Row } from '../../components';
-import { noFilters } from '../../domain/orders/listing';
 import { formatShortDate } from '../../utils/dates';
 import { ownerOptions, sourceOptions, whenOptions } from './filterOptions';
 
@@ -9,9 +8,9 @@ const OPTIONS = {
   when: whenOptions,
 };
 
-const ActiveFilters = ({ filters, onChange }) => {
+const ActiveFilters = ({ filters, defaults, onChange }) => {
   const active = Object.keys(OPTIONS).filter(
-    name => filters[name] !== noFilters[name],
+    name => filters[name] !== defaults[name],
   );
   return active.length === 0 ? null : (
     <Row wrap>
@@ -25,7 +24,7 @@ const ActiveFilters = ({ filters, onChange }) => {
             icon="close"
             label={label}
             aria-label={`Remove the filter ${label}`}
-            onPress={() => onChange({ ...filters, [name]: noFilters[name] })}
+            onPress={() => onChange({ ...filters, [name]: defaults[name] })}
           />
         );
       })}

@@ -1,8 +1,7 @@
 import { ChipGroup, DateField, PillFooter, Sheet } from '../../components';
-import { noFilters } from '../../domain/orders/listing';
 import { ownerOptions, sourceOptions, whenOptions } from './filterOptions';
 
-const FilterSheet = ({ visible, filters, onChange, onClose }) => {
+const FilterSheet = ({ visible, filters, defaults, onChange, onClose }) => {
   const bind = name => ({
     value: filters[name],
     onChange: value => onChange({ ...filters, [name]: value }),
@@ -14,7 +13,7 @@ const FilterSheet = ({ visible, filters, onChange, onClose }) => {
       onClose={onClose}
       footer={
         <PillFooter
-          secondary={{ label: 'Reset', onPress: () => onChange(noFilters) }}
+          secondary={{ label: 'Reset', onPress: () => onChange(defaults) }}
           primary={{ label: 'Done', onPress: onClose }}
         />
       }

@@ -3,7 +3,6 @@ import { selectDirectory, selectSyncStatus } from '../../store/selectors';
 import { useSelected } from '../../store/workspace';
 import ShipmentList from './ShipmentList';
 
-// A large carrier's first sync has many pages, and the user's jobs may come last.
 const selectIsFetching = workspace => {
   const { running, error, lastSyncedAt } = selectSyncStatus(workspace);
   return (

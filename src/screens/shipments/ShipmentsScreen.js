@@ -9,7 +9,6 @@ import {
 } from '../../components';
 import { limits } from '../../domain/limits';
 import { shipmentOfCode } from '../../domain/orders/barcode';
-import { noFilters } from '../../domain/orders/listing';
 import { selectDirectory } from '../../store/selectors';
 import { useRecentSearches } from '../../store/shipmentSearch';
 import { useUser, useWorkspace } from '../../store/workspace';
@@ -18,16 +17,17 @@ import ActiveFilters from './ActiveFilters';
 import FilterSheet from './FilterSheet';
 import RecentSearches from './RecentSearches';
 import StatusLists from './StatusLists';
+import useFilters from './useFilters';
 
 const ShipmentsScreen = ({ navigation }) => {
   const workspace = useWorkspace();
   const user = useUser();
   const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState(noFilters);
   const [panel, setPanel] = useState(null);
   const [recent, remember] = useRecentSearches();
   // A key shows at once, and its results follow.
   const asked = useDeferredValue(query);
+  const filtering = useFilters(asked.trim() !== '');
 
   const closePanel = () => setPanel(null);
 
@@ -83,20 +83,14 @@ const ShipmentsScreen = ({ navigation }) => {
         {panel === 'recent' && query.trim() === '' && (
           <RecentSearches queries={recent} onPick={setQuery} />
         )}
-        <ActiveFilters filters={filters} onChange={setFilters} />
+        <ActiveFilters {...filtering} />
       </View>
       <View aria-busy={asked !== query} style={styles.lists}>
-        <StatusLists
-          query={asked}
-          filters={filters}
-          onFilters={setFilters}
-          onOpen={open}
-        />
+        <StatusLists query={asked} filtering={filtering} onOpen={open} />
       </View>
       <FilterSheet
         visible={panel === 'filters'}
-        filters={filters}
-        onChange={setFilters}
+        {...filtering}
         onClose={closePanel}
       />
       <ScannerModal

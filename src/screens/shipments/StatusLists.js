@@ -1,10 +1,10 @@
 import { memo, useState } from 'react';
 import { TabStrip } from '../../components';
 import { statuses } from '../../domain/orders/statuses';
-import { noFilters } from '../../domain/orders/listing';
 import { useShipmentList, useShipmentSearch } from '../../store/shipmentSearch';
 import { useDirectory } from '../../store/workspace';
 import { statusLooks } from '../../theme';
+import OlderComing from './OlderComing';
 import OwnShipments from './OwnShipments';
 import SearchResults from './SearchResults';
 
@@ -15,17 +15,21 @@ const statusTabs = counts =>
     count: counts[value],
   }));
 
-const StatusLists = ({ query, filters, onFilters, onOpen }) => {
+const StatusLists = ({ query, filtering, onOpen }) => {
+  const { filters, defaults, onChange: onFilters } = filtering;
   const directory = useDirectory();
   const [status, setStatus] = useState('all');
   const list = useShipmentList(status, filters);
   const search = useShipmentSearch(query, status, filters);
 
   const isFiltered =
-    status !== 'all' || filters.source !== 'any' || filters.when !== 'any';
+    status !== 'all' ||
+    filters.source !== 'any' ||
+    filters.when !== 'any' ||
+    (Boolean(search) && !filters.everyone);
   const clearFilters = () => {
     setStatus('all');
-    onFilters({ ...noFilters, everyone: filters.everyone });
+    onFilters(search ? defaults : { ...defaults, everyone: filters.everyone });
   };
 
   return (
@@ -36,6 +40,7 @@ const StatusLists = ({ query, filters, onFilters, onOpen }) => {
         value={status}
         onChange={setStatus}
       />
+      <OlderComing />
       {search ? (
         <SearchResults
           query={query}

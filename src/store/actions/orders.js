@@ -1,4 +1,5 @@
 import { newId } from '../../domain/ids.js';
+import { requireEditable } from '../../domain/orders/editable.js';
 import {
   changedOrderEdits,
   deleteOrderEdits,
@@ -13,7 +14,10 @@ export const createOrder = async (workspace, order) => {
 };
 
 export const changeOrder = (workspace, shipmentId, before, order) =>
-  workspace.save(shipmentId, job => changedOrderEdits(job, before, order));
+  workspace.save(shipmentId, job => {
+    requireEditable(job, before, order);
+    return changedOrderEdits(job, before, order);
+  });
 
 export const deleteOrder = (workspace, shipmentId) =>
   workspace.save(shipmentId, job => deleteOrderEdits(job, workspace.user));
