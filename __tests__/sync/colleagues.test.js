@@ -2,6 +2,7 @@ import { formOfItem } from '../../src/domain/inventory/itemForm.js';
 import { listEditHistory } from '../../src/domain/notices/editHistory.js';
 import { listOtherNotes } from '../../src/domain/notices/otherNotes.js';
 import { roomsOfJob } from '../../src/domain/rooms/index.js';
+import { deletedRollEdits } from '../../src/domain/tags/manage.js';
 import { assignCrew } from '../../src/store/actions/admin.js';
 import { createItemEditor } from '../../src/store/actions/itemEditor.js';
 import {
@@ -259,6 +260,25 @@ describe.each(['ana', 'ben'])('when %s syncs first', first => {
       notes: 'Glass top',
     });
     expect(await scene.listNotices(ana)).toEqual([]);
+  });
+
+  test('a roll that is in use comes back, until a deleter has seen that', async () => {
+    const { ana, ben } = scene;
+    await shareSofa();
+    const removeRoll = async () => {
+      const [roll] = ben.workspace.directory.all('tagRolls');
+      await ben.workspace.save(null, () =>
+        deletedRollEdits(ben.workspace.user, roll),
+      );
+      await meet();
+    };
+    await tag(ana);
+    await removeRoll();
+    expect(await listTitles(ben)).toEqual([
+      'Blue roll B was deleted, and is back',
+    ]);
+    await removeRoll();
+    expect(ana.workspace.directory.all('tagRolls')).toEqual([]);
   });
 
   test('an undone deletion beats a colleague’s deletion', async () => {

@@ -51,7 +51,7 @@ const Notice = ({
         </View>
       </View>
       {(action || secondAction) && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, action && secondAction && styles.ownRow]}>
           {action && <LinkButton color={ink} {...action} />}
           {secondAction && <LinkButton color={ink} {...secondAction} />}
         </View>
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: space.lg,
   },
+  ownRow: { width: '100%', marginTop: -space.md },
   // Only its button takes touches, so what is under it stays usable.
   floating: { ...shadow, borderRadius: radius.lg, pointerEvents: 'box-none' },
   untouchable: { pointerEvents: 'none' },

@@ -1,6 +1,7 @@
 import { newId } from '../domain/ids.js';
 import { applyChange } from '../domain/merge/applyChange.js';
 import { createSeenDescriber } from '../domain/merge/describeSeen.js';
+import { describeSignedFor } from '../domain/merge/signedValues.js';
 import {
   applyEdit,
   changedFields,
@@ -39,7 +40,7 @@ export const saveEdits = async (parts, transaction, shipmentId, edits) => {
   const made = new Map();
   const describeSeen = createSeenDescriber(contents);
 
-  const saveSitting = ({ type, id, fields }) => {
+  const saveSitting = ({ type, id, fields, snapshots }) => {
     const change = { id: newId(), type, recordId: id, updatedAt, fields };
     changes.push(change);
     for (const edit of editsOf(change)) {
@@ -47,7 +48,10 @@ export const saveEdits = async (parts, transaction, shipmentId, edits) => {
       const after = before
         ? applyEdit(before, edit, author)
         : newRecord(edit, author);
-      put(edit.type, edit.id, after);
+      // Work that a colleague passes to this phone is judged against it.
+      const snapshot = snapshots?.[after.contentHash];
+      const signedFor = snapshot && { signedFor: describeSignedFor(snapshot) };
+      put(edit.type, edit.id, { ...after, ...signedFor });
     }
   };
 

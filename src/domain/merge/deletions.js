@@ -1,5 +1,6 @@
 import { isOrderLocked } from '../orders/statuses.js';
 import { isLive } from '../records/lists.js';
+import { isContentType } from '../records/types.js';
 import {
   isFirstVersion,
   listStanding,
@@ -34,11 +35,11 @@ export const listUnseenWork = (record, work) => {
 };
 
 // An edit of an item's own fields leaves it deleted, and raises a notice on its
-// shipment. A deleted order has no screen for a notice, so it comes back.
+// shipment. A deleted order or roll has no screen for a notice, so it comes back.
 export const listRevivingWork = (type, record, findWork) =>
   listUnseenWork(record, [
     ...listEdits(record).filter(
-      ({ name }) => type === 'shipments' || name === 'deleted',
+      ({ name }) => !isContentType(type) || name === 'deleted',
     ),
     ...findWork(type, record),
   ]);
@@ -115,3 +116,13 @@ export const reviewDeletedOrder = (ledger, shipmentId) =>
   reviewAll(ledger, shipmentId, 'shipments', [
     ledger.get('shipments', shipmentId),
   ]);
+
+export const reviewDeletedRolls = ledger =>
+  reviewAll(
+    ledger,
+    null,
+    'tagRolls',
+    ledger
+      .written()
+      .flatMap(({ type, record }) => (type === 'tagRolls' ? record : [])),
+  );

@@ -2,7 +2,11 @@ import { itemStatuses } from '../custody/index.js';
 import { summarise } from '../custody/summary.js';
 import { isLive } from '../records/lists.js';
 import { contentTypes, shipmentIdOf } from '../records/types.js';
-import { reviewDeletedContents, reviewDeletedOrder } from './deletions.js';
+import {
+  reviewDeletedContents,
+  reviewDeletedOrder,
+  reviewDeletedRolls,
+} from './deletions.js';
 import { photoKey } from './media.js';
 import { deriveRooms } from './roomRenames.js';
 import { fixSignedFindings, fixSignedOrder } from './signedValues.js';
@@ -104,6 +108,7 @@ const groupWritten = ledger => {
 
 // Brings what follows from several records into line with what a batch wrote.
 export const deriveFields = async (ledger, reader) => {
+  await reviewDeletedRolls(ledger);
   const byShipment = groupWritten(ledger);
   for (const [id, written] of byShipment) {
     await deriveRooms(ledger, id, written);

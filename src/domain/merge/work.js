@@ -10,6 +10,7 @@ export const workTypes = {
   ),
   items: workUnderItems,
   damages: ['photos'],
+  tagRolls: [],
 };
 
 // An edit by a person that leaves something to see.
@@ -63,6 +64,9 @@ export const createWorkFinder = listRecords => {
   };
 
   return (type, { id }) => {
+    if (workTypes[type].length === 0) {
+      return [];
+    }
     const under =
       type === 'shipments'
         ? workTypes.shipments.flatMap(part =>

@@ -8,10 +8,13 @@ import { describeFields } from '../merge/describeChange.js';
 import { createWorkFinder, listEdits } from '../merge/work.js';
 import { isClosed } from '../orders/statuses.js';
 import { isLive } from '../records/lists.js';
+import { isContentType } from '../records/types.js';
+import { rollName, rollsOnJob } from '../tags/rolls.js';
 import { findItem, nameAuthors, nameItem, openItem } from './wording.js';
 
 const restoredTitles = {
   shipments: () => 'This order was deleted, and is back',
+  tagRolls: (_, roll) => `${rollName(roll)} was deleted, and is back`,
   items: item => `${nameItem(item)} was deleted, and is back`,
   damages: item => `Damage on ${nameItem(item)} was deleted, and is back`,
 };
@@ -34,12 +37,12 @@ const explainReturn = (job, deletions, work) => {
 
 const describeRestored = (job, type, record, findWork) => {
   const deletions = listDeletions(record);
-  const item = type !== 'shipments' && findItem(job, record);
+  const item = isContentType(type) && findItem(job, record);
   const work = listRevivingWork(type, record, findWork);
   return {
     key: `restored/${record.id}/${deletions[0]?.id}`,
     icon: 'restore',
-    title: restoredTitles[type](item),
+    title: restoredTitles[type](item, record),
     message: explainReturn(job, deletions, work),
     action: item ? openItem(item) : undefined,
     dismissible: true,
@@ -89,11 +92,12 @@ export const findDeletionNotices = job => {
     }
     const isShown =
       record.restored &&
-      (type === 'shipments' || isLive(findItem(job, record)));
+      (!isContentType(type) || isLive(findItem(job, record)));
     return isShown ? describeRestored(job, type, record, findWork) : [];
   };
   return [
     ...(shipment.deleted ? [] : [shipment]).flatMap(describe('shipments')),
+    ...rollsOnJob(job).flatMap(describe('tagRolls')),
     ...['items', 'damages'].flatMap(type =>
       contents
         .everything(type)

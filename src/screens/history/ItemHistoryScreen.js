@@ -11,6 +11,7 @@ import { pieceName } from '../../domain/custody/checkOff/wording';
 import { itemTimeline } from '../../domain/custody';
 import { photosOf } from '../../domain/inventory/photos';
 import PhotoStrip from '../damage/PhotoStrip';
+import ItemNotes from '../notices/ItemNotes';
 import withJob from '../withJob';
 import HistoryStep from './HistoryStep';
 import WhereItIs from './WhereItIs';
@@ -61,6 +62,7 @@ const ItemHistoryScreen = ({ job, navigation, route, onEdit }) => {
         {photos.length > 0 && <PhotoStrip photos={photos} />}
       </Card>
       <WhereItIs job={job} item={item} />
+      <ItemNotes job={job} item={item} />
       <Card>
         <View>
           {steps.map((step, index) => (

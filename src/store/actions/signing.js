@@ -104,7 +104,10 @@ export const finishSitting = async (
       for (const [contentHash, text] of Object.entries(texts)) {
         await workspace.folder.writeText(snapshotPath(contentHash), text);
       }
-      return [{ type: 'sittings', id: sitting.id, fields }];
+      const snapshots = Object.fromEntries(
+        sitting.documents.map(one => [one.contentHash, one.snapshot]),
+      );
+      return [{ type: 'sittings', id: sitting.id, fields, snapshots }];
     },
     {
       drafts: {
