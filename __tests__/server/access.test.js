@@ -152,6 +152,7 @@ const table = {
     { ...crew(404), packer: 403 },
     json({ loadId: 'load' }),
   ],
+  'POST /shipments/:id/join': [admins(404, 409), json({ into: 'job' })],
   'POST /shipments/:id/close': [admins(404)],
   'PUT /organisation': [admins(), json({ name: 'Birch Movers' })],
   'GET /crew': [admins()],

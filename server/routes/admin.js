@@ -4,6 +4,7 @@ import {
   memberSchema,
   organisationSchema,
 } from '../../src/domain/accounts/schemas.js';
+import { id } from '../../src/domain/records/fields.js';
 import {
   changeMember,
   inviteMember,
@@ -18,7 +19,7 @@ import {
 } from '../services/handIns.js';
 import { createKey, listKeys, revokeKey } from '../services/keys.js';
 import { updateOrganisation } from '../services/organisations.js';
-import { close } from '../services/shipments.js';
+import { close, join } from '../services/shipments.js';
 import { account, byId, changeResult, listed, record } from './replies.js';
 
 const member = v.object({
@@ -59,6 +60,16 @@ export const adminRoutes = [
     params: byId,
     replies: v.object({ shipment: record }),
     handle: ({ backend, user, params }) => close(backend, user, params.id),
+  },
+  {
+    method: 'POST',
+    url: '/shipments/:id/join',
+    summary: 'Put a local order, with all its work, under one of the office’s',
+    params: byId,
+    body: v.object({ into: id }),
+    replies: v.object({ shipment: record }),
+    handle: ({ backend, user, params, body }) =>
+      join(backend, user, { localId: params.id, officeId: body.into }),
   },
   {
     method: 'GET',

@@ -7,12 +7,18 @@ import { findPhotoBytes } from './storedFiles.js';
 
 export const findShipment = async ({ db }, orgId, numberOrId) => {
   const reader = createReader(db, orgId);
-  const found = [
+  const named = [
     ...(await reader.lookUp('shipments', [numberOrId])),
     ...(await reader.find([{ type: 'shipments', id: numberOrId }])),
-  ]
-    .map(entry => entry.record)
-    .filter(shipment => !shipment.deleted);
+  ].map(entry => entry.record);
+  const joined = await reader.find(
+    named
+      .filter(shipment => shipment.joinedInto)
+      .map(({ joinedInto: id }) => ({ type: 'shipments', id })),
+  );
+  const found = [...named, ...joined.map(entry => entry.record)].filter(
+    shipment => !shipment.deleted,
+  );
   const ids = [...new Set(found.map(({ id }) => id))];
   if (ids.length !== 1) {
     throw ids.length === 0

@@ -29,7 +29,10 @@ export const signShipmentCopy = async (backend, user, shipmentId, query) => {
   });
   const named = await reader.find(listNamedRecords(shipment, records, rolls));
   groupBy(named, entry => entry.type).forEach((entries, type) => {
-    records[type] = entries.map(entry => entry.record);
+    records[type] = [
+      ...(records[type] ?? []),
+      ...entries.map(entry => entry.record),
+    ];
   });
   const { epoch, cursor, more, serverTime: takenAt } = head;
   const statement = signCopy(
@@ -45,8 +48,13 @@ export const takeBackCopy = async (backend, { orgId }, body) => {
   const copies = body.statements
     .map(statement => readCopy(serverKey, statement))
     .filter(copy => copy.epoch !== backend.epoch);
-  await transact(backend, orgId, async ({ ledger, reader }) => {
-    const texts = await restoreCopies(ledger, reader, { ...body, copies });
+  await transact(backend, orgId, async ({ ledger, reader, authorFor }) => {
+    const texts = await restoreCopies(
+      ledger,
+      reader,
+      { ...body, copies },
+      authorFor(),
+    );
     for (const [hash, text] of Object.entries(texts)) {
       await backend.media.write(orgId, snapshotKey(hash), text);
     }

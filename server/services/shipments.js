@@ -1,6 +1,7 @@
 import { notFound } from '../../src/domain/errors/index.js';
 import { newId } from '../../src/domain/ids.js';
 import { closeShipment } from '../../src/domain/merge/index.js';
+import { joinOrders } from '../../src/domain/merge/joinOrders.js';
 import { appendHistory, createReader } from '../storage/records.js';
 import { transact } from '../storage/transaction.js';
 
@@ -25,6 +26,24 @@ export const close = (backend, user, id) =>
       await appendHistory(db, orgId, [entry], now);
       return closed;
     },
+  );
+
+export const join = (backend, user, ids) =>
+  transact(
+    backend,
+    user.orgId,
+    async ({ db, orgId, ledger, reader, now, authorFor }) => {
+      const author = authorFor(user);
+      await joinOrders(ledger, reader, ids, author);
+      const fields = { joinedInto: ids.officeId };
+      await appendHistory(
+        db,
+        orgId,
+        [officeEntry(ids.localId, fields, author)],
+        now,
+      );
+    },
+    (_, { ledger }) => ({ shipment: ledger.get('shipments', ids.officeId) }),
   );
 
 export const listDocuments = async ({ db }, orgId, id) => {

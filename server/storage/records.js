@@ -117,7 +117,9 @@ const putRecords = bulkInsert(
   'records',
   ['key', 'orgId', 'type', 'feed', 'lookup', 'data', 'stamps', 'seq'],
   insert =>
-    insert.onConflict(orUpdate(['key'], ['lookup', 'data', 'stamps', 'seq'])),
+    insert.onConflict(
+      orUpdate(['key'], ['feed', 'lookup', 'data', 'stamps', 'seq']),
+    ),
 );
 
 export const writeRecords = async (db, orgId, rows) => {

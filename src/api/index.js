@@ -65,6 +65,7 @@ export const createApi = options => {
     loads: () => client.get('/loads'),
     linkLoad: (shipmentId, loadId, version) =>
       client.post(`/shipments/${shipmentId}/link`, { loadId, version }),
+    joinOrders: (id, into) => client.post(`/shipments/${id}/join`, { into }),
     closeShipment: id => client.post(`/shipments/${id}/close`, {}),
 
     saveOrganisation: details => client.put('/organisation', details),

@@ -36,6 +36,11 @@ export const rewrite = change => [
   [JSON.stringify(change), change.id],
 ];
 
+export const refile = (fromId, toId) => [
+  'UPDATE changes SET shipment_id = ? WHERE shipment_id = ?',
+  [toId, fromId],
+];
+
 export const markRefused = result => [
   `UPDATE unaccepted SET state = 'refused', refusal = ? WHERE id = ?`,
   [JSON.stringify(result, REFUSAL_FIELDS), result.id],

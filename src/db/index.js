@@ -3,6 +3,7 @@ import { createClock } from './clock.js';
 import { dismissRejected } from './dismissRejected.js';
 import { openCopies } from './copies.js';
 import { openDrafts } from './drafts.js';
+import { followJoin, learnOfJoins, listJoinsToFollow } from './followJoins.js';
 import { openHoldings } from './holdings.js';
 import { openMedia } from './media.js';
 import { openMeta } from './meta.js';
@@ -114,6 +115,12 @@ export const openReplica = async ({ database, user, phoneTime }) => {
       meta.set(transaction, 'epoch', epoch);
     });
 
+  const followJoins = async () => {
+    for (const local of listJoinsToFollow(parts)) {
+      await transact(transaction => followJoin(parts, transaction, local));
+    }
+  };
+
   const restore = {
     // Set at the first asking, when a reply has put the clock right.
     noticedAt: async () => {
@@ -161,8 +168,12 @@ export const openReplica = async ({ database, user, phoneTime }) => {
     loadJob: shipmentId => transact(() => loadJob(shipmentId)),
     hold: shipment =>
       transact(transaction => holdings.hold(transaction, shipment)),
-    receiveParcel: parcel =>
-      transact(transaction => receiveParcel(parts, transaction, parcel)),
+    followJoins,
+    receiveParcel: async parcel => {
+      await transact(transaction => learnOfJoins(parts, transaction, parcel));
+      await followJoins();
+      return transact(transaction => receiveParcel(parts, transaction, parcel));
+    },
     keepOwnProofs: batches =>
       transact(transaction =>
         batches.forEach(batch =>

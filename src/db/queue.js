@@ -154,6 +154,19 @@ export const openQueue = async database => {
     }
   };
 
+  const refile = (transaction, fromId, toId) => {
+    transaction.add([changeRows.refile(fromId, toId)]);
+    changed(transaction, () => {
+      for (const entry of unsent.values()) {
+        if (entry.shipmentId === fromId) {
+          count(fromId, -1);
+          count(toId, 1);
+          entry.shipmentId = toId;
+        }
+      }
+    });
+  };
+
   const resendAccepted = async transaction => {
     const rows = await database.query(changeRows.SELECT_ACCEPTED_AND_UNSENT);
     transaction.add([changeRows.markEveryAcceptedUnsent()]);
@@ -209,6 +222,7 @@ export const openQueue = async database => {
     refusalOfAbsent: key => absent.get(key),
     add,
     settle,
+    refile,
     resendAccepted,
     retryRefused,
     dismiss,

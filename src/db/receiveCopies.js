@@ -1,5 +1,6 @@
 import { groupBy } from '../domain/collections.js';
 import { mergeCopies } from '../domain/merge/index.js';
+import { withKnownNotes } from '../domain/orders/withheldNotes.js';
 import { isContentType } from '../domain/records/types.js';
 
 const isSigned = record =>
@@ -39,7 +40,8 @@ export const receiveCopies = (parts, transaction, working, parcel) => {
           : record.contentsAt > held?.contentsAt);
       for (const [type, list] of Object.entries(records)) {
         for (const record of list) {
-          const held = working.get(type, record.id);
+          const stored = working.get(type, record.id);
+          const held = stored && withKnownNotes(stored, record);
           working.put(
             type,
             mergeRecord(type, held, record, isLater(type, held, record)),

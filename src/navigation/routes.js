@@ -18,6 +18,7 @@ import OrderFormScreen from '../screens/order/OrderFormScreen';
 import DocumentScreen from '../screens/paperwork/DocumentScreen';
 import PaperworkScreen from '../screens/paperwork/PaperworkScreen';
 import ShipmentPaperworkScreen from '../screens/paperwork/ShipmentPaperworkScreen';
+import JoinOrdersScreen from '../screens/joining/JoinOrdersScreen';
 import GetWorkScreen from '../screens/passing/GetWorkScreen';
 import PassWorkScreen from '../screens/passing/PassWorkScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
@@ -52,6 +53,7 @@ export const stackScreens = [
   { name: 'ShipmentPaperwork', component: ShipmentPaperworkScreen },
   { name: 'Document', component: DocumentScreen },
   { name: 'Signing', component: SigningScreen },
+  { name: 'JoinOrders', component: JoinOrdersScreen },
   { name: 'PassWork', component: PassWorkScreen },
   { name: 'GetWork', component: GetWorkScreen },
   { name: 'TagTally', component: TagTallyScreen },

@@ -1,12 +1,22 @@
+import { useEffect } from 'react';
 import { EmptyState, Loading, Screen, TrainingContext } from '../components';
 import { useJob } from '../store/job';
 
 // Gives a screen the `job` of its route's shipment, once that is in memory.
-// Another phone may delete the order while the screen is open.
+// Another phone may delete the order, or join it to another, while the
+// screen is open.
 const withJob = JobScreen => {
   const WithJob = props => {
     const { navigation, route } = props;
     const job = useJob(route.params.shipmentId);
+    const joinedInto = job?.shipment?.joinedInto;
+
+    useEffect(() => {
+      if (joinedInto) {
+        navigation.setParams({ shipmentId: joinedInto });
+      }
+    }, [navigation, joinedInto]);
+
     if (job?.shipment && !job.shipment.deleted) {
       return (
         <TrainingContext value={job.shipment.source === 'training'}>
@@ -16,7 +26,7 @@ const withJob = JobScreen => {
     }
     return (
       <Screen title="Shipment" onBack={navigation.goBack}>
-        {job ? (
+        {job && !joinedInto ? (
           <EmptyState
             icon="delete-outline"
             title="This order was deleted"

@@ -73,6 +73,7 @@ export const createSync = parts => {
   const exchangeRecords = async () => {
     const unsent = await pushChanges(link);
     await pullDirectory(link);
+    await replica.followJoins();
     const [fault] = [
       ...unsent,
       ...(await rescueLostWork(link)),

@@ -5,6 +5,7 @@ import {
   areItemsLocked,
   hasSignedInventory,
 } from '../records/signedDocuments.js';
+import { freezeCoverage } from './coverage.js';
 import { listItemChanges } from './exceptions.js';
 import { freezeChain } from './handOff/facts.js';
 import { noFindings } from './handOff/findings.js';
@@ -124,6 +125,7 @@ export const planSitting = (job, request, { user, snapshots }) => {
   };
   const listItems = () => ({
     ...freezeInventory(job),
+    coverage: freezeCoverage(job, user, request.colleagues),
     ...(replaces && freezeReplacement(job, changes)),
   });
 

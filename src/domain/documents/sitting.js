@@ -6,6 +6,7 @@ import { flag, id, text } from '../records/fields.js';
 import { parseOrThrow } from '../records/types.js';
 import { RuleError, ruleError } from '../errors/index.js';
 import { canonicalText, hashOf, isTooLarge } from './canonical.js';
+import { colleaguesSchema } from './coverage.js';
 import { withoutBlanks } from './lines.js';
 import { phrase } from './phrase.js';
 import { planSitting } from './plans.js';
@@ -38,6 +39,7 @@ const requestSchema = v.object({
     ),
     [],
   ),
+  colleagues: colleaguesSchema,
   // Photos that are not on the signing phone.
   unseenPhotoIds: v.optional(v.array(id), []),
   refusal: v.nullish(

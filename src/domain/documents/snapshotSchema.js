@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { limits } from '../limits.js';
 import { calendarDate, hexHash, id, instant } from '../records/fields.js';
+import { coverageSchema } from './coverage.js';
 import {
   chainSchema,
   findingsEntries,
@@ -82,6 +83,7 @@ const buildSchema = (line, ofVersion) => {
         contentHash: hexHash,
         signedAt: instant,
       }),
+      coverage: coverageSchema,
       supersededIds: v.array(id),
       changes,
     },

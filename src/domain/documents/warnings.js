@@ -1,7 +1,5 @@
-import { crewName } from '../custody/parties.js';
 import { counted } from '../plural.js';
 import { runLabel, sortByTag } from '../tags/labels.js';
-import { rollName } from '../tags/rolls.js';
 import { duplicateTags, rollsOfJob, tallyRoll } from '../tags/tally.js';
 import { areItemsLocked } from '../records/signedDocuments.js';
 
@@ -41,26 +39,20 @@ const aboutItems = (code, items, noun, lack) =>
     items,
   );
 
-const rollWarnings = (job, roll, user) => {
-  const { used, gaps, unaccountedCount } = tallyRoll(job, roll);
-  const isAnothers = roll.holderUserId && roll.holderUserId !== user.id;
+const rollWarnings = (job, roll) => {
+  const { gaps, unaccountedCount } = tallyRoll(job, roll);
   return [
     gaps.length > 0 &&
       warning(
         'unaccounted_tags',
         `${counted(unaccountedCount, 'tag')} neither used nor void: ${someTags(gaps.map(gap => runLabel(roll, gap)))}`,
       ),
-    isAnothers &&
-      warning(
-        'other_roll',
-        `${crewName(job, roll.holderUserId)} holds ${rollName(roll)}. This phone has ${counted(used, 'item')} from it. Check that none is still on theirs.`,
-      ),
   ];
 };
 
 // What the crew should hear before the customer is handed the phone.
 // `absentPhotos` counts the sitting's photos that are not on this phone.
-export const signingWarnings = (job, { user, purpose, absentPhotos = 0 }) => {
+export const signingWarnings = (job, { purpose, absentPhotos = 0 }) => {
   const { contents } = job;
   const listsItems = purpose.startsWith('inventory') || !areItemsLocked(job);
   const items = listsItems ? sortByTag(contents.all('items')) : [];
@@ -74,7 +66,7 @@ export const signingWarnings = (job, { user, purpose, absentPhotos = 0 }) => {
     item.makeModel || item.serial || item.notes || item.contents;
   return [
     duplicateWarning(job),
-    ...rolls.flatMap(roll => rollWarnings(job, roll, user)),
+    ...rolls.flatMap(roll => rollWarnings(job, roll)),
     aboutItems(
       'high_value_description',
       valuables.filter(item => !isDescribed(item)),

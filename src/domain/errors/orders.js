@@ -7,6 +7,16 @@ export default {
     message:
       'This order’s notes have not reached this phone. Sync, then change them.',
   },
+  orders_not_joinable: {
+    code: 'conflict',
+    message:
+      'Only a local order can be joined, and only to one of the office’s. Neither may be deleted or joined already.',
+  },
+  joined_notes_too_long: {
+    code: 'invalid',
+    message:
+      'The two orders’ notes are too long together. Shorten one, then join them.',
+  },
   only_admin_assigns: {
     code: 'forbidden',
     message: 'Only an admin assigns shipments',

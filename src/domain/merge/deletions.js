@@ -66,8 +66,9 @@ const review = (ledger, type, record, findWork) => {
   }
 };
 
-// A signed finding cannot be deleted at all.
+// A signed finding cannot be deleted at all, nor a joined order come back.
 const needsReview = (type, record) =>
+  !record.joinedInto &&
   (type === 'shipments' || !record.signedAs) &&
   Boolean(record.deleted || record.versions?.deleted);
 

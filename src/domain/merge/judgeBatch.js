@@ -2,6 +2,7 @@ import { isId } from '../records/fields.js';
 import { parseOrThrow, recordTypes } from '../records/types.js';
 import { RuleError, httpBody, httpStatus, ruleError } from '../errors/index.js';
 import { deriveFields } from './derive.js';
+import { loadJoinTargets, redirectChange } from './joinedOrders.js';
 import { judgeEdit } from './judgeEdit.js';
 import { judgeSitting } from './judgeSitting.js';
 import { parentsOf } from './parents.js';
@@ -43,6 +44,7 @@ const fetchAffected = async (ledger, changes, named) => {
     .forEach(({ type, fields }) => addParents(type, fields));
   named.forEach(({ type, id }) => addParents(type, ledger.get(type, id)));
   await ledger.load(parents.filter(isSound));
+  await loadJoinTargets(ledger);
 };
 
 const resultOf = (change, { status, code, message, updatedAt }) => {
@@ -83,7 +85,8 @@ export const judgeBatch = async (ledger, reader, batch) => {
       if (obstacles?.has(sent.id)) {
         throw obstacles.get(sent.id);
       }
-      const change = parseOrThrow(changeSchema, sent);
+      const parsed = parseOrThrow(changeSchema, sent);
+      const change = redirectChange(ledger, parsed);
       const before = ledger.get(change.type, change.recordId);
       if (heldUp.has(before)) {
         throw ruleError('earlier_change_waiting');
@@ -111,7 +114,7 @@ export const judgeBatch = async (ledger, reader, batch) => {
         Object.assign(snapshots, judgeSitting(ledger, sent, author));
       } else {
         const after = judgeEdit(ledger, change, author, entry);
-        if (!before) {
+        if (!before && change === parsed) {
           made.set(change.id, after);
         }
       }

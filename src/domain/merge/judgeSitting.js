@@ -3,6 +3,7 @@ import { checkSitting } from '../documents/index.js';
 import { MINUTE } from '../durations.js';
 import { isOrderLocked } from '../orders/statuses.js';
 import { applyEdit, editsOf } from '../records/edits.js';
+import { redirectSitting } from './joinedOrders.js';
 import { makeRecord } from './writes.js';
 import { describeSignedFor } from './signedValues.js';
 import { checkParents } from './parents.js';
@@ -39,7 +40,7 @@ const signHandOff = (ledger, edit, author) => {
 
 // Returns the signed texts to keep, by hash.
 export const judgeSitting = (ledger, change, author) => {
-  const fields = checkSitting(change);
+  const fields = redirectSitting(ledger, checkSitting(change));
   checkParents(ledger, 'sittings', fields);
   const isHere = ({ id, sealHash }) =>
     ledger.get('documents', id)?.sealHash === sealHash;

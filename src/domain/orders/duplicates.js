@@ -4,7 +4,7 @@ import { streetOf } from './addresses.js';
 import { lastName } from './names.js';
 import { STREET_TYPES } from './places.js';
 
-const SAME_MOVE_DAYS = 14;
+export const SAME_MOVE_DAYS = 14;
 const PHONE_DIGITS = 10;
 
 const nameKey = name => wordsOf(name).sort().join(' ');

@@ -59,3 +59,16 @@ export const listCrewOnJob = (job, { user, now, passed, synced }) => {
     };
   }).sort((a, b) => b.isUser - a.isUser || compareText(a.name, b.name));
 };
+
+// What to ask before signing, or null if no phone's work can be missing. A
+// phone cannot tell who read its code, so one that has shown it and heard from
+// nobody asks too.
+export const findQuestionBeforeSigning = ({ members, wasPassedOn }) => {
+  const names = members.filter(one => !one.isCurrent).map(one => one.name);
+  if (names.length > 0) {
+    return `This phone has not heard lately from ${names.join(', ')}. Pieces that they have listed may be missing, and the inventory will say so.`;
+  }
+  return wasPassedOn && members.length === 1
+    ? 'This job was passed to another phone, and no work has come back. The inventory will cover this phone only.'
+    : null;
+};

@@ -2,6 +2,12 @@ import { sha256 } from 'js-sha256';
 import * as v from 'valibot';
 import { deriveFields } from '../merge/derive.js';
 import { mergeCopies, sinceSchema } from '../merge/index.js';
+import {
+  findJoinTarget,
+  loadJoinTargets,
+  moveRecord,
+} from '../merge/joinedOrders.js';
+import { joinOrders } from '../merge/joinOrders.js';
 import { sameValue } from '../records/edits.js';
 import { id } from '../records/fields.js';
 import { createRecordSet } from '../records/recordSet.js';
@@ -27,6 +33,7 @@ export const listNamedRecords = (shipment, page, rollIds) => {
   const name = (type, ids) =>
     Array.from(new Set(ids.filter(Boolean)), one => ({ type, id: one }));
   return [
+    ...name('shipments', shipment.joinedOrderIds ?? []),
     ...name('loadLinks', [shipment.id]),
     ...name('tagRolls', [...rollIds, ...records.map(one => one.tagRollId)]),
     ...name('crew', [
@@ -61,7 +68,12 @@ const restoreRecord = (type, held, copy) => {
 
 // Puts back what the server once signed for and has since lost, with its
 // authors and times. Gives the signed texts to keep, by hash.
-export const restoreCopies = async (ledger, reader, { copies, snapshots }) => {
+export const restoreCopies = async (
+  ledger,
+  reader,
+  { copies, snapshots },
+  author,
+) => {
   const latest = createRecordSet();
   for (const { records } of copies) {
     for (const [type, list] of Object.entries(records)) {
@@ -78,18 +90,38 @@ export const restoreCopies = async (ledger, reader, { copies, snapshots }) => {
     }
   }
 
-  for (const type of ['shipments', 'tagRolls', ...contentTypes]) {
+  const restoreAll = async type => {
     const records = latest.everything(type);
     await ledger.load(records.map(record => ({ type, id: record.id })));
     for (const record of records) {
       const held = ledger.get(type, record.id);
-      const restored = restoreRecord(type, held, record);
-      if (!sameValue(restored, held)) {
+      const target = findJoinTarget(ledger, record.shipmentId);
+      const copy = target ? moveRecord(record, target) : record;
+      const restored = restoreRecord(type, held, copy);
+      if (!held?.joinedInto && !sameValue(restored, held)) {
         ledger.put(type, restored);
       }
     }
+  };
+
+  await restoreAll('shipments');
+  await loadJoinTargets(ledger);
+  for (const { id: localId, joinedInto: officeId } of latest.everything(
+    'shipments',
+  )) {
+    if (
+      officeId &&
+      !ledger.get('shipments', localId).deleted &&
+      (await ledger.fetch('shipments', officeId))?.deleted === false
+    ) {
+      await joinOrders(ledger, reader, { localId, officeId }, author);
+    }
   }
-  for (const { shipmentId } of latest.all('documents')) {
+  for (const type of ['tagRolls', ...contentTypes]) {
+    await restoreAll(type);
+  }
+  for (const document of latest.all('documents')) {
+    const { shipmentId } = ledger.get('documents', document.id);
     ledger.derive('shipments', shipmentId, { signed: true });
   }
   await deriveFields(ledger, reader);

@@ -35,9 +35,12 @@ export const NUMBER = source('number', {
   start: 62,
   inside: 60,
 });
-const OTHER_CODES = ['reference', 'loadNumber', 'rollLots'].map(field =>
-  source(field, CODE),
-);
+const OTHER_CODES = [
+  'reference',
+  'loadNumber',
+  'rollLots',
+  'formerNumbers',
+].map(field => source(field, CODE));
 export const PHONE = source('phone', {
   whole: 92,
   part: 56,
@@ -73,6 +76,7 @@ export const textsOf = shipment =>
     shipment.reference,
     shipment.loadNumber,
     shipment.rollLots?.join('\n'),
+    shipment.formerNumbers?.join('\n'),
     shipment.phone,
     shipment.customerName,
     shipment.originAddress,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Overlay, Row, Tile, Touchable } from '../../components';
+import AbsentPhotoNote from './AbsentPhotoNote';
 import PhotoThumbnail from './PhotoThumbnail';
 import PhotoViewer from './PhotoViewer';
 
@@ -37,6 +38,7 @@ const PhotoStrip = ({ photos, side = SIDE, onTake, onRemove }) => {
           />
         </>
       )}
+      {photos.length > 0 && <AbsentPhotoNote photos={photos} />}
       {openAt !== null && photos.length > 0 && (
         <Overlay label="Photos" onClose={close}>
           <PhotoViewer

@@ -1,11 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import WorkReader from './WorkReader';
 
-const GetWorkScreen = ({ navigation }) => (
+// With a `shipmentId`, it was opened on the way to signing that shipment.
+const GetWorkScreen = ({ navigation, route }) => (
   <WorkReader
     active={useIsFocused()}
     onBack={navigation.goBack}
-    onDone={({ id }) => navigation.popTo('Shipment', { shipmentId: id })}
+    onDone={({ id }) =>
+      id === route.params?.shipmentId
+        ? navigation.goBack()
+        : navigation.popTo('Shipment', { shipmentId: id })
+    }
   />
 );
 

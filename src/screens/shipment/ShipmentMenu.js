@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActionMenu, ConfirmDialog, showToast } from '../../components';
 import { canEditOrder, isClosed } from '../../domain/orders/statuses';
+import { isJoinableLocalOrder } from '../../domain/orders/likelyPairs';
 import { counted } from '../../domain/plural';
 import { canDeleteOrder, isAdmin } from '../../domain/roles';
 import { closeShipment } from '../../store/actions/closeShipment';
@@ -67,6 +68,13 @@ const ShipmentMenu = ({ job, visible, onClose, onChooseItems, onShowRoom }) => {
       icon: 'account-multiple-outline',
       onPress: open('AssignCrew'),
     },
+    isAdmin(user) &&
+      isJoinableLocalOrder(shipment) && {
+        label: 'Join to an office order',
+        icon: 'call-merge',
+        onPress: () =>
+          navigation.navigate('JoinOrders', { localId: shipmentId }),
+      },
     administers && {
       label: 'Close shipment',
       icon: 'archive-check-outline',

@@ -1,4 +1,5 @@
 import { Notice } from '../../components';
+import { listRollClashes } from '../../domain/tags/rollClashes';
 import { duplicateTags } from '../../domain/tags/tally';
 import ColleagueNotices from '../notices/ColleagueNotices';
 import UnsignedItemsNotice from '../paperwork/UnsignedItemsNotice';
@@ -11,7 +12,11 @@ const latestOf = items =>
 
 const ShipmentNotices = ({ job, onRetag }) => {
   const { contested } = job.shipment;
-  const duplicates = duplicateTags(job);
+  // Where two rolls clash whole, one notice settles all their tags.
+  const inRollClash = new Set(listRollClashes(job).flatMap(one => one.labels));
+  const duplicates = duplicateTags(job).filter(
+    ([item]) => !inRollClash.has(item.tagLabel),
+  );
   const unshown = duplicates.length - DUPLICATES_SHOWN;
   return (
     <>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Tile } from '../../components';
 import { space } from '../../theme';
+import LikelyPairNotices from '../joining/LikelyPairNotices';
 import RollClashNotices from '../tags/RollClashNotices';
 import RollSheet from '../tags/RollSheet';
 import TagSheet from '../tags/TagSheet';
@@ -23,6 +24,7 @@ const ShipmentOverview = ({ job, download }) => {
       <DownloadState job={job} download={download} />
       <RollClashNotices job={job} />
       <ShipmentNotices job={job} onRetag={setRetagging} />
+      <LikelyPairNotices job={job} />
       <ShipmentFacts job={job} />
       <RollCard job={job} onPress={() => setChoosingRoll(true)} />
       <Row top>

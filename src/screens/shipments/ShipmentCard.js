@@ -24,6 +24,7 @@ const FIELD_LABELS = {
   reference: 'Reference',
   phone: 'Phone',
   rollLots: 'Roll lot',
+  formerNumbers: 'Former number',
   loadNumber: 'Load',
 };
 

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import {
   Card,
+  ConfirmDialog,
   ListRow,
   Notice,
   PillFooter,
@@ -7,10 +9,15 @@ import {
   SectionHeading,
 } from '../../components';
 import { partyName } from '../../domain/custody/index';
+import { findQuestionBeforeSigning } from '../../domain/passing/crewOnJob';
+import CrewOnJob from '../passing/CrewOnJob';
+import RollClashNotices from '../tags/RollClashNotices';
 
 // What the crew settles before the phone changes hands.
-const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
-  const { request, sitting, warnings, offersPickup } = state;
+const BriefingStep = ({ frame, job, state, flow, onOpenItem, onGetWork }) => {
+  const { request, sitting, warnings, offersPickup, crew } = state;
+  const [isAsking, setAsking] = useState(false);
+  const question = crew && findQuestionBeforeSigning(crew);
   const withPickup = request.purpose === 'inventoryAndPickup';
   const fix = ([itemId]) =>
     itemId && {
@@ -28,7 +35,7 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
             label: 'Start review',
             icon: 'lock-outline',
             disabled: sitting === null,
-            onPress: flow.beginReview,
+            onPress: question ? () => setAsking(true) : flow.beginReview,
           }}
         />
       }
@@ -39,6 +46,7 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
           message="This is a new inventory of every item. It names the one that it replaces, which is kept unchanged."
         />
       )}
+      <RollClashNotices job={job} />
       {warnings.map(({ message, blocks, itemIds }) => (
         <Notice
           key={message}
@@ -47,11 +55,14 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
           action={fix(itemIds)}
         />
       ))}
-      {warnings.length === 0 && (
+      {warnings.length === 0 && !question && (
         <Notice
           tone="success"
           message="Nothing needs attention before signing."
         />
+      )}
+      {crew && (
+        <CrewOnJob crew={crew} onHeard={flow.followJob} onGetWork={onGetWork} />
       )}
       {offersPickup && sitting && (
         <>
@@ -83,6 +94,16 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem }) => {
           message={`Next, the app shows only this paperwork, so you can hand the phone over. ${sitting.signers.map(partyName).join(' signs first, then ')}.`}
         />
       )}
+      <ConfirmDialog
+        danger
+        visible={isAsking && Boolean(question)}
+        title="Sign without their pieces?"
+        message={question}
+        confirmLabel="Sign without"
+        cancelLabel="Go back"
+        onConfirm={flow.beginReview}
+        onClose={() => setAsking(false)}
+      />
     </Screen>
   );
 };

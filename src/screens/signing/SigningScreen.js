@@ -60,6 +60,7 @@ const SigningScreen = ({ navigation, route, job }) => {
         <BriefingStep
           {...shared}
           onOpenItem={itemId => open('ItemEditor', { itemId })}
+          onGetWork={() => open('GetWork')}
         />
       )}
       {(step === 'review' || isReading) && (

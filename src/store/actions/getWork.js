@@ -1,11 +1,9 @@
 import { sha256 } from 'js-sha256';
-import { photoPath, snapshotPath } from '../../db/paths.js';
+import { snapshotPath } from '../../db/paths.js';
 import { ruleError } from '../../domain/errors/index.js';
+import { findJoinTarget } from '../../domain/merge/joinedOrders.js';
 import { createPace } from '../../domain/pace.js';
-import {
-  describeAbsentPhotos,
-  describeArrival,
-} from '../../domain/passing/arrival.js';
+import { describeArrival } from '../../domain/passing/arrival.js';
 import { createFrameReader } from '../../domain/passing/frames.js';
 import { openParcelFile } from '../../domain/passing/parcelFiles.js';
 import { openParcel } from '../../domain/passing/parcels.js';
@@ -15,11 +13,13 @@ import {
   readCopy,
 } from '../../domain/passing/proofs.js';
 import { duplicateTags } from '../../domain/tags/tally.js';
+import { describeUnsentPhotos } from './absentPhotos.js';
 import { attachmentKinds, requireKeys } from './giveWork.js';
 
 // Checks every signature that this phone has not checked before.
-const checkParcel = async ({ replica, device }, { serverKey }, parcel) => {
-  const { shipmentId, snapshots } = parcel;
+const checkParcel = async (workspace, { serverKey }, parcel) => {
+  const { replica, device, directory } = workspace;
+  await workspace.directoryLoaded;
   const pace = createPace();
   const readProof = createProofReader(serverKey);
   const proofs = parcel.proofs.map(proof => ({
@@ -41,30 +41,39 @@ const checkParcel = async ({ replica, device }, { serverKey }, parcel) => {
     await pace.rest();
   }
   if (
-    [...batches, ...copies].some(one => one.shipmentId !== shipmentId) ||
-    Object.entries(snapshots).some(([hash, text]) => sha256(text) !== hash)
+    copies.some(copy => copy.shipmentId !== parcel.shipmentId) ||
+    Object.entries(parcel.snapshots).some(
+      ([hash, text]) => sha256(text) !== hash,
+    )
   ) {
     throw ruleError('passing_damaged');
   }
-  const isFromOtherVersion = parcel.appVersion !== device.appVersion;
-  return { ...parcel, batches, copies, isFromOtherVersion };
-};
 
-const listAbsentPhotos = async ({ folder }, job) => {
-  const absent = [];
-  for (const photo of job.contents.all('photos')) {
-    if (!photo.remoteKey && !(await folder.exists(photoPath(photo.id)))) {
-      absent.push(photo);
-    }
-  }
-  return absent;
+  // Either phone may know that a local order has been joined to the office's.
+  const target = findJoinTarget(directory, parcel.shipmentId);
+  const shipmentId = target ?? parcel.shipmentId;
+  const ownIds = [
+    directory.get('shipments', shipmentId),
+    ...copies.map(copy => copy.records.shipments[0]),
+  ]
+    .flatMap(header => header?.joinedOrderIds ?? [])
+    .concat(shipmentId);
+  return {
+    ...parcel,
+    shipmentId,
+    batches: batches
+      .filter(batch => ownIds.includes(batch.shipmentId))
+      .map(batch => ({ ...batch, shipmentId })),
+    copies: target ? [] : copies,
+    isWhole: target ? replica.holdings.isDownloaded(target) : parcel.isWhole,
+    isFromOtherVersion: parcel.appVersion !== device.appVersion,
+  };
 };
 
 // `keepFiles(job)` stores the photos and PDFs, and gives how many photos.
 const receive = async (workspace, checked, keepFiles) => {
   const { replica, folder } = workspace;
   const { shipmentId } = checked;
-  await workspace.directoryLoaded;
   // Files go first: a row must never name one that is not there.
   for (const [hash, text] of Object.entries(checked.snapshots)) {
     if (!(await folder.exists(snapshotPath(hash)))) {
@@ -84,9 +93,10 @@ const receive = async (workspace, checked, keepFiles) => {
     shipment: job.shipment,
     lines,
     isWhole: checked.isWhole,
-    absentPhotos: describeAbsentPhotos(
+    absentPhotos: await describeUnsentPhotos(
+      workspace,
       job,
-      await listAbsentPhotos(workspace, job),
+      job.contents.all('photos'),
     ),
   };
 };

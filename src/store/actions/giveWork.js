@@ -1,3 +1,4 @@
+import { isEnquiry } from '../../db/dismissRejected.js';
 import { pdfPath, photoPath } from '../../db/paths.js';
 import { ruleError } from '../../domain/errors/index.js';
 import { createPace } from '../../domain/pace.js';
@@ -48,7 +49,7 @@ const signNewWork = async (workspace, keys, job, pdfs) => {
   const unsigned = [
     ...(await listRollChanges(replica, job)),
     ...(await replica.proofs.listUnvouched(shipmentId)),
-  ];
+  ].filter(change => !isEnquiry(change));
   const contents = [];
   while (unsigned.length > 0) {
     const changes = unsigned.splice(0, passingLimits.changesPerBatch);

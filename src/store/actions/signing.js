@@ -9,6 +9,7 @@ import {
   snapshotPhotos,
 } from '../../domain/documents/index.js';
 import { ruleError } from '../../domain/errors/index.js';
+import { findCrewOnJob } from './crewOnJob.js';
 import { requireDownloaded } from './downloaded.js';
 import { SIGNING_LOCK } from './signingLock.js';
 import { loadSnapshots } from './snapshots.js';
@@ -35,10 +36,25 @@ export const requireUnchanged = async (workspace, shipmentId, sitting) => {
   requireSame(job, sitting, options.snapshots);
 };
 
+// An inventory says which colleagues' phones the signing phone had heard from.
+// One that was current when the review began stays so, however long that takes.
+const withColleagues = (request, crew) => ({
+  ...request,
+  colleagues: crew?.members
+    .filter(member => !member.isUser)
+    .map(
+      member =>
+        request.colleagues?.find(
+          ({ userId, isCurrent }) => isCurrent && userId === member.userId,
+        ) ?? member,
+    ),
+});
+
 // The documents as they stand, for both parties to read.
 export const startSitting = async (workspace, shipmentId, request) => {
   const { job, options } = await signable(workspace, shipmentId);
-  return draftSitting(job, request, options);
+  const crew = await findCrewOnJob(workspace, job, request);
+  return draftSitting(job, withColleagues(request, crew), options);
 };
 
 const listAbsentPhotoIds = async ({ folder }, sitting) => {
@@ -57,15 +73,17 @@ export const briefCrew = async (workspace, shipmentId, request) => {
   const { job, options } = await signable(workspace, shipmentId);
   const warn = absentPhotos =>
     signingWarnings(job, { ...options, ...request, absentPhotos });
+  const crew = await findCrewOnJob(workspace, job, request);
   try {
-    const draft = draftSitting(job, request, options);
+    const afresh = withColleagues({ ...request, colleagues: [] }, crew);
+    const draft = draftSitting(job, afresh, options);
     const absent = await listAbsentPhotoIds(workspace, draft);
-    return { draft, warnings: warn(absent.length) };
+    return { draft, crew, warnings: warn(absent.length) };
   } catch (error) {
     if (error.code !== 'duplicate_tags') {
       throw error;
     }
-    return { draft: null, warnings: warn(0) };
+    return { draft: null, crew, warnings: warn(0) };
   }
 };
 

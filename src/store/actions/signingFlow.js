@@ -92,16 +92,23 @@ export const createSigningFlow = (workspace, target) => {
         wanted.purpose === 'inventoryAndPickup' && !offersPickup
           ? { ...wanted, purpose: 'inventory' }
           : wanted;
-      const { draft, warnings } = await briefCrew(
+      const { draft, crew, warnings } = await briefCrew(
         workspace,
         shipmentId,
         request,
       );
-      if (maySkip && warnings.length === 0 && !offersPickup) {
+      const isAlone = !crew || (crew.members.length === 1 && !crew.wasPassedOn);
+      if (maySkip && isAlone && warnings.length === 0 && !offersPickup) {
         return review(draft, { request });
       }
       await abandonSitting(workspace, shipmentId, { ...state, request });
-      const briefing = { request, warnings, offersPickup, sitting: draft };
+      const briefing = {
+        request,
+        crew,
+        warnings,
+        offersPickup,
+        sitting: draft,
+      };
       return show({ ...UNSIGNED, ...briefing, step: 'briefing' });
     });
 
@@ -110,6 +117,7 @@ export const createSigningFlow = (workspace, target) => {
     haltOnRule(async () => {
       const sitting = await startSitting(workspace, shipmentId, {
         ...state.request,
+        colleagues: state.sitting?.request.colleagues,
         refusal: recordsRefusal ? SOME_REFUSAL : null,
       });
       const news = findNews(sitting);

@@ -66,6 +66,8 @@ export const openWorkspace = async ({
     pdfRenders: new Map(),
     // The signed texts that have been parsed, by shipment.
     parsedSnapshots: new Map(),
+    // When each colleague's phone had last synced, as of the last asking.
+    lastSyncs: {},
     instance: replica.instance,
     serverUrl: session.serverUrl,
     drafts: replica.drafts,

@@ -1,4 +1,5 @@
 import { groupBy, sumOf } from '../../collections.js';
+import { describeCoverage } from '../coverage.js';
 import { lineFields, printFields } from '../lineFields.js';
 import {
   asDamage,
@@ -50,7 +51,7 @@ const listPhotos = lines =>
     ])
     .map((entry, at) => ({ ...entry, number: at + 1 }));
 
-const describeSummary = ({ lines, replaces = [] }) => {
+const describeSummary = ({ lines, coverage, replaces = [] }) => {
   const items = lines.filter(line => !line.voided);
   const countWith = name => items.filter(line => line[name]).length;
   return {
@@ -66,6 +67,7 @@ const describeSummary = ({ lines, replaces = [] }) => {
           phrase('highValueCount', { count: countWith('highValue') }),
         ]),
       ),
+      ...(coverage ? describeCoverage(coverage) : []),
       ...replaces.map(({ documentId, signedAt }) =>
         prose(phrase('replaces', { id: documentId, time: asTime(signedAt) })),
       ),

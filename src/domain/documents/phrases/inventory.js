@@ -41,6 +41,23 @@ export const inventoryPhrases = {
   itemCount_one: ['1 item', '1 artículo'],
   damagedCount: ['{count} with damage noted', '{count} con daños anotados'],
   highValueCount: ['{count} of high value', '{count} de alto valor'],
+  coversPhones: [
+    'Covers the work of {count} phones: {phones}.',
+    'Incluye el trabajo de {count} teléfonos: {phones}.',
+  ],
+  coversPhones_one: [
+    'Covers the work of 1 phone: {phones}.',
+    'Incluye el trabajo de 1 teléfono: {phones}.',
+  ],
+  phoneWithItems: ['{name} ({items})', '{name} ({items})'],
+  phoneUnheard: [
+    'Signed without word from the phone of {name}. Anything listed there is not included.',
+    'Firmado sin noticias del teléfono de {name}. No se incluye lo que se haya anotado allí.',
+  ],
+  phoneLastHeard: [
+    'The phone of {name} was last heard from {time}. Anything listed there since is not included.',
+    'La última noticia del teléfono de {name} es del {time}. No se incluye lo anotado allí después.',
+  ],
   articles: ['Articles', 'Artículos'],
   quantityColumn: ['Qty', 'Cant.'],
   packedColumn: ['Packed', 'Empacó'],
