@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -15,6 +14,7 @@ import {
   openPhone,
   seeText,
 } from './support/browser.js';
+import { readPdfText, shareFiles } from './support/sharedFiles.js';
 import {
   consentBox,
   documentRow,
@@ -26,26 +26,6 @@ import {
 import { until } from './support/until.js';
 
 const CHANGES = 'Exception report: changes after signing';
-
-const textOf = bytes =>
-  execFileSync('pdftotext', ['-', '-'], { input: bytes, maxBuffer: 2 ** 26 })
-    .toString()
-    .replace(/\s+/g, ' ');
-
-const share = async (phone, name, count = 1) => {
-  const downloads = [];
-  const note = download => downloads.push(download);
-  phone.page.on('download', note);
-  await phone.tap(name);
-  await until(() => downloads.length === count);
-  phone.page.off('download', note);
-  return Promise.all(
-    downloads.map(async download => ({
-      name: download.suggestedFilename(),
-      bytes: await readFile(await download.path()),
-    })),
-  );
-};
 
 const firstPage = ({ page }) => page.locator('canvas').first().waitFor();
 
@@ -92,8 +72,6 @@ test('inventory and pickup are signed offline in one sitting, through a restart'
   await seeText(phone, 'Ben Okafor has signed. Maria Schmidt is next.');
 
   await page.reload();
-  await openShipment(phone);
-  await phone.tap('Review & sign');
   await seeText(phone, 'Customer · 2 of 2');
   await phone.tap('Crew: unlock');
   await look(phone, 'unlock');
@@ -108,10 +86,10 @@ test('inventory and pickup are signed offline in one sitting, through a restart'
   await waitForPdfs(phone);
   await look(phone, 'signed');
 
-  const copies = await share(phone, 'Share copy', 2);
+  const copies = await shareFiles(phone, 'Share copy', 2);
   const inventory = copies.find(({ name }) => /_Inventory_/.test(name));
   assert.match(inventory.name, /^AB-204471_Maria-Schmidt_Inventory_\w+\.pdf$/);
-  assert.match(textOf(inventory.bytes), /The arm was clean on Monday/);
+  assert.match(readPdfText(inventory.bytes), /The arm was clean on Monday/);
   await phone.tap(documentRow(phone.page, 'Inventory'));
   await firstPage(phone);
   await look(phone, 'document');
@@ -151,10 +129,10 @@ test('a small second phone reprints the inventory and signs for a change', async
   await seeText(phone, /^Reprint\. The original/);
   await firstPage(phone);
   await look(phone, 'reprint');
-  const [reprint] = await share(phone, 'Share');
+  const [reprint] = await shareFiles(phone, 'Share');
   assert.match(reprint.name, /_reprint\.pdf$/);
-  assert.match(textOf(reprint.bytes), /reprint/i);
-  assert.doesNotMatch(textOf(reprint.bytes), /oak/);
+  assert.match(readPdfText(reprint.bytes), /reprint/i);
+  assert.doesNotMatch(readPdfText(reprint.bytes), /oak/);
   await phone.tap('Back');
 
   await phone.tap(page.getByText('Schmidt · AB-204471'));
@@ -210,8 +188,8 @@ test('a 2,000-item inventory is signed, synced and reopened after a restart', as
   await button(phone.page, 'I disagree: B1').waitFor();
   assert.ok((await phone.page.getByText('I disagree').count()) < 60);
   await signBoth(phone);
-  const [{ bytes }] = await share(phone, 'Share copy');
-  assert.equal(new Set(textOf(bytes).match(/\bB\d+\b/g)).size, 2000);
+  const [{ bytes }] = await shareFiles(phone, 'Share copy');
+  assert.equal(new Set(readPdfText(bytes).match(/\bB\d+\b/g)).size, 2000);
 
   await phone.goOnline();
   const api = carrier.apiOf(carrier.admin);
@@ -225,6 +203,6 @@ test('a 2,000-item inventory is signed, synced and reopened after a restart', as
   await phone.tap(phone.page.getByRole('tab', { name: 'Paperwork' }));
   await phone.tap(documentRow(phone.page, 'Inventory'));
   await firstPage(phone);
-  const [reopened] = await share(phone, 'Share');
+  const [reopened] = await shareFiles(phone, 'Share');
   assert.ok(reopened.bytes.equals(bytes));
 });

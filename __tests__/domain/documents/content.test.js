@@ -159,6 +159,13 @@ describe('the high-value list', () => {
     expect(text).toMatch(/None declared\.\nThe customer declares no article/);
   });
 
+  test('declares nothing for a customer who did not sign', async () => {
+    const refusal = { side: 'giving', reason: 'refused' };
+    const { text } = await printInventory(house(), { refusal });
+    expect(text).toContain('None listed.');
+    expect(text).not.toMatch(/None declared|declares/);
+  });
+
   test('takes a value as people write it, and no other', () => {
     expect(['$1,200', ' 75 ', '1200.00', ''].map(parseDollars)).toEqual([
       1200,

@@ -18,11 +18,15 @@ export const parseDollars = typed => {
 };
 
 // The customer's word at the review: the article is of high value, and worth this.
+// With null, it is not of high value after all.
 export const buildDeclarationEdits = (itemId, typed) => [
   {
     type: 'items',
     id: itemId,
-    fields: { highValue: true, declaredValue: parseDollars(typed) },
+    fields:
+      typed === null
+        ? { highValue: false, declaredValue: null }
+        : { highValue: true, declaredValue: parseDollars(typed) },
   },
 ];
 

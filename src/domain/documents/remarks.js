@@ -33,7 +33,12 @@ export const authorSchema = shape(
 export const buildAuthor = (shipment, party, agent) => {
   const { role, name, company, userId } = party;
   return role === 'customer' && agent
-    ? { role, name: agent.name, relation: agent.relation, agentFor: name }
+    ? {
+        role,
+        name: agent.name,
+        relation: agent.relation,
+        agentFor: shipment.customerName,
+      }
     : {
         role,
         name,
@@ -128,7 +133,7 @@ export const freezeRemarks = (job, remarks, parties) =>
       const item = contents.get('items', remark.itemId);
       const party = parties.find(
         one =>
-          one.name === author.agentFor ||
+          (author.agentFor && one.role === 'customer') ||
           identifyAuthor(buildAuthor(shipment, one)) === identifyAuthor(author),
       );
       return withoutBlanks({

@@ -1,5 +1,6 @@
 import { describeRemarks } from './content/common.js';
 import { describeDocument } from './content/index.js';
+import { asTime, joined, phrase } from './phrase.js';
 
 // The sections of a sitting's documents, arranged for a small screen. The
 // parts hold every section; `headlines` and `noted` repeat what matters most.
@@ -55,11 +56,15 @@ const gatherNotes = entries => {
   return [...gathered.values()];
 };
 
-const listHeadlines = sections =>
-  sections
+// The first total's leading figure stands alone, as the title.
+const listHeadlines = sections => {
+  const [first = '', ...others] = sections
     .flatMap(({ paragraphs, boxes }) => paragraphs ?? boxes?.[0].slice(1) ?? [])
-    .filter(paragraph => paragraph?.style === 'total' || paragraph?.isHeadline)
-    .flatMap(({ text }) => (text.separator === ' · ' ? text.parts : text));
+    .filter(paragraph => paragraph?.style === 'total' || paragraph?.headline)
+    .map(({ text, headline }) => headline ?? text);
+  const [title, ...rest] = first.separator === ' · ' ? first.parts : [first];
+  return [title, joined(' · ', rest), ...others].filter(Boolean);
+};
 
 export const buildReview = sitting => {
   const sections = listSections(sitting);
@@ -67,7 +72,8 @@ export const buildReview = sitting => {
   const listPart = (...names) => names.flatMap(inPart).flatMap(listEntries);
   const snapshots = sitting.documents.map(({ snapshot }) => snapshot);
   const { headings, wording, consent, unseenPhotoIds } = snapshots[0];
-  const lines = snapshots.find(({ inventory }) => inventory)?.inventory.lines;
+  const { lines, replaces = [] } =
+    snapshots.find(({ inventory }) => inventory)?.inventory ?? {};
   const summaries = inPart('summary');
   const report = listPart('report');
   const everyLine = listPart(lines ? 'lines' : 'checkOff');
@@ -76,16 +82,15 @@ export const buildReview = sitting => {
     wording,
     consent,
     lines,
+    asksValues: sections.some(({ id }) => id === 'declaration'),
     hasHandOff: snapshots.some(({ handOff }) => handOff),
     unseenPhotoIds: unseenPhotoIds ?? [],
     statements: sections.filter(({ statement }) => statement),
-    headlines: listHeadlines([
-      // A report's own totals would repeat those of its receipt.
-      ...summaries.filter(
-        ({ id }) => id !== 'exceptionSummary' || summaries.length === 1,
+    headlines: listHeadlines([...summaries, ...inPart('highValue')]).concat(
+      replaces.map(({ signedAt }) =>
+        phrase('review.replaces', { time: asTime(signedAt) }),
       ),
-      ...inPart('highValue'),
-    ]),
+    ),
     parts: {
       noted: gatherNotes([...report, ...everyLine]),
       lines: everyLine,
@@ -114,7 +119,9 @@ export const listReviewTabs = ({ parts }, remarks, changedIds = []) => {
   const { noted, lines, highValue, ...rest } = parts;
   const changed = new Set(changedIds);
   return Object.entries({
-    changed: Object.values({ lines, highValue, ...rest })
+    changed: Object.values(
+      changed.size > 0 ? { lines, highValue, ...rest } : {},
+    )
       .flat()
       .filter(entry => changed.has(entry.id)),
     noted,

@@ -53,7 +53,7 @@ export const createSpeaker = ({
         .join(', '),
       asList(locationCodes)
         .map(code => findWord('location', code))
-        .join(' '),
+        .join(findTemplate('betweenLocations')[0].slice(0, 3)),
     ]
       .filter(Boolean)
       .join(separator);

@@ -44,7 +44,11 @@ export const createSectionDrawer = (flow, { voice, pace }) => {
     for (const paragraph of paragraphs) {
       if (paragraph?.style) {
         const style = styles[paragraph.style];
-        for (const text of listLines(paragraph.text)) {
+        const lines =
+          style === styles.label
+            ? [sayAll(paragraph.text)]
+            : listLines(paragraph.text);
+        for (const text of lines) {
           cell.push({ text, style });
         }
       } else if (paragraph) {

@@ -80,13 +80,13 @@ export const createFrame = (typesetter, paper) => {
   );
   const headBottom = firstTop + heightOf(left, right) + 4;
 
-  const captions = places.map(({ label, name, signature, status }) =>
+  const captions = places.map(({ label, name, principal, signature, status }) =>
     block(
       half - INK_WIDTH - 6,
       [sayAll(label), styles.smallStrong],
       [signature?.signerName ?? name, styles.small],
       ...(signature?.relation
-        ? [[sayAll(nameCapacity({ name, signature })), styles.small]]
+        ? [[sayAll(nameCapacity({ principal, signature })), styles.small]]
         : []),
       [say(status), styles.small],
     ),

@@ -14,10 +14,17 @@ const createVoice = ({ wording }, signatures, utcOffset) => {
         at === 0 || signatures.some(one => one.language === language),
     )
     .map(language => createSpeaker({ language, wording, utcOffset }));
-  const listLines = text =>
-    others.length === 0
-      ? [say(text)]
-      : [...new Set([say, ...others].map(speak => speak(text)))];
+  const listLines = text => {
+    const first = say(text);
+    return others.length === 0
+      ? [first]
+      : [
+          first,
+          ...others
+            .map(speak => speak(text))
+            .filter(line => line.toLowerCase() !== first.toLowerCase()),
+        ];
+  };
   return { say, listLines, sayAll: text => listLines(text).join(' / ') };
 };
 

@@ -32,7 +32,7 @@ const DocumentReader = ({ reading }) => {
   );
   const tab = tabs.find(({ name }) => name === chosen) ?? tabs[0];
   const general = remarks.filter(remark => !remark.itemId);
-  const unvalued = (review.lines ?? []).filter(
+  const unvalued = (review.asksValues ? review.lines : []).filter(
     line => line.highValue && !line.declaredValue,
   );
   const hasChanges = tabs[0].name === 'changed' && tab !== tabs[0];
@@ -40,6 +40,8 @@ const DocumentReader = ({ reading }) => {
   return (
     <>
       <List
+        // A new list starts at the top.
+        key={tab.name === 'changed' ? 'changed' : 'document'}
         flush
         data={tab.entries}
         extraData={reading}
@@ -95,7 +97,7 @@ const DocumentReader = ({ reading }) => {
           </>
         }
         footer={
-          tab.name === 'highValue' ? (
+          tab.name === 'highValue' && review.asksValues ? (
             <LinkButton
               icon="plus"
               label={say(phrase('value.declareAnother'))}

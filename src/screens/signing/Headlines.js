@@ -11,7 +11,9 @@ const Headlines = ({ reading }) => {
   return (
     <View>
       <AppText variant="title">{say(first)}</AppText>
-      {others.length > 0 && <AppText>{say(joined(' · ', others))}</AppText>}
+      {others.map((headline, at) => (
+        <AppText key={at}>{say(headline)}</AppText>
+      ))}
       {review.hasHandOff && (
         <AppText>{say(phrase('review.handOver', { giver, receiver }))}</AppText>
       )}

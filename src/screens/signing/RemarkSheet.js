@@ -44,8 +44,13 @@ const RemarkSheet = ({ subject, reading, onClose }) => {
     );
   const chosen = authors.find(author => identifyAuthor(author) === writer);
   const mayBeAgent = chosen?.role === 'customer' && !chosen.relation;
-  const words = key => say(phrase(key, { name: chosen?.name }));
+  const words = key => say(phrase(key, { name: job.shipment.customerName }));
   const fieldError = field => error?.field === field && words(`fix.${field}`);
+
+  const amendAgent = changes => {
+    setError(null);
+    setNewAgent({ ...newAgent, ...changes });
+  };
 
   const save = async (remarks, typedAgent) => {
     try {
@@ -120,14 +125,14 @@ const RemarkSheet = ({ subject, reading, onClose }) => {
             label={words('agent.name')}
             value={newAgent.name}
             error={fieldError('signerName')}
-            onChange={name => setNewAgent({ ...newAgent, name })}
+            onChange={name => amendAgent({ name })}
           />
           <TextField
             label={words('agent.relation')}
             hint={words('agent.hint')}
             value={newAgent.relation}
             error={fieldError('relation')}
-            onChange={relation => setNewAgent({ ...newAgent, relation })}
+            onChange={relation => amendAgent({ relation })}
           />
         </>
       )}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { any } from 'valibot';
 import {
   Checkbox,
@@ -25,7 +25,7 @@ import SigningSummary from './SigningSummary';
 
 // One party's turn to sign. It is mounted anew for the next.
 const SignStep = ({ frame, reading, position, onRead }) => {
-  const { state, flow, review, language, say } = reading;
+  const { job, state, flow, review, language, say } = reading;
   const { sitting, signings } = state;
   const signer = findSigner(state);
   const turn = turnOf(state);
@@ -60,8 +60,10 @@ const SignStep = ({ frame, reading, position, onRead }) => {
     }
   }, [wantsPad, padError]);
 
-  const lacking = unprintableCharacters(
-    sitting.documents.map(one => one.snapshot),
+  // It reads every line, so it must not follow each stroke of the pen.
+  const lacking = useMemo(
+    () => unprintableCharacters(sitting.documents.map(one => one.snapshot)),
+    [sitting],
   );
   const unprintable = unprintableNotice([
     lacking,
@@ -113,7 +115,7 @@ const SignStep = ({ frame, reading, position, onRead }) => {
       )}
       {signer.role === 'customer' && (
         <Checkbox
-          label={words('agent.choice')}
+          label={words('agent.choice', { name: job.shipment.customerName })}
           value={values.isAgent}
           onChange={isAgent =>
             form.setValues({

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, PillFooter, Screen } from '../../components';
 import { partyName } from '../../domain/custody/index';
+import { phrase } from '../../domain/documents/phrase';
+import { createSpeaker, sayInEnglish } from '../../domain/documents/speaker';
 import { openPdf } from '../../store/actions/pdfs';
 import { sharePdfs } from '../../store/paperwork';
 import { useWorkspace } from '../../store/workspace';
@@ -8,9 +10,11 @@ import { colors, space } from '../../theme';
 import SignedCopy from './SignedCopy';
 import SignedPdfRow from './SignedPdfRow';
 
+const HAND_BACK = phrase('sign.handBack');
+
 const SignedStep = ({ job, state, onOpenDocument, onDone }) => {
   const workspace = useWorkspace();
-  const { documents, sitting } = state;
+  const { documents, sitting, lastLanguage: language } = state;
   const isRefusal = Boolean(sitting.request.refusal);
   const movedCustody = documents.some(one => one.kind === 'handoff_receipt');
 
@@ -47,8 +51,11 @@ const SignedStep = ({ job, state, onOpenDocument, onDone }) => {
           {movedCustody && `${partyName(sitting.parties[0])} has custody. `}
           {isRefusal
             ? 'Only the crew signed this report.'
-            : 'Please hand the phone back to the crew.'}
+            : sayInEnglish(HAND_BACK)}
         </AppText>
+        {!isRefusal && language !== 'en' && (
+          <AppText center>{createSpeaker({ language })(HAND_BACK)}</AppText>
+        )}
       </View>
       <Card flush>
         {documents.map(document => (

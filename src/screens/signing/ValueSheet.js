@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import {
+  LinkButton,
   ListRow,
   PillButton,
   SearchField,
@@ -19,14 +20,16 @@ const ValueSheet = ({ line: given, reading, onClose }) => {
   const [error, setError] = useState(null);
   const words = key => say(phrase(key));
 
-  const save = async () => {
+  const declare = async amount => {
     try {
-      await flow.declareValue(line.id, typed);
+      await flow.declareValue(line.id, amount);
       onClose();
     } catch (failure) {
       setError(failure.field ? words('fix.declaredValue') : failure.message);
     }
   };
+
+  const save = () => declare(typed);
 
   if (!line.id) {
     return (
@@ -68,6 +71,13 @@ const ValueSheet = ({ line: given, reading, onClose }) => {
         }}
         onSubmit={save}
       />
+      {line.highValue && (
+        <LinkButton
+          icon="close"
+          label={words('value.withdraw')}
+          onPress={() => declare(null)}
+        />
+      )}
       <SignAgainNotice reading={reading} />
     </Sheet>
   );

@@ -7,6 +7,7 @@ import { createSpeaker } from '../../domain/documents/speaker';
 // All that the pages for a signer draw from, or null before there is a sitting.
 const useReading = (job, state, flow, handlers) => {
   const { sitting, remarks, news } = state;
+  // It reads every line, so it must not follow each keystroke.
   const review = useMemo(() => sitting && buildReview(sitting), [sitting]);
   if (!review) {
     return null;

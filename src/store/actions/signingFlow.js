@@ -273,7 +273,8 @@ export const createSigningFlow = (workspace, target) => {
           sitting,
           signings,
         );
-        show({ step: 'signed', isLocked: false, documents });
+        const lastLanguage = signing.language;
+        show({ step: 'signed', isLocked: false, documents, lastLanguage });
       }),
 
     stop: async () => {

@@ -141,10 +141,12 @@ const describeLines = ({ snapshot }, photos) => {
   };
 };
 
-// Version 1 listed these articles, but had no values and no declaration.
-const describeHighValue = ({ inventory, version }) => {
+// Only a customer who signs declares anything. Version 1 had no values at all.
+const describeHighValue = ({ inventory, version, signers }) => {
   const lines = inventory.lines.filter(line => line.highValue);
-  const isDeclared = version > 1;
+  const hasValues = version > 1;
+  const isDeclared =
+    hasValues && signers.some(({ role }) => role === 'customer');
   const sum = sumOf(lines, line => line.declaredValue ?? 0);
   const statement = phrase(
     lines.length > 0 ? 'statement.highValue' : 'statement.noHighValue',
@@ -156,25 +158,25 @@ const describeHighValue = ({ inventory, version }) => {
       type: 'table',
       part: 'highValue',
       title: phrase('highValueList'),
-      none: phrase('noneDeclared'),
+      none: phrase(isDeclared || !hasValues ? 'noneDeclared' : 'noneListed'),
       columns: [
         column('field.tag', 52, 'detail'),
         column('field.name', 160, 'detail'),
-        column('description', isDeclared ? 228 : 328, 'detail'),
-        isDeclared && column('field.declaredValue', 100),
+        column('description', hasValues ? 228 : 328, 'detail'),
+        hasValues && column('field.declaredValue', 100),
       ].filter(Boolean),
       rows: lines,
       identify: line => ({
         ...identifyLine(line),
         name: nameLine(line),
-        asksValue: true,
+        asksValue: isDeclared,
       }),
       listCells: line =>
         [
           printColumn('tag', line),
           [body(nameLine(line))],
           printFields(describingFields, line),
-          isDeclared && [
+          hasValues && [
             line.declaredValue
               ? strong(asDollars(line.declaredValue))
               : quiet(phrase('noValueGiven')),
@@ -189,7 +191,7 @@ const describeHighValue = ({ inventory, version }) => {
         gap(4),
         sum > 0 && {
           ...value(phrase('declaredTotal', { value: asDollars(sum) })),
-          isHeadline: true,
+          headline: phrase('declaredTotal', { value: asDollars(sum) }),
         },
         sum > 0 && prose(ifAny('unvaluedCount', unvalued.length)),
         prose(statement),

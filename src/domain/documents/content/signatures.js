@@ -16,11 +16,19 @@ const INK_HEIGHT = 60;
 
 // The two places for a signature, the giver's first. Only a signature of that
 // very side fills one.
-export const listSigningPlaces = ({ signers, refusal }, signatures) => [
+export const listSigningPlaces = (
+  { signers, refusal, shipment, version },
+  signatures,
+) => [
   ...[...signers].reverse().map(signer => {
     const signature = signatures.find(({ side }) => side === signer.side);
     return {
       ...signer,
+      // A delivery may name someone else as receiving for the customer.
+      principal:
+        signer.role === 'customer' && version > 1
+          ? shipment.customerName
+          : signer.name,
       signature,
       status: signature
         ? phrase('signedAt', {
@@ -36,7 +44,7 @@ export const listSigningPlaces = ({ signers, refusal }, signatures) => [
 
 // In whose name the pen was held.
 export const nameCapacity = place => {
-  const { signature, role, name, company } = place;
+  const { signature, role, principal: name, company } = place;
   if (signature.relation) {
     const { relation } = signature;
     return phrase('signsAsAgent', { customer: name, relation });
@@ -45,7 +53,7 @@ export const nameCapacity = place => {
     phrase(`role.${role}`),
     signature.signerName === name
       ? company
-      : phrase('signsFor', { name: partyName(place) }),
+      : phrase('signsFor', { name: partyName({ name, company }) }),
   ]);
 };
 

@@ -61,6 +61,7 @@ export const damagePhrases = {
       [word, spanishLocations[word]],
     ]),
   ]),
+  betweenLocations: [' ', ', '],
   legend: [
     'Legend: left and right are as you face the piece',
     'Clave: izquierda y derecha, mirando la pieza de frente',

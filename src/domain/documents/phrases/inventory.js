@@ -69,6 +69,7 @@ export const inventoryPhrases = {
   highValueList: ['High-value articles', 'Artículos de alto valor'],
   description: ['Description', 'Descripción'],
   noneDeclared: ['None declared.', 'No se declaró ninguno.'],
+  noneListed: ['None listed.', 'No se anotó ninguno.'],
   noValueGiven: ['No value given', 'Sin valor indicado'],
   declaredTotal: [
     'Total declared value: {value}',

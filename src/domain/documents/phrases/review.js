@@ -5,6 +5,10 @@ export const reviewPhrases = {
   'review.signTitle': ['Please review and sign', 'Revise y firme'],
   'review.toSign': ['To sign: {titles}', 'Para firmar: {titles}'],
   'review.handOver': ['From {giver} to {receiver}', 'De {giver} a {receiver}'],
+  'review.replaces': [
+    'Replaces the inventory signed {time}',
+    'Reemplaza al inventario firmado el {time}',
+  ],
   'review.parts': ['Parts of the paperwork', 'Partes de los documentos'],
   'tab.noted': ['Noted', 'Anotado'],
   'tab.lines': ['Every line', 'Todo'],
@@ -73,6 +77,7 @@ export const reviewPhrases = {
     'Whole dollars, for the whole line.',
     'En dólares enteros, por el renglón completo.',
   ],
+  'value.withdraw': ['Not of high value', 'No es de alto valor'],
   'value.save': ['Save value', 'Guardar valor'],
   'value.lacking': [
     '{count} high-value articles have no value yet.',
@@ -101,6 +106,10 @@ export const reviewPhrases = {
   'sign.turn': ['{party} · {turn} of {turns}', '{party} · {turn} de {turns}'],
   'sign.details': ['Details', 'Detalles'],
   'sign.electronically': ['Signing electronically', 'Firma electrónica'],
+  'sign.handBack': [
+    'Please hand the phone back to the crew.',
+    'Firmado. Por favor, devuelva el teléfono al personal.',
+  ],
   'agent.choice': ['I am an agent for {name}', 'Soy representante de {name}'],
   'agent.name': ['Agent’s name', 'Nombre del representante'],
   'agent.relation': ['Relation to the customer', 'Relación con el cliente'],
