@@ -3,6 +3,8 @@ const hardware = [
   '@dr.pogodin/*',
   '@react-native-async-storage/*',
   '@react-native-community/*',
+  '@swan-io/*',
+  'react-native-background-*',
   'react-native-camera-kit',
   'react-native-device-info',
   'react-native-get-random-values',

@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { listPodspecFaults } from './podspecs.js';
 import { root, run, scratchFolder } from './run.js';
 
 const PLATFORMS = ['ios', 'android'];
@@ -32,13 +33,16 @@ function bundle(entry, platform, name, ...options) {
 }
 
 function checkAutolinking() {
-  const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json')));
+  const { dependencies, devDependencies } = JSON.parse(
+    readFileSync(join(root, 'package.json')),
+  );
   const linked = JSON.parse(reactNative('config')).dependencies;
   // A package that has native code must be linked on both systems.
-  const native = Object.keys(dependencies).filter(name =>
-    ['android', 'platforms/android'].some(folder =>
-      existsSync(join(root, 'node_modules', name, folder)),
-    ),
+  const native = Object.keys({ ...dependencies, ...devDependencies }).filter(
+    name =>
+      ['android', 'platforms/android'].some(folder =>
+        existsSync(join(root, 'node_modules', name, folder)),
+      ),
   );
   for (const name of native) {
     for (const platform of PLATFORMS) {
@@ -48,7 +52,11 @@ function checkAutolinking() {
       );
     }
   }
-  return `${native.length} native libraries`;
+  const podspecs = Object.values(linked).flatMap(
+    ({ platforms }) => platforms.ios?.podspecPath ?? [],
+  );
+  assert.deepEqual(listPodspecFaults(podspecs), []);
+  return `${native.length} native libraries, ${podspecs.length} podspecs`;
 }
 
 function checkCodegen(platform) {

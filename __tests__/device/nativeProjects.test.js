@@ -72,3 +72,26 @@ test('an Android release is never signed with the debug key', () => {
   expect(release).toContain('signingConfigs.findByName("release")');
   expect(release).not.toContain('debug');
 });
+
+test('both systems allow a sync in the background', () => {
+  expect(manifest).toMatch(
+    /RNBackgroundActionsTask"\s+android:foregroundServiceType="dataSync"/,
+  );
+  for (const permission of ['FOREGROUND_SERVICE_DATA_SYNC', 'WAKE_LOCK']) {
+    expect(manifest).toContain(`android.permission.${permission}`);
+  }
+  expect(infoPlist).toMatch(
+    /UIBackgroundModes<.key>\s*<array>\s*<string>fetch/,
+  );
+  expect(infoPlist).toContain('<string>com.transistorsoft.fetch</string>');
+});
+
+test('an Android release trusts Let’s Encrypt, and refuses plain HTTP', () => {
+  expect(manifest).toContain('@xml/network_security_config');
+  const config = read(
+    'android/app/src/main/res/xml/network_security_config.xml',
+  );
+  expect(config).toContain('cleartextTrafficPermitted="false"');
+  const [, roots] = /src="@raw\/(\w+)"/.exec(config);
+  expect(read('scripts/writeTrustedRoots.js')).toContain(`${roots}.pem`);
+});

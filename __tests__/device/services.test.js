@@ -1,21 +1,56 @@
 import NetInfo from '@react-native-community/netinfo';
+import { randomBytes } from 'node:crypto';
 import { Platform } from 'react-native';
+import { openFolder } from '../../src/device/files';
 import { buzz } from '../../src/device/haptics';
 import { readPosition } from '../../src/device/location';
 import { watchForeground, watchNetwork } from '../../src/device/network';
 import { openSettings, requestCamera } from '../../src/device/permissions';
-import { pickPhotos } from '../../src/device/photos';
+import { pickPhotos, resizePhoto } from '../../src/device/photos';
 import {
   openSignInPage,
   redirectUri,
   watchSignInLink,
 } from '../../src/device/signInLink';
+import { openDatabase } from '../../src/device/sqlite';
 import { letOthersRun } from '../../src/domain/pace';
+import { fakeFs } from '../support/native/fs';
 import { phone } from '../support/native/phone';
 
 describe.each(['ios', 'android'])('on %s', system => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', system);
+  });
+
+  test('a signature indoors still gets a position', async () => {
+    phone.setIndoors(true);
+    expect(await readPosition()).toEqual({ lat: 39.7392, lng: -104.9903 });
+  });
+
+  test('a full disk is not blamed on the photo', async () => {
+    const [uri] = await pickPhotos({ source: 'camera' });
+    phone.setDiskFull(true);
+    await expect(
+      resizePhoto(uri, { longEdge: 100, quality: 50 }),
+    ).rejects.toMatchObject({ code: 'disk_full' });
+  });
+
+  test('a database that cannot be opened says so', async () => {
+    phone.setDatabaseUnopenable(true);
+    await expect(openDatabase(`unopenable-${system}`)).rejects.toThrow(/open/);
+  });
+
+  test('a large file crosses in parts, and comes back whole', async () => {
+    const folder = await openFolder('user');
+    const bytes = randomBytes(2000000);
+    const append = jest.spyOn(fakeFs, 'appendFile');
+    await folder.writeBytes('a.pdf', new Uint8Array(9));
+    await folder.writeBytes('a.pdf', bytes);
+    expect(append.mock.calls.map(([, text]) => text.length <= 2 ** 20)).toEqual(
+      [true, true],
+    );
+    expect(bytes.equals(await folder.readBytes('a.pdf'))).toBe(true);
+    append.mockRestore();
   });
 
   test('taking a photo asks for the camera first', async () => {
@@ -90,7 +125,9 @@ describe('the sign-in link', () => {
     const stop = watchSignInLink(listener);
     await openSignInPage('https://carrier.example/auth');
     phone.openLink('movinginventory://elsewhere?code=no');
+    expect(phone.isPageOpenInApp()).toBe(true);
     phone.openLink(`${redirectUri}/?code=a%2Bb&state=1#ignored`);
+    expect(phone.isPageOpenInApp()).toBe(false);
     stop();
     phone.openLink(`${redirectUri}?code=late`);
     expect(phone.openedUrls()).toEqual(['https://carrier.example/auth']);

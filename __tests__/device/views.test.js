@@ -1,13 +1,17 @@
 import { randomBytes } from 'node:crypto';
 import { runInNewContext } from 'node:vm';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Modal, Platform, TextInput } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import TextField from '../../src/components/TextField';
+import Viewfinder from '../../src/components/Viewfinder';
+import AppWindow from '../../src/device/AppWindow';
 import BarcodeCamera from '../../src/device/BarcodeCamera';
 import DatePicker from '../../src/device/DatePicker';
 import { openFolder } from '../../src/device/files';
 import PdfView from '../../src/device/PdfView';
 import { requestCamera } from '../../src/device/permissions';
+import { pageTurnListeners } from '../../src/device/window/openWindows';
 import { phone } from '../support/native/phone';
 import { webViewScripts } from '../support/native/WebView';
 
@@ -34,6 +38,43 @@ test('the camera reports the four kinds of code, and no others', async () => {
     '0036000291452',
   ]);
   expect(screen.getByTestId('camera').props.torchMode).toBe('on');
+});
+
+test('only the code in the drawn frame is read', async () => {
+  await requestCamera();
+  const onCode = jest.fn();
+  render(<Viewfinder live caption="Point at a tag" onCode={onCode} />);
+  fireEvent(screen.getByTestId('scan-frame'), 'layout', {
+    nativeEvent: { layout: { width: 299.6, height: 120 } },
+  });
+  const nextDoor = { text: 'B8', y: 70 };
+  phone.show([nextDoor]);
+  phone.show([nextDoor, { text: 'B6', x: -140 }, { text: 'B7', x: 20, y: 30 }]);
+  expect(onCode.mock.calls).toEqual([['B7']]);
+  // Android takes the size as whole numbers.
+  expect(screen.getByTestId('camera').props.barcodeFrameSize).toEqual({
+    width: 300,
+    height: 120,
+  });
+});
+
+test('a window waits for its screen to slide in, and its field for the window', async () => {
+  jest.useFakeTimers();
+  pageTurnListeners.transitionStart();
+  render(
+    <AppWindow>
+      <TextField autoFocus label="Name" />
+    </AppWindow>,
+  );
+  expect(screen.queryByLabelText('Name')).toBeNull();
+  act(() => pageTurnListeners.transitionEnd());
+  expect(screen.getByLabelText('Name').props.autoFocus).toBe(false);
+
+  const { focus } = screen.UNSAFE_getByType(TextInput).instance;
+  focus.mockClear();
+  act(() => screen.UNSAFE_getByType(Modal).props.onShow());
+  act(() => jest.advanceTimersByTime(100));
+  expect(focus).toHaveBeenCalledTimes(1);
 });
 
 test('the date picker keeps to the local day', () => {

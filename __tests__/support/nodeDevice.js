@@ -99,6 +99,9 @@ export function createNodeDevice(directory) {
       resizeFile(cache, uri, options).catch(error => {
         throw new DeviceError('not_an_image', error);
       }),
+    findAbandonedPhoto: async () => null,
+    discardPickedPhoto: async uri => remove(fileURLToPath(uri)),
+    discardOldPickedPhotos: async () => {},
     readFont: loadFont,
     readSecret: secrets.read,
     writeSecret: secrets.write,

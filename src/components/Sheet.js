@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useContext, useRef, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, readableWidth, size, space } from '../theme';
 import AppText from './AppText';
@@ -13,6 +14,8 @@ import TrainingContext from './TrainingContext';
 import { TypedTextContext } from './typedText';
 
 const OPENING = { duration: 180 };
+// A sheet whose animation is skipped altogether can stay shut.
+const AT_ONCE = { duration: 1 };
 
 const renderGrip = () => (
   <View style={styles.handle}>
@@ -30,6 +33,7 @@ const renderGripAndBanner = () => (
 // It asks before typed text is lost. An owner that knows better sets `unsaved`.
 const Sheet = ({ visible, title, unsaved, onClose, footer, children }) => {
   const sheet = useRef(null);
+  const reducesMotion = useReducedMotion();
   const insets = useSafeAreaInsets();
   const training = useContext(TrainingContext);
   const [typedFields] = useState(() => new Set());
@@ -58,7 +62,8 @@ const Sheet = ({ visible, title, unsaved, onClose, footer, children }) => {
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          animationConfigs={OPENING}
+          animationConfigs={reducesMotion ? AT_ONCE : OPENING}
+          overrideReduceMotion={ReduceMotion.Never}
           topInset={insets.top + size.target}
           enablePanDownToClose
           enableOverDrag={false}

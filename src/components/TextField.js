@@ -2,8 +2,16 @@ import {
   BottomSheetTextInput,
   useBottomSheetInternal,
 } from '@gorhom/bottom-sheet';
-import { useId, useImperativeHandle, useRef, useState } from 'react';
+import {
+  useContext,
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import WindowShownContext from '../device/window/WindowShownContext';
 import { colors, fonts, size, space } from '../theme';
 import AppText from './AppText';
 import FieldNote from './FieldNote';
@@ -40,12 +48,20 @@ const TextField = ({
   icon,
   right,
   multiline,
+  autoFocus,
   disabled,
   style,
   ...rest
 }) => {
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current);
+  const isWindowShown = useContext(WindowShownContext);
+  const [focusesLater] = useState(autoFocus && !isWindowShown);
+  useEffect(() => {
+    if (focusesLater && isWindowShown) {
+      input.current.focus();
+    }
+  }, [focusesLater, isWindowShown]);
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [submit] = useAction(onSubmit);
@@ -96,6 +112,7 @@ const TextField = ({
               setFocused(false);
               onBlur?.(event);
             }}
+            autoFocus={autoFocus && !focusesLater}
             readOnly={disabled}
             multiline={multiline}
             autoComplete="off"

@@ -1,23 +1,43 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BarcodeCamera from '../device/BarcodeCamera';
-import { colors, radius, space } from '../theme';
+import { colors, radius, size, space } from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
+const FRAME = { width: 300, height: 190 };
+
+const measure = ({ nativeEvent: { layout } }) => ({
+  width: Math.round(layout.width),
+  height: Math.round(layout.height),
+});
+
+// The camera reads only what is in the frame, which must lie in its middle.
 const Viewfinder = ({ live, caption, square, onCode }) => {
   const [torch, setTorch] = useState(false);
+  const [frame, setFrame] = useState(FRAME);
+  const [captionHeight, setCaptionHeight] = useState(0);
   return (
-    <View style={styles.view}>
+    <View
+      style={[styles.view, { paddingVertical: captionHeight + 2 * space.sm }]}
+    >
       {live && (
         <BarcodeCamera
           onCode={onCode}
+          frame={frame}
           torch={torch}
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={[styles.frame, square && styles.square]} />
-      <View style={styles.caption}>
+      <View
+        testID="scan-frame"
+        style={[styles.frame, square && styles.square]}
+        onLayout={event => setFrame(measure(event))}
+      />
+      <View
+        style={styles.caption}
+        onLayout={event => setCaptionHeight(measure(event).height)}
+      >
         <AppText
           maxFontSizeMultiplier={1.3}
           variant="strong"
@@ -52,15 +72,15 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.lg,
-    padding: space.lg,
+    paddingHorizontal: space.lg,
     overflow: 'hidden',
     backgroundColor: colors.camera,
   },
   frame: {
     width: '85%',
     maxWidth: 360,
-    height: 190,
+    height: FRAME.height,
+    minHeight: 2 * size.target,
     flexShrink: 1,
     borderRadius: radius.sheet,
     borderWidth: 3,
@@ -70,6 +90,9 @@ const styles = StyleSheet.create({
   },
   square: { width: 280, height: 280 },
   caption: {
+    position: 'absolute',
+    bottom: space.sm,
+    maxWidth: '95%',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.lg,

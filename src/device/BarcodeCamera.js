@@ -7,12 +7,14 @@ const ANDROID_FORMATS = [...FORMATS, 'upc-a'];
 // The library's own pause is two seconds, too slow for a row of cartons.
 const PAUSE_MS = 100;
 
-const BarcodeCamera = ({ onCode, torch = false, style }) => (
+// `frame` is the size, in whole points, of the area in the middle that counts.
+const BarcodeCamera = ({ onCode, frame, torch = false, style }) => (
   <Camera
     style={style}
     cameraType={CameraType.Back}
     resizeMode="cover"
     scanBarcode
+    barcodeFrameSize={frame}
     scanThrottleDelay={PAUSE_MS}
     allowedBarcodeTypes={Platform.OS === 'android' ? ANDROID_FORMATS : FORMATS}
     torchMode={torch ? 'on' : 'off'}

@@ -1,13 +1,19 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { pause } from '../domain/pace';
+import { findAimedCode } from './aim';
 
 const PAUSE_MS = 100;
 
-const BarcodeCamera = ({ onCode, torch = false, style }) => {
+const BarcodeCamera = ({ onCode, frame, torch = false, style }) => {
   const videoRef = useRef(null);
   const [track, setTrack] = useState(null);
-  const report = useEffectEvent(text => onCode(text));
+  const report = useEffectEvent(codes => {
+    const aimedAt = findAimedCode(codes, frame);
+    if (aimedAt) {
+      onCode(aimedAt.text);
+    }
+  });
 
   useEffect(() => {
     const video = videoRef.current;
@@ -25,7 +31,7 @@ const BarcodeCamera = ({ onCode, torch = false, style }) => {
         while (mounted) {
           const codes = await readFrame(video);
           if (mounted) {
-            codes.forEach(text => report(text));
+            report(codes);
           }
           await pause(PAUSE_MS);
         }

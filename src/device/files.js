@@ -8,6 +8,8 @@ import { pathSegments } from './pathSegments';
 import { storageError } from './storageError';
 
 const NEARLY_FULL_BYTES = 16 * 1024 * 1024;
+// Bytes cross to native code as base64, at several times their size in memory.
+const PART_BYTES = 768 * 1024;
 let drafts = 0;
 
 async function removeIfPresent(file) {
@@ -29,22 +31,59 @@ async function changeFile(file, change) {
   }
 }
 
-const write = (file, contents, encoding) =>
+async function appendParts(file, bytes, from = 0) {
+  for (let at = from; at < bytes.length; at += PART_BYTES) {
+    await FS.appendFile(
+      file,
+      toBase64(bytes.subarray(at, at + PART_BYTES)),
+      'base64',
+    );
+  }
+}
+
+async function readParts(file) {
+  const bytes = new Uint8Array(Number((await FS.stat(file)).size));
+  for (let at = 0; at < bytes.length; at += PART_BYTES) {
+    bytes.set(fromBase64(await FS.read(file, PART_BYTES, at, 'base64')), at);
+  }
+  return bytes;
+}
+
+// `fill(path)` writes the contents, in one call if `isWhole`.
+const write = (file, fill, isWhole) =>
   changeFile(file, async () => {
-    // iOS writes atomically by itself, and cannot move onto an existing file.
-    if (Platform.OS === 'ios') {
-      await FS.writeFile(file, contents, encoding);
+    const onIos = Platform.OS === 'ios';
+    // iOS makes one write atomic by itself, and cannot move onto an existing file.
+    if (onIos && isWhole) {
+      await fill(file);
       return;
     }
     const draft = `${file}.${drafts++}.draft`;
     try {
-      await FS.writeFile(draft, contents, encoding);
+      await fill(draft);
+      if (onIos) {
+        await removeIfPresent(file);
+      }
       await FS.moveFile(draft, file);
     } catch (error) {
       await removeIfPresent(draft);
       throw error;
     }
   });
+
+const writeBytes = (file, bytes) =>
+  write(
+    file,
+    async path => {
+      await FS.writeFile(
+        path,
+        toBase64(bytes.subarray(0, PART_BYTES)),
+        'base64',
+      );
+      await appendParts(path, bytes, PART_BYTES);
+    },
+    bytes.length <= PART_BYTES,
+  );
 
 export async function openFolder(name) {
   const root = [FS.DocumentDirectoryPath, ...pathSegments(name)].join('/');
@@ -53,15 +92,13 @@ export async function openFolder(name) {
   await create();
 
   return {
-    writeText: async (path, text) => write(at(path), text, 'utf8'),
+    writeText: async (path, text) =>
+      write(at(path), file => FS.writeFile(file, text, 'utf8'), true),
     readText: async path => FS.readFile(at(path), 'utf8'),
-    writeBytes: async (path, bytes) =>
-      write(at(path), toBase64(bytes), 'base64'),
-    readBytes: async path => fromBase64(await FS.readFile(at(path), 'base64')),
+    writeBytes: async (path, bytes) => writeBytes(at(path), bytes),
+    readBytes: async path => readParts(at(path)),
     appendBytes: async (path, bytes) =>
-      changeFile(at(path), () =>
-        FS.appendFile(at(path), toBase64(bytes), 'base64'),
-      ),
+      changeFile(at(path), () => appendParts(at(path), bytes)),
     exists: async path => FS.exists(at(path)),
     remove: async path => removeIfPresent(at(path)),
     size: async path => (await FS.stat(at(path))).size,

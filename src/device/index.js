@@ -3,6 +3,11 @@ import { openFolder } from './files';
 import { readFont } from './fonts';
 import { readSecret, removeSecret, writeSecret } from './keystore';
 import { pickPhotos, resizePhoto } from './photos';
+import {
+  discardOldPickedPhotos,
+  discardPickedPhoto,
+  findAbandonedPhoto,
+} from './pickedPhotos';
 import { readSetting, removeSetting, writeSetting } from './settings';
 import { deleteDatabase, openDatabase } from './sqlite';
 
@@ -13,6 +18,9 @@ export const device = {
   openFolder,
   pickPhotos,
   resizePhoto,
+  findAbandonedPhoto,
+  discardPickedPhoto,
+  discardOldPickedPhotos,
   readFont,
   readSecret,
   writeSecret,

@@ -16,6 +16,16 @@ Geolocation.setRNConfiguration({
   locationProvider: 'android',
 });
 
+// To Android, precise means the satellites alone, which cannot be seen indoors.
+async function askBothProviders() {
+  const [precise, rough] = await Promise.all(
+    [true, false].map(isPrecise =>
+      askPosition(Geolocation, { precise: isPrecise }),
+    ),
+  );
+  return precise ?? rough;
+}
+
 export async function readPosition() {
   // Android 12 wants both asked at once, and may grant only the rough one.
   const wanted =
@@ -25,6 +35,9 @@ export async function readPosition() {
   try {
     const results = await requestMultiple(wanted);
     const granted = wanted.map(name => results[name] === RESULTS.GRANTED);
+    if (Platform.OS === 'android' && granted[0]) {
+      return await askBothProviders();
+    }
     return granted.includes(true)
       ? await askPosition(Geolocation, { precise: granted[0] })
       : null;

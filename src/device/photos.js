@@ -43,6 +43,9 @@ export async function pickPhotos({ source, limit = 1 }) {
   return assets.slice(0, limit).map(asset => asset.uri);
 }
 
+// iOS reports a full disk with no more than this.
+const CANNOT_SAVE = /^Can't save the image/;
+
 export async function resizePhoto(uri, { longEdge, quality }) {
   const rotation = 0;
   const keepMetadata = false;
@@ -64,7 +67,9 @@ export async function resizePhoto(uri, { longEdge, quality }) {
       height: Math.round(photo.height),
     };
   } catch (failure) {
-    const error = storageError(failure);
+    const error = CANNOT_SAVE.test(failure?.message)
+      ? new DeviceError('disk_full', failure)
+      : storageError(failure);
     throw error instanceof DeviceError
       ? error
       : new DeviceError('not_an_image', failure);

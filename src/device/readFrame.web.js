@@ -7,7 +7,7 @@ prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
 const canvas = new OffscreenCanvas(1, 1);
 const context = canvas.getContext('2d', { willReadFrequently: true });
 
-/** The text of each barcode in the frame that a video shows now. */
+/** Each barcode that a video shows now, with its place from the middle. */
 export async function readFrame(video) {
   const { videoWidth: width, videoHeight: height } = video;
   if (width === 0) {
@@ -19,5 +19,14 @@ export async function readFrame(video) {
     formats: ['Code128', 'Code39', 'QRCode', 'EAN13', 'EAN8'],
     textMode: 'Plain',
   });
-  return codes.map(code => code.text);
+  // The video covers its box, so its edges may be out of sight.
+  const scale = Math.max(
+    video.clientWidth / width,
+    video.clientHeight / height,
+  );
+  return codes.map(({ text, position: { topLeft, bottomRight } }) => ({
+    text,
+    x: ((topLeft.x + bottomRight.x - width) / 2) * scale,
+    y: ((topLeft.y + bottomRight.y - height) / 2) * scale,
+  }));
 }

@@ -1,3 +1,4 @@
+import { closeBrowser, openBrowser } from '@swan-io/react-native-browser';
 import { Linking } from 'react-native';
 
 export const redirectUri = 'movinginventory://signed-in';
@@ -5,8 +6,9 @@ export const redirectUri = 'movinginventory://signed-in';
 // getInitialURL repeats a link for as long as the app runs.
 const received = new Set();
 
+// App Store review refuses a sign-in that leaves the app for Safari.
 export async function openSignInPage(url) {
-  await Linking.openURL(url);
+  await openBrowser(url, { dismissButtonStyle: 'cancel' });
 }
 
 function readParams(url) {
@@ -28,6 +30,7 @@ export function watchSignInLink(listener) {
     received.add(url);
     const params = readParams(url);
     if (params) {
+      closeBrowser();
       listener(params);
     }
   };

@@ -2,7 +2,15 @@ const SLICE_MS = 40;
 
 export const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
 
-export const letOthersRun = () => pause(0);
+let isOutOfSight = false;
+
+// Android stops an app's timers while it is out of sight, and there is then no
+// screen to give way to.
+export const setOutOfSight = isNow => {
+  isOutOfSight = isNow;
+};
+
+export const letOthersRun = () => (isOutOfSight ? Promise.resolve() : pause(0));
 
 // Lets long work give way to the screen every few frames.
 export const createPace = () => {

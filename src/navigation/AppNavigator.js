@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { hideError, ToastHost } from '../components';
+import { pageTurnListeners } from '../device/window/openWindows';
 import { readSigningLock } from '../store/actions/signingLock';
 import { useAsync } from '../store/useAsync';
 import { useWorkspace, useWorkspaceLifecycle } from '../store/workspace';
@@ -51,6 +52,7 @@ const AppNavigator = () => {
       onStateChange={onMoved}
     >
       <Stack.Navigator
+        screenListeners={pageTurnListeners}
         screenLayout={renderInBoundary}
         screenOptions={{ headerShown: false }}
       >

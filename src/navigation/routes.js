@@ -31,6 +31,8 @@ import SigningScreen from '../screens/signing/SigningScreen';
 import TagTallyScreen from '../screens/tags/TagTallyScreen';
 import { finishPdfs } from '../store/paperwork';
 import { keepSearchIndex } from '../store/actions/searchIndex';
+import { rescueInterruptedPhoto } from '../store/actions/interruptedPhotos';
+import { syncInBackground } from '../store/backgroundSync';
 import { keepCatalogFresh } from '../store/actions/catalog';
 
 export const tabs = [
@@ -72,4 +74,10 @@ export const stackScreens = [
 
 // Each is started with a signed-in user's workspace, and may give a function
 // that stops it.
-export const backgroundWork = [finishPdfs, keepCatalogFresh, keepSearchIndex];
+export const backgroundWork = [
+  rescueInterruptedPhoto,
+  syncInBackground,
+  finishPdfs,
+  keepCatalogFresh,
+  keepSearchIndex,
+];

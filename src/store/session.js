@@ -11,6 +11,7 @@ import {
 import { createSessionControl } from './actions/session';
 import { beginSignIn, readLastSignIn, readSession } from './actions/signIn';
 import { sendSignOuts } from './actions/signOuts';
+import { noteScreensDown, noteScreensUp } from './backgroundSync';
 import { useCurrentShipmentId } from './currentShipment';
 import { useAsync } from './useAsync';
 
@@ -37,17 +38,19 @@ export const useSessionLifecycle = () => {
     const control = createSessionControl(device, state =>
       setSession({ ...state, retry: control.resume, signOut: control.signOut }),
     );
-    control.resume();
+    const resumed = noteScreensUp().then(control.resume);
     const stops = [
       watchSignInLink(link =>
-        link.invited ? followInvite(link.invited) : control.followLink(link),
+        link.invited
+          ? followInvite(link.invited)
+          : resumed.then(() => control.followLink(link)),
       ),
       watchNetwork(online => online && sendSignOuts(device)),
       watchForeground(() => sendSignOuts(device)),
     ];
     return () => {
       stops.forEach(stop => stop());
-      control.stop();
+      resumed.then(control.stop).then(noteScreensDown);
     };
   }, [setSession]);
 };

@@ -82,6 +82,11 @@ const calls = {
   },
   unlink: path => fs.rmSync(path, { recursive: true }),
   readdir: path => fs.readdirSync(path),
+  readDir: path =>
+    fs.readdirSync(path).map(name => {
+      const { size, mtime } = fs.statSync(`${path}/${name}`);
+      return { name, path: `${path}/${name}`, size, mtime };
+    }),
   stat: path => ({ size: fs.statSync(path).size }),
   hash: (path, algorithm) =>
     createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),

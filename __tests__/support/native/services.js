@@ -33,11 +33,16 @@ export const fakePermissions = {
 
 export const fakeGeolocation = {
   setRNConfiguration() {},
-  async getCurrentPosition(success, error) {
+  async getCurrentPosition(success, error, { enableHighAccuracy }) {
     const position = await currentPhone().position;
+    // To Android, high accuracy means the satellites and nothing else.
+    const seesNoSatellite =
+      Platform.OS === 'android' &&
+      enableHighAccuracy &&
+      currentPhone().isIndoors;
     if (position === 'denied') {
       error({ code: 1, message: 'Location permission was not granted.' });
-    } else if (position === 'no_fix') {
+    } else if (position === 'no_fix' || seesNoSatellite) {
       error({ code: 3, message: 'Location request timed out' });
     } else {
       success({ coords: { latitude: position.lat, longitude: position.lng } });
@@ -120,6 +125,17 @@ export const fakeLinking = {
   addEventListener: (_type, listener) => ({
     remove: listen(world.linkListeners, listener),
   }),
+};
+
+export const fakeInAppBrowser = {
+  async openBrowser(url) {
+    const state = currentPhone();
+    state.isPageOpenInApp = true;
+    state.openedUrls.push(url);
+  },
+  closeBrowser() {
+    currentPhone().isPageOpenInApp = false;
+  },
 };
 
 export const fakeAppState = {

@@ -49,6 +49,18 @@ jest.mock('react-native/Libraries/Linking/Linking', () => ({
 jest.mock('react-native/Libraries/AppState/AppState', () => ({
   default: require('./services').fakeAppState,
 }));
+jest.mock(
+  '@swan-io/react-native-browser',
+  () => require('./services').fakeInAppBrowser,
+);
+jest.mock(
+  'react-native-background-actions',
+  () => require('./background').fakeBackgroundActions,
+);
+jest.mock(
+  'react-native-background-fetch',
+  () => require('./background').fakeBackgroundFetch,
+);
 jest.mock('react-native-webview', () => require('./WebView'));
 jest.mock('react-native-device-info', () => ({ getVersion: () => '0.1.0' }));
 jest.mock(

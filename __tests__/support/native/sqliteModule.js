@@ -28,7 +28,11 @@ function execute(connection, { sql, params }) {
 }
 
 export const sqliteModule = {
-  open({ name }, success) {
+  open({ name }, success, error) {
+    if (currentPhone().isDatabaseUnopenable) {
+      later(error, 'Unable to open DB');
+      return;
+    }
     connect(name);
     later(success, 'Database opened');
   },

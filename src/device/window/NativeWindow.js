@@ -1,6 +1,12 @@
+import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import WindowShownContext from './WindowShownContext';
+
+// Android gives the window the focus a moment after it says that it is shown.
+const FOCUS_MS = 100;
 
 const NativeWindow = ({ label, layers, onClose, children }) => {
+  const [isShown, setShown] = useState(false);
   const stack = [['base', { onClose, children }], ...layers];
   const [, top] = stack.at(-1);
   return (
@@ -12,18 +18,21 @@ const NativeWindow = ({ label, layers, onClose, children }) => {
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       onRequestClose={top.onClose}
+      onShow={() => setTimeout(() => setShown(true), FOCUS_MS)}
     >
-      {stack.map(([id, layer]) => (
-        <View
-          key={id}
-          collapsable={false}
-          aria-hidden={layer !== top}
-          style={StyleSheet.absoluteFill}
-          onAccessibilityEscape={layer.onClose}
-        >
-          {layer.children}
-        </View>
-      ))}
+      <WindowShownContext value={isShown}>
+        {stack.map(([id, layer]) => (
+          <View
+            key={id}
+            collapsable={false}
+            aria-hidden={layer !== top}
+            style={StyleSheet.absoluteFill}
+            onAccessibilityEscape={layer.onClose}
+          >
+            {layer.children}
+          </View>
+        ))}
+      </WindowShownContext>
     </Modal>
   );
 };

@@ -38,7 +38,7 @@ const DamageEditor = ({
 }) => {
   const [error, setError] = useState(null);
   const [asking, setAsking] = useState(false);
-  const photos = usePhotoTaking(beforePick);
+
   // Photos arrive after the render that asked for them.
   const latest = useRef(value);
   latest.current = value;
@@ -57,6 +57,12 @@ const DamageEditor = ({
   const changeOpen = change =>
     update(form => changeDamage(form, open.id, change));
 
+  const photos = usePhotoTaking({
+    ownerKey: open.id,
+    onPhoto: photo =>
+      changeOpen(damage => ({ photos: [...damage.photos, photo] })),
+    keepDraft: beforePick,
+  });
   const confirm = () => {
     Keyboard.dismiss();
     update(confirmLine);
@@ -116,14 +122,7 @@ const DamageEditor = ({
             error={error}
             onChange={fields => changeOpen(() => fields)}
             onRemove={() => update(form => removeDamage(form, open.id))}
-            onTake={source =>
-              photos.take({
-                source,
-                held: open.photos.length,
-                onPhoto: photo =>
-                  changeOpen(damage => ({ photos: [...damage.photos, photo] })),
-              })
-            }
+            onTake={source => photos.take({ source, held: open.photos.length })}
           />
         )}
         {others.length > 0 && (

@@ -1,16 +1,38 @@
-import { useRef } from 'react';
-import { showToast } from '../../components';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { showError, showToast } from '../../components';
 import { takePhotos } from '../../store/actions/damagePhotos';
-import { useWorkspace } from '../../store/workspace';
+import { handOverRescuedPhoto } from '../../store/actions/interruptedPhotos';
+import { useSelected, useWorkspace } from '../../store/workspace';
 
-// A form awaits `settled()` before it saves, or a photo still being shrunk
-// would miss its record.
-const usePhotoTaking = beforePick => {
+// Photos for one item or damage. `ownerKey` names it across a restart, and
+// `keepDraft` stores its form. A form awaits `settled()` before it saves, or a
+// photo still being shrunk would miss its record.
+const usePhotoTaking = ({ ownerKey, onPhoto, keepDraft }) => {
   const workspace = useWorkspace();
   const running = useRef([]);
 
+  const hasRescued = useSelected(
+    ({ rescuedPhotos }) => ownerKey in rescuedPhotos,
+  );
+  const takeRescued = useEffectEvent(() =>
+    handOverRescuedPhoto(workspace, ownerKey, onPhoto, keepDraft).then(
+      () => showToast('The photo that you took before the app closed is here.'),
+      showError,
+    ),
+  );
+  useEffect(() => {
+    if (hasRescued) {
+      takeRescued();
+    }
+  }, [hasRescued, ownerKey]);
+
   const take = async request => {
-    const taking = takePhotos(workspace, { ...request, beforePick });
+    const taking = takePhotos(workspace, {
+      ...request,
+      ownerKey,
+      onPhoto,
+      beforePick: keepDraft,
+    });
     running.current.push(taking);
     if ((await taking) === 0) {
       showToast('No photo was added.', { tone: 'neutral' });

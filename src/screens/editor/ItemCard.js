@@ -41,13 +41,7 @@ const ItemCard = ({ form, item, catalog, change, error, photos, onDamage }) => {
         ? withoutKind(now)
         : { ...now, carton: !now.carton },
     );
-  const takePhoto = source =>
-    photos.take({
-      source,
-      held: form.photos.length,
-      onPhoto: photo =>
-        change(now => ({ ...now, photos: [...now.photos, photo] })),
-    });
+  const takePhoto = source => photos.take({ source, held: form.photos.length });
 
   return (
     <Card>

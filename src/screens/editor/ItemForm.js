@@ -32,7 +32,12 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
   const close = () => setOver(null);
   const askForRoll = () => setOver('rolls');
 
-  const photos = usePhotoTaking(editor.flush);
+  const photos = usePhotoTaking({
+    ownerKey: item?.id ?? job.shipment.id,
+    onPhoto: photo =>
+      editor.change(now => ({ ...now, photos: [...now.photos, photo] })),
+    keepDraft: editor.flush,
+  });
   const { turnTo, dialog } = useLeaving(editor, form);
   const saving = useSaving({
     job,

@@ -1,21 +1,13 @@
 import { tooManyPhotos } from '../../domain/inventory/photos.js';
 import { limits } from '../../domain/limits.js';
+import {
+  noteClosedCamera,
+  noteOpenCamera,
+  requireOpenWorkspace,
+} from './interruptedPhotos.js';
 import { discardPhoto, keepPhoto } from './photoFiles.js';
 
-// Hands each photo to `onPhoto` once it is in durable storage, and gives how
-// many were picked. One bad file does not cost the others.
-export const takePhotos = async (
-  workspace,
-  { source, held, beforePick, onPhoto },
-) => {
-  const room = limits.photosPerOwner - held;
-  if (room < 1) {
-    throw tooManyPhotos();
-  }
-  // Android may kill the app while the camera is open.
-  await beforePick?.();
-  // Some pickers cut a selection short in silence. One extra shows that.
-  const uris = await workspace.device.pickPhotos({ source, limit: room + 1 });
+const keepEach = async (workspace, uris, { source, room, onPhoto }) => {
   let failure = uris.length > room ? tooManyPhotos() : null;
   for (const uri of uris.slice(0, room)) {
     try {
@@ -28,7 +20,37 @@ export const takePhotos = async (
   if (failure) {
     throw failure;
   }
-  return uris.length;
+};
+
+// Hands each photo to `onPhoto` once it is in durable storage, and gives how
+// many were picked. One bad file does not cost the others.
+export const takePhotos = async (
+  workspace,
+  { source, held, ownerKey, beforePick, onPhoto },
+) => {
+  const room = limits.photosPerOwner - held;
+  if (room < 1) {
+    throw tooManyPhotos();
+  }
+  // Android may kill the app while the camera is open.
+  await beforePick?.();
+  const { device } = workspace;
+  if (source === 'camera') {
+    await noteOpenCamera(workspace, ownerKey);
+  }
+  let uris = [];
+  try {
+    // Some pickers cut a selection short in silence. One extra shows that.
+    uris = await device.pickPhotos({ source, limit: room + 1 });
+    await requireOpenWorkspace(workspace);
+    await keepEach(workspace, uris, { source, room, onPhoto });
+    return uris.length;
+  } finally {
+    // Where the note cannot be cleared, the next start looks for the original.
+    await noteClosedCamera(workspace)
+      .then(() => Promise.all(uris.map(uri => device.discardPickedPhoto(uri))))
+      .catch(() => {});
+  }
 };
 
 // Frees the files of photos that a form took and no record names.

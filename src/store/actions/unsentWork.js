@@ -12,3 +12,9 @@ export const retryRejectedChanges = async ({ replica, sync }) => {
 };
 
 export const dismissRejectedChanges = ({ replica }) => replica.dismissRefused();
+
+// Whether a sync is under way, or one now would have anything to send.
+export const hasWorkToSend = async ({ replica, sync }) =>
+  sync.status().running ||
+  replica.queue.count() > 0 ||
+  (await replica.media.unsentCounts()).some(row => row.state === 'pending');

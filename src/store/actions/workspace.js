@@ -62,6 +62,8 @@ export const openWorkspace = async ({
     // `{ index, isComplete }` and the list's piles, while the screens are up.
     shipmentSearch: null,
     listShipments: null,
+    // Photos that outlasted a killed app, by the form that asked for them.
+    rescuedPhotos: {},
     // The original PDFs being made, by document.
     pdfRenders: new Map(),
     // The signed texts that have been parsed, by shipment.
