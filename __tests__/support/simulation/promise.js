@@ -136,7 +136,7 @@ const signaturesStand = async ({ job, workspace, signed, signedFindings }) => {
 // By damage id, the notes that were signed for. Two sittings may compete.
 const listSignedFindings = signed => {
   const notes = new Map();
-  for (const { findings } of collect(signed, part => part.findings)) {
+  for (const { findings } of collect(signed, part => part.findings?.[0]?.id)) {
     findings.forEach(({ id, note = '' }) =>
       notes.set(id, [...(notes.get(id) ?? []), note]),
     );
