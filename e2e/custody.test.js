@@ -1,12 +1,8 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { setTimeout as pause } from 'node:timers/promises';
-import { furnish } from '../__tests__/support/smallHouse.js';
-import { inSigningOrder } from '../src/domain/documents/index.js';
 import { openApp, openShipment, startCarrier } from './support/app.js';
 import { writeBarcodeVideo } from './support/barcodeVideo.js';
 import { button, look, seeText } from './support/browser.js';
@@ -18,37 +14,11 @@ import {
   openView,
   signHandOff,
   startHandOff,
+  textOfPdf,
+  uploadedPdfs,
+  withCartons,
 } from './support/handOff.js';
 import { signAll } from './support/signing.js';
-
-// The small house and `count` cartons from B10 on.
-const withCartons = count => move => {
-  furnish(move);
-  for (let no = 10; no < 10 + count; no += 1) {
-    move.addItem(`B${no}`, { name: 'Carton, 3.0 cu ft', room: 'Garage' });
-  }
-};
-
-const uploadedPdfs = async (carrier, count) => {
-  for (const end = Date.now() + 40_000; Date.now() < end; await pause(200)) {
-    const { documents } = await carrier.records();
-    if (documents.filter(document => document.pdfKey).length === count) {
-      return inSigningOrder(documents);
-    }
-  }
-  assert.fail(`${count} PDFs did not reach the server`);
-};
-
-const textOfPdf = async (carrier, { id }, name) => {
-  const input = Buffer.from(await carrier.apiOf(carrier.admin).downloadPdf(id));
-  if (process.env.SCREENSHOTS) {
-    await writeFile(join(process.env.SCREENSHOTS, `${name}.pdf`), input);
-  }
-  execFileSync('pdftoppm', ['-r', '20', '-'], { input });
-  return execFileSync('pdftotext', ['-', '-'], { input })
-    .toString()
-    .replace(/\s+/g, ' ');
-};
 
 test('a move goes from inventory to a piece found later, signed offline', async t => {
   const folder = await mkdtemp(join(tmpdir(), 'camera-'));
@@ -130,14 +100,13 @@ test('a move goes from inventory to a piece found later, signed offline', async 
   await phone.tap('Hand-off');
   await look(phone, 'delivered');
   await phone.tap('Piece found');
-  await phone.tap(page.getByTestId('piece-row'));
+  await phone.tap('Start delivery');
+  await checkPieces(phone, ['B6']);
   await seeText(phone, '1 of 1 found');
   await look(phone, 'found');
   await signHandOff(phone);
 
   await phone.tap(page.getByText('Sofa, 3 cushion'));
-  await phone.tap('More actions');
-  await phone.tap(page.getByRole('button', { name: /history/i }));
   await seeText(phone, 'First appeared in the custody of Ben Okafor');
   await look(phone, 'history');
 
@@ -153,7 +122,7 @@ test('a move goes from inventory to a piece found later, signed offline', async 
   assert.match(pickup, /1 scanned.*2 tapped.*30 marked/);
   assert.match(transfer, /Ben Okafor/);
   assert.match(delivery, /33 listed = 32 received \+ 1 missing/);
-  assert.match(found, /1 item found and received/);
+  assert.match(found, /33 listed = 1 received \+ 32 handed over before/);
   for (const words of [/Carton, 1\.5 cu ft/, /Gouged/, /Garden hose/]) {
     assert.match(ofKind('exception')[0], words);
   }

@@ -40,6 +40,7 @@ for (const [name, tagCount] of Object.entries({
   'inventory.pdf': 121,
   'exception.pdf': 4,
   'handoff-receipt.pdf': 121,
+  'storage-release.pdf': 34,
   'inventory-2000.pdf': 2005,
 })) {
   test(`${name} is sound, complete and readable`, async () => {
@@ -90,4 +91,11 @@ test('names print in Vietnamese, Greek and Cyrillic, and nothing is dropped', as
   ]) {
     assert.ok(text.includes(part), part);
   }
+});
+
+test('storage-release.pdf hands over 12 of 33, and none is missing', () => {
+  const file = join(folder, 'storage-release.pdf');
+  const text = run('pdftotext', file, '-').toString().replace(/\s+/g, ' ');
+  assert.match(text, /33 listed = 12 received \+ 20 staying \+ 1 kept/);
+  assert.doesNotMatch(text, /missing/i);
 });

@@ -2,9 +2,11 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { hashOf } from '../src/domain/documents/canonical.js';
+import { DAY } from '../src/domain/durations.js';
 import { renderPdf } from '../src/domain/pdf/index.js';
 import { createHouse, deliver } from '../server/demo/sample/house.js';
 import { drawPhotos } from '../server/demo/sample/pictures.js';
+import { storeAndRelease } from '../server/demo/sample/storage.js';
 import { loadFont } from '../server/fonts.js';
 import { atPrintSize } from '../server/printPhotos.js';
 
@@ -26,11 +28,16 @@ const { inventory, exception, receipt } = deliver(
   }),
 );
 const [large] = createHouse({ items: 2000 }).sign({ purpose: 'inventory' });
+const release = storeAndRelease(createHouse({ items: 33 }), {
+  releaseCount: 12,
+  storedFor: 40 * DAY,
+}).pop();
 
 for (const [file, signed] of Object.entries({
   'inventory.pdf': inventory,
   'exception.pdf': exception,
   'handoff-receipt.pdf': receipt,
+  'storage-release.pdf': release,
   'inventory-2000.pdf': large,
 })) {
   const loadPhoto = ({ id }, size) => atPrintSize(photos.get(id), size);

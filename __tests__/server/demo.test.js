@@ -43,4 +43,7 @@ test('the demo keeps to its own folder and to loopback', async () => {
       'delivered',
     ]),
   );
+  expect(shipments.filter(shipment => shipment.storedCount > 0)).toMatchObject([
+    { status: 'in_transit', deliveredCount: 8, missingCount: 0 },
+  ]);
 }, 120000);

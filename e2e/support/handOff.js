@@ -1,3 +1,10 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
+import { furnish } from '../../__tests__/support/smallHouse.js';
+import { inSigningOrder } from '../../src/domain/documents/index.js';
 import { button } from './browser.js';
 import { signAll } from './signing.js';
 
@@ -38,4 +45,33 @@ export const markRestPresent = async phone => {
 export const signHandOff = async phone => {
   await phone.tap('Sign');
   await signAll(phone);
+};
+
+// The small house and `count` cartons from B10 on.
+export const withCartons = count => move => {
+  furnish(move);
+  for (let no = 10; no < 10 + count; no += 1) {
+    move.addItem(`B${no}`, { name: 'Carton, 3.0 cu ft', room: 'Garage' });
+  }
+};
+
+export const uploadedPdfs = async (carrier, count) => {
+  for (const end = Date.now() + 40_000; Date.now() < end; await pause(200)) {
+    const { documents } = await carrier.records();
+    if (documents.filter(document => document.pdfKey).length === count) {
+      return inSigningOrder(documents);
+    }
+  }
+  assert.fail(`${count} PDFs did not reach the server`);
+};
+
+export const textOfPdf = async (carrier, { id }, name) => {
+  const input = Buffer.from(await carrier.apiOf(carrier.admin).downloadPdf(id));
+  if (process.env.SCREENSHOTS) {
+    await writeFile(join(process.env.SCREENSHOTS, `${name}.pdf`), input);
+  }
+  execFileSync('pdftoppm', ['-r', '20', '-'], { input });
+  return execFileSync('pdftotext', ['-', '-'], { input })
+    .toString()
+    .replace(/\s+/g, ' ');
 };

@@ -12,6 +12,7 @@ import { itemTimeline } from '../../domain/custody';
 import { photosOf } from '../../domain/inventory/photos';
 import PhotoStrip from '../damage/PhotoStrip';
 import ItemNotes from '../notices/ItemNotes';
+import ItemRemarks from '../paperwork/ItemRemarks';
 import withJob from '../withJob';
 import HistoryStep from './HistoryStep';
 import WhereItIs from './WhereItIs';
@@ -76,6 +77,7 @@ const ItemHistoryScreen = ({ job, navigation, route, onEdit }) => {
           ))}
         </View>
       </Card>
+      <ItemRemarks job={job} itemId={item.id} />
     </Screen>
   );
 };
