@@ -25,7 +25,7 @@ const CheckHeading = ({ view, onChange, onOpen }) => {
     {
       value: 'outstanding',
       label: isNarrow || summary.hasPlaces ? 'Left' : 'Outstanding',
-      count: summary.counts.unchecked,
+      count: summary.counts.unchecked + summary.counts.disputed,
     },
     summary.hasPlaces && { value: 'places', label: 'By vault' },
     { value: 'rooms', label: 'By room' },

@@ -34,7 +34,14 @@ const CheckOff = ({ title }) => {
   const draft = useFindingDraft(handOff);
   const [view, setView] = useState('numbers');
   const [scanning, setScanning] = useState(false);
-  const [shown, setShown] = useState(null);
+  const [shown, showWindow] = useState(null);
+  // A toast that says why signing is blocked would outlast its remedy.
+  const setShown = next => {
+    if (next) {
+      hideToast();
+    }
+    showWindow(next);
+  };
 
   const onCode = async (code, source) => {
     const method = source === 'scanned' ? 'scanned' : 'tapped';

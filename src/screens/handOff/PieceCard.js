@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { AppText, Card, Chip, Icon, Row, Touchable } from '../../components';
 import {
   earlierDamage,
@@ -12,6 +12,7 @@ import { useChecked, useCheckOff } from '../../store/handOffs';
 import { colors, size, space } from '../../theme';
 import LineMark from './LineMark';
 
+const FIVE_CHIPS = 350;
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
 const captionOf = (job, handOff, line) => {
@@ -55,54 +56,65 @@ const PieceCard = ({ onOpen, onDamage }) => {
     maxFontSizeMultiplier: 1.2,
     style: styles.chip,
   };
+  // Five chips do not fit a small phone or large text.
+  const { width, fontScale } = useWindowDimensions();
+  const isTight =
+    width / Math.min(fontScale, chip.maxFontSizeMultiplier) < FIVE_CHIPS;
+  const undoChip = (
+    <Chip
+      {...chip}
+      label="Undo"
+      disabled={!line?.method}
+      style={isTight ? styles.undo : styles.chip}
+      onPress={undo}
+    />
+  );
 
   return (
     <Card flush>
       <View style={styles.card}>
-        {line ? (
-          <Touchable
-            aria-live="polite"
-            testID="touched-piece"
-            style={styles.piece}
-            onPress={() =>
-              onOpen({
-                name: line.isDisputed ? 'settle' : 'piece',
-                itemId: item.id,
-              })
-            }
-          >
-            <LineMark line={line} />
-            <View style={styles.words}>
+        <Row gap={space.xs}>
+          {line ? (
+            <Touchable
+              aria-live="polite"
+              testID="touched-piece"
+              style={styles.piece}
+              onPress={() =>
+                onOpen({
+                  name: line.isDisputed ? 'settle' : 'piece',
+                  itemId: item.id,
+                })
+              }
+            >
+              <LineMark line={line} />
+              <View style={styles.words}>
+                <AppText
+                  variant="strong"
+                  {...ONE_LINE}
+                >{`${item.tagLabel} ${pieceName(item)}`}</AppText>
+                <AppText variant="label" {...ONE_LINE}>
+                  {caption}
+                </AppText>
+              </View>
+              <Icon name="chevron-right" color={colors.muted} />
+            </Touchable>
+          ) : (
+            <View style={styles.piece}>
+              <Icon name="gesture-tap" color={colors.muted} />
               <AppText
-                variant="strong"
-                {...ONE_LINE}
-              >{`${item.tagLabel} ${pieceName(item)}`}</AppText>
-              <AppText variant="label" {...ONE_LINE}>
-                {caption}
+                variant="label"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+              >
+                Tap, scan or type a tag to check it. Then note any damage or
+                loss here.
               </AppText>
             </View>
-            <Icon name="chevron-right" color={colors.muted} />
-          </Touchable>
-        ) : (
-          <View style={styles.piece}>
-            <Icon name="gesture-tap" color={colors.muted} />
-            <AppText
-              variant="label"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
-            >
-              Tap, scan or type a tag to check it. Then note any damage or loss
-              here.
-            </AppText>
-          </View>
-        )}
+          )}
+          {isTight && undoChip}
+        </Row>
         <Row top gap={4}>
-          <Chip
-            {...chip}
-            label="Undo"
-            disabled={!line?.method}
-            onPress={undo}
-          />
+          {!isTight && undoChip}
           <Chip
             {...chip}
             label="Stays"
@@ -114,7 +126,7 @@ const PieceCard = ({ onOpen, onDamage }) => {
             {...chip}
             label="Short"
             disabled={!(line?.due + line?.shortBefore > 1)}
-            selected={line?.shortBy > 0}
+            selected={line?.shortBy > 0 && isHere(line)}
             onPress={() => onOpen({ name: 'short', itemId: item.id })}
           />
           <Chip
@@ -140,12 +152,14 @@ const PieceCard = ({ onOpen, onDamage }) => {
 const styles = StyleSheet.create({
   card: { padding: space.sm, paddingTop: 2, gap: 2 },
   piece: {
+    flex: 1,
     minHeight: size.target,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingLeft: space.xs,
   },
+  undo: { flexShrink: 0, paddingHorizontal: space.xs, marginVertical: 2 },
   words: { flex: 1 },
   chip: {
     flexGrow: 1,
