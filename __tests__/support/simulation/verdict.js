@@ -7,6 +7,7 @@ import {
   directoryTypes,
 } from '../../../src/domain/records/types.js';
 import { sha256 } from '../sha256.js';
+import { judgePassing } from './passingDeeds.js';
 import { judgePromise } from './promise.js';
 
 const byId = records =>
@@ -132,6 +133,7 @@ export const judge = async world => {
     await allCopiesAgree(phone, onServer);
     await filesAreWhole(phone, onServer, pdfHashes);
   }
+  judgePassing(world, onServer);
   // The copies agree, so one phone's screens speak for all.
   await judgePromise(world, phones[0]);
   laterEditsWon(onServer, diary);
