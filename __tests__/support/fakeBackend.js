@@ -37,7 +37,8 @@ const requestOf = ({ method, url, params = {}, data, headers }) => {
         .map(([name, value]) => [name, String(value)]),
     ),
     body:
-      data instanceof FormData
+      // A benchmark runs without Node's FormData.
+      globalThis.FormData && data instanceof FormData
         ? data
         : JSON.parse(readBodyText({ data }) || 'null'),
     token: headers.Authorization?.replace('Bearer ', ''),

@@ -1,4 +1,5 @@
 import { groupBy } from '../domain/collections.js';
+import { placeHandOff } from '../domain/custody/twins.js';
 import { mergeCopies } from '../domain/merge/index.js';
 import { withKnownNotes } from '../domain/orders/withheldNotes.js';
 import { isContentType } from '../domain/records/types.js';
@@ -15,6 +16,18 @@ const mergeRecord = (type, held, passed, isLater) => {
   return isLater && (isSigned(passed) || !isSigned(held))
     ? mergeCopies(type, passed, held)
     : mergeCopies(type, held, passed);
+};
+
+const putRecord = (working, type, passed, isLater) => {
+  const record = type === 'handOffs' ? placeHandOff(working, passed) : passed;
+  if (record) {
+    const stored = working.get(type, record.id);
+    const held = stored && withKnownNotes(stored, record);
+    working.put(
+      type,
+      mergeRecord(type, held, record, isLater(type, held, record)),
+    );
+  }
 };
 
 const findLast = parts => parts[parts.length - 1];
@@ -39,14 +52,7 @@ export const receiveCopies = (parts, transaction, working, parcel) => {
           ? cursor > known
           : record.contentsAt > held?.contentsAt);
       for (const [type, list] of Object.entries(records)) {
-        for (const record of list) {
-          const stored = working.get(type, record.id);
-          const held = stored && withKnownNotes(stored, record);
-          working.put(
-            type,
-            mergeRecord(type, held, record, isLater(type, held, record)),
-          );
-        }
+        list.forEach(record => putRecord(working, type, record, isLater));
       }
     }
     const { cursor, takenAt } = findLast(passed);

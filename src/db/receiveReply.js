@@ -1,3 +1,4 @@
+import { nameTwin } from '../domain/custody/twins.js';
 import { laterStatus } from '../domain/orders/statuses.js';
 import { withKnownNotes } from '../domain/orders/withheldNotes.js';
 import { isOwnShipment } from '../domain/orders/ownership.js';
@@ -17,6 +18,19 @@ const removalsOf = answers =>
     .map(({ entry: { change, shipmentId } }) => ({
       type: change.type,
       id: change.recordId,
+      shipmentId,
+    }));
+
+// Of two sittings of one hand-off, the server may have got the other first.
+const listOutdatedTwins = writes =>
+  writes
+    .filter(
+      ({ type, record }) =>
+        type === 'handOffs' && record.sittingId && !record.twinOf,
+    )
+    .map(({ type, id, record: { sittingId, shipmentId } }) => ({
+      type,
+      id: nameTwin(id, sittingId),
       shipmentId,
     }));
 
@@ -94,6 +108,7 @@ export const receiveReply = async (parts, transaction, received) => {
     }
   }
 
+  writes.push(...listOutdatedTwins(writes));
   removalsOf(answers).forEach(removal => writes.push(removal));
   await summariseLocalWork(parts, writes, answers);
 

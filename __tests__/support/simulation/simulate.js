@@ -5,6 +5,7 @@ import assert from 'node:assert/strict';
 import { syncTiming } from '../../../src/config/index.js';
 import { statuses } from '../../../src/domain/orders/statuses.js';
 import { DAY } from '../../../src/domain/durations.js';
+import { recordTypes } from '../../../src/domain/records/types.js';
 import { keepUnrenderedPdfs } from '../../../src/store/actions/pdfs.js';
 import { addCarrier } from '../carrier.js';
 import { download, newOrder } from '../fieldWork.js';
@@ -140,12 +141,20 @@ const calmDown = async ({ phones }) => {
 const endTheWaitForAuthors = async world => {
   const { phones, lostPhone } = world;
   const { waitForAuthors } = syncTiming;
-  const { cursor } = await phones[0].workspace.api.pull({ since: 0 });
+  const { cursor, ...before } = await phones[0].workspace.api.pull({
+    since: 0,
+  });
   syncTiming.waitForAuthors = -YEAR;
   await calmDown(world).finally(() =>
     Object.assign(syncTiming, { waitForAuthors }),
   );
-  const after = await phones[0].workspace.api.pull({ since: 0 });
+  const after = await phones[0].workspace.api.pull({ since: cursor });
+  for (const type of lostPhone ? [] : recordTypes) {
+    const earlier = after[type].map(({ id }) =>
+      before[type].find(one => one.id === id),
+    );
+    assert.deepEqual(after[type], earlier);
+  }
   assert.ok(
     lostPhone || after.cursor === cursor,
     'A spare copy changed the server',

@@ -1,5 +1,6 @@
 import { sha256 } from 'js-sha256';
 import * as v from 'valibot';
+import { placeHandOff } from '../custody/twins.js';
 import { deriveFields } from '../merge/derive.js';
 import { mergeCopies, sinceSchema } from '../merge/index.js';
 import {
@@ -93,8 +94,13 @@ export const restoreCopies = async (
   const restoreAll = async type => {
     const records = latest.everything(type);
     await ledger.load(records.map(record => ({ type, id: record.id })));
-    for (const record of records) {
-      const held = ledger.get(type, record.id);
+    for (const signed of records) {
+      const record =
+        type === 'handOffs' ? placeHandOff(ledger, signed) : signed;
+      if (!record) {
+        continue;
+      }
+      const held = await ledger.fetch(type, record.id);
       const target = findJoinTarget(ledger, record.shipmentId);
       const copy = target ? moveRecord(record, target) : record;
       const restored = restoreRecord(type, held, copy);
