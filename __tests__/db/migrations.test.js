@@ -65,3 +65,31 @@ test('each change of a first-release phone keeps its state and its place', async
   expect(restarted.queue.refusedCount()).toBe(1);
   await restarted.close();
 });
+
+test('a dismissed change that the server never judged is listed again', async () => {
+  const database = await createNodeDevice(directory).openDatabase('crew');
+  await migrate(database, migrations.slice(0, 2));
+  const [judged, unjudged] = [newItem('judged'), newItem('unjudged')];
+  await database.batch(
+    [judged, unjudged].flatMap(change => [
+      [
+        `INSERT INTO changes (id, data) VALUES (?, ?)`,
+        [change.id, JSON.stringify(change)],
+      ],
+      [
+        `INSERT INTO unaccepted VALUES (?, 'dismissed', ?)`,
+        [
+          change.id,
+          JSON.stringify({ code: 'too_large', unjudged: change === unjudged }),
+        ],
+      ],
+    ]),
+  );
+  const upgraded = await openReplica({
+    database,
+    user: { id: 'ana', orgId: 'carrier' },
+    phoneTime: Date.now,
+  });
+  expect(recordIdsIn(await upgraded.queue.refused())).toEqual(['unjudged']);
+  await upgraded.close();
+});

@@ -218,3 +218,19 @@ test('custody that is signed on a colleague’s phone says so', async () => {
     ].join('\r\n'),
   );
 });
+
+test('a value that lost to a signature is still told after a restore', async () => {
+  const { ana, ben, server } = scene;
+  await shareSofa();
+  await server.backUp();
+  await signOn(ana);
+  await scene.editOrder(ben, { destAddress: '4 Pine Road, Boise, ID' });
+  await scene.syncFrom('ana');
+  await server.restore();
+  await ana.workspace.api.health().catch(() => {});
+  await scene.syncFrom('ana');
+  expect(await scene.listNotices(ana)).toMatchObject([
+    { title: 'The signed details stand' },
+  ]);
+  expect(ben.workspace.replica.queue.refusedCount()).toBe(1);
+});

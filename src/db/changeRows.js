@@ -10,9 +10,13 @@ export const selectInStates = states =>
   `SELECT shipment_id, data, refusal FROM unaccepted CROSS JOIN changes USING (id)
     WHERE state IN (${states.map(state => `'${state}'`)}) ORDER BY position`;
 
-export const SELECT_ACCEPTED_AND_UNSENT = `SELECT shipment_id, data
+// The server keeps a change that lost to a signature, as a version of its record.
+const LOST_TO_SIGNATURE = `refusal LIKE '%"code":"signed"%'`;
+
+export const SELECT_KEPT_AND_UNSENT = `SELECT shipment_id, data
   FROM changes LEFT JOIN unaccepted USING (id)
-  WHERE state IS NULL OR state = 'unsent' ORDER BY position`;
+  WHERE state IS NULL OR state = 'unsent' OR ${LOST_TO_SIGNATURE}
+  ORDER BY position`;
 
 // A row is `[id, shipmentId, text]`.
 export const addUnsent = rows => [
@@ -54,7 +58,10 @@ export const markEveryRefusedUnsent = () => [
   [],
 ];
 
-export const markEveryAcceptedUnsent = () => [
-  `INSERT OR IGNORE INTO unaccepted (id, state) SELECT id, 'unsent' FROM changes`,
-  [],
+export const markEveryKeptUnsent = () => [
+  [`DELETE FROM unaccepted WHERE ${LOST_TO_SIGNATURE}`, []],
+  [
+    `INSERT OR IGNORE INTO unaccepted (id, state) SELECT id, 'unsent' FROM changes`,
+    [],
+  ],
 ];

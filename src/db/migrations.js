@@ -68,6 +68,9 @@ export const migrations = [
   // Passing work between phones. Long texts come last, so that the rest of a
   // row is quick to read.
   [
+    // 0.2.0 went on showing a dismissed change that the server had not judged.
+    `UPDATE unaccepted SET state = 'refused'
+      WHERE state = 'dismissed' AND refusal LIKE '%"unjudged":true%'`,
     `CREATE TABLE proofs (
       id TEXT PRIMARY KEY,
       shipment_id TEXT NOT NULL,

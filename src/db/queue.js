@@ -168,9 +168,15 @@ export const openQueue = async database => {
   };
 
   const resendAccepted = async transaction => {
-    const rows = await database.query(changeRows.SELECT_ACCEPTED_AND_UNSENT);
-    transaction.add([changeRows.markEveryAcceptedUnsent()]);
-    changed(transaction, () => rememberOnly(rows));
+    const rows = await database.query(changeRows.SELECT_KEPT_AND_UNSENT);
+    const setAside = await refused();
+    transaction.add(changeRows.markEveryKeptUnsent());
+    changed(transaction, () => {
+      rememberOnly(rows);
+      refusedCount = setAside.filter(
+        ({ change }) => !unsent.has(change.id),
+      ).length;
+    });
   };
 
   const retryRefused = async transaction => {

@@ -3,6 +3,7 @@ import { inSignersOrder, sittingFields } from '../domain/documents/seal.js';
 import { newId } from '../domain/ids.js';
 import { changedFields } from '../domain/records/edits.js';
 import { contentTypes, writableFields } from '../domain/records/types.js';
+import { findWinner, listVersions } from '../domain/records/versions.js';
 
 const editableTypes = ['shipments', ...contentTypes].filter(
   type => writableFields[type],
@@ -23,6 +24,15 @@ const fieldsOf = (type, record) => {
   return fields;
 };
 
+// Where the server has had the copy's edit, its value is a colleague's later one.
+const lacksLastEdit = (current, copy, name) => {
+  if (!copy.versions) {
+    return true;
+  }
+  const { id } = findWinner(listVersions(copy, name));
+  return !listVersions(current, name).some(version => version.id === id);
+};
+
 const lostFields = (type, copy, current, noticedAt) => {
   if (!current) {
     return fieldsOf(type, copy);
@@ -35,7 +45,10 @@ const lostFields = (type, copy, current, noticedAt) => {
   }
   const fields = fieldsOf(type, copy);
   delete fields.source;
-  return changedFields(current, { type, fields });
+  const names = Object.keys(fields).filter(name =>
+    lacksLastEdit(current, copy, name),
+  );
+  return changedFields(current, { type, fields: pick(fields, names) });
 };
 
 const lostRolls = (shipmentId, { copies, onServer, directory }) =>
