@@ -153,7 +153,7 @@ test('bad tokens meet the rate limit, and hold back nobody else', async () => {
 describe('guessing a password', () => {
   // The addresses are only written in a header, as a proxy would.
   const submit = async (address, password) => {
-    const { status } = await call(world.server, 'POST /auth/sign-in', {
+    const { status } = await call(world.server.direct, 'POST /auth/sign-in', {
       headers: { 'x-forwarded-for': address },
       form: {
         email: world.packer.user.email,

@@ -138,10 +138,14 @@ test.each([
   async (line, status, cause, make) => {
     const { server, admin } = world;
     const before = await everythingIn(server);
-    const reply = await call(server, line, {
-      ...admin.user,
-      ...(await make()),
-    });
+    const reply = await call(
+      line.includes('%') ? server.direct : server,
+      line,
+      {
+        ...admin.user,
+        ...(await make()),
+      },
+    );
     expect(reply).toMatchObject({
       status,
       json: { code: expect.any(String), message: expect.stringMatching(cause) },

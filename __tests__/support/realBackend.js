@@ -111,6 +111,8 @@ export const startRealBackend = async (options = {}) => {
 
   return {
     serverUrl: url,
+    // For the addresses and headers that a proxy would not pass on.
+    direct: { serverUrl: app.listeningOrigin },
     dataDir: settings.dataDir,
     databaseUrl: settings.databaseUrl,
     app,

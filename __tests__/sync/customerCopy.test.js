@@ -138,7 +138,7 @@ test('a link shows nothing but what its own customer signed', async () => {
     url.slice(0, -1),
     url.replace(token, derivedId('customerLink', token)),
     url.replace(carrier.organisation.id, otherOrgId),
-    url.replace(carrier.organisation.id, '%00'),
+    `${server.direct.serverUrl}/copy/%00/${token}`,
   ]) {
     expect((await open(wrong)).status).toBe(404);
   }

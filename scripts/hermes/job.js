@@ -1,10 +1,11 @@
 // The work that check:phone runs on both Hermes and Node, to compare answers.
-import { toBase64 } from '@exodus/bytes/base64.js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { searchCatalog } from '../../src/domain/catalog/index.js';
 import { parseDamage } from '../../src/domain/damage/index.js';
 import { renderPdf } from '../../src/domain/pdf/index.js';
 import { createShipmentIndex } from '../../src/domain/search/index.js';
 import { createMove } from '../../server/demo/sample/move.js';
+import fonts from './fonts.generated.js';
 
 const CUSTOMERS = ['Maria Schmidt', 'Ben Nguyễn', 'Søren Weiß', "Ann O'Brien"];
 const CITIES = ['Austin, TX', 'Cañon City, CO', 'Spokane, WA'];
@@ -43,6 +44,9 @@ function signInventory() {
   for (let number = 1; number <= 300; number += 1) {
     move.addItem(`B${number}`, { name: `Ящик ${number}, café chair` });
   }
+  move.addItem('B301', { name: '王秀英 김민준 प्रिया น้ำใจ 🏺' });
+  move.addItem('B302', { name: 'محمد عبد الله', notes: 'דוד כהן '.repeat(12) });
+  move.addItem('B303', { notes: '请小心搬运。'.repeat(12) });
   const [damage] = parseDamage('scratched top left');
   move.addDamage('B1', damage);
   const [signed] = move.sign({ purpose: 'inventory', remarks: [] });
@@ -52,7 +56,11 @@ function signInventory() {
 export async function runJob() {
   seedRandomValues();
   const signed = signInventory();
-  const pdf = await renderPdf({ ...signed, loadPhoto: async () => null });
+  const pdf = await renderPdf({
+    ...signed,
+    loadPhoto: async () => null,
+    loadFont: ({ fileName }) => fromBase64(fonts[fileName]),
+  });
   return {
     shipments: searchShipments(),
     catalog: ['dress', 'frige', 'sofa bed'].map(
