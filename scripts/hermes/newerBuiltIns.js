@@ -10,3 +10,11 @@ globalThis.queueMicrotask = task => Promise.resolve().then(task);
 globalThis.TextEncoder = TextEncoder;
 globalThis.atob = text => latin1toString(base64.decode(text));
 globalThis.btoa = text => base64.encode(latin1fromString(text));
+
+for (const { prototype } of [Array, String]) {
+  Object.defineProperty(prototype, 'at', {
+    value(index) {
+      return this[index < 0 ? this.length + index : index];
+    },
+  });
+}
