@@ -80,7 +80,7 @@ describe('a push', () => {
     await expect(driver.handIn([pad(MB)])).rejects.toMatchObject({
       status: 413,
     });
-    expect(await packer.statuses(newOrder('job'), pad(MB), pad(50))).toEqual([
+    expect(await packer.statuses(newOrder('job'), pad(MB), pad(500))).toEqual([
       200, 400, 200,
     ]);
     const stored = await everythingIn(server, orgId);

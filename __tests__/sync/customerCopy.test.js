@@ -146,6 +146,29 @@ test('a link shows nothing but what its own customer signed', async () => {
   await expect(asBearer.pull()).rejects.toMatchObject({ status: 401 });
 });
 
+test('the page is in the language that the customer signed in', async () => {
+  const { carrier, ana } = scene;
+  const move = await carrier.addShipment(carrier.packer, {
+    build: house => {
+      const { signingsFor } = house;
+      house.signingsFor = sitting =>
+        signingsFor(sitting).map((signing, at) => ({
+          ...signing,
+          language: sitting.signers[at].role === 'customer' ? 'es' : 'en',
+        }));
+      house.addItem('B1');
+      house.sign({ purpose: 'inventory' });
+    },
+  });
+  await ana.workspace.sync.run();
+  await download(ana.workspace, move.job.shipment.id);
+  const url = await makeUrl(ana, move.job.shipment.id);
+  await ana.workspace.sync.run();
+  expect((await open(url)).text).toMatch(
+    /<html lang="es">[^]*Inventario \(PDF\)[^]*Firmado el/,
+  );
+});
+
 test('only an admin revokes, for good, and the links of both phones', async () => {
   const { ana, ben, server, carrier, shipmentId } = scene;
   const { id: documentId } = await signInventory();

@@ -3,7 +3,11 @@ import { documentFileName } from '../../src/domain/documents/index.js';
 import { ruleError } from '../../src/domain/errors/index.js';
 import { sendPdf } from '../http/files.js';
 import { sendCopyErrorPage, sendCopyPage } from '../http/pages/customerCopy.js';
-import { findCustomerCopy, noteOpened } from '../services/customerCopies.js';
+import {
+  findCustomerCopy,
+  loadHeadings,
+  noteOpened,
+} from '../services/customerCopies.js';
 
 // Messaging apps fetch a link to draw its preview, before anyone has opened it.
 const PREVIEWER = /bot\b|facebookexternalhit|whatsapp|preview|googlemessages/i;
@@ -16,8 +20,7 @@ const byLink = { orgId: v.string(), token: v.string() };
 const openCopy = async ({ backend, params, request, reply }) => {
   reply.header('x-robots-tag', 'noindex');
   const copy = await findCustomerCopy(backend, params);
-  // A page with nothing on it yet has given her no copy.
-  if (isPerson(request) && copy.documents.length > 0) {
+  if (isPerson(request)) {
     await noteOpened(backend, copy.link);
   }
   return copy;
@@ -36,7 +39,14 @@ export const customerCopyRoutes = [
     summary: 'The page that lists the documents that a customer has signed',
     params: v.object(byLink),
     produces: 'text/html',
-    handle: async call => sendCopyPage(call.reply, await openCopy(call)),
+    handle: async call => {
+      const copy = await openCopy(call);
+      return sendCopyPage(
+        call.reply,
+        copy,
+        await loadHeadings(call.backend, copy),
+      );
+    },
   },
   {
     ...forCustomer,

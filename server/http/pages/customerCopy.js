@@ -1,59 +1,65 @@
 import { buildLinkPath } from '../../../src/domain/documents/customerCopy.js';
-import { timeText } from '../../../src/domain/pdf/times.js';
+import { asTime, phrase } from '../../../src/domain/documents/phrase.js';
+import { languages } from '../../../src/domain/documents/phrases/index.js';
+import {
+  createSpeaker,
+  sayInEnglish,
+} from '../../../src/domain/documents/speaker.js';
 import { withoutSuperseded } from '../../../src/domain/records/signedDocuments.js';
 import { describeError } from '../errors.js';
 import { html, sendPage } from './layout.js';
 
-const hint = text => html`<span class="hint">${text}</span>`;
+// `headings` are the documents' titles as phrases, by id.
+export const sendCopyPage = (reply, copy, headings) => {
+  const { link, carrier, shipment, documents, signatures, language } = copy;
+  const say = createSpeaker({ language });
+  const hint = (key, facts) =>
+    html`<span class="hint">${say(phrase(key, facts))}</span>`;
+  const standing = withoutSuperseded(documents);
 
-const describeDocument = ({ link, documents, signatures }, document) => {
-  const { signedAt, utcOffset } = signatures.find(
-    one => one.documentId === document.id && one.signerRole === 'customer',
-  );
-  const isReplaced = !withoutSuperseded(documents).includes(document);
-  return html`<li>
-    <a href="${buildLinkPath(link)}/${document.id}">${document.title} (PDF)</a>
-    ${hint(`Signed ${timeText(signedAt, utcOffset)}`)}
-    ${isReplaced && hint('A later inventory replaces this one.')}
-    ${
-      !document.pdfKey &&
-      hint(
-        'This is a reprint until the original arrives from the crew’s phone.',
-      )
-    }
-  </li>`;
-};
+  const describeDocument = document => {
+    const { signedAt, utcOffset } = signatures.get(document.id);
+    return html`<li>
+      <a href="${buildLinkPath(link)}/${document.id}"
+        >${say(headings.get(document.id))} (PDF)</a
+      >
+      ${hint('copy.signed', { time: asTime(signedAt, utcOffset) })}
+      ${!standing.includes(document) && hint('copy.replaced')}
+      ${!document.pdfKey && hint('copy.reprint')}
+    </li>`;
+  };
 
-export const sendCopyPage = (reply, copy) => {
-  const { carrier, shipment, documents } = copy;
   return sendPage(
     reply,
-    'Your signed paperwork',
+    say(phrase('copy.title')),
     html`${
         shipment.source === 'training' &&
-        html`<p class="error">TRAINING. This is not a real move.</p>`
+        html`<p class="error">${say(phrase('copy.training'))}</p>`
       }
       <p>${carrier.name} · ${shipment.number}</p>
-      ${
-        documents.length === 0
-          ? html`<p>Nothing has arrived yet. Please try again later.</p>`
-          : html`<ul>
-              ${documents.map(document => describeDocument(copy, document))}
-            </ul>`
-      }
-      <p class="hint">
-        Save each PDF for your records. Whatever you sign later in this move
-        will appear here too. Anyone with this link can read these documents.
-      </p>`,
+      <ul>
+        ${documents.map(describeDocument)}
+      </ul>
+      <p>${hint('copy.advice')}</p>`,
+    language,
   );
 };
 
+// Nobody knows yet which language this reader signed in.
+const sayInEveryLanguage = text =>
+  languages.map(
+    language =>
+      html`<p lang="${language}">${createSpeaker({ language })(text)}</p>`,
+  );
+
 export const sendCopyErrorPage = (error, request, reply) => {
-  const [status, { message }] = describeError(error, request);
+  const [status, { problem, message }] = describeError(error, request);
   reply.removeHeader('content-disposition');
   sendPage(
     reply.code(status),
-    'Your signed paperwork',
-    html`<p>${message}</p>`,
+    sayInEnglish(phrase('copy.title')),
+    problem === 'copy_unavailable'
+      ? sayInEveryLanguage(phrase('copy.unavailable'))
+      : html`<p>${message}</p>`,
   );
 };

@@ -78,14 +78,14 @@ const van = html`<svg
   <circle cx="18" cy="17" r="2" />
 </svg>`;
 
-export const sendPage = (reply, title, content) =>
+export const sendPage = (reply, title, content, language = 'en') =>
   reply
     .type('text/html; charset=utf-8')
     .header('content-security-policy', policy)
     .send(
       String(
         html`<!doctype html>
-          <html lang="en">
+          <html lang="${language}">
             <head>
               <meta charset="utf-8" />
               <meta name="viewport" content="width=device-width" />

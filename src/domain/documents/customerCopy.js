@@ -5,14 +5,22 @@ import { inSigningOrder } from '../records/signedDocuments.js';
 import { isAdmin } from '../roles.js';
 import { compareText } from '../strings.js';
 
-// The documents that the customer, or her agent, has signed.
-export const listCustomerDocuments = (documents, signatures) => {
-  const signed = new Set(
-    signatures
+// What the customer, or her agent, has signed: the `documents` in order, her
+// `signatures` by document, and the `language` that she last read. Or null.
+export const findCustomerPaperwork = (allDocuments, allSignatures) => {
+  const signatures = new Map(
+    allSignatures
       .filter(({ signerRole }) => signerRole === 'customer')
-      .map(({ documentId }) => documentId),
+      .map(signature => [signature.documentId, signature]),
   );
-  return inSigningOrder(documents.filter(({ id }) => signed.has(id)));
+  const documents = inSigningOrder(
+    allDocuments.filter(({ id }) => signatures.has(id)),
+  );
+  if (documents.length === 0) {
+    return null;
+  }
+  const { language = 'en' } = signatures.get(documents.at(-1).id);
+  return { documents, signatures, language };
 };
 
 // The server finds a link by this, so no query or log ever holds a token.
@@ -33,16 +41,16 @@ const listLiveLinks = ({ contents }) =>
 // Null until the customer has signed something.
 export const describeCustomerCopy = job => {
   const { contents } = job;
-  const documents = listCustomerDocuments(
+  const paperwork = findCustomerPaperwork(
     contents.all('documents'),
     contents.all('signatures'),
   );
-  if (documents.length === 0) {
+  if (!paperwork) {
     return null;
   }
   const links = listLiveLinks(job);
   return {
-    documents,
+    ...paperwork,
     link: links[0] ?? null,
     isRevoked: links.length === 0 && contents.count('customerLinks') > 0,
     shownAt: links[0]?.createdAt ?? null,
@@ -77,8 +85,3 @@ export const revokeLinkEdits = (job, user) => {
     fields: { revoked: true },
   }));
 };
-
-export const writeLinkMessage = ({ shipment }, carrier, url) => ({
-  subject: `Your signed moving paperwork, ${shipment.number}`,
-  body: `Your signed paperwork from ${carrier.name} is here: ${url}`,
-});

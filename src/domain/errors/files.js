@@ -15,8 +15,7 @@ export default {
   },
   copy_unavailable: {
     code: 'not_found',
-    message:
-      'This link has no paperwork at the moment. If you have just signed, it will work once the crew’s phone has a signal, so keep it and try again later. Otherwise, ask your mover for a new link.',
+    message: 'This link has no paperwork at the moment',
   },
   snapshot_lost: {
     code: 'not_found',

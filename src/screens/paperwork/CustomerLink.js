@@ -10,14 +10,15 @@ import {
 import { isBrowser } from '../../device/appInfo';
 import { composeEmail } from '../../device/composeEmail';
 import { shareText } from '../../device/shareText';
-import { writeLinkMessage } from '../../domain/documents/customerCopy';
+import { phrase } from '../../domain/documents/phrase';
+import { createSpeaker } from '../../domain/documents/speaker';
 import { buildLinkUrl, noteLinkShared } from '../../store/actions/customerCopy';
 import { selectIsUnsent, selectOrganisation } from '../../store/selectors';
 import { useSelected, useWorkspace } from '../../store/workspace';
 import { space } from '../../theme';
 
 // The QR code of the customer's link, and the ways to send it to her.
-const CustomerLink = ({ job, copy: { link, documents } }) => {
+const CustomerLink = ({ job, copy: { link, documents, language } }) => {
   const workspace = useWorkspace();
   const carrier = useSelected(selectOrganisation);
   const isWaiting = useSelected(
@@ -25,12 +26,14 @@ const CustomerLink = ({ job, copy: { link, documents } }) => {
       selectIsUnsent(live, 'customerLinks', link.id) ||
       documents.some(({ id }) => selectIsUnsent(live, 'documents', id)),
   );
-  const { id: shipmentId, customerEmail } = job.shipment;
+  const { id: shipmentId, number, customerEmail } = job.shipment;
   const url = buildLinkUrl(workspace, link);
-  const message = writeLinkMessage(job, carrier, url);
+  const say = createSpeaker({ language });
+  const subject = say(phrase('copy.subject', { number }));
+  const body = say(phrase('copy.message', { carrier: carrier.name, url }));
 
   const share = async () => {
-    if (await shareText(isBrowser ? url : message.body)) {
+    if (await shareText(isBrowser ? url : body)) {
       await noteLinkShared(workspace, shipmentId);
     }
     if (isBrowser) {
@@ -38,16 +41,13 @@ const CustomerLink = ({ job, copy: { link, documents } }) => {
     }
   };
   const email = async () => {
-    await composeEmail({ to: customerEmail, ...message });
+    await composeEmail({ to: customerEmail, subject, body });
     await noteLinkShared(workspace, shipmentId);
   };
 
   return (
     <View style={styles.link}>
-      <AppText center>
-        Point a phone’s camera at this code to get the signed PDFs. No account
-        is needed.
-      </AppText>
+      <AppText center>{say(phrase('copy.scan'))}</AppText>
       <View style={styles.code}>
         <QrCode text={url} label="QR code of the customer’s link" />
       </View>
@@ -71,10 +71,7 @@ const CustomerLink = ({ job, copy: { link, documents } }) => {
         </AppText>
       ) : null}
       {isWaiting && (
-        <Notice
-          tone="info"
-          message="The page will have this paperwork once this phone has synced. Keep the link, and open it later."
-        />
+        <Notice tone="info" message={say(phrase('copy.waiting'))} />
       )}
       <AppText selectable center variant="label" testID="customer-link">
         {url}

@@ -1,5 +1,7 @@
 import { Card, errorMessage, Notice } from '../../components';
 import { describeCustomerCopy } from '../../domain/documents/customerCopy';
+import { phrase } from '../../domain/documents/phrase';
+import { createSpeaker } from '../../domain/documents/speaker';
 import { makeCustomerLink } from '../../store/actions/customerCopy';
 import { useAsync } from '../../store/useAsync';
 import CustomerLink from '../paperwork/CustomerLink';
@@ -24,7 +26,9 @@ const SignedCopy = ({ job, documents }) => {
     );
   }
   return isHers && copy.link ? (
-    <Card title="Your copy">
+    <Card
+      title={createSpeaker({ language: copy.language })(phrase('copy.yours'))}
+    >
       <CustomerLink job={job} copy={copy} />
     </Card>
   ) : null;

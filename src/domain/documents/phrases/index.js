@@ -1,4 +1,5 @@
 import { commonPhrases } from './common.js';
+import { customerCopyPhrases } from './customerCopy.js';
 import { damagePhrases } from './damage.js';
 import { handOffPhrases } from './handOff.js';
 import { inventoryPhrases } from './inventory.js';
@@ -14,6 +15,7 @@ export const phraseTable = {
   ...handOffPhrases,
   ...signingPhrases,
   ...reviewPhrases,
+  ...customerCopyPhrases,
 };
 
 // In the order of the table's columns, each named in its own language.
