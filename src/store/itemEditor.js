@@ -26,8 +26,14 @@ export const useItemEditor = (shipmentId, itemId = null) => {
 export const useCatalog = () => {
   const catalog = useSelected(workspace => workspace.catalog);
   useEffect(() => {
-    const timer = setTimeout(() => catalog.search(''), 0);
-    return () => clearTimeout(timer);
+    let timer;
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => catalog.search(''), 0);
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [catalog]);
   return catalog;
 };

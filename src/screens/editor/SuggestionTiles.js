@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -16,52 +16,77 @@ const PEEK = 26;
 const LEAST_WIDTH = 104;
 const TALL_SCREEN = 720;
 
+const SAME_AGAIN = { id: 'again' };
+
+const EntryTile = ({ entry, label, selected, change, style }) => (
+  <Tile
+    label={label ?? entry.short ?? entry.name}
+    icon={entry.icon}
+    selected={selected}
+    style={style}
+    onPress={() =>
+      change(now => (selected ? withoutKind(now) : withEntry(now, entry)))
+    }
+  />
+);
+
+// The first screenful reads across, and the rest goes on column by column.
+const arrangeInRows = (tiles, rows, columns) =>
+  Array.from({ length: rows }, (_, row) =>
+    tiles.filter(
+      (tile, at) =>
+        (at < rows * columns ? Math.floor(at / columns) : at % rows) === row,
+    ),
+  );
+
 const SuggestionTiles = ({ form, catalog, picks, change, onSameAgain }) => {
   const window = useWindowDimensions();
   const scroller = useRef(null);
   // A room that a tile has just filled in must not move that tile.
   const room = form.roomIsGuess ? '' : form.room;
-  const entries = useMemo(
-    () => tilesFor(room, picks, catalog.entryOf),
-    [room, picks, catalog],
-  );
+  const { catalogItemId, last } = form;
+  const canRepeat = Boolean(last) && form.name === '';
 
   useEffect(() => {
     scroller.current.scrollTo({ x: 0, animated: false });
-  }, [room, form.last]);
+  }, [room, last]);
 
   const across = Math.min(window.width, size.readable) - space.md - PEEK;
   const columns = Math.max(3, Math.floor(across / (LEAST_WIDTH + GAP)));
   const width = across / columns - GAP;
   const rows = window.height < TALL_SCREEN ? 2 : 3;
 
-  const tileOf = (entry, label = entry.short ?? entry.name) => {
-    const selected = form.catalogItemId === entry.id;
-    return {
-      id: entry.id,
-      label,
-      icon: entry.icon,
-      selected,
-      onPress: () =>
-        change(now => (selected ? withoutKind(now) : withEntry(now, entry))),
-    };
-  };
+  const style = [styles.tile, { width }];
+  const [carton] = catalog.cartonSizes;
   const tiles = [
-    {
-      id: 'again',
-      label: 'Same again',
-      icon: 'repeat',
-      disabled: !form.last || form.name !== '',
-      onPress: onSameAgain,
-    },
-    ...catalog.cartonSizes
-      .slice(0, 1)
-      .map(entry => tileOf(entry, 'New carton')),
-    ...entries.map(entry => tileOf(entry)),
-  ];
-  // The first screenful reads across, and the rest goes on column by column.
-  const rowOf = at =>
-    at < rows * columns ? Math.floor(at / columns) : at % rows;
+    SAME_AGAIN,
+    carton,
+    ...tilesFor(room, picks, catalog.entryOf),
+  ].filter(Boolean);
+  // Those out of sight follow once the screen is up.
+  const shown = useDeferredValue(tiles.length, rows * (columns + 1));
+  const grid = arrangeInRows(tiles.slice(0, shown), rows, columns);
+
+  const renderTile = entry =>
+    entry === SAME_AGAIN ? (
+      <Tile
+        key={entry.id}
+        label="Same again"
+        icon="repeat"
+        disabled={!canRepeat}
+        style={style}
+        onPress={onSameAgain}
+      />
+    ) : (
+      <EntryTile
+        key={entry.id}
+        entry={entry}
+        label={entry === carton ? 'New carton' : undefined}
+        selected={entry.id === catalogItemId}
+        change={change}
+        style={style}
+      />
+    );
 
   return (
     <ScrollView
@@ -74,13 +99,9 @@ const SuggestionTiles = ({ form, catalog, picks, change, onSameAgain }) => {
       style={styles.scroller}
     >
       <View style={styles.rows}>
-        {Array.from({ length: rows }, (_, row) => (
+        {grid.map((inRow, row) => (
           <Row key={row} top gap={GAP}>
-            {tiles
-              .filter((tile, at) => rowOf(at) === row)
-              .map(({ id, ...tile }) => (
-                <Tile key={id} style={[styles.tile, { width }]} {...tile} />
-              ))}
+            {inRow.map(renderTile)}
           </Row>
         ))}
       </View>

@@ -13,9 +13,24 @@ export const createChanges = ({ replica, sync, directoryLoaded }) => {
   const revisions = { all: 0, queue: 0, media: 0 };
   let directoryView = makeView(replica.directory, 0);
 
+  let holds = 0;
+
   const announce = () => {
     revisions.all += 1;
-    listeners.tell();
+    if (holds === 0) {
+      listeners.tell();
+    }
+  };
+
+  // Announces all that `task` changes at its end, so that it is drawn once.
+  const together = async task => {
+    holds += 1;
+    try {
+      return await task();
+    } finally {
+      holds -= 1;
+      announce();
+    }
   };
 
   const renewDirectory = () => {
@@ -60,6 +75,7 @@ export const createChanges = ({ replica, sync, directoryLoaded }) => {
 
   return {
     announce,
+    together,
     subscribe: listeners.subscribe,
     revisions,
     countAnnouncements: () => revisions.all,

@@ -135,7 +135,7 @@ export const createItemEditor = (workspace, shipmentId) => {
     exclusively(async () => {
       const form = complete(state.form);
       try {
-        await saveForm(form);
+        await workspace.changes.together(() => saveForm(form));
       } catch (error) {
         set({ form, error });
         keepDraft();

@@ -33,8 +33,8 @@ const recount = (counts, oldLine, newLine) => {
 export const followChecklist = (job, handOff) => {
   const lines = new Map();
   const outstanding = new Map();
-  const changedIds = new Set();
-  let summary, builtFrom, isListingStale, areExtrasStale;
+  const writes = [];
+  let summary, builtFrom;
 
   const tally = (line, step) => {
     if (isOutstanding(line)) {
@@ -65,9 +65,12 @@ export const followChecklist = (job, handOff) => {
     builtFrom = versionsOf(job);
   };
 
-  const update = () => {
+  const update = marks => {
     let { counts, extras } = summary;
-    for (const itemId of changedIds) {
+    const itemIds = marks.flatMap(({ type, versions }) =>
+      versions.map(record => record?.[PIECE_FIELDS[type]]),
+    );
+    for (const itemId of new Set(itemIds)) {
       const old = lines.get(itemId);
       if (old) {
         const line = lineOf(job, handOff, itemId);
@@ -76,18 +79,10 @@ export const followChecklist = (job, handOff) => {
         put(line);
       }
     }
-    if (areExtrasStale) {
+    if (marks.some(({ type }) => type === 'extras')) {
       extras = extrasOf(job, handOff);
     }
     summary = { ...summary, counts, extras };
-  };
-
-  const note = (type, ...versions) => {
-    isListingStale ||= LISTING_TYPES.includes(type);
-    areExtrasStale ||= type === 'extras';
-    if (type in PIECE_FIELDS) {
-      versions.forEach(record => changedIds.add(record?.[PIECE_FIELDS[type]]));
-    }
   };
 
   rebuild();
@@ -101,18 +96,26 @@ export const followChecklist = (job, handOff) => {
     whole: () => ({ ...summary, lines: Array.from(lines.values()) }),
 
     watch: () => {
-      isListingStale ||= builtFrom !== versionsOf(job);
-      return job.contents.watch(note);
+      if (builtFrom !== versionsOf(job)) {
+        writes.push({ type: 'items' });
+      }
+      return job.contents.watch((type, ...versions) =>
+        writes.push({ type, versions }),
+      );
     },
 
     refresh: () => {
-      if (!isListingStale && changedIds.size === 0) {
-        return false;
+      const taken = writes.splice(0);
+      const marks = taken.filter(({ type }) => type in PIECE_FIELDS);
+      const changesListing = taken.some(({ type }) =>
+        LISTING_TYPES.includes(type),
+      );
+      if (changesListing) {
+        rebuild();
+      } else if (marks.length > 0) {
+        update(marks);
       }
-      (isListingStale ? rebuild : update)();
-      changedIds.clear();
-      isListingStale = areExtrasStale = false;
-      return true;
+      return changesListing || marks.length > 0;
     },
   };
 };
