@@ -122,6 +122,16 @@ module.exports = {
       [...views, 'store', 'sync', 'db', 'api'],
       [],
     ),
+    {
+      files: ['server/**', 'src/domain/**'],
+      plugins: ['import'],
+      rules: {
+        'import/no-extraneous-dependencies': [
+          'error',
+          { devDependencies: false, packageDir: __dirname },
+        ],
+      },
+    },
     mayNotImport(['server/**'], outsideDomain, react),
     mayNotImport(['src/domain/**'], [...outsideDomain, 'server'], react),
     ...domainOrder.map((folder, at) =>
