@@ -42,7 +42,8 @@ self.addEventListener('message', event =>
   event.waitUntil(self.clients.claim()),
 );
 self.addEventListener('fetch', event => {
-  const { origin, pathname } = new URL(event.request.url);
+  const { origin, pathname: asked } = new URL(event.request.url);
+  const pathname = asked.startsWith('/app/') ? '/' : asked;
   const built =
     parts.some(({ files }) => files.includes(pathname)) ||
     pathname.startsWith('/assets/');

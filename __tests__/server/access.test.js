@@ -177,6 +177,10 @@ const table = {
   'GET /attention': [admins()],
   'GET /shipments/:id/documents': [crew(404)],
   'GET /reports/shipments.csv': [admins()],
+  'GET /reports/items.csv': [admins()],
+  'GET /reports/cartons.csv': [admins()],
+  'GET /reports/custodians.csv': [admins()],
+  'GET /reports/findings.csv': [admins()],
   'PUT /companion/loads': [
     keys(),
     json({ loads: [{ loadId: 'load', loadNumber: 'LD-2' }] }),

@@ -36,12 +36,13 @@ export const addCarrier = async (backend, name = 'Alder Van Lines') => {
 
   // Puts a shipment made by `user` on the server. `build(move)` fills it;
   // without that it has nothing, not even a roll.
-  const addShipment = async (user, { order, build } = {}) => {
+  const addShipment = async (user, { order, build, startsAt } = {}) => {
     const others = [packer, driver, admin].filter(other => other !== user);
     const move = createMove({
       shipmentId: newId(),
       order,
       crew: [user, ...others],
+      startsAt,
       withRoll: Boolean(build),
     });
     await build?.(move);

@@ -29,4 +29,6 @@ export const serveWebApp = (app, folder) =>
       cacheControl: false,
       suppressWarning: true,
     });
+    // The addresses of the app's own pages.
+    scope.get('/app/*', (request, reply) => reply.sendFile('index.html'));
   });

@@ -1,9 +1,30 @@
 import * as v from 'valibot';
 import { dateRangeSchema } from '../../src/domain/accounts/schemas.js';
+import { exportKinds } from '../../src/domain/office/exportKinds.js';
 import { listDocuments } from '../services/shipments.js';
 import { byId, listed, record } from './replies.js';
 
 const count = v.optional(v.number());
+
+const exportRoute = ([kind, { summary }]) => ({
+  method: 'GET',
+  url: `/reports/${kind}.csv`,
+  summary,
+  access: 'admin',
+  query: dateRangeSchema,
+  produces: 'text/csv',
+  handle: async ({ backend, user, query: period, reply }) => {
+    const csv = await backend.workers.run('report', {
+      orgId: user.orgId,
+      kind,
+      period,
+    });
+    return reply
+      .type('text/csv; charset=utf-8')
+      .header('content-disposition', `attachment; filename="${kind}.csv"`)
+      .send(csv);
+  },
+});
 
 export const officeRoutes = [
   {
@@ -37,22 +58,5 @@ export const officeRoutes = [
       documents: await listDocuments(backend, user.orgId, params.id),
     }),
   },
-  {
-    method: 'GET',
-    url: '/reports/shipments.csv',
-    summary: 'Shipments by move date, with counts and exceptions',
-    access: 'admin',
-    query: dateRangeSchema,
-    produces: 'text/csv',
-    handle: async ({ backend, user, query, reply }) => {
-      const csv = await backend.workers.run('report', {
-        orgId: user.orgId,
-        dates: query,
-      });
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="shipments.csv"')
-        .send(csv);
-    },
-  },
+  ...Object.entries(exportKinds).map(exportRoute),
 ];

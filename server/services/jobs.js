@@ -1,5 +1,6 @@
 import { createRecordSet } from '../../src/domain/records/recordSet.js';
 import { contentTypes } from '../../src/domain/records/types.js';
+import { compareText } from '../../src/domain/strings.js';
 import { createReader } from '../storage/records.js';
 import { readSnapshot } from './storedFiles.js';
 
@@ -57,3 +58,15 @@ export const listShipments = async ({ db }, orgId, isWanted = () => true) => {
   }
   return [...wanted.values()];
 };
+
+export const listShipmentsByMoveDate = async (backend, orgId, { from, to }) =>
+  (
+    await listShipments(
+      backend,
+      orgId,
+      ({ moveDate }) => !(moveDate < from || moveDate > to),
+    )
+  ).sort(
+    (a, b) =>
+      compareText(a.moveDate, b.moveDate) || compareText(a.number, b.number),
+  );

@@ -1,3 +1,4 @@
+import { describeLinkTrouble } from '../../src/domain/accounts/loads.js';
 import { sumOf } from '../../src/domain/collections.js';
 import { BYTE_ORDER_MARK, csvRows } from '../../src/domain/csv.js';
 import { signedHandOffs } from '../../src/domain/custody/index.js';
@@ -7,7 +8,7 @@ import {
 } from '../../src/domain/documents/index.js';
 import { createReader } from '../storage/records.js';
 import {
-  listShipments,
+  listShipmentsByMoveDate,
   loadDirectory,
   loadJob,
   loadSnapshots,
@@ -45,24 +46,34 @@ const columns = {
   missing: 'Missing',
   newlyDamaged: 'Newly damaged',
   changedAfterSigning: 'Changed after signing',
+  linkState: 'Load link',
 };
 
-export const shipmentReport = async (backend, orgId, { from, to }) => {
-  const shipments = await listShipments(
-    backend,
-    orgId,
-    ({ moveDate }) => (!from || moveDate >= from) && (!to || moveDate <= to),
+export const shipmentReport = async (backend, orgId, period) => {
+  const shipments = await listShipmentsByMoveDate(backend, orgId, period);
+  const links = await createReader(backend.db, orgId).find(
+    shipments
+      .filter(one => one.linkedLoadId)
+      .map(({ id }) => ({ type: 'loadLinks', id })),
   );
-  const isEarlier = (a, b) =>
-    a.moveDate === b.moveDate ? a.number < b.number : a.moveDate < b.moveDate;
-  shipments.sort((a, b) => (isEarlier(a, b) ? -1 : 1));
+  const linkStates = new Map(
+    links.map(({ record }) => [
+      record.id,
+      describeLinkTrouble(record)?.label ?? 'Linked',
+    ]),
+  );
   const directory = await loadDirectory(backend, orgId);
   const names = Object.keys(columns);
   const table = [Object.values(columns)];
   // One job is in memory at a time.
   for (const shipment of shipments) {
     const counts = await countsOf(backend, shipment, directory);
-    table.push(names.map(name => counts[name] ?? shipment[name]));
+    const row = {
+      ...shipment,
+      ...counts,
+      linkState: linkStates.get(shipment.id),
+    };
+    table.push(names.map(name => row[name]));
   }
   return BYTE_ORDER_MARK + csvRows(table);
 };

@@ -1,3 +1,4 @@
+import { listUnsignedLateFindings } from '../../src/domain/custody/index.js';
 import {
   exceptionRecords,
   lockingDocuments,
@@ -46,7 +47,11 @@ async function reviewShipment(backend, shipment, directory) {
   return {
     ...countUploads(job.contents),
     ...(snapshots
-      ? { unsignedChanges: exceptionRecords(job, snapshots).length }
+      ? {
+          unsignedChanges:
+            exceptionRecords(job, snapshots).length +
+            listUnsignedLateFindings(job).length,
+        }
       : { isUnreadable: true }),
   };
 }

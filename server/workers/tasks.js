@@ -2,8 +2,8 @@ import { RuleError } from '../../src/domain/errors/index.js';
 import { openBackend } from '../backend.js';
 import { readImportFile } from '../import/index.js';
 import { ImportError } from '../import/readError.js';
+import { buildExport } from '../services/exports.js';
 import { previewImport, saveImport } from '../services/imports.js';
-import { shipmentReport } from '../services/reports.js';
 import { renderReprint } from '../services/reprints.js';
 import { handleRoute } from './routeTask.js';
 import { reviewChangedShipments } from '../services/reviews.js';
@@ -22,7 +22,7 @@ const tasks = {
   },
   previewImport: withFile(previewImport),
   saveImport: withFile(saveImport),
-  report: (backend, { orgId, dates }) => shipmentReport(backend, orgId, dates),
+  report: buildExport,
   review: reviewChangedShipments,
   reprint: renderReprint,
   route: handleRoute,

@@ -97,5 +97,6 @@ export const createApi = options => {
     documents: shipmentId => client.get(`/shipments/${shipmentId}/documents`),
     shipmentReport: (from, to) =>
       download('/reports/shipments.csv', { from, to }),
+    exportTable: (kind, period) => download(`/reports/${kind}.csv`, period),
   };
 };

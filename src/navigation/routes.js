@@ -6,6 +6,8 @@ import HandInsScreen from '../screens/admin/HandInsScreen';
 import ImportScreen from '../screens/import/ImportScreen';
 import KeysScreen from '../screens/admin/KeysScreen';
 import ReportScreen from '../screens/admin/ReportScreen';
+import CustomerReportFormScreen from '../screens/customerReports/CustomerReportFormScreen';
+import CustomerReportsScreen from '../screens/customerReports/CustomerReportsScreen';
 import ItemEditorScreen from '../screens/editor/ItemEditorScreen';
 import LinkLoadScreen from '../screens/loads/LinkLoadScreen';
 import CheckOffScreen from '../screens/handOff/CheckOffScreen';
@@ -15,7 +17,9 @@ import VaultsScreen from '../screens/handOff/VaultsScreen';
 import ItemHistoryScreen from '../screens/history/ItemHistoryScreen';
 import EditHistoryScreen from '../screens/notices/EditHistoryScreen';
 import OrderFormScreen from '../screens/order/OrderFormScreen';
-import DocumentScreen from '../screens/paperwork/DocumentScreen';
+import AttentionScreen from '../screens/office/AttentionScreen';
+import FindingsScreen from '../screens/office/FindingsScreen';
+import AddressedDocumentScreen from '../screens/paperwork/AddressedDocumentScreen';
 import PaperworkScreen from '../screens/paperwork/PaperworkScreen';
 import ShipmentPaperworkScreen from '../screens/paperwork/ShipmentPaperworkScreen';
 import JoinOrdersScreen from '../screens/joining/JoinOrdersScreen';
@@ -26,7 +30,6 @@ import RefusedChangesScreen from '../screens/profile/RefusedChangesScreen';
 import RollsScreen from '../screens/profile/RollsScreen';
 import ScanScreen from '../screens/scan/ScanScreen';
 import ShipmentScreen from '../screens/shipment/ShipmentScreen';
-import ShipmentsScreen from '../screens/shipments/ShipmentsScreen';
 import SigningScreen from '../screens/signing/SigningScreen';
 import TagTallyScreen from '../screens/tags/TagTallyScreen';
 import { finishPdfs } from '../store/paperwork';
@@ -34,9 +37,10 @@ import { keepSearchIndex } from '../store/actions/searchIndex';
 import { rescueInterruptedPhoto } from '../store/actions/interruptedPhotos';
 import { syncInBackground } from '../store/backgroundSync';
 import { keepCatalogFresh } from '../store/actions/catalog';
+import HomeScreen from './HomeScreen';
 
 export const tabs = [
-  { name: 'Shipments', component: ShipmentsScreen, icon: 'truck-outline' },
+  { name: 'Shipments', component: HomeScreen, icon: 'truck-outline' },
   { name: 'Scan', component: ScanScreen, icon: 'barcode-scan' },
   { name: 'Paperwork', component: PaperworkScreen, icon: 'file-sign' },
   { name: 'Profile', component: ProfileScreen, icon: 'account-outline' },
@@ -53,16 +57,20 @@ export const stackScreens = [
   { name: 'OrderForm', component: OrderFormScreen },
   { name: 'Shipment', component: ShipmentScreen },
   { name: 'ShipmentPaperwork', component: ShipmentPaperworkScreen },
-  { name: 'Document', component: DocumentScreen },
+  { name: 'Document', component: AddressedDocumentScreen },
   { name: 'Signing', component: SigningScreen },
   { name: 'JoinOrders', component: JoinOrdersScreen },
   { name: 'PassWork', component: PassWorkScreen },
   { name: 'GetWork', component: GetWorkScreen },
   { name: 'TagTally', component: TagTallyScreen },
   { name: 'AssignCrew', component: AssignCrewScreen },
+  { name: 'Attention', component: AttentionScreen },
   { name: 'Carrier', component: CarrierScreen },
+  { name: 'CustomerReports', component: CustomerReportsScreen },
+  { name: 'CustomerReportForm', component: CustomerReportFormScreen },
   { name: 'Crew', component: CrewScreen },
   { name: 'DeletedOrders', component: DeletedOrdersScreen },
+  { name: 'Findings', component: FindingsScreen },
   { name: 'HandIns', component: HandInsScreen },
   { name: 'Import', component: ImportScreen },
   { name: 'Keys', component: KeysScreen },

@@ -2,6 +2,16 @@ import { useEffect } from 'react';
 import { EmptyState, Loading, Screen, TrainingContext } from '../components';
 import { useJob } from '../store/job';
 
+const DELETED = { icon: 'delete-outline', title: 'This order was deleted' };
+
+// A bookmark may be opened before the first sync has brought its shipment.
+const NOT_HERE = {
+  icon: 'cloud-download-outline',
+  title: 'This shipment is not here yet',
+  message:
+    'It appears as soon as it has synced. If it does not, check the address.',
+};
+
 // Gives a screen the `job` of its route's shipment, once that is in memory.
 // Another phone may delete the order, or join it to another, while the
 // screen is open.
@@ -28,8 +38,7 @@ const withJob = JobScreen => {
       <Screen title="Shipment" onBack={navigation.goBack}>
         {job && !joinedInto ? (
           <EmptyState
-            icon="delete-outline"
-            title="This order was deleted"
+            {...(job.shipment ? DELETED : NOT_HERE)}
             action={{ label: 'Shipments', onPress: navigation.popToTop }}
           />
         ) : (

@@ -2,9 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { shareFiles } from '../device/share';
 import { documentFileName } from '../domain/documents/index';
+import { isAdmin } from '../domain/roles';
+import { compareText } from '../domain/strings';
+import { fetchDocuments } from './actions/office';
 import { listPaperwork } from './actions/paperwork';
 import { keepUnrenderedPdfs, openDraftPdf, openPdf } from './actions/pdfs';
-import { selectHeldShipments } from './selectors';
+import { selectDirectory, selectHeldShipments, selectUser } from './selectors';
 import { useAsync } from './useAsync';
 import { useSelected } from './workspace';
 
@@ -13,15 +16,31 @@ export const finishPdfs = workspace => {
   keepUnrenderedPdfs(workspace).catch(() => {});
 };
 
-// The shipments on this phone that have anything to sign, the latest first.
-export const usePaperworkShipments = currentId =>
-  useSelected(selectHeldShipments)
-    .filter(one => one.itemCount > 0 || one.signed)
-    .sort(
-      (a, b) =>
-        (b.id === currentId) - (a.id === currentId) ||
-        b.moveDate.localeCompare(a.moveDate),
-    );
+const MOST_FROM_SERVER = 200;
+
+const byLatestMove = (a, b) => compareText(b.moveDate, a.moveDate);
+
+const listLatestSigned = directory =>
+  directory
+    .all('shipments')
+    .filter(one => one.signed)
+    .sort(byLatestMove)
+    .slice(0, MOST_FROM_SERVER);
+
+// The shipments on this phone that have anything to sign, the latest first. An
+// admin has the carrier's latest signed ones too.
+export const usePaperworkShipments = currentId => {
+  const held = useSelected(selectHeldShipments).filter(
+    one => one.itemCount > 0 || one.signed,
+  );
+  const directory = useSelected(
+    workspace => isAdmin(selectUser(workspace)) && selectDirectory(workspace),
+  );
+  const signed = directory ? listLatestSigned(directory) : [];
+  return Array.from(new Set([...held, ...signed])).sort(
+    (a, b) => (b.id === currentId) - (a.id === currentId) || byLatestMove(a, b),
+  );
+};
 
 const readPaperwork = async (workspace, shipmentId) =>
   listPaperwork(workspace, await workspace.loadJob(shipmentId));
@@ -65,3 +84,11 @@ export const sharePdfs = ({ folder }, shipment, files) =>
     })),
     'application/pdf',
   );
+
+// What the server has signed for a shipment that is not on this phone.
+export const useServerDocuments = job => {
+  const isWanted = job?.downloaded === false && job.shipment?.signed;
+  return useAsync(isWanted ? fetchDocuments : null, [job?.shipment?.id], {
+    refreshOn: job?.shipment?.contentsAt,
+  }).data;
+};

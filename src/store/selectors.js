@@ -39,3 +39,5 @@ export const selectSyncStatus = ({ sync }) => sync.status();
 // These two grow with each write, for `useAsync` to refresh on.
 export const selectQueueRevision = ({ changes }) => changes.revisions.queue;
 export const selectMediaRevision = ({ changes }) => changes.revisions.media;
+
+export const selectLastSyncedAt = ({ sync }) => sync.status().lastSyncedAt;

@@ -29,7 +29,7 @@ export const describeLinkTrouble = link => {
   return state === 'error'
     ? {
         label: 'Rejected',
-        message: `The load app rejected the link to load ${loadNumber}. Ask your office, then link it again.`,
+        message: `The load app rejected this link to load ${loadNumber}. Ask your office, then link it again.`,
       }
     : {
         label: 'Stale',

@@ -47,7 +47,18 @@ export const organisationSchema = v.object({
 export const keySchema = v.object({ name: line('Name the key') });
 
 export const dateRangeSchema = v.pipe(
-  v.object({ from: v.optional(calendarDate), to: v.optional(calendarDate) }),
+  v.object({
+    from: v.optional(calendarDate),
+    to: v.optional(calendarDate),
+    // Minutes east of UTC, which decide the day of a hand-off.
+    utcOffset: v.optional(
+      v.pipe(
+        v.string(),
+        v.regex(/^-?\d{1,3}$/, 'Give the offset in minutes'),
+        v.transform(Number),
+      ),
+    ),
+  }),
   v.forward(
     v.check(({ from, to }) => !(from > to), 'The range ends before it starts'),
     ['to'],

@@ -2,6 +2,7 @@ import { strToU8 } from 'fflate';
 import { crewName } from '../custody/parties.js';
 import { createPace } from '../pace.js';
 import { twoDigits } from '../strings.js';
+import { buildCustomerReportFiles } from './customerReports.js';
 import { listEvidence } from './evidence.js';
 import { changesByItem, hasSnapshots } from './exceptions.js';
 import { documentFileName } from './fileNames.js';
@@ -26,7 +27,10 @@ const describeOrigin = (job, document, name) => [
     : []),
 ];
 
-const readMe = ({ shipment }, { now, hashes, absent, isCompared, origins }) =>
+const readMe = (
+  { shipment },
+  { now, hashes, absent, isCompared, origins, reported },
+) =>
   [
     `Claim file for shipment ${shipment.number}, ${shipment.customerName}`,
     ...(shipment.source === 'training' ? ['TRAINING. Not a real move.'] : []),
@@ -41,6 +45,13 @@ const readMe = ({ shipment }, { now, hashes, absent, isCompared, origins }) =>
       : [
           '                  The signed records were not at hand, so it lacks their earlier wording.',
         ]),
+    ...(reported
+      ? [
+          'reported-after-delivery/',
+          '                  What the customer said later, with their photos. It is their',
+          '                  word as the office logged it: no finding of the crew, and unsigned.',
+        ]
+      : []),
     ...(absent.length > 0
       ? ['', 'Not available when this file was made:', ...absent]
       : []),
@@ -61,7 +72,9 @@ export const writeClaimFile = async (
   const pace = createPace();
   const zip = createZip({ write, pace, now });
   const documents = inSigningOrder(job.contents.all('documents'));
-  const { photos, items } = listEvidence(job, documents, snapshots);
+  const { photos: crewPhotos, items } = listEvidence(job, documents, snapshots);
+  const reported = buildCustomerReportFiles(job);
+  const photos = [...crewPhotos, ...(reported?.photos ?? [])];
   const written = { documents: 0, photos: 0, absent: [] };
   const origins = [];
   let done = 0;
@@ -110,10 +123,15 @@ export const writeClaimFile = async (
     pace,
   });
   await zip.add('item-history.csv', strToU8(history), 1);
+  if (reported) {
+    await zip.add(reported.table.name, strToU8(reported.table.text), 1);
+  }
   const hashes = photos.map(({ photo, name }) => `${photo.hash}  ${name}`);
   await zip.add(
     'README.txt',
-    strToU8(readMe(job, { ...written, now, hashes, isCompared, origins })),
+    strToU8(
+      readMe(job, { ...written, now, hashes, isCompared, origins, reported }),
+    ),
     1,
   );
   await zip.end();

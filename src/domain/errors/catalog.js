@@ -5,6 +5,7 @@ import documents from './documents.js';
 import files from './files.js';
 import inventory from './inventory.js';
 import merge from './merge.js';
+import office from './office.js';
 import orders from './orders.js';
 import passing from './passing.js';
 import requests from './requests.js';
@@ -22,6 +23,7 @@ export const problemsBySubject = {
   files,
   inventory,
   merge,
+  office,
   orders,
   passing,
   requests,

@@ -12,6 +12,7 @@ const subjects = {
   handOffs: 'Hand-off',
   checks: 'Hand-off check',
   extras: 'Extra piece',
+  customerReports: 'Customer’s report',
   customerLinks: 'Customer’s link',
   dismissals: 'Dismissed notice',
 };
@@ -55,6 +56,9 @@ export const fieldNames = {
   result: 'Result',
   shortBy: 'Short by',
   description: 'Description',
+  reportedOn: 'Reported on',
+  reportedBy: 'Reported by',
+  words: 'In their words',
   note: 'Note',
   notes: 'Notes',
   deleted: 'Deleted',
@@ -86,7 +90,7 @@ export const describeFields = (directory, fields) => {
 const describeSitting = ({ documents, signatures }) => ({
   title: 'Signed paperwork',
   details: [
-    documents.map(document => kindNames[document.kind]).join(', '),
+    documents.map(({ title, kind }) => title ?? kindNames[kind]).join(', '),
     `Signed by ${Array.from(new Set(signatures.map(one => one.signerName))).join(' and ')}`,
   ],
 });

@@ -70,8 +70,13 @@ const judgeChanged = (ledger, record, change, user) => {
 };
 
 const flagIfClosed = (ledger, { type, recordId }, { user, arrival }) => {
-  const { shipmentId } = ledger.get(type, recordId);
-  if (arrival && isClosed(ledger.get('shipments', shipmentId))) {
+  const { shipmentId, ownerType } = ledger.get(type, recordId);
+  // A customer's report is expected after closing.
+  if (
+    arrival &&
+    ownerType !== 'customerReport' &&
+    isClosed(ledger.get('shipments', shipmentId))
+  ) {
     ledger.derive(type, recordId, {
       afterClosing: { by: user.id, receivedAt: arrival.receivedAt },
     });

@@ -10,15 +10,21 @@ const parentFields = {
   handOffs: inShipment,
   sittings: inShipment,
   dismissals: inShipment,
+  customerReports: inShipment,
   customerLinks: inShipment,
   damages: { ...inShipment, itemId: 'items' },
   checks: { ...inShipment, handOffId: 'handOffs', itemId: 'items' },
   extras: { ...inShipment, handOffId: 'handOffs' },
 };
 
+const ownerTypes = new Map([
+  ['damage', 'damages'],
+  ['customerReport', 'customerReports'],
+]);
+
 const photoParents = ({ ownerType }) => ({
   ...inShipment,
-  ownerId: ownerType === 'damage' ? 'damages' : 'items',
+  ownerId: ownerTypes.get(ownerType) ?? 'items',
 });
 
 const nouns = {
@@ -26,6 +32,7 @@ const nouns = {
   items: 'item',
   damages: 'damage',
   handOffs: 'hand-off',
+  customerReports: 'report',
 };
 
 export const parentsOf = (type, fields) => {

@@ -16,6 +16,13 @@ const fixedFields = {
   handOffs: ['shipmentId'],
   damages: ['shipmentId', 'itemId', 'handOffId', 'phase'],
   customerLinks: ['shipmentId', 'token'],
+  customerReports: [
+    'shipmentId',
+    'reportedOn',
+    'reportedBy',
+    'itemIds',
+    'words',
+  ],
   dismissals: ['shipmentId', 'key'],
   checks: ['shipmentId', 'handOffId', 'itemId'],
   extras: ['shipmentId', 'handOffId'],
@@ -63,7 +70,11 @@ const forbidIf = (isForbidden, problem) => {
 
 const isAnother = (userId, user) => Boolean(userId) && userId !== user.id;
 
+const isCustomersWord = (type, { ownerType }) =>
+  type === 'customerReports' || ownerType === 'customerReport';
+
 export const checkNewRecord = ({ type, fields }, user) => {
+  forbidIf(isCustomersWord(type, fields) && !isAdmin(user), 'only_admin');
   if (type === 'shipments' && !isAdmin(user)) {
     forbidIf(
       fields.source === 'assigned' || fields.assignedUserIds.length > 0,
@@ -122,6 +133,7 @@ export const checkEdit = (ledger, edit, user) => {
   if (fixed) {
     throw ruleError('field_fixed', { field: fixed });
   }
+  forbidIf(isCustomersWord(type, record) && !isAdmin(user), 'only_admin');
   if (type === 'shipments') {
     checkOrder(edit, user);
   }

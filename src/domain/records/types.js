@@ -3,6 +3,7 @@ import { mapValues } from '../collections.js';
 import { checkFields, extraFields, handOffFields } from './schemas/handOffs.js';
 import { damageFields, itemFields, photoFields } from './schemas/items.js';
 import { customerLinkFields } from './schemas/customerLinks.js';
+import { customerReportFields } from './schemas/customerReports.js';
 import { dismissalFields } from './schemas/dismissals.js';
 import { shipmentFields } from './schemas/shipments.js';
 import { ruleError } from '../errors/index.js';
@@ -29,6 +30,7 @@ export const contentTypes = [
   'documents',
   'signatures',
   'dismissals',
+  'customerReports',
   'customerLinks',
 ];
 
@@ -53,6 +55,7 @@ export const writableFields = {
   checks: checkFields,
   extras: extraFields,
   dismissals: dismissalFields,
+  customerReports: customerReportFields,
   customerLinks: customerLinkFields,
 };
 

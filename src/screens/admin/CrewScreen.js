@@ -1,11 +1,20 @@
 import { useState } from 'react';
-import { ListRow, PillFooter, Screen, StatusChip } from '../../components';
+import {
+  AppText,
+  ListRow,
+  PillFooter,
+  Screen,
+  StatusChip,
+} from '../../components';
 import { roleName } from '../../domain/roles';
 import { fetchCrew, inviteMember } from '../../store/actions/admin';
+import { selectLastSyncedAt } from '../../store/selectors';
 import { useAsync } from '../../store/useAsync';
-import { useWorkspace } from '../../store/workspace';
+import { useSelected, useWorkspace } from '../../store/workspace';
+import { formatDateTime } from '../../utils/dates';
 import ServerList from '../ServerList';
 import InviteSheet from './InviteSheet';
+import MemberDetailsSheet from './MemberDetailsSheet';
 import MemberSheet from './MemberSheet';
 import SecretSheet from './SecretSheet';
 
@@ -16,11 +25,25 @@ const chipOf = ({ removed, invited }) =>
     invited && <StatusChip label="Invited" tone="info" />
   );
 
+const describeMember = ({ role, email, removed, invited, syncedAt }) => (
+  <>
+    <AppText variant="label">{`${roleName(role)} · ${email}`}</AppText>
+    {syncedAt && `\nLast synced ${formatDateTime(syncedAt)}`}
+    {!syncedAt && !invited && !removed && '\nNever synced'}
+  </>
+);
+
 const CrewScreen = ({ navigation }) => {
   const workspace = useWorkspace();
-  const crew = useAsync(fetchCrew);
+  const refreshOn = useSelected(selectLastSyncedAt);
+  const crew = useAsync(fetchCrew, undefined, { refreshOn });
   const [{ sheet, member, link }, setOpen] = useState({});
   const close = () => setOpen({});
+
+  const showChange = () => {
+    close();
+    crew.reload();
+  };
 
   const invite = async details => {
     const inviteLink = await inviteMember(workspace, details);
@@ -47,7 +70,7 @@ const CrewScreen = ({ navigation }) => {
         renderItem={({ item }) => (
           <ListRow
             title={item.name}
-            subtitle={`${roleName(item.role)} · ${item.email}`}
+            subtitle={describeMember(item)}
             right={chipOf(item)}
             chevron
             onPress={() =>
@@ -66,10 +89,15 @@ const CrewScreen = ({ navigation }) => {
         <MemberSheet
           member={member}
           onLink={made => setOpen({ sheet: 'link', member, link: made })}
-          onChanged={() => {
-            close();
-            crew.reload();
-          }}
+          onCorrect={() => setOpen({ sheet: 'details', member })}
+          onChanged={showChange}
+          onClose={close}
+        />
+      )}
+      {sheet === 'details' && (
+        <MemberDetailsSheet
+          member={member}
+          onChanged={showChange}
           onClose={close}
         />
       )}

@@ -19,6 +19,7 @@ import { useWorkspace } from '../../store/workspace';
 import { space } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import ServerList from '../ServerList';
+import HandedInShipment from './HandedInShipment';
 
 const MOST_REASONS = 5;
 
@@ -38,6 +39,15 @@ const noticeOf = ({ accepted, refused }) => {
         title: `${title}, ${refused.length} refused`,
         message: reasons.slice(0, MOST_REASONS).join('\n'),
       };
+};
+
+const describeLoss = ({ shipments }) => {
+  const numbers = shipments
+    .filter(({ signed }) => signed.length > 0)
+    .map(({ number }) => number);
+  return numbers.length > 0
+    ? `It holds signed paperwork for ${numbers.join(', ')}, which will be missing from the record. You cannot accept it later.`
+    : 'It will reach no shipment. You cannot accept it later.';
 };
 
 const HandInsScreen = ({ navigation }) => {
@@ -64,6 +74,9 @@ const HandInsScreen = ({ navigation }) => {
             <AppText variant="label">
               {`${item.changeCount > 0 ? counted(item.changeCount, 'change') : 'Signed PDFs'} · ${formatDateTime(item.receivedAt)}`}
             </AppText>
+            {item.shipments.map(work => (
+              <HandedInShipment key={work.shipmentId} work={work} />
+            ))}
             <PillFooter
               secondary={{
                 label: 'Discard',
@@ -78,7 +91,7 @@ const HandInsScreen = ({ navigation }) => {
         visible={discarding !== null}
         danger
         title={`Discard ${discarding?.userName}’s work?`}
-        message="It will reach no shipment, even if it holds signed paperwork. You cannot accept it later."
+        message={discarding && describeLoss(discarding)}
         confirmLabel="Yes, discard"
         onConfirm={() => discardHandIn(workspace, discarding.id)}
         onClose={() => setDiscarding(null)}

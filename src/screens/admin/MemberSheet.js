@@ -17,7 +17,7 @@ import { useUser, useWorkspace } from '../../store/workspace';
 import { colors } from '../../theme';
 import roleDuties from './roleDuties';
 
-const MemberSheet = ({ member, onLink, onChanged, onClose }) => {
+const MemberSheet = ({ member, onLink, onCorrect, onChanged, onClose }) => {
   const workspace = useWorkspace();
   const user = useUser();
   const [isRemoving, setRemoving] = useState(false);
@@ -38,6 +38,12 @@ const MemberSheet = ({ member, onLink, onChanged, onClose }) => {
         icon="link-variant"
         title={resetLabel}
         onPress={async () => onLink(await resetMember(workspace, id))}
+      />
+      <ListRow
+        plain
+        icon="pencil-outline"
+        title="Correct name or e-mail"
+        onPress={onCorrect}
       />
       {/* Another admin does these, so that nobody locks themselves out. */}
       {id !== user.id && (
@@ -65,7 +71,7 @@ const MemberSheet = ({ member, onLink, onChanged, onClose }) => {
         visible={isRemoving}
         danger
         title={`Remove ${name}?`}
-        message="When their phone next has a signal, it hands in any unsent work for you to review, and then clears itself. What they have signed stays."
+        message="They leave their shipments and rolls. When their phone next has a signal, it hands in any unsent work for you to review, and then clears itself. What they have signed stays."
         confirmLabel="Remove"
         onConfirm={() => removeMember(workspace, id)}
         onClose={() => setRemoving(false)}

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import {
   AppText,
+  ChipGroup,
   DateField,
   PillFooter,
   Screen,
@@ -9,27 +11,35 @@ import { isBrowser } from '../../device/appInfo';
 import { shareFile } from '../../device/share';
 import { dateRangeSchema } from '../../domain/accounts/schemas';
 import { DAY } from '../../domain/durations';
+import { exportKinds } from '../../domain/office/exportKinds';
 import { downloadReport } from '../../store/actions/admin';
 import { useWorkspace } from '../../store/workspace';
 import { formatIsoDate, todayIso } from '../../utils/dates';
 
+const kindOptions = Object.entries(exportKinds).map(([value, { label }]) => ({
+  value,
+  label,
+}));
+
 const ReportScreen = ({ navigation }) => {
   const workspace = useWorkspace();
+  const [kind, setKind] = useState('shipments');
+  const { label, summary, isByHandOff } = exportKinds[kind];
   const form = useForm(dateRangeSchema, {
     from: formatIsoDate(Date.now() - 30 * DAY),
     to: todayIso(),
   });
 
   const share = form.submit(async range =>
-    shareFile(workspace.folder, await downloadReport(workspace, range), {
-      fileName: `Shipments ${range.from} to ${range.to}.csv`,
+    shareFile(workspace.folder, await downloadReport(workspace, kind, range), {
+      fileName: `${label} ${range.from} to ${range.to}.csv`,
       mimeType: 'text/csv',
     }),
   );
 
   return (
     <Screen
-      title="Shipment report"
+      title="Exports"
       onBack={navigation.goBack}
       footer={
         <PillFooter
@@ -40,11 +50,23 @@ const ReportScreen = ({ navigation }) => {
         />
       }
     >
-      <DateField label="First move date" {...form.field('from')} />
-      <DateField label="Last move date" {...form.field('to')} />
+      <ChipGroup
+        label="Export"
+        options={kindOptions}
+        value={kind}
+        onChange={setKind}
+      />
+      <AppText>{summary}</AppText>
+      <DateField
+        label={isByHandOff ? 'First hand-off date' : 'First move date'}
+        {...form.field('from')}
+      />
+      <DateField
+        label={isByHandOff ? 'Last hand-off date' : 'Last move date'}
+        {...form.field('to')}
+      />
       <AppText variant="label">
-        One row for each shipment, with its counts, missing items, new damage
-        and changes after signing. Training orders are left out.
+        Training and deleted orders are left out.
       </AppText>
     </Screen>
   );

@@ -26,9 +26,10 @@ const previewWith = (workspace, kind, file, choices) =>
 // What needs a decision comes first, and what is simply new comes last.
 const OUTCOMES = ['deleted', 'restored', 'unchanged', 'updated', 'created'];
 
+// The summary tells of a problem with the file as a whole.
 const listEntries = ({ code, problems, rows = [] } = {}) =>
   problems
-    ? problems.slice(code === 'date_order' ? 1 : 0)
+    ? problems.slice(code === 'bad_rows' ? 0 : 1)
     : OUTCOMES.flatMap(outcome => rows.filter(row => row.outcome === outcome));
 
 const ImportReview = ({ kind, file, kindChips, choose, onBack }) => {

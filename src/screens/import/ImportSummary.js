@@ -1,9 +1,14 @@
 import { Notice } from '../../components';
+import { describeProblem } from '../../domain/orders/importWording';
+import { counted } from '../../domain/plural';
 
-const advice = {
-  date_order: 'Say how its dates are written.',
-  no_header:
-    'Say which column is which, or correct the file and choose it again.',
+const advise = ({ code, problems }, fileName) => {
+  if (code === 'date_order') {
+    return 'Say how its dates are written.';
+  }
+  return code === 'bad_rows'
+    ? `${counted(problems.length, 'problem')} below. Correct ${fileName}, then choose it again.`
+    : describeProblem(problems[0]);
 };
 
 const describeCounts = (
@@ -24,12 +29,9 @@ const ImportSummary = ({ fileName, result, isSaved }) => {
   if (result.problems) {
     return (
       <Notice
-        tone={advice[result.code] ? 'warning' : 'error'}
+        tone={result.code === 'date_order' ? 'warning' : 'error'}
         title="Nothing was imported"
-        message={
-          (result.reading && advice[result.code]) ??
-          `Correct ${fileName}, then choose it again.`
-        }
+        message={advise(result, fileName)}
       />
     );
   }

@@ -1,13 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Row, StatusChip } from '../../components';
+import { describeLinkTrouble } from '../../domain/accounts/loads';
 import { formatDateTime } from '../../utils/dates';
-
-const advice = {
-  stale:
-    'The load has changed or was withdrawn. Link it again, or choose another.',
-  error:
-    'The load app rejected this link. Ask your office, then link it again.',
-};
 
 const LinkCard = ({ link }) => (
   <Card>
@@ -17,7 +11,9 @@ const LinkCard = ({ link }) => (
       </AppText>
       {link && <StatusChip status={link.state} />}
     </Row>
-    {advice[link?.state] && <AppText>{advice[link.state]}</AppText>}
+    {describeLinkTrouble(link) && (
+      <AppText>{describeLinkTrouble(link).message}</AppText>
+    )}
     <AppText variant="label">
       {link
         ? `Since ${formatDateTime(link.syncedAt)}`

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   ConfirmDialog,
+  hideError,
   PillFooter,
   Screen,
   SearchField,
@@ -10,8 +11,14 @@ import {
 import { matchingLoads } from '../../domain/accounts/loads';
 import { canUnlinkLoad, isAdmin } from '../../domain/roles';
 import { fetchLoads, linkLoad } from '../../store/actions/loads';
+import { selectLastSyncedAt } from '../../store/selectors';
 import { useAsync } from '../../store/useAsync';
-import { useDirectory, useUser, useWorkspace } from '../../store/workspace';
+import {
+  useDirectory,
+  useSelected,
+  useUser,
+  useWorkspace,
+} from '../../store/workspace';
 import { space } from '../../theme';
 import ServerList from '../ServerList';
 import withJob from '../withJob';
@@ -34,23 +41,34 @@ const LinkLoadScreen = ({ navigation, job }) => {
   const user = useUser();
   const seesAll = isAdmin(user);
   const [isUnlinking, setUnlinking] = useState(false);
-  const loads = useAsync(fetchLoads);
+  const refreshOn = useSelected(selectLastSyncedAt);
+  const loads = useAsync(fetchLoads, undefined, { refreshOn });
   const [query, setQuery] = useState('');
-  const [chosenId, setChosenId] = useState(null);
+  // As it was when tapped, so that a change since then is not linked unseen.
+  const [chosen, setChosen] = useState(null);
   const shown = useMemo(
     () => loads.data && matchingLoads(loads.data, query),
     [loads.data, query],
   );
   const [link] = directory.where('loadLinks', 'shipmentId', job.shipment.id);
 
-  const linkTo = async loadId => {
-    await linkLoad(workspace, job.shipment.id, loadId);
-    setChosenId(null);
+  const linkTo = async load => {
+    try {
+      await linkLoad(workspace, job.shipment.id, load);
+    } catch (error) {
+      if (error.status) {
+        setChosen(null);
+        loads.reload();
+      }
+      throw error;
+    }
+    hideError();
+    setChosen(null);
   };
 
   const search = text => {
     setQuery(text);
-    setChosenId(null);
+    setChosen(null);
   };
 
   return (
@@ -69,8 +87,8 @@ const LinkLoadScreen = ({ navigation, job }) => {
           }
           primary={{
             label: 'Link',
-            disabled: chosenId === null,
-            onPress: () => linkTo(chosenId),
+            disabled: chosen === null,
+            onPress: () => linkTo(chosen),
           }}
         />
       }
@@ -78,7 +96,7 @@ const LinkLoadScreen = ({ navigation, job }) => {
       <ServerList
         source={loads}
         data={shown}
-        extraData={chosenId}
+        extraData={chosen}
         keyExtractor={load => load.loadId}
         empty={query ? NO_MATCH : NO_LOADS}
         header={
@@ -100,8 +118,8 @@ const LinkLoadScreen = ({ navigation, job }) => {
             driverName={
               seesAll && directory.get('crew', load.driverUserId)?.name
             }
-            selected={load.loadId === chosenId}
-            onPress={() => setChosenId(load.loadId)}
+            selected={load.loadId === chosen?.loadId}
+            onPress={() => setChosen(load)}
           />
         )}
       />

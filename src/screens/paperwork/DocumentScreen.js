@@ -13,7 +13,6 @@ import PdfView from '../../device/PdfView';
 import { sharePdfs, usePdf } from '../../store/paperwork';
 import { useWorkspace } from '../../store/workspace';
 import { colors, space } from '../../theme';
-import withJob from '../withJob';
 import { nextStepOf } from './nextStep';
 
 const MARKS = {
@@ -96,4 +95,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default withJob(DocumentScreen);
+export default DocumentScreen;

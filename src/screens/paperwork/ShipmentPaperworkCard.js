@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, ListRow } from '../../components';
 import { useJob } from '../../store/job';
-import { usePaperwork } from '../../store/paperwork';
+import { usePaperwork, useServerDocuments } from '../../store/paperwork';
 import { colors, statusLooks } from '../../theme';
 import { formatShortDate } from '../../utils/dates';
 import { shipmentTitle } from '../shipment/shipmentTitle';
@@ -10,12 +10,14 @@ import DocumentRows from './DocumentRows';
 const ShipmentPaperworkCard = ({ shipment }) => {
   const navigation = useNavigation();
   const job = useJob(shipment.id);
-  const paperwork = usePaperwork(job);
+  const onPhone = usePaperwork(job);
+  const documents = useServerDocuments(job);
+  const paperwork = documents ? { documents, drafts: [] } : onPhone;
   const title = shipmentTitle(shipment);
   const facts = [
     statusLooks[shipment.status].label,
     formatShortDate(shipment.moveDate),
-    job?.downloaded === false && 'Not downloaded yet',
+    job?.downloaded === false && !documents && 'Not downloaded yet',
     paperwork?.error?.message,
   ];
 

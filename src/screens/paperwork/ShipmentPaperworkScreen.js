@@ -16,6 +16,7 @@ import { lastName } from '../../domain/orders/names';
 import { useDownload } from '../../store/job';
 import { usePaperwork } from '../../store/paperwork';
 import { space } from '../../theme';
+import CustomerReportsLink from '../customerReports/CustomerReportsLink';
 import withJob from '../withJob';
 import ClaimFileCard from './ClaimFileCard';
 import CustomerCopyCard from './CustomerCopyCard';
@@ -82,6 +83,7 @@ const ShipmentPaperworkScreen = ({ navigation, job }) => {
           />
         </Card>
       )}
+      <CustomerReportsLink job={job} />
       {isReady && documents.length > 0 && <ClaimFileCard shipment={shipment} />}
       {changes.length > 0 && (
         <SectionHeading title="Changed after signing" detail={changes.length} />

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, LabelValue, Row, StatusChip } from '../../components';
 import { describeWhereabouts } from '../../domain/custody';
 import { nameCustodians } from '../../domain/custody/whereabouts';
+import { describeLinkedLoad } from '../../domain/accounts/loads';
 import { counted } from '../../domain/plural';
 import { sizeOf } from '../../domain/rooms/listing';
 import { space } from '../../theme';
@@ -19,8 +20,11 @@ const totalOf = ({ shipment, contents, downloaded }) => {
 const ShipmentFacts = ({ job }) => {
   const { shipment, directory } = job;
   const crew = shipment.assignedUserIds
-    .map(id => directory.get('crew', id)?.name)
-    .filter(Boolean);
+    .map(id => directory.get('crew', id))
+    .filter(
+      member => member && (!member.removed || shipment.status === 'closed'),
+    )
+    .map(({ name, removed }) => (removed ? `${name} (removed)` : name));
   const whereabouts = job.downloaded && describeWhereabouts(job);
   const facts = [
     ['From', shipment.originAddress],
@@ -35,7 +39,10 @@ const ShipmentFacts = ({ job }) => {
     ['Phone', shipment.phone],
     ['E-mail', shipment.customerEmail],
     ['Reference', shipment.reference],
-    ['Load', shipment.loadNumber],
+    [
+      'Load',
+      describeLinkedLoad(shipment, directory.get('loadLinks', shipment.id)),
+    ],
     ['Crew', crew.join(', ')],
   ].filter(([, value]) => value);
 

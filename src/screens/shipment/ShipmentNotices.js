@@ -3,6 +3,7 @@ import { listRollClashes } from '../../domain/tags/rollClashes';
 import { duplicateTags } from '../../domain/tags/tally';
 import ColleagueNotices from '../notices/ColleagueNotices';
 import UnsignedItemsNotice from '../paperwork/UnsignedItemsNotice';
+import UnsettledNotices from '../office/UnsettledNotices';
 
 const DUPLICATES_SHOWN = 3;
 
@@ -22,6 +23,7 @@ const ShipmentNotices = ({ job, onRetag }) => {
     <>
       <ColleagueNotices job={job} />
       <UnsignedItemsNotice job={job} />
+      <UnsettledNotices shipment={job.shipment} />
       {contested && (
         <Notice
           tone="warning"

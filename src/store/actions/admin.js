@@ -1,9 +1,10 @@
+import moment from 'moment';
 import * as v from 'valibot';
 import { assignmentEdits } from '../../domain/accounts/crew.js';
 import { ruleError } from '../../domain/errors/index.js';
 import { checked, listIn } from './replies.js';
 
-const REPORT_PATH = 'reports/shipments.csv';
+const REPORT_PATH = 'reports/export.csv';
 
 // The server makes these changes, and the phone learns of them by syncing.
 const thenSync = async ({ sync }, entries, request) => {
@@ -30,13 +31,20 @@ const linkFrom = async (workspace, request) => {
   return `${workspace.serverUrl}${inviteUrl}`;
 };
 
+const blameEmail = error => {
+  throw error.code === 'conflict'
+    ? ruleError('email_taken', { field: 'email' })
+    : error;
+};
+
 // Gives the link with which they choose a password, as `resetMember` does.
 export const inviteMember = (workspace, member) =>
-  linkFrom(workspace, workspace.api.invite(member)).catch(error => {
-    throw error.code === 'conflict'
-      ? ruleError('email_taken', { field: 'email' })
-      : error;
-  });
+  linkFrom(workspace, workspace.api.invite(member)).catch(blameEmail);
+
+export const correctMember = (workspace, id, details) =>
+  thenSync(workspace, withUser, workspace.api.correctMember(id, details)).catch(
+    blameEmail,
+  );
 
 export const resetMember = (workspace, id) =>
   linkFrom(workspace, workspace.api.resetMember(id));
@@ -73,8 +81,19 @@ export const createKey = async ({ api }, name) =>
   checked({ key: v.string() }, await api.createKey(name)).key;
 
 // Syncs first, so that the report counts this phone's work. Gives its path.
-export const downloadReport = async ({ api, folder, sync }, { from, to }) => {
+export const downloadReport = async (
+  { api, folder, sync },
+  kind,
+  { from, to },
+) => {
   await sync.syncRecords();
-  await folder.writeBytes(REPORT_PATH, await api.shipmentReport(from, to));
+  await folder.writeBytes(
+    REPORT_PATH,
+    await api.exportTable(kind, {
+      from,
+      to,
+      utcOffset: moment(to).utcOffset(),
+    }),
+  );
   return REPORT_PATH;
 };

@@ -29,6 +29,12 @@ const sendFile = async ({ api, drafts }, { kind, file, choices }, preview) => {
 
 // Gives what saving would, or `{ code, problems, reading }` for a file at fault.
 export const previewImport = async (workspace, request) => {
+  if (request.choices.columns) {
+    await workspace.drafts.write(
+      columnsKey(request.kind),
+      request.choices.columns,
+    );
+  }
   // The preview must know of this browser's own edits.
   await workspace.sync.syncRecords().catch(() => {});
   return sendFile(workspace, request, true).catch(error => {
@@ -42,11 +48,5 @@ export const previewImport = async (workspace, request) => {
 export const saveImport = async (workspace, request) => {
   const result = await sendFile(workspace, request);
   workspace.sync.soon();
-  if (request.choices.columns) {
-    await workspace.drafts.write(
-      columnsKey(request.kind),
-      request.choices.columns,
-    );
-  }
   return result;
 };

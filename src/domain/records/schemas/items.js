@@ -64,7 +64,7 @@ export const damageFields = {
 
 export const photoFields = {
   shipmentId: id,
-  ownerType: v.picklist(['damage', 'item']),
+  ownerType: v.picklist(['damage', 'item', 'customerReport']),
   ownerId: id,
   hash: hexHash,
   width: wholeNumber('The width', 1, limits.photoLongEdge),

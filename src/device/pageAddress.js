@@ -1,0 +1,2 @@
+// Only a browser has an address bar.
+export const isAtPageAddress = () => false;

@@ -1,0 +1,1 @@
+export const isAtPageAddress = () => location.pathname.startsWith('/app/');

@@ -1,0 +1,12 @@
+import { limits } from '../../limits.js';
+import { calendarDate, flag, id, listOf, requiredText } from '../fields.js';
+
+// What a customer says after delivery. It is nobody's finding, and nobody signs it.
+export const customerReportFields = {
+  shipmentId: id,
+  reportedOn: calendarDate,
+  reportedBy: requiredText('Say who reported it'),
+  itemIds: listOf(id, limits.itemsPerShipment),
+  words: requiredText('Enter what they said', limits.note),
+  deleted: flag,
+};

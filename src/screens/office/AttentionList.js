@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Dropdown,
+  EmptyState,
+  List,
+  ListRow,
+  Loading,
+  Notice,
+  Screen,
+  StatusChip,
+} from '../../components';
+import { attentionReasons } from '../../domain/office/attention';
+import { space } from '../../theme';
+import { shipmentTitle } from '../shipment/shipmentTitle';
+import { findCause } from './attentionCauses';
+
+const PAGE = 100;
+
+const listKinds = ({ all, byReason }) => [
+  { value: 'all', label: `Everything (${all.length})` },
+  ...Object.entries(byReason)
+    .filter(([, rows]) => rows.length > 0)
+    .map(([value, rows]) => ({
+      value,
+      label: `${attentionReasons[value].label} (${rows.length})`,
+    })),
+];
+
+const AttentionList = ({ attention, onBack }) => {
+  const navigation = useNavigation();
+  const [chosen, setChosen] = useState('all');
+  const [limit, setLimit] = useState(PAGE);
+  const { all, byReason, isChecking, error, reload } = attention;
+  const kind = byReason[chosen]?.length > 0 ? chosen : 'all';
+  const rows = byReason[kind] ?? all;
+
+  const header = (
+    <View style={styles.header}>
+      {error && (
+        <Notice
+          tone="warning"
+          message="Without the server, this list lacks unsigned changes, uploads and silent crew."
+          action={{ label: 'Try again', onPress: reload }}
+        />
+      )}
+      {all.length > 0 && (
+        <Dropdown
+          label="Show"
+          options={listKinds(attention)}
+          value={kind}
+          onChange={setChosen}
+        />
+      )}
+      {isChecking && <Loading label="Checking signed jobs…" />}
+    </View>
+  );
+
+  return (
+    <Screen title="Needs attention" scroll={false} onBack={onBack}>
+      <List
+        header={header}
+        data={rows.slice(0, limit)}
+        onEndReached={() => rows.length > limit && setLimit(limit + PAGE)}
+        renderItem={({ item: row }) => (
+          <ListRow
+            title={shipmentTitle(row.shipment)}
+            subtitle={row.message}
+            right={
+              <StatusChip
+                label={attentionReasons[row.reason].label}
+                tone={attentionReasons[row.reason].tone}
+              />
+            }
+            onPress={() => navigation.navigate(...findCause(row))}
+          />
+        )}
+        empty={
+          isChecking || error ? null : (
+            <EmptyState
+              icon="check-circle-outline"
+              title="Nothing needs attention"
+              message="Losses, new damage and paperwork that is not settled will show here."
+            />
+          )
+        }
+        footer={
+          all.length > 0 ? (
+            <AppText variant="label" style={styles.footer}>
+              A row goes when its cause does, or when you close its shipment.
+            </AppText>
+          ) : null
+        }
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm, paddingBottom: space.sm },
+  footer: { paddingTop: space.md },
+});
+
+export default AttentionList;

@@ -1,0 +1,71 @@
+import {
+  EmptyState,
+  List,
+  ListRow,
+  PillFooter,
+  Screen,
+  StatusChip,
+} from '../../components';
+import { listFindings } from '../../domain/office/findings';
+import { lastName } from '../../domain/orders/names';
+import { useDownload } from '../../store/job';
+import { formatDate } from '../../utils/dates';
+import DownloadState from '../shipment/DownloadState';
+import withJob from '../withJob';
+
+const chips = {
+  loss: { label: 'Missing', tone: 'missing' },
+  damage: { label: 'New damage', tone: 'damaged' },
+};
+
+const FindingsScreen = ({ navigation, job }) => {
+  const { id: shipmentId, customerName } = job.shipment;
+  const download = useDownload(shipmentId);
+  const open = route => () => navigation.navigate(route, { shipmentId });
+
+  return (
+    <Screen
+      title={`Loss and damage · ${lastName(customerName)}`}
+      scroll={false}
+      onBack={navigation.goBack}
+      footer={
+        <PillFooter
+          secondary={{ label: 'Shipment', onPress: open('Shipment') }}
+          primary={{ label: 'Paperwork', onPress: open('ShipmentPaperwork') }}
+        />
+      }
+    >
+      <List
+        header={<DownloadState job={job} download={download} />}
+        data={job.downloaded ? listFindings(job) : []}
+        keyExtractor={(finding, at) => String(at)}
+        renderItem={({
+          item: { item, kind, description, step, at, custodian },
+        }) => (
+          <ListRow
+            chevron
+            title={`${item.tagLabel} ${item.name}`}
+            subtitle={`${description}\n${step}, ${formatDate(at)}\nIn the care of ${custodian}`}
+            right={<StatusChip {...chips[kind]} />}
+            onPress={() =>
+              navigation.navigate('ItemHistory', {
+                shipmentId,
+                itemId: item.id,
+              })
+            }
+          />
+        )}
+        empty={
+          job.downloaded ? (
+            <EmptyState
+              icon="check-circle-outline"
+              title="Nothing is missing or newly damaged"
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+};
+
+export default withJob(FindingsScreen);

@@ -1,0 +1,106 @@
+import { useDeferredValue, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  EmptyState,
+  LinkButton,
+  Row,
+  SearchField,
+  TabStrip,
+} from '../../components';
+import { statuses } from '../../domain/orders/statuses';
+import { useShipmentTable } from '../../store/office';
+import { colors, size, space, statusLooks } from '../../theme';
+import ShipmentTable from './ShipmentTable';
+
+const TablePane = ({ attention, openId, onOpen, onNewOrder }) => {
+  const [query, setQuery] = useState('');
+  const [status, setStatus] = useState('all');
+  const [sort, setSort] = useState(null);
+  const asked = useDeferredValue(query);
+  const { shipments, counts, isCut, showMore } = useShipmentTable({
+    query: asked,
+    status,
+    sort,
+  });
+  const tabs = ['all', ...statuses].map(value => ({
+    value,
+    label: statusLooks[value]?.label ?? 'All',
+    count: counts[value],
+  }));
+
+  return (
+    <View style={styles.pane}>
+      <Row spread style={styles.title}>
+        <AppText role="heading" variant="title" color={colors.onDark}>
+          Shipments
+        </AppText>
+        <LinkButton
+          icon="plus"
+          label="New order"
+          color={colors.onDark}
+          onPress={onNewOrder}
+        />
+      </Row>
+      <View style={styles.search}>
+        <SearchField
+          label="Number, customer or city"
+          value={query}
+          onChange={setQuery}
+          onSubmit={() => shipments.length > 0 && onOpen(shipments[0])}
+        />
+      </View>
+      <TabStrip
+        snug
+        label="Status"
+        options={tabs}
+        value={status}
+        onChange={setStatus}
+      />
+      <ScrollView key={`${asked}/${status}`} aria-busy={asked !== query}>
+        <ShipmentTable
+          shipments={shipments}
+          attentionByShipment={attention.byShipment}
+          openId={openId}
+          sort={sort}
+          onSort={setSort}
+          onOpen={onOpen}
+        />
+        {shipments.length === 0 && (
+          <EmptyState
+            icon="truck-outline"
+            title={
+              asked || status !== 'all'
+                ? 'No shipment matches'
+                : 'No shipments yet'
+            }
+            message={
+              asked || status !== 'all'
+                ? 'Try another word or status.'
+                : 'Import your orders, or create one.'
+            }
+          />
+        )}
+        <Row style={styles.end}>
+          {showMore && <LinkButton label="Show more" onPress={showMore} />}
+          {isCut && (
+            <AppText variant="label">{`These are the best ${shipments.length}. Add a word to narrow them.`}</AppText>
+          )}
+        </Row>
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, backgroundColor: colors.card },
+  title: {
+    minHeight: size.footer,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.slate,
+  },
+  search: { padding: space.md, paddingBottom: 0 },
+  end: { justifyContent: 'center', padding: space.sm },
+});
+
+export default TablePane;
