@@ -1,4 +1,5 @@
 import { mkdir } from 'node:fs/promises';
+import { completeCustodyHeaders } from './services/custodyHeaders.js';
 import { createLastSyncs } from './services/lastSyncs.js';
 import { connect, migrate } from './storage/database.js';
 import { openMedia } from './storage/media.js';
@@ -23,7 +24,7 @@ export const openBackend = async ({
     const { epoch, passingSecret } = Object.fromEntries(
       settings.map(({ name, value }) => [name, value]),
     );
-    return {
+    const backend = {
       db,
       media,
       epoch,
@@ -33,6 +34,10 @@ export const openBackend = async ({
       writeTurns: new Map(),
       close: () => db.destroy(),
     };
+    if (upgrade) {
+      await completeCustodyHeaders(backend);
+    }
+    return backend;
   } catch (error) {
     await db.destroy();
     throw error;

@@ -1,4 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
+import { completeCustodyHeaders } from '../../server/services/custodyHeaders.js';
+import { transact } from '../../server/storage/transaction.js';
 import {
   checklistOf,
   describeWhereabouts,
@@ -292,4 +294,56 @@ test('of a cancelled hand-off, damage is on the next receipt and an unseen loss 
   expect(listLateFindings(job)).toMatchObject([
     { kind: 'missing', item: { id: table } },
   ]);
+});
+
+test('a loss of an item that the signing phone did not have is late too', async () => {
+  const handOff = await startOnBoth();
+  const lamp = await tagItem(ana, scene.shipmentId, { name: 'Lamp' });
+  await checkItem(ana, handOff, { itemId: lamp, result: 'missing' });
+  await finish(ben, handOff);
+  await syncFrom('ben');
+  expect(listLateFindings(await jobOn(ben))).toMatchObject([
+    { kind: 'missing', item: { name: 'Lamp' } },
+  ]);
+});
+
+test('two trucks that deliver offline make the job delivered on every phone', async () => {
+  const toAna = { kind: 'crew', userId: ana.user.id };
+  await finish(
+    ben,
+    await start(ben, { itemIds: [table], stayReason: 'nextTruck' }),
+  );
+  await finish(ben, await start(ben, { to: toAna }));
+  await scene.syncBoth();
+  for (const phone of [ana, ben]) {
+    await finish(
+      phone,
+      await start(phone, { event: 'delivery', to: { kind: 'customer' } }),
+    );
+    expect((await jobOn(phone)).shipment.status).toBe('in_transit');
+  }
+  await syncFrom('ben');
+  for (const phone of [ana, ben]) {
+    expect((await jobOn(phone)).shipment).toMatchObject({
+      status: 'delivered',
+      contested: false,
+    });
+  }
+});
+
+test('a header that lacks the counts, as 0.2.0 stored it, gets them', async () => {
+  const handOff = await start(ben);
+  await checkItem(ben, handOff, { itemId: table, result: 'missing' });
+  await finish(ben, handOff);
+  await scene.syncBoth();
+  const { backend } = scene.server;
+  await transact(backend, ben.user.orgId, async ({ ledger }) => {
+    const header = await ledger.fetch('shipments', scene.shipmentId);
+    ledger.put('shipments', { ...header, missingCount: undefined });
+  });
+  await scene.syncBoth();
+  expect((await jobOn(ana)).shipment.missingCount).toBeUndefined();
+  await completeCustodyHeaders(backend);
+  await scene.syncBoth();
+  expect((await jobOn(ana)).shipment.missingCount).toBe(1);
 });

@@ -5,6 +5,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { roomsOfJob } from '../../../src/domain/rooms/index.js';
 import { makeClaimFile } from '../../../src/store/actions/claimFile.js';
 import { loadSnapshots } from '../../../src/store/actions/snapshots.js';
+import { judgeCustody } from './handOffDeeds.js';
 import { readHistory, readNotices, readOtherNotes } from './screens.js';
 
 // A record, and those that it hangs from.
@@ -116,9 +117,10 @@ const signaturesStand = async ({ job, workspace, signed, signedFindings }) => {
     return;
   }
   assert.ok(
-    signed.some(
-      ({ shipment }) => shipment.destAddress === job.shipment.destAddress,
-    ),
+    signed.every(({ refusal }) => refusal) ||
+      signed.some(
+        ({ shipment }) => shipment.destAddress === job.shipment.destAddress,
+      ),
     'The order says one destination, and the signed paperwork another',
   );
   for (const [id, notes] of signedFindings) {
@@ -159,6 +161,7 @@ export const judgePromise = async (world, { workspace }) => {
     additionsStand(view);
     valuesShow(view);
     setsHoldAll(view);
+    judgeCustody(job);
     await signaturesStand(view);
     view.notices.forEach(({ key }) => world.noticeKinds.add(key.split('/')[0]));
   }

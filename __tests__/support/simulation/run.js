@@ -3,7 +3,7 @@ import { startRestorableBackend } from '../restorableBackend.js';
 import { simulate } from './simulate.js';
 
 const [count = 1000, first = 1] = process.argv.slice(2).map(Number);
-const totals = { items: 0, photos: 0, checks: 0, documents: 0 };
+const totals = { items: 0, photos: 0, checks: 0, handOffs: 0, documents: 0 };
 // In how many runs each kind of notice was due.
 const notices = {};
 const passing = { passes: 0, lostPhones: 0 };

@@ -62,3 +62,6 @@ export const signedHandOffs = handOffs =>
 
 // The id under which a hand-off was checked, which its twin shares.
 export const readCheckedId = handOff => handOff.twinOf ?? handOff.id;
+
+// Version 0.2.0 moved the whole shipment at every hand-off but a follow-up.
+export const isWholeShipment = ({ step, followUp }) => !step && !followUp;

@@ -2,6 +2,7 @@ import { sortByTag } from '../tags/labels.js';
 import { findCustody, listAccountableItems, listLots } from './holders.js';
 import { countUnits, isIn, isWith } from './lots.js';
 import { giverOf, receiverOf } from './parties.js';
+import { nameEveryPlace } from './places.js';
 
 // What a hand-off should find of an item, before anyone checks it. The counts
 // are of units, and add up to the item's quantity:
@@ -31,6 +32,7 @@ const buildExpectations = (job, handOff) => {
 
   return sortByTag(listAccountableItems(job, custody)).map(item => {
     const lots = listLots(custody, item);
+    const dueLots = lots.filter(isDue);
     const [due, shortBefore, before, kept] = [
       isDue,
       isIn('missing'),
@@ -40,7 +42,7 @@ const buildExpectations = (job, handOff) => {
     return {
       item,
       lots,
-      dueLots: lots.filter(isDue),
+      dueLots,
       due,
       shortBefore,
       before,
@@ -48,7 +50,7 @@ const buildExpectations = (job, handOff) => {
       elsewhere: item.quantity - due - shortBefore - before - kept,
       expected: due > 0 && (!chosen || chosen.has(item.id)),
       reported: reported.get(item.id),
-      fromPlace: lots.find(lot => isDue(lot) && lot.place)?.place ?? '',
+      fromPlace: nameEveryPlace(dueLots),
     };
   });
 };

@@ -26,6 +26,16 @@ export const listMovesSince = (job, handOff, itemId) => {
   );
 };
 
+// The hand-off at which the giver of `handOff` parted with an item, if any. One
+// whose signer did not know of the item took it along with the last of the rest.
+export const findPartingLink = (job, handOff, itemId) =>
+  listMovesSince(job, handOff, itemId).find(move => move.check) ??
+  listLinksSince(findCustody(job), handOff, giverOf(job, handOff)).find(
+    link =>
+      link.emptiesGiver &&
+      !listMoves(job, itemId).some(move => move.step <= link.step),
+  );
+
 const isCarriedTo = (job, handOff, damage) => {
   const source = job.contents.get('handOffs', damage.handOffId);
   const signing = findSigningMove(job, damage);
@@ -36,7 +46,7 @@ const isCarriedTo = (job, handOff, damage) => {
     Boolean(source) &&
     source.state !== 'open' &&
     isSameParty(giverOf(job, source), giverOf(job, handOff)) &&
-    !listMovesSince(job, source, damage.itemId).some(move => move.check)
+    !findPartingLink(job, source, damage.itemId)
   );
 };
 

@@ -1,4 +1,4 @@
-import { isRecorded, listLinks } from './chain.js';
+import { isRecorded, isWholeShipment, listLinks } from './chain.js';
 import { isSameParty, isUndelivered, isWith, resizeLots } from './lots.js';
 import { applyMove } from './moves.js';
 
@@ -56,7 +56,7 @@ export const followLinks = links => {
       }
     }
 
-    const isWhole = !handOff.step && !handOff.followUp;
+    const isWhole = isWholeShipment(handOff);
     const emptiesGiver =
       isWhole || (!handOff.followUp && !hasLot(isWith(giver)));
     if (handOff.event === 'delivery') {

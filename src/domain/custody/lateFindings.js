@@ -1,7 +1,7 @@
 import { inCreationOrder } from '../records/lists.js';
 import { readCheckedId } from './chain.js';
 import { expectationOf } from './expectations.js';
-import { findSigningMove, listMovesSince } from './findings.js';
+import { findPartingLink, findSigningMove } from './findings.js';
 import { isUnderWay } from './handOffs.js';
 import { findCustody, listLinksSince } from './holders.js';
 import { isFinding, readMarkAuthor } from './marks.js';
@@ -44,34 +44,39 @@ const doesReceiptAgree = (mark, { check, stay }) => {
   return hasSameShortage && (mark.staying ?? 0) === (stay?.count ?? 0);
 };
 
+// The signed hand-off whose receipt says otherwise than a mark, if any.
+const findDifferingLink = (job, source, mark) => {
+  const { links, movesByItem } = findCustody(job);
+  const isOwn = link => readCheckedId(link.handOff) === source.id;
+  const moves = (movesByItem.get(mark.itemId) ?? []).filter(isOwn);
+  if (moves.length > 0) {
+    return !moves.some(move => doesReceiptAgree(mark, move)) && moves[0];
+  }
+  const link =
+    isFinding(mark) &&
+    (findPartingLink(job, source, mark.itemId) ?? links.find(isOwn));
+  return link && !doesReceiptAgree(mark, link) && link;
+};
+
 const listLateMarks = (job, source, isUnknown) =>
-  job.contents.where('checks', 'handOffId', source.id).flatMap(mark => {
-    const isOwn = source.state === 'signed';
-    const counts = isOwn
-      ? mark.method !== 'bulk'
-      : isFinding(mark) && isUnknown(mark);
-    if (!counts) {
-      return [];
-    }
-    const moves = isOwn
-      ? (findCustody(job).movesByItem.get(mark.itemId) ?? []).filter(
-          move => readCheckedId(move.handOff) === source.id,
-        )
-      : listMovesSince(job, source, mark.itemId)
-          .filter(move => move.check)
-          .slice(0, 1);
-    return moves.length === 0 ||
-      moves.some(move => doesReceiptAgree(mark, move))
-      ? []
-      : { kind: classifyMark(mark), record: mark, link: moves[0] };
-  });
+  job.contents
+    .where('checks', 'handOffId', source.id)
+    .filter(mark =>
+      source.state === 'signed'
+        ? mark.method !== 'bulk'
+        : isFinding(mark) && isUnknown(mark),
+    )
+    .flatMap(mark => {
+      const link = findDifferingLink(job, source, mark);
+      return link ? { kind: classifyMark(mark), record: mark, link } : [];
+    });
 
 const listLateDamage = (job, source, isOpen) =>
   job.contents.where('damages', 'handOffId', source.id).flatMap(damage => {
     const link =
       !findSigningMove(job, damage) &&
       !(isOpen && expectationOf(job, source, damage.itemId)) &&
-      listMovesSince(job, source, damage.itemId).find(move => move.check);
+      findPartingLink(job, source, damage.itemId);
     return link ? { kind: 'damage', record: damage, link } : [];
   });
 

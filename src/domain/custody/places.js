@@ -30,6 +30,12 @@ export const comparePlaces = (a, b) =>
     ...[a, b].map(place => place.replace(/\d+/, no => no.padStart(8, '0'))),
   );
 
+export const nameEveryPlace = lots =>
+  [...new Set(lots.map(lot => lot.place))]
+    .filter(Boolean)
+    .sort(comparePlaces)
+    .join(', ');
+
 // What one party holds, as `[{ place, entries: [{ item, count }] }]`.
 export const listByPlace = (job, party) => {
   const custody = findCustody(job);

@@ -1,7 +1,7 @@
 import { groupBy } from '../collections.js';
 import { isOrderLocked, laterStatus } from '../orders/statuses.js';
 import { listStandingInventories } from '../records/signedDocuments.js';
-import { readCheckedId } from './chain.js';
+import { isWholeShipment, readCheckedId } from './chain.js';
 import { traceCustody } from './holders.js';
 import { isIn, isUndelivered, isWith } from './lots.js';
 import { isStored } from './places.js';
@@ -10,8 +10,22 @@ const isSigned = ({ handOff }) => handOff.state === 'signed';
 
 const hasRepeat = values => new Set(values).size < values.length;
 
-const earnedStatus = ({ custody, documents, everHadItems }) => {
-  if (custody.isDelivered) {
+// Status never moves back, so a phone must not run ahead of the server. It goes
+// by what a signer saw; two deliveries that only together complete the job count
+// once the server has them, as a rival hand-off may be there already.
+const isDelivered = ({ links, isDelivered: isComplete }, isProvisional) => {
+  const signed = links.filter(isSigned).map(link => link.handOff);
+  return (
+    (isComplete && !isProvisional) ||
+    (signed.some(({ event }) => event === 'delivery') &&
+      signed.some(
+        one => one.isLast || (isWholeShipment(one) && one.event === 'delivery'),
+      ))
+  );
+};
+
+const earnedStatus = ({ custody, documents, everHadItems, isProvisional }) => {
+  if (isDelivered(custody, isProvisional)) {
     return 'delivered';
   }
   if (custody.links.some(isSigned)) {
@@ -36,9 +50,7 @@ const hasOlderRivals = ({ links }, documents) => {
       ([id, { length }]) => length > (records.get(id)?.length ?? 1),
     ) ||
     hasRepeat(
-      handOffs
-        .filter(({ step, followUp }) => !step && !followUp)
-        .map(handOff => handOff.previousId),
+      handOffs.filter(isWholeShipment).map(handOff => handOff.previousId),
     )
   );
 };
@@ -89,13 +101,13 @@ const summariseCustody = custody => {
 // The fields of a shipment that follow from its contents. No client sets them.
 export const summarise = (
   shipment,
-  { itemCount, everHadItems, documents, handOffs },
+  { itemCount, everHadItems, documents, handOffs, isProvisional },
 ) => {
   const custody = traceCustody(handOffs);
   return {
     status: laterStatus(
       shipment.status,
-      earnedStatus({ custody, documents, everHadItems }),
+      earnedStatus({ custody, documents, everHadItems, isProvisional }),
     ),
     itemCount,
     signed: documents.length > 0,
@@ -119,6 +131,7 @@ export const factsOf = contents => ({
   everHadItems: contents.hasAny('items'),
   documents: contents.all('documents'),
   handOffs: contents.all('handOffs'),
+  isProvisional: true,
 });
 
 const findItemStatus = lots => {

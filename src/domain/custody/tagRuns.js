@@ -17,3 +17,12 @@ export const listTagRuns = items => {
   });
   return runs.map(run => run.join('–'));
 };
+
+const RUNS_NAMED = 6;
+
+// For a screen, where a long list would not be read.
+export const nameSomeTags = items => {
+  const runs = listTagRuns(items);
+  const named = runs.slice(0, RUNS_NAMED).join(', ');
+  return runs.length > RUNS_NAMED ? `${named}…` : named;
+};

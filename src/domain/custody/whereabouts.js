@@ -3,7 +3,7 @@ import { sortByTag } from '../tags/labels.js';
 import { findCustody, listAccountableItems, listLots } from './holders.js';
 import { buildPartyKey, countUnits, isIn, isUndelivered } from './lots.js';
 import { customerParty, partyName } from './parties.js';
-import { comparePlaces, readVaultNumber } from './places.js';
+import { comparePlaces, nameEveryPlace, readVaultNumber } from './places.js';
 
 const STATE_ORDER = ['delivered', 'held', 'origin', 'kept', 'missing'];
 
@@ -129,7 +129,7 @@ export const describeItemCustody = (job, item) => {
   return {
     holder:
       holders.size === 1 ? [...holders][0] : describeLots(lots, countUnits),
-    place: [...new Set(lots.map(lot => lot.place))].filter(Boolean).join(', '),
+    place: nameEveryPlace(lots),
     condition: findCondition(lots, custody.movesByItem.get(item.id)),
     lots,
   };

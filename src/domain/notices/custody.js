@@ -1,10 +1,8 @@
 import { findCustody } from '../custody/holders.js';
 import { listUnsignedLateFindings } from '../custody/lateFindings.js';
-import { listTagRuns } from '../custody/tagRuns.js';
+import { nameSomeTags } from '../custody/tagRuns.js';
 import { counted } from '../plural.js';
 import { sortByTag } from '../tags/labels.js';
-
-const RUNS_NAMED = 8;
 
 // It stays until they are signed for, or until this person hides it.
 const findLateFindings = job => {
@@ -26,10 +24,9 @@ const findLateFindings = job => {
 
 const findConflicts = job => {
   const itemIds = new Set(findCustody(job).conflicts.map(one => one.itemId));
-  const runs = listTagRuns(
+  const tags = nameSomeTags(
     sortByTag([...itemIds].flatMap(id => job.contents.get('items', id) ?? [])),
   );
-  const tags = `${runs.slice(0, RUNS_NAMED).join(', ')}${runs.length > RUNS_NAMED ? '…' : ''}`;
   return itemIds.size > 0
     ? {
         key: `conflict/${itemIds.size}`,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { EmptyState, LinkButton } from '../../components';
-import { listOpenHandOffs } from '../../domain/custody';
+import { chainOfCustody, listOpenHandOffs } from '../../domain/custody';
 import { listGivers } from '../../domain/custody/starting';
 import { useDownload } from '../../store/job';
 import { useUser } from '../../store/workspace';
@@ -66,7 +66,8 @@ const HandOffScreen = ({ job, navigation }) => {
   // The form starts afresh when a synced hand-off changes who holds what.
   const formKey = [
     asked,
-    ...givers.map(one => [one.key, one.items.length]),
+    chainOfCustody(job).length,
+    ...givers.map(({ key }) => key),
   ].join();
   if (asked && givers.length > 0) {
     return <NewHandOff key={formKey} {...form} onBack={() => setAsked(null)} />;

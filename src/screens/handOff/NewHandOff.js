@@ -9,6 +9,7 @@ import {
   useForm,
 } from '../../components';
 import { eventNames, partyName } from '../../domain/custody';
+import { describeItems } from '../../domain/custody/checkOff/choosing';
 import {
   buildStartRequest,
   buildStartValues,
@@ -101,6 +102,13 @@ const NewHandOff = ({
         )}
         {choices.length === 1 && (followUp || givers.length > 1) && (
           <LabelValue grow={0} label="From" value={partyName(giver.party)} />
+        )}
+        {followUp && (
+          <LabelValue
+            grow={0}
+            label="Missing"
+            value={describeItems(giver.items)}
+          />
         )}
         <ReceiverFields job={job} form={form} />
         {!followUp && <ItemChoiceFields job={job} giver={giver} form={form} />}

@@ -1,10 +1,9 @@
 import { ruleError } from '../../errors/index.js';
 import { limits } from '../../limits.js';
-import { counted } from '../../plural.js';
 import { groupByRoom } from '../../rooms/listing.js';
 import { parseTag } from '../../tags/labels.js';
 import { listByPlace } from '../places.js';
-import { listTagRuns, readTagPrefix } from '../tagRuns.js';
+import { nameSomeTags, readTagPrefix } from '../tagRuns.js';
 
 // Ways to choose some of a holder's items.
 
@@ -71,17 +70,22 @@ export const toggleItems = (chosenIds, itemIds) => {
   return [...chosen];
 };
 
-const RUNS_NAMED = 6;
+// "B2 TV, 55 in", or for several "B1–B10, B14".
+export const describeItems = items =>
+  items.length === 1
+    ? `${items[0].tagLabel} ${items[0].name}`
+    : nameSomeTags(items);
 
 // "All 33 items", or "12 of 33: B1–B10, B14, B20". `items` are in tag order.
 export const describeChoice = (items, itemIds) => {
   if (!itemIds) {
-    return items.length > 1 ? `All ${items.length} items` : counted(1, 'item');
+    return items.length > 1
+      ? `All ${items.length} items`
+      : describeItems(items);
   }
-  const chosen = new Set(itemIds);
-  const runs = listTagRuns(items.filter(({ id }) => chosen.has(id)));
-  const tags = runs.slice(0, RUNS_NAMED);
-  return runs.length === 0
+  const wanted = new Set(itemIds);
+  const chosen = items.filter(({ id }) => wanted.has(id));
+  return chosen.length === 0
     ? 'None yet'
-    : `${chosen.size} of ${items.length}: ${tags.join(', ')}${runs.length > RUNS_NAMED ? '…' : ''}`;
+    : `${chosen.length} of ${items.length}: ${nameSomeTags(chosen)}`;
 };

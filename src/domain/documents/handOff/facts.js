@@ -123,6 +123,23 @@ export const freezeExtras = (job, handOff, extras) =>
     });
   });
 
+// A grid of numbers does not tell a customer which few of her goods came.
+const freezeHandedOver = entries => {
+  const here = entries.filter(isHere);
+  return here.length * 2 > entries.length
+    ? []
+    : here.map(({ item, handed, fromPlace }) =>
+        withoutBlanks({
+          itemId: item.id,
+          tag: item.tagLabel,
+          name: item.name,
+          count: handed,
+          quantity: item.quantity,
+          fromPlace,
+        }),
+      );
+};
+
 // One that the crew reported keeps its place when it is signed at last.
 const findStep = (job, handOff) =>
   handOff.step ?? (findCustody(job).links.slice(-1)[0]?.step ?? 0) + 1;
@@ -144,23 +161,7 @@ export const freezeHandOff = (job, handOff, { entries, totals, extras }) => {
     },
     reconciliation: reconcile(totals),
     whereabouts: freezeWhereabouts(entries),
-    // A grid of numbers does not tell a customer which part of her goods came.
-    handedOver: entries.some(
-      entry =>
-        entry.due > entry.handed + entry.lost ||
-        entry.before + entry.elsewhere > 0,
-    )
-      ? entries.filter(isHere).map(({ item, handed, fromPlace }) =>
-          withoutBlanks({
-            itemId: item.id,
-            tag: item.tagLabel,
-            name: item.name,
-            count: handed,
-            quantity: item.quantity,
-            fromPlace,
-          }),
-        )
-      : [],
+    handedOver: freezeHandedOver(entries),
     sheets: checkOffGrid(job, { lines: entries, isWhole: true }).map(
       ({ roll, cells }) => ({
         roll: nameRoll(roll),

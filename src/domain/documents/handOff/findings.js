@@ -104,7 +104,7 @@ const sayLateFinding = ({ kind, record, item }) =>
 const sayOnReceipt = ({ item, link }) => {
   const check = link.handOff.checks.find(({ itemId }) => itemId === item?.id);
   if (!check) {
-    return phrase(item ? 'cell.staying' : 'notOnReceipt');
+    return phrase(link.stay ? 'cell.staying' : 'notOnReceipt');
   }
   if (check.result === 'missing') {
     return phrase('missing');

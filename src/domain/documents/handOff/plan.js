@@ -13,6 +13,7 @@ import { ruleError } from '../../errors/index.js';
 import { buildSigners } from '../signers.js';
 import { freezeHandOff, nameHandOff, nameLateFindings } from './facts.js';
 import { freezeFindings, freezeLateFindings, noFindings } from './findings.js';
+import { isLastHandOff } from './record.js';
 
 // The pickup that the crew set up last, or else one to the user.
 const findPickup = (job, user) => {
@@ -47,11 +48,12 @@ const planReceipt = (job, handOff, checklist, signedLines) => {
     ...accountForInventory(job, handOff, checklist),
     extras: checklist.extras,
   };
+  const facts = freezeHandOff(job, handOff, account);
   return {
     id: handOff.id,
     subject: nameHandOff(handOff),
     parties: listParties(job, handOff),
-    facts: freezeHandOff(job, handOff, account),
+    facts: { ...facts, isLast: isLastHandOff(job, facts) },
     findings: freezeFindings(job, handOff, account, signedLines),
     requireSignable: () => {
       const reason = signingBlock(handOff, checklist.counts);

@@ -1,6 +1,10 @@
 import { pick } from '../../collections.js';
+import { listLinks } from '../../custody/chain.js';
+import { followLinks } from '../../custody/holders.js';
 import { withoutBlanks } from '../lines.js';
 import { signedTerms } from './schema.js';
+
+const LAST_OF_ITS_STEP = '9999-01-01T00:00:00.000Z';
 
 const RESULTS = ['present', 'damaged', 'missing'];
 
@@ -18,7 +22,7 @@ const buildCheck = ({ itemId, mark, method, shortBy, damageIds }) =>
 const buildCountedFields = ({ handOff, sittingId, refusal }, sealedAt) => {
   const cells = listCells(handOff);
   return {
-    ...pick(handOff, ['fromKind', 'fromCompany', 'storage', 'step']),
+    ...pick(handOff, ['fromKind', 'fromCompany', 'storage', 'step', 'isLast']),
     sittingId,
     checks: cells.filter(isChecked).map(cell => ({
       ...buildCheck(cell),
@@ -66,6 +70,19 @@ export const buildSignedHandOff = (snapshots, completedAt) => {
   };
 };
 
+// Whether signing these facts would leave nothing to deliver.
+export const isLastHandOff = (job, handOff) => {
+  const others = job.contents
+    .all('handOffs')
+    .filter(({ id }) => id !== handOff.id);
+  if (![handOff, ...others].some(({ event }) => event === 'delivery')) {
+    return false;
+  }
+  const snapshot = { kind: 'handoff_receipt', shipment: job.shipment, handOff };
+  const signed = buildSignedHandOff([snapshot], LAST_OF_ITS_STEP);
+  return followLinks(listLinks([...others, signed])).isDelivered;
+};
+
 // What a document's record says of the late findings that it signs for.
 export const listSignedLateFindings = ({ exceptions, refusal }) =>
   exceptions?.late && !refusal
@@ -87,8 +104,9 @@ const addsUp = cell => {
 const checkCounts = (handOff, requireThat) => {
   const cells = listCells(handOff).filter(cell => cell.mark !== 'void');
   requireThat(
-    ['fromKind', 'fromCompany', 'storage'].every(name => name in handOff) &&
-      (handOff.fromKind === 'crew') === Boolean(handOff.fromUserId),
+    ['fromKind', 'fromCompany', 'storage', 'isLast'].every(
+      name => name in handOff,
+    ) && (handOff.fromKind === 'crew') === Boolean(handOff.fromUserId),
     'The hand-off does not say who gives',
   );
   requireThat(

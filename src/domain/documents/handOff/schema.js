@@ -113,6 +113,8 @@ export const handOffSchema = shape(
     fromKind: handOffFields.toKind,
     fromCompany: text,
     storage: v.boolean(),
+    // As far as its signers knew, it left nothing to deliver.
+    isLast: v.boolean(),
     step: v.pipe(count, v.minValue(1)),
     whereabouts: rows({ ...phrases('where', 'tags'), count }),
     handedOver: rows(

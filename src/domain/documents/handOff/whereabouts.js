@@ -25,7 +25,16 @@ const listShares = entry => {
   const others = lots.filter(lot => !dueLots.includes(lot));
   return [
     { kind: 'now', count: entry.handed, place: entry.place },
-    { kind: stayReason, count: staying, place: fromPlace },
+    // Of a quantity that is in several places, nobody said which part goes.
+    ...(staying === due
+      ? dueLots.map(({ count, place }) => ({ kind: stayReason, count, place }))
+      : [
+          {
+            kind: stayReason,
+            count: staying,
+            place: dueLots.length === 1 ? fromPlace : '',
+          },
+        ]),
     { kind: 'missing', count: entry.shortBy },
     { kind: 'unchecked', count: isOutstanding(entry) ? due : 0 },
     ...['delivered', 'origin', 'kept'].map(kind => ({
