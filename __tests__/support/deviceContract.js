@@ -158,6 +158,15 @@ export const deviceContract = {
     },
     expected: [false, 'theirs', 'again'],
   },
+  'a folder measures all that it holds': {
+    async run(device) {
+      const folder = await device.openFolder('measured');
+      await folder.writeText('a/b/c.txt', 'four');
+      await folder.writeText('d.txt', 'two');
+      return [await folder.usedBytes(), (await folder.freeBytes()) > 0];
+    },
+    expected: [7, true],
+  },
   'a path cannot leave its folder': {
     async run(device) {
       const folder = await device.openFolder('user');

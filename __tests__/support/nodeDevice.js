@@ -56,6 +56,11 @@ function openFolder(root) {
     exists: async path => fs.existsSync(at(path)),
     remove: async path => remove(at(path)),
     size: async path => fs.statSync(at(path)).size,
+    usedBytes: async () =>
+      (fs.existsSync(root) ? fs.readdirSync(root, { recursive: true }) : [])
+        .map(path => fs.statSync(join(root, path)))
+        .reduce((sum, entry) => sum + (entry.isFile() ? entry.size : 0), 0),
+    freeBytes: async () => 8e9,
     hash: async path => sha256(read(path)),
     adopt: async (temporaryUri, path) =>
       fs.renameSync(fileURLToPath(temporaryUri), withParent(at(path))),

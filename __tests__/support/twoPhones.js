@@ -1,4 +1,7 @@
 import axios from 'axios';
+import { timeouts } from '../../src/config/index.js';
+import { openPdf } from '../../src/store/actions/pdfs.js';
+import { findPhotoUri } from '../../src/store/actions/photoFiles.js';
 import { addCarrier } from './carrier.js';
 import { newOrder } from './fieldWork.js';
 import { startRestorableBackend } from './restorableBackend.js';
@@ -63,6 +66,16 @@ export const withTwoPhones = () => {
   };
   scene.contentsOn = async ({ workspace }) =>
     (await workspace.loadJob(scene.shipmentId)).contents;
+  // A phone has a colleague's full photos and PDFs once its user has opened them.
+  scene.openFilesOn = async ({ workspace }, shipmentId = scene.shipmentId) => {
+    const { contents } = await workspace.loadJob(shipmentId);
+    for (const { id } of contents.all('photos')) {
+      await findPhotoUri(workspace, id, 'full');
+    }
+    for (const document of contents.all('documents')) {
+      await openPdf(workspace, document, undefined, timeouts.request);
+    }
+  };
   scene.namesOn = async phone =>
     (await scene.contentsOn(phone))
       .all('items')

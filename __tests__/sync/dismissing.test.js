@@ -5,12 +5,13 @@ import {
   passThrough,
   withTwoPhones,
 } from '../support/twoPhones.js';
+import { readBodyText } from '../support/requestBody.js';
 
 const scene = withTwoPhones();
 
 const blockAtProxy = word => {
   scene.ana.controls.network = (request, send) =>
-    request.data?.includes?.(word) ? answerWith(request, 413) : send();
+    readBodyText(request).includes(word) ? answerWith(request, 413) : send();
 };
 
 test('a dismissed change that the server never judged leaves the phone', async () => {

@@ -53,6 +53,7 @@ test('the system clears caches before a photo is uploaded', async () => {
   rmSync(join(ana.directory, 'cache'), { recursive: true });
   await ana.restart();
   await scene.syncBoth();
+  await scene.openFilesOn(ben);
   expect(await ben.workspace.folder.hash(photoPath(photo.id))).toBe(photo.hash);
 });
 
@@ -128,13 +129,23 @@ test.each([
   const { ana, ben } = scene;
   const photo = await photograph();
   await ana.workspace.sync.run();
+  await tagItem(ben.workspace, scene.shipmentId, { prefix: 'R' });
   failRoute(ben, 'get /photos', fail);
   await ben.workspace.sync.run();
-  expect(await ben.workspace.folder.exists(photoPath(photo.id))).toBe(false);
+  await expect(scene.openFilesOn(ben)).rejects.toThrow();
+  const listCopies = () =>
+    Promise.all(
+      ['print', 'full'].map(size =>
+        ben.workspace.folder.exists(photoPath(photo.id, size)),
+      ),
+    );
+  expect(await listCopies()).toEqual([false, false]);
 
   ben.controls.network = passThrough;
   await ben.restart();
   pass(31);
   await ben.workspace.sync.run();
+  expect(await listCopies()).toEqual([true, false]);
+  await scene.openFilesOn(ben);
   expect(await ben.workspace.folder.hash(photoPath(photo.id))).toBe(photo.hash);
 });

@@ -52,6 +52,7 @@ beforeEach(async () => {
   });
   await keepPdf(workspace, signed);
   await scene.syncBoth();
+  await scene.openFilesOn(scene.ben);
   document = (await scene.contentsOn(scene.ben)).get('documents', signed.id);
   const locate = key => scene.server.backend.media.pathOf(document.orgId, key);
   paths = {

@@ -182,7 +182,7 @@ test.each([429, 502, 503])(
   },
 );
 
-test('a deleted shipment’s missing photo is not asked for without end', async () => {
+test('a deleted shipment’s photo is fetched only when someone opens it', async () => {
   const { ana, ben, shipmentId } = scene;
   const photo = await photograph(ana, shipmentId);
   await deleteOrder(ana.workspace, shipmentId);
@@ -199,10 +199,10 @@ test('a deleted shipment’s missing photo is not asked for without end', async 
     scene.server.backend.now = () => later;
     await ben.workspace.sync.run();
   }
-  expect(tries).toBe(4);
+  expect(tries).toBe(0);
 
   ben.controls.network = passThrough;
-  await ben.workspace.sync.now();
+  await scene.openFilesOn(ben);
   expect((await rowOf(ben, photo)).state).toBe('fetched');
 });
 

@@ -80,6 +80,7 @@ test('work whose author never returns comes back from a phone that holds it', as
   await server.backUp();
   await editItem(ana.workspace, shipmentId, sofaId, { name: 'Sofa, torn' });
   const id = await workAfterBackup();
+  await scene.openFilesOn(ben, id);
   const before = await carrier.records();
 
   await restore();

@@ -55,7 +55,7 @@ export const createApi = options => {
     catalog: since => client.get('/catalog', { params: { since } }),
 
     uploadPhoto: (id, hash, file) => upload('/photos', { id, hash }, file),
-    downloadPhoto: id => download(`/photos/${id}`),
+    downloadPhoto: (id, size) => download(`/photos/${id}`, { size }),
     uploadPdf: (id, hash, file, proof) =>
       upload(`/documents/${id}/pdf`, { hash }, file, proof),
     downloadPdf: id => download(`/documents/${id}/pdf`),

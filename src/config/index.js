@@ -22,3 +22,6 @@ export const photoSizes = {
   full: { longEdge: limits.photoLongEdge, quality: 80 },
   thumbnail: { longEdge: 240, quality: 70 },
 };
+
+// The free bytes below which a phone fetches no more files, unasked or asked.
+export const diskReserves = { unasked: 500e6, asked: 100e6 };

@@ -13,6 +13,7 @@ import { openQueue } from './queue.js';
 import { receiveParcel } from './receiveParcel.js';
 import { receiveReply } from './receiveReply.js';
 import { openRecords } from './records.js';
+import { measureBytes, releaseJob } from './releaseJob.js';
 import { saveEdits } from './saveEdits.js';
 import { openSpares } from './spares.js';
 import { createTransactions } from './transactions.js';
@@ -24,14 +25,16 @@ export const openReplica = async ({ database, user, phoneTime }) => {
   const meta = await openMeta(database);
   const records = await openRecords(database);
   const queue = await openQueue(database);
-  const holdings = await openHoldings(database);
+  const clock = createClock(meta, phoneTime);
+  const holdings = await openHoldings(database, clock);
   const media = openMedia(database, transact);
   const drafts = openDrafts(database, transact);
   const spares = openSpares(database, meta);
-  const clock = createClock(meta, phoneTime);
   const proofs = openProofs(database);
   const copies = await openCopies(database);
   const parts = {
+    database,
+    drafts,
     records,
     queue,
     holdings,
@@ -109,7 +112,7 @@ export const openReplica = async ({ database, user, phoneTime }) => {
       spares.take(transaction);
       await queue.resendAccepted(transaction);
       for (const id of holdings.ids()) {
-        holdings.set(transaction, id, { ...holdings.get(id), cursor: 0 });
+        holdings.set(transaction, id, { cursor: 0 });
         copies.notePull(transaction, id, 0);
       }
       meta.set(transaction, 'epoch', epoch);
@@ -167,7 +170,14 @@ export const openReplica = async ({ database, user, phoneTime }) => {
     },
     loadJob: shipmentId => transact(() => loadJob(shipmentId)),
     hold: shipment =>
-      transact(transaction => holdings.hold(transaction, shipment)),
+      transact(transaction => holdings.touch(transaction, shipment)),
+    // `mayGo` is asked with no other write in between.
+    release: (shipmentId, mayGo) =>
+      transact(
+        transaction =>
+          mayGo(shipmentId) && releaseJob(parts, transaction, shipmentId),
+      ),
+    measureBytes: () => measureBytes(database),
     followJoins,
     receiveParcel: async parcel => {
       await transact(transaction => learnOfJoins(parts, transaction, parcel));

@@ -5,7 +5,8 @@ const INSERT =
 const UNSENT = `('unrendered', 'pending', 'failed')`;
 
 // Where each photo and PDF stands. One made here goes (unrendered →) pending →
-// uploaded, or failed when its retries run out. Others go wanted → fetched.
+// uploaded, or failed when its retries run out. Others go wanted →
+// (previewed, with a small copy of a photo →) fetched.
 export const openMedia = (database, transact) => {
   const write = (transaction, statements) => {
     if (statements.length > 0) {
@@ -133,6 +134,24 @@ export const openMedia = (database, transact) => {
     notePassed,
     update,
     retryNow,
+    notePreviewed: id =>
+      transact(transaction =>
+        write(transaction, [
+          [
+            `UPDATE media SET state = 'previewed' WHERE kind = 'photo' AND id = ? AND state = 'wanted'`,
+            [id],
+          ],
+        ]),
+      ),
+    listWanted: async shipmentIds => {
+      const files = [];
+      for (const id of shipmentIds) {
+        files.push(
+          ...(await select(`shipment_id = ? AND state = 'wanted'`, [id])),
+        );
+      }
+      return files;
+    },
     inState: (state, kind) =>
       kind
         ? select('state = ? AND kind = ?', [state, kind])

@@ -102,6 +102,17 @@ export const migrations = [
     `CREATE TABLE pulls (shipment_id TEXT PRIMARY KEY, cursor TEXT NOT NULL)`,
     `INSERT INTO pulls SELECT shipment_id, cursor FROM holdings`,
   ],
+  // Jobs leave the phone, and current ones are read first.
+  [
+    `ALTER TABLE holdings ADD COLUMN touched_at TEXT NOT NULL DEFAULT '0'`,
+    `ALTER TABLE holdings ADD COLUMN worked_on INTEGER NOT NULL DEFAULT 0`,
+    `UPDATE holdings SET touched_at = strftime('%s', 'now') || '000',
+      worked_on = shipment_id IN (SELECT shipment_id FROM changes WHERE shipment_id IS NOT NULL)`,
+    `CREATE INDEX media_by_shipment ON media (shipment_id, state)`,
+    `CREATE INDEX shipments_by_day
+      ON records (type, substr(data, instr(data, '"moveDate":"') + 12, 10))
+      WHERE type = 'shipments'`,
+  ],
 ];
 
 export const migrate = async (database, steps = migrations) => {

@@ -6,3 +6,5 @@ export const photoPath = (id, size = 'full') =>
 export const snapshotPath = contentHash => `snapshots/${contentHash}.json`;
 
 export const pdfPath = documentId => `pdfs/${documentId}.pdf`;
+
+export const reprintPath = documentId => `reprints/${documentId}.pdf`;

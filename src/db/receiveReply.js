@@ -1,7 +1,7 @@
 import { nameTwin } from '../domain/custody/twins.js';
 import { laterStatus } from '../domain/orders/statuses.js';
 import { withKnownNotes } from '../domain/orders/withheldNotes.js';
-import { isOwnShipment } from '../domain/orders/ownership.js';
+import { isFetchedUnasked } from '../domain/orders/keeping.js';
 import { recordTypes, shipmentIdOf } from '../domain/records/types.js';
 import { answersOf } from './answers.js';
 import { withMadeRecords } from './madeRecords.js';
@@ -101,8 +101,7 @@ export const receiveReply = async (parts, transaction, received) => {
       if (laterStatus(known, record.status) !== record.status) {
         write.record = { ...record, status: known };
       }
-      const isOpen = !record.deleted && record.status !== 'closed';
-      if (isOpen && isOwnShipment(record, user.id)) {
+      if (isFetchedUnasked(record, user.id, reply.serverTime ?? clock.now())) {
         holdings.hold(transaction, record);
       }
     }
@@ -116,7 +115,7 @@ export const receiveReply = async (parts, transaction, received) => {
   for (const { shipmentId, from, to } of reply.advanced ?? []) {
     const holding = holdings.get(shipmentId);
     if (holding?.complete && holding.cursor >= from) {
-      holdings.set(transaction, shipmentId, { ...holding, cursor: to });
+      holdings.set(transaction, shipmentId, { cursor: to });
     }
   }
 

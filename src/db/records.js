@@ -148,8 +148,19 @@ export const openRecords = async database => {
     }
   };
 
+  const dropContents = (transaction, shipmentId) => {
+    transaction.add([
+      [
+        `DELETE FROM records WHERE shipment_id = ? AND type IN (${quoted(contentTypes)})`,
+        [shipmentId],
+      ],
+    ]);
+    transaction.afterCommit(() => contentsById.delete(shipmentId));
+  };
+
   return {
     directory,
+    dropContents,
     loadedContents: shipmentId => contentsById.get(shipmentId),
     loadSlice,
     loadContents,

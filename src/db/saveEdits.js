@@ -98,7 +98,7 @@ export const saveEdits = async (parts, transaction, shipmentId, edits) => {
     if (JSON.stringify(after) !== JSON.stringify(shipment)) {
       put('shipments', shipmentId, after);
     }
-    holdings.hold(transaction, shipment);
+    holdings.touch(transaction, shipment, { isWork: true });
   }
 
   const writes = Array.from(written.values());

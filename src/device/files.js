@@ -85,6 +85,16 @@ const writeBytes = (file, bytes) =>
     bytes.length <= PART_BYTES,
   );
 
+async function measureTree(directory) {
+  let bytes = 0;
+  for (const entry of await FS.readDir(directory)) {
+    bytes += entry.isDirectory()
+      ? await measureTree(entry.path)
+      : Number(entry.size);
+  }
+  return bytes;
+}
+
 export async function openFolder(name) {
   const root = [FS.DocumentDirectoryPath, ...pathSegments(name)].join('/');
   const at = path => [root, ...pathSegments(path)].join('/');
@@ -102,6 +112,8 @@ export async function openFolder(name) {
     exists: async path => FS.exists(at(path)),
     remove: async path => removeIfPresent(at(path)),
     size: async path => (await FS.stat(at(path))).size,
+    usedBytes: () => measureTree(root),
+    freeBytes: async () => (await FS.getFSInfo()).freeSpace,
     hash: async path => FS.hash(at(path), 'sha256'),
     async adopt(temporaryUri, path) {
       const source = fromFileUri(temporaryUri);

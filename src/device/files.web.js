@@ -46,16 +46,18 @@ async function remove(segments) {
 }
 
 async function write(segments, contents) {
-  const parent = await openParent(segments);
   const draftName = `${crypto.randomUUID()}.draft`;
+  let parent;
   try {
+    parent = await openParent(segments);
     const draft = await parent.getFileHandle(draftName, { create: true });
     const stream = await draft.createWritable();
     await new Blob([contents]).stream().pipeTo(stream);
     await draft.move(parent, segments.at(-1));
     forgetUri(segments);
   } catch (error) {
-    await unlessMissing(parent.removeEntry(draftName));
+    // The write's failure is the one to report.
+    await parent?.removeEntry(draftName).catch(() => {});
     throw storageError(error);
   }
 }
@@ -77,6 +79,20 @@ async function append(segments, bytes) {
 const inTurn = (segments, change) =>
   navigator.locks.request(segments.join('/'), change);
 
+async function measureTree(directory) {
+  let bytes = 0;
+  for await (const entry of directory.values()) {
+    // A draft may be gone by the time that it is measured.
+    bytes += await (entry.kind === 'directory'
+      ? measureTree(entry)
+      : entry.getFile().then(
+          file => file.size,
+          () => 0,
+        ));
+  }
+  return bytes;
+}
+
 export async function openFolder(name) {
   const root = ['folders', ...pathSegments(name)];
   const at = path => [...root, ...pathSegments(path)];
@@ -97,6 +113,11 @@ export async function openFolder(name) {
     exists: async path => unlessMissing(read(at(path))),
     remove: async path => inTurn(at(path), () => remove(at(path))),
     size: async path => (await read(at(path))).size,
+    usedBytes: async () => measureTree(await openDirectory(root)),
+    async freeBytes() {
+      const { quota, usage } = await navigator.storage.estimate();
+      return quota - usage;
+    },
     async hash(path) {
       const bytes = await readBytes(path);
       return toHex(

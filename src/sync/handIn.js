@@ -1,6 +1,6 @@
 import { findProofs, inBatches, withSnapshots } from './batches.js';
 import { checkHandInReply } from './replies.js';
-import { uploadFile } from './transfers.js';
+import { uploadFile } from './uploads.js';
 
 // A removed user's unsent work goes to an admin. This resolves only when the
 // server has all of it, so the caller may then clear the phone.

@@ -1,7 +1,9 @@
 import { syncTiming } from '../config/index.js';
 import { createListeners } from '../domain/listeners.js';
+import { KEPT_UNTOUCHED_FOR } from '../domain/orders/keeping.js';
 import { createTurns } from '../domain/turns.js';
 import { prepareForPassing } from './copies.js';
+import { downloadFiles } from './downloads.js';
 import { PartFault } from './faults.js';
 import { handInWork } from './handIn.js';
 import { createLinkGauge } from './linkGauge.js';
@@ -14,7 +16,8 @@ import {
 import { pushChanges } from './push.js';
 import { createRequestTurns } from './requestTurns.js';
 import { rescueLostWork } from './rescue.js';
-import { downloadFiles, uploadFiles } from './transfers.js';
+import { releaseSpentJobs } from './release.js';
+import { uploadFiles } from './uploads.js';
 
 // Calls made while the task runs share one further run, which starts after it.
 const coalesced = task => {
@@ -109,6 +112,7 @@ export const createSync = parts => {
     });
     await prepare();
     await upload();
+    await releaseSpentJobs(link, KEPT_UNTOUCHED_FOR);
     await download();
     if (fault) {
       throw fault;
@@ -134,6 +138,7 @@ export const createSync = parts => {
     syncRecords,
     soon: () => runIn(0),
     status: () => status,
+    freeSpace: () => releaseSpentJobs(link, 0),
     handIn: () => handInWork(link),
 
     // "Sync now" also wakes the uploads whose retries have run out.

@@ -96,7 +96,11 @@ const markUnknown = error => {
 
 const pullContentsPage = async (link, shipmentId) => {
   const { replica } = link;
-  const since = replica.holdings.get(shipmentId).cursor;
+  const since = replica.holdings.get(shipmentId)?.cursor;
+  // It was taken off the phone while this waited its turn.
+  if (since === undefined) {
+    return false;
+  }
   const page = await fetchPage(link, { shipment: shipmentId, since }).catch(
     markUnknown,
   );

@@ -84,8 +84,10 @@ const calls = {
   readdir: path => fs.readdirSync(path),
   readDir: path =>
     fs.readdirSync(path).map(name => {
-      const { size, mtime } = fs.statSync(`${path}/${name}`);
-      return { name, path: `${path}/${name}`, size, mtime };
+      const entry = fs.statSync(`${path}/${name}`);
+      const { size, mtime } = entry;
+      const isDirectory = () => entry.isDirectory();
+      return { name, path: `${path}/${name}`, size, mtime, isDirectory };
     }),
   stat: path => ({ size: fs.statSync(path).size }),
   hash: (path, algorithm) =>

@@ -1,7 +1,10 @@
 // What must hold once every phone has synced.
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
+import { timeouts } from '../../../src/config/index.js';
 import { pdfPath, photoPath, snapshotPath } from '../../../src/db/paths.js';
+import { openPdf } from '../../../src/store/actions/pdfs.js';
+import { findPhotoUri } from '../../../src/store/actions/photoFiles.js';
 import {
   contentTypes,
   directoryTypes,
@@ -79,6 +82,7 @@ const everySaveArrived = async ({ workspace, state }, onServer, history) => {
   }
 };
 
+// A phone has each file, or gets it when someone opens it.
 const filesAreWhole = async ({ workspace }, onServer, pdfHashes) => {
   const { api, folder } = workspace;
   const same = async (path, download, hash) => {
@@ -90,9 +94,12 @@ const filesAreWhole = async ({ workspace }, onServer, pdfHashes) => {
     assert.equal(sha256(bytes), hash, `${path} differs on the server`);
   };
   for (const { id, hash } of onServer.photos) {
+    await findPhotoUri(workspace, id, 'full');
     await same(photoPath(id), () => api.downloadPhoto(id), hash);
   }
-  for (const { id, contentHash, pdfHash } of onServer.documents) {
+  for (const document of onServer.documents) {
+    const { id, contentHash, pdfHash } = document;
+    await openPdf(workspace, document, undefined, timeouts.request);
     await same(
       snapshotPath(contentHash),
       () => api.downloadSnapshot(id),

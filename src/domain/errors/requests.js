@@ -1,4 +1,9 @@
 export default {
+  no_room_to_download: {
+    message:
+      'This device is nearly full. Free up space in Profile, then try again.',
+  },
+  file_arrived_damaged: { message: 'The file arrived damaged.' },
   nested_too_deep: {
     code: 'invalid',
     message: 'Nest at most {levels} levels deep',

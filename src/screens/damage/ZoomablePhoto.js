@@ -17,7 +17,9 @@ const within = (value, low, high) => Math.min(high, Math.max(low, value));
 
 // Pinch to zoom and drag to look around. At full size a drag turns the page.
 const ZoomablePhoto = ({ photoId, zoom, onZoom, onToggleZoom, onSwipe }) => {
-  const uri = usePhotoUri(photoId, 'full');
+  const fullUri = usePhotoUri(photoId, 'full');
+  const smallUri = usePhotoUri(photoId, 'best');
+  const uri = fullUri ?? smallUri;
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const view = useSharedValue({ scale: 1, x: 0, y: 0 });
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Card, ListRow, Notice, ProgressBar } from '../../components';
-import { shareFile } from '../../device/share';
+import { shareFileOnce } from '../../device/share';
 import { claimFileName } from '../../domain/documents/index';
 import { counted } from '../../domain/plural';
 import { makeClaimFile } from '../../store/actions/claimFile';
@@ -16,7 +16,7 @@ const ClaimFileCard = ({ shipment }) => {
     try {
       const file = await makeClaimFile(workspace, shipment.id, setProgress);
       setAbsent(file.absent);
-      await shareFile(workspace.folder, file.path, {
+      await shareFileOnce(workspace.folder, file.path, {
         fileName: claimFileName(shipment),
         mimeType: 'application/zip',
       });

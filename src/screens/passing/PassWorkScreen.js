@@ -10,7 +10,7 @@ import {
   ProgressBar,
   Screen,
 } from '../../components';
-import { shareFile } from '../../device/share';
+import { shareFileOnce } from '../../device/share';
 import { estimateSeconds } from '../../domain/passing/frames';
 import { counted } from '../../domain/plural';
 import { makeWorkFile, prepareMovingCode } from '../../store/actions/giveWork';
@@ -36,7 +36,7 @@ const PassWorkScreen = ({ navigation, job }) => {
       shipmentId,
       setFileProgress,
     ).finally(() => setFileProgress(null));
-    await shareFile(workspace.folder, path, {
+    await shareFileOnce(workspace.folder, path, {
       fileName,
       mimeType: 'application/octet-stream',
     });

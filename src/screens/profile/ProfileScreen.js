@@ -6,6 +6,7 @@ import { useSelected, useUser, useWorkspace } from '../../store/workspace';
 import AdminMenu from '../admin/AdminMenu';
 import RollsCard from './RollsCard';
 import SignOut from './SignOut';
+import StorageCard from './StorageCard';
 import SyncCard from './SyncCard';
 
 const ProfileScreen = ({ navigation }) => {
@@ -25,6 +26,7 @@ const ProfileScreen = ({ navigation }) => {
       <SyncCard onShowRefused={() => navigation.navigate('RefusedChanges')} />
       <RollsCard onOpen={() => navigation.navigate('Rolls')} />
       {isAdmin(user) && <AdminMenu onOpen={navigation.navigate} />}
+      <StorageCard />
       <SignOut />
       <AppText variant="label" center>
         {`${user.email}\nVersion ${appVersion} · ${serverUrl}`}

@@ -1,11 +1,40 @@
 import { timeouts } from '../../config/index.js';
 import { photoPath } from '../../db/paths.js';
 import { writeClaimFile } from '../../domain/documents/claimFile.js';
+import { fetchChecked, isOnServer, requireRoom } from '../../sync/downloads.js';
 import { openPdf } from './pdfs.js';
 import { loadSnapshots } from './snapshots.js';
 
 // One path for all shipments, so that these large files never pile up.
 const PATH = 'claim-file.zip';
+
+const PASSING_PHOTO = 'claim-photo.jpg';
+
+// A colleague's full photo goes into the zip, and is not kept beside it.
+const createPhotoReader = workspace => {
+  const { folder, replica } = workspace;
+  let hasSignal = true;
+  return async ({ id, hash }) => {
+    const path = photoPath(id);
+    if ((await folder.exists(path)) && (await folder.hash(path)) === hash) {
+      return folder.readBytes(path);
+    }
+    const file = await replica.media.find('photo', id);
+    if (!hasSignal || !isOnServer(file)) {
+      return null;
+    }
+    await requireRoom(workspace);
+    try {
+      await fetchChecked(workspace, file, PASSING_PHOTO);
+      return await folder.readBytes(PASSING_PHOTO);
+    } catch (error) {
+      hasSignal = error.status !== 0;
+      return null;
+    } finally {
+      await folder.remove(PASSING_PHOTO);
+    }
+  };
+};
 
 // Writes a shipment's claim file from what this phone has or can fetch, and
 // gives `{ path, documents, photos, absent }`.
@@ -27,11 +56,10 @@ export const makeClaimFile = async (workspace, shipmentId, onProgress) => {
       );
       return { bytes: await folder.readBytes(path), reprint: mark !== null };
     },
-    readPhoto: async ({ id, hash }) =>
-      (await folder.exists(photoPath(id))) &&
-      (await folder.hash(photoPath(id))) === hash
-        ? folder.readBytes(photoPath(id))
-        : null,
+    readPhoto: createPhotoReader(workspace),
+  }).catch(async error => {
+    await folder.remove(PATH);
+    throw error;
   });
   return { ...contents, path: PATH };
 };

@@ -3,6 +3,7 @@ import { snapshotPhotos } from '../../domain/documents/index.js';
 import { loadRenderer } from '../../domain/pdf/index.js';
 import { choosePrintSize } from '../../domain/pdf/printSizes.js';
 import { scriptFonts } from '../../domain/pdf/scriptFonts.js';
+import { fetchSmallPhoto } from './colleaguesPhotos.js';
 import { findPrintPhoto } from './printPhotos.js';
 
 // Kept once read: a customer's name is on every document of her move.
@@ -31,6 +32,7 @@ export const createPdfLoaders = workspace => ({
 });
 
 const prepare = async (workspace, snapshots) => {
+  let hasSignal = true;
   await loadRenderer();
   for (const name of listScriptFonts(snapshots)) {
     await loadFont(workspace.device, scriptFonts[name]);
@@ -38,6 +40,10 @@ const prepare = async (workspace, snapshots) => {
   for (const snapshot of snapshots) {
     const ids = new Set(snapshotPhotos(snapshot).map(({ id }) => id));
     for (const id of ids) {
+      hasSignal &&= await fetchSmallPhoto(workspace, id).then(
+        () => true,
+        error => error.status !== 0,
+      );
       await findPrintPhoto(workspace, id, choosePrintSize(ids.size));
     }
   }

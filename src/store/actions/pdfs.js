@@ -1,8 +1,8 @@
 import { timeouts } from '../../config/index.js';
-import { pdfPath, snapshotPath } from '../../db/paths.js';
+import { pdfPath, reprintPath, snapshotPath } from '../../db/paths.js';
 import { renderPdf } from '../../domain/pdf/index.js';
 import { createTurns } from '../../domain/turns.js';
-import { downloadFile } from '../../sync/transfers.js';
+import { downloadFile, isOnServer } from '../../sync/downloads.js';
 import { createPdfLoaders } from './pdfAssets.js';
 import { prepareDraft } from './sittingInProgress.js';
 
@@ -94,8 +94,7 @@ const hasOriginal = async (workspace, document, onProgress, patience) => {
   }
   const isHere =
     (await folder.exists(path)) && (await folder.hash(path)) === row?.hash;
-  const isOnServer = ['wanted', 'fetched', 'uploaded'].includes(row?.state);
-  return isHere || (isOnServer && fetchOriginal(workspace, row, patience));
+  return isHere || (isOnServer(row) && fetchOriginal(workspace, row, patience));
 };
 
 // A signed document's file as `{ path, mark }`: the original if it is here or
@@ -111,7 +110,7 @@ export const openPdf = async (
   }
   const file = {
     document,
-    path: `reprints/${document.id}.pdf`,
+    path: reprintPath(document.id),
     mark: 'reprint',
   };
   await inTurn(async () =>

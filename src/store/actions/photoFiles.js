@@ -2,6 +2,11 @@ import { photoSizes } from '../../config/index.js';
 import { photoPath } from '../../db/paths.js';
 import { newId } from '../../domain/ids.js';
 import { createTurns } from '../../domain/turns.js';
+import {
+  fetchFullPhoto,
+  fetchSmallPhoto,
+  findBestCopy,
+} from './colleaguesPhotos.js';
 import { discardPrintPhotos, preparePrintPhoto } from './printPhotos.js';
 
 // One at a time: a decoded photo takes tens of megabytes.
@@ -22,11 +27,12 @@ export const photoFile = async (workspace, id, size) => {
     return path;
   }
   return inTurn(async () => {
-    if (!(await folder.exists(photoPath(id)))) {
+    const source = size !== 'full' && (await findBestCopy(workspace, id));
+    if (!source) {
       return null;
     }
     if (!(await folder.exists(path))) {
-      await storeCopy(workspace, await folder.uri(photoPath(id)), id, size);
+      await storeCopy(workspace, await folder.uri(source), id, size);
     }
     return path;
   });
@@ -53,7 +59,14 @@ export const discardPhoto = async (workspace, id) => {
   await discardPrintPhotos(workspace, id);
 };
 
+// For showing a photo in one of the sizes, or as the 'best' copy that is here.
+// Looking at a colleague's photo fetches it.
 export const findPhotoUri = async (workspace, id, size) => {
-  const path = await photoFile(workspace, id, size);
+  const find = () =>
+    size === 'best'
+      ? findBestCopy(workspace, id)
+      : photoFile(workspace, id, size);
+  const fetchPhoto = size === 'full' ? fetchFullPhoto : fetchSmallPhoto;
+  const path = (await find()) ?? (await fetchPhoto(workspace, id).then(find));
   return path && workspace.folder.uri(path);
 };

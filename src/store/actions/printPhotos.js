@@ -1,12 +1,13 @@
 import { photoPath } from '../../db/paths.js';
 import { printSizes, shrinkForPrint } from '../../domain/pdf/printSizes.js';
 import { createTurns } from '../../domain/turns.js';
+import { findBestCopy } from './colleaguesPhotos.js';
 
 // Apart from the camera's turns, so that the next photo never waits for these.
 const inTurn = createTurns();
 
-const makeCopy = async ({ device, folder }, id, size) => {
-  const source = await folder.uri(photoPath(id));
+const makeCopy = async ({ device, folder }, id, size, sourcePath) => {
+  const source = await folder.uri(sourcePath);
   // A copy that is too large must never be found under the final name.
   const attempt = photoPath(id, 'resizing');
   await shrinkForPrint(size, async step => {
@@ -26,11 +27,12 @@ export const findPrintPhoto = async (workspace, id, size) => {
     return path;
   }
   return inTurn(async () => {
-    if (!(await folder.exists(photoPath(id)))) {
+    const source = await findBestCopy(workspace, id);
+    if (!source) {
       return null;
     }
     if (!(await folder.exists(path))) {
-      await makeCopy(workspace, id, size);
+      await makeCopy(workspace, id, size, source);
     }
     return path;
   });

@@ -1,4 +1,4 @@
-import { photoPath, snapshotPath } from '../../db/paths.js';
+import { snapshotPath } from '../../db/paths.js';
 import {
   contentChanged,
   draftSitting,
@@ -10,6 +10,7 @@ import {
 } from '../../domain/documents/index.js';
 import { ruleError } from '../../domain/errors/index.js';
 import { findCrewOnJob } from './crewOnJob.js';
+import { findBestCopy } from './colleaguesPhotos.js';
 import { requireDownloaded } from './downloaded.js';
 import { SIGNING_LOCK } from './signingLock.js';
 import { loadSnapshots } from './snapshots.js';
@@ -57,11 +58,11 @@ export const startSitting = async (workspace, shipmentId, request) => {
   return draftSitting(job, withColleagues(request, crew), options);
 };
 
-const listAbsentPhotoIds = async ({ folder }, sitting) => {
+const listAbsentPhotoIds = async (workspace, sitting) => {
   const photos = sitting.documents.flatMap(one => snapshotPhotos(one.snapshot));
   const absent = [];
   for (const id of new Set(photos.map(photo => photo.id))) {
-    if (!(await folder.exists(photoPath(id)))) {
+    if (!(await findBestCopy(workspace, id))) {
       absent.push(id);
     }
   }

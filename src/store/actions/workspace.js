@@ -36,7 +36,15 @@ export const openWorkspace = async ({
   });
   const cursorKey = `${name}/cursor`;
   const keys = createPhoneKeys({ api, device, replica, session, name });
-  const sync = createSync({ api, replica, folder, device, cursorKey, keys });
+  const sync = createSync({
+    api,
+    replica,
+    folder,
+    device,
+    cursorKey,
+    keys,
+    userId: session.user.id,
+  });
   const { directory } = replica;
 
   const directoryLoaded = replica.loadWholeDirectory();
