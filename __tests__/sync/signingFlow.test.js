@@ -260,3 +260,25 @@ test('the shipment’s header says how the list differs, offline and on the serv
   expect((await loadJob(ana)).shipment.unsignedItems).toBeNull();
   expect(await onServer()).toBeNull();
 });
+
+test('a review that release 0.2.0 left half done opens locked, with its remarks', async () => {
+  const { ana, shipmentId } = scene;
+  const table = await add(ana);
+  const { user, now, drafts } = ana.workspace;
+  await drafts.write(`sitting/${shipmentId}/inventory`, {
+    remarks: [{ side: 'giving', itemId: table, text: 'Clean' }],
+    signings: [{ signerName: user.name }],
+    entry: null,
+    isLocked: true,
+    basis: { id: 'old-sitting', user, now: now() },
+    request: { purpose: 'inventory' },
+    hashes: 'a'.repeat(64),
+  });
+  expect((await open(ana)).read()).toMatchObject({
+    step: 'review',
+    isLocked: true,
+    signings: [],
+    news: { voidsSignatures: true },
+    remarks: [{ author: { name: 'Maria Schmidt' }, text: 'Clean' }],
+  });
+});

@@ -20,10 +20,15 @@ const describe = ({ snapshot, signatures, document }) => {
   const training = shipment.training ? ' (TRAINING)' : '';
   say(`Document  ${document.id}: ${title}${training}`);
   say(`Shipment  ${shipment.number}, ${shipment.customerName}`);
-  for (const { signerName, signerRole, signedAt, utcOffset } of signatures) {
-    say(
-      `Signer    ${signerName} (${signerRole}), ${timeText(signedAt, utcOffset)}`,
-    );
+  for (const {
+    signerName,
+    signerRole,
+    signedAt,
+    utcOffset,
+    relation,
+  } of signatures) {
+    const role = relation ? `agent for the customer: ${relation}` : signerRole;
+    say(`Signer    ${signerName} (${role}), ${timeText(signedAt, utcOffset)}`);
   }
   if (refusal) {
     say(`Unsigned  ${refusalText(refusal)}`);

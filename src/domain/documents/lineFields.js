@@ -14,6 +14,8 @@ export const packingCodes = { carrier: 'CP', owner: 'PBO' };
 // CP and PBO describe containers, not loose furniture.
 const isPacked = ({ carton, contents }) => Boolean(carton || contents);
 
+const isUnnamedCarton = ({ carton, name }) => carton && !/^carton/i.test(name);
+
 // "Carrier" is what every item starts with, so for a sofa it says nothing.
 export const freezePacker = item =>
   item.packedBy === 'owner' ? 'owner' : isPacked(item) && 'carrier';
@@ -96,7 +98,7 @@ export const lineFields = [
     name: 'contents',
     schema: text,
     print: (contents, line) =>
-      quietly(line.carton ? 'cartonContents' : 'contents')(contents),
+      quietly(isUnnamedCarton(line) ? 'cartonContents' : 'contents')(contents),
     describes: true,
   },
   { name: 'makeModel', schema: text, print: quiet, describes: true },
@@ -114,9 +116,11 @@ export const lineFields = [
 
 export const printFields = (fields, line) => {
   const paragraphs = [];
-  for (const { name, print } of fields) {
-    if (line[name] !== undefined) {
-      paragraphs.push(print(line[name], line));
+  // Indexed, since a phone runs this for every field of 2,000 lines.
+  for (let at = 0; at < fields.length; at += 1) {
+    const value = line[fields[at].name];
+    if (value !== undefined) {
+      paragraphs.push(fields[at].print(value, line));
     }
   }
   return paragraphs;

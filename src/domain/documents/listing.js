@@ -17,6 +17,9 @@ export const listSignedDocuments = ({ contents }) => {
   return inSigningOrder(documents).map(document => ({
     ...document,
     isReplaced: document.kind === 'inventory' && !standing.has(document),
+    isRider:
+      document.kind === 'handoff_receipt' &&
+      contents.get('handOffs', document.handOffId)?.event === 'transfer',
     signerNames: (signatures.get(document.id) ?? [])
       .sort((a, b) => Date.parse(a.signedAt) - Date.parse(b.signedAt))
       .map(signature => signature.signerName),

@@ -32,12 +32,8 @@ export const ifAny = (say, count) => count > 0 && phrase(say, { count });
 // left. Under the lamp". A version 1 damage has only its English `words`.
 export const asDamage = (damage, isInSentence = false) => {
   const { words, conditionCodes = [], locationCodes = [], note } = damage;
-  const facts = { conditionCodes, locationCodes };
+  const say = isInSentence ? 'damageInSentence' : 'damage';
   const isCoded = conditionCodes.length + locationCodes.length > 0;
-  return joined('. ', [
-    isCoded
-      ? phrase(isInSentence ? 'damageInSentence' : 'damage', facts)
-      : words,
-    note,
-  ]);
+  const what = isCoded ? { say, conditionCodes, locationCodes } : words;
+  return what && note ? joined('. ', [what, note]) : what || note || '';
 };

@@ -3,6 +3,8 @@ import { MINUTE } from '../durations.js';
 import { capitalised, twoDigits } from '../strings.js';
 import { languages, phraseTable } from './phrases/index.js';
 
+const LONGEST_WORD = 60;
+
 const own = (object, key) =>
   object && Object.prototype.hasOwnProperty.call(object, key)
     ? object[key]
@@ -41,7 +43,8 @@ export const createSpeaker = ({
     return templates.get(key);
   };
   const findWord = (kind, code) =>
-    findTemplate(`${kind}.${say(code)}`)?.[0] ?? say(code);
+    findTemplate(`${kind}.${say(code)}`)?.[0].slice(0, LONGEST_WORD) ??
+    say(code);
 
   const sayDay = day =>
     `${day.date()} ${findTemplate('months')[0].split(' ')[day.month()]} ${day.year()}`;
@@ -58,32 +61,47 @@ export const createSpeaker = ({
       .filter(Boolean)
       .join(separator);
 
-  const forms = {
-    joined: ({ separator, parts }) =>
-      asList(parts).map(say).join(say(separator).slice(0, 3)),
-    lowerCase: ({ text }) => say(text).toLowerCase(),
-    upperCase: ({ text }) => say(text).toUpperCase(),
-    date: ({ on }) => sayDay(moment.utc(Date.parse(say(on)))),
-    time: ({ at, offset = utcOffset }) => {
-      const local = moment.utc(Date.parse(say(at)) + offset * MINUTE);
-      return `${sayDay(local)}, ${twoDigits(local.hours())}:${twoDigits(local.minutes())} ${nameZone(offset)}`;
-    },
-    dollars: ({ amount }) =>
-      `$${say(amount)
-        .slice(0, 20)
-        .replace(/\B(?=(\d{3})+$)/g, ',')}`,
-    damage: facts => capitalised(sayDamage(facts, ': ')),
-    damageInSentence: facts => sayDamage(facts, ', '),
+  // A house has a few dozen kinds of damage, on thousands of lines.
+  const damages = new Map();
+  const recallDamage = facts => {
+    const key = JSON.stringify(facts);
+    if (!damages.has(key)) {
+      damages.set(key, capitalised(sayDamage(facts, ': ')));
+    }
+    return damages.get(key);
   };
 
+  const forms = new Map(
+    Object.entries({
+      joined: ({ separator, parts }) =>
+        asList(parts).map(say).join(say(separator).slice(0, 3)),
+      lowerCase: ({ text }) => say(text).toLowerCase(),
+      upperCase: ({ text }) => say(text).toUpperCase(),
+      date: ({ on }) => sayDay(moment.utc(Date.parse(say(on)))),
+      time: ({ at, offset = utcOffset }) => {
+        const local = moment.utc(Date.parse(say(at)) + offset * MINUTE);
+        return `${sayDay(local)}, ${twoDigits(local.hours())}:${twoDigits(local.minutes())} ${nameZone(offset)}`;
+      },
+      dollars: ({ amount }) =>
+        `$${say(amount)
+          .slice(0, 20)
+          .replace(/\B(?=(\d{3})+$)/g, ',')}`,
+      damage: recallDamage,
+      damageInSentence: facts => sayDamage(facts, ', '),
+    }),
+  );
+
   const say = text => {
+    if (typeof text === 'string') {
+      return text;
+    }
     if (typeof text !== 'object' || text === null) {
       return String(text ?? '');
     }
     if (Array.isArray(text)) {
       return text.map(say).join(', ');
     }
-    const form = own(forms, text.say);
+    const form = forms.get(text.say);
     if (form) {
       return form(text);
     }

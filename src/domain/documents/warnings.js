@@ -88,7 +88,7 @@ export const signingWarnings = (job, { purpose, absentPhotos = 0 }) => {
     absentPhotos > 0 &&
       warning(
         'absent_photos',
-        `${counted(absentPhotos, 'photo')} not on this phone. The PDF will say that the signers did not see them. Sync first to include them.`,
+        `${counted(absentPhotos, 'photo')} not on this phone. The PDF will mark each as not seen at signing.`,
       ),
   ].filter(Boolean);
 };

@@ -41,18 +41,17 @@ export const createSectionDrawer = (flow, { voice, pace }) => {
 
   const set = paragraphs => {
     const cell = [];
-    for (const paragraph of paragraphs) {
-      if (paragraph?.style) {
-        const style = styles[paragraph.style];
-        const lines =
-          style === styles.label
-            ? [sayAll(paragraph.text)]
-            : listLines(paragraph.text);
-        for (const text of lines) {
-          cell.push({ text, style });
-        }
-      } else if (paragraph) {
+    for (let at = 0; at < paragraphs.length; at += 1) {
+      const paragraph = paragraphs[at];
+      const style = paragraph && styles[paragraph.style];
+      if (!style) {
         cell.push(paragraph);
+      } else if (typeof paragraph.text === 'string') {
+        cell.push({ text: paragraph.text, style });
+      } else if (!voice.isBilingual || style === styles.label) {
+        cell.push({ text: sayAll(paragraph.text), style });
+      } else {
+        listLines(paragraph.text).forEach(text => cell.push({ text, style }));
       }
     }
     return cell;
@@ -111,7 +110,7 @@ export const createSectionDrawer = (flow, { voice, pace }) => {
       let widest = 0;
       const cells = rows.map(row => {
         const look = gridLooks[chooseLook(row)];
-        const [tag, ...words] = set(listCells(row)[0]).map(
+        const [tag, ...words] = set(listCells(row)[0].filter(Boolean)).map(
           ({ text, style }) => {
             const line = wrap(typesetter, text, style, Infinity).join(' ');
             widest = Math.max(widest, typesetter.widthOf(line, style));

@@ -8,10 +8,11 @@ const SECTION_GAP = 14;
 // A heading keeps at least this much of its section on its own page.
 const KEEP_WITH_HEADING = 40;
 
+// The loops over pieces are indexed: with no JIT, iterators are slow.
 const heightOf = pieces => {
   let height = 0;
-  for (const piece of pieces) {
-    height += piece.height;
+  for (let at = 0; at < pieces.length; at += 1) {
+    height += pieces[at].height;
   }
   return height;
 };
@@ -37,11 +38,13 @@ export const createFlow = ({ typesetter, pace, frame }) => {
 
   const piecesOf = (cell, width) => {
     const pieces = [];
-    for (const part of cell) {
+    for (let at = 0; at < cell.length; at += 1) {
+      const part = cell[at];
       if (part?.style) {
         const { style } = part;
-        for (const text of wrap(typesetter, part.text, style, width)) {
-          pieces.push({ text, style, height: style.leading });
+        const lines = wrap(typesetter, part.text, style, width);
+        for (let line = 0; line < lines.length; line += 1) {
+          pieces.push({ text: lines[line], style, height: style.leading });
         }
       } else if (part) {
         pieces.push(part);
@@ -52,7 +55,8 @@ export const createFlow = ({ typesetter, pace, frame }) => {
 
   const place = (pieces, x, top, width) => {
     let y = top;
-    for (const piece of pieces) {
+    for (let at = 0; at < pieces.length; at += 1) {
+      const piece = pieces[at];
       if (piece.text) {
         flow.page.text(piece.text, x, y, piece.style);
       } else if (piece.photo) {

@@ -14,18 +14,14 @@ const createVoice = ({ wording }, signatures, utcOffset) => {
         at === 0 || signatures.some(one => one.language === language),
     )
     .map(language => createSpeaker({ language, wording, utcOffset }));
+  const isBilingual = others.length > 0;
   const listLines = text => {
     const first = say(text);
-    return others.length === 0
-      ? [first]
-      : [
-          first,
-          ...others
-            .map(speak => speak(text))
-            .filter(line => line.toLowerCase() !== first.toLowerCase()),
-        ];
+    const differs = line => line.toLowerCase() !== first.toLowerCase();
+    return [first, ...others.map(speak => speak(text)).filter(differs)];
   };
-  return { say, listLines, sayAll: text => listLines(text).join(' / ') };
+  const sayAll = isBilingual ? text => listLines(text).join(' / ') : say;
+  return { isBilingual, say, listLines, sayAll };
 };
 
 // The pages of a document, laid out and ready to paint.

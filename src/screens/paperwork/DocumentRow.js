@@ -14,9 +14,10 @@ const REFUSALS = {
   absent: { label: 'Absent', tone: 'warning' },
 };
 
-const describeSigning = ({ signedAt, signerNames = [], isReplaced }) =>
+const describeSigning = ({ signedAt, signerNames = [], isReplaced, isRider }) =>
   [
     isReplaced && 'Replaced by a later inventory',
+    isRider && 'Rider',
     signerNames.join(' and '),
     formatDateTime(signedAt) || 'Not signed yet',
   ]

@@ -1,5 +1,5 @@
 import { inGroupsOf } from '../../collections.js';
-import { asDate, joined, phrase } from '../phrase.js';
+import { asDate, joined, phrase, withAside } from '../phrase.js';
 import {
   body,
   carrierName,
@@ -17,6 +17,14 @@ import {
 
 export const findHeading = ({ headings, signedTogether, title: name }) =>
   headings?.[signedTogether.indexOf(name)] ?? name;
+
+// The trade calls a transfer's receipt a rider.
+export const nameInFull = snapshot => {
+  const { version, kind, handOff } = snapshot;
+  const isRider =
+    version > 1 && kind === 'handoff_receipt' && handOff.event === 'transfer';
+  return withAside(findHeading(snapshot), isRider && phrase('riderName'));
+};
 
 export const nameDotNumber = ({ dotNumber }) =>
   dotNumber
@@ -37,7 +45,7 @@ export const describeHeader = snapshot => {
         body(carrier.address),
         body(joined(' · ', [carrier.phone, nameDotNumber(carrier)])),
         gap(12),
-        { ...title(findHeading(snapshot)), isShownElsewhere: true },
+        { ...title(nameInFull(snapshot)), isShownElsewhere: true },
       ],
     },
     {

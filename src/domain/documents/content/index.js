@@ -90,12 +90,17 @@ export const describeDocument = (
 };
 
 // Every paragraph of a section, with its titles as paragraphs of no style.
-export const listParagraphs = section =>
-  [
-    section.title && { text: section.title },
-    section.rows?.length === 0 && { text: section.none },
-    ...(section.columns ?? []).map(({ title }) => ({ text: title })),
+export const listParagraphs = section => {
+  const { title, none, columns = [], boxes = [], rows = [] } = section;
+  const all = [
+    { text: title },
+    { text: rows.length === 0 ? none : '' },
+    ...columns.map(column => ({ text: column.title })),
     ...(section.paragraphs ?? []),
-    ...(section.boxes ?? []).flatMap(box => box.slice(1)),
-    ...(section.rows ?? []).flatMap(row => section.listCells(row).flat()),
-  ].filter(Boolean);
+    ...boxes.flatMap(box => box.slice(1)),
+  ];
+  for (const row of rows) {
+    section.listCells(row).forEach(cell => all.push(...cell));
+  }
+  return all.filter(Boolean);
+};

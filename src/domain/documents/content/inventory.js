@@ -90,18 +90,26 @@ const describeLines = ({ snapshot }, photos) => {
       photos: mentioned,
     };
   const remarks = groupBy(snapshot.remarks, remark => remark.itemId);
-  const describeCondition = line => [
-    ...(line.damages?.flatMap(damage => [
-      ...describeDamageLines(damage),
-      mention(damage.photos),
-    ]) ?? []),
-    ...(remarks.get(line.id) ?? [])
-      .flatMap(({ by, text }) => [
-        strong(phrase('remarkBy', { author: by })),
-        body(text),
-      ])
-      .map(paragraph => ({ ...paragraph, isRemark: true })),
-  ];
+  const describeArticle = line => {
+    const paragraphs = printColumn('article', line);
+    paragraphs.push(mention(line.photos));
+    return paragraphs;
+  };
+  const describeCondition = line => {
+    const paragraphs = [];
+    line.damages?.forEach(damage =>
+      paragraphs.push(...describeDamageLines(damage), mention(damage.photos)),
+    );
+    remarks
+      .get(line.id)
+      ?.forEach(({ by, text }) =>
+        paragraphs.push(
+          { ...strong(phrase('remarkBy', { author: by })), isRemark: true },
+          { ...body(text), isRemark: true },
+        ),
+      );
+    return paragraphs;
+  };
 
   return {
     id: 'lines',
@@ -128,7 +136,7 @@ const describeLines = ({ snapshot }, photos) => {
         : [
             printColumn('tag', line),
             printColumn('room', line),
-            [...printColumn('article', line), mention(line.photos)],
+            describeArticle(line),
             line.quantity ? printColumn('quantity', line) : ONE,
             printColumn('packedBy', line),
             describeCondition(line),

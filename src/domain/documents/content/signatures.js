@@ -1,6 +1,6 @@
 import { partyName } from '../../custody/parties.js';
 import { asTime, joined, phrase } from '../phrase.js';
-import { findHeading } from './common.js';
+import { findHeading, nameInFull } from './common.js';
 import {
   body,
   gap,
@@ -96,7 +96,7 @@ export const describeSignatures = ({ snapshot, signatures, sealHash }) => {
       part: 'statement',
       title: phrase('signatures'),
       keepWithNext: 190,
-      about: heading,
+      about: nameInFull(snapshot),
       statement: snapshot.statement,
       paragraphs: [prose(snapshot.statement), gap(6)],
     },

@@ -3,6 +3,7 @@ export const commonPhrases = {
   'kind.exception': ['Exception report', 'Informe de excepciones'],
   'kind.handoff_receipt': ['Hand-off receipt', 'Recibo de custodia'],
   titleWithSubject: ['{kind}: {subject}', '{kind}: {subject}'],
+  riderName: ['rider', '“rider”'],
   changesSubject: ['Changes after signing', 'Cambios posteriores a la firma'],
   changesOnly: ['Changes', 'Cambios'],
   unsignedSubject: ['{subject} not signed', '{subject} sin firmar'],
