@@ -43,6 +43,29 @@ describeBothBackends(world => {
     expect(await packer.statuses(sent)).toEqual([403]);
   });
 
+  test('a set that is changed without end is stopped, and a whole list starts it anew', async () => {
+    const { packer } = world;
+    const addRooms = batch => ({
+      ...change(
+        'shipments',
+        'job',
+        { rooms: Array.from({ length: 200 }, (_, n) => `Room ${batch}.${n}`) },
+        1,
+      ),
+      seen: { versions: { rooms: [] } },
+    });
+    await packer.send(newOrder('job'));
+    const statuses = await packer.statuses(
+      ...Array.from({ length: 100 }, (_, batch) => addRooms(batch)),
+    );
+    expect(statuses.filter(status => status === 200)).toHaveLength(3);
+    const { shipments } = await packer.send(
+      change('shipments', 'job', { rooms: ['Den'] }, 2),
+    );
+    expect(shipments[0].rooms).toEqual(['Den']);
+    expect(await packer.statuses(addRooms('last'))).toEqual([200]);
+  });
+
   test('a malformed `seen` is turned down, and blocks no other change', async () => {
     const { packer } = world;
     const edit = seen => ({
@@ -54,7 +77,7 @@ describeBothBackends(world => {
         newOrder('job'),
         edit('all'),
         edit({ versions: { notes: [7] } }),
-        edit({ versions: { notes: Array(501).fill('a') } }),
+        edit({ versions: { notes: Array(601).fill('a') } }),
         edit({ versions: {} }),
       ),
     ).toEqual([200, 400, 400, 400, 200]);

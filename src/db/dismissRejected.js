@@ -2,7 +2,8 @@ import { newId } from '../domain/ids.js';
 import { recordKey } from '../domain/records/types.js';
 
 // A change with no fields only asks the server for its version of a record.
-export const isEnquiry = ({ fields }) => Object.keys(fields).length === 0;
+export const isEnquiry = ({ fields, seen }) =>
+  !seen && Object.keys(fields).length === 0;
 
 // A change that the server never judged still shows on this phone. Until the
 // server's record has replaced it, an enquiry counts as unsent, so the phone

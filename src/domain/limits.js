@@ -23,8 +23,8 @@ export const limits = {
   strokes: 60000,
 
   versionsPerField: 50,
-  editsPerList: 500,
-  idsSeen: 100000,
+  editsPerList: 600,
+  idsSeen: 40000,
 
   changesPerPush: 2000,
   proofsPerPush: 50,

@@ -8,11 +8,17 @@ import {
 import { addSetVersion, addVersion, isSameVersion } from './addVersion.js';
 import { settleFields } from './settleFields.js';
 
+const KEPT_DELETIONS = 10;
+
 const roomFields = ['room', 'rooms', 'renamedRoom'];
 
-// No screen shows the earlier values of these.
-const countKept = (type, name) =>
-  type === 'tagRolls' || name === 'seenItemIds' ? 1 : limits.versionsPerField;
+// No screen shows a roll's earlier values, and a deletion can be long.
+const countKept = (type, name) => {
+  if (type === 'tagRolls' || name === 'seenItemIds') {
+    return 1;
+  }
+  return name === 'deleted' ? KEPT_DELETIONS : limits.versionsPerField;
+};
 
 const isMaking = ({ seen }) => Boolean(seen) && !seen.versions;
 
@@ -20,9 +26,10 @@ const describeValue = (name, value, had = []) => {
   if (!setFields.includes(name)) {
     return { value };
   }
-  const removed = had.filter(member => !value.includes(member));
+  const [before, after] = [new Set(had), new Set(value)];
+  const removed = had.filter(member => !after.has(member));
   return {
-    added: value.filter(member => !had.includes(member)),
+    added: value.filter(member => !before.has(member)),
     ...(removed.length > 0 && { removed }),
   };
 };

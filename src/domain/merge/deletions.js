@@ -66,15 +66,19 @@ const review = (ledger, type, record, findWork) => {
   }
 };
 
-// A signed finding cannot be deleted at all, nor a joined order come back.
-const needsReview = (type, record) =>
+// A signed finding cannot be deleted at all, nor a joined order come back. What
+// is back stays so until someone deletes or restores it again.
+const needsReview = (ledger, type, record) =>
   !record.joinedInto &&
   (type === 'shipments' || !record.signedAs) &&
-  Boolean(record.deleted || record.versions?.deleted);
+  (record.deleted ||
+    (!record.restored && listDeletions(record).length > 0) ||
+    record.versions?.deleted !==
+      ledger.before(type, record.id)?.versions?.deleted);
 
 const reviewAll = async (ledger, shipmentId, type, records) => {
   const doubtful = Array.from(new Set(records)).filter(record =>
-    needsReview(type, record),
+    needsReview(ledger, type, record),
   );
   if (doubtful.length > 0) {
     const lists = {};

@@ -57,7 +57,13 @@ export const createSeenDescriber = contents => {
     const { type, fields } = edit;
     const seen = record ? describeEdit(record, edit) : {};
     if (record && fields.deleted && workTypes[type]) {
-      seen.work = listIds([...listEdits(record), ...findWork(type, record)]);
+      // A document that 0.2.0 left unsent does not say yet which items it lists.
+      const documents = type === 'items' ? contents.all('documents') : [];
+      seen.work = listIds([
+        ...listEdits(record),
+        ...findWork(type, record),
+        ...documents,
+      ]);
     }
     if (shipment?.versions?.renamedRoom) {
       const { room, rooms = [], renamedRoom } = fields;

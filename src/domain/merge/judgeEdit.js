@@ -5,6 +5,7 @@ import { parseChangedFields, parseNewFields } from '../records/types.js';
 import { applyChange, holdsChange } from './applyChange.js';
 import { checkParents } from './parents.js';
 import { checkEdit, checkNewRecord, losesToSignature } from './permissions.js';
+import { checkSetsHaveRoom } from './sets.js';
 import { ruleError } from '../errors/index.js';
 
 // Sound fields that do not make a whole record are an edit that has come
@@ -55,6 +56,7 @@ const judgeChanged = (ledger, record, change, user) => {
   const changed = changedFields(record, change);
   const written = change.seen?.versions ? fields : changed;
   const stamps = ledger.stampsOf(type, record.id);
+  checkSetsHaveRoom(record, change);
   const after = applyChange(record, change, user, stamps);
   checkEdit(ledger, { type, record, changed, written, after }, user);
   checkParents(ledger, type, { ...record, ...changed });

@@ -3,9 +3,7 @@ import { orderFields } from '../records/schemas/shipments.js';
 import { canDeleteOrder, canManageRolls, isAdmin } from '../roles.js';
 import { ruleError } from '../errors/index.js';
 import { isBeingTagged } from '../tags/picker.js';
-import { limits } from '../limits.js';
 import { changedFields } from '../records/edits.js';
-import { setFields } from '../records/versions.js';
 import { signedOrderFields } from './signedValues.js';
 
 const fixedFields = {
@@ -106,7 +104,7 @@ const checkPackersRoll = (ledger, roll, { changed, after }, user) => {
   }
 };
 
-const checkOrder = ({ record, written, after }, user) => {
+const checkOrder = ({ record, written }, user) => {
   forbidIf(
     'assignedUserIds' in written && !isAdmin(user),
     'only_admin_assigns',
@@ -115,14 +113,6 @@ const checkOrder = ({ record, written, after }, user) => {
     'deleted' in written && !canDeleteOrder(user, record),
     'only_admin_or_maker_deletes',
   );
-  const most = limits.editsPerList;
-  if (
-    setFields.some(
-      name => name in written && after.versions[name].length > most,
-    )
-  ) {
-    throw ruleError('list_edited_too_often', { most });
-  }
 };
 
 // `changed` holds the fields of the edit that differ from the record, `written`

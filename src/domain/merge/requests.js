@@ -13,7 +13,10 @@ export const changeTypes = [...Object.keys(writableFields), 'sittings'];
 
 const listUpTo = (schema, most) => v.pipe(v.array(schema), v.maxLength(most));
 const versionIds = listUpTo(id, limits.editsPerList);
-const members = listUpTo(v.pipe(v.string(), v.maxLength(limits.name)), 2000);
+const members = listUpTo(
+  v.pipe(v.string(), v.maxLength(limits.name)),
+  limits.editsPerList,
+);
 
 // What a change's author had seen. A change that makes a record has no
 // `versions`, and one with no `seen` at all replaces whatever is older.

@@ -1,4 +1,7 @@
-import { listVersions } from '../records/versions.js';
+import { sumOf } from '../collections.js';
+import { ruleError } from '../errors/index.js';
+import { limits } from '../limits.js';
+import { listVersions, setFields } from '../records/versions.js';
 import { followRenames, listRenames } from './roomRenames.js';
 
 // Each addition, as `{ member, versionId, isRemoved }`. A removal ends only
@@ -37,4 +40,17 @@ export const listMembers = (record, name) => {
     .pop();
   const inOrder = [...(last?.added ?? []), ...additions.map(one => one.member)];
   return Array.from(new Set(inOrder)).filter(member => standing.has(member));
+};
+
+const countEntries = ({ added, removed }) =>
+  Math.max(1, (added?.length ?? 0) + (removed?.length ?? 0));
+
+// A set keeps every addition and removal, until a whole new list replaces them.
+export const checkSetsHaveRoom = (record, { fields, seen }) => {
+  const most = limits.editsPerList;
+  const isFull = name =>
+    name in fields && sumOf(record.versions?.[name] ?? [], countEntries) > most;
+  if (seen && setFields.some(isFull)) {
+    throw ruleError('list_edited_too_often', { most });
+  }
 };

@@ -20,23 +20,22 @@ const findSignedCity = (order, name) => {
   return listVersions(order, name).filter(fitsSignedAddress).pop()?.value ?? '';
 };
 
-// A snapshot holds a finding's codes as printed, so find the lists that print so.
+const listValues = (record, name) =>
+  listVersions(record, name).map(({ value }) => value);
+
+// Every version of the snapshot holds a finding's codes as printed, so find the
+// lists that print so. The conditions come first.
 const findSignedCodes = damage => {
-  for (const { value: conditionCodes } of listVersions(
-    damage,
-    'conditionCodes',
-  )) {
-    for (const { value: locationCodes } of listVersions(
-      damage,
-      'locationCodes',
-    )) {
-      const codes = { conditionCodes, locationCodes };
-      if (damageShorthand(codes) === damage.signedAs.codes) {
-        return codes;
-      }
-    }
-  }
-  return {};
+  const { codes } = damage.signedAs;
+  const locations = listValues(damage, 'locationCodes');
+  const pairs = listValues(damage, 'conditionCodes')
+    .filter(conditionCodes =>
+      codes.startsWith(damageShorthand({ conditionCodes })),
+    )
+    .flatMap(conditionCodes =>
+      locations.map(locationCodes => ({ conditionCodes, locationCodes })),
+    );
+  return pairs.find(pair => damageShorthand(pair) === codes);
 };
 
 const signedValues = {

@@ -1,5 +1,6 @@
 import { Notice } from '../../components';
 import { listRollClashes } from '../../domain/tags/rollClashes';
+import { isClosed } from '../../domain/orders/statuses';
 import { duplicateTags } from '../../domain/tags/tally';
 import ColleagueNotices from '../notices/ColleagueNotices';
 import UnsignedItemsNotice from '../paperwork/UnsignedItemsNotice';
@@ -38,10 +39,12 @@ const ShipmentNotices = ({ job, onRetag }) => {
           icon="tag-multiple-outline"
           title={`${items[0].tagLabel} is on ${items.length} items`}
           message={`${items.map(item => item.name).join('; ')}. Give one a new sticker.`}
-          action={{
-            label: `Retag ${latestOf(items).name}`,
-            onPress: () => onRetag(latestOf(items)),
-          }}
+          action={
+            !isClosed(job.shipment) && {
+              label: `Retag ${latestOf(items).name}`,
+              onPress: () => onRetag(latestOf(items)),
+            }
+          }
         />
       ))}
       {unshown > 0 && (
