@@ -2,14 +2,22 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { catalog, usualContents } from '../src/domain/catalog/index.js';
 import { button } from './support/browser.js';
-import { addDamage, chooseRoom, openEditor, SEARCH } from './support/editor.js';
-import { rooms, spots } from './support/house.js';
-
-const SIZES = ['3.0', '1.5', '3.0', '4.5', '1.5', 'Dish pack'];
+import {
+  chooseRoom,
+  enterDamage,
+  openEditor,
+  SEARCH,
+} from './support/editor.js';
+import {
+  CARTON_SIZES,
+  checkHouse,
+  createDamages,
+  rooms,
+} from './support/house.js';
 
 const total = count => rooms.reduce((sum, room) => sum + count(room), 0);
 
-test('a 320-piece house takes at most 1,500 taps', async t => {
+test('a 320-piece house takes at most 1,200 taps by tiles and chips', async t => {
   assert.equal(rooms.length, 12);
   assert.equal(
     total(room => room.cartons),
@@ -26,10 +34,9 @@ test('a 320-piece house takes at most 1,500 taps', async t => {
   assert.ok(new Set(rooms.flatMap(room => room.furniture)).size >= 40);
 
   const phone = await openEditor(t);
-  const { page, carrier } = phone;
+  const { page } = phone;
   let pieces = 0;
-  let loosePieces = 0;
-  let damages = 0;
+  const nextDamage = createDamages();
   let swipes = 0;
 
   const saveBy = async name => {
@@ -38,12 +45,10 @@ test('a 320-piece house takes at most 1,500 taps', async t => {
     await button(page, `Undo B${pieces}`).waitFor();
   };
 
-  // Five in nine loose pieces are damaged, and two in five damages have a photo.
   const saveLoosePiece = async () => {
-    loosePieces += 1;
-    if (loosePieces % 9 < 5) {
-      damages += 1;
-      await addDamage(phone, spots[damages % 5], { photo: damages % 5 < 2 });
+    const damage = nextDamage();
+    if (damage) {
+      await enterDamage(phone, damage.spot, damage);
     }
     await saveBy('Save & next');
   };
@@ -77,7 +82,7 @@ test('a 320-piece house takes at most 1,500 taps', async t => {
       await saveLoosePiece();
     }
     for (let at = 0; at < room.cartons; at += 1) {
-      const size = SIZES[at % SIZES.length];
+      const size = CARTON_SIZES[at % CARTON_SIZES.length];
       await phone.tap('New carton');
       if (size !== '3.0') {
         await phone.tap(size);
@@ -88,19 +93,7 @@ test('a 320-piece house takes at most 1,500 taps', async t => {
     }
   }
   t.diagnostic(`${phone.taps} taps, and ${swipes} swipes to reach a tile`);
-  assert.ok(phone.taps <= 1500, `The house took ${phone.taps} taps`);
+  assert.ok(phone.taps <= 1200, `The house took ${phone.taps} taps`);
 
-  let records;
-  do {
-    await page.waitForResponse(response => response.url().includes('/sync'));
-    records = await carrier.records();
-  } while (records.items.length < pieces);
-  assert.equal(new Set(records.items.map(item => item.tagLabel)).size, 320);
-  assert.equal(new Set(records.items.map(item => item.room)).size, 12);
-  assert.equal(records.items.filter(item => item.contents).length, 140);
-  assert.deepEqual(
-    records.damages.map(damage => damage.locationCodes.length),
-    Array(100).fill(3),
-  );
-  assert.equal(records.photos.length, 40);
+  await checkHouse(phone);
 });

@@ -37,7 +37,7 @@ test('everyday entries stay within their taps, saving included', async t => {
     tapEach('Queen bed', 'Tag as 5 pieces', 'Save & next'),
   );
   await phone.tap('Dresser');
-  await within(8, 'damage with a photo', 'Undo B10', async () => {
+  await within(7, 'damage with a photo', 'Undo B10', async () => {
     await addDamage(phone, ['Scratched', 'Top', 'Left', 'Front'], {
       photo: true,
     });

@@ -113,7 +113,7 @@ test('parts are numbered again after a deletion, until they are signed for', () 
   expect(numbers()).toEqual(['1/2', '2/2']);
   apply(deleteItemEdits(job, [top]));
   expect(numbers()).toEqual(['/']);
-  apply(restoreItemEdits(job, [base, top]));
+  apply(restoreItemEdits(job, user, [base, top]));
   expect(numbers()).toEqual(['1/3', '2/3', '3/3']);
 
   job.contents.put('documents', { id: 'd', locksItems: true });
@@ -162,7 +162,7 @@ test('saves and undos in any order leave the tags in an unbroken run', () => {
         if (lines > 0) {
           batches.push(add(formOf('desk', { lines })));
         } else if (batches.length > 0) {
-          apply(undoItemEdits(job, user, batches.pop()));
+          apply(undoItemEdits(job, batches.pop()));
         }
       }
       expect(items().map(item => item.tagNo)).toEqual(

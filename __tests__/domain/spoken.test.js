@@ -4,6 +4,7 @@ import { parseEntry } from '../../src/domain/inventory/spoken.js';
 import { describeEntry, readTable } from '../support/lines/describe.js';
 import english from '../support/lines/english.js';
 import englishLoose from '../support/lines/englishLoose.js';
+import englishVaried from '../support/lines/englishVaried.js';
 import spanish from '../support/lines/spanish.js';
 
 const SEEDED = { seed: 17, numRuns: 400 };
@@ -31,7 +32,7 @@ test.each(['', '  ', '...', null, undefined, 'Kitchen:'])(
   line => expect(parseEntry(line)).toEqual([]),
 );
 
-test.each(Object.entries({ english, englishLoose, spanish }))(
+test.each(Object.entries({ english, englishLoose, englishVaried, spanish }))(
   '%s lines',
   (_, table) => {
     const rows = readTable(table);

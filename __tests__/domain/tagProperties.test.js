@@ -2,11 +2,7 @@ import fc from 'fast-check';
 import { RuleError } from '../../src/domain/errors/index.js';
 import { tagsOfRun } from '../../src/domain/tags/gaps.js';
 import { parseTag } from '../../src/domain/tags/labels.js';
-import {
-  claimTag,
-  continueFrom,
-  findByCode,
-} from '../../src/domain/tags/lookup.js';
+import { claimTag, findByCode } from '../../src/domain/tags/lookup.js';
 import {
   currentRoll,
   tagsLeft,
@@ -31,10 +27,11 @@ describe('whatever two crew members do', () => {
       job.apply(edits, user);
       job.addItem(tag);
     },
-    jump: (job, user, step) =>
-      job.apply(continueFrom(job, user, step.code).edits, user),
     void: (job, user, step) =>
-      job.apply(voidTag(job, claimTag(job, user, step.code).tag, 'Torn'), user),
+      job.apply(
+        voidTag(job, user, claimTag(job, user, step.code).tag, 'Torn'),
+        user,
+      ),
     retag: (job, user, step) => {
       const item = job.contents.all('items')[step.number];
       const { tag, edits } = claimTag(job, user, step.code);
@@ -115,8 +112,8 @@ describe('whatever two crew members do', () => {
     afterAnyDay(job => {
       const roll = currentRoll(job, ben);
       const left = tagsLeft(job, roll);
-      expect(takeTags(job, roll, left).tags).toHaveLength(left);
-      expect(() => takeTags(job, roll, left + 1)).toThrow(RuleError);
+      expect(takeTags(job, ben, left).tags).toHaveLength(left);
+      expect(() => takeTags(job, ben, left + 1)).toThrow(RuleError);
     }));
 });
 

@@ -154,7 +154,7 @@ describe('a code', () => {
 describe('voids and retags', () => {
   test('a void tag is passed over and refused until it is restored', () => {
     const job = jobWithRoll();
-    job.apply(voidTag(job, next(job), 'Torn'));
+    job.apply(voidTag(job, ana, next(job), 'Torn'));
     expect(next(job).tagLabel).toBe('B2');
     expect(() => claimTag(job, ana, 'B1')).toThrow('B1 is void: Torn');
     job.apply(restoreTag(job, findByCode(job, 'B1').voided));

@@ -111,11 +111,11 @@ test('a roll that runs out asks for another, and the pieces in hand wait', async
   await tap('Tagged lines: ×1');
   await tap('×3');
   await tap('Save & next');
-  await see('This roll has run out');
+  await see('This roll has 2 stickers left');
   await tap('Red');
   await type('First number', '1');
   await tap('Start roll');
-  await seeButton('Tag R1 +2');
+  await seeButton('Tag B1 +2');
   await tap('Save & next');
   await expectOnServer(carrier, 'items', Array(3).fill({ quantity: 1 }));
 });

@@ -39,6 +39,9 @@ const fromMenu = async name => {
 
 test('it shows the order, the roll and the items by room', async () => {
   await openHouse({ order: { reference: 'BL-77', notes: 'Gate code 4411' } });
+  // The list has the room until the order's details are asked for.
+  expect(screen.queryByText('BL-77')).toBeNull();
+  await tap('Order details');
   for (const text of [
     '18 Alder Street, Denver, CO 80205',
     'Inventorying',

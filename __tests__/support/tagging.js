@@ -28,7 +28,7 @@ export const jobWithRoll = known => {
 export const next = (job, user = ana) => nextTag(job, currentRoll(job, user));
 
 export const addNext = (job, count = 1, user = ana) => {
-  const { tags, edits } = takeTags(job, currentRoll(job, user), count, user);
+  const { tags, edits } = takeTags(job, user, count);
   job.apply(edits, user);
   return tags.map(tag => job.addItem(tag));
 };

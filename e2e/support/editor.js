@@ -42,13 +42,18 @@ export const takePhoto = async (phone, source = 'Camera') => {
   });
 };
 
-export const addDamage = async (phone, chips, { photo } = {}) => {
-  await phone.tap('Damage');
-  for (const chip of chips) {
+// Leaves the damage screen open, where Save & next saves the item.
+export const enterDamage = async (phone, [what, ...where], { photo }) => {
+  await phone.tap(`Add damage: ${what}`);
+  for (const chip of where) {
     await phone.tap(chip);
   }
   if (photo) {
     await takePhoto(phone);
   }
+};
+
+export const addDamage = async (phone, chips, options = {}) => {
+  await enterDamage(phone, chips, options);
   await phone.tap('Done');
 };

@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 // A 320-piece house. Furniture is given by catalogue id with its count, and
 // rare pieces by the words that a packer would type.
 const room = (name, cartons, furniture, rare) => ({
@@ -89,10 +91,45 @@ export const rooms = [
   ),
 ];
 
-export const spots = [
+const spots = [
   ['Scratched', 'Top', 'Left', 'Front'],
   ['Chipped', 'Right', 'Rear', 'Leg'],
   ['Gouged', 'Bottom', 'Left', 'Corner'],
   ['Rubbed', 'Top', 'Right', 'Edge'],
   ['Dented', 'Bottom', 'Right', 'Side'],
 ];
+
+export const CARTON_SIZES = ['3.0', '1.5', '3.0', '4.5', '1.5', 'Dish pack'];
+
+// Gives each loose piece in turn its `{ spot, photo }`, if it has damage. Five
+// in nine do, and two in five damages have a photo.
+export const createDamages = () => {
+  let loosePieces = 0;
+  let damages = 0;
+  return () => {
+    loosePieces += 1;
+    if (loosePieces % 9 >= 5) {
+      return null;
+    }
+    damages += 1;
+    return { spot: spots[damages % 5], photo: damages % 5 < 2 };
+  };
+};
+
+// Waits for the whole house to reach the server, and gives its records.
+export const checkHouse = async ({ page, carrier }) => {
+  let records = await carrier.records();
+  while (records.items.length < 320) {
+    await page.waitForTimeout(250);
+    records = await carrier.records();
+  }
+  assert.equal(new Set(records.items.map(item => item.tagLabel)).size, 320);
+  assert.equal(new Set(records.items.map(item => item.room)).size, 12);
+  assert.equal(records.items.filter(item => item.contents).length, 140);
+  assert.deepEqual(
+    records.damages.map(damage => damage.locationCodes.length),
+    Array(100).fill(3),
+  );
+  assert.equal(records.photos.length, 40);
+  return records;
+};

@@ -12,6 +12,7 @@ export const limits = {
   quantity: 99,
   tagNumber: 999999,
   stickerCodesPerRoll: 4,
+  labelsPerPdf: 1000,
   photoLongEdge: 1600,
 
   // Text, in characters.

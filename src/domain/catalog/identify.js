@@ -18,6 +18,8 @@ const vagueWords = wordSet(`frame tower display top wheel motor file trim board
   sub mat rim ball game print level bar till mill wedge server tool column quad
   receiver regulator award bust walker range lift wood`);
 
+const SHORTEST_RARE_TERM = 6;
+
 const sizes = wordSet('small medium large extra');
 
 // "Box" for "carton" is the same thing, where "tall" for "large" is a guess.
@@ -120,7 +122,8 @@ export const createIdentifier = (vocabulary, entries) => {
           continue;
         }
         const said = wanted.map(findSaid);
-        const isHead = findSaid(heads[phrase]) === head;
+        const isHead =
+          findSaid(heads[phrase]) === head || describers.has(heads[phrase]);
         const isVague = wanted.length === 1 && vagueWords.has(head) && !isAlone;
         if (isVague || (!isHead && said.some(term => !terms.includes(term)))) {
           continue;
@@ -150,7 +153,18 @@ export const createIdentifier = (vocabulary, entries) => {
     return found && { ...found, unsaid: sumOf(unsaid, weigh) };
   };
 
+  const findByRareTerm = term => {
+    const phrases = vocabulary.postings.get(term) ?? [];
+    const isRare =
+      term.length >= SHORTEST_RARE_TERM &&
+      phrases.some(phrase => isName[phrase]) &&
+      phrases.every(phrase => owners[phrase] === owners[phrases[0]]);
+    return isRare ? entries[owners[phrases[0]]] : undefined;
+  };
+
   return {
+    // The one entry that has this term, if it is in that entry's name.
+    findByRareTerm,
     isThing,
     identify,
     // The entry that these terms name, in any order and with none left over.

@@ -1,4 +1,5 @@
 import { groupBy } from '../collections.js';
+import { listUnusedVoids } from '../tags/tally.js';
 
 // The check-off sheet: one section per roll, whose cells run in number order.
 // `entries` have `rollId` and `no`. Long runs of unused numbers are left out,
@@ -22,19 +23,10 @@ const gridSections = (entries, longestGap) => {
   });
 };
 
-// One phone can void a tag that another has used. The piece is real, so it wins.
-export const standingVoids = ({ contents }) =>
-  contents
-    .all('tagVoids')
-    .filter(
-      ({ tagLabel }) =>
-        contents.where('items', 'tagLabel', tagLabel).length === 0,
-    );
-
 // Each cell has `no`, and `line`, `voided` or `unused`. The last two show
 // only when the sheet `isWhole`: in a part, a gap is just another item.
 export const checkOffGrid = (job, { lines, isWhole }) => {
-  const voids = isWhole ? standingVoids(job) : [];
+  const voids = isWhole ? listUnusedVoids(job) : [];
   return gridSections(
     [
       ...lines.map(line => ({

@@ -20,3 +20,11 @@ export const damageShorthand = ({ conditionCodes = [], locationCodes = [] }) =>
     ],
     ' ',
   );
+
+/** One line for a list. A fault with no code is in the note: "Hole: rear". */
+export const summariseDamage = damage => {
+  const { conditionCodes = [], locationCodes = [], note = '' } = damage;
+  return conditionCodes.length > 0
+    ? describeDamage(damage)
+    : capitalised(joinPresent([note, locationCodes.join(' ')], ': '));
+};

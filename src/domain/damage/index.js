@@ -1,3 +1,7 @@
 export { conditions, locations } from './codes.js';
-export { damageShorthand, describeDamage } from './describe.js';
-export { parseDamage, readDamageWords } from './parse.js';
+export {
+  damageShorthand,
+  describeDamage,
+  summariseDamage,
+} from './describe.js';
+export { parseDamage, readDamageWords, translateDamageWords } from './parse.js';

@@ -105,6 +105,12 @@ export const readDamageWords = (line, options) => {
   return tokens;
 };
 
+/** A note in lower-case English, as far as its words are known. */
+export const translateDamageWords = note =>
+  readTokens(note)
+    .map(({ text }) => text.replace(/_/g, ' '))
+    .join(' ');
+
 /**
  * Reads a typed or dictated line into one entry for each damaged spot.
  * Words that are not understood stay in the note. A line that only denies damage gives no entry.

@@ -192,6 +192,8 @@ const markCounts = tokens => {
     );
     // "broken in two", "short by one", "this one is scratched"
     const isProse =
+      (token.text === 'one' &&
+        (next.kind === 'condition' || tokens[at - 1]?.kind === 'location')) ||
       /^(in|into|by|this|that|short)$/.test(tokens[at - 1]?.text) ||
       /^(is|are|was|were|has|have)$/.test(next.text);
     if (

@@ -19,7 +19,7 @@ const conditionForms = {
     indentation indentations`,
   M: 'mar marred mars marring mared mark marked marks markings blemish blemished blemishes',
   L: 'loose loosened loosening lose wobbly wobble wobbles wobbling wiggly wiggles shaky rickety unglued',
-  SO: 'soil soiled soiling dirty dirt grimy grime filthy greasy muddy dingy smudge smudged smudges',
+  SO: 'soil soiled soiling dirty dirt dusty grimy grime filthy greasy muddy dingy smudge smudged smudges',
   ST: `stain stained stains staining staind spotted watermark watermarks water_mark water_marks water_marked
     water_ring water_rings water_spot water_spots ring_mark ring_marks`,
   T: 'torn tear tears tearing tore rip ripped rips ripping riped snag snagged snags slit tattered shredded',
@@ -81,7 +81,7 @@ const grammar = {
   not: `no not non never without none nothing neither isnt arent wasnt werent doesnt dont cant couldnt
     didnt hasnt havent denies free_of free_from zero`,
   link: `on at in to of along across near by around is are was were has have had with shows looks
-    its it there theres got been : - – — ( ) . " ' #`,
+    its it thats there theres got been : - – — ( ) . " ' #`,
   article: 'a an the some',
   other: `normal_wear normal_wear_and_tear check_for watch_for look_for apart_from other_than
     no_wait i_mean i_meant make_that strike_that used_to`,

@@ -1,12 +1,11 @@
-import { standingVoids } from '../custody/grid.js';
 import { conditions, locations } from '../damage/codes.js';
 import {
   listStandingInventories,
   lockingDocuments,
 } from '../records/signedDocuments.js';
 import { labelOf, runLabel, sortByTag } from '../tags/labels.js';
-import { rollsOfJob, tallyRoll } from '../tags/tally.js';
-import { packingCodes } from './lineFields.js';
+import { listStandingVoids, rollsOfJob, tallyRoll } from '../tags/tally.js';
+import { disassemblyCodes, packingCodes, proGearCodes } from './lineFields.js';
 import { freezeLine, withoutBlanks } from './lines.js';
 import { phrase } from './phrase.js';
 import { nameRoll } from './titles.js';
@@ -20,24 +19,37 @@ export const freezeLegend = () => ({
     .sort((a, b) => a.number - b.number)
     .map(({ number, word }) => [String(number), phrase(`location.${word}`)]),
   other: [
-    ...Object.entries(packingCodes).map(([packer, code]) => [
-      code,
-      phrase(`packedBy.${packer}`),
-    ]),
+    ...Object.entries({
+      packedBy: packingCodes,
+      disassembledBy: disassemblyCodes,
+      proGear: proGearCodes,
+    }).flatMap(([field, codes]) =>
+      Object.entries(codes).map(([choice, code]) => [
+        code,
+        phrase(`${field}.${choice}`),
+      ]),
+    ),
     ['HV', phrase('field.highValue')],
   ],
 });
 
 export const freezeInventory = job => ({
-  lines: sortByTag([...job.contents.all('items'), ...standingVoids(job)]).map(
-    record =>
-      record.reason && !record.name
-        ? { tag: record.tagLabel, voided: record.reason }
-        : freezeLine(job, record),
+  lines: sortByTag([
+    ...job.contents.all('items'),
+    ...listStandingVoids(job),
+  ]).map(record =>
+    record.reason && !record.name
+      ? {
+          tag: record.tagLabel,
+          voided: record.itemName
+            ? phrase('deletedItemVoid', { reason: record.reason })
+            : record.reason,
+        }
+      : freezeLine(job, record),
   ),
   rolls: rollsOfJob(job)
     .map(roll => tallyRoll(job, roll))
-    .filter(({ used, voided }) => used + voided > 0)
+    .filter(({ firstNo }) => firstNo !== null)
     .map(({ roll, firstNo, lastNo, used, voided, gaps }) => ({
       name: nameRoll(roll),
       first: labelOf(roll, firstNo),

@@ -11,6 +11,33 @@ const namePart = ([number, parts]) => phrase('partOf', { number, parts });
 
 export const packingCodes = { carrier: 'CP', owner: 'PBO' };
 
+export const disassemblyCodes = { carrier: 'CD', owner: 'DBO' };
+
+export const proGearCodes = { member: 'M-PRO', spouse: 'S-PRO' };
+
+// A field whose value is one of the trade's codes.
+const codedField = (name, codes) => ({
+  name,
+  schema: v.picklist(Object.keys(codes)),
+  show: choice => phrase(`${name}.${choice}`),
+  print: choice =>
+    quiet(
+      phrase('codeMeaning', {
+        code: codes[choice],
+        meaning: phrase(`${name}.${choice}`),
+      }),
+    ),
+});
+
+// Frozen as text, since a reading of 0 is not an empty one.
+const readingField = name => ({
+  name,
+  schema: text,
+  freeze: item => item[name]?.toString(),
+  print: quietly(name),
+  describes: true,
+});
+
 // CP and PBO describe containers, not loose furniture.
 const isPacked = ({ carton, contents }) => Boolean(carton || contents);
 
@@ -103,6 +130,19 @@ export const lineFields = [
   },
   { name: 'makeModel', schema: text, print: quiet, describes: true },
   { name: 'serial', schema: text, print: quietly('serial'), describes: true },
+  { name: 'caliber', schema: text, print: quietly('caliber'), describes: true },
+  readingField('odometer'),
+  readingField('keyCount'),
+  codedField('proGear', proGearCodes),
+  {
+    name: 'proGearPounds',
+    schema: count,
+    freeze: item => item.proGear && item.proGearPounds,
+    sources: ['proGearPounds', 'proGear'],
+    show: String,
+    print: pounds => quietly('proGearPounds')(String(pounds)),
+  },
+  codedField('disassembledBy', disassemblyCodes),
   { name: 'notes', schema: text, print: quiet, describes: true },
   { name: 'formerTags', schema: v.array(text), print: quietly('formerTags') },
 ].map(field => ({

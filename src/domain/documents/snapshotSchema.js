@@ -69,7 +69,9 @@ const buildSchema = (line, ofVersion) => {
   });
   const inventory = shape(
     {
-      lines: v.array(v.union([line, shape(texts('tag', 'voided'))])),
+      lines: v.array(
+        v.union([line, shape({ ...texts('tag'), ...phrases('voided') })]),
+      ),
       rolls: rows({
         name: anyPhrase,
         ...texts('first', 'last', 'unaccounted'),

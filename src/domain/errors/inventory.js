@@ -1,5 +1,9 @@
 export default {
   damage_unsaid: { message: 'Say what the damage is', field: 'conditionCodes' },
+  part_has_damage: {
+    message:
+      'Damage is noted on the {part}. Keep that part ticked, or remove the damage.',
+  },
   item_limit: {
     message:
       'A shipment holds at most {count} items. Put the rest on a second order.',

@@ -39,6 +39,30 @@ export default {
     message:
       'This needs {needed} tags, and the roll has {left} left. Start a new roll.',
   },
+  tag_moved_on: {
+    message:
+      '{tag} went back on its roll, which has moved on. List the item again.',
+  },
+  stray_tag: { code: 'no_roll', message: 'Say which roll {tag} is from.' },
+  roll_lacks_tag: {
+    message: '{tag} is not on this roll. Check its prefix and numbers.',
+    field: 'prefix',
+  },
+  labels_off_roll: {
+    message: 'Choose numbers from {first} to {last}, the lower one first',
+  },
+  too_many_labels: { message: 'Print at most {count} stickers at a time' },
+  sticker_code_too_long: { message: 'That code is too long to be a sticker’s' },
+  sticker_not_on_roll: {
+    message: 'Type the number on the sticker, from {first} to {last}',
+  },
+  sticker_scanned_before: {
+    message: '{tag} was scanned already. Scan a different sticker.',
+  },
+  sticker_codes_unrelated: {
+    message:
+      'These barcodes do not follow the numbers. Check the number, or scan each sticker as you list its item.',
+  },
   packer_reassigns_roll: {
     code: 'forbidden',
     message: 'Packers cannot reassign a roll',

@@ -1,8 +1,8 @@
-import { pick } from '../collections.js';
-import { capitalised } from '../strings.js';
 import { isDamageFormChanged } from './damageForm.js';
 import { damagesOf } from './damages.js';
+import { checkPartsKeepDamage, findDamagedPart } from './parts.js';
 import { photosOf } from './photos.js';
+import { withName, withVolumeOfName } from './volume.js';
 
 // An item form is plain JSON, so that it can be stored as a draft.
 
@@ -16,10 +16,24 @@ const kindDefaults = {
   contents: '',
   highValue: false,
   makeModel: '',
+  caliber: '',
+  proGear: null,
+  disassembledBy: null,
 };
 
+// `parts` are those that get a tag, out of `allParts`.
+const wholeDefaults = { parts: [], allParts: [] };
+
 // What belongs to one piece alone.
-export const pieceDefaults = { serial: '', barcode: null, notes: '' };
+export const pieceDefaults = {
+  serial: '',
+  barcode: null,
+  notes: '',
+  declaredValue: null,
+  odometer: null,
+  keyCount: null,
+  proGearPounds: null,
+};
 
 const blankValues = {
   ...kindDefaults,
@@ -29,6 +43,7 @@ const blankValues = {
   parts: [],
   lines: 1,
   query: '',
+  linePhotos: [],
 };
 
 export const itemFieldNames = [
@@ -52,15 +67,25 @@ export const blankForm = ({
   roomIsGuess: false,
   valueIsGuess: false,
   itemId: null,
-  // Set only for a sticker from someone else's roll.
+  isPart: false,
+  allParts: [],
+  isDamageOnEach: false,
+  // The sticker in hand, if it is not the roll's next. A stray one is on no roll yet.
   tag: null,
+  strayTag: null,
   damageForm: null,
   startedWith: null,
 });
 
+// A record from an earlier release lacks the newer fields.
+const pickFields = (record, names) =>
+  Object.fromEntries(
+    names.map(name => [name, record[name] ?? blankValues[name]]),
+  );
+
 export const formOfItem = (job, item) => {
   const values = {
-    ...pick(item, itemFieldNames),
+    ...pickFields(item, itemFieldNames),
     damages: damagesOf(job, item.id),
     photos: photosOf(job, item.id),
   };
@@ -68,6 +93,7 @@ export const formOfItem = (job, item) => {
     ...blankForm(),
     ...values,
     itemId: item.id,
+    isPart: Boolean(item.setId),
     startedWith: { ...blankValues, ...values },
   };
 };
@@ -78,9 +104,17 @@ export const hasUnsavedWork = form =>
   ) || Boolean(form.damageForm && isDamageFormChanged(form.damageForm));
 
 export const photoIdsIn = form =>
-  [form, ...form.damages, ...(form.damageForm?.damages ?? [])].flatMap(owner =>
-    owner.photos.map(photo => photo.id),
-  );
+  [form, ...form.damages, ...(form.damageForm?.damages ?? [])]
+    .flatMap(owner => owner.photos)
+    .concat(form.linePhotos.map(({ photo }) => photo))
+    .map(photo => photo.id);
+
+// A draft from an earlier release lacks the newer fields.
+export const completeDraft = draft => ({
+  ...blankForm(),
+  ...draft,
+  startedWith: draft.startedWith && { ...blankValues, ...draft.startedWith },
+});
 
 export const withEntry = (form, entry, name = entry.name) => {
   const roomIsGuess = form.room === '' || form.roomIsGuess;
@@ -95,7 +129,11 @@ export const withEntry = (form, entry, name = entry.name) => {
     contents: entry.carton ? form.contents : '',
     highValue: isDeclared || Boolean(entry.highValue),
     valueIsGuess: !isDeclared && Boolean(entry.highValue),
-    parts: [],
+    // A queen bed that becomes a king stays in its parts.
+    parts: form.parts.every(part => entry.parts?.includes(part))
+      ? form.parts
+      : [],
+    allParts: entry.parts ?? [],
     room: roomIsGuess ? entry.defaultRoom : form.room,
     roomIsGuess,
   };
@@ -111,23 +149,69 @@ export const withCartonSize = (form, size, entryBefore) =>
       : form.name || size.name,
   );
 
-export const withFreeText = form => ({
+export const withOwnWords = (form, name, catalog) => {
+  const named = withName({ ...form, query: '', isPart: false }, name, catalog);
+  const entry = catalog.entryOf(named.catalogItemId);
+  return {
+    ...named,
+    ...wholeDefaults,
+    isPart: form.isPart,
+    carton: form.carton || Boolean(entry?.carton),
+  };
+};
+
+export const withoutKind = form => ({
   ...form,
-  query: '',
-  catalogItemId: null,
-  name: capitalised(form.query.trim()),
-  cubicFeet: form.itemId ? form.cubicFeet : 0,
-  parts: [],
+  ...kindDefaults,
+  ...wholeDefaults,
 });
 
-const kindOf = form => pick(form, [...Object.keys(kindDefaults), 'parts']);
+// A plain carton that is turned off was nothing else, and anything else gets its
+// own volume back.
+export const withCartonToggled = (form, catalog) => {
+  const entry = catalog.entryOf(form.catalogItemId);
+  if (!form.carton || !entry?.carton) {
+    return { ...form, carton: !form.carton };
+  }
+  if (form.name === entry.name && !form.itemId) {
+    return withoutKind(form);
+  }
+  const loose = withVolumeOfName({ ...form, carton: false }, catalog);
+  return catalog.entryOf(loose.catalogItemId)?.carton
+    ? { ...loose, catalogItemId: null, cubicFeet: 0 }
+    : loose;
+};
 
-export const withoutKind = form => ({ ...form, ...kindDefaults, parts: [] });
+// Damage that was on a part stays on it, so that part cannot be unticked.
+export const withParts = (form, parts) => {
+  const damages =
+    form.parts.length > 0
+      ? form.damages.map(damage => ({
+          ...damage,
+          part: findDamagedPart(damage, form.parts),
+        }))
+      : form.damages;
+  checkPartsKeepDamage(damages, parts);
+  return { ...form, parts, damages };
+};
 
-export const withLastKind = form => ({ ...form, ...form.last.kind });
+export const pickKind = record => ({
+  ...pickFields(record, Object.keys(kindDefaults)),
+  parts: record.parts ?? [],
+  allParts: record.allParts ?? [],
+});
 
 export const formAfterSaving = (form, itemId) =>
-  blankForm({ ...form, last: { kind: kindOf(form), itemId, room: form.room } });
+  blankForm({
+    room: form.room,
+    packedBy: form.usualPacker ?? form.packedBy,
+    last: {
+      kind: pickKind(form),
+      itemId,
+      room: form.room,
+      packedBy: form.usualPacker && form.packedBy,
+    },
+  });
 
 // The room that stayed set may since have been renamed on another screen.
 export const withRoomFollowed = ({ contents }, form) => {

@@ -1,9 +1,10 @@
-import { pick } from '../collections.js';
+import { pick, sumOf } from '../collections.js';
+import { ruleError } from '../errors/index.js';
 import { newId } from '../ids.js';
 import { limits } from '../limits.js';
-import { changedFields, deletion } from '../records/edits.js';
+import { changedFields } from '../records/edits.js';
 import { parseChangedFields } from '../records/types.js';
-import { ruleError } from '../errors/index.js';
+import { roomNamed } from '../rooms/index.js';
 import { sortByTag } from '../tags/labels.js';
 import {
   checkTagIsFree,
@@ -11,11 +12,22 @@ import {
   tagInUse,
   tagIsVoid,
 } from '../tags/lookup.js';
-import { currentRoll, rollEdit, takeTags } from '../tags/rolls.js';
-import { damageEdits } from './damages.js';
+import { returnTags } from '../tags/returns.js';
+import { currentRoll, markTagUsed, takeTags } from '../tags/rolls.js';
+import { blankDamage, damageEdits } from './damages.js';
+import { readTypedNumber } from './details.js';
 import { itemFieldNames, pieceDefaults, tagsNeeded } from './itemForm.js';
+import {
+  checkPartsKeepDamage,
+  findDamagedPart,
+  namePart,
+  shareVolume,
+  withPartInNote,
+} from './parts.js';
 import { photoEdits } from './photos.js';
-import { renumberEdits } from './sets.js';
+import { correctSet, renumberEdits } from './sets.js';
+
+const typedNumbers = ['declaredValue', 'odometer', 'keyCount', 'proGearPounds'];
 
 const checkRoomFor = ({ contents }, count) => {
   if (contents.count('items') + count > limits.itemsPerShipment) {
@@ -38,70 +50,114 @@ const checkedFields = form => {
   const { name } = parseChangedFields('items', { name: form.name });
   return parseChangedFields('items', {
     ...pick(form, itemFieldNames),
+    ...Object.fromEntries(
+      typedNumbers.map(field => [field, readTypedNumber(form[field])]),
+    ),
+    ...(!form.proGear && { proGearPounds: null }),
     name,
     quantity: Number(form.quantity),
+    cubicFeet:
+      typeof form.cubicFeet === 'number'
+        ? form.cubicFeet
+        : (readTypedNumber(form.cubicFeet) ?? 0),
   });
 };
 
-const tagsFor = (job, user, form) => {
-  const inHand = form.tag ? [form.tag] : [];
-  inHand.forEach(tag => checkTagIsFree(job, tag));
-  const count = tagsNeeded(form) - inHand.length;
-  if (count === 0) {
-    return { tags: inHand, edits: [] };
-  }
-  const roll = currentRoll(job, user);
-  if (!roll) {
-    throw ruleError('no_roll');
-  }
-  const { tags, edits } = takeTags(job, roll, count, user);
-  return { tags: [...inHand, ...tags], edits };
-};
+// "kitchen" joins "Kitchen". Only a room that is new to the job needs a look at the others.
+const withJobsRoom = (job, fields) =>
+  job.shipment.rooms.includes(fields.room) ||
+  job.contents.has('items', 'room', fields.room)
+    ? fields
+    : { ...fields, room: roomNamed(job, fields.room) };
 
-const piecesOf = (fields, parts) => {
+const splitIntoParts = (fields, { parts, allParts }) => {
   const setId = parts.length > 1 ? newId() : null;
-  return parts.length === 0
-    ? [fields]
-    : parts.map((part, at) => ({
-        ...fields,
-        name: `${fields.name}: ${part}`,
-        cubicFeet: fields.cubicFeet / parts.length,
-        ...(setId && { setId, partNo: at + 1, partCount: parts.length }),
-      }));
+  const isListed = parts.every(part => allParts.includes(part));
+  const volumes = shareVolume(
+    fields.cubicFeet,
+    parts,
+    isListed ? allParts : parts,
+  );
+  return parts.map((part, at) => ({
+    ...fields,
+    name: namePart(fields.name, part),
+    cubicFeet: volumes[at],
+    ...(setId && { setId, partNo: at + 1, partCount: parts.length }),
+  }));
 };
 
-// One item for each line and part. Serial, notes, damage and photos describe
-// one piece, so the first line alone has them.
-export const newItemEdits = (job, user, form, firstId = newId()) => {
-  const fields = checkedFields(form);
-  checkRoomFor(job, tagsNeeded(form));
-  checkBarcode(job, form);
-  const { tags, edits: rollEdits } = tagsFor(job, user, form);
-  const items = Array.from({ length: form.lines })
-    .flatMap(() => piecesOf(fields, form.parts))
-    .map((piece, at) => ({
+// One item for each line and part. Serial, notes and photos describe one piece,
+// so the first line alone has them, and the damage too unless it is on each.
+const listFormEdits = (job, form, fields, takeTag, firstId) =>
+  Array.from({ length: form.lines }).flatMap((_, line) => {
+    const { parts } = form;
+    const items = (
+      parts.length > 0 ? splitIntoParts(fields, form) : [fields]
+    ).map((piece, at) => ({
       type: 'items',
-      id: at === 0 ? firstId : newId(),
+      id: line + at === 0 ? firstId : newId(),
       fields: {
         shipmentId: job.shipment.id,
         ...piece,
-        ...(at > 0 && pieceDefaults),
-        ...tags[at],
+        ...(line + at > 0 && pieceDefaults),
+        ...takeTag(),
       },
     }));
-  return [
-    ...items,
-    ...form.damages.flatMap(damage =>
-      damageEdits(job, {
-        itemId: items[Math.max(0, form.parts.indexOf(damage.part))].id,
-        damages: [damage],
+    const copies = form.isDamageOnEach ? form.damages : [];
+    const damages =
+      line === 0
+        ? form.damages
+        : copies.map(damage => ({
+            ...damage,
+            id: blankDamage().id,
+            photos: [],
+          }));
+    return [
+      ...items,
+      ...damages.flatMap(damage =>
+        damageEdits(job, {
+          itemId:
+            items[Math.max(0, parts.indexOf(findDamagedPart(damage, parts)))]
+              .id,
+          damages: [parts.length > 0 ? damage : withPartInNote(damage)],
+        }),
+      ),
+      ...photoEdits(job, {
+        ownerType: 'item',
+        ownerId: items[0].id,
+        photos: line === 0 ? form.photos : [],
       }),
+    ];
+  });
+
+// Saves a form, or the several of one line, in tag order. The first holds the
+// sticker in hand, and `lastId` is for the first item of the last.
+export const newItemEdits = (job, user, oneOrMore, lastId = newId()) => {
+  const forms = [oneOrMore].flat();
+  const fields = forms.map(form => withJobsRoom(job, checkedFields(form)));
+  const [{ tag, strayTag }] = forms;
+  const count = sumOf(forms, tagsNeeded);
+  checkRoomFor(job, count);
+  checkBarcode(job, forms[0]);
+  forms.forEach(form => checkPartsKeepDamage(form.damages, form.parts));
+  if (strayTag) {
+    throw ruleError('stray_tag', { tag: strayTag.tagLabel });
+  }
+  if (tag) {
+    checkTagIsFree(job, tag);
+  }
+  const { tags, edits: rollEdits } = takeTags(job, user, count, tag);
+  const untaken = tags.values();
+  return [
+    ...forms.flatMap((form, at) =>
+      listFormEdits(
+        job,
+        form,
+        fields[at],
+        () => untaken.next().value,
+        at === forms.length - 1 ? lastId : newId(),
+      ),
     ),
-    ...photoEdits(job, {
-      ownerType: 'item',
-      ownerId: items[0].id,
-      photos: form.photos,
-    }),
     ...rollEdits,
   ];
 };
@@ -109,10 +165,17 @@ export const newItemEdits = (job, user, form, firstId = newId()) => {
 // Only what the user changed, so another phone's changes to the rest survive.
 export const changedItemEdits = (job, form) => {
   const { itemId, startedWith, damages, photos } = form;
-  const edit = { type: 'items', id: itemId, fields: checkedFields(form) };
+  const typed = checkedFields(form);
+  const { fields, edits } = correctSet(
+    job,
+    form,
+    typed.room === startedWith.room ? typed : withJobsRoom(job, typed),
+  );
+  const edit = { type: 'items', id: itemId, fields };
   checkBarcode(job, form);
   return [
     { ...edit, fields: changedFields(startedWith, edit), startedWith },
+    ...edits,
     ...damageEdits(job, { itemId, damages, before: startedWith.damages }),
     ...photoEdits(job, {
       ownerType: 'item',
@@ -123,43 +186,73 @@ export const changedItemEdits = (job, form) => {
   ];
 };
 
+const findItems = ({ contents }, itemIds) =>
+  itemIds.map(id => contents.get('items', id));
+
 // Damage and photos stay with a deleted item, so restoring it brings them back.
-export const deleteItemEdits = (job, itemIds) => [
-  ...itemIds.map(id => deletion('items', id)),
-  ...renumberEdits(
-    job,
-    itemIds.map(id => job.contents.get('items', id)),
-    { deleted: true },
-  ),
+const removeItems = (job, items, listFields) => [
+  ...items.map(item => ({
+    type: 'items',
+    id: item.id,
+    fields: { deleted: true, ...listFields(item) },
+  })),
+  ...renumberEdits(job, items, { deleted: true }),
 ];
 
+// With a reason the number is listed as void, and without one as unaccounted for.
+export const deleteItemEdits = (job, itemIds, deletedReason) =>
+  removeItems(
+    job,
+    findItems(job, itemIds),
+    () => deletedReason && { deletedReason },
+  );
+
 // Unlike a deletion, an undo offers the tags again if the roll has not moved on.
-export const undoItemEdits = (job, user, itemIds) => {
-  const roll = currentRoll(job, user);
-  const numbers = itemIds
-    .map(id => job.contents.get('items', id))
-    .filter(item => item.tagRollId === roll?.id)
-    .map(item => item.tagNo);
-  const isLatest = numbers.includes(roll?.nextNo - 1);
+export const undoItemEdits = (job, itemIds, rollPlaces) => {
+  const items = findItems(job, itemIds).filter(item => !item.deleted);
+  const { returned, edits } = returnTags(job, items, rollPlaces);
   return [
-    ...deleteItemEdits(job, itemIds),
-    ...(isLatest ? [rollEdit(roll, { nextNo: Math.min(...numbers) })] : []),
+    ...removeItems(
+      job,
+      items,
+      item => returned.includes(item) && { tagReturned: true },
+    ),
+    ...edits,
   ];
 };
 
-export const restoreItemEdits = (job, itemIds) => {
-  const items = itemIds
-    .map(id => job.contents.get('items', id))
-    .filter(item => item.deleted);
+// A sticker that went back on its roll is taken from it again.
+const retakeTags = (job, user, items) => {
+  const returned = sortByTag(items.filter(item => item.tagReturned));
+  const gone = returned.find(({ tagRollId, tagNo }) => {
+    const roll = job.directory.get('tagRolls', tagRollId);
+    return roll?.shipmentId !== job.shipment.id || tagNo < roll.nextNo;
+  });
+  if (gone) {
+    throw ruleError('tag_moved_on', { tag: gone.tagLabel });
+  }
+  const lastOfEachRoll = new Map(returned.map(item => [item.tagRollId, item]));
+  return Array.from(lastOfEachRoll.values()).flatMap(item =>
+    markTagUsed(job, user, item),
+  );
+};
+
+export const restoreItemEdits = (job, user, itemIds) => {
+  const items = findItems(job, itemIds).filter(item => item.deleted);
   checkRoomFor(job, items.length);
   items.forEach(item => checkTagIsFree(job, item));
   return [
-    ...items.map(({ id }) => ({
+    ...items.map(({ id, tagReturned, deletedReason }) => ({
       type: 'items',
       id,
-      fields: { deleted: false },
+      fields: {
+        deleted: false,
+        ...(tagReturned && { tagReturned: false }),
+        ...(deletedReason && { deletedReason: '' }),
+      },
     })),
     ...renumberEdits(job, items, { deleted: false }),
+    ...retakeTags(job, user, items),
   ];
 };
 

@@ -12,15 +12,28 @@ const sameWord = (typed, known) =>
 
 // The entry's name, then the typed words that it does not already say:
 // "old oak nightstand" becomes "Nightstand (old oak)".
-export const nameWithTypedWords = (entry, typed, search) => {
+export const nameWithTypedWords = (
+  entry,
+  typed,
+  search,
+  { isTranslated } = {},
+) => {
   const inName = partsOf(entry.name);
   const inSynonyms = entry.synonyms.flatMap(partsOf);
   const isAmong = (known, part) =>
     known.some(
       word => sameWord(part, word) || abbreviations.get(part)?.includes(word),
     );
+  // The last word of "mesa de no" is on its way to "noche".
+  const typedParts = partsOf(typed);
+  const unfinished = typedParts.length > 1 && typedParts[typedParts.length - 1];
   const isSaid = part =>
     isAmong(inName, part) ||
+    (part === unfinished &&
+      isTranslated &&
+      part.length < 5 &&
+      !describers.has(part) &&
+      !/\d/.test(part)) ||
     (!/\d/.test(part) &&
       !describers.has(part) &&
       !fillers.has(part) &&

@@ -22,11 +22,16 @@ import {
  * are not understood stay in the name, the contents or a damage's note.
  */
 export const parseEntry = text =>
-  readEntryLine(text, bundledIndex).map(item =>
-    item.name ? item : { ...item, name: capitalised(String(text).trim()) },
-  );
+  readEntryLine(text, bundledIndex).map(({ facts, nameWords: _, ...item }) => ({
+    ...item,
+    ...facts,
+    name: item.name || capitalised(String(text).trim()),
+  }));
 
-/** As `parseEntry`, in any catalog. A line that names nothing has no `name`. */
+/**
+ * As `parseEntry`, in any catalog, with those other fields as `facts` and the
+ * name as it was said in `nameWords`. Damage to nothing in particular has no name.
+ */
 export const readEntryLine = (text, catalogIndex) => {
   const line = String(text ?? '').normalize('NFC');
   const lexicon = catalogIndex.loadLexicon();

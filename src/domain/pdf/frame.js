@@ -1,9 +1,9 @@
-import { encode } from 'uqr';
 import { sumOf } from '../collections.js';
 import { findHeading, nameDotNumber } from '../documents/content/common.js';
 import { nameCapacity } from '../documents/content/signatures.js';
 import { joined, phrase } from '../documents/phrase.js';
 import { signatureBox } from '../documents/strokes.js';
+import { drawQrCode } from './qrCode.js';
 import { greys, MARGIN, PAGE, RIGHT, styles, WIDTH } from './styles.js';
 import { wrap } from './wrap.js';
 
@@ -21,16 +21,8 @@ const INK_WIDTH = (INK_HEIGHT * signatureBox.width) / signatureBox.height;
 const MOST_LINES = 5;
 
 export const drawBarcode = (flow, text) => {
-  const { data, size } = encode(text, { ecc: 'M', border: 0 });
-  const unit = (BARCODE / size).toFixed(3);
-  let modules = '';
-  data.forEach((row, y) =>
-    row.forEach((isDark, x) => {
-      modules += isDark ? `${x} ${y} 1 1 re ` : '';
-    }),
-  );
   const left = RIGHT - BARCODE;
-  flow.page.shapes += `q 0 g ${unit} 0 0 ${unit} ${left} ${flow.y} cm ${modules}f Q\n`;
+  drawQrCode(flow.page, text, { x: left, y: flow.y, side: BARCODE });
   return { left, bottom: flow.y + BARCODE };
 };
 

@@ -10,3 +10,11 @@ export const loadRenderer = async () => {
 // `loadPhoto(photo, size)` gives a JPEG in one of the `printSizes`, or null.
 // `loadFont(font)` gives the bytes of one of the `scriptFonts`.
 export const renderPdf = async options => (await loadRenderer())(options);
+
+// A roll's stickers as a PDF: see `drawLabels`.
+export const renderLabels = async options => {
+  const { default: PDFDocument } = await import('pdfkit');
+  const { toBytes } = await import('pdfkit/output');
+  const { drawLabels } = await import('./labels.js');
+  return drawLabels({ PDFDocument, toBytes }, options);
+};

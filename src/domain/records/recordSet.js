@@ -54,14 +54,18 @@ export const createRecordSet = (recordsByType = {}) => {
   const all = type => everything(type).filter(isLive);
 
   // The index of a field is built when it is first asked for, then kept.
-  const where = (type, field, value) => {
+  const lookUp = (type, field, value) => {
     const { indexes } = tableOf(type);
     if (!indexes.has(field)) {
       const index = new Map();
       all(type).forEach(record => addTo(index, record[field], record));
       indexes.set(field, index);
     }
-    const found = indexes.get(field).get(value);
+    return indexes.get(field).get(value);
+  };
+
+  const where = (type, field, value) => {
+    const found = lookUp(type, field, value);
     return found ? Array.from(found.values()) : [];
   };
 
@@ -78,6 +82,7 @@ export const createRecordSet = (recordsByType = {}) => {
     hasAny: type => tableOf(type).records.size > 0,
     all,
     where,
+    has: (type, field, value) => lookUp(type, field, value)?.size > 0,
     count: type => tableOf(type).liveCount,
     version: type => tableOf(type).version,
     put: (type, record) => replace(type, record.id, record),

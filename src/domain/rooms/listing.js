@@ -1,5 +1,5 @@
 import { groupBy, sumOf } from '../collections.js';
-import { describeDamage } from '../damage/describe.js';
+import { summariseDamage } from '../damage/describe.js';
 import { counted } from '../plural.js';
 import { capitalised } from '../strings.js';
 import { sortByTag } from '../tags/labels.js';
@@ -10,6 +10,15 @@ export const cubicFeetOf = items =>
 // "46 items · 512 cu ft", breaking only at the dot.
 export const sizeOf = items =>
   `${counted(items.length, 'item')} · ${cubicFeetOf(items)}\u00a0cu\u00a0ft`;
+
+// What a total of cubic feet leaves out, if anything.
+export const describeUnmeasured = items => {
+  const count = items.filter(item => !item.cubicFeet).length;
+  if (count === 0) {
+    return null;
+  }
+  return count === 1 ? '1 item has no volume' : `${count} items have no volume`;
+};
 
 // Rooms in the order of their first tag, which is how the house was walked.
 export const groupByRoom = items => {
@@ -38,7 +47,7 @@ export const itemSummary = (job, item) => {
     item.contents,
     item.carton && `${item.packedBy} packed`,
     item.serial && `Serial ${item.serial}`,
-    first && (describeDamage(first) || 'Damage noted'),
+    first && (summariseDamage(first) || 'Damage noted'),
     others.length > 0 && `${others.length} more`,
   ];
   return {

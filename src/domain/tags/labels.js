@@ -1,4 +1,5 @@
 import { compareText } from '../strings.js';
+import { cleanCode } from './codes.js';
 
 const TAG = /^([A-Z]{0,3})[\s._#-]*0*(\d{1,6})$/;
 const LONGEST_TYPED_TAG = 24;
@@ -7,7 +8,7 @@ export const labelOf = (roll, tagNo) => `${roll.prefix}${tagNo}`;
 
 // "b5", "B 005" and "B-5" all give B5. Any other text gives null.
 export const parseTag = text => {
-  const typed = text.trim();
+  const typed = cleanCode(text);
   const match =
     typed.length <= LONGEST_TYPED_TAG && TAG.exec(typed.toUpperCase());
   if (!match) {

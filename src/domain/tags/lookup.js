@@ -1,18 +1,23 @@
 import { ruleError } from '../errors/index.js';
+import { cleanCode, listSpellings, readLabelCode } from './codes.js';
 import { labelOf, parseTag, sortByTag } from './labels.js';
 import {
-  advancePast,
   claimOf,
   currentRoll,
-  rollEdit,
+  markTagUsed,
   rollsOnJob,
   tagOf,
 } from './rolls.js';
+import { readStickerCode } from './stickerCodes.js';
 import { rollsOfJob } from './tally.js';
 
-const covers = (roll, tagNo) => tagNo >= roll.startNo && tagNo <= roll.endNo;
+// A longer number with no prefix is more likely a product's code than a tag.
+const LONGEST_BARE_TAG = 4;
 
-const claimsOf = job =>
+export const coversNumber = (roll, tagNo) =>
+  tagNo >= roll.startNo && tagNo <= roll.endNo;
+
+const listClaims = job =>
   rollsOfJob(job)
     .map(roll => claimOf(job, roll))
     .filter(Boolean);
@@ -20,16 +25,8 @@ const claimsOf = job =>
 const firstItem = ({ contents }, field, value) =>
   sortByTag(contents.where('items', field, value))[0];
 
-// iOS reads a UPC as an EAN with a leading zero, and Android without it.
-const spellingsOf = code => {
-  const upc = /^0?(\d{12})$/.exec(code)?.[1];
-  return upc ? [upc, `0${upc}`] : [code];
-};
-
-const findByBarcode = (job, code) => {
-  const item = spellingsOf(code)
-    .map(spelling => firstItem(job, 'barcode', spelling))
-    .find(Boolean);
+const findByBarcode = (job, codes) => {
+  const item = codes.map(code => firstItem(job, 'barcode', code)).find(Boolean);
   return item && { item };
 };
 
@@ -49,8 +46,8 @@ const findTaken = (job, label) => {
 };
 
 const findFree = (job, { prefix, tagNo }) => {
-  const fits = roll => roll.prefix === prefix && covers(roll, tagNo);
-  const roll = rollsOnJob(job).find(fits) ?? claimsOf(job).find(fits);
+  const fits = roll => roll.prefix === prefix && coversNumber(roll, tagNo);
+  const roll = rollsOnJob(job).find(fits) ?? listClaims(job).find(fits);
   return roll && { tag: tagOf(roll, tagNo) };
 };
 
@@ -61,28 +58,72 @@ const findByLabel = (job, tag) =>
 // only roll that it can mean.
 const findByNumber = (job, tagNo, inHand) => {
   const rolls = (
-    inHand && covers(inHand, tagNo) ? [inHand] : claimsOf(job)
-  ).filter(roll => covers(roll, tagNo));
+    inHand && coversNumber(inHand, tagNo) ? [inHand] : listClaims(job)
+  ).filter(roll => coversNumber(roll, tagNo));
   const prefixes = new Set(rolls.map(roll => roll.prefix));
-  return (
-    prefixes.size === 1 && findByLabel(job, { prefix: rolls[0].prefix, tagNo })
-  );
+  return prefixes.size === 1
+    ? findByLabel(job, { prefix: rolls[0].prefix, tagNo })
+    : prefixes.size > 1 && { isAmbiguous: true };
+};
+
+// The tag of a printed sticker: one of the app's own, or of a taught roll.
+export const readPrintedTag = (job, code) => {
+  const printed = readLabelCode(code);
+  if (printed) {
+    const tag = parseTag(printed.label);
+    const lots = rollsOfJob(job)
+      .filter(
+        roll => roll.prefix === tag.prefix && coversNumber(roll, tag.tagNo),
+      )
+      .map(roll => roll.lotNo.toUpperCase());
+    const isOtherLot =
+      lots.length > 0 &&
+      lots.every(lot => lot && lot !== printed.lotNo.toUpperCase());
+    return isOtherLot ? undefined : { ...tag, lotNo: printed.lotNo };
+  }
+  for (const roll of rollsOfJob(job)) {
+    const tagNo = readStickerCode(roll, code);
+    if (tagNo !== undefined) {
+      return parseTag(labelOf(roll, tagNo));
+    }
+  }
+  return undefined;
 };
 
 // What a typed or scanned code names on this job: `{ item }` by its label, a
-// former label or its barcode; `{ voided }`; a free `{ tag }`; or `{ barcode }`.
+// former label or its barcode; `{ voided }`; a free `{ tag }`; or `{ barcode }`,
+// with a `strayTag` if it reads as a tag of some roll that the job lacks.
 export const findByCode = (job, text, rollInHand) => {
-  const code = text.trim();
-  const tag = parseTag(code);
-  const byLabel = tag && findByLabel(job, tag);
-  return (
-    (byLabel?.item && byLabel) ||
-    findByBarcode(job, code) ||
-    byLabel ||
-    (tag?.prefix === '' && findByNumber(job, tag.tagNo, rollInHand)) || {
-      barcode: code,
-    }
-  );
+  const code = cleanCode(text);
+  const typed = parseTag(code);
+  const byTyped = typed && findByLabel(job, typed);
+  const known =
+    (byTyped?.item && byTyped) ||
+    findByBarcode(job, [...listSpellings(code), text.trim()]) ||
+    (typed?.prefix && byTyped);
+  if (known) {
+    return known;
+  }
+  const printed = readPrintedTag(job, code);
+  const found = printed
+    ? findByLabel(job, printed)
+    : byTyped ||
+      (typed?.prefix === '' && findByNumber(job, typed.tagNo, rollInHand));
+  if (found && !found.isAmbiguous) {
+    return found;
+  }
+  const isTagLike =
+    typed && (typed.prefix !== '' || code.length <= LONGEST_BARE_TAG);
+  const strayTag = !found && (printed ?? (isTagLike && typed));
+  return { barcode: code, ...(strayTag && { strayTag }) };
+};
+
+// The items that a bare number may mean, on any roll.
+export const listItemsNumbered = (job, text) => {
+  const tag = parseTag(text);
+  return tag?.prefix === ''
+    ? sortByTag(job.contents.where('items', 'tagNo', tag.tagNo))
+    : [];
 };
 
 export const tagInUse = item => ruleError('tag_in_use', { name: item.name });
@@ -90,40 +131,30 @@ export const tagInUse = item => ruleError('tag_in_use', { name: item.name });
 export const tagIsVoid = ({ tagLabel, reason }) =>
   ruleError('tag_void', { tag: tagLabel, reason });
 
-export const checkTagIsFree = (job, { tagLabel }) => {
-  const { item, voided } = findTaken(job, tagLabel) ?? {};
+const refuseTaken = ({ item, voided }) => {
   if (item || voided) {
     throw item ? tagInUse(item) : tagIsVoid(voided);
   }
 };
 
-const freeTagOf = (job, text, roll) => {
-  const { item, voided, tag } = findByCode(job, text, roll);
-  if (item || voided) {
-    throw item ? tagInUse(item) : tagIsVoid(voided);
-  }
-  if (!tag) {
-    const label = parseTag(text)?.tagLabel;
+export const checkTagIsFree = (job, { tagLabel }) =>
+  refuseTaken(findTaken(job, tagLabel) ?? {});
+
+// The free tag that a code names. Looking moves no roll.
+export const findFreeTag = (job, user, text) => {
+  const found = findByCode(job, text, currentRoll(job, user));
+  refuseTaken(found);
+  if (!found.tag) {
+    const label = (found.strayTag ?? parseTag(text))?.tagLabel;
     throw label
       ? ruleError('not_on_roll', { tag: label })
       : ruleError('not_a_tag');
   }
-  return tag;
+  return found.tag;
 };
 
-// For a tag that is about to go on an item. The user's roll goes on from it;
-// anyone else's stays where it is, and skips the label when it gets there.
+// For a tag that is about to go on an item.
 export const claimTag = (job, user, text) => {
-  const roll = currentRoll(job, user);
-  const tag = freeTagOf(job, text, roll);
-  const isOwn = tag.tagRollId === roll?.id;
-  return { tag, edits: isOwn ? [advancePast(job, roll, tag.tagNo, user)] : [] };
-};
-
-// Makes the sticker in hand the next one, without using it.
-export const continueFrom = (job, user, text) => {
-  const roll = currentRoll(job, user);
-  const tag = freeTagOf(job, text, roll);
-  const isOwn = tag.tagRollId === roll?.id;
-  return { tag, edits: isOwn ? [rollEdit(roll, { nextNo: tag.tagNo })] : [] };
+  const tag = findFreeTag(job, user, text);
+  return { tag, edits: markTagUsed(job, user, tag) };
 };

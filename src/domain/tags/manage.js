@@ -4,7 +4,7 @@ import { ruleError } from '../errors/index.js';
 import { labelOf } from './labels.js';
 import { checkNoOverlap } from './picker.js';
 import { applyReplacements } from './replacedRolls.js';
-import { rollEdit, storedNextNo } from './rolls.js';
+import { findNextOnAnotherJob, rollEdit, storedNextNo } from './rolls.js';
 
 export const stickersLeft = roll =>
   Math.max(0, roll.endNo - storedNextNo(roll) + 1);
@@ -43,7 +43,7 @@ export const newRollEdits = (user, fields) => {
 
 // Stickers that are already on furniture must stay part of their roll.
 const checkKeepsUsedTags = (roll, after) => {
-  const lastUsed = Math.min(storedNextNo(roll) - 1, roll.endNo);
+  const lastUsed = Math.min(findNextOnAnotherJob(roll) - 1, roll.endNo);
   const field = [
     after.prefix !== roll.prefix && 'prefix',
     after.startNo > roll.startNo && 'startNo',
@@ -62,7 +62,7 @@ export const changedRollEdits = (job, user, before, typed) => {
     Object.entries(typed).filter(([name, value]) => value !== before[name]),
   );
   const after = { ...roll, ...fields };
-  if (storedNextNo(roll) > roll.startNo) {
+  if (findNextOnAnotherJob(roll) > roll.startNo) {
     checkKeepsUsedTags(roll, after);
   } else if ('startNo' in fields) {
     fields.nextNo = fields.startNo;

@@ -1,14 +1,15 @@
 import { newId } from '../ids.js';
 import { ruleError } from '../errors/index.js';
+import { coversNumber } from './lookup.js';
 import { applyReplacements } from './replacedRolls.js';
 import {
   claimOf,
   currentRoll,
+  findNextOnAnotherJob,
   rollEdit,
   rollName,
   rollRange,
   rollsOnJob,
-  storedNextNo,
 } from './rolls.js';
 import { rollsOfJob } from './tally.js';
 
@@ -21,7 +22,13 @@ export const isBeingTagged = shipment =>
 export const checkNoOverlap = (job, roll, leaving = []) => {
   const clash = rollsOfJob(job)
     .filter(other => other.id !== roll.id && other.prefix === roll.prefix)
-    .map(other => claimOf(job, other, leaving.includes(other)))
+    .map(other =>
+      claimOf(
+        job,
+        other,
+        leaving.some(({ id }) => id === other.id),
+      ),
+    )
     .find(
       claim =>
         claim && claim.startNo <= roll.endNo && roll.startNo <= claim.endNo,
@@ -34,10 +41,28 @@ export const checkNoOverlap = (job, roll, leaving = []) => {
   }
 };
 
-// A crew member works from one roll at a time, and keeps the others.
-const switchTo = (job, user, roll, fields) => {
+export const mayHoldTag = (roll, { prefix, tagNo }) =>
+  (prefix === '' || prefix === roll.prefix) && coversNumber(roll, tagNo);
+
+// A crew member works from one roll at a time, and keeps the others. With
+// `finishesCurrent`, the last stickers of the roll in hand are used first. With
+// `forTag`, the roll must be the one that this sticker came from.
+const switchTo = (
+  job,
+  user,
+  roll,
+  fields,
+  { finishesCurrent, forTag } = {},
+) => {
+  if (forTag && !mayHoldTag(roll, forTag)) {
+    throw ruleError('roll_lacks_tag', { tag: forTag.tagLabel });
+  }
+  const staying = finishesCurrent && currentRoll(job, user);
   const leaving = rollsOnJob(job).filter(
-    other => other.holderUserId === user.id && other.id !== roll.id,
+    other =>
+      other.holderUserId === user.id &&
+      other.id !== roll.id &&
+      other.id !== staying?.id,
   );
   checkNoOverlap(job, roll, leaving);
   return [
@@ -51,12 +76,13 @@ const switchTo = (job, user, roll, fields) => {
 };
 
 // `fields` are what `rollFormSchema` gives.
-export const startRoll = (job, user, fields) =>
+export const startRoll = (job, user, fields, options) =>
   switchTo(
     job,
     user,
     { ...fields, id: newId() },
     { ...fields, nextNo: fields.startNo },
+    options,
   );
 
 const isBusyElsewhere = (job, user, roll) =>
@@ -64,7 +90,7 @@ const isBusyElsewhere = (job, user, roll) =>
   roll.shipmentId !== job.shipment.id &&
   isBeingTagged(job.directory.get('shipments', roll.shipmentId));
 
-export const takeRoll = (job, user, rollId) => {
+export const takeRoll = (job, user, rollId, options) => {
   const roll = job.directory.get('tagRolls', rollId);
   if (!roll || roll.deleted) {
     throw ruleError('roll_deleted');
@@ -72,7 +98,9 @@ export const takeRoll = (job, user, rollId) => {
   if (isBusyElsewhere(job, user, roll)) {
     throw ruleError('roll_busy');
   }
-  return switchTo(job, user, roll);
+  const isHere = roll.shipmentId === job.shipment.id;
+  const fields = isHere ? {} : { nextNo: findNextOnAnotherJob(roll) };
+  return switchTo(job, user, roll, fields, options);
 };
 
 // Rolls with stickers left: the user's own, then nobody's, then a colleague's.
@@ -84,7 +112,7 @@ export const rollsToTake = (job, user) => {
     .filter(
       roll =>
         roll.id !== current?.id &&
-        storedNextNo(roll) <= roll.endNo &&
+        findNextOnAnotherJob(roll) <= roll.endNo &&
         !isBusyElsewhere(job, user, roll),
     )
     .sort(

@@ -60,7 +60,13 @@ const relabel = (job, fromRollId, roll) =>
 export const settleRollClash = (job, rollId, { prefix, colour, lotNo }) => {
   const { id: shipmentId } = job.shipment;
   const replaced = job.directory.get('tagRolls', rollId);
-  const { startNo, endNo, nextNo } = replaced;
+  const {
+    startNo,
+    endNo,
+    nextNo,
+    highestNo = null,
+    stickerCodes = [],
+  } = replaced;
   if (rollsOfJob(job).some(other => other.prefix === prefix)) {
     throw ruleError('prefix_in_use');
   }
@@ -69,7 +75,16 @@ export const settleRollClash = (job, rollId, { prefix, colour, lotNo }) => {
     rollEdit(
       { id },
       {
-        ...{ prefix, colour, lotNo, startNo, endNo, nextNo },
+        ...{
+          prefix,
+          colour,
+          lotNo,
+          startNo,
+          endNo,
+          nextNo,
+          highestNo,
+          stickerCodes,
+        },
         shipmentId: replaced.shipmentId === shipmentId ? shipmentId : null,
         replacesRollId: rollId,
         replacesOnShipmentId: shipmentId,

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { rollFields } from '../records/schemas/tags.js';
+import { rollColours, rollFields } from '../records/schemas/tags.js';
 
 const DEFAULT_SIZE = 200;
 
@@ -49,5 +49,23 @@ export const rollFormValues = ({
   prefix,
   startNo: String(startNo),
   endNo: String(endNo),
+  lotNo,
+});
+
+// The prefix and numbers of a form that is still being filled, once it has them.
+export const readRollNumbers = ({ prefix, startNo, endNo }) =>
+  [startNo, endNo].every(typed => /^\d+$/.test(typed.trim()))
+    ? {
+        prefix: prefix.trim().toUpperCase(),
+        startNo: Number(startNo),
+        endNo: Number(endNo),
+      }
+    : undefined;
+
+// What a sticker says of its roll.
+export const guessRollFromTag = ({ prefix, tagNo, lotNo }) => ({
+  colour: rollColours.find(colour => prefixOfColour(colour) === prefix),
+  prefix,
+  startNo: tagNo,
   lotNo,
 });

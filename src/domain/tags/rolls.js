@@ -3,7 +3,7 @@ import { ruleError } from '../errors/index.js';
 import { capitalised } from '../strings.js';
 import { labelOf } from './labels.js';
 import { applyReplacements } from './replacedRolls.js';
-import { tallyRoll } from './tally.js';
+import { listHandedOut, tallyRoll } from './tally.js';
 
 export const tagOf = (roll, tagNo) => ({
   tagRollId: roll.id,
@@ -33,14 +33,24 @@ export const rollSize = roll => roll.endNo - roll.startNo + 1;
 // A merge can leave `nextNo` behind a start that someone else has raised.
 export const storedNextNo = roll => Math.max(roll.nextNo, roll.startNo);
 
-const isTaken = ({ contents }, label) =>
-  contents.where('items', 'tagLabel', label).length > 0 ||
-  contents.where('tagVoids', 'tagLabel', label).length > 0;
+// Another job cannot see which labels this one took, so it starts past them all.
+export const findNextOnAnotherJob = roll =>
+  Math.max(storedNextNo(roll), (roll.highestNo ?? -1) + 1);
+
+// A deleted item's number is not offered again, though it may be asked for. Only
+// a roll that has gone back can meet one.
+export const isNumberTaken = (job, roll, tagNo) =>
+  ['items', 'tagVoids'].some(
+    type =>
+      job.contents.where(type, 'tagLabel', labelOf(roll, tagNo)).length > 0,
+  ) ||
+  (tagNo < findNextOnAnotherJob(roll) &&
+    listHandedOut(job, roll, ['items']).some(item => item.tagNo === tagNo));
 
 // One past the roll's end when nothing is free.
 const firstFreeFrom = (job, roll, from) => {
   let tagNo = from;
-  while (tagNo <= roll.endNo && isTaken(job, labelOf(roll, tagNo))) {
+  while (tagNo <= roll.endNo && isNumberTaken(job, roll, tagNo)) {
     tagNo += 1;
   }
   return tagNo;
@@ -59,12 +69,16 @@ export const nextTag = (job, roll) => {
 export const tagsLeft = (job, roll) => {
   const from = storedNextNo(roll);
   const takenAhead = new Set();
-  for (const type of ['items', 'tagVoids']) {
-    for (const { tagNo, tagLabel } of job.contents.all(type)) {
-      const isAhead = tagNo >= from && tagNo <= roll.endNo;
-      if (isAhead && tagLabel === labelOf(roll, tagNo)) {
-        takenAhead.add(tagNo);
-      }
+  for (const { tagNo, tagLabel } of [
+    ...job.contents.all('items'),
+    ...job.contents.all('tagVoids'),
+    ...(from < findNextOnAnotherJob(roll)
+      ? listHandedOut(job, roll, ['items'])
+      : []),
+  ]) {
+    const isAhead = tagNo >= from && tagNo <= roll.endNo;
+    if (isAhead && tagLabel === labelOf(roll, tagNo)) {
+      takenAhead.add(tagNo);
     }
   }
   return Math.max(0, roll.endNo - from + 1 - takenAhead.size);
@@ -88,13 +102,21 @@ export const claimOf = (job, roll, isLeaving = false) => {
   return firstNo === null ? null : { ...roll, startNo: firstNo, endNo: lastNo };
 };
 
-// The user's own roll on this job, or else one put on it for anyone. An ended
-// roll is given only when no other is left.
-export const currentRoll = (job, user) => {
+const countAhead = roll => roll.endNo - storedNextNo(roll);
+
+// The user's own rolls on this job, or else those put on it for anyone. The last
+// few stickers of one roll are used before the next.
+const listUsableRolls = (job, user) => {
   const rolls = rollsOnJob(job);
   const own = rolls.filter(roll => roll.holderUserId === user.id);
-  const usable =
-    own.length > 0 ? own : rolls.filter(roll => !roll.holderUserId);
+  return own.length > 0
+    ? own.sort((a, b) => countAhead(a) - countAhead(b))
+    : rolls.filter(roll => !roll.holderUserId);
+};
+
+// An ended roll is given only when no other is left.
+export const currentRoll = (job, user) => {
+  const usable = listUsableRolls(job, user);
   return (
     usable.find(roll => nextFreeNo(job, roll) !== null) ??
     usable[usable.length - 1] ??
@@ -102,26 +124,76 @@ export const currentRoll = (job, user) => {
   );
 };
 
-// Stores the next free number, since the roll's next job cannot see which
-// labels this one took. A roll that was put on the job for anyone goes to the
-// first `user` of it.
-export const advancePast = (job, roll, tagNo, user) =>
-  rollEdit(roll, {
-    nextNo: firstFreeFrom(job, roll, tagNo + 1),
+// A roll that was put on the job for anyone goes to the first `user` of it.
+const advancePast = (job, roll, tagNo, user) => {
+  const nextNo = firstFreeFrom(job, roll, tagNo + 1);
+  const reached = findNextOnAnotherJob(roll);
+  return rollEdit(roll, {
+    nextNo,
+    ...(nextNo < reached && { highestNo: reached - 1 }),
     ...(user && !roll.holderUserId && { holderUserId: user.id }),
   });
+};
 
-export const takeTags = (job, roll, count, user) => {
-  const tags = [];
-  let tagNo = storedNextNo(roll) - 1;
-  while (tags.length < count) {
-    tagNo = firstFreeFrom(job, roll, tagNo + 1);
-    if (tagNo > roll.endNo) {
-      throw tags.length === 0
-        ? ruleError('roll_ended')
-        : ruleError('roll_too_short', { needed: count, left: tags.length });
+// For stickers from further down a roll, which stays where it is.
+export const markTagsAhead = (job, tags) =>
+  rollsOnJob(job).flatMap(roll => {
+    const numbers = tags
+      .filter(tag => tag.tagRollId === roll.id)
+      .map(tag => tag.tagNo);
+    const highestNo = Math.max(...numbers);
+    return highestNo >= findNextOnAnotherJob(roll)
+      ? [rollEdit(roll, { highestNo })]
+      : [];
+  });
+
+// The user's roll goes on from a tag that is used. Anyone else's stays where it
+// is, and skips the label when it gets there.
+export const markTagUsed = (job, user, tag) => {
+  const roll = listUsableRolls(job, user).find(
+    ({ id }) => id === tag.tagRollId,
+  );
+  return roll
+    ? [advancePast(job, roll, tag.tagNo, user)]
+    : markTagsAhead(job, [tag]);
+};
+
+// Up to `count` tags in the order of their use: the sticker in hand, if there is
+// one, and then those that follow on the user's rolls.
+export const listNextTags = (job, user, count, inHand) => {
+  const tags = inHand ? [inHand] : [];
+  const isInHand = roll => roll.id === inHand?.tagRollId;
+  const usable = listUsableRolls(job, user);
+  for (const roll of [
+    ...usable.filter(isInHand),
+    ...usable.filter(one => !isInHand(one)),
+  ]) {
+    let tagNo = isInHand(roll) ? inHand.tagNo : storedNextNo(roll) - 1;
+    while (
+      tags.length < count &&
+      (tagNo = firstFreeFrom(job, roll, tagNo + 1)) <= roll.endNo
+    ) {
+      tags.push(tagOf(roll, tagNo));
     }
-    tags.push(tagOf(roll, tagNo));
   }
-  return { tags, edits: [advancePast(job, roll, tagNo, user)] };
+  return tags;
+};
+
+export const takeTags = (job, user, count, inHand) => {
+  const tags = listNextTags(job, user, count, inHand);
+  if (tags.length < count) {
+    if (!currentRoll(job, user)) {
+      throw ruleError('no_roll');
+    }
+    throw tags.length === 0
+      ? ruleError('roll_ended')
+      : ruleError('roll_too_short', { needed: count, left: tags.length });
+  }
+  const lastOfEachRoll = new Map(tags.map(tag => [tag.tagRollId, tag]));
+  return {
+    tags,
+    edits: Array.from(lastOfEachRoll.values()).flatMap(tag =>
+      markTagUsed(job, user, tag),
+    ),
+  };
 };

@@ -25,7 +25,8 @@ import LinePreview from './LinePreview';
 import usePhotoTaking from './usePhotoTaking';
 
 // Covers the screen while it is mounted. Its owner holds `value`, a damage
-// form from startDamageForm, and can store that in `beforePick`.
+// form from startDamageForm, and can store that in `beforePick`. With `onSave`
+// the item can be saved from here, which spares a tap on every damaged item.
 const DamageEditor = ({
   title,
   parts = [],
@@ -33,6 +34,7 @@ const DamageEditor = ({
   onChange,
   beforePick,
   onDone,
+  onSave,
   onCancel,
   children,
 }) => {
@@ -87,19 +89,30 @@ const DamageEditor = ({
   const leave = () =>
     isDamageFormChanged(value) ? setAsking(true) : onCancel();
 
+  const addAnother = {
+    label: 'Add another',
+    onPress: () => checked().then(() => update(openAnother)),
+  };
+  const done = { label: 'Done', onPress: () => checked().then(onDone) };
+
   return (
     <Overlay label={title} onClose={leave}>
       <Screen
         title={title}
         onBack={leave}
+        actions={[onSave && { ...addAnother, icon: 'plus', showLabel: true }]}
         footer={
-          <PillFooter
-            secondary={{
-              label: 'Add another',
-              onPress: () => checked().then(() => update(openAnother)),
-            }}
-            primary={{ label: 'Done', onPress: () => checked().then(onDone) }}
-          />
+          onSave ? (
+            <PillFooter
+              secondary={done}
+              primary={{
+                label: 'Save & next',
+                onPress: () => checked().then(onSave),
+              }}
+            />
+          ) : (
+            <PillFooter secondary={addAnother} primary={done} />
+          )
         }
       >
         {children}
@@ -113,7 +126,7 @@ const DamageEditor = ({
           onSubmit={confirm}
         />
         {value.line.trim() ? (
-          <LinePreview line={value.line} onConfirm={confirm} />
+          <LinePreview form={value} parts={parts} onConfirm={confirm} />
         ) : (
           <DamageFields
             key={open.id}
@@ -131,6 +144,7 @@ const DamageEditor = ({
               <DamageRow
                 key={damage.id}
                 damage={damage}
+                parts={parts}
                 onPress={() => show(damage.id)}
               />
             ))}

@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import { conditions, describeDamage, locations } from '../../domain/damage';
 import { isBlankDamage } from '../../domain/inventory/damageForm';
+import { findDamagedPart } from '../../domain/inventory/parts';
 import { limits } from '../../domain/limits';
 import { without } from '../../domain/records/lists';
 import { capitalised } from '../../domain/strings';
@@ -40,7 +41,7 @@ const DamageFields = ({ damage, parts, error, onChange, onTake, onRemove }) => {
             label="Which piece"
             options={parts.map(optionOf)}
             {...field('part')}
-            value={parts.includes(damage.part) ? damage.part : parts[0]}
+            value={findDamagedPart(damage, parts)}
           />
         </Card>
       )}

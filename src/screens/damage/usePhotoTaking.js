@@ -28,10 +28,10 @@ const usePhotoTaking = ({ ownerKey, onPhoto, keepDraft }) => {
 
   const take = async request => {
     const taking = takePhotos(workspace, {
-      ...request,
       ownerKey,
       onPhoto,
       beforePick: keepDraft,
+      ...request,
     });
     running.current.push(taking);
     if ((await taking) === 0) {

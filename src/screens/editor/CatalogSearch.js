@@ -1,60 +1,73 @@
-import { useMemo } from 'react';
 import { Keyboard, View } from 'react-native';
-import { Card, ListRow, SearchField } from '../../components';
-import { withEntry, withFreeText } from '../../domain/inventory/itemForm';
-import { nameWithTypedWords } from '../../domain/inventory/naming';
+import { AppText, Card, ListRow, SearchField } from '../../components';
+import {
+  listMatches,
+  readLine,
+  withLineAsName,
+  withPickedEntry,
+} from '../../domain/inventory/lineForms';
 import { limits } from '../../domain/limits';
+import LineItems from './LineItems';
 
-const MOST_MATCHES = 10;
-
-const CatalogSearch = ({ form, catalog, change, error }) => {
+const CatalogSearch = ({ ref, job, form, catalog, change, error, photos }) => {
   const typed = form.query.trim();
-  const matches = useMemo(
-    () =>
-      typed && typed.length <= limits.name
-        ? catalog.search(typed).slice(0, MOST_MATCHES)
-        : [],
-    [catalog, typed],
-  );
+  const items = readLine(form.query, catalog);
+  const matches = typed ? listMatches(typed, items, catalog) : [];
   const choose = how => {
     Keyboard.dismiss();
     change(how);
   };
-  const pick = entry => {
-    const name = nameWithTypedWords(entry, typed, catalog.search);
-    choose(now => withEntry(now, entry, name));
-  };
+  const isNameError = error?.field === 'name' && !form.name;
+  const isLineError = typed !== '' && error?.field !== 'room';
 
   return (
     <>
       <SearchField
+        ref={ref}
         label="Search the catalogue or name it"
+        placeholder="Search, or say “two lamps, one dented”"
         value={form.query}
-        error={
-          error?.field === 'name' && !form.name ? error.message : undefined
-        }
+        error={isNameError || isLineError ? error?.message : undefined}
         onChange={query => change({ query })}
       />
       {typed !== '' && (
-        <Card flush>
-          <ListRow
-            icon="pencil-outline"
-            title={`Use “${typed}”`}
-            onPress={() => choose(withFreeText)}
-            label={`Use “${typed}”`}
+        <>
+          <LineItems
+            job={job}
+            form={form}
+            items={items}
+            catalog={catalog}
+            change={change}
+            photos={photos}
+            onOpen={choose}
           />
-          <View role="group" aria-label="Matches">
-            {matches.map(entry => (
+          {matches.length > 0 && (
+            <AppText variant="label">Or pick from the catalog</AppText>
+          )}
+          <Card flush>
+            <View role="group" aria-label="Matches">
+              {matches.map(entry => (
+                <ListRow
+                  key={entry.id}
+                  icon={entry.icon ?? 'cube-outline'}
+                  title={entry.name}
+                  label={entry.name}
+                  onPress={() =>
+                    choose(now => withPickedEntry(job, now, entry, catalog))
+                  }
+                />
+              ))}
+            </View>
+            {typed.length <= limits.name && (
               <ListRow
-                key={entry.id}
-                icon={entry.icon ?? 'cube-outline'}
-                title={entry.name}
-                label={entry.name}
-                onPress={() => pick(entry)}
+                icon="pencil-outline"
+                title={`Use “${typed}”`}
+                label={`Use “${typed}”`}
+                onPress={() => choose(now => withLineAsName(now, catalog))}
               />
-            ))}
-          </View>
-        </Card>
+            )}
+          </Card>
+        </>
       )}
     </>
   );

@@ -7,10 +7,9 @@ import { hasUnsavedWork } from '../../domain/inventory/itemForm';
 import { tagRange } from '../../domain/inventory/wording';
 import { fieldsOfCode } from '../../store/actions/items';
 import { useWorkspace } from '../../store/workspace';
-import OtherItemNotes from '../notices/OtherItemNotes';
 
 const EditorNotices = ({ job, item, scanned, editor, state }) => {
-  const { form, undone, error, draftError, wasRestored } = state;
+  const { form, undone, error, draftError, wasRestored, tagNotice } = state;
   const workspace = useWorkspace();
   const navigation = useNavigation();
   const [refusal, setRefusal] = useState(null);
@@ -48,6 +47,17 @@ const EditorNotices = ({ job, item, scanned, editor, state }) => {
           action={{ label: 'Add item', onPress: addWithScanned }}
         />
       ) : null}
+      {tagNotice && (
+        <Notice
+          tone="success"
+          message={tagNotice.message}
+          action={{
+            label: 'Undo',
+            onPress: () =>
+              tagNotice.undo().then(() => editor.showTagNotice(null)),
+          }}
+        />
+      )}
       {isNew && undone && (
         <Notice
           tone="neutral"
@@ -70,14 +80,6 @@ const EditorNotices = ({ job, item, scanned, editor, state }) => {
           tone="error"
           title="The draft is not being kept"
           message={errorMessage(draftError)}
-        />
-      )}
-      {item && (
-        <OtherItemNotes
-          job={job}
-          item={item}
-          form={form}
-          change={editor.change}
         />
       )}
       {areItemsLocked(job) && (

@@ -1,106 +1,74 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Card,
-  Chip,
-  Divider,
-  LinkButton,
-  Row,
-  Stepper,
-} from '../../components';
-import { withoutKind } from '../../domain/inventory/itemForm';
-import { limits } from '../../domain/limits';
+import { Card, Divider, LinkButton, Row } from '../../components';
+import { listAskedDetails } from '../../domain/inventory/details';
+import { withParts } from '../../domain/inventory/itemForm';
 import { without } from '../../domain/records/lists';
-import { colors } from '../../theme';
-import DamageRow from '../damage/DamageRow';
 import PhotoStrip from '../damage/PhotoStrip';
+import ItemDamages from './ItemDamages';
 import ItemDetails from './ItemDetails';
+import ItemHeading from './ItemHeading';
+import ItemMarks from './ItemMarks';
 import PartChoices from './PartChoices';
 
-const ItemCard = ({ form, item, catalog, change, error, photos, onDamage }) => {
+const ItemCard = ({
+  job,
+  form,
+  item,
+  catalog,
+  change,
+  error,
+  photos,
+  onDamage,
+}) => {
   const [showsAll, setShowsAll] = useState(false);
+  const [wantsVolume, setWantsVolume] = useState(false);
   const [wantsPhotos, setWantsPhotos] = useState(false);
   const entry = catalog.entryOf(form.catalogItemId);
-  const last = form.last?.kind;
-  const caption = form.name
-    ? item?.partNo && `Piece ${item.partNo} of ${item.partCount}`
-    : last && `Last: ${[last.name, last.contents].filter(Boolean).join(' · ')}`;
+  const asked = [
+    ...listAskedDetails(form, entry),
+    ...(wantsVolume ? ['cubicFeet'] : []),
+  ];
 
-  const packer = (label, packedBy) => (
-    <Chip
-      label={label}
-      selected={form.packedBy === packedBy}
-      onPress={() => change({ packedBy })}
-    />
-  );
-  // Turning a plain carton off brings the tiles back.
-  const toggleCarton = () =>
-    change(now =>
-      now.carton && !item && entry?.carton && now.name === entry.name
-        ? withoutKind(now)
-        : { ...now, carton: !now.carton },
-    );
   const takePhoto = source => photos.take({ source, held: form.photos.length });
+  // The damage editor, which covers the card, has chips of the same names.
+  const isCovered = Boolean(form.damageForm);
 
   return (
     <Card>
-      <Row spread>
-        <View style={styles.name} aria-live="polite">
-          <AppText
-            variant="strong"
-            color={form.name ? colors.text : colors.muted}
-          >
-            {form.name || 'Not picked yet'}
-          </AppText>
-          {caption ? (
-            <AppText variant="label" numberOfLines={1}>
-              {caption}
-            </AppText>
-          ) : null}
-        </View>
-        <Stepper
-          label="Quantity"
-          max={limits.quantity}
-          value={Number(form.quantity) || 1}
-          onChange={quantity => change({ quantity })}
-        />
-      </Row>
-      {!item && entry?.parts && (
+      <ItemHeading
+        job={job}
+        form={form}
+        item={item}
+        change={change}
+        onEditVolume={() => setWantsVolume(true)}
+      />
+      {!item && entry?.parts && !isCovered && (
         <PartChoices
           offered={entry.parts}
           value={form.parts}
-          onChange={parts => change({ parts })}
+          // Decided here, so that a refusal shows on the chip that was tapped.
+          onChange={parts => change(pickParts(withParts(form, parts)))}
         />
       )}
-      <Row wrap gap={6}>
-        <Row role="group" aria-label="Packed by" gap={6}>
-          {packer('Carrier', 'carrier')}
-          {packer('Owner', 'owner')}
-        </Row>
-        <Chip label="Carton" selected={form.carton} onPress={toggleCarton} />
-        <Chip
-          label="High value"
-          selected={form.highValue}
-          onPress={() =>
-            change({ highValue: !form.highValue, valueIsGuess: false })
-          }
-        />
-      </Row>
+      {!isCovered && (
+        <ItemDamages form={form} change={change} onDamage={onDamage} />
+      )}
+      <ItemMarks
+        form={form}
+        catalog={catalog}
+        change={change}
+        asked={asked}
+        showsAll={showsAll}
+      />
       <ItemDetails
         form={form}
+        catalog={catalog}
         change={change}
         error={error}
+        asked={asked}
         showsAll={showsAll}
-        asksSerial={Boolean(entry?.serial)}
       />
-      {form.damages.map(damage => (
-        <DamageRow
-          key={damage.id}
-          damage={damage}
-          onPress={() => onDamage(damage.id)}
-        />
-      ))}
       {(wantsPhotos || form.photos.length > 0) && (
         <PhotoStrip
           photos={form.photos}
@@ -132,8 +100,9 @@ const ItemCard = ({ form, item, catalog, change, error, photos, onDamage }) => {
   );
 };
 
+const pickParts = ({ parts, damages }) => ({ parts, damages });
+
 const styles = StyleSheet.create({
-  name: { flex: 1 },
   links: { marginBottom: -8 },
 });
 

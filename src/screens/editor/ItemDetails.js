@@ -1,77 +1,92 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { IconButton, Row, ScannerModal, TextField } from '../../components';
+import { IconButton, ScannerModal, TextField } from '../../components';
+import { withName } from '../../domain/inventory/volume';
 
-// A field shows when it has a value or an error, when the catalogue asks for
-// it, or when `showsAll`. Once shown it stays, so emptying it keeps the focus.
-const ItemDetails = ({ form, change, error, showsAll, asksSerial }) => {
+const number = { inline: true, kind: 'number' };
+
+// `isSpecial` fields show only on the items that they apply to. The card itself
+// shows the values of those that are `isOnCard`.
+const fields = [
+  { name: 'name', label: 'Name', isOnCard: true },
+  { name: 'quantity', label: 'How many', isOnCard: true, ...number },
+  { name: 'cubicFeet', label: 'Cubic feet', isOnCard: true, ...number },
+  { name: 'contents', label: 'Contents' },
+  { name: 'makeModel', label: 'Make and model', inline: true, kind: 'name' },
+  { name: 'serial', label: 'Serial', inline: true, kind: 'code' },
+  {
+    name: 'caliber',
+    label: 'Caliber',
+    isSpecial: true,
+    inline: true,
+    kind: 'plain',
+  },
+  { name: 'odometer', label: 'Odometer, miles', isSpecial: true, ...number },
+  { name: 'keyCount', label: 'Keys handed over', isSpecial: true, ...number },
+  {
+    name: 'proGearPounds',
+    label: 'Weight, pounds',
+    isSpecial: true,
+    ...number,
+  },
+  {
+    name: 'declaredValue',
+    label: 'Declared value, $',
+    isSpecial: true,
+    ...number,
+  },
+  { name: 'barcode', label: 'Barcode', inline: true, kind: 'plain' },
+  { name: 'notes', label: 'Notes', multiline: true },
+];
+
+// A field shows when it has a value or an error, when it is `asked` of this item,
+// or when `showsAll`. Once shown it stays, so emptying it keeps the focus.
+const ItemDetails = ({ form, catalog, change, error, asked, showsAll }) => {
   const [scanning, setScanning] = useState(false);
   const [touched, setTouched] = useState([]);
 
-  const isAsked = name =>
-    showsAll ||
-    touched.includes(name) ||
-    (error?.field === name && form[name] !== '');
-  const isShown = name => isAsked(name) || Boolean(form[name]);
-  const field = (name, read = text => text) => ({
-    value: form[name],
-    error: error?.field === name ? error.message : undefined,
-    onChange: text => {
-      setTouched(names => (names.includes(name) ? names : [...names, name]));
-      change({ [name]: read(text) });
-    },
-  });
+  const hasValue = name => (form[name] ?? '') !== '';
+  const isShown = ({ name, isSpecial, isOnCard }) => {
+    const isContents = name === 'contents';
+    return (
+      asked.includes(name) ||
+      touched.includes(name) ||
+      (showsAll && !isSpecial && !(isContents && !form.carton)) ||
+      (hasValue(name) &&
+        (error?.field === name || !(isOnCard || (isContents && form.carton))))
+    );
+  };
+
+  const type = (name, text) => {
+    setTouched(names => (names.includes(name) ? names : [...names, name]));
+    change(
+      name === 'name'
+        ? now => withName(now, text, catalog)
+        : { [name]: name === 'barcode' ? text || null : text },
+    );
+  };
+
+  const scanSerial = (
+    <IconButton
+      icon="barcode-scan"
+      label="Scan the serial"
+      onPress={() => setScanning(true)}
+    />
+  );
 
   return (
     <>
-      {(isAsked('name') || isAsked('quantity')) && (
-        <Row top>
-          <TextField label="Name" style={styles.name} {...field('name')} />
+      {fields
+        .filter(isShown)
+        .map(({ name, label, inline, kind, multiline }) => (
           <TextField
-            label="How many"
-            kind="number"
-            style={styles.quantity}
-            {...field('quantity')}
+            key={name}
+            {...{ label, inline, kind, multiline }}
+            value={form[name]}
+            error={error?.field === name ? error.message : undefined}
+            right={name === 'serial' && scanSerial}
+            onChange={text => type(name, text)}
           />
-        </Row>
-      )}
-      {(form.carton ? isAsked('contents') : Boolean(form.contents)) && (
-        <TextField label="Contents" {...field('contents')} />
-      )}
-      {(asksSerial || isShown('makeModel')) && (
-        <TextField
-          inline
-          label="Make and model"
-          kind="name"
-          {...field('makeModel')}
-        />
-      )}
-      {(asksSerial || isShown('serial')) && (
-        <TextField
-          inline
-          label="Serial"
-          kind="code"
-          right={
-            <IconButton
-              icon="barcode-scan"
-              label="Scan the serial"
-              onPress={() => setScanning(true)}
-            />
-          }
-          {...field('serial')}
-        />
-      )}
-      {isShown('barcode') && (
-        <TextField
-          inline
-          label="Barcode"
-          kind="plain"
-          {...field('barcode', text => text || null)}
-        />
-      )}
-      {isShown('notes') && (
-        <TextField multiline label="Notes" {...field('notes')} />
-      )}
+        ))}
       <ScannerModal
         visible={scanning}
         title="Scan the serial"
@@ -83,10 +98,5 @@ const ItemDetails = ({ form, change, error, showsAll, asksSerial }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  name: { flex: 2 },
-  quantity: { flex: 1, minWidth: 96 },
-});
 
 export default ItemDetails;

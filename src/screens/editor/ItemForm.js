@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { DiscardDialog, PillFooter, Screen } from '../../components';
-import { startDamageForm } from '../../domain/inventory/damageForm';
+import { openItemDamage } from '../../domain/inventory/damageForm';
 import { tagRange } from '../../domain/inventory/wording';
 import { currentRoll, nextTag } from '../../domain/tags/rolls';
 import { useCatalog } from '../../store/itemEditor';
 import { useUser } from '../../store/workspace';
 import DamageEditor from '../damage/DamageEditor';
 import usePhotoTaking from '../damage/usePhotoTaking';
-import RollSheet from '../tags/RollSheet';
+import OtherItemNotes from '../notices/OtherItemNotes';
 import CartonChoices from './CartonChoices';
 import CatalogSearch from './CatalogSearch';
 import EditorNotices from './EditorNotices';
+import EditorRollSheet from './EditorRollSheet';
 import ItemCard from './ItemCard';
 import ItemMenu from './ItemMenu';
 import RoomField from './RoomField';
@@ -26,9 +27,10 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
   const user = useUser();
   const catalog = useCatalog();
   const scroll = useRef(null);
-  const nextOnRoll = () => nextTag(job, currentRoll(job, user));
-  const tag = item ?? form.tag ?? nextOnRoll();
-  const [over, setOver] = useState(tag ? null : 'rolls');
+  const searchField = useRef(null);
+  const tag = item ?? form.tag ?? nextTag(job, currentRoll(job, user));
+  // A scanned sticker may say which roll it is.
+  const [over, setOver] = useState(tag || scanned ? null : 'rolls');
   const close = () => setOver(null);
   const askForRoll = () => setOver('rolls');
 
@@ -45,10 +47,10 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
     photos,
     turnTo,
     onNeedsRoll: askForRoll,
-    onSaved: () => {
+    onSaved: ({ wasLine }) => {
       scroll.current?.scrollTo({ y: 0, animated: false });
-      if (!nextOnRoll()) {
-        askForRoll();
+      if (wasLine) {
+        searchField.current?.focus();
       }
     },
   });
@@ -76,25 +78,28 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
         },
       ]}
       footer={
-        <PillFooter
-          secondary={{ label: 'Save', onPress: saving.saveAndClose }}
-          primary={{ label: 'Save & next', onPress: saving.saveAndNext }}
-        />
+        !form.damageForm && (
+          <PillFooter
+            secondary={{ label: 'Save', onPress: saving.saveAndClose }}
+            primary={{ label: 'Save & next', onPress: saving.saveAndNext }}
+          />
+        )
       }
     >
       {/* While searching, the matches need the space above the keyboard. */}
       {!isSearching && (
-        <>
-          <TagPager
-            {...shared}
-            job={job}
-            item={item}
-            tag={tag}
-            onTurn={to => photos.settled().then(() => turnTo(to))}
-            onNeedsRoll={askForRoll}
-          />
-          <RoomField {...shared} job={job} error={error} />
-        </>
+        <TagPager
+          {...shared}
+          job={job}
+          item={item}
+          tag={tag}
+          onTurn={to => photos.settled().then(() => turnTo(to))}
+          onNeedsRoll={askForRoll}
+          onReport={editor.showTagNotice}
+        />
+      )}
+      {(!isSearching || error?.field === 'room') && (
+        <RoomField {...shared} job={job} error={error} />
       )}
       <EditorNotices
         job={job}
@@ -103,7 +108,13 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
         editor={editor}
         state={state}
       />
-      <CatalogSearch {...shared} error={error} />
+      <CatalogSearch
+        {...shared}
+        ref={searchField}
+        job={job}
+        error={error}
+        photos={photos}
+      />
       {!isSearching && (
         <>
           {form.carton && <CartonChoices {...shared} />}
@@ -117,16 +128,25 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
           <ItemCard
             {...shared}
             key={`card ${saved.length}`}
+            job={job}
             item={item}
             error={error}
             photos={photos}
-            onDamage={openId =>
+            onDamage={start =>
               editor.change(now => ({
                 ...now,
-                damageForm: startDamageForm(now.damages, openId),
+                damageForm: openItemDamage(now, start),
               }))
             }
           />
+          {item && (
+            <OtherItemNotes
+              job={job}
+              item={item}
+              form={form}
+              change={editor.change}
+            />
+          )}
         </>
       )}
       {form.damageForm && (
@@ -137,6 +157,14 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
           onChange={damageForm => editor.change({ damageForm })}
           beforePick={editor.flush}
           onDone={damages => editor.change({ damages, damageForm: null })}
+          onSave={
+            form.name
+              ? damages => {
+                  editor.change({ damages, damageForm: null });
+                  return saving.saveAndNext();
+                }
+              : undefined
+          }
           onCancel={() => editor.change({ damageForm: null })}
         />
       )}
@@ -148,10 +176,11 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
           onClose={close}
         />
       )}
-      <RollSheet
+      <EditorRollSheet
         job={job}
+        strayTag={form.strayTag}
+        change={editor.change}
         visible={over === 'rolls'}
-        ended={currentRoll(job, user) !== null}
         onClose={close}
       />
       <DiscardDialog {...dialog} />

@@ -1,8 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ActionMenu, ConfirmDialog, showToast } from '../../components';
+import {
+  ActionMenu,
+  ChipGroup,
+  ConfirmDialog,
+  showToast,
+  TextField,
+} from '../../components';
 import { restoreItems } from '../../store/actions/items';
 import { useWorkspace } from '../../store/workspace';
+
+const reasons = ['Listed twice', 'Listed by mistake', 'Not being moved'].map(
+  label => ({ value: label, label }),
+);
 
 const ItemMenu = ({ item, editor, visible, onClose }) => {
   const { id: itemId, shipmentId, tagLabel, name } = item;
@@ -10,8 +20,10 @@ const ItemMenu = ({ item, editor, visible, onClose }) => {
   const workspace = useWorkspace();
   const [asking, setAsking] = useState(false);
 
+  const [reason, setReason] = useState('');
+
   const remove = async () => {
-    await editor.remove();
+    await editor.remove(reason.trim());
     navigation.goBack();
     showToast(`${tagLabel} is deleted`, {
       action: {
@@ -52,11 +64,18 @@ const ItemMenu = ({ item, editor, visible, onClose }) => {
         visible={asking}
         danger
         title={`Delete ${tagLabel} ${name}?`}
-        message="Its number shows as unaccounted for until it is used again or voided."
+        message={
+          reason.trim()
+            ? 'Its number is listed as void, with this reason.'
+            : 'Say why. With no reason, its number shows as unaccounted for.'
+        }
         confirmLabel="Delete"
         onConfirm={remove}
         onClose={() => setAsking(false)}
-      />
+      >
+        <ChipGroup options={reasons} value={reason} onChange={setReason} />
+        <TextField label="Reason" value={reason} onChange={setReason} />
+      </ConfirmDialog>
     </>
   );
 };

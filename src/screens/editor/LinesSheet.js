@@ -15,13 +15,13 @@ const options = [1, 2, 3, 4, 5, 6, 8, 10].map(count => ({
 const LinesSheet = ({ visible, value, onChange, onClose }) => (
   <Sheet
     visible={visible}
-    title="Tagged lines"
+    title="How many, with a tag each?"
     onClose={onClose}
     footer={<PillButton label="Done" onPress={onClose} />}
   >
     <AppText>
-      Each line gets its own tag. Damage, photos, serial and notes go on the
-      first.
+      List several of these at once, each with its own tag. Photos, serial and
+      notes go on the first.
     </AppText>
     <ChipGroup
       options={options}

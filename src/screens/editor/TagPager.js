@@ -12,14 +12,22 @@ import {
 } from '../../components';
 import { tagsNeeded } from '../../domain/inventory/itemForm';
 import { barcodeForItem, neighboursOf } from '../../domain/inventory/items';
-import { currentRoll } from '../../domain/tags/rolls';
 import { fieldsOfCode } from '../../store/actions/items';
 import { useUser, useWorkspace } from '../../store/workspace';
 import { colors, size, space } from '../../theme';
 import TagSheet from '../tags/TagSheet';
 import LinesSheet from './LinesSheet';
 
-const TagPager = ({ job, item, tag, form, change, onTurn, onNeedsRoll }) => {
+const TagPager = ({
+  job,
+  item,
+  tag,
+  form,
+  change,
+  onTurn,
+  onNeedsRoll,
+  onReport,
+}) => {
   const workspace = useWorkspace();
   const user = useUser();
   const [over, setOver] = useState(null);
@@ -47,11 +55,6 @@ const TagPager = ({ job, item, tag, form, change, onTurn, onNeedsRoll }) => {
         : await fieldsOfCode(workspace, job.shipment.id, code),
     );
 
-  const holdTag = chosen => {
-    const isOwn = chosen?.tagRollId === currentRoll(job, user)?.id;
-    change({ tag: isOwn ? null : chosen });
-  };
-
   return (
     <Card flush>
       <Row spread gap={0} style={styles.pager}>
@@ -70,7 +73,8 @@ const TagPager = ({ job, item, tag, form, change, onTurn, onNeedsRoll }) => {
               style={styles.lines}
               onPress={() => setOver('lines')}
             >
-              <AppText variant="title" color={colors.navy}>
+              <AppText variant="label">Tags</AppText>
+              <AppText variant="strong" color={colors.navy}>
                 ×{form.lines}
               </AppText>
             </Touchable>
@@ -114,7 +118,8 @@ const TagPager = ({ job, item, tag, form, change, onTurn, onNeedsRoll }) => {
         visible={over === 'tag'}
         item={item}
         tag={tag}
-        onUseTag={item ? undefined : holdTag}
+        onHold={item ? undefined : change}
+        onReport={onReport}
         onClose={close}
       />
       <ScannerModal

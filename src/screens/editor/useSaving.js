@@ -6,19 +6,25 @@ import { buzz } from '../../device/haptics';
 import { hasUnsavedWork } from '../../domain/inventory/itemForm';
 import { neighboursOf } from '../../domain/inventory/items';
 import { pause } from '../../domain/pace';
+import { currentRoll, nextTag } from '../../domain/tags/rolls';
+import { useUser, useWorkspace } from '../../store/workspace';
 
 const DOUBLE_TAP_MS = 350;
 const ECHO_MS = 800;
 
 const useSaving = ({ job, editor, photos, turnTo, onSaved, onNeedsRoll }) => {
   const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const user = useUser();
   const savedAt = useRef(-Infinity);
   const isBlank = () => !hasUnsavedWork(editor.read().form);
 
   // Gives false when a roll is needed first. The item in hand is kept.
-  const saveBy = async save => {
+  const saveBy = async (save, { keepsKeyboard } = {}) => {
     await photos.settled();
-    Keyboard.dismiss();
+    if (!keepsKeyboard) {
+      Keyboard.dismiss();
+    }
     try {
       await save();
     } catch (error) {
@@ -35,6 +41,14 @@ const useSaving = ({ job, editor, photos, turnTo, onSaved, onNeedsRoll }) => {
     return true;
   };
 
+  const goOn = async how => {
+    onSaved(how);
+    const saved = await workspace.loadJob(job.shipment.id);
+    if (!nextTag(saved, currentRoll(saved, user))) {
+      onNeedsRoll();
+    }
+  };
+
   const saveAndClose = async () => {
     await photos.settled();
     const hasNothingLeft = isBlank() && editor.read().saved.length > 0;
@@ -46,18 +60,22 @@ const useSaving = ({ job, editor, photos, turnTo, onSaved, onNeedsRoll }) => {
   const saveAndNext = async () => {
     // A change made during the last save is applied first.
     await editor.flush().catch(() => {});
-    const { itemId } = editor.read().form;
+    const { itemId, query } = editor.read().form;
+    // After a line, the keyboard stays up for the next.
+    const wasLine = !itemId && query !== '';
     // The second half of a double tap meets a blank form, which is no mistake.
     const isEcho = isBlank() && Date.now() - savedAt.current < ECHO_MS;
-    if (!isEcho && (await saveBy(editor.save))) {
-      return itemId ? turnTo(neighboursOf(job, itemId).next) : onSaved();
+    if (!isEcho && (await saveBy(editor.save, { keepsKeyboard: wasLine }))) {
+      return itemId
+        ? turnTo(neighboursOf(job, itemId).next)
+        : goOn({ wasLine });
     }
   };
 
   // A tile is disabled until its promise settles, which outlasts a double tap.
   const sameAgain = () =>
     Promise.all([
-      saveBy(editor.saveSameAgain).then(saved => saved && onSaved()),
+      saveBy(editor.saveSameAgain).then(saved => saved && goOn({})),
       pause(DOUBLE_TAP_MS),
     ]);
 

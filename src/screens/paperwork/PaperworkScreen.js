@@ -1,5 +1,5 @@
 import { EmptyState, List, Screen } from '../../components';
-import { useCurrentShipmentId } from '../../store/currentShipment';
+import { useRememberedShipmentId } from '../../store/currentShipment';
 import { usePaperworkShipments } from '../../store/paperwork';
 import { useUser } from '../../store/workspace';
 import ShipmentPaperworkCard from './ShipmentPaperworkCard';
@@ -8,7 +8,7 @@ const renderCard = ({ item }) => <ShipmentPaperworkCard shipment={item} />;
 
 const PaperworkScreen = ({ navigation }) => {
   const user = useUser();
-  const [currentId] = useCurrentShipmentId();
+  const [currentId] = useRememberedShipmentId();
   const shipments = usePaperworkShipments(currentId);
 
   return (

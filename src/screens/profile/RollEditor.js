@@ -5,6 +5,7 @@ import { rollName } from '../../domain/tags/rolls';
 import { addRoll, changeRoll, deleteRoll } from '../../store/actions/rolls';
 import { useDirectory, useWorkspace } from '../../store/workspace';
 import { colors } from '../../theme';
+import PrintLabels from '../tags/PrintLabels';
 import RollForm from '../tags/RollForm';
 
 const NOBODY = '';
@@ -45,6 +46,7 @@ const RollEditor = ({ roll, onClose }) => {
           onChange={setHolder}
         />
       </RollForm>
+      {roll.id && <PrintLabels roll={roll} />}
       {roll.id && (
         <LinkButton
           label="Delete roll"

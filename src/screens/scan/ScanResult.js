@@ -7,7 +7,7 @@ const shortened = code =>
   code.length > LONGEST_SHOWN ? `${code.slice(0, LONGEST_SHOWN)}…` : code;
 
 // A code that opened nothing, and what can be done about it.
-const ScanResult = ({ result }) => {
+const MissingItem = ({ result }) => {
   const navigation = useNavigation();
   const { shipmentId, code, downloaded, closed, voided, tag } = result;
   const open = (route, params) => () =>
@@ -44,6 +44,29 @@ const ScanResult = ({ result }) => {
           label="Add item with this tag"
           onPress={open('ItemEditor', { scanned: code })}
         />
+      )}
+    </>
+  );
+};
+
+// A bare number may be on the stickers of several rolls.
+const ScanResult = ({ result }) => {
+  const navigation = useNavigation();
+  const { shipmentId, item, otherItems = [] } = result;
+  return (
+    <>
+      {!item && <MissingItem result={result} />}
+      {[...(item ? [item] : []), ...otherItems].map(
+        ({ id: itemId, tagLabel, name }) => (
+          <PillButton
+            key={itemId}
+            variant="outline"
+            label={`Open ${tagLabel} ${shortened(name)}`}
+            onPress={() =>
+              navigation.navigate('ItemEditor', { shipmentId, itemId })
+            }
+          />
+        ),
       )}
     </>
   );

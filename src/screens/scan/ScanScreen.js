@@ -5,7 +5,7 @@ import { isClosed } from '../../domain/orders/statuses';
 import { isFrame } from '../../domain/passing/frames';
 import { identifyCode } from '../../domain/tags/scan';
 import { holdShipment } from '../../store/actions/jobs';
-import { useCurrentShipmentId } from '../../store/currentShipment';
+import { useRememberedShipmentId } from '../../store/currentShipment';
 import { useDirectory, useUser, useWorkspace } from '../../store/workspace';
 import { shipmentTitle } from '../shipment/shipmentTitle';
 import ScanResult from './ScanResult';
@@ -16,7 +16,7 @@ const ScanScreen = ({ navigation }) => {
   const directory = useDirectory();
   const user = useUser();
   const isFocused = useIsFocused();
-  const [currentId, setCurrentId] = useCurrentShipmentId();
+  const [currentId, setCurrentId] = useRememberedShipmentId();
   // `{ code? }` while the user is asked which shipment.
   const [asking, setAsking] = useState(null);
   const [result, setResult] = useState(null);
@@ -38,7 +38,7 @@ const ScanScreen = ({ navigation }) => {
       setAsking({ code });
     } else if (found.shipment) {
       navigation.navigate('Shipment', { shipmentId: found.shipment.id });
-    } else if (found.item) {
+    } else if (found.item && !found.otherItems) {
       const itemId = found.item.id;
       navigation.navigate('ItemEditor', { shipmentId, itemId, scanned: code });
     } else {

@@ -1,6 +1,10 @@
 import { useImperativeHandle, useMemo, useRef } from 'react';
-import { LinkButton, List, SectionHeading } from '../../components';
-import { groupByRoom, sizeOf } from '../../domain/rooms/listing';
+import { AppText, LinkButton, List, SectionHeading } from '../../components';
+import {
+  describeUnmeasured,
+  groupByRoom,
+  sizeOf,
+} from '../../domain/rooms/listing';
 import ItemRow from './ItemRow';
 
 const kindOf = row => (row.group ? 'room' : 'item');
@@ -28,18 +32,21 @@ const ItemList = ({ ref, job, items, chosen, onChoose, onOpen, ...list }) => {
   }));
 
   const renderRoom = ({ room, items: inRoom }) => {
+    const unmeasured = describeUnmeasured(inRoom);
     const isWhole = chosen && inRoom.every(item => chosen.has(item.id));
     return (
       <SectionHeading
         title={room}
         detail={chosen ? undefined : sizeOf(inRoom)}
         action={
-          chosen && (
+          chosen ? (
             <LinkButton
               label={isWhole ? 'None' : 'All'}
               aria-label={`${isWhole ? 'None' : 'All'} in ${room}`}
               onPress={() => onChoose(inRoom, !isWhole)}
             />
+          ) : (
+            unmeasured && <AppText variant="label">{unmeasured}</AppText>
           )
         }
       />

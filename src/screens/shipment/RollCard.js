@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Card, ListRow } from '../../components';
+import { isClosed } from '../../domain/orders/statuses';
 import { isBeingTagged } from '../../domain/tags/picker';
 import { currentRoll, rollName, rollsOnJob } from '../../domain/tags/rolls';
 import { useDirectory, useUser } from '../../store/workspace';
@@ -10,7 +11,7 @@ const RollCard = ({ job, onPress }) => {
   const user = useUser();
   const directory = useDirectory();
   const roll = currentRoll(job, user);
-  if (!roll && !isBeingTagged(job.shipment)) {
+  if (isClosed(job.shipment) || (!roll && !isBeingTagged(job.shipment))) {
     return null;
   }
   const others = rollsOnJob(job)
@@ -24,7 +25,11 @@ const RollCard = ({ job, onPress }) => {
 
   return roll ? (
     <Card onPress={onPress}>
-      <RollProgress job={job} roll={roll} />
+      <RollProgress
+        job={job}
+        roll={roll}
+        isBrief={job.shipment.itemCount > 0}
+      />
       {alsoHere && <AppText variant="label">{alsoHere}</AppText>}
     </Card>
   ) : (

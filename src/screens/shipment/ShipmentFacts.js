@@ -1,10 +1,19 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, LabelValue, Row, StatusChip } from '../../components';
+import {
+  AppText,
+  Card,
+  IconButton,
+  LabelValue,
+  Row,
+  StatusChip,
+} from '../../components';
 import { describeWhereabouts } from '../../domain/custody';
 import { nameCustodians } from '../../domain/custody/whereabouts';
 import { describeLinkedLoad } from '../../domain/accounts/loads';
 import { counted } from '../../domain/plural';
-import { sizeOf } from '../../domain/rooms/listing';
+import { describeProGear } from '../../domain/inventory/wording';
+import { describeUnmeasured, sizeOf } from '../../domain/rooms/listing';
 import { space } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import CustodyLabels from '../handOff/CustodyLabels';
@@ -17,7 +26,15 @@ const totalOf = ({ shipment, contents, downloaded }) => {
   return sizeOf(contents.all('items'));
 };
 
+// With items to show, the card keeps to these until it is opened.
+const ALWAYS_SHOWN = ['Custody', 'Total', 'Pro gear', 'Load'];
+
 const ShipmentFacts = ({ job }) => {
+  const [isOpened, setOpened] = useState(false);
+  const canFold = job.shipment.itemCount > 0;
+  const isFolded = canFold && !isOpened;
+  const items = job.contents.all('items');
+  const unmeasured = describeUnmeasured(items);
   const { shipment, directory } = job;
   const crew = shipment.assignedUserIds
     .map(id => directory.get('crew', id))
@@ -36,6 +53,7 @@ const ShipmentFacts = ({ job }) => {
         : (shipment.custodianName ?? 'Customer'),
     ],
     ['Total', totalOf(job)],
+    ['Pro gear', describeProGear(items)],
     ['Phone', shipment.phone],
     ['E-mail', shipment.customerEmail],
     ['Reference', shipment.reference],
@@ -44,7 +62,9 @@ const ShipmentFacts = ({ job }) => {
       describeLinkedLoad(shipment, directory.get('loadLinks', shipment.id)),
     ],
     ['Crew', crew.join(', ')],
-  ].filter(([, value]) => value);
+  ].filter(
+    ([label, value]) => value && (!isFolded || ALWAYS_SHOWN.includes(label)),
+  );
 
   return (
     <Card>
@@ -54,6 +74,14 @@ const ShipmentFacts = ({ job }) => {
           <AppText variant="label">{`Moving ${formatDate(shipment.moveDate)}`}</AppText>
         </View>
         <StatusChip status={shipment.status} />
+        {canFold && (
+          <IconButton
+            icon={isFolded ? 'chevron-down' : 'chevron-up'}
+            label="Order details"
+            aria-expanded={!isFolded}
+            onPress={() => setOpened(!isOpened)}
+          />
+        )}
       </Row>
       <CustodyLabels shipment={shipment} />
       {whereabouts ? (
@@ -70,10 +98,13 @@ const ShipmentFacts = ({ job }) => {
           />
         ))}
       </View>
+      {unmeasured && <AppText variant="label">{unmeasured}</AppText>}
       {shipment.notes ? (
         <View>
           <AppText variant="label">Notes</AppText>
-          <AppText>{shipment.notes}</AppText>
+          <AppText numberOfLines={isFolded ? 1 : undefined}>
+            {shipment.notes}
+          </AppText>
         </View>
       ) : null}
       <OtherOrderNotes job={job} />

@@ -10,7 +10,7 @@ import { itemMatcher } from '../../domain/inventory/itemMatcher';
 import { isClosed } from '../../domain/orders/statuses';
 import { counted } from '../../domain/plural';
 import { itemFilters } from '../../domain/rooms/listing';
-import { useCurrentShipmentId } from '../../store/currentShipment';
+import { useRememberedShipmentId } from '../../store/currentShipment';
 import { useDownload } from '../../store/job';
 import withJob from '../withJob';
 import ItemFinder from './ItemFinder';
@@ -34,7 +34,7 @@ const ShipmentScreen = ({ navigation, job }) => {
   const { shipment } = job;
   const shipmentId = shipment.id;
   const download = useDownload(shipmentId);
-  const [, setCurrentId] = useCurrentShipmentId();
+  const [, setCurrentId] = useRememberedShipmentId();
   const isFocused = useIsFocused();
   const list = useRef(null);
   // Each of these two is null until the user enters its mode.

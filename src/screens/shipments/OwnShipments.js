@@ -1,6 +1,9 @@
-import { EmptyState, Loading } from '../../components';
+import { useNavigation } from '@react-navigation/native';
+import { EmptyState, LinkButton, Loading } from '../../components';
+import { createPracticeOrder } from '../../store/actions/orders';
 import { selectDirectory, selectSyncStatus } from '../../store/selectors';
-import { useSelected } from '../../store/workspace';
+import { useSelected, useWorkspace } from '../../store/workspace';
+import { todayIso } from '../../utils/dates';
 import ShipmentList from './ShipmentList';
 
 const selectIsFetching = workspace => {
@@ -19,6 +22,13 @@ const OwnShipments = ({
   ...list
 }) => {
   const isFetching = useSelected(selectIsFetching);
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+
+  const practice = async () => {
+    const shipmentId = await createPracticeOrder(workspace, todayIso());
+    navigation.navigate('Shipment', { shipmentId });
+  };
 
   if (shipments.length > 0) {
     return <ShipmentList rows={shipments} {...list} />;
@@ -48,7 +58,13 @@ const OwnShipments = ({
           onPress: onShowEveryone,
         }
       }
-    />
+    >
+      <LinkButton
+        icon="school-outline"
+        label="Try a practice order"
+        onPress={practice}
+      />
+    </EmptyState>
   );
 };
 

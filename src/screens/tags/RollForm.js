@@ -9,12 +9,12 @@ import {
 import ColourPicker from './ColourPicker';
 
 // `onSubmit` gets `{ colour, prefix, startNo, endNo, lotNo }`, checked.
-const RollForm = ({ roll, submitLabel, onSubmit, children }) => {
+const RollForm = ({ roll, submitLabel, onSubmit, renderMore, children }) => {
   const form = useForm(rollFormSchema, rollFormValues(roll));
   const { colour, prefix, startNo, endNo } = form.values;
   // A saved roll's prefix is on its items, so it never follows the colour.
   const prefixFollows =
-    !roll?.id && prefix === rollFormValues({ colour }).prefix;
+    !roll?.id && !roll?.prefix && prefix === rollFormValues({ colour }).prefix;
   const endFollows = !roll?.id && endNo === usualEndNo(startNo);
 
   const chooseColour = chosen =>
@@ -61,6 +61,7 @@ const RollForm = ({ roll, submitLabel, onSubmit, children }) => {
           {...form.field('endNo')}
         />
       </Row>
+      {renderMore?.(form.values)}
       {children}
       <PillButton label={submitLabel} onPress={form.submit(onSubmit)} />
     </>

@@ -7,8 +7,8 @@ import {
   TagSticker,
 } from '../../components';
 import { labelOf } from '../../domain/tags/labels';
-import { rollsToTake } from '../../domain/tags/picker';
-import { rollName, storedNextNo } from '../../domain/tags/rolls';
+import { mayHoldTag, rollsToTake } from '../../domain/tags/picker';
+import { rollName, findNextOnAnotherJob } from '../../domain/tags/rolls';
 
 const SHOWN_AT_FIRST = 2;
 const SHOWN_PER_TAP = 20;
@@ -19,7 +19,7 @@ const whereabouts = ({ directory, shipment }, user, roll) => {
     roll.shipmentId !== shipment.id &&
     directory.get('shipments', roll.shipmentId);
   return [
-    `${roll.endNo - storedNextNo(roll) + 1} left`,
+    `${roll.endNo - findNextOnAnotherJob(roll) + 1} left`,
     holder && (holder.id === user.id ? 'yours' : `${holder.name} has it`),
     other && `last on ${other.number}`,
   ]
@@ -27,9 +27,11 @@ const whereabouts = ({ directory, shipment }, user, roll) => {
     .join(' · ');
 };
 
-const RollOffers = ({ job, user, onTake }) => {
+const RollOffers = ({ job, user, forTag, onTake }) => {
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const rolls = rollsToTake(job, user);
+  const rolls = rollsToTake(job, user).filter(
+    roll => !forTag || mayHoldTag(roll, forTag),
+  );
   if (rolls.length === 0) {
     return null;
   }
@@ -45,7 +47,7 @@ const RollOffers = ({ job, user, onTake }) => {
           subtitle={whereabouts(job, user, roll)}
           left={
             <TagSticker
-              label={labelOf(roll, storedNextNo(roll))}
+              label={labelOf(roll, findNextOnAnotherJob(roll))}
               colour={roll.colour}
             />
           }

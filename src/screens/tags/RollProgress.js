@@ -1,22 +1,28 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, ProgressBar, Row, TagSticker } from '../../components';
 import { nextTag, rollName, rollSize, tagsLeft } from '../../domain/tags/rolls';
 
-const RollProgress = ({ job, roll }) => {
+const RollProgress = ({ job, roll, isBrief }) => {
   const next = nextTag(job, roll);
   const left = tagsLeft(job, roll);
   const size = rollSize(roll);
+  const count = <AppText variant="label">{`${left} of ${size} left`}</AppText>;
   return (
     <>
       <Row>
-        <AppText variant="strong" style={styles.name}>
-          {rollName(roll)}
-        </AppText>
+        <View style={styles.name}>
+          <AppText variant="strong">{rollName(roll)}</AppText>
+          {isBrief && count}
+        </View>
         <AppText>{next ? 'Next' : 'Ended'}</AppText>
         {next && <TagSticker label={next.tagLabel} colour={roll.colour} />}
       </Row>
-      <ProgressBar label="Tags used" value={size - left} total={size} />
-      <AppText variant="label">{`${left} of ${size} left`}</AppText>
+      {!isBrief && (
+        <>
+          <ProgressBar label="Tags used" value={size - left} total={size} />
+          {count}
+        </>
+      )}
     </>
   );
 };

@@ -1,40 +1,79 @@
-import { AppText, Notice, SectionHeading, Sheet } from '../../components';
-import { currentRoll } from '../../domain/tags/rolls';
-import { startNewRoll, takeExistingRoll } from '../../store/actions/tags';
+import { useState } from 'react';
+import {
+  AppText,
+  Divider,
+  Notice,
+  SectionHeading,
+  Sheet,
+} from '../../components';
+import { guessRollFromTag, readRollNumbers } from '../../domain/tags/rollForm';
+import { currentRoll, nextTag, tagsLeft } from '../../domain/tags/rolls';
+import {
+  saveStickerCodes,
+  startNewRoll,
+  takeExistingRoll,
+} from '../../store/actions/tags';
 import { useUser, useWorkspace } from '../../store/workspace';
+import PrintLabels from './PrintLabels';
 import RollForm from './RollForm';
 import RollOffers from './RollOffers';
 import RollProgress from './RollProgress';
+import StickerTeaching from './StickerTeaching';
 
-// `onChosen` follows `onClose` when the user now has a roll to work from.
-const RollSheet = ({ job, visible, ended, onClose, onChosen }) => {
+const describeShortage = left =>
+  left === 0
+    ? {
+        title: 'This roll has run out',
+        message: 'Start a new roll to go on. The item in hand is kept.',
+      }
+    : {
+        title:
+          left === 1
+            ? 'This roll has 1 sticker left'
+            : `This roll has ${left} stickers left`,
+        message: 'They are used first. Choose the roll to go on with.',
+      };
+
+const RollChoices = ({ job, isShort, strayTag, onChosen, children }) => {
   const workspace = useWorkspace();
   const user = useUser();
-  if (!visible) {
-    return null;
-  }
-  const roll = currentRoll(job, user);
+  const [stickerCodes, setStickerCodes] = useState([]);
+  const shipmentId = job.shipment.id;
+  const roll = strayTag ? null : currentRoll(job, user);
 
   const choose = async (action, choice) => {
-    await action(workspace, job.shipment.id, choice);
-    onClose();
-    onChosen?.();
+    await action(workspace, shipmentId, choice, {
+      finishesCurrent: Boolean(roll) && isShort,
+      forTag: strayTag,
+    });
+    await onChosen();
   };
 
   return (
-    <Sheet visible title="Tag roll" onClose={onClose}>
-      {ended ? (
-        <Notice
-          tone="warning"
-          title="This roll has run out"
-          message="Start a new roll to go on. The item in hand is kept."
-        />
-      ) : (
-        roll && <RollProgress job={job} roll={roll} />
+    <>
+      {roll && isShort && (
+        <Notice tone="warning" {...describeShortage(tagsLeft(job, roll))} />
       )}
+      {roll && !isShort && (
+        <>
+          <RollProgress job={job} roll={roll} />
+          <StickerTeaching
+            roll={roll}
+            likelyNo={nextTag(job, roll)?.tagNo}
+            invitation="Learn this roll’s barcodes"
+            onChange={codes =>
+              saveStickerCodes(workspace, shipmentId, roll, codes)
+            }
+          />
+          <PrintLabels roll={roll} firstNo={nextTag(job, roll)?.tagNo} />
+          <Divider />
+        </>
+      )}
+      {children}
       <RollOffers
         job={job}
         user={user}
+        forTag={strayTag}
         onTake={({ id }) => choose(takeExistingRoll, id)}
       />
       <SectionHeading title="Start a new roll" />
@@ -42,11 +81,45 @@ const RollSheet = ({ job, visible, ended, onClose, onChosen }) => {
         Copy the colour and first number from the roll in your hand.
       </AppText>
       <RollForm
+        roll={strayTag && guessRollFromTag(strayTag)}
         submitLabel="Start roll"
-        onSubmit={fields => choose(startNewRoll, fields)}
+        onSubmit={fields => choose(startNewRoll, { ...fields, stickerCodes })}
+        renderMore={typed => {
+          const numbers = readRollNumbers(typed);
+          return (
+            numbers && (
+              <StickerTeaching
+                roll={{ ...numbers, stickerCodes }}
+                likelyNo={numbers.startNo}
+                invitation="Stickers with barcodes? Scan one"
+                onChange={setStickerCodes}
+              />
+            )
+          );
+        }}
+      />
+    </>
+  );
+};
+
+// `isShort` says that the roll in hand cannot tag the item, and `strayTag` is a
+// sticker whose roll is wanted. `onChosen` follows `onClose`.
+const RollSheet = ({ visible, strayTag, onClose, onChosen, ...choices }) =>
+  visible && (
+    <Sheet
+      visible
+      title={strayTag ? `Which roll is ${strayTag.tagLabel} from?` : 'Tag roll'}
+      onClose={onClose}
+    >
+      <RollChoices
+        {...choices}
+        strayTag={strayTag}
+        onChosen={() => {
+          onClose();
+          return onChosen?.();
+        }}
       />
     </Sheet>
   );
-};
 
 export default RollSheet;

@@ -11,8 +11,9 @@ import {
   showToast,
 } from '../../components';
 import { currentRoll, nextTag } from '../../domain/tags/rolls';
+import { holdTypedTag } from '../../domain/tags/scan';
+import { listFormerTags } from '../../domain/tags/voids';
 import {
-  continueRollFrom,
   restoreVoidedTag,
   retag,
   voidTagInHand,
@@ -22,9 +23,21 @@ import EntryField from './EntryField';
 import RollSheet from './RollSheet';
 import VoidReasons from './VoidReasons';
 
+const showAsToast = ({ message, undo }) =>
+  showToast(message, { action: { label: 'Undo', onPress: undo } });
+
 // With a saved `item` it retags; otherwise it is about `tag`, the sticker in
-// hand. `onUseTag` gets the tag to show now, or null for the roll's next.
-const TagSheet = ({ job, visible, item, tag, onUseTag, onClose }) => {
+// hand, and `onHold` gets the item form's new `{ tag, strayTag }`. `onReport`
+// gets `{ message, undo }` for what was saved.
+const TagSheet = ({
+  job,
+  visible,
+  item,
+  tag,
+  onHold,
+  onReport = showAsToast,
+  onClose,
+}) => {
   const workspace = useWorkspace();
   const user = useUser();
   const [over, setOver] = useState(null);
@@ -35,33 +48,43 @@ const TagSheet = ({ job, visible, item, tag, onUseTag, onClose }) => {
   const next = nextTag(job, currentRoll(job, user));
   const label = (item ?? tag)?.tagLabel;
 
-  const finish = chosen => {
+  const [former] = item ? listFormerTags(job, item) : [];
+
+  const finish = (held = { tag: null }) => {
     setOver(null);
-    onUseTag?.(chosen);
+    onHold?.(held);
     onClose();
   };
 
   const retagAs = async code => {
-    const chosen = await retag(workspace, shipmentId, item.id, code);
-    showToast(`${label} is now ${chosen.tagLabel}`);
-    finish(chosen);
+    const { tagLabel, undo } = await retag(
+      workspace,
+      shipmentId,
+      item.id,
+      code,
+    );
+    onReport({ message: `${label} is now ${tagLabel}`, undo });
+    finish();
   };
 
-  const goOnFrom = async code =>
-    finish(await continueRollFrom(workspace, shipmentId, code));
+  const goOnFrom = code => finish(holdTypedTag(job, user, code));
 
   const voidFor = async reason => {
-    const id = await voidTagInHand(workspace, shipmentId, tag, reason);
-    // The toast lies over the editor's sticker, so it names the next one.
+    const { voidId, rollPlaces } = await voidTagInHand(
+      workspace,
+      shipmentId,
+      tag,
+      reason,
+    );
     const saved = await workspace.loadJob(shipmentId);
     const now = nextTag(saved, currentRoll(saved, user));
-    showToast(`${label} is void${now ? `. Next is ${now.tagLabel}` : ''}`, {
-      action: {
-        label: 'Undo',
-        onPress: () => restoreVoidedTag(workspace, shipmentId, id),
-      },
+    onReport({
+      message: now
+        ? `${label} is void. Next is ${now.tagLabel}`
+        : `${label} is void`,
+      undo: () => restoreVoidedTag(workspace, shipmentId, voidId, rollPlaces),
     });
-    finish(null);
+    finish();
   };
 
   const enterCode = item ? retagAs : goOnFrom;
@@ -76,6 +99,13 @@ const TagSheet = ({ job, visible, item, tag, onUseTag, onClose }) => {
         <PillButton
           label={`Retag as ${next.tagLabel}`}
           onPress={() => retagAs(next.tagLabel)}
+        />
+      )}
+      {former && (
+        <PillButton
+          variant="outline"
+          label={`Go back to ${former.tagLabel}`}
+          onPress={() => retagAs(former.tagLabel)}
         />
       )}
       <SectionHeading
@@ -119,7 +149,7 @@ const TagSheet = ({ job, visible, item, tag, onUseTag, onClose }) => {
         job={job}
         visible={over === 'rolls'}
         onClose={() => setOver(null)}
-        onChosen={item ? undefined : () => finish(null)}
+        onChosen={item ? undefined : () => finish()}
       />
     </Sheet>
   );

@@ -9,11 +9,17 @@ import {
   Sheet,
   TagSticker,
 } from '../../components';
+import { isClosed } from '../../domain/orders/statuses';
 import { counted } from '../../domain/plural';
 import { tagsOfRun } from '../../domain/tags/gaps';
 import { runLabel, runLength, sortByTag } from '../../domain/tags/labels';
 import { findByCode } from '../../domain/tags/lookup';
-import { rollsOfJob, tallyRoll } from '../../domain/tags/tally';
+import {
+  listStandingVoids,
+  rollsOfJob,
+  tallyRoll,
+} from '../../domain/tags/tally';
+import { restoreItems } from '../../store/actions/items';
 import { restoreVoidedTag, voidSkippedTags } from '../../store/actions/tags';
 import { useWorkspace } from '../../store/workspace';
 import { colors, space } from '../../theme';
@@ -32,9 +38,9 @@ const rowsOf = job =>
         roll,
         run,
       })),
-      ...sortByTag(job.contents.where('tagVoids', 'tagRollId', roll.id)).map(
-        voided => ({ kind: 'void', id: voided.id, roll, voided }),
-      ),
+      ...sortByTag(
+        listStandingVoids(job).filter(voided => voided.tagRollId === roll.id),
+      ).map(voided => ({ kind: 'void', id: voided.id, roll, voided })),
     ];
   });
 
@@ -43,6 +49,8 @@ const TagTallyScreen = ({ navigation, job }) => {
   const [gap, setGap] = useState(null);
   const rows = useMemo(() => rowsOf(job), [job]);
   const shipmentId = job.shipment.id;
+
+  const isOpen = !isClosed(job.shipment);
 
   const voidGap = async reason => {
     const tags = tagsOfRun(gap.roll, gap.run);
@@ -63,11 +71,13 @@ const TagTallyScreen = ({ navigation, job }) => {
       title={runLabel(roll, run)}
       subtitle={`${counted(runLength(run), 'number')} unaccounted for`}
       action={
-        <LinkButton
-          label="Void"
-          aria-label={`Void ${runLabel(roll, run)}`}
-          onPress={() => setGap({ roll, run })}
-        />
+        isOpen && (
+          <LinkButton
+            label="Void"
+            aria-label={`Void ${runLabel(roll, run)}`}
+            onPress={() => setGap({ roll, run })}
+          />
+        )
       }
     />
   );
@@ -76,14 +86,23 @@ const TagTallyScreen = ({ navigation, job }) => {
     <ListRow
       left={<TagSticker voided label={voided.tagLabel} colour={roll.colour} />}
       title="Void"
-      subtitle={voided.reason}
+      subtitle={
+        voided.itemName
+          ? `${voided.itemName} was deleted: ${voided.reason}`
+          : voided.reason
+      }
       action={
         // A retagged item's old number must go on finding it.
-        findByCode(job, voided.tagLabel).voided && (
+        isOpen &&
+        !findByCode(job, voided.tagLabel).item && (
           <LinkButton
             label="Restore"
             aria-label={`Restore ${voided.tagLabel}`}
-            onPress={() => restoreVoidedTag(workspace, shipmentId, voided.id)}
+            onPress={() =>
+              voided.itemName
+                ? restoreItems(workspace, shipmentId, [voided.id])
+                : restoreVoidedTag(workspace, shipmentId, voided.id)
+            }
           />
         )
       }

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import {
+  bundledIndex,
   catalog,
   catalogUpdatedAt,
   createCatalogIndex,
-  searchCatalog,
 } from '../../domain/catalog/index.js';
 import { HOUR } from '../../domain/durations.js';
 import { itemFields } from '../../domain/records/schemas/items.js';
@@ -27,21 +27,21 @@ const editionSchema = v.object({
   ),
 });
 
-const editionOf = (updatedAt, entries, search) => {
+const editionOf = (updatedAt, entries, index) => {
   const byId = new Map(entries.map(entry => [entry.id, entry]));
   return {
     updatedAt,
-    search,
+    ...index,
     entryOf: id => byId.get(id),
     cartonSizes: entries.filter(entry => entry.carton),
   };
 };
 
-// `{ updatedAt, search, entryOf, cartonSizes }`
+// `{ updatedAt, search, loadLexicon, entryOf, cartonSizes }`
 export const bundledCatalog = editionOf(
   catalogUpdatedAt,
   catalog,
-  searchCatalog,
+  bundledIndex,
 );
 
 // An app update may bundle a newer edition than the stored one.
@@ -49,8 +49,7 @@ const adoptIfNewer = (workspace, reply) => {
   const { updatedAt, items } = v.parse(editionSchema, reply);
   const isNewer = items.length > 0 && updatedAt > workspace.catalog.updatedAt;
   if (isNewer) {
-    const { search } = createCatalogIndex(items);
-    workspace.catalog = editionOf(updatedAt, items, search);
+    workspace.catalog = editionOf(updatedAt, items, createCatalogIndex(items));
     workspace.changes.announce();
   }
   return isNewer;

@@ -2,9 +2,9 @@ import {
   blankForm,
   hasUnsavedWork,
   photoIdsIn,
-  withFreeText,
-  withLastKind,
 } from '../../domain/inventory/itemForm.js';
+import { listLineForms } from '../../domain/inventory/lineForms.js';
+import { withLastKind } from '../../domain/inventory/sameAgain.js';
 
 import { createTurns } from '../../domain/turns.js';
 import { discardUnsavedPhotos } from './damagePhotos.js';
@@ -95,7 +95,14 @@ export const createItemEditor = (workspace, shipmentId) => {
 
   const show = (form, more) => {
     storedForm = form;
-    set({ form, error: null, draftError: null, wasRestored: false, ...more });
+    set({
+      form,
+      error: null,
+      draftError: null,
+      wasRestored: false,
+      tagNotice: null,
+      ...more,
+    });
   };
 
   const open = itemId =>
@@ -116,28 +123,48 @@ export const createItemEditor = (workspace, shipmentId) => {
       }
     });
 
-  const saveForm = async form => {
+  const saveForms = async forms => {
+    const [form] = forms;
     if (form.itemId) {
       await saveItemChanges(workspace, shipmentId, form);
       show(await openForm(workspace, shipmentId, form.itemId));
     } else {
-      const next = await saveNewItems(workspace, shipmentId, form, state.picks);
+      const next = await saveNewItems(
+        workspace,
+        shipmentId,
+        forms,
+        state.picks,
+      );
       const saved = [...state.saved, next.batch];
       show(next.form, { picks: next.picks, saved, undone: null });
     }
     await freePhotos();
   };
 
-  // Words still in the search field name the item.
-  const named = form => (form.query.trim() ? withFreeText(form) : form);
+  // Words still in the search field say what to save.
+  const readSearchField = (job, form) =>
+    form.query.trim() || form.linePhotos.length > 0
+      ? listLineForms(job, form, workspace.catalog)
+      : [form];
 
-  const save = (complete = named) =>
+  const save = (listForms = readSearchField) =>
     exclusively(async () => {
-      const form = complete(state.form);
+      const forms = listForms(await workspace.loadJob(shipmentId), state.form);
+      // A line such as "Den:" only changes the room.
+      if (
+        state.form.query.trim() &&
+        !forms[0].name &&
+        forms[0].damages.length === 0
+      ) {
+        set({ form: forms[0] });
+        keepDraft();
+        return;
+      }
       try {
-        await workspace.changes.together(() => saveForm(form));
+        await workspace.changes.together(() => saveForms(forms));
       } catch (error) {
-        set({ form, error });
+        // One item opens in the card, where its error shows. A longer line stays.
+        set({ form: forms.length === 1 ? forms[0] : state.form, error });
         keepDraft();
         throw error;
       }
@@ -157,11 +184,12 @@ export const createItemEditor = (workspace, shipmentId) => {
   const undo = () =>
     exclusively(async () => {
       const undone = state.saved[state.saved.length - 1];
-      await undoItems(workspace, shipmentId, idsOf(undone));
+      await undoItems(workspace, shipmentId, idsOf(undone), undone.rollPlaces);
       set({
         saved: state.saved.slice(0, -1),
         undone,
-        form: { ...state.form, last: undone.lastBefore },
+        tagNotice: null,
+        form: { ...state.form, last: undone.lastBefore, tag: undone.tag },
       });
       keepDraft();
     });
@@ -170,13 +198,15 @@ export const createItemEditor = (workspace, shipmentId) => {
     exclusively(async () => {
       const { undone, saved } = state;
       await restoreItems(workspace, shipmentId, idsOf(undone));
-      set({ saved: [...saved, undone], undone: null });
+      const form = { ...state.form, last: undone.lastAfter, tag: null };
+      set({ saved: [...saved, undone], undone: null, form });
+      keepDraft();
     });
 
-  const remove = () =>
+  const remove = reason =>
     exclusively(async () => {
       const { itemId, startedWith } = state.form;
-      await deleteItem(workspace, shipmentId, itemId);
+      await deleteItem(workspace, shipmentId, itemId, reason);
       show(
         { ...state.form, ...startedWith },
         { saved: state.saved.filter(batch => !idsOf(batch).includes(itemId)) },
@@ -191,8 +221,10 @@ export const createItemEditor = (workspace, shipmentId) => {
     refresh,
     change,
     flush,
+    // `{ message, undo }` about a void or a retag, until the next save.
+    showTagNotice: tagNotice => set({ tagNotice }),
     save: () => save(),
-    saveSameAgain: () => save(withLastKind),
+    saveSameAgain: () => save((job, form) => [withLastKind(job, form)]),
     discard,
     undo,
     redo,

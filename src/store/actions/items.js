@@ -1,5 +1,6 @@
 import {
   blankForm,
+  completeDraft,
   formAfterSaving,
   formOfItem,
   hasUnsavedWork,
@@ -14,8 +15,9 @@ import {
 } from '../../domain/inventory/items.js';
 import { withPick } from '../../domain/inventory/suggestions.js';
 import { newId } from '../../domain/ids.js';
-import { continueFrom, findByCode } from '../../domain/tags/lookup.js';
-import { currentRoll } from '../../domain/tags/rolls.js';
+import { withName } from '../../domain/inventory/volume.js';
+import { holdCode } from '../../domain/tags/scan.js';
+import { saveUndoably } from './tags.js';
 
 const PICKS = 'recentPicks';
 
@@ -27,9 +29,14 @@ export const readPicks = async ({ drafts }) => (await drafts.read(PICKS)) ?? [];
 export const openForm = async (workspace, shipmentId, itemId) => {
   const job = await workspace.loadJob(shipmentId);
   const draft = await workspace.drafts.read(draftKey(shipmentId, itemId));
-  return itemId
-    ? (draft ?? formOfItem(job, job.contents.get('items', itemId)))
-    : withRoomFollowed(job, draft ?? blankForm());
+  if (itemId) {
+    return draft
+      ? completeDraft(draft)
+      : formOfItem(job, job.contents.get('items', itemId));
+  }
+  const form = withRoomFollowed(job, completeDraft(draft ?? blankForm()));
+  // A sticker that was scanned and then left is no longer in hand.
+  return hasUnsavedWork(form) ? form : { ...form, tag: null, strayTag: null };
 };
 
 // A blank new form is stored too, since it holds the room that stays set.
@@ -39,8 +46,9 @@ export const storeDraft = ({ drafts }, shipmentId, form) =>
     form.itemId && !hasUnsavedWork(form) ? null : form,
   );
 
-// The draft gives way to the next blank form in the items' own transaction,
-// so a kill leaves either the draft or the items, and never both.
+// Saves a form, or the several of one line. The draft gives way to the next
+// blank form in the items' own transaction, so a kill leaves either the draft
+// or the items, and never both.
 export const saveNewItems = async (
   workspace,
   shipmentId,
@@ -48,23 +56,39 @@ export const saveNewItems = async (
   picks = [],
 ) => {
   // A colleague may have renamed the room while the form was open.
-  const form = workspace.directory.get('shipments', shipmentId)?.renamedRoom
-    ? withRoomFollowed(await workspace.loadJob(shipmentId), typed)
-    : typed;
+  const renamed =
+    workspace.directory.get('shipments', shipmentId)?.renamedRoom &&
+    (await workspace.loadJob(shipmentId));
+  const forms = [typed]
+    .flat()
+    .map(form => (renamed ? withRoomFollowed(renamed, form) : form));
   const itemId = newId();
   const next = {
-    form: formAfterSaving(form, itemId),
-    picks: withPick(picks, form),
+    form: formAfterSaving(forms[forms.length - 1], itemId),
+    picks: forms.reduce(withPick, picks),
   };
-  const edits = await workspace.save(
+  const { edits, rollPlaces } = await saveUndoably(
+    workspace,
     shipmentId,
-    job => newItemEdits(job, workspace.user, form, itemId),
+    job => ({ edits: newItemEdits(job, workspace.user, forms, itemId) }),
     { drafts: { [draftKey(shipmentId)]: next.form, [PICKS]: next.picks } },
   );
   const items = edits
     .filter(edit => edit.type === 'items')
     .map(({ id, fields }) => ({ id, tagLabel: fields.tagLabel }));
-  return { ...next, batch: { name: form.name, items, lastBefore: form.last } };
+  const [{ last: lastBefore, tag }] = forms;
+  const name = forms.map(form => form.name).join('; ');
+  return {
+    ...next,
+    batch: {
+      name,
+      items,
+      lastBefore,
+      lastAfter: next.form.last,
+      tag,
+      rollPlaces,
+    },
+  };
 };
 
 const saveEndingDraft = (workspace, shipmentId, itemId, decide) =>
@@ -72,38 +96,34 @@ const saveEndingDraft = (workspace, shipmentId, itemId, decide) =>
     drafts: { [draftKey(shipmentId, itemId)]: null },
   });
 
+// A new name brings its own volume, unless the form has seen to that.
+const withVolumeFollowing = (form, catalog) => {
+  const isUnchanged = field => form[field] === form.startedWith[field];
+  return !isUnchanged('name') &&
+    ['catalogItemId', 'cubicFeet'].every(isUnchanged) &&
+    form.allParts.length === 0
+    ? withName(form, form.name, catalog)
+    : form;
+};
+
 export const saveItemChanges = (workspace, shipmentId, form) =>
   saveEndingDraft(workspace, shipmentId, form.itemId, job =>
-    changedItemEdits(job, form),
+    changedItemEdits(job, withVolumeFollowing(form, workspace.catalog)),
   );
 
-export const deleteItem = (workspace, shipmentId, itemId) =>
+export const deleteItem = (workspace, shipmentId, itemId, reason) =>
   saveEndingDraft(workspace, shipmentId, itemId, job =>
-    deleteItemEdits(job, [itemId]),
+    deleteItemEdits(job, [itemId], reason),
   );
 
-export const undoItems = (workspace, shipmentId, itemIds) =>
-  workspace.save(shipmentId, job =>
-    undoItemEdits(job, workspace.user, itemIds),
-  );
+export const undoItems = (workspace, shipmentId, itemIds, rollPlaces) =>
+  workspace.save(shipmentId, job => undoItemEdits(job, itemIds, rollPlaces));
 
 export const restoreItems = (workspace, shipmentId, itemIds) =>
-  workspace.save(shipmentId, job => restoreItemEdits(job, itemIds));
+  workspace.save(shipmentId, job =>
+    restoreItemEdits(job, workspace.user, itemIds),
+  );
 
-// What a code scanned for a new item sets on its form. The user's own roll
-// goes on from a free tag, and any other form of code becomes the barcode.
-export const fieldsOfCode = async (workspace, shipmentId, code) => {
-  let fields;
-  await workspace.save(shipmentId, job => {
-    const roll = currentRoll(job, workspace.user);
-    const { barcode } = findByCode(job, code, roll);
-    if (barcode !== undefined) {
-      fields = { barcode };
-      return [];
-    }
-    const { tag, edits } = continueFrom(job, workspace.user, code);
-    fields = { tag: tag.tagRollId === roll?.id ? null : tag };
-    return edits;
-  });
-  return fields;
-};
+// What a code scanned for a new item sets on its form. Nothing is saved.
+export const fieldsOfCode = async (workspace, shipmentId, code) =>
+  holdCode(await workspace.loadJob(shipmentId), workspace.user, code);

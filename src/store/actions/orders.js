@@ -6,12 +6,16 @@ import {
   newOrderEdits,
   restoreOrderEdits,
 } from '../../domain/orders/orders.js';
+import { buildPracticeOrder } from '../../domain/orders/practice.js';
 
 export const createOrder = async (workspace, order) => {
   const id = newId();
   await workspace.save(id, () => newOrderEdits(id, order));
   return id;
 };
+
+export const createPracticeOrder = (workspace, today) =>
+  createOrder(workspace, buildPracticeOrder(today));
 
 export const changeOrder = (workspace, shipmentId, before, order) =>
   workspace.save(shipmentId, job => {

@@ -1,4 +1,5 @@
 import { groupBy, sumOf } from '../../collections.js';
+import { totalProGear } from '../../inventory/proGear.js';
 import { describeCoverage } from '../coverage.js';
 import { lineFields, printFields } from '../lineFields.js';
 import {
@@ -51,6 +52,18 @@ const listPhotos = lines =>
     ])
     .map((entry, at) => ({ ...entry, number: at + 1 }));
 
+const describeProGear = ({ owner, count, pounds, unweighedCount }) =>
+  prose(
+    joined(' ', [
+      phrase('proGearTotal', {
+        meaning: phrase(`proGear.${owner}`),
+        count,
+        pounds: String(pounds),
+      }),
+      ifAny('unweighedCount', unweighedCount),
+    ]),
+  );
+
 const describeSummary = ({ lines, coverage, replaces = [] }) => {
   const items = lines.filter(line => !line.voided);
   const countWith = name => items.filter(line => line[name]).length;
@@ -67,6 +80,7 @@ const describeSummary = ({ lines, coverage, replaces = [] }) => {
           phrase('highValueCount', { count: countWith('highValue') }),
         ]),
       ),
+      ...totalProGear(items).map(describeProGear),
       ...(coverage ? describeCoverage(coverage) : []),
       ...replaces.map(({ documentId, signedAt }) =>
         prose(phrase('replaces', { id: documentId, time: asTime(signedAt) })),

@@ -3,6 +3,7 @@ import { customerCopyPhrases } from './customerCopy.js';
 import { damagePhrases } from './damage.js';
 import { handOffPhrases } from './handOff.js';
 import { inventoryPhrases } from './inventory.js';
+import { itemDetailPhrases } from './itemDetails.js';
 import { reviewPhrases } from './review.js';
 import { signingPhrases } from './signing.js';
 
@@ -12,6 +13,7 @@ export const phraseTable = {
   ...commonPhrases,
   ...damagePhrases,
   ...inventoryPhrases,
+  ...itemDetailPhrases,
   ...handOffPhrases,
   ...signingPhrases,
   ...reviewPhrases,

@@ -14,18 +14,21 @@ import { isDescriber, isFault, isPlace } from './words.js';
 // A mention is one kind of item as the line gives it: its `count`, and the
 // words of its `name`, its `contents` and each stretch of its `damage`.
 
-export const isComplaint = word => !word.thing && complaints.has(word.text);
+export const findOwner = mention =>
+  mention.name.findLast(word => word.thing && !word.isAside)?.thing;
+
+const isComplaint = word => !word.thing && complaints.has(word.text);
 
 export const reportsDamage = words =>
   words.some(word => isFault(word) || isComplaint(word));
 
-const isSmallWord = word =>
+export const isSmallWord = word =>
   ['link', 'article'].includes(word.damage.kind) && /^[a-z]/.test(word.text);
 
 // Where the damage starts among the words after a thing, or -1. "Cigarette" goes
 // with "burn" and "brown" with the sofa; "2 inch" with "scratch", and "55 inch"
 // with the TV whose screen is cracked.
-export const findDamageStart = words => {
+const findDamageStart = words => {
   const fault = words.findIndex(word => isFault(word) || isComplaint(word));
   if (fault < 0) {
     return -1;
@@ -50,7 +53,7 @@ export const findDamageStart = words => {
   let start = place < 0 ? fault : place;
   const isNounFault = !isAdjectiveFault(words[start]) && start === fault;
   const goesWithDamage = word =>
-    /ly$|^(very|some|that|which|que|muy|may|might|could|be|not|maybe|bit|little|poco)$/.test(
+    /ly$|^(very|some|thats?|its|which|que|muy|may|might|could|be|not|maybe|bit|little|poco)$/.test(
       word.text,
     ) ||
     isSmallWord(word) ||
@@ -216,7 +219,6 @@ export const readTail = (mention, words) => {
     (leads > 0 && holdsContents(mention)) ||
     (isCarton(mention) && !isPlaced && !isFault(rest[0] ?? {}))
   ) {
-    mention.isFilling = true;
     addContents(mention, rest.slice(leads));
     return;
   }

@@ -224,7 +224,18 @@ const markCount = (words, at) => {
   ) {
     word.isArticle = true;
     word.isCounting = true;
-  } else if (opens && soundAlikeCounts.has(word.text) && thing?.isPlural) {
+  } else if (
+    opens &&
+    /^(both|amb[oa]s)$/.test(word.text) &&
+    thing?.isPlural &&
+    !isPlace(thing.first)
+  ) {
+    word.count = 2;
+  } else if (
+    (opens || (before.thing && /^too?$/.test(word.text))) &&
+    soundAlikeCounts.has(word.text) &&
+    thing?.isPlural
+  ) {
     word.count = soundAlikeCounts.get(word.text);
   } else if (
     word.value !== undefined &&

@@ -9,6 +9,7 @@ const LONGEST_NAME = 5;
 const canBeInName = word =>
   !word.separator &&
   !word.entry &&
+  word.text !== 'without' &&
   !word.fact &&
   !word.room &&
   (word.value === undefined || word.isSize) &&

@@ -195,6 +195,6 @@ export const complaints =
   leaks flat dead wont doesnt noisy squeaks squeaky funciona sirve prende huele`);
 
 export const subsetWords = wordSet(
-  'of them which those these the other is are has have de ellos ellas esta estan tiene tienen',
+  'of them which those these the other otro otra is are has have de ellos ellas esta estan tiene tienen',
 );
 export const everyWords = wordSet('both all each ambos ambas todos todas cada');

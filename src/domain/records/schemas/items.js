@@ -15,6 +15,8 @@ import {
 import { placement } from './handOffs.js';
 import { tagFields } from './tags.js';
 
+const VOLUME = 'Cubic feet must be a number from 0 to 9999';
+
 export const itemFields = {
   shipmentId: id,
   ...tagFields,
@@ -23,7 +25,10 @@ export const itemFields = {
   name: requiredText('Pick or name the item'),
   room: requiredText('Choose a room', limits.code),
   quantity: v.optional(wholeNumber('Quantity', 1, limits.quantity), 1),
-  cubicFeet: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(9999)), 0),
+  cubicFeet: v.optional(
+    v.pipe(v.number(VOLUME), v.minValue(0, VOLUME), v.maxValue(9999, VOLUME)),
+    0,
+  ),
   packedBy: v.optional(v.picklist(['carrier', 'owner']), 'carrier'),
   carton: flag,
   contents: optionalText(limits.address),

@@ -1,0 +1,115 @@
+import { findThing, isAdjectiveFault } from './clauses.js';
+import { findOwner, holdsContents, reportsDamage } from './mentions.js';
+import { isPartOf } from './things.js';
+import { sizeTerms, subsetWords } from './vocabulary.js';
+import { isDescriber } from './words.js';
+
+// Clauses that count something without naming it again.
+
+const isOther = word => /^(other|another|una?|otr[oa])$/.test(word?.text);
+
+const readSubsetCount = ([first, second]) => {
+  const isTheOther = /^(the|el|la)$/.test(first.text) && isOther(second);
+  return first.count ?? (isOther(first) || isTheOther ? 1 : undefined);
+};
+
+// "two broken legs" is a damage, where "two broken" and "two have broken legs"
+// are two of the items.
+const isAboutItems = (words, rest) =>
+  rest.length < words.length - 1 ||
+  rest[0].damage.text === 'missing' ||
+  (isAdjectiveFault(rest[0]) && !(words[0].count > 1 && rest[1]?.isPlural));
+
+/** "one with a broken leg", "two of them are scratched": `{ count, rest }`. */
+export const readSubset = ({ words }, next, mention) => {
+  const count = readSubsetCount(words);
+  const most = mention.whole ? mention.whole.count : mention.count - 1;
+  if (!(count <= most)) {
+    return undefined;
+  }
+  const from = words.findIndex(
+    (word, at) => at > 0 && !subsetWords.has(word.text) && word.value !== 1,
+  );
+  if (from < 0) {
+    return next?.opener === 'with' || next?.fact
+      ? { count, rest: [] }
+      : undefined;
+  }
+  const rest = words.slice(from);
+  const thing = findThing(rest);
+  const namesAnother = thing && !isPartOf(thing, findOwner(mention)?.entry);
+  return !namesAnother && reportsDamage(rest) && isAboutItems(words, rest)
+    ? { count, rest }
+    : undefined;
+};
+
+/** Takes a subset out of its mention, so that only those items get the damage. */
+export const splitOff = (mention, { count, rest }) => {
+  const whole = mention.whole ?? mention;
+  const damage = rest.length > 0 ? [...whole.damage, rest] : whole.damage;
+  whole.count -= count;
+  return {
+    ...whole,
+    whole,
+    count,
+    facts: { ...whole.facts },
+    damage: damage.map(words => [...words]),
+    wasDamage: rest.length > 0,
+  };
+};
+
+const isOf = word => /^(of|de)$/.test(word.text) && !word.isCounting;
+const isOnes = word => /^ones?$/.test(word.text) && !word.isCounting;
+
+// "two large boxes | and three small", "| and one of toys"
+const findThingBefore = ({ words }, mention) => {
+  const [first, second] = words;
+  if (
+    !mention ||
+    !first.isCounting ||
+    !second ||
+    reportsDamage(words.slice(0, 4))
+  ) {
+    return undefined;
+  }
+  const of = words.findIndex(isOf);
+  const leavesOut =
+    (second.terms.some(term => sizeTerms.has(term)) ||
+      (of === 1 && holdsContents(mention))) &&
+    words
+      .slice(1, of < 0 ? undefined : of)
+      .every(word => !word.thing && (isDescriber(word) || isOnes(word)));
+  return leavesOut ? findOwner(mention) : undefined;
+};
+
+// "two large | and three small boxes"
+const findThingAfter = ({ words }, next) =>
+  words.length > 1 &&
+  words[0].count &&
+  words.every(word => word.isCounting || isDescriber(word)) &&
+  next?.opener === 'and' &&
+  next.words?.[0].isCounting &&
+  findThing(next.words);
+
+/** A clause's words with the thing that it leaves out put in, if it leaves one out. */
+export const fillInThing = (clause, next, mention, lexicon) => {
+  const owner =
+    findThingAfter(clause, next) || findThingBefore(clause, mention);
+  if (!owner) {
+    return undefined;
+  }
+  const terms = [owner.entry.carton ? 'carton' : owner.head];
+  const { raw, text, start, end } = owner.first;
+  const word = { raw, text, start, end, terms, damage: {}, isBorrowed: true };
+  word.thing = {
+    ...owner,
+    terms,
+    first: word,
+    entry: lexicon.findPhrase(terms) ?? owner.entry,
+  };
+  const words = clause.words.filter(one => !isOnes(one));
+  const of = words.findIndex(isOf);
+  return of < 0
+    ? [...words, word]
+    : [...words.slice(0, of), word, ...words.slice(of)];
+};

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, LinkButton, Row, Stepper } from '../../components';
+import { findLastKind } from '../../domain/inventory/sameAgain';
+import { describeVolume } from '../../domain/inventory/wording';
+import { limits } from '../../domain/limits';
+import { colors } from '../../theme';
+
+const describeLast = kind =>
+  kind && `Last: ${[kind.name, kind.contents].filter(Boolean).join(' · ')}`;
+
+const ItemHeading = ({ job, form, item, change, onEditVolume }) => {
+  const caption = form.name
+    ? item?.partNo && `Piece ${item.partNo} of ${item.partCount}`
+    : describeLast(findLastKind(job, form));
+  const volume = describeVolume(form);
+
+  return (
+    <Row spread>
+      <View style={styles.name}>
+        <View aria-live="polite">
+          <AppText
+            variant="strong"
+            color={form.name ? colors.text : colors.muted}
+          >
+            {form.name || 'Not picked yet'}
+          </AppText>
+          {caption ? (
+            <AppText variant="label" numberOfLines={1}>
+              {caption}
+            </AppText>
+          ) : null}
+        </View>
+        {form.name ? (
+          <LinkButton
+            label={volume}
+            aria-label={`${volume}. Change the volume`}
+            onPress={onEditVolume}
+            style={styles.volume}
+          />
+        ) : null}
+      </View>
+      <View>
+        <AppText variant="label" center>
+          Quantity on one tag
+        </AppText>
+        <Stepper
+          label="Quantity"
+          max={limits.quantity}
+          value={Number(form.quantity) || 1}
+          onChange={quantity => change({ quantity })}
+        />
+      </View>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  name: { flex: 1 },
+  volume: { alignSelf: 'flex-start' },
+});
+
+export default ItemHeading;
