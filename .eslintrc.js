@@ -24,6 +24,8 @@ const react = ['react', 'react-*', '@react-*', 'recoil'];
 
 // A folder of the domain may import only those before it.
 const domainOrder = [
+  'language',
+  'spelling',
   'errors',
   'records',
   'damage',
@@ -74,13 +76,25 @@ const mayNotImport = (files, folders, packages) => ({
   },
 });
 
+// Users' text must not be able to make a pattern slow.
+const slowPatterns = level => ({
+  'regexp/no-super-linear-backtracking': level,
+  'regexp/no-super-linear-move': level,
+});
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: { es2022: true },
   globals: { TextDecoder: 'readonly', TextEncoder: 'readonly' },
+  plugins: ['regexp'],
+  rules: slowPatterns('error'),
   ignorePatterns: ['web/dist/', '*.generated.js'],
   overrides: [
+    {
+      files: ['__tests__/**', 'e2e/**', 'bench/**', 'scripts/**', 'web/**'],
+      rules: slowPatterns('off'),
+    },
     { files: ['*.web.js', 'web/**', 'e2e/**'], env: { browser: true } },
     {
       files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', '*.mjs'],

@@ -1,14 +1,17 @@
 import { RecoilRoot } from 'recoil';
 import { AppFrame } from './src/components';
+import LanguageGate from './src/navigation/LanguageGate';
 import ScreenBoundary from './src/navigation/ScreenBoundary';
 import SessionGate from './src/navigation/SessionGate';
 
 const App = () => (
   <RecoilRoot>
     <AppFrame>
-      <ScreenBoundary>
-        <SessionGate />
-      </ScreenBoundary>
+      <LanguageGate>
+        <ScreenBoundary>
+          <SessionGate />
+        </ScreenBoundary>
+      </LanguageGate>
     </AppFrame>
   </RecoilRoot>
 );

@@ -1,15 +1,22 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import InLanguage from './InLanguage';
 import { renderInBoundary } from './ScreenBoundary';
 import TabBar from './TabBar';
 import { tabs } from './routes';
 
 const Tabs = createBottomTabNavigator();
 
-const renderTabBar = props => <TabBar {...props} />;
+const renderTabBar = props => (
+  <InLanguage>
+    <TabBar {...props} />
+  </InLanguage>
+);
+
+const renderTab = props => <InLanguage>{renderInBoundary(props)}</InLanguage>;
 
 const TabNavigator = () => (
   <Tabs.Navigator
-    screenLayout={renderInBoundary}
+    screenLayout={renderTab}
     tabBar={renderTabBar}
     screenOptions={{ headerShown: false }}
   >

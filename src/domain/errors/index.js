@@ -1,10 +1,11 @@
+import { t } from '../language/index.js';
 import { problems } from './catalog.js';
 
 // A broken rule, whose message is written for the user.
 export class RuleError extends Error {
   constructor(problem, parameters) {
     const { message, code = problem, field } = problems[problem];
-    super(message.replace(/\{(\w+)\}/g, (_, name) => parameters[name]));
+    super(t(message, parameters));
     this.name = 'RuleError';
     this.problem = problem;
     this.parameters = parameters;

@@ -4,6 +4,7 @@ import { isAdmin, roleName } from '../../domain/roles';
 import { selectOrganisation } from '../../store/selectors';
 import { useSelected, useUser, useWorkspace } from '../../store/workspace';
 import AdminMenu from '../admin/AdminMenu';
+import LanguageCard from './LanguageCard';
 import RollsCard from './RollsCard';
 import SignOut from './SignOut';
 import StorageCard from './StorageCard';
@@ -26,6 +27,7 @@ const ProfileScreen = ({ navigation }) => {
       <SyncCard onShowRefused={() => navigation.navigate('RefusedChanges')} />
       <RollsCard onOpen={() => navigation.navigate('Rolls')} />
       {isAdmin(user) && <AdminMenu onOpen={navigation.navigate} />}
+      <LanguageCard />
       <StorageCard />
       <SignOut />
       <AppText variant="label" center>

@@ -1,0 +1,4 @@
+export default {
+  Language: 'Idioma',
+  'Same as the phone': 'Igual que el teléfono',
+};
