@@ -59,6 +59,21 @@ test('every Spanish phrase finds what its English does, in the first five', () =
   expect(lost).toEqual([]);
 });
 
+test('every Spanish phrase is one undamaged item from the catalog in a line', () => {
+  const misread = rows
+    .filter(([english]) => !/^(cart|ramps)$/.test(english))
+    .flatMap(([, phrases]) => phrases.split(', '))
+    .filter(phrase => {
+      const [item, ...others] = parseEntry(`un ${phrase}`);
+      return (
+        !item?.catalogItemId ||
+        item.count !== 1 ||
+        item.damages.length + others.length > 0
+      );
+    });
+  expect(misread).toEqual([]);
+});
+
 test('a room named in Spanish has its own tiles', () => {
   expect(usualInRoom('Recámara 2')).toEqual(usualInRoom('Bedroom'));
   expect(usualInRoom('cuarto de lavado')).toEqual(usualInRoom('Laundry'));

@@ -3,6 +3,7 @@ import { csvRows } from '../../src/domain/csv.js';
 import { parseDamage } from '../../src/domain/damage/index.js';
 import { namePart } from '../../src/domain/documents/fileNames.js';
 import { itemMatcher } from '../../src/domain/inventory/itemMatcher.js';
+import { parseEntry } from '../../src/domain/inventory/spoken.js';
 import { limits } from '../../src/domain/limits.js';
 import { cityOf, streetOf } from '../../src/domain/orders/addresses.js';
 import { likelyDuplicates } from '../../src/domain/orders/duplicates.js';
@@ -43,6 +44,7 @@ export const textReaders = {
     highlight(text, text.slice(0, 25)),
   ),
   'catalogue search': upTo(limits.note, searchCatalog),
+  'spoken line': upTo(limits.note, parseEntry),
   damage: upTo(limits.note, parseDamage),
   'finding an item': upTo(limits.name, itemMatcher),
   tag: upTo(limits.barcode, parseTag),

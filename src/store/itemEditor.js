@@ -1,4 +1,5 @@
 import { useEffect, useMemo } from 'react';
+import { readLine } from '../domain/inventory/lineForms';
 import { createItemEditor } from './actions/itemEditor';
 import { useAsync } from './useAsync';
 import { useSelected, useWorkspace } from './workspace';
@@ -22,13 +23,13 @@ export const useItemEditor = (shipmentId, itemId = null) => {
   return [editor, state.form?.itemId === itemId ? state : UNREAD];
 };
 
-// The search index is built after the first paint, ahead of the first letter.
+// The indexes of both languages are built after the first paint, ahead of the first letter.
 export const useCatalog = () => {
   const catalog = useSelected(workspace => workspace.catalog);
   useEffect(() => {
     let timer;
     const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => catalog.search(''), 0);
+      timer = setTimeout(() => readLine('sofa y mesa', catalog), 0);
     });
     return () => {
       cancelAnimationFrame(frame);

@@ -12,12 +12,11 @@ import outdoors from './data/spanish/outdoors.js';
 const LONGEST_PHRASE = 7;
 const SHORTEST_RESPELLED = 4;
 
-// Inside a phrase "del", "para" and "de la" all stand for "de".
-const articles = wordSet('el la los las');
-const joiners = wordSet('de del para pa');
+// A phrase is the same with or without these: "mesa de la noche", "mesa noche".
+const smallWords = wordSet('de del para pa el la los las');
 
 const alsoEnglish =
-  wordSet(`no once al el en e o mi su sin l tv pie par express duplex
+  wordSet(`no once al el la los en e o mi su sin l tv pie par express duplex
   horizontal individual extensible caret series size pool picnic queen king break box`);
 
 // One key for a word's singular and plural, and for the spellings that sound
@@ -37,8 +36,8 @@ const soundOut = word =>
 
 const spellPhrase = (words, spell = word => word) =>
   words
-    .filter((word, at) => at === 0 || !articles.has(word))
-    .map(word => (joiners.has(word) ? 'de' : spell(word)))
+    .filter((word, at) => at === 0 || !smallWords.has(word))
+    .map(spell)
     .join(' ');
 
 const buildDictionary = () => {
@@ -111,17 +110,19 @@ export const isSpanishWord = word =>
   !alsoEnglish.has(word) &&
   (word.length > SHORTEST_RESPELLED
     ? findListedForm(word) !== undefined
-    : loadDictionary().sounds.has(word) ||
-      /^(del?|para|roja|alta|baja)$/.test(word));
+    : loadDictionary().sounds.has(word) || /^(roja|alta|baja)$/.test(word));
 
 export const isSpanishNoun = word =>
   loadDictionary().bySpelling.get(word)?.nouns.length > 0;
 
 const findMeaning = words => {
   const { bySpelling, bySound } = loadDictionary();
+  const masculine =
+    words.length === 1 && bySpelling.get(words[0].replace(/as?$/, 'o'));
   return (
     bySpelling.get(spellPhrase(words)) ??
-    bySound.get(spellPhrase(words, soundOut))
+    bySound.get(spellPhrase(words, soundOut)) ??
+    (masculine?.modifier && { modifier: masculine.modifier })
   );
 };
 
@@ -140,8 +141,8 @@ export const readSpanish = typedWords => {
       : from + 1;
     let meaning;
     for (; !meaning && to > from; to -= 1) {
-      const endsOnArticle = to > from + 1 && articles.has(words[to - 1]);
-      meaning = !endsOnArticle && findMeaning(words.slice(from, to));
+      const endsOnSmallWord = to > from + 1 && smallWords.has(words[to - 1]);
+      meaning = !endsOnSmallWord && findMeaning(words.slice(from, to));
     }
     const { isSmall } = forms[from];
     const segment = { from, to: to + 1, nouns: [], isSmall, ...meaning };

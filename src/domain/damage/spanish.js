@@ -5,7 +5,7 @@
 
 export const spanishConditions = {
   scratched:
-    'rayad* rallad* raspad* rasgunad* aranad* arunad* guayad* rayoneado rayo',
+    'rayad* rallad* raspad* rasgunad* aranad* arunad* guayad* rayoneado rayo escrachad* escrachead*',
   scratch:
     'rayon rallon raya rayita rayoncito rayadura ralladura raspon rasponcito raspadura rasguno aranazo aruno arunazo aranon guayazo rayazo',
   scratches:
@@ -55,7 +55,7 @@ export const spanishConditions = {
   rusted: 'oxidad* corroid* herrumbrad* herrumbros* ferruginos*',
   rust: 'oxido oxidacion herrumbre corrosion',
   peeling:
-    'pelad* pelando pelandose descarapelad* escarapelad* descarapelando descascarad* descascarando despellejad* levantad* despegando desprendid*',
+    'pelad* pelando pelandose descarapelad* escarapelad* descarapelando descascarad* descascarando despellejad* levantad* despegando desprendid* pintura_saltada pintura_caida cayendo_la_pintura',
   crushed: 'aplastad* apachurrad* estrujad* aplanad*',
   burned: 'quemad* chamuscad*',
   burn: 'quemadura quemon quemazon',
@@ -71,7 +71,7 @@ export const spanishConditions = {
   contents_unknown:
     'contenido_desconocido contenido_y_condicion_desconocid* contenido_y_estado_desconocid* condicion_desconocida estado_desconocido',
   damaged:
-    'danad* averiad* descompuest* pandead* pand* hinchad* inflad* mordid* masticad* atorad* trabad* reparad* parchad* agujerad* agujeread* perforad* ponchad* vencid* gotea',
+    'danad* averiad* descompuest* pandead* pand* hinchad* inflad* mordid* masticad* atorad* trabad* reparad* parchad* agujerad* agujeread* perforad* ponchad* vencid* mojad* gotea',
   damage: 'dano danos',
   hole: 'hoyo hoyos agujero agujeros hueco huecos hoyito hoyitos',
   missing: 'falta faltan le_falta le_faltan',
@@ -165,6 +165,8 @@ export const spanishGrammar = {
   fifteen: 'quince',
   inches: 'pulgada pulgadas centimetro centimetros',
   light: 'leve leves liger* ligeramente levemente poco poquito',
+  both: 'amb*',
+  all_over: 'por_todos_lados por_todas_partes de_todos_lados',
   very: 'muy bastante',
   several: 'vari* much* algun*',
   small: 'pequen* chic* chiquit*',

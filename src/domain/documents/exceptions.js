@@ -63,7 +63,9 @@ const listDifferences = (job, item, signed, after) => {
   }
   if (!after) {
     const before = describeWholeLine(mergeSignedLines(signed));
-    note('item', before, '', lastEditOf(item, ['deleted']));
+    const reason = item.deletedReason;
+    const now = reason ? phrase('deletedItemVoid', { reason }) : '';
+    note('item', before, now, lastEditOf(item, ['deleted']));
     return differences;
   }
   for (const { name, sources, show, whenEmpty } of lineFields) {

@@ -44,12 +44,15 @@ export const readEntryLine = (text, catalogIndex) => {
   markSizes(words, lexicon);
   markThings(words, lexicon);
   markCounts(words);
-  const items = [];
-  for (const mention of gatherMentions(readClauses(words), lexicon)) {
-    const previous = items.findLast(item => !item.name.startsWith('Chair'));
-    items.push(
-      describeMention(line, mention, { lexicon, isSpanish, previous }),
-    );
-  }
-  return items;
+  let previous;
+  return gatherMentions(readClauses(words), lexicon).map(mention => {
+    const item = describeMention(line, mention, {
+      lexicon,
+      isSpanish,
+      previous,
+    });
+    // A second kind of chair still goes with the table.
+    previous = item.name.startsWith('Chair') ? previous : item;
+    return item;
+  });
 };

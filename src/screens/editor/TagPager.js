@@ -68,16 +68,25 @@ const TagPager = ({
           {item ? (
             <View style={styles.lines} />
           ) : (
-            <Touchable
-              label={`Tagged lines: ×${form.lines}`}
-              style={styles.lines}
-              onPress={() => setOver('lines')}
-            >
-              <AppText variant="label">Tags</AppText>
-              <AppText variant="strong" color={colors.navy}>
-                ×{form.lines}
+            <View>
+              <AppText
+                variant="label"
+                center
+                maxFontSizeMultiplier={1.2}
+                style={styles.caption}
+              >
+                Tags
               </AppText>
-            </Touchable>
+              <Touchable
+                label={`Tagged lines: ×${form.lines}`}
+                style={styles.lines}
+                onPress={() => setOver('lines')}
+              >
+                <AppText variant="strong" color={colors.navy}>
+                  ×{form.lines}
+                </AppText>
+              </Touchable>
+            </View>
           )}
           {tag ? (
             <Touchable
@@ -138,8 +147,10 @@ const styles = StyleSheet.create({
   lines: {
     width: size.target,
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: space.xs,
   },
+  caption: { position: 'absolute', top: space.xs, left: 0, right: 0 },
   sticker: { flexShrink: 1, justifyContent: 'center' },
 });
 

@@ -110,10 +110,12 @@ const listKeptWords = (name, found) => {
   return trimLoose(name.filter(isKept));
 };
 
+const namesRoom = word => word.nearbyRoom && !word.thing;
+
 // A room's name at either end, which the entry does not use, says where the item
 // is: "garage fridge", but not "patio table" or "Pottery Barn sofa".
 const findRoomWords = ({ name, facts }, found) => {
-  const words = name.filter(word => word.nearbyRoom && !word.thing);
+  const words = name.filter(namesRoom);
   const isRoom =
     found &&
     words.length > 0 &&
@@ -145,25 +147,26 @@ const writeName = (line, words, found) => {
 export const describeMention = (line, mention, context) => {
   const found = identifyMention(mention, context);
   const roomWords = findRoomWords(mention, found);
-  const name = mention.name.filter(word => !roomWords.includes(word));
+  const name = mention.name.filter(
+    word => !(roomWords.length > 0 && namesRoom(word)),
+  );
   const kept = found ? listKeptWords(name, found) : name;
-  const held =
-    found?.entry.carton && mention.contents.length === 0
-      ? kept.filter(namesContents)
-      : [];
+  const isHeld = word =>
+    found?.entry.carton && mention.contents.length === 0 && namesContents(word);
   const { room = null, packedBy = null, ...facts } = mention.facts;
   const { isSpanish } = context;
   return {
     name: writeName(
       line,
-      kept.filter(word => !held.includes(word)),
+      kept.filter(word => !isHeld(word)),
       found,
     ),
     catalogItemId: found?.entry.id ?? null,
     count: mention.count,
     room: roomWords[0]?.nearbyRoom ?? room,
     contents: capitalised(
-      quote(line, mention.contents) || spell(line, held, asTyped),
+      quote(line, mention.contents) ||
+        spell(line, kept.filter(isHeld), asTyped),
     ),
     packedBy,
     damages: mention.damage.flatMap(words =>

@@ -101,9 +101,7 @@ const markRoom = (line, words, { from, to, groups: [lead = '', name] }) => {
   const opens = isBreak(words[from - 1]) && words[from - 1]?.text !== 'with';
   const closes = isBreak(words[end]) && !/^(with|con)$/.test(words[end]?.text);
   const isAlsoThing =
-    /^(comedor|sala|cocina|pantry|shed|closet|cobertizo|(home )?gym|lounge)$/.test(
-      name,
-    );
+    /^(comedor|pantry|shed|closet|cobertizo|(home )?gym|lounge)$/.test(name);
   const isSure = /^(now|moving|going|in|from|into|inside|out|en)\b/.test(lead)
     ? closes ||
       opens ||

@@ -5,6 +5,8 @@ import { isFault, isPlace, joinWords, readTerms, splitLine } from './words.js';
 // Forms put the thing first: "Table, end". Such a name becomes one word, so
 // that its comma separates nothing.
 
+const REACH = 12;
+
 const namesByLexicon = new WeakMap();
 
 const indexNames = entries =>
@@ -40,7 +42,10 @@ const findNameAt = (words, from, lexicon) => {
         (isFault(next) && !isPlace(words[to - 1]));
       const isInList =
         isThing(words[to - 1]) &&
-        words.some((word, at) => (at < from || at >= to) && isThing(word));
+        [
+          ...words.slice(Math.max(0, from - REACH), from),
+          ...words.slice(to, to + REACH),
+        ].some(isThing);
       return isClosed && !isInList;
     });
 };

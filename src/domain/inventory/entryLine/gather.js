@@ -1,10 +1,10 @@
 import { findThing } from './clauses.js';
+import { reportsDamage } from './damageStart.js';
 import {
   addContents,
   findOwner,
   holdsContents,
   readTail,
-  reportsDamage,
   startMention,
 } from './mentions.js';
 import {

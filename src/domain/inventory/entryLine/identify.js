@@ -75,18 +75,25 @@ const identifyName = (name, lexicon) => {
   if (!head) {
     return identifyByOneWord(naming, lexicon);
   }
+  const lacking = after.find(word => /^(without|no|sin)$/.test(word.text));
   const isAside = word =>
-    word.isAside || (after.includes(word) && !word.english && !word.nearbyRoom);
+    word.isAside ||
+    (word.start >= after[0]?.start &&
+      !word.isLater &&
+      !word.english &&
+      !word.nearbyRoom);
   // A "3 piece" sectional is no sectional piece.
   const isCounted = name.some(word => word.value);
   const listTerms = words =>
     words
-      .flatMap(word => (word === head ? [] : word.terms))
+      .flatMap(word =>
+        word === head || (word.start > lacking?.start && !word.isLater)
+          ? []
+          : word.terms,
+      )
       .filter(term => term !== 'piece' || !isCounted);
   const terms = listTerms(name.filter(word => !isAside(word)));
-  const asides = after.some(word => /^(without|no|sin)$/.test(word.text))
-    ? []
-    : listTerms(name.filter(isAside));
+  const asides = listTerms(name.filter(isAside));
   const [found] = (head.meanings?.length ? head.meanings : [head.terms])
     .map(meaning =>
       lexicon.identify({

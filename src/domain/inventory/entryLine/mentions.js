@@ -1,8 +1,8 @@
 import { describesNext, isAdjectiveFault, isMentioned } from './clauses.js';
+import { findDamageStart, isSmallWord, reportsDamage } from './damageStart.js';
 import { isPartOf } from './things.js';
 import {
   cartonTerms,
-  complaints,
   containerTerms,
   contentsLeads,
   definiteArticles,
@@ -14,68 +14,19 @@ import { isDescriber, isFault, isPlace } from './words.js';
 // A mention is one kind of item as the line gives it: its `count`, and the
 // words of its `name`, its `contents` and each stretch of its `damage`.
 
-export const findOwner = mention =>
-  mention.name.findLast(word => word.thing && !word.isAside)?.thing;
+// A name's thing is among its first words, however many are added later.
+const LONGEST_NAME = 16;
 
-const isComplaint = word => !word.thing && complaints.has(word.text);
-
-export const reportsDamage = words =>
-  words.some(word => isFault(word) || isComplaint(word));
-
-export const isSmallWord = word =>
-  ['link', 'article'].includes(word.damage.kind) && /^[a-z]/.test(word.text);
-
-// Where the damage starts among the words after a thing, or -1. "Cigarette" goes
-// with "burn" and "brown" with the sofa; "2 inch" with "scratch", and "55 inch"
-// with the TV whose screen is cracked.
-const findDamageStart = words => {
-  const fault = words.findIndex(word => isFault(word) || isComplaint(word));
-  if (fault < 0) {
-    return -1;
-  }
-  const isNamed = at =>
-    (words[at - 1]?.value !== undefined &&
-      (!words[at].isPlural || words[at - 2]?.english === 'of')) ||
-    (words[at].english && words[at - 1]?.english === 'of' && at < 2) ||
-    (isDescriber(words[at]) &&
-      at + 1 < fault &&
-      !isPlace(words[at + 1]) &&
-      !isSmallWord(words[at + 1]));
-  const place = words.findIndex(
-    (word, at) =>
-      at < fault &&
-      (isPlace(word) ||
-        word.damage.kind === 'not' ||
-        (word.damage.kind === 'link' &&
-          /^(is|are|has|have)$/.test(word.damage.text))) &&
-      !isNamed(at),
-  );
-  let start = place < 0 ? fault : place;
-  const isNounFault = !isAdjectiveFault(words[start]) && start === fault;
-  const goesWithDamage = word =>
-    /ly$|^(very|some|thats?|its|which|que|muy|may|might|could|be|not|maybe|bit|little|poco)$/.test(
-      word.text,
-    ) ||
-    isSmallWord(word) ||
-    word.count !== undefined ||
-    (isNounFault &&
-      !word.english &&
-      (!isDescriber(word) ||
-        /^(small|large|big|long|heavy|old|white|black|dark|red)$/.test(
-          word.text,
-        )));
-  while (start > 0 && goesWithDamage(words[start - 1])) {
-    start -= 1;
-  }
-  return start;
-};
+export const findOwner = ({ name }) =>
+  name.slice(0, LONGEST_NAME).findLast(word => word.thing && !word.isAside)
+    ?.thing;
 
 const findNameEnd = (words, first) => {
   const owner = words[first].thing;
   let end = first;
   for (let at = first; at < words.length; at += 1) {
     const { thing } = words[at];
-    if (isFault(words[at]) || isComplaint(words[at])) {
+    if (reportsDamage([words[at]])) {
       break;
     }
     const isDamagedPart =
@@ -103,10 +54,11 @@ const findNameEnd = (words, first) => {
 const isContainer = word =>
   containerTerms.has(word.thing?.head) || Boolean(word.thing?.entry.carton);
 
-export const holdsContents = ({ name }) => name.some(isContainer);
+export const holdsContents = ({ name }) =>
+  name.slice(0, LONGEST_NAME).some(isContainer);
 
 export const isCarton = ({ name }) =>
-  name.some(word => word.thing?.entry.carton);
+  name.slice(0, LONGEST_NAME).some(word => word.thing?.entry.carton);
 
 const isCartonSize = word =>
   word.isSize ||

@@ -1,11 +1,6 @@
 import { findThing, isAdjectiveFault } from './clauses.js';
-import {
-  findOwner,
-  holdsContents,
-  isCarton,
-  isSmallWord,
-  reportsDamage,
-} from './mentions.js';
+import { isSmallWord, reportsDamage } from './damageStart.js';
+import { findOwner, holdsContents, isCarton } from './mentions.js';
 import { isPartOf } from './things.js';
 import { everyWords } from './vocabulary.js';
 import { isDescriber, isFault, isPlace } from './words.js';

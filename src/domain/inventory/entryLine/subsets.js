@@ -1,5 +1,6 @@
 import { findThing, isAdjectiveFault } from './clauses.js';
-import { findOwner, holdsContents, reportsDamage } from './mentions.js';
+import { reportsDamage } from './damageStart.js';
+import { findOwner, holdsContents } from './mentions.js';
 import { isPartOf } from './things.js';
 import { sizeTerms, subsetWords } from './vocabulary.js';
 import { isDescriber } from './words.js';

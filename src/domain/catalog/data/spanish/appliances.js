@@ -41,7 +41,7 @@ water heater | calentador de agua, bóiler, calefón, termotanque, boila, calent
 water softener | suavizador de agua, ablandador de agua
 furnace | caldera, calefacción
 ironing board | tabla de planchar, burro de planchar, mesa de planchar, planchador, tabla para planchar, burro para planchar
-iron | plancha, plancha de ropa
+iron | plancha, plancha de ropa, plancha de vapor
 electric griddle | plancha eléctrica, comal eléctrico
 garment steamer | vaporizador de ropa, plancha de vapor vertical
 drying rack | tendedero, secador de ropa plegable, ténder
@@ -59,7 +59,7 @@ swamp cooler | enfriador de aire, enfriador evaporativo
 air purifier | purificador, purificador de aire
 dehumidifier | deshumidificador, deshumedecedor
 humidifier | humidificador, humedecedor, vaporizador
-fan | ventilador, abanico, ventilador de pie, abanico de pie, abanico de pedestal
+fan | ventilador, abanico, ventilador de pie, abanico de pie, abanico de pedestal, ventilador de torre, abanico de torre
 heater | calentador, calentón, calefactor, radiador
 computer | computadora, computador, ordenador, compu, computadora de escritorio, torre de computadora
 laptop | computadora portátil, computador portátil, ordenador portátil
@@ -144,8 +144,9 @@ aquarium | pecera, acuario
 terrarium | terrario
 dog crate | jaula de perro, jaula para perro, perrera, jaula del perro
 pet carrier | transportadora, transportín, jaula de viaje, guacal de mascota
-cat tree | rascador, árbol de gato, torre de gato, gimnasio de gato, árbol para gato
+cat tree | rascador, árbol de gato, torre de gato, gimnasio de gato, árbol para gato, casa de gato
 litter box | arenero de gato, caja de arena
 bird cage | jaula, pajarera, jaula de pájaros
+hamster cage | jaula de conejo, jaula de hámster
 pet feeder | comedero
 `;

@@ -4,6 +4,8 @@ dining chair | silla
 chair | silla, asiento
 armchair | sillón, butaca, butacón, poltrona, silla de brazos, silla con brazos, sillón individual, sofá individual, sillón de una plaza
 sofa | sofá, sillón, mueble de sala, sillón grande, sillón largo, sillón de tres plazas, sillón de tres, sofá de tres plazas, canapé, caucho, juego de sala, mueble
+lounge chair | sillón de descanso
+chair | sillón
 loveseat | sofá de dos plazas, sillón de dos plazas, sillón de dos, sofá de dos, sillón doble, confidente, sofá de dos puestos, sofá de dos asientos
 sectional | seccional, sala seccional, sala esquinera, sofá esquinero, sillón esquinero, sofá en L, sillón en L, sala en L, sala modular, sofá modular, sillón seccional, sofá seccional
 sleeper sofa | sofá cama, sillón cama, sofacama
@@ -16,7 +18,7 @@ ottoman | otomana, otomano, puf, puff, taburete tapizado
 footstool | reposapiés, descansapiés, escabel, banquito para pies, posapiés, apoyapiés
 stool | taburete, banquito, banquillo, banqueta, butaco
 bench | banca, banco, banqueta
-bar stool | banco de barra, banco de bar, banco alto, silla de barra, silla de bar, silla alta de bar, periquera, banco de cocina, banqueta de bar, banco de cantina, banco para barra, banco
+bar stool | banco de barra, banco de bar, banco alto, silla de barra, silla de bar, silla alta de bar, periquera, banco de cocina, banqueta de bar, banco de cantina, banco para barra, banco, taburete alto, taburete de bar
 pew | banca de iglesia, banco de iglesia
 sofa cushions | cojín, almohadón, cojín de sofá
 table | mesa
@@ -37,7 +39,7 @@ corner shelf | esquinero, rinconera, esquinera
 cube organizer | organizador de cubos, estante de cubos
 curio | vitrina, cristalera, exhibidor, curiosera
 cabinet | gabinete, mueble, armario
-TV stand | mueble de tele, mueble de la tele, mueble de televisión, mueble para tele, mueble de TV, mueble para TV, mueble de televisor, mesa de tele, mesa de la tele, mesa de televisión, base de tele, modular de tele
+TV stand | mueble de tele, mueble de la tele, mueble de televisión, mueble para tele, mueble de TV, mueble para TV, mueble de televisor, mesa de tele, mesa de la tele, mesa de televisión, base de tele, modular de tele, rack de TV, rack de tele, rack de televisión
 entertainment center | centro de entretenimiento, mueble de entretenimiento, modular
 wall unit | mueble de pared, mueble modular
 magazine rack | revistero
@@ -64,7 +66,7 @@ tapestry | tapiz, gobelino
 trophies | trofeo, título enmarcado
 wall decor | adorno de pared, crucifijo, cruz
 sculpture | escultura, estatua, busto, virgen, santo
-figurines | figura, figurita, figurilla, adorno, estatuilla
+figurines | figura, figurita, figurilla, adorno, estatuilla, centro de mesa
 vase | florero, jarrón, búcaro, tibor
 globe | globo terráqueo, mapamundi
 basket | canasta, canasto, cesta, cesto
@@ -72,7 +74,7 @@ candelabra | candelabro, candelero, portavelas
 deer head | cabeza de venado, animal disecado, cuernos
 model ship | maqueta, barco a escala
 plant | planta, mata
-artificial plant | árbol artificial, flores artificiales
+artificial plant | árbol artificial, flores artificiales, planta de plástico, planta de mentira
 clock | reloj
 grandfather clock | reloj de pie, reloj de péndulo, reloj de piso, reloj de abuelo, reloj del abuelo
 fireplace | chimenea
@@ -104,6 +106,7 @@ bed slats | tablas de cama, tablas de la cama, travesaños
 bed frame | marco de cama, armazón de cama, estructura de cama, marco de la cama
 dresser | cómoda, tocador, gavetero, buró con espejo, coqueta, credenza de recámara
 chest of drawers | cajonera, gavetero, chifonier, chiforrober, chifonié, cómoda alta, semanario, mueble de cajones
+drawers | cajonera
 nightstand | buró, mesa de noche, mesita de noche, mesa de luz, mesita de luz, nochero, mesilla, mesilla de noche, velador, veladora
 armoire | ropero, armario, clóset, guardarropa, escaparate, placard, chifforobe, armario de ropa
 jewelry box | joyero, alhajero, caja de joyas, joyas
@@ -137,7 +140,8 @@ baby gate | reja de bebé, puerta de seguridad, barrera de bebé
 diaper pail | bote de pañales
 potty chair | bacinica, bacinilla, orinal
 toy chest | juguetero, baúl de juguetes, juguete, cajón de juguetes
-dollhouse | casa de muñecas, casita de muñecas
+dollhouse | casa de muñecas, casita de muñecas, casa de Barbie
+doll stroller | carrito de muñecas, carriola de muñecas
 play kitchen | cocinita, cocina de juguete
 rocking horse | caballito, caballo de madera, caballito mecedor, caballo mecedor
 train set | tren eléctrico, tren de juguete, trenecito
@@ -155,7 +159,7 @@ wheelchair | silla de ruedas, sillón de ruedas
 walker | andador, andadera, caminador, burrito
 crutches | muleta, bastón
 bedside commode | cómodo, silla cómodo, silla con inodoro
-oxygen concentrator | concentrador de oxígeno, máquina de oxígeno
+oxygen concentrator | concentrador de oxígeno, máquina de oxígeno, tanque de oxígeno
 massage table | camilla, camilla de masaje, cama de masaje
 dining table | mesa de comedor, mesa del comedor, mesa de comer, comedor
 table leaf | extensión de mesa, hoja de mesa, extensión de la mesa
@@ -197,8 +201,7 @@ coin collection | colección de monedas, monedas
 stamp collection | colección de estampillas, colección de sellos
 box | caja, cartón, caja de cartón, caja de mudanza
 wardrobe box | caja ropero, caja de ropero, caja armario, caja guardarropa, caja de ropa colgada, caja clóset, caja de clóset, caja para colgar ropa, caja de armario, ropero de cartón, clóset de cartón
-dish pack | caja para vajilla, caja para platos, caja para loza, barril de loza
-mirror box | caja para espejo, caja para cuadros, caja de espejo
+dish barrel | barril de loza
 crate | huacal, guacal, cajón de madera, caja de madera, jaba, embalaje de madera
 pallet | tarima, paleta, palé, estiba
 bundle | bulto, atado, paquete, manojo, amarre

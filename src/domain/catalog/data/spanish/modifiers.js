@@ -92,7 +92,7 @@ acoustic | acústico
 executive | ejecutivo
 persian | persa
 side | lateral
-corner | esquina, esquinero
+corner | esquina, esquinero, esquinera
 child | niño, niña, infantil, nene
 baby | bebé
 dog | perro
@@ -141,6 +141,8 @@ gun | armas
 christmas | navidad, navideño
 chair | silla
 drawer | cajón, gaveta
+dish | platos, trastes, vajilla, loza
+screen | pantalla
 door | puerta
 seat | plaza, puesto, persona, asientos
 cushion | cojines

@@ -7,7 +7,7 @@ folding table | mesa plegable, mesa plegadiza, tablón, mesa de doblar
 folding chair | silla plegable, silla plegadiza, silla de tijera, silla de doblar
 recycling bin | bote de reciclaje
 cart | carrito, carro
-shopping cart | carrito de compras, carrito del mandado, carrito de mandado
+shopping cart | carrito de compras, carrito del mandado, carrito de mandado, carrito de supermercado, carrito del súper
 christmas tree | árbol de navidad, arbolito, pino de navidad, arbolito de navidad, árbol navideño, pino navideño
 holiday decorations | adornos de navidad, adornos navideños, decoraciones, decoración, luces de navidad, esferas
 nativity | nacimiento, pesebre, belén
@@ -79,7 +79,7 @@ snowmobile | moto de nieve, motonieve
 jet ski | moto acuática, moto de agua
 trailer | remolque, traila, tráiler, carretón
 camper | casa rodante, caravana
-lawn mower | podadora, cortacésped, cortadora de césped, cortadora de pasto, cortadora de zacate, cortadora de grama, máquina de cortar pasto, máquina de cortar zacate, máquina de cortar grama, máquina de cortar césped, máquina de cortar yarda, máquina de cortar la yarda, máquina de cortar hierba, máquina de la yarda, máquina de yarda, máquina de zacate, máquina del zacate, máquina de pasto, máquina de podar, cortagrama, cortapasto, segadora, podadora de pasto, podadora de césped, zacatera, cortadora
+lawn mower | podadora, cortacésped, cortadora de césped, cortadora de pasto, cortadora de zacate, cortadora de grama, máquina de cortar pasto, máquina de cortar zacate, máquina de cortar grama, máquina de cortar césped, máquina de cortar yarda, máquina de cortar la yarda, máquina de cortar hierba, máquina de la yarda, máquina de yarda, máquina de zacate, máquina del zacate, máquina de pasto, máquina de podar, cortagrama, cortapasto, segadora, podadora de pasto, podadora de césped, zacatera, cortadora, cortadora de yarda, podadora de yarda
 riding mower | tractor, tractorcito, tractor podador, tractor cortacésped, podadora de montar, tractor de jardín, podadora tractor
 weed eater | desbrozadora, güira, güiro, desmalezadora, guadaña, guadañadora, bordeadora, desyerbadora, orilladora, chapeadora, huira
 hedge trimmer | cortasetos, podadora de arbustos, cortadora de arbustos
@@ -127,7 +127,7 @@ smoker | ahumador, ahumadora
 outdoor griddle | plancha de asar, plancha de gas, disco de asar
 propane tank | tanque de gas, tanque de propano, cilindro de gas, bombona, garrafa, pipeta de gas, tambo de gas
 fire pit | fogata, fogatero, fogón de patio, hoguera
-planter | macetero, jardinera, macetón, matera, matero
+planter | macetero, jardinera, macetón, matera, matero, maceta grande
 flower pot | maceta, tiesto
 birdbath | bebedero de pájaros, baño de pájaros, fuente de pájaros
 bird feeder | comedero de pájaros, casita de pájaros, casa de pájaros
@@ -165,14 +165,14 @@ exercise bike | bicicleta estática, bicicleta fija, bicicleta estacionaria, bic
 rowing machine | remadora, máquina de remo
 stair climber | escaladora
 tanning bed | cama de bronceado, cama solar
-home gym | multigimnasio, máquina de pesas, gimnasio en casa, equipo de ejercicio
+home gym | multigimnasio, máquina de pesas, gimnasio en casa, equipo de ejercicio, equipo de gimnasio, gimnasio
 squat rack | rack de sentadillas, jaula de sentadillas
 weight bench | banco de pesas, banca de pesas, banco de ejercicio, banca de ejercicio
 dumbbells | pesa, mancuerna
 weight plates | discos de pesas, discos de pesa
 barbell | barra de pesas
 kettlebell | pesa rusa
-punching bag | saco de boxeo, costal de box, costal de boxeo, bolsa de boxeo, pera de box
+punching bag | saco de boxeo, costal de box, costal de boxeo, bolsa de boxeo, pera de box, saco de box
 yoga mat | tapete de yoga, colchoneta de ejercicio, tapete de ejercicio
 exercise ball | pelota de ejercicio, pelota de yoga
 pool table | mesa de billar, billar, mesa de pool
