@@ -6,6 +6,9 @@ import PartBoundary from './PartBoundary';
 // Holding the visible row in place would hide better search results above it.
 const START_AT_TOP = { disabled: true };
 
+// A screenful in one pass. Two rows at a time, each pass would lay out anew.
+const FIRST_ROWS = { initialDrawBatchSize: 8 };
+
 const byId = item => item.id;
 const renderGap = () => <View style={styles.gap} />;
 
@@ -25,6 +28,7 @@ const List = ({
     tabIndex={0}
     keyExtractor={byId}
     keyboardShouldPersistTaps="handled"
+    overrideProps={FIRST_ROWS}
     maintainVisibleContentPosition={START_AT_TOP}
     ItemSeparatorComponent={spaced ? renderGap : undefined}
     renderItem={info => (

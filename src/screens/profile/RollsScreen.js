@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { EmptyState, List, PillFooter, Screen } from '../../components';
 import { canManageRolls } from '../../domain/roles';
 import { visibleRolls } from '../../domain/tags/manage';
@@ -8,9 +8,8 @@ import RollRow from './RollRow';
 
 const RollsScreen = ({ navigation }) => {
   const directory = useDirectory();
-  const { id, role } = useUser();
-  const user = useMemo(() => ({ id, role }), [id, role]);
-  const rolls = useMemo(() => visibleRolls(directory, user), [directory, user]);
+  const user = useUser();
+  const rolls = visibleRolls(directory, user);
   const [editing, setEditing] = useState(null);
   const manages = canManageRolls(user);
 

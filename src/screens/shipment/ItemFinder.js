@@ -1,4 +1,4 @@
-import { useMemo, useState, useTransition } from 'react';
+import { useState, useTransition } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScannerModal, SearchField, TabStrip } from '../../components';
 import { itemFilters } from '../../domain/rooms/listing';
@@ -25,7 +25,7 @@ const optionsOf = job => {
 
 const ItemFinder = ({ job, value, onChange }) => {
   const [scanning, setScanning] = useState(false);
-  const options = useMemo(() => optionsOf(job), [job]);
+  const options = optionsOf(job);
   // A key shows at once, and the list follows.
   const [shown, setShown] = useState(value);
   const [isFinding, startFinding] = useTransition();
