@@ -310,6 +310,33 @@ test('the office at a desk', async t => {
   );
 
   await step(
+    'fits the same pages on a phone, and keeps what was typed',
+    async () => {
+      await desk.tap('New order');
+      await desk.type('Customer name', 'Half typed');
+      await page.setViewportSize({ width: 360, height: 740 });
+      await rows.first().waitFor({ state: 'detached' });
+      assert.equal(
+        await page.getByLabel('Customer name').inputValue(),
+        'Half typed',
+      );
+      await desk.type('Customer name', '');
+      const shipment = `shipments/${delivered.job.shipment.id}`;
+      for (const [path, text] of [
+        ['attention', 'Unsigned changes'],
+        ['exports', 'Carton totals'],
+        [`${shipment}/findings`, 'B2 Mirror'],
+        [`${shipment}/reports`, 'What the crew recorded'],
+      ]) {
+        await page.goto(`${backend.serverUrl}/app/${path}`);
+        await seeText(desk, text);
+        await look(desk, `office-${path.split('/').pop()}`);
+      }
+      await page.setViewportSize({ width: 1366, height: 768 });
+    },
+  );
+
+  await step(
     'says what handed-in work holds before it is discarded',
     async () => {
       delivered.user = driver;

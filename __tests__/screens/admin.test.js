@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { todayIso } from '../../src/utils/dates';
@@ -162,6 +162,46 @@ test('a link follows the load app to stale and to error', async () => {
   await syncSoon();
   await screen.findByText('Error');
   await screen.findByText(/The load app rejected this link/);
+});
+
+test('a changed load shows on its shipment, and is not relinked unseen', async () => {
+  const { backend, organisation, admin } = carrier;
+  const { job } = await carrier.addShipment(admin);
+  const route = destination =>
+    backend.addLoads(organisation.id, [
+      { loadId: 'a', loadNumber: 'LD-1', origin: 'Denver', destination },
+    ]);
+  await route('Austin');
+  await carrier.apiOf(admin).linkLoad(job.shipment.id, 'a');
+  await route('Boise');
+  await openApp(carrier, admin);
+  await openShipment();
+  await screen.findByText('LD-1 (Stale)');
+  await tap('Open the load');
+  await tapText('Denver to Boise');
+  await route('Reno');
+  await tap('Link');
+  await screen.findByText(/LD-1 has just changed/);
+  await tapText('Denver to Reno');
+  await tap('Link');
+  await screen.findByText('Linked');
+  expect(screen.queryByText(/has just changed/)).toBeNull();
+});
+
+test('an exact duplicate of a roll gets a question', async () => {
+  await carrier.addShipment(carrier.admin, {
+    build: move => move.addRoll('R', { colour: 'red', endNo: 200 }),
+  });
+  await openAdmin('Manage rolls');
+  await tap('New roll');
+  await tap('Red');
+  await type('First number', '1');
+  await tap('Save roll');
+  await screen.findByText('This roll is already listed');
+  await tap('It is a second roll');
+  await waitFor(async () =>
+    expect((await carrier.records()).tagRolls).toHaveLength(3),
+  );
 });
 
 test('the report holds the shipments of its dates', async () => {

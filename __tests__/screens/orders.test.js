@@ -27,9 +27,11 @@ test('bad input is named at its field, and what was typed stays', async () => {
   await tap('New order');
   await type('Customer name', 'x'.repeat(201));
   await type('Origin address', '18 Alder St, Denver CO');
+  await type('Phone (optional)', 'abc');
   await tap('Save order');
 
   await screen.findByText('Use at most 200 characters');
+  expect(screen.getByText(/^Enter a phone number/)).toBeOnTheScreen();
   expect(screen.getByText('Enter the destination address')).toBeOnTheScreen();
   expect(screen.getByLabelText('Origin address')).toHaveDisplayValue(
     '18 Alder St, Denver CO',

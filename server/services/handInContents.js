@@ -1,6 +1,6 @@
 import { describeHandedInWork } from '../../src/domain/office/handedInWork.js';
 import { createReader } from '../storage/records.js';
-import { loadDirectory, loadJob } from './jobs.js';
+import { createJobLoader } from './jobs.js';
 
 const listRows = ({ db }, table, column, handInId) =>
   db.selectFrom(table).select(column).where('handInId', '=', handInId);
@@ -8,7 +8,6 @@ const listRows = ({ db }, table, column, handInId) =>
 /** What a hand-in holds, by shipment, so that an admin knows what they decide. */
 export async function describeHandIn(backend, orgId, handInId) {
   const reader = createReader(backend.db, orgId);
-  const directory = await loadDirectory(backend, orgId);
   const changes = await listRows(backend, 'handInChanges', 'data', handInId)
     .orderBy('position')
     .execute();
@@ -22,6 +21,6 @@ export async function describeHandIn(backend, orgId, handInId) {
     changes: changes.map(row => JSON.parse(row.data)),
     pdfIds: pdfs.map(row => row.documentId),
     findRecords: reader.find,
-    loadJob: shipment => loadJob(backend, shipment, directory),
+    loadJob: await createJobLoader(backend, orgId),
   });
 }

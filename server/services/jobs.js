@@ -27,6 +27,34 @@ export const loadJob = async ({ db }, shipment, directory) => {
   return { shipment, directory, contents: recordSetOf(entries) };
 };
 
+// Gives a `loadJob(shipment)` for a few jobs. It fetches the crew and each job's
+// rolls by their ids, where `loadDirectory` would read through every shipment.
+export const createJobLoader = async (backend, orgId) => {
+  const reader = createReader(backend.db, orgId);
+  const users = await backend.db
+    .selectFrom('users')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .execute();
+  const directory = recordSetOf(
+    await reader.find([
+      { type: 'organisations', id: orgId },
+      ...users.map(({ id }) => ({ type: 'crew', id })),
+    ]),
+  );
+  return async shipment => {
+    const job = await loadJob(backend, shipment, directory);
+    const rollIds = new Set(
+      job.contents.everything('items').map(item => item.tagRollId),
+    );
+    const rolls = await reader.find(
+      Array.from(rollIds, id => ({ type: 'tagRolls', id })),
+    );
+    rolls.forEach(({ type, record }) => directory.put(type, record));
+    return job;
+  };
+};
+
 // Parsed snapshots, by content hash.
 export const loadSnapshots = async (backend, documents) => {
   const snapshots = {};

@@ -7,7 +7,7 @@ import { DAY } from '../../src/domain/durations.js';
 import { createRecordSet } from '../../src/domain/records/recordSet.js';
 import { createTurns } from '../../src/domain/turns.js';
 import { createReader } from '../storage/records.js';
-import { loadDirectory, loadJob, loadSnapshots } from './jobs.js';
+import { createJobLoader, loadSnapshots } from './jobs.js';
 
 // What needs the office's attention and shows in no header: changes that nobody
 // has signed for, and files that are still on a phone.
@@ -27,7 +27,7 @@ const countUploads = contents => ({
   pdfs: contents.all('documents').filter(document => !document.pdfKey).length,
 });
 
-async function reviewShipment(backend, shipment, directory) {
+async function reviewShipment(backend, shipment, loadJob) {
   if (shipment.status === 'closed' || !shipment.signed) {
     const contents = createRecordSet();
     const reader = createReader(backend.db, shipment.orgId);
@@ -39,7 +39,7 @@ async function reviewShipment(backend, shipment, directory) {
     }
     return countUploads(contents);
   }
-  const job = await loadJob(backend, shipment, directory);
+  const job = await loadJob(shipment);
   // One damaged file must not hide the rest of the carrier's troubles.
   const snapshots = await loadSnapshots(backend, lockingDocuments(job)).catch(
     () => null,
@@ -62,7 +62,7 @@ export async function reviewChangedShipments(
   { orgId, cursor: since },
 ) {
   const reader = createReader(backend.db, orgId);
-  const directory = await loadDirectory(backend, orgId);
+  const loadJob = await createJobLoader(backend, orgId);
   const deadline = performance.now() + REVIEW_MS;
   const reviews = [];
   let cursor = since;
@@ -72,7 +72,7 @@ export async function reviewChangedShipments(
     for (const { record, seq } of page) {
       if (record.contentsAt) {
         const facts = isUnderReview(record, backend.now())
-          ? await reviewShipment(backend, record, directory)
+          ? await reviewShipment(backend, record, loadJob)
           : {};
         reviews.push([record.id, facts]);
       }

@@ -153,7 +153,10 @@ export function listAttention(sources) {
   const shipments = sources.directory
     .all('shipments')
     .filter(one => one.source !== 'training');
-  const findFacts = gatherFacts(sources, findLikelyPairs(shipments));
+  const findFacts = gatherFacts(
+    sources,
+    findLikelyPairs(shipments.filter(one => one.status !== 'closed')),
+  );
   const byReason = Object.fromEntries(
     reasonEntries.map(([reason]) => [reason, []]),
   );

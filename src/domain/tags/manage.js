@@ -30,6 +30,25 @@ export const visibleRolls = (directory, user) =>
     ? inListOrder(listRolls(directory))
     : heldRolls(directory, user);
 
+const STICKER_FIELDS = ['colour', 'prefix', 'startNo', 'endNo', 'lotNo'];
+
+const hasSameStickers = (a, b) =>
+  STICKER_FIELDS.every(name => a[name] === b[name]);
+
+// Another roll that would read just as `typed` does. An edit that leaves the
+// stickers alone finds none, and nor does a used-up roll that has no lot.
+export const findTwinRoll = (directory, roll, typed) =>
+  roll?.id && hasSameStickers(roll, typed)
+    ? undefined
+    : directory
+        .where('tagRolls', 'prefix', typed.prefix)
+        .find(
+          other =>
+            other.id !== roll?.id &&
+            hasSameStickers(other, typed) &&
+            (other.lotNo || stickersLeft(other) > 0),
+        );
+
 const requireManager = user => {
   if (!canManageRolls(user)) {
     throw ruleError('only_drivers_manage_rolls');

@@ -42,7 +42,9 @@ const LinkLoadScreen = ({ navigation, job }) => {
   const seesAll = isAdmin(user);
   const [isUnlinking, setUnlinking] = useState(false);
   const refreshOn = useSelected(selectLastSyncedAt);
-  const loads = useAsync(fetchLoads, undefined, { refreshOn });
+  const [link] = directory.where('loadLinks', 'shipmentId', job.shipment.id);
+  // Once the link is stale so is the list, which is then not shown until renewed.
+  const loads = useAsync(fetchLoads, [link?.state === 'stale'], { refreshOn });
   const [query, setQuery] = useState('');
   // As it was when tapped, so that a change since then is not linked unseen.
   const [chosen, setChosen] = useState(null);
@@ -50,7 +52,6 @@ const LinkLoadScreen = ({ navigation, job }) => {
     () => loads.data && matchingLoads(loads.data, query),
     [loads.data, query],
   );
-  const [link] = directory.where('loadLinks', 'shipmentId', job.shipment.id);
 
   const linkTo = async load => {
     try {

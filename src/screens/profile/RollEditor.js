@@ -38,7 +38,7 @@ const RollEditor = ({ roll, onClose }) => {
       title={roll.id ? rollName(roll) : 'New roll'}
       onClose={onClose}
     >
-      <RollForm roll={roll} submitLabel="Save roll" onSubmit={save}>
+      <RollForm isStock roll={roll} submitLabel="Save roll" onSubmit={save}>
         <Dropdown
           label="Held by"
           options={holders}

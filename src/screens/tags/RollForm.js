@@ -1,21 +1,48 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { PillButton, Row, TextField, useForm } from '../../components';
+import {
+  ConfirmDialog,
+  PillButton,
+  Row,
+  TextField,
+  useForm,
+} from '../../components';
+import { findTwinRoll, stickersLeft } from '../../domain/tags/manage';
 import {
   prefixOfColour,
   rollFormSchema,
   rollFormValues,
   usualEndNo,
 } from '../../domain/tags/rollForm';
+import { rollName } from '../../domain/tags/rolls';
+import { useDirectory } from '../../store/workspace';
 import ColourPicker from './ColourPicker';
 
-// `onSubmit` gets `{ colour, prefix, startNo, endNo, lotNo }`, checked.
-const RollForm = ({ roll, submitLabel, onSubmit, renderMore, children }) => {
+// `onSubmit` gets `{ colour, prefix, startNo, endNo, lotNo }`, checked. Rolls
+// with no lot often look alike, so on a job only the same lot gets a question.
+const RollForm = ({
+  roll,
+  isStock,
+  submitLabel,
+  onSubmit,
+  renderMore,
+  children,
+}) => {
   const form = useForm(rollFormSchema, rollFormValues(roll));
   const { colour, prefix, startNo, endNo } = form.values;
   // A saved roll's prefix is on its items, so it never follows the colour.
   const prefixFollows =
     !roll?.id && !roll?.prefix && prefix === rollFormValues({ colour }).prefix;
   const endFollows = !roll?.id && endNo === usualEndNo(startNo);
+
+  const directory = useDirectory();
+  const [doubt, setDoubt] = useState(null);
+
+  const submit = typed => {
+    const twin =
+      (isStock || typed.lotNo) && findTwinRoll(directory, roll, typed);
+    return twin ? setDoubt({ typed, twin }) : onSubmit(typed);
+  };
 
   const chooseColour = chosen =>
     form.setValues({
@@ -63,7 +90,19 @@ const RollForm = ({ roll, submitLabel, onSubmit, renderMore, children }) => {
       </Row>
       {renderMore?.(form.values)}
       {children}
-      <PillButton label={submitLabel} onPress={form.submit(onSubmit)} />
+      <PillButton label={submitLabel} onPress={form.submit(submit)} />
+      <ConfirmDialog
+        visible={doubt !== null}
+        title="This roll is already listed"
+        message={
+          doubt &&
+          `${rollName(doubt.twin)} has the same numbers, with ${stickersLeft(doubt.twin)} left. Add it again only if this is a second roll.`
+        }
+        cancelLabel="Go back"
+        confirmLabel="It is a second roll"
+        onConfirm={() => onSubmit(doubt.typed)}
+        onClose={() => setDoubt(null)}
+      />
     </>
   );
 };
