@@ -1,8 +1,11 @@
 import * as fs from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
+import fc from 'fast-check';
 import sharp from 'sharp';
+import { createJsonGauge } from '../../server/http/json.js';
 import { transact } from '../../server/storage/transaction.js';
 import { openBackend } from '../../server/backend.js';
+import { sumOf } from '../../src/domain/collections.js';
 import { limits } from '../../src/domain/limits.js';
 import { pause } from '../../src/domain/pace.js';
 import { change, jpeg, newItem, newOrder } from '../support/backendFixtures.js';
@@ -22,6 +25,27 @@ const push = (text, headers) =>
   call(world.server, 'POST /sync', { ...world.packer.user, text, headers });
 
 const pushCompressed = bytes => push(bytes, { 'content-encoding': 'gzip' });
+
+test('JSON is gauged the same however it is cut into chunks', () => {
+  const countValues = value =>
+    value && typeof value === 'object'
+      ? Math.max(1, Object.keys(value).length) +
+        sumOf(Object.values(value), countValues)
+      : 0;
+  const text = fc.string({ unit: fc.constantFrom(...'"\\,[{a') });
+  const values = fc.array(fc.oneof(text, fc.dictionary(text, fc.array(text))));
+  fc.assert(
+    fc.property(values, fc.integer({ min: 1, max: 9 }), (value, size) => {
+      const bytes = Buffer.from(JSON.stringify(value));
+      const gauge = createJsonGauge();
+      for (let at = 0; at < bytes.length; at += size) {
+        gauge.add(bytes.subarray(at, at + size));
+      }
+      expect(gauge.values).toBe(countValues(value));
+    }),
+    { seed: 1 },
+  );
+});
 
 describe('a push', () => {
   const listNotedItems = count =>

@@ -52,14 +52,21 @@ async function* joinChunks(held, rest) {
   yield* rest;
 }
 
-// Gives a request's JSON or form to `handle(body)`, or if it is heavy, the path
-// of its JSON to `handleApart(path)`.
+// Gives a request's JSON or form to `handle(body)` once `check` has passed it, or
+// if it is heavy, the path of its JSON to `handleApart(path)`. `weigh(body)`
+// gives the bytes that the compressed parts of a body stand for.
 export const readBody = async (
   request,
-  { media, mostBytes = SMALL_BODY_BYTES, handle, handleApart },
+  { media, mostBytes = SMALL_BODY_BYTES, check, weigh, handle, handleApart },
 ) => {
+  const handleJson = bytes => {
+    const body = check(parseJson(bytes));
+    return weigh?.(body) > HEAVY.bytes
+      ? media.spool([bytes], handleApart)
+      : handle(body);
+  };
   if (!(request.body instanceof Readable)) {
-    return handle(request.body);
+    return handle(check(request.body));
   }
   const gauge = createJsonGauge();
   const chunks = readChunks(request, gauge, mostBytes);
@@ -67,13 +74,13 @@ export const readBody = async (
   while (!exceeds(gauge, LIGHT)) {
     const { done, value } = await chunks.next();
     if (done) {
-      return handle(parseJson(Buffer.concat(held.splice(0))));
+      return handleJson(Buffer.concat(held.splice(0)));
     }
     held.push(value);
   }
   return media.spool(joinChunks(held, chunks), path =>
     exceeds(gauge, HEAVY)
       ? handleApart(path)
-      : inTurn(async () => handle(parseJson(await readFile(path)))),
+      : inTurn(async () => handleJson(await readFile(path))),
   );
 };

@@ -18,7 +18,9 @@ const answer = async (backend, route, request, reply) => {
   return readBody(request, {
     media: backend.media,
     mostBytes: route.bodyLimit,
-    handle: body => run(checkPart(route.body, body, 'body')),
+    check: body => checkPart(route.body, body, 'body'),
+    weigh: route.weigh,
+    handle: run,
     handleApart: path => {
       reply.type('application/json');
       return backend.workers.run('route', { method, url, path, ...asked });

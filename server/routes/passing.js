@@ -1,6 +1,8 @@
 import * as v from 'valibot';
+import { sumOf } from '../../src/domain/collections.js';
 import { limits } from '../../src/domain/limits.js';
 import { copyRequestSchema } from '../../src/domain/passing/shipmentCopies.js';
+import { weighStatement } from '../../src/domain/passing/statements.js';
 import { hexHash } from '../../src/domain/records/fields.js';
 import { signShipmentCopy, takeBackCopy } from '../services/copies.js';
 import { certifyPhone } from '../services/passing.js';
@@ -65,6 +67,7 @@ export const passingRoutes = [
       statements: v.pipe(v.array(v.string()), v.maxLength(MOST_PARTS)),
       snapshots: v.record(hexHash, v.string()),
     }),
+    weigh: ({ statements }) => sumOf(statements, weighStatement),
     handle: ({ backend, user, body }) => takeBackCopy(backend, user, body),
   },
 ];

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { catalog, catalogUpdatedAt } from '../../src/domain/catalog/index.js';
+import { sumOf } from '../../src/domain/collections.js';
 import { limits } from '../../src/domain/limits.js';
 import {
   changeSchema,
@@ -10,6 +11,7 @@ import {
   sinceSchema,
 } from '../../src/domain/merge/index.js';
 import { id } from '../../src/domain/records/fields.js';
+import { weighStatement } from '../../src/domain/passing/statements.js';
 import { writableFields } from '../../src/domain/records/types.js';
 import { bearerOf } from '../http/access.js';
 import { jsonWithLists } from '../http/jsonWithLists.js';
@@ -71,6 +73,8 @@ export const syncRoutes = [
     access: 'member',
     bodyLimit: limits.pushBytes,
     body: pushSchema,
+    weigh: ({ proofs = [] }) =>
+      sumOf(proofs, ({ batch }) => weighStatement(batch)),
     documentedBody: v.object({
       ...pushSchema.entries,
       changes: v.pipe(v.array(anyChange), v.maxLength(limits.changesPerPush)),

@@ -5,8 +5,8 @@ import { checkPart } from '../http/validation.js';
 const SNAPSHOT_LEVELS = 64;
 
 // A snapshot is JSON inside a string, which the body's own gauge passed over.
-const gaugeSnapshots = ({ changes = [] }) => {
-  for (const { snapshots } of changes) {
+const gaugeSnapshots = body => {
+  for (const { snapshots } of body.changes ?? [body]) {
     for (const text of typeof snapshots === 'object'
       ? Object.values(snapshots ?? {})
       : []) {

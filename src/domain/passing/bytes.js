@@ -54,17 +54,37 @@ export const compressJson = value => {
   return joinBytes([writeNumber(text.length), deflateSync(text)]);
 };
 
-export const decompressJson = bytes => {
+const [COMMA, OPEN_LIST, OPEN_MAP] = strToU8(',[{');
+
+// Parsed, `{},` takes twenty times its length, so length alone is no bound.
+const hasMoreValues = (text, most) => {
+  let values = 0;
+  const length = text.length > most ? text.length : 0;
+  for (let at = 0; at < length; at += 1) {
+    const byte = text[at];
+    values += byte === COMMA || byte === OPEN_LIST || byte === OPEN_MAP;
+  }
+  return values > most;
+};
+
+const unlessDamaged = read => {
+  try {
+    return read();
+  } catch {
+    throw ruleError('passing_damaged');
+  }
+};
+
+export const decompressJson = (bytes, mostValues = Infinity) => {
   const size = readNumber(bytes);
   if (size > passingLimits.unpackedBytes) {
     throw ruleError('passing_too_large');
   }
-  try {
-    const out = new Uint8Array(size);
-    return JSON.parse(
-      strFromU8(inflateSync(bytes.subarray(NUMBER_BYTES), { out })),
-    );
-  } catch {
-    throw ruleError('passing_damaged');
+  const text = unlessDamaged(() =>
+    inflateSync(bytes.subarray(NUMBER_BYTES), { out: new Uint8Array(size) }),
+  );
+  if (hasMoreValues(text, mostValues)) {
+    throw ruleError('passing_too_large');
   }
+  return unlessDamaged(() => JSON.parse(strFromU8(text)));
 };

@@ -4,7 +4,13 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { strToU8 } from 'fflate';
 import * as v from 'valibot';
 import { ruleError } from '../errors/index.js';
-import { compressJson, decompressJson, joinBytes } from './bytes.js';
+import { limits } from '../limits.js';
+import {
+  compressJson,
+  decompressJson,
+  joinBytes,
+  readNumber,
+} from './bytes.js';
 
 // A statement is a JSON value under an Ed25519 signature. It is kept and passed
 // on as the exact bytes that were signed, in base 64, as are keys.
@@ -50,9 +56,25 @@ export const readStatement = (publicKey, { kind, schema }, statement) => {
   if (!body) {
     throw ruleError('passing_unproven');
   }
-  const value = decompressJson(body);
+  const value = decompressJson(body, limits.jsonValues);
   if (!v.is(schema, value)) {
     throw ruleError('passing_damaged');
   }
   return value;
+};
+
+// Checking a signature takes as long as parsing this much JSON.
+const CHECK_BYTES = 32 * 1024;
+const HEAD_CHARACTERS = 92;
+
+// What reading a statement would cost, in bytes of JSON, before it is read. A
+// size that was understated still has to be unpacked, so its length counts too.
+export const weighStatement = statement => {
+  try {
+    const head = fromBase64(statement.slice(0, HEAD_CHARACTERS));
+    const size = readNumber(head, SIGNATURE_BYTES);
+    return CHECK_BYTES + Math.max(size, statement.length * 10);
+  } catch {
+    return CHECK_BYTES;
+  }
 };
