@@ -117,6 +117,7 @@ const buildLateFindings = job => {
   );
   const findings = contents
     .all('handOffs')
+    .filter(source => !source.twinOf)
     .flatMap(source => listLateAt(job, source))
     .filter(({ link }) => isSigned(link))
     .map(({ kind, record, link }) => ({

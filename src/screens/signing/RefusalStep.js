@@ -35,8 +35,8 @@ const RefusalStep = ({ frame, state, flow }) => {
       flow.noteRefusal(values).catch(showError);
     }
   }, [flow, values, dirty]);
-  const outcome = request.handOffId
-    ? 'The hand-off stays open, and custody does not move.'
+  const outcome = ['handOff', 'inventoryAndPickup'].includes(request.purpose)
+    ? 'The hand-off stays open for that signature. Later hand-offs can go ahead, and will say that this one is not signed.'
     : 'The paperwork stays unsigned, and can be signed later.';
 
   return (

@@ -214,11 +214,11 @@ export const handOffPhrases = {
 
   'gap.absent': [
     'Not signed: {name} was absent at {event}. Only the crew’s report records it.',
-    'Sin firmar: {name} no estuvo en {event}. Solo consta en el informe de la cuadrilla.',
+    'Sin firmar: {name} no estuvo en {event}. Solo consta en el informe del personal.',
   ],
   'gap.refused': [
     'Not signed: {name} refused to sign for {event}. Only the crew’s report records it.',
-    'Sin firmar: {name} se negó a firmar {event}. Solo consta en el informe de la cuadrilla.',
+    'Sin firmar: {name} se negó a firmar {event}. Solo consta en el informe del personal.',
   ],
   chainUnsigned: ['Not signed', 'Sin firmar'],
   chainItems: ['{count} items', '{count} artículos'],

@@ -83,7 +83,7 @@ export const signingPhrases = {
   'unsigned.absent': ['Absent, did not sign', 'Ausente, no firmó'],
   crewNote: ['The crew’s note: {note}', 'Nota del personal: {note}'],
   crewRecordAlone: [
-    'What follows is the crew’s record alone. It does not complete the inventory or move custody.',
-    'Lo que sigue es solo el registro del personal. No completa el inventario ni traspasa la custodia.',
+    'What follows is the crew’s record alone. It completes neither the inventory nor a hand-off.',
+    'Lo que sigue es solo el registro del personal. No completa el inventario ni un cambio de custodia.',
   ],
 };
