@@ -3,6 +3,7 @@ import { findItemsInRanges } from '../../../src/domain/custody/checkOff/choosing
 import { lineOfCode } from '../../../src/domain/custody/checkOff/codes.js';
 import { buildStartValues } from '../../../src/domain/custody/checkOff/startForm.js';
 import {
+  addExtra,
   cancelHandOff,
   currentHandOff,
   describeItemCustody,
@@ -180,6 +181,21 @@ describe('storage', () => {
       'Everything is staying',
     );
   });
+});
+
+test('an extra piece stays with the rest, and goes with it later', () => {
+  const move = loaded();
+  const handOffId = move.start('transfer', toWarehouse);
+  move.save(addExtra(move.job, { handOffId, description: 'Rake' }));
+  finishAndRead(move);
+  move.start('delivery', toCustomer);
+  move.check('B1');
+  leaveTheRest(move, 'storage');
+  expect(JSON.stringify(finishAndRead(move))).not.toContain('Rake');
+  move.start('delivery', toCustomer);
+  expect(finishAndRead(move).handoff_receipt).toContain(
+    'Rake (first logged at the transfer)',
+  );
 });
 
 test('a loss at a transfer is on the customer’s receipt and exception report', () => {

@@ -5,6 +5,8 @@ import { damageEdits } from '../inventory/damages.js';
 import { deletion } from '../records/edits.js';
 import { without } from '../records/lists.js';
 import { checklistOf } from './checklist.js';
+import { leaveExtra } from './extraEdits.js';
+import { extrasOf } from './extras.js';
 import { listFindings } from './findings.js';
 import { requireOpen } from './handOffs.js';
 import { findUsualShortage, isHere, isOutstanding, lineOf } from './line.js';
@@ -216,12 +218,27 @@ export const markRestPresent = (job, { handOffId, place = '', ...where }) =>
     place: normalisePlace(place),
   });
 
-export const markRestStaying = (job, { handOffId, stayReason, ...where }) => {
+// Untagged pieces from an earlier hand-off stay too, unless the crew said they go.
+export const markRestStaying = (job, { handOffId, stayReason }) => {
   const handOff = requireOpen(job, handOffId);
-  return markOutstanding(job, handOff, where, {
-    result: 'staying',
-    stayReason: requireStayReason(handOff.event, stayReason),
-  });
+  return [
+    ...markOutstanding(
+      job,
+      handOff,
+      {},
+      {
+        result: 'staying',
+        stayReason: requireStayReason(handOff.event, stayReason),
+      },
+    ),
+    ...extrasOf(job, handOff)
+      .filter(
+        ({ id, carriedFrom }) => carriedFrom && !job.contents.get('extras', id),
+      )
+      .flatMap(({ id }) =>
+        leaveExtra(job, { handOffId, extraId: id, staying: true }),
+      ),
+  ];
 };
 
 // Saves a damage form as the hand-off's findings on one item.

@@ -74,7 +74,10 @@ export const buildReview = sitting => {
   const { headings, wording, consent, unseenPhotoIds } = snapshots[0];
   const { lines, replaces = [] } =
     snapshots.find(({ inventory }) => inventory)?.inventory ?? {};
-  const summaries = inPart('summary');
+  // The totals head the review, so an unsigned hand-off is named after them.
+  const summaries = inPart('summary').sort(
+    (a, b) => Number(a.id === 'gaps') - Number(b.id === 'gaps'),
+  );
   const report = listPart('report');
   const everyLine = listPart(lines ? 'lines' : 'checkOff');
   return {

@@ -436,7 +436,7 @@ export const describeGaps = ({ snapshot: { chain = [] } }) => {
       part: 'summary',
       paragraphs: gaps.flatMap(({ unsigned }) => [
         gap(8),
-        { ...strong(unsigned), isHeadline: true },
+        { ...strong(unsigned), headline: unsigned },
       ]),
     }
   );
