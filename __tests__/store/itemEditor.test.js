@@ -183,3 +183,50 @@ describe('the catalogue', () => {
     expect(workspace.catalog.updatedAt).toBe(catalogUpdatedAt);
   });
 });
+
+test.each(['king bed', 'Bed, king: footboard'])(
+  'a part that is renamed "%s" takes its set along',
+  async name => {
+    const { parts } = catalog.find(({ id }) => id === 'bed-queen');
+    await save({
+      name: 'Bed, queen',
+      room: 'Den',
+      catalogItemId: 'bed-queen',
+      cubicFeet: 65,
+      parts,
+    });
+    await openEditor(items()[1].id);
+    await save({ name });
+    expect(items().map(item => item.name)).toEqual(
+      parts.map(part => `Bed, king: ${part}`),
+    );
+    expect(items().reduce((sum, item) => sum + item.cubicFeet, 0)).toBe(70);
+  },
+);
+
+test('a draft and an item from 0.2.0, which lack the newer fields, open and save', async () => {
+  const draft = {
+    ...desk,
+    damages: [],
+    photos: [],
+    parts: [],
+    lines: 1,
+    query: '',
+    itemId: null,
+    startedWith: null,
+  };
+  await workspace.drafts.write(`item/${shipmentId}/new`, draft);
+  await restart();
+  await editor.save();
+  const { caliber, proGear, odometer, ...old } = items()[0];
+  expect([caliber, proGear, odometer]).toEqual(['', null, null]);
+  workspace.replica.loadedJob(shipmentId).contents.put('items', old);
+  await openEditor(old.id);
+  expect(hasUnsavedWork(editor.read().form)).toBe(false);
+  await save({ notes: 'Top lifts off' });
+  expect(items()[0]).toEqual({
+    ...items()[0],
+    notes: 'Top lifts off',
+    caliber: undefined,
+  });
+});

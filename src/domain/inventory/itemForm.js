@@ -150,14 +150,9 @@ export const withCartonSize = (form, size, entryBefore) =>
   );
 
 export const withOwnWords = (form, name, catalog) => {
-  const named = withName({ ...form, query: '', isPart: false }, name, catalog);
+  const named = withName({ ...form, query: '' }, name, catalog);
   const entry = catalog.entryOf(named.catalogItemId);
-  return {
-    ...named,
-    ...wholeDefaults,
-    isPart: form.isPart,
-    carton: form.carton || Boolean(entry?.carton),
-  };
+  return { ...named, carton: form.carton || Boolean(entry?.carton) };
 };
 
 export const withoutKind = form => ({

@@ -54,7 +54,7 @@ export const correctSet = (job, form, fields) => {
     id,
     fields: {
       catalogItemId: fields.catalogItemId,
-      name: namePart(fields.name, parts[at]),
+      name: namePart(splitPartName(fields.name).name, parts[at]),
       cubicFeet: volumes[at],
     },
   }));

@@ -8,7 +8,7 @@ export const tagRange = tagged =>
 
 export const describeVolume = ({ cubicFeet }) =>
   Number(cubicFeet) > 0
-    ? `${Math.round(cubicFeet * 10) / 10} cu ft`
+    ? `${Math.round(cubicFeet * 10) / 10}\u00a0cu\u00a0ft`
     : 'No volume';
 
 const packers = { carrier: 'Carrier packed', owner: 'Owner packed' };

@@ -8,9 +8,14 @@ import { colors } from '../../theme';
 const describeLast = kind =>
   kind && `Last: ${[kind.name, kind.contents].filter(Boolean).join(' · ')}`;
 
+const describePart = ({ partNo, partCount }, { allParts }) =>
+  allParts.length > 0
+    ? `All ${partCount} pieces change`
+    : `Piece ${partNo} of ${partCount}`;
+
 const ItemHeading = ({ job, form, item, change, onEditVolume }) => {
   const caption = form.name
-    ? item?.partNo && `Piece ${item.partNo} of ${item.partCount}`
+    ? item?.partNo && describePart(item, form)
     : describeLast(findLastKind(job, form));
   const volume = describeVolume(form);
 
