@@ -4,6 +4,7 @@ import { parseEntry } from '../../src/domain/inventory/spoken.js';
 import { describeEntry, readTable } from '../support/lines/describe.js';
 import english from '../support/lines/english.js';
 import englishLoose from '../support/lines/englishLoose.js';
+import englishNames from '../support/lines/englishNames.js';
 import englishVaried from '../support/lines/englishVaried.js';
 import spanish from '../support/lines/spanish.js';
 
@@ -32,13 +33,18 @@ test.each(['', '  ', '...', null, undefined, 'Kitchen:'])(
   line => expect(parseEntry(line)).toEqual([]),
 );
 
-test.each(Object.entries({ english, englishLoose, englishVaried, spanish }))(
-  '%s lines',
-  (_, table) => {
-    const rows = readTable(table);
-    expect(rows.map(([line]) => [line, describeEntry(line)])).toEqual(rows);
-  },
-);
+test.each(
+  Object.entries({
+    english,
+    englishLoose,
+    englishNames,
+    englishVaried,
+    spanish,
+  }),
+)('%s lines', (_, table) => {
+  const rows = readTable(table);
+  expect(rows.map(([line]) => [line, describeEntry(line)])).toEqual(rows);
+});
 
 test('every entry is read from its own name, with no damage', () => {
   const misread = catalog.filter(({ id, name }) => {

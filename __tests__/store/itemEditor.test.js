@@ -198,7 +198,7 @@ test.each(['king bed', 'Bed, king: footboard'])(
     await openEditor(items()[1].id);
     await save({ name });
     expect(items().map(item => item.name)).toEqual(
-      parts.map(part => `Bed, king: ${part}`),
+      parts.map(part => `${name.split(':')[0]}: ${part}`),
     );
     expect(items().reduce((sum, item) => sum + item.cubicFeet, 0)).toBe(70);
   },

@@ -3,7 +3,7 @@ export default `
 cherry wood china hutch with a scratch on the right door => Cabinet, china (cherry wood) {SC right door}
 three floor lamps => 3× Lamp, floor
 a tan microfiber sectional, stained on the left seat and torn on the back corner => Sofa, sectional (tan microfiber) {ST left seat; T rear corner}
-8 book cartons => 8× Carton, 1.5 cu ft
+8 book cartons => 8× Carton, 1.5 cu ft <Book>
 fourteen medium boxes of clothes, customer packed => 14× Carton, 3.0 cu ft <Clothes> owner
 two dish packs of china packed by us => 2× Carton, dish pack <China> carrier
 nightstand gouge top right corner, rubbed left side => Nightstand {G top right corner; R left side}

@@ -16,7 +16,7 @@ const accessories = wordSet(`remote skirt sheet liner cover cord cable charger
 // These name an entry only on their own: a "water tower" is no computer.
 const vagueWords = wordSet(`frame tower display top wheel motor file trim board
   sub mat rim ball game print level bar till mill wedge server tool column quad
-  receiver regulator award bust walker range lift wood`);
+  regulator lift wood pole`);
 
 const SHORTEST_RARE_TERM = 6;
 
@@ -124,7 +124,12 @@ export const createIdentifier = (vocabulary, entries) => {
         const said = wanted.map(findSaid);
         const isHead =
           findSaid(heads[phrase]) === head || describers.has(heads[phrase]);
-        const isVague = wanted.length === 1 && vagueWords.has(head) && !isAlone;
+        const isVague =
+          wanted.length === 1 &&
+          vagueWords.has(head) &&
+          terms.some(
+            term => term !== head && !isNumber(term) && !describers.has(term),
+          );
         if (isVague || (!isHead && said.some(term => !terms.includes(term)))) {
           continue;
         }

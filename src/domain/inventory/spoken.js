@@ -45,14 +45,17 @@ export const readEntryLine = (text, catalogIndex) => {
   markThings(words, lexicon);
   markCounts(words);
   let previous;
+  let room = null;
   return gatherMentions(readClauses(words), lexicon).map(mention => {
-    const item = describeMention(line, mention, {
+    const { opensRoom, ...item } = describeMention(line, mention, {
       lexicon,
       isSpanish,
       previous,
     });
+    // In "nursery crib and rocker" the room holds for both.
+    room = opensRoom ? item.room : room;
     // A second kind of chair still goes with the table.
     previous = item.name.startsWith('Chair') ? previous : item;
-    return item;
+    return { ...item, room: item.room ?? room };
   });
 };

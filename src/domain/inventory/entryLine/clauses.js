@@ -149,6 +149,7 @@ const splitRunOn = clause => {
   });
   return starts.map((start, at) => ({
     opener: at === 0 ? clause.opener : 'none',
+    facts: at === 0 ? clause.facts : undefined,
     words: words.slice(start, starts[at + 1]),
   }));
 };
@@ -170,28 +171,38 @@ const waitsForThing = (clause, next, isFirst) =>
   ) &&
   (isFirst || clause.words[0].count !== 1);
 
-export const readClauses = words => {
+const isPatter = ({ fact }) => fact && Object.keys(fact).length === 0;
+
+// In "two PBO boxes" the fact stands inside its item.
+const isStillOpening = ({ words }) =>
+  words.length < REACH &&
+  words[0].isCounting &&
+  words.every(word => word.isCounting || word.isSize || isDescriber(word));
+
+const splitAtSeparators = words => {
   const clauses = [];
   let opener = 'stop';
   let open;
-  for (const word of words) {
+  words.forEach((word, at) => {
     const { fact, room, separator } = word;
     const last = clauses[clauses.length - 1];
-    if (fact || room) {
-      const isPatter = fact && Object.keys(fact).length === 0;
-      if (!isPatter) {
-        if (opener !== 'none' || last.fact !== fact || last.room !== room) {
-          clauses.push({ opener, fact, room });
-        }
-        [opener, open] = ['none', undefined];
+    const goesOn = () =>
+      words.slice(at, at + REACH).find(one => one.fact !== fact)?.separator ===
+        undefined && words.at(-1).fact !== fact;
+    if (fact && open && isStillOpening(open) && goesOn()) {
+      open.facts = { ...open.facts, ...fact };
+    } else if (fact || room) {
+      if (opener !== 'none' || last.fact !== fact || last.room !== room) {
+        clauses.push({ opener, fact, room });
       }
+      [opener, open] = ['none', undefined];
     } else if (separator) {
       opener =
         strength.indexOf(separator) > strength.indexOf(opener)
           ? separator
           : opener;
       open = undefined;
-    } else if (/[^"“”'’*_#-]/.test(word.text) || open) {
+    } else if (open || /[^"“”'’*_#-]/.test(word.text)) {
       if (!open) {
         open = { opener, words: [] };
         clauses.push(open);
@@ -199,7 +210,12 @@ export const readClauses = words => {
       open.words.push(word);
       opener = 'none';
     }
-  }
+  });
+  return clauses;
+};
+
+export const readClauses = words => {
+  const clauses = splitAtSeparators(words.filter(word => !isPatter(word)));
   const joined = [];
   let hasItem = false;
   for (const clause of clauses) {

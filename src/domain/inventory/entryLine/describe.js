@@ -1,4 +1,4 @@
-import { fillers, nearWords } from '../../catalog/data/wording.js';
+import { describers, fillers, nearWords } from '../../catalog/data/wording.js';
 import { parseDamage } from '../../damage/index.js';
 import { capitalised } from '../../strings.js';
 import { BED_SIZE, identifyMention, isSized } from './identify.js';
@@ -7,6 +7,10 @@ import { isDescriber, readTerms } from './words.js';
 
 // Writes a mention as an item. Its name is the entry's, then in brackets what
 // was said that the entry does not say.
+
+const PLAIN_SYNONYMS = 2;
+// These also pick a carton's size, and are its contents all the same.
+const USUAL_CONTENTS = /^(book|clothe|toy|linen|kitchen)$/;
 
 const quote = (line, words) =>
   words.length > 0
@@ -33,18 +37,34 @@ const spell = (line, words, write) =>
     .replace(/\s+/g, ' ')
     .trim();
 
-// The catalog files a shotgun under Rifle and an oboe under Flute, so words that
-// are nothing like the entry's name stay beside it.
-const isOtherName = ({ said, entry }, inName) =>
-  !entry.carton &&
-  !said.some(term =>
+// The catalog files a shotgun under Rifle and a mountain bike under Bicycle, so
+// another name for an entry stays beside it. Its first synonyms are only other
+// words for the same thing, unless they are nothing like its name.
+const isOtherName = ({ said, entry, head }, inName) => {
+  const isAlike = term =>
     inName.some(
       one =>
         one === nearWords.get(term) ||
         term.includes(one) ||
         one.includes(term.slice(0, 4)),
-    ),
+    );
+  const isPlainSynonym = entry.synonyms
+    .slice(0, PLAIN_SYNONYMS)
+    .some(
+      synonym =>
+        readTerms(synonym).every(term => said.includes(term)) &&
+        readTerms(synonym).length === said.length,
+    );
+  const naming = said.filter(
+    term => !describers.has(term) && !/^\d|^seater$/.test(term),
   );
+  return (
+    !entry.carton &&
+    (isPlainSynonym || head.english
+      ? !said.some(isAlike)
+      : !naming.every(isAlike))
+  );
+};
 
 const isUnit = word =>
   Boolean(word) &&
@@ -100,11 +120,13 @@ const listKeptWords = (name, found) => {
     }
     const saysMore =
       word.isAside ||
-      (!entry.carton && (isDescriber(word) || BED_SIZE.test(word.terms[0])));
+      (entry.carton
+        ? USUAL_CONTENTS.test(word.terms[0])
+        : isDescriber(word) || BED_SIZE.test(word.terms[0]));
     return (
       !isUsed(word) ||
       (saysMore && !isInName(word)) ||
-      (keepsAll && word.terms.length > 0)
+      (keepsAll && word.terms.length > 0 && !isInName(word))
     );
   };
   return trimLoose(name.filter(isKept));
@@ -164,6 +186,7 @@ export const describeMention = (line, mention, context) => {
     catalogItemId: found?.entry.id ?? null,
     count: mention.count,
     room: roomWords[0]?.nearbyRoom ?? room,
+    opensRoom: roomWords.length > 0 && roomWords[0] === mention.name[0],
     contents: capitalised(
       quote(line, mention.contents) ||
         spell(line, kept.filter(isHeld), asTyped),

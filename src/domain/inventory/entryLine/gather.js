@@ -9,7 +9,7 @@ import {
 } from './mentions.js';
 import {
   fillsCarton,
-  givesCartonSize,
+  continuesCarton,
   givesCount,
   isDamage,
   sharesDamage,
@@ -28,10 +28,10 @@ const REACH = 8;
 
 const findLast = ({ mentions }) => mentions[mentions.length - 1];
 
-const beginMention = (list, words, opener) => {
+const beginMention = (list, { opener, words, facts }) => {
   const last = findLast(list);
   const mention = startMention(words);
-  mention.facts = { ...list.standing };
+  mention.facts = { ...list.standing, ...facts };
   mention.wasDamage = Boolean(mention.damage.at(-1)?.includes(words.at(-1)));
   list.standing = {
     room: list.standing.room,
@@ -131,7 +131,7 @@ const addToMention = (list, clause, next) => {
 };
 
 const applyWords = (list, clause, next, lexicon) => {
-  const { opener, words } = clause;
+  const { words } = clause;
   const mention = findLast(list);
   const subset = mention && readSubset(clause, next, mention);
   const earlier = findEarlier(list, words);
@@ -141,13 +141,13 @@ const applyWords = (list, clause, next, lexicon) => {
   } else if (earlier) {
     earlier.damage.push(...startMention(words).damage);
   } else if (!mention || filledIn) {
-    beginMention(list, filledIn ?? words, opener);
-  } else if (givesCartonSize(clause, mention)) {
+    beginMention(list, { ...clause, words: filledIn ?? words });
+  } else if (continuesCarton(clause, mention)) {
     readTail(mention, words);
   } else if (fillsCarton(clause, mention)) {
     addContents(mention, words);
   } else if (startsItem(clause, mention)) {
-    beginMention(list, words, opener);
+    beginMention(list, clause);
   } else {
     addToMention(list, clause, next);
   }

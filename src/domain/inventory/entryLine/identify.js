@@ -51,11 +51,9 @@ const findHead = (naming, lexicon) => {
 
 // "foosball" is in one entry's name alone.
 const identifyByOneWord = (naming, lexicon) => {
-  const [head, ...others] = naming.filter(word => !isDescriber(word));
+  const head = naming.findLast(word => !isDescriber(word));
   const entry =
-    others.length === 0 &&
-    head?.terms.length === 1 &&
-    lexicon.findByRareTerm(head.terms[0]);
+    head?.terms.length === 1 && lexicon.findByRareTerm(head.terms[0]);
   return entry ? { entry, said: head.terms, head } : undefined;
 };
 
@@ -139,7 +137,11 @@ const identifyCarton = ({ name, contents }, lexicon) => {
 
 // A bare "chair" goes with the table before it or with the room, a bare "box
 // spring" with the mattress, and a wardrobe that is packed is a carton.
-const findSetting = (thing, { count, facts, contents }, previous) => {
+const findSetting = (
+  thing,
+  { count, listedCount = count, facts, contents },
+  previous,
+) => {
   const [name, room] = [previous?.name, facts.room].map((text = '') =>
     text.toLowerCase().replace(/deck|porch/, 'patio'),
   );
@@ -160,7 +162,7 @@ const findSetting = (thing, { count, facts, contents }, previous) => {
       return (
         ((/^(table|desk|vanity)/.test(name) && SEATING.exec(name)) ||
           SEATING.exec(room))?.[1] ??
-        (count >= FEWEST_IN_A_SET && 'straight')
+        (listedCount >= FEWEST_IN_A_SET && 'straight')
       );
     default:
       return undefined;

@@ -133,7 +133,8 @@ export const markSizes = (words, lexicon) => {
     }
     // "2 door mats" are two mats, and "2 x lamp" two lamps.
     const isCountOfThings =
-      (after?.isPlural &&
+      ((after?.isPlural ||
+        (word.value === 1 && next?.text === 'arm' && after)) &&
         lexicon.findPhrase([...next.terms, ...after.terms]) &&
         next.terms.length > 0 &&
         !/^(poster|post|drawer|cushion)$/.test(next.text)) ||

@@ -2,7 +2,7 @@ import { findThing, isAdjectiveFault } from './clauses.js';
 import { isSmallWord, reportsDamage } from './damageStart.js';
 import { findOwner, holdsContents, isCarton } from './mentions.js';
 import { isPartOf } from './things.js';
-import { everyWords } from './vocabulary.js';
+import { contentsLeads, everyWords } from './vocabulary.js';
 import { isDescriber, isFault, isPlace } from './words.js';
 
 // What a clause is to the item before it.
@@ -15,12 +15,12 @@ const BULK_ENTRY =
   /^(Bedding|China|Silver|Jewelry|Bundle|Pots|Decor|Lumber|Sewing box|Painting)/;
 const BULK_WORD = /(ware|gear|equipment|decor|ropa)$/;
 
-// "Carton, 4.5" and "box, 3 cube"
-export const givesCartonSize = ({ opener, words: [first] }, mention) =>
-  opener === 'comma' &&
+// "Carton, | 4.5" and "two boxes PBO | of books"
+export const continuesCarton = ({ opener, words: [first] }, mention) =>
   isCarton(mention) &&
-  first.isSize &&
-  Boolean(first.thing?.entry.carton);
+  (opener === 'comma'
+    ? first.isSize && Boolean(first.thing?.entry.carton)
+    : opener === 'none' && contentsLeads.has(first.text));
 
 // "towels" and "pillows" go on a list of contents, where "lamp" and "chairs" end it.
 const canBeContents = words => {

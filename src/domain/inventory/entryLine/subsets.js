@@ -48,6 +48,7 @@ export const readSubset = ({ words }, next, mention) => {
 export const splitOff = (mention, { count, rest }) => {
   const whole = mention.whole ?? mention;
   const damage = rest.length > 0 ? [...whole.damage, rest] : whole.damage;
+  whole.listedCount ??= whole.count;
   whole.count -= count;
   return {
     ...whole,

@@ -144,7 +144,7 @@ const findTerms = (lexicon, word) => {
 // "book case" is "bookcase".
 const joinCompounds = (line, words, lexicon) => {
   const joined = [];
-  for (const word of words) {
+  for (const [at, word] of words.entries()) {
     const last = joined[joined.length - 1];
     const term =
       last &&
@@ -159,7 +159,12 @@ const joinCompounds = (line, words, lexicon) => {
       !last.room &&
       lexicon.isTerm(term) &&
       (!isPlace(word) || Boolean(lexicon.findPhrase([term]))) &&
-      !lexicon.findPhrase([...last.terms, ...word.terms]);
+      !lexicon.findPhrase([...last.terms, ...word.terms]) &&
+      !lexicon.findPhrase([
+        ...last.terms,
+        ...word.terms,
+        ...(words[at + 1]?.terms ?? []),
+      ]);
     if (isCompound) {
       joined[joined.length - 1] = joinWords(line, [last, word], {
         text: last.text + word.text,
