@@ -14,6 +14,8 @@ export const createDiary = () => {
     additions: [],
     // Texts that someone changed, having seen them.
     replaced: new Set(),
+    // Each order as JSON, as it was on a phone that then changed its destination.
+    editedPast: [],
     // By record id, all that was on each deleter's phone, as JSON.
     deletions: new Map(),
     noteValue: value => diary.values.push(value),
@@ -41,6 +43,9 @@ export const createDiary = () => {
             ...(diary.deletions.get(id) ?? []),
             onPhone,
           ]);
+        }
+        if (old && 'destAddress' in fields) {
+          diary.editedPast.push(JSON.stringify(old));
         }
         for (const name of textFields) {
           if (name in fields && fields[name] !== old?.[name]) {

@@ -2,6 +2,7 @@
 // and can get it back. Nothing here reads the server's history.
 import assert from 'node:assert/strict';
 import { strFromU8, unzipSync } from 'fflate';
+import { isOrderLocked } from '../../../src/domain/orders/statuses.js';
 import { roomsOfJob } from '../../../src/domain/rooms/index.js';
 import { makeClaimFile } from '../../../src/store/actions/claimFile.js';
 import { loadSnapshots } from '../../../src/store/actions/snapshots.js';
@@ -78,7 +79,8 @@ const valuesShow = view => {
       assert.ok(isInHistory, `${what} is on no screen`);
       assert.ok(
         type !== 'shipments' ||
-          !job.shipment.signed ||
+          !isOrderLocked(job.shipment) ||
+          diary.editedPast.some(onPhone => onPhone.includes(`"${value}"`)) ||
           isTold(/signed details/),
         `${what} lost to a signature, untold`,
       );

@@ -149,7 +149,8 @@ const endTheWaitForAuthors = async world => {
     Object.assign(syncTiming, { waitForAuthors }),
   );
   const after = await phones[0].workspace.api.pull({ since: cursor });
-  for (const type of lostPhone ? [] : recordTypes) {
+  // Contents first, as a change to them also shows in their shipment.
+  for (const type of lostPhone ? [] : [...recordTypes].reverse()) {
     const earlier = after[type].map(({ id }) =>
       before[type].find(one => one.id === id),
     );
