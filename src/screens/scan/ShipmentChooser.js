@@ -15,11 +15,12 @@ import { formatShortDate } from '../../utils/dates';
 import { shipmentTitle } from '../shipment/shipmentTitle';
 
 const MOST_SHOWN = 8;
+const EVERYONES = { ...noFilters, everyone: true };
 
 const ShipmentChooser = ({ code, onChoose, onClose }) => {
   const [query, setQuery] = useState('');
   const own = useShipmentList('all', noFilters).shipments;
-  const found = useShipmentSearch(query, 'all', noFilters);
+  const found = useShipmentSearch(query, 'all', EVERYONES);
   const shipments = found ? found.results.map(one => one.shipment) : own;
 
   return (
