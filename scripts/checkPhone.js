@@ -142,7 +142,7 @@ async function checkOnHermes() {
   assert.match(onHermes.pdf.join(), /王秀英.*प्रिया.*محمد عبد الله/);
   assert.equal(answers.shipments[0][0], 'AB-204471');
   assert.match(answers.catalog[0], /dresser/i);
-  return 'search, hashes and a PDF agree with Node';
+  return 'search, hashes, passed work and a PDF agree with Node';
 }
 
 const checks = {

@@ -6,6 +6,7 @@ import { name } from '../../app.json';
 import { version } from '../../package.json';
 import { readFont } from '../../src/device/fonts';
 import { redirectUri } from '../../src/device/signInLink';
+import { PARCEL_FILE_ENDING } from '../../src/domain/passing/parcelFiles';
 import { scriptFonts } from '../../src/domain/pdf/scriptFonts';
 
 const inProject = path => join(__dirname, '../..', path);
@@ -19,6 +20,11 @@ test('both systems open the sign-in link', () => {
   const [scheme, host] = redirectUri.split('://');
   expect(manifest).toContain(`scheme="${scheme}" android:host="${host}"`);
   expect(infoPlist).toContain(`<string>${scheme}</string>`);
+});
+
+test('both systems open a colleague’s work file', () => {
+  expect(manifest).toContain('mimeType="application/octet-stream"');
+  expect(infoPlist).toContain(`<string>${PARCEL_FILE_ENDING}</string>`);
 });
 
 test('both systems start the registered component', () => {

@@ -1,5 +1,11 @@
 import { pdfPath, photoPath } from '../../src/db/paths.js';
+import { listOpenHandOffs } from '../../src/domain/custody/index.js';
 import { exceptionRecords } from '../../src/domain/documents/index.js';
+import {
+  beginHandOff,
+  checkItem,
+  checkTheRest,
+} from '../../src/store/actions/handOffs.js';
 import { keepPdf } from '../../src/store/actions/pdfs.js';
 import { loadSnapshots } from '../../src/store/actions/snapshots.js';
 import {
@@ -165,4 +171,34 @@ test('a signed inventory reaches the server, with its PDF, without the phone tha
     },
   ]);
   expect(exceptionRecords(job, await loadSnapshots(ben, job))).toEqual([]);
+});
+
+test('a crew shares a check-off, and one driver hands the job to another', async () => {
+  const { ana, ben, dee, shipmentId } = crew;
+  const itemIds = [await tag(ana, 'Sofa'), await tag(ana, 'Bed')];
+  const handOver = async (workspace, event, receiver) => {
+    const to = { kind: 'crew', userId: receiver.user.id };
+    await beginHandOff(workspace, shipmentId, { event, to });
+    return listOpenHandOffs(await jobOn(workspace))[0];
+  };
+  const signFor = (workspace, { id }) =>
+    sign(workspace, shipmentId, { purpose: 'handOff', handOffId: id });
+
+  const pickup = await handOver(ana, 'pickup', ana);
+  await pass(ana, dee);
+  await checkItem(ana, pickup, { itemId: itemIds[0], result: 'present' });
+  await checkItem(dee, pickup, { itemId: itemIds[1], result: 'present' });
+  expect(listTexts(await pass(dee, ana))).toEqual(['1 check-off mark']);
+  await signFor(ana, pickup);
+
+  await pass(ana, ben);
+  const transfer = await handOver(ben, 'transfer', ben);
+  await checkTheRest(ben, transfer, {});
+  await signFor(ben, transfer);
+  const held = { status: 'in_transit', custodianUserId: ben.user.id };
+  await pass(ben, ana);
+  expect((await jobOn(ana)).shipment).toMatchObject(held);
+  await sync(ben);
+  expect((await crew.carrier.records()).shipments).toMatchObject([held]);
+  expect(ben.replica.queue.count()).toBe(0);
 });

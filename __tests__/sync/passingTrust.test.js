@@ -127,6 +127,18 @@ describe('a removed user’s', () => {
     expect((await crew.office.handIns()).handIns).toEqual([]);
   });
 
+  test('work stays off a phone that knows of the removal', async () => {
+    const { ana, ben } = crew;
+    await sync(ana);
+    await crew.server.removeUser(ana.user);
+    await sync(ben);
+    await tag(ana, 'Sofa');
+    expect((await pass(ana, ben)).lines.pop().text).toMatch(
+      'left for the server',
+    );
+    expect(await listItems(ben)).toEqual([]);
+  });
+
   test('phone still delivers a colleague’s work', async () => {
     const { ana, ben } = crew;
     await tag(ana, 'Sofa');

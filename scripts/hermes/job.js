@@ -2,6 +2,23 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { searchCatalog } from '../../src/domain/catalog/index.js';
 import { parseDamage } from '../../src/domain/damage/index.js';
+import { derivedId } from '../../src/domain/ids.js';
+import { drawFrame } from '../../src/domain/passing/frameImage.js';
+import {
+  createFrameReader,
+  createFrameSource,
+} from '../../src/domain/passing/frames.js';
+import { issueKeys } from '../../src/domain/passing/issuing.js';
+import {
+  buildLabel,
+  openParcel,
+  sealParcel,
+} from '../../src/domain/passing/parcels.js';
+import {
+  createProofReader,
+  signBatch,
+} from '../../src/domain/passing/proofs.js';
+import { derivePublicKey } from '../../src/domain/passing/statements.js';
 import { renderPdf } from '../../src/domain/pdf/index.js';
 import { createShipmentIndex } from '../../src/domain/search/index.js';
 import { createMove } from '../../server/demo/sample/move.js';
@@ -53,6 +70,50 @@ function signInventory() {
   return signed;
 }
 
+// Signs a batch, shows it as frames, and reads it back as a colleague would.
+function passWork() {
+  const now = 1799000000000;
+  const user = { id: 'ana', orgId: 'alder', name: 'Zoë', role: 'packer' };
+  const secretKey = toBase64(new Uint8Array(32).fill(7));
+  const phoneKey = derivePublicKey(secretKey);
+  const keys = {
+    ...issueKeys(secretKey, user, { phoneKey, now }),
+    secretKey,
+    orgId: user.orgId,
+  };
+  const proof = signBatch(keys, {
+    userId: user.id,
+    shipmentId: 'job',
+    signedAt: new Date(now).toISOString(),
+    changes: Array.from({ length: 150 }, (_, n) => ({
+      id: derivedId(n),
+      fields: { name: `Ящик ${n} 📦` },
+    })),
+  });
+  const label = buildLabel(keys, now);
+  const parcel = {
+    shipmentId: 'job',
+    isWhole: true,
+    proofs: [proof],
+    copies: [],
+    snapshots: {},
+  };
+  const frames = createFrameSource({
+    label,
+    sealed: sealParcel(keys, label, parcel),
+  });
+  const reader = createFrameReader(keys);
+  let sealed;
+  while (!sealed) {
+    ({ sealed } = reader.add(frames.next()));
+  }
+  const [arrived] = openParcel(keys, label, sealed).proofs;
+  return {
+    ...createProofReader(keys.serverKey)(arrived),
+    side: drawFrame(frames.next()).side,
+  };
+}
+
 export async function runJob() {
   seedRandomValues();
   const signed = signInventory();
@@ -63,6 +124,7 @@ export async function runJob() {
   });
   return {
     shipments: searchShipments(),
+    passed: passWork(),
     catalog: ['dress', 'frige', 'sofa bed'].map(
       query => searchCatalog(query)[0].name,
     ),

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     // Dims everything outside the frame.
     boxShadow: `0 0 0 1000px ${colors.scrim}`,
   },
-  square: { width: 280, height: 280 },
+  square: { width: '100%', height: 340 },
   caption: {
     position: 'absolute',
     bottom: space.sm,

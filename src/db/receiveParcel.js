@@ -67,6 +67,16 @@ const judgeChanges = async (parts, working, parcel, changes) => {
       return [id, { id: authorId, orgId: user.orgId, role }];
     }),
   );
+  // A removed member's work is for an admin to accept.
+  const obstacles = new Map(
+    changes
+      .map(({ id, authorId }) => [id, working.get('crew', authorId)])
+      .filter(([, member]) => member.removed)
+      .map(([id, { name }]) => [
+        id,
+        ruleError('passing_hand_in_pending', { name }),
+      ]),
+  );
   let waiting = changes.map(change =>
     change.type === 'sittings'
       ? { ...change, snapshots: pickSnapshots(parcel, change) }
@@ -78,6 +88,7 @@ const judgeChanges = async (parts, working, parcel, changes) => {
     const { results } = await judgeBatch(ledger, reader, {
       changes: waiting,
       authors,
+      obstacles,
       user,
       now: clock.now(),
       onPhone: true,
@@ -128,7 +139,15 @@ export const receiveParcel = async (parts, transaction, parcel) => {
   introduceAuthors(parts, working, parcel);
 
   const changes = await listNewChanges(parts, parcel);
-  const statuses = await judgeChanges(parts, working, parcel, changes);
+  // What an earlier parcel could not show may have been waiting for this one.
+  const unshown = queue
+    .entries()
+    .filter(entry => entry.shipmentId === shipmentId && entry.change.unshown)
+    .map(entry => entry.change);
+  const statuses = await judgeChanges(parts, working, parcel, [
+    ...changes,
+    ...unshown,
+  ]);
   const isInvalid = ({ id }) => statuses.get(id) === INVALID;
   if (parcel.isFromOtherVersion && changes.some(isInvalid)) {
     throw ruleError('passing_other_version');

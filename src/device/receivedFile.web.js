@@ -1,14 +1,12 @@
 import { chooseFiles } from './chooseFiles.web';
 
-export async function pickReceivedFile() {
-  const [file] = await chooseFiles({});
-  if (!file) {
-    return null;
-  }
-  return {
-    size: file.size,
-    read: async (at, length) =>
-      new Uint8Array(await file.slice(at, at + length).arrayBuffer()),
-    close: async () => {},
-  };
-}
+export const watchOpenedFiles = () => () => {};
+
+export const pickReceivedFile = async () => (await chooseFiles({}))[0] ?? null;
+
+export const openReceivedFile = async file => ({
+  size: file.size,
+  read: async (at, length) =>
+    new Uint8Array(await file.slice(at, at + length).arrayBuffer()),
+  close: async () => {},
+});

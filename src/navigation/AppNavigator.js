@@ -18,6 +18,7 @@ import { useIsOffice } from './officeLayout';
 import { backgroundWork, stackScreens } from './routes';
 import { renderInBoundary } from './ScreenBoundary';
 import TabNavigator from './TabNavigator';
+import { useOpenedFiles } from './useOpenedFiles';
 
 const Stack = createNativeStackNavigator();
 
@@ -47,6 +48,8 @@ const AppNavigator = () => {
   // A crew's phone starts on its list, unless it was given a page's address.
   const isOffice = useIsOffice();
   const [hasAddresses] = useState(() => isOffice || isAtPageAddress());
+
+  useOpenedFiles(navigation, state);
 
   const { data: lock, error } = useAsync(readSigningLock);
   if (lock === undefined && !error) {

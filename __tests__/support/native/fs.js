@@ -81,6 +81,8 @@ const calls = {
     fs.renameSync(from, to);
   },
   unlink: path => fs.rmSync(path, { recursive: true }),
+  // What `phone.nextPick` set: a list with one address, or an empty one.
+  pickFile: () => currentPhone().picks.shift() ?? [],
   readdir: path => fs.readdirSync(path),
   readDir: path =>
     fs.readdirSync(path).map(name => {

@@ -55,21 +55,23 @@ export const freezeCoverage = (job, user, colleagues) => {
   });
 };
 
-export const describeCoverage = ({ phones, unheard = [] }) => [
-  prose(
-    phrase('coversPhones', {
-      count: phones.length,
-      phones: joined(
-        ', ',
-        phones.map(one => phrase('phoneWithItems', one)),
-      ),
-    }),
-  ),
-  ...unheard.map(({ name, heardAt }) =>
-    prose(
-      heardAt
-        ? phrase('phoneLastHeard', { name, time: asTime(heardAt) })
-        : phrase('phoneUnheard', { name }),
+// Where several phones are concerned, the review says so at its top.
+export const describeCoverage = ({ phones, unheard = [] }) => {
+  const covered = phrase('coversPhones', {
+    count: phones.length,
+    phones: joined(
+      ', ',
+      phones.map(one => phrase('phoneWithItems', one)),
     ),
-  ),
-];
+  });
+  const gaps = unheard.map(({ name, heardAt }) =>
+    heardAt
+      ? phrase('phoneLastHeard', { name, time: asTime(heardAt) })
+      : phrase('phoneUnheard', { name }),
+  );
+  const isAlone = phones.length + gaps.length === 1;
+  return [covered, ...gaps].map(sentence => ({
+    ...prose(sentence),
+    ...(!isAlone && { headline: sentence }),
+  }));
+};

@@ -48,22 +48,24 @@ const writeFrame = (label, { bytes, checksum, indices, data }) =>
     ]),
   );
 
+const PLAIN_TURNS = [true, false, true, false, true];
+
 // Plain slices take turns with mixed ones. The library's own choice of slices
-// needs about half as many frames again in its worst runs.
+// needs up to twice as many frames in its worst runs.
 export const createFrameSource = ({ label, sealed }, random = Math.random) => {
   if (sealed.length > passingLimits.codeBytes) {
     throw ruleError('passing_too_large_for_code');
   }
   const encoder = createEncoder(sealed, SLICE_BYTES, false);
   let shown = 0;
+  let plainShown = 0;
   return {
     sliceCount: encoder.k,
     next: () => {
-      const indices =
-        shown % 2 === 0
-          ? [(shown / 2) % encoder.k]
-          : pickSlices(encoder.k, random);
-      shown += 1;
+      const isPlain = PLAIN_TURNS[shown++ % PLAIN_TURNS.length];
+      const indices = isPlain
+        ? [plainShown++ % encoder.k]
+        : pickSlices(encoder.k, random);
       return writeFrame(label, encoder.createBlock(indices));
     },
   };

@@ -3,7 +3,7 @@ import { formatDate } from '../../utils/dates';
 
 const OrderFacts = ({ caption, order }) => (
   <Card>
-    <Row top>
+    <Row>
       <LabelValue label={caption} value={order.number} />
       <StatusChip status={order.status} />
     </Row>

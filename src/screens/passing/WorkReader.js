@@ -22,8 +22,8 @@ const describeProgress = ({ progress, isStoring }) => {
 };
 
 // `onDone` gets the shipment that the work belongs to.
-const WorkReader = ({ active = true, onBack, onDone }) => {
-  const reading = useWorkReading();
+const WorkReader = ({ active = true, fileAddress, onBack, onDone }) => {
+  const reading = useWorkReading(fileAddress);
   const { arrival, failure, isStoring, readAgain } = reading;
   const frame = { title: 'Get their pieces', onBack };
 

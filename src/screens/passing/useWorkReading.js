@@ -1,7 +1,7 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { errorMessage } from '../../components';
 import { buzz } from '../../device/haptics';
-import { pickReceivedFile } from '../../device/receivedFile';
+import { openReceivedFile, pickReceivedFile } from '../../device/receivedFile';
 import { isFrame } from '../../domain/passing/frames';
 import { receiveWorkFile, startReadingCode } from '../../store/actions/getWork';
 import { useAsync } from '../../store/useAsync';
@@ -11,7 +11,7 @@ const WAITING = { progress: 0 };
 
 // Reads a colleague's code or file. Gives `progress`, and at most one of
 // `isStoring`, `failure` and `arrival`.
-export const useWorkReading = () => {
+export const useWorkReading = fileAddress => {
   const workspace = useWorkspace();
   const reader = useAsync(startReadingCode);
   const [state, setState] = useState(WAITING);
@@ -49,14 +49,24 @@ export const useWorkReading = () => {
     }
   };
 
-  const openFile = async () => {
-    const file = await pickReceivedFile();
-    if (file) {
+  const readFile = source =>
+    store(async () => {
+      const file = await openReceivedFile(source);
       const report = progress => setState({ progress, isStoring: true });
-      await store(() => receiveWorkFile(workspace, file, report), 0);
-      await file.close();
-    }
+      return receiveWorkFile(workspace, file, report).finally(file.close);
+    }, 0);
+
+  const openFile = async () => {
+    const source = await pickReceivedFile();
+    return source && readFile(source);
   };
+
+  const readGivenFile = useEffectEvent(readFile);
+  useEffect(() => {
+    if (fileAddress) {
+      readGivenFile(fileAddress);
+    }
+  }, [fileAddress]);
 
   const readAgain = () => {
     isOver.current = false;

@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import { partyName } from '../../domain/custody/index';
 import { findQuestionBeforeSigning } from '../../domain/passing/crewOnJob';
+import { listRollClashes } from '../../domain/tags/rollClashes';
 import CrewOnJob from '../passing/CrewOnJob';
 import RollClashNotices from '../tags/RollClashNotices';
 
@@ -18,6 +19,11 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem, onGetWork }) => {
   const { request, sitting, warnings, offersPickup, crew } = state;
   const [isAsking, setAsking] = useState(false);
   const question = crew && findQuestionBeforeSigning(crew);
+  // Renaming a roll settles its tags, so they need no word about retagging.
+  const hasRollClash = listRollClashes(job).length > 0;
+  const shownWarnings = warnings.filter(
+    ({ code }) => !(hasRollClash && code === 'duplicate_tags'),
+  );
   const withPickup = request.purpose === 'inventoryAndPickup';
   const fix = ([itemId]) =>
     itemId && {
@@ -47,7 +53,7 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem, onGetWork }) => {
         />
       )}
       <RollClashNotices job={job} />
-      {warnings.map(({ message, blocks, itemIds }) => (
+      {shownWarnings.map(({ message, blocks, itemIds }) => (
         <Notice
           key={message}
           tone={blocks ? 'error' : 'warning'}

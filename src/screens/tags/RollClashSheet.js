@@ -34,7 +34,7 @@ const RollClashSheet = ({ job, clash: { roll, prefix }, holder, onClose }) => {
   return (
     <Sheet visible title={`Rename ${holder}’s roll`} onClose={onClose}>
       <AppText>
-        {`No sticker changes: ${roll.prefix}${roll.startNo} from this roll is listed as ${typed}${roll.startNo}, and so on. Its true colour and lot will tell the rolls apart at delivery.`}
+        {`No sticker changes: ${roll.prefix}${roll.startNo} from this roll is listed as ${typed}${roll.startNo}, and so on. Its true color and lot will tell the rolls apart at delivery.`}
       </AppText>
       <ColourPicker {...form.field('colour')} />
       <Row top>

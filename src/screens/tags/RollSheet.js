@@ -78,7 +78,7 @@ const RollChoices = ({ job, isShort, strayTag, onChosen, children }) => {
       />
       <SectionHeading title="Start a new roll" />
       <AppText>
-        Copy the colour and first number from the roll in your hand.
+        Copy the color and first number from the roll in your hand.
       </AppText>
       <RollForm
         roll={strayTag && guessRollFromTag(strayTag)}

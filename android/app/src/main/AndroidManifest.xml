@@ -44,6 +44,12 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="movinginventory" android:host="signed-in" />
         </intent-filter>
+        <!-- A colleague's work file, whose ending Android does not know. -->
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:scheme="content" android:mimeType="application/octet-stream" />
+        </intent-filter>
       </activity>
       <service
         android:name="com.asterinet.react.bgactions.RNBackgroundActionsTask"
