@@ -21,10 +21,16 @@ const Chip = ({
       style={[styles.chip, selected && styles.selected, style]}
       {...rest}
     >
-      {icon && <Icon name={icon} size={18} color={ink} />}
-      <AppText color={ink} center maxFontSizeMultiplier={maxFontSizeMultiplier}>
-        {label}
-      </AppText>
+      <>
+        {icon && <Icon name={icon} size={18} color={ink} />}
+        <AppText
+          color={ink}
+          center
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
+          {label}
+        </AppText>
+      </>
     </Touchable>
   );
 };

@@ -13,15 +13,17 @@ const LinkButton = ({
   ...rest
 }) => (
   <Touchable label={label} style={[styles.link, style]} {...rest}>
-    {icon && <Icon name={icon} size={20} color={color} />}
-    <AppText
-      variant="strong"
-      color={color}
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={!icon && styles.underlined}
-    >
-      {label}
-    </AppText>
+    <>
+      {icon && <Icon name={icon} size={20} color={color} />}
+      <AppText
+        variant="strong"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={!icon && styles.underlined}
+      >
+        {label}
+      </AppText>
+    </>
   </Touchable>
 );
 

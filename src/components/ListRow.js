@@ -29,17 +29,19 @@ const ListRow = ({
       ]}
     >
       <Frame style={styles.main} {...(press.onPress && press)}>
-        {icon && <Icon name={icon} color={color} />}
-        {left}
-        <View style={styles.words}>
-          <AppText variant="strong" color={color}>
-            {title}
-          </AppText>
-          {subtitle ? <AppText variant="label">{subtitle}</AppText> : null}
-        </View>
-        {right}
-        {press.selected && <Icon name="check" />}
-        {chevron && <Icon name="chevron-right" color={colors.muted} />}
+        <>
+          {icon && <Icon name={icon} color={color} />}
+          {left}
+          <View style={styles.words}>
+            <AppText variant="strong" color={color}>
+              {title}
+            </AppText>
+            {subtitle ? <AppText variant="label">{subtitle}</AppText> : null}
+          </View>
+          {right}
+          {press.selected && <Icon name="check" />}
+          {chevron && <Icon name="chevron-right" color={colors.muted} />}
+        </>
       </Frame>
       {action}
     </View>

@@ -3,6 +3,23 @@ import { colors, space } from '../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
+const Tab = ({ label, current, snug, onPress }) => (
+  <Touchable
+    role="tab"
+    aria-selected={current}
+    onPress={onPress}
+    style={[styles.tab, snug && styles.snug, current && styles.current]}
+  >
+    <AppText
+      variant={current ? 'strong' : 'body'}
+      color={current ? colors.navy : colors.text}
+      maxFontSizeMultiplier={snug ? 1.2 : 1.5}
+    >
+      {label}
+    </AppText>
+  </Touchable>
+);
+
 // `snug` tabs share the width, so that a few of them fit a small phone.
 const TabStrip = ({ options, value, onChange, label, snug, style }) => (
   <View style={[styles.strip, style]}>
@@ -17,32 +34,19 @@ const TabStrip = ({ options, value, onChange, label, snug, style }) => (
         aria-label={label}
         style={[styles.tabs, snug && styles.grow]}
       >
-        {options.map(option => {
-          const current = option.value === value;
-          return (
-            <Touchable
-              key={String(option.value)}
-              role="tab"
-              aria-selected={current}
-              onPress={() => onChange(option.value)}
-              style={[
-                styles.tab,
-                snug && styles.snug,
-                current && styles.current,
-              ]}
-            >
-              <AppText
-                variant={current ? 'strong' : 'body'}
-                color={current ? colors.navy : colors.text}
-                maxFontSizeMultiplier={snug ? 1.2 : 1.5}
-              >
-                {option.count === undefined
-                  ? option.label
-                  : `${option.label} ${option.count}`}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {options.map(option => (
+          <Tab
+            key={String(option.value)}
+            label={
+              option.count === undefined
+                ? option.label
+                : `${option.label} ${option.count}`
+            }
+            current={option.value === value}
+            snug={snug}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
       </View>
     </ScrollView>
   </View>

@@ -13,16 +13,18 @@ const Tile = ({ label, icon, selected, style, ...rest }) => {
       style={[styles.tile, selected && styles.selected, style]}
       {...rest}
     >
-      {icon && <Icon name={icon} color={ink} />}
-      <AppText
-        variant={selected ? 'strong' : 'body'}
-        color={ink}
-        center
-        maxFontSizeMultiplier={1.25}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      <>
+        {icon && <Icon name={icon} color={ink} />}
+        <AppText
+          variant={selected ? 'strong' : 'body'}
+          color={ink}
+          center
+          maxFontSizeMultiplier={1.25}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </>
     </Touchable>
   );
 };

@@ -2,6 +2,8 @@ import { Pressable, StyleSheet } from 'react-native';
 import { size } from '../theme';
 import useAction from './useAction';
 
+// It draws again only for a new look, whatever `onPress` is. Several children
+// would be a new array each time, so callers pass one fragment.
 const Touchable = ({
   onPress,
   onLongPress,
