@@ -19,11 +19,17 @@ const ItemCard = ({
   change,
   error,
   photos,
+  savedCount,
   onDamage,
 }) => {
-  const [showsAll, setShowsAll] = useState(false);
-  const [wantsVolume, setWantsVolume] = useState(false);
-  const [wantsPhotos, setWantsPhotos] = useState(false);
+  // What the user has unfolded folds again at each save. A new `key` would do
+  // that too, but would build the whole card anew.
+  const [unfolded, setUnfolded] = useState({ savedCount });
+  if (unfolded.savedCount !== savedCount) {
+    setUnfolded({ savedCount });
+  }
+  const { showsAll = false, wantsVolume, wantsPhotos } = unfolded;
+  const unfold = parts => setUnfolded(now => ({ ...now, ...parts }));
   const entry = catalog.entryOf(form.catalogItemId);
   const asked = [
     ...listAskedDetails(form, entry),
@@ -41,7 +47,7 @@ const ItemCard = ({
         form={form}
         item={item}
         change={change}
-        onEditVolume={() => setWantsVolume(true)}
+        onEditVolume={() => unfold({ wantsVolume: true })}
       />
       {!item && entry?.parts && !isCovered && (
         <PartChoices
@@ -62,6 +68,7 @@ const ItemCard = ({
         showsAll={showsAll}
       />
       <ItemDetails
+        key={savedCount}
         form={form}
         catalog={catalog}
         change={change}
@@ -84,7 +91,7 @@ const ItemCard = ({
             icon="camera-outline"
             label="Photo"
             onPress={() => {
-              setWantsPhotos(true);
+              unfold({ wantsPhotos: true });
               return takePhoto('camera');
             }}
           />
@@ -92,7 +99,7 @@ const ItemCard = ({
             icon={showsAll ? 'chevron-up' : 'text'}
             label="Notes, serial"
             aria-expanded={showsAll}
-            onPress={() => setShowsAll(!showsAll)}
+            onPress={() => unfold({ showsAll: !showsAll })}
           />
         </Row>
       </View>

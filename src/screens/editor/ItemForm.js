@@ -127,7 +127,7 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
           )}
           <ItemCard
             {...shared}
-            key={`card ${saved.length}`}
+            savedCount={saved.length}
             job={job}
             item={item}
             error={error}
