@@ -107,10 +107,16 @@ test('the office at a desk', async t => {
       await colleague.page.getByLabel('Password').fill(PASSWORD);
       await colleague.tap('Sign in');
       await colleague.page
-        .getByRole('button', { name: 'Share', disabled: false })
+        .getByRole('img', { name: /^Page 1 of/ })
+        .locator('canvas')
         .waitFor();
       assert.equal(colleague.page.url(), bookmark);
       await look(colleague, 'office-document');
+      await colleague.goOffline();
+      await colleague.page.reload();
+      await colleague.page
+        .getByRole('heading', { name: 'Inventory' })
+        .waitFor();
       await colleague.close();
     },
   );

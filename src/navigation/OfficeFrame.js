@@ -12,8 +12,11 @@ const SIGNING = 'Signing';
 
 const LONGEST_TRAIL = 12;
 
+// A document needs the width to be read.
 const isBesideTable = ({ name, params }) =>
-  Boolean(params?.shipmentId) || name === 'OrderForm' || name === 'JoinOrders';
+  (Boolean(params?.shipmentId) && name !== 'Document') ||
+  name === 'OrderForm' ||
+  name === 'JoinOrders';
 
 // Puts the rail and the table of shipments beside the app's screens. Those keep
 // their place in the tree, so a change of width loses nothing typed.
