@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { ben, createMove } from '../../server/demo/sample/move';
 import { addExtra, markRestPresent } from '../../src/domain/custody/index';
 import { describeDocument } from '../../src/domain/documents/content/index';
+import { lineFields } from '../../src/domain/documents/lineFields';
 import { createSpeaker } from '../../src/domain/documents/speaker';
 import { startingState } from '../../src/domain/documents/signingState';
 import { phrase } from '../../src/domain/documents/phrase';
@@ -39,13 +40,18 @@ beforeAll(() => {
 const maybe = arbitrary => fc.option(arbitrary, { nil: undefined, freq: 2 });
 
 const anyItem = fc.record({
-  texts: fc.subarray(['contents', 'makeModel', 'serial', 'notes']),
+  texts: fc.subarray(['contents', 'makeModel', 'serial', 'notes', 'caliber']),
   fields: fc.record({
     quantity: fc.constantFrom(1, 4),
     carton: fc.boolean(),
     packedBy: fc.constantFrom('carrier', 'owner'),
     highValue: fc.boolean(),
     declaredValue: fc.option(fc.integer({ min: 1, max: 99999 })),
+    odometer: fc.option(fc.nat(99999)),
+    keyCount: fc.option(fc.nat(9)),
+    proGear: fc.constantFrom(null, 'member', 'spouse'),
+    proGearPounds: fc.integer({ min: 1, max: 999 }),
+    disassembledBy: fc.constantFrom(null, 'carrier', 'owner'),
   }),
   isPart: fc.boolean(),
   wasRetagged: fc.boolean(),
@@ -212,6 +218,9 @@ test('everything that a PDF prints was on a page that the signer could open', as
             .map(({ id }) => id),
         });
         reached.add(stage);
+        sitting.documents[0].snapshot.inventory?.lines
+          .flatMap(Object.keys)
+          .forEach(name => reached.add(name));
 
         const state = { ...startingState, step: 'sign', sitting, remarks };
         const shown = readEveryTab(move.job, state);
@@ -232,5 +241,7 @@ test('everything that a PDF prints was on a page that the signer could open', as
     ),
     { seed: 14, numRuns: Number(process.env.RUNS ?? 24), endOnFailure: true },
   );
-  expect([...reached].sort()).toEqual([...STAGES].sort());
+  // A new row of the table needs a value in `anyItem`.
+  const wanted = [...STAGES, ...lineFields.map(({ name }) => name)];
+  expect(wanted.filter(name => !reached.has(name))).toEqual([]);
 });

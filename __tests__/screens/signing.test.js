@@ -182,6 +182,48 @@ test('one tap shares every document of a sitting, and the claim file holds them'
   expect(copies.every(copy => bytes.includes(copy.bytes))).toBe(true);
 });
 
+test('a remark on an item that a colleague deletes can be seen and removed', async () => {
+  const { carrier, move } = await openSigning();
+  await startReview();
+  await tap('I disagree: B2');
+  await type('In your own words', 'Not my TV');
+  await tap('Save remark');
+  await tap('Can’t sign');
+  await type('What happened (optional)', 'Gone to work');
+
+  move.edit('items', 'B2', { deleted: true });
+  await carrier.send(move);
+  await syncSoon();
+  await screen.findByText(/^The paperwork changed .* Changed: B2\.$/);
+  expect(screen.getByDisplayValue('Gone to work')).toBeOnTheScreen();
+
+  await tap('Cancel');
+  await tap('Remarks 1', 'tab');
+  await screen.findByText('Not my TV');
+  expect(screen.getByText(/Since deleted from the/)).toBeOnTheScreen();
+  await tap('Edit remark: B2');
+  await tap('Remove remark');
+  await screen.findByText('No remarks were made.');
+});
+
+test('a remark made before a refusal is in the item’s history', async () => {
+  await openSigning(move => {
+    furnish(move);
+    move.sign({
+      purpose: 'inventory',
+      refusal: { side: 'giving', reason: 'refused' },
+      remarks: [{ side: 'giving', itemId: 'B1', text: 'It was clean' }],
+    });
+  });
+  await screen.findByText('Before signing');
+  await tap('Back');
+  await tapText('Sofa, 3 cushion');
+  await tap('More actions');
+  await tapText('History');
+  await screen.findByText('It was clean');
+  expect(screen.getByText('Maria Schmidt says')).toBeOnTheScreen();
+});
+
 describe('a delivery', () => {
   const openCheckOff = async check => {
     const carrier = await startCarrier();

@@ -6,7 +6,7 @@ import {
   lockingDocuments,
 } from '../records/signedDocuments.js';
 import { sortByTag } from '../tags/labels.js';
-import { nameLine } from './content/inventory.js';
+import { nameLine } from './content/lineNames.js';
 import { createFindingDifferences } from './findingDifferences.js';
 import { lineFields, printFields } from './lineFields.js';
 import { freezeLine, listLinePhotos, withoutBlanks } from './lines.js';

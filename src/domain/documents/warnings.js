@@ -5,7 +5,7 @@ import { areItemsLocked } from '../records/signedDocuments.js';
 
 const TAGS_NAMED = 8;
 
-export const someTags = tags =>
+const someTags = tags =>
   tags.length > TAGS_NAMED
     ? `${tags.slice(0, TAGS_NAMED).join(', ')} and ${tags.length - TAGS_NAMED} more`
     : tags.join(', ');

@@ -31,17 +31,3 @@ export const styles = {
   reversed: style('bold', 8, 10, greys.paper),
   smallReversed: style('bold', 6.5, 8, greys.paper),
 };
-
-// Paragraphs, as cells hold them. Empty text makes none.
-const paragraph = name => text => text && { text, style: styles[name] };
-
-export const body = paragraph('body');
-export const strong = paragraph('strong');
-export const quiet = paragraph('quiet');
-export const label = paragraph('label');
-export const value = paragraph('value');
-export const prose = paragraph('prose');
-export const small = paragraph('small');
-export const total = paragraph('total');
-
-export const gap = height => ({ height });

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Row, SectionHeading, StatusChip } from '../../components';
-import { phrase } from '../../domain/documents/phrase';
+import { SectionHeading } from '../../components';
 import { describeEntry } from '../../domain/documents/reviewEntries';
 import { colors, space } from '../../theme';
+import ChangedMark from './ChangedMark';
 import ReviewBlock from './ReviewBlock';
 import ReviewRow from './ReviewRow';
 
@@ -11,21 +11,14 @@ const ReviewEntry = ({ entry, reading }) => {
   if (entry.subject) {
     return <ReviewRow entry={entry} reading={reading} style={styles.entry} />;
   }
-  const { review, say, changedIds } = reading;
+  const { review, say } = reading;
   const { title, blocks } = describeEntry(entry, say);
   return (
     <View>
       {title ? <SectionHeading title={title} style={styles.heading} /> : null}
       {blocks.length > 0 && (
         <View style={[styles.entry, styles.blocks]}>
-          {changedIds.has(entry.id) && (
-            <Row>
-              <StatusChip
-                label={say(phrase('review.changedMark'))}
-                tone="warning"
-              />
-            </Row>
-          )}
+          <ChangedMark entry={entry} reading={reading} />
           {blocks.map((block, at) => (
             <ReviewBlock key={at} block={block} review={review} say={say} />
           ))}

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, LinkButton, Row, StatusChip } from '../../components';
+import { AppText, LinkButton, Row } from '../../components';
 import { phrase } from '../../domain/documents/phrase';
 import { describeEntry } from '../../domain/documents/reviewEntries';
 import { colors, size, space } from '../../theme';
+import ChangedMark from './ChangedMark';
 import ItemTag from './ItemTag';
 import RemarkLine from './RemarkLine';
 import ReviewBlock from './ReviewBlock';
@@ -19,7 +20,7 @@ const chooseAsk = ({ subject, row }, remarks) => {
 
 // One row of a document. `brief` gives only its first note.
 const ReviewRow = ({ entry, reading, brief, style }) => {
-  const { job, review, say, changedIds, onRemark, onValue } = reading;
+  const { job, review, say, onRemark, onValue } = reading;
   const { subject } = entry;
   const { itemId, tag } = subject;
   // A check-off holds only the tags of pieces that are in order.
@@ -33,14 +34,7 @@ const ReviewRow = ({ entry, reading, brief, style }) => {
 
   return (
     <View style={style}>
-      {changedIds.has(entry.id) && (
-        <Row>
-          <StatusChip
-            label={say(phrase('review.changedMark'))}
-            tone="warning"
-          />
-        </Row>
-      )}
+      <ChangedMark entry={entry} reading={reading} />
       <Row>
         {tag !== undefined && (
           <ItemTag

@@ -1,15 +1,10 @@
-import { groupBy, sumOf } from '../../collections.js';
+import { groupBy } from '../../collections.js';
 import { totalProGear } from '../../inventory/proGear.js';
 import { describeCoverage } from '../coverage.js';
 import { lineFields, printFields } from '../lineFields.js';
-import {
-  asDamage,
-  asDollars,
-  asTime,
-  ifAny,
-  joined,
-  phrase,
-} from '../phrase.js';
+import { asDamage, asTime, ifAny, joined, phrase } from '../phrase.js';
+import { describeHighValue } from './highValue.js';
+import { identifyLine } from './lineNames.js';
 import {
   body,
   column,
@@ -21,24 +16,14 @@ import {
   small,
   strong,
   total,
-  value,
 } from './paragraphs.js';
 
 const PHOTO_HEIGHT = 126;
 
 const fieldsByColumn = groupBy(lineFields, field => field.column);
-const describingFields = lineFields.filter(field => field.describes);
 const ONE = [body('1')];
 
 const printColumn = (name, line) => printFields(fieldsByColumn.get(name), line);
-
-export const nameLine = ({ name, quantity }) =>
-  quantity ? phrase('several', { count: quantity, name }) : name;
-
-const identifyLine = line =>
-  line.voided
-    ? { tag: line.tag, name: phrase('tagNotUsed'), isVoid: true }
-    : { itemId: line.id, tag: line.tag, name: line.name };
 
 // Each photo of the lines, numbered in the order in which they are mentioned.
 const listPhotos = lines =>
@@ -161,67 +146,6 @@ const describeLines = ({ snapshot }, photos) => {
         photos: damage.photos,
       })),
   };
-};
-
-// Only a customer who signs declares anything. Version 1 had no values at all.
-const describeHighValue = ({ inventory, version, signers }) => {
-  const lines = inventory.lines.filter(line => line.highValue);
-  const hasValues = version > 1;
-  const isDeclared =
-    hasValues && signers.some(({ role }) => role === 'customer');
-  const sum = sumOf(lines, line => line.declaredValue ?? 0);
-  const statement = phrase(
-    lines.length > 0 ? 'statement.highValue' : 'statement.noHighValue',
-  );
-  const unvalued = lines.filter(line => !line.declaredValue);
-  return [
-    {
-      id: 'highValue',
-      type: 'table',
-      part: 'highValue',
-      title: phrase('highValueList'),
-      none: phrase(isDeclared || !hasValues ? 'noneDeclared' : 'noneListed'),
-      columns: [
-        column('field.tag', 52, 'detail'),
-        column('field.name', 160, 'detail'),
-        column('description', hasValues ? 228 : 328, 'detail'),
-        hasValues && column('field.declaredValue', 100),
-      ].filter(Boolean),
-      rows: lines,
-      identify: line => ({
-        ...identifyLine(line),
-        name: nameLine(line),
-        asksValue: isDeclared,
-      }),
-      listCells: line =>
-        [
-          printColumn('tag', line),
-          [body(nameLine(line))],
-          printFields(describingFields, line),
-          hasValues && [
-            line.declaredValue
-              ? strong(asDollars(line.declaredValue))
-              : quiet(phrase('noValueGiven')),
-          ],
-        ].filter(Boolean),
-    },
-    isDeclared && {
-      id: 'declaration',
-      type: 'paragraphs',
-      part: 'highValue',
-      paragraphs: [
-        gap(4),
-        sum > 0 && {
-          ...value(phrase('declaredTotal', { value: asDollars(sum) })),
-          headline: phrase('declaredTotal', { value: asDollars(sum) }),
-        },
-        sum > 0 && prose(ifAny('unvaluedCount', unvalued.length)),
-        prose(statement),
-      ],
-      statement,
-      about: phrase('highValueList'),
-    },
-  ];
 };
 
 const describeRolls = ({ rolls }) => ({

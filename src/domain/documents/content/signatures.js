@@ -50,7 +50,8 @@ export const nameCapacity = place => {
     return phrase('signsAsAgent', { customer: name, relation });
   }
   return joined(', ', [
-    phrase(`role.${role}`),
+    // A warehouse's own name says more than its role.
+    place.label !== company && phrase(`role.${role}`),
     signature.signerName === name
       ? company
       : phrase('signsFor', { name: partyName({ name, company }) }),

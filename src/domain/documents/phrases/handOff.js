@@ -28,16 +28,22 @@ export const handOffPhrases = {
 
   reconciliation: ['{count} listed = {terms}', '{count} en lista = {terms}'],
   'term.received': ['{count} received', '{count} recibidos'],
+  'term.received_one': ['1 received', '1 recibido'],
   'term.part': ['{count} received in part', '{count} recibidos en parte'],
+  'term.part_one': ['1 received in part', '1 recibido en parte'],
   'term.short': ['{count} partly short', '{count} incompletos'],
+  'term.short_one': ['1 partly short', '1 incompleto'],
   'term.before': ['{count} handed over before', '{count} entregados antes'],
+  'term.before_one': ['1 handed over before', '1 entregado antes'],
   'term.staying': ['{count} staying', '{count} que se quedan'],
+  'term.staying_one': ['1 staying', '1 que se queda'],
   'term.elsewhere': ['{count} still to come', '{count} por llegar'],
   'term.kept': [
     '{count} kept by the customer',
     '{count} que conserva el cliente',
   ],
   'term.missing': ['{count} missing', '{count} faltantes'],
+  'term.missing_one': ['1 missing', '1 faltante'],
   'term.unchecked': ['{count} not checked', '{count} sin verificar'],
 
   whereabouts: ['Where everything is', 'Dónde está cada artículo'],
@@ -68,6 +74,7 @@ export const handOffPhrases = {
     '{count} of {quantity} handed over',
     'Se entregan {count} de {quantity}',
   ],
+  handedOf_one: ['1 of {quantity} handed over', 'Se entrega 1 de {quantity}'],
   'stayCount.nextTruck': [
     '{count} for the next truck',
     '{count} para el próximo camión',
@@ -90,10 +97,15 @@ export const handOffPhrases = {
     '{count} found after an earlier shortage',
     '{count} hallados tras un faltante anterior',
   ],
+  foundCount_one: [
+    '1 found after an earlier shortage',
+    '1 hallado tras un faltante anterior',
+  ],
   missingOrShortCount: [
     '{count} missing or short',
     '{count} faltantes o incompletos',
   ],
+  missingOrShortCount_one: ['1 missing or short', '1 faltante o incompleto'],
   newlyDamagedCount: ['{count} newly damaged', '{count} con daños nuevos'],
   extraCount: ['{count} extra pieces', '{count} piezas de más'],
   extraCount_one: ['1 extra piece', '1 pieza de más'],
@@ -108,7 +120,9 @@ export const handOffPhrases = {
 
   missing: ['Missing', 'Falta'],
   shortOf: ['{count} of {quantity} short', 'Faltan {count} de {quantity}'],
+  shortOf_one: ['1 of {quantity} short', 'Falta 1 de {quantity}'],
   alreadyShort: ['{count} already short before', 'ya faltaban {count}'],
+  alreadyShort_one: ['1 already short before', 'ya faltaba 1'],
   sinceEarlier: [
     '{shortage} since an earlier hand-off',
     '{shortage} desde un cambio de custodia anterior',
@@ -157,6 +171,7 @@ export const handOffPhrases = {
   'cell.missing': ['MISSING', 'FALTA'],
   'cell.damaged': ['DAMAGED', 'DAÑADO'],
   'cell.short': ['{count} SHORT', 'FALTAN {count}'],
+  'cell.short_one': ['1 SHORT', 'FALTA 1'],
   'cell.part': ['{count} of {quantity}', '{count} de {quantity}'],
   'cell.staying': ['staying', 'se queda'],
   'cell.kept': ['kept', 'conservado'],
@@ -203,6 +218,10 @@ export const handOffPhrases = {
   'late.short': [
     'Marked {count} of {quantity} short',
     'Marcado: faltan {count} de {quantity}',
+  ],
+  'late.short_one': [
+    'Marked 1 of {quantity} short',
+    'Marcado: falta 1 de {quantity}',
   ],
   'late.staying': ['Marked as staying', 'Marcado: se queda'],
   'late.present': ['Marked present', 'Marcado como presente'],

@@ -27,6 +27,7 @@ export const reviewPhrases = {
   'review.backToSigning': ['Back to signing', 'Volver a la firma'],
   'review.readAll': ['Read the whole document', 'Leer el documento completo'],
   'review.moreNoted': ['{count} more noted', '{count} anotaciones más'],
+  'review.moreNoted_one': ['1 more noted', '1 anotación más'],
   'review.remarkCount': ['{count} remarks', '{count} observaciones'],
   'review.remarkCount_one': ['1 remark', '1 observación'],
 
