@@ -17,6 +17,7 @@ import {
   newItem,
   newOrder,
   newPhoto,
+  newRoll,
 } from '../support/backendFixtures.js';
 import { createFakeStore } from '../support/fakeBackendStore.js';
 
@@ -223,6 +224,19 @@ describe('one record', () => {
       'Name 500',
       'Name 500',
     ]);
+  });
+
+  test('that is a roll is the same whether or not a skipped move arrived', () => {
+    const roll = applyChange(null, { ...newRoll('roll'), seen: {} }, ana);
+    const move = (nextNo, seenId) => ({
+      ...change('tagRolls', 'roll', { nextNo }, nextNo),
+      seen: { versions: { nextNo: [seenId] } },
+    });
+    const skipped = move(2, 'first-ana');
+    const last = move(3, skipped.id);
+    expect(applyChange(roll, last, ana)).toEqual(
+      applyChange(applyChange(roll, skipped, ana), last, ana),
+    );
   });
 
   test('of 0.2.0 keeps its stamps against an unsent change of 0.2.0', () => {

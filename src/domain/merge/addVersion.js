@@ -37,9 +37,16 @@ const keepLatest = (versions, limit) => {
 
 // A field's versions with one more. The order of adding makes no difference.
 export const addVersion = (versions, added, limit) => {
-  const isReplaced = versions.some(other => replaces(other, added));
+  // Where only the latest is kept, the one that had seen the first may be gone.
+  const ends = (later, earlier) =>
+    replaces(later, earlier) ||
+    (limit === 1 &&
+      isFirstVersion(earlier) &&
+      later.seen?.length > 0 &&
+      !later.blind);
+  const isReplaced = versions.some(other => ends(other, added));
   const all = versions.map(other =>
-    !other.replaced && replaces(added, other) ? asReplaced(other) : other,
+    !other.replaced && ends(added, other) ? asReplaced(other) : other,
   );
   all.push(isReplaced ? asReplaced(added) : added);
   return keepLatest(all.sort(compareVersions), limit);
