@@ -34,6 +34,10 @@ const lacksLastEdit = (current, copy, name) => {
 };
 
 const lostFields = (type, copy, current, noticedAt) => {
+  // A twin is made by its sitting, and which of two is the twin may have changed.
+  if (copy.twinOf) {
+    return {};
+  }
   if (!current) {
     return fieldsOf(type, copy);
   }
