@@ -1,5 +1,6 @@
 import { handwriting } from '../../server/demo/sample/handwriting.js';
 import { snapshotPath } from '../../src/db/paths.js';
+import { itemTimeline } from '../../src/domain/custody/index.js';
 import { turnOf } from '../../src/domain/documents/signingState.js';
 import { orderOf } from '../../src/domain/orders/orders.js';
 import { canEditOrder } from '../../src/domain/orders/statuses.js';
@@ -227,6 +228,11 @@ test('two phones sign one inventory: both are named, and both count as signed', 
     const { documents, changes } = await listPaperwork(phone.workspace, job);
     expect(job.contents.count('damages')).toBe(2);
     expect(changes).toEqual([]);
+    expect(
+      job.contents
+        .all('items')
+        .flatMap(({ id }) => itemTimeline(job, id).map(step => step.title)),
+    ).toEqual(['Listed', 'Listed', 'Listed']);
     expect(documents.map(one => one.signerNames[0]).sort()).toEqual(
       [carrier.packer.name, carrier.driver.name].sort(),
     );

@@ -1,6 +1,6 @@
 import { groupBy } from '../collections.js';
 import { inCreationOrder } from '../records/lists.js';
-import { lockingDocuments } from '../records/signedDocuments.js';
+import { findLockingTime } from '../records/signedDocuments.js';
 import { sortByTag } from '../tags/labels.js';
 import { readCheckedId } from './chain.js';
 import { handOffName } from './handOffs.js';
@@ -98,9 +98,7 @@ export const itemTimeline = (
   { lateFindings = listLateFindings(job) } = {},
 ) => {
   const item = job.contents.get('items', itemId);
-  const [lockedAt] = lockingDocuments(job)
-    .map(document => document.signedAt)
-    .sort();
+  const lockedAt = findLockingTime(job, item.createdBy);
   const signed = listHandOffSteps(job, itemId);
   const custodyAt = time => {
     const step = signed
@@ -122,16 +120,18 @@ export const itemTimeline = (
   const placedIds = new Set(
     steps.flatMap(step => step.damages.map(damage => damage.id)),
   );
-  const listedUntil = item.createdAt > lockedAt ? item.createdAt : lockedAt;
+  const isAfterSigning = (time, userId) =>
+    time > item.createdAt && time > findLockingTime(job, userId);
   // What was deleted before signing was a slip; what was deleted later is evidence.
   const damages = inCreationOrder([
     ...job.contents.where('damages', 'itemId', itemId),
-    ...deletedDamagesOf(job, itemId).filter(
-      damage => damage.updatedAt > listedUntil,
+    ...deletedDamagesOf(job, itemId).filter(damage =>
+      isAfterSigning(damage.updatedAt, damage.updatedBy),
     ),
   ]).filter(damage => !placedIds.has(damage.id));
   const isLate = damage =>
-    Boolean(damage.handOffId) || damage.createdAt > listedUntil;
+    Boolean(damage.handOffId) ||
+    isAfterSigning(damage.createdAt, damage.createdBy);
 
   const note = (title, at, userId, details) => {
     const later = steps.findIndex(step => step.at > at);
@@ -153,7 +153,11 @@ export const itemTimeline = (
         : 'Added after signing';
       note(title, createdAt, damage.createdBy, { custody, damages: [damage] });
     }
-    if (!handOffId && updatedAt > listedUntil && updatedAt > createdAt) {
+    if (
+      !handOffId &&
+      isAfterSigning(updatedAt, damage.updatedBy) &&
+      updatedAt > createdAt
+    ) {
       const title = damage.deleted
         ? 'Damage removed after signing'
         : 'Damage reworded after signing';

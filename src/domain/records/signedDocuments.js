@@ -56,3 +56,19 @@ export const findUnsignedItems = (documents, listListedIds) => {
   }
   return compareItemIds(signedIds, listListedIds());
 };
+
+// From when a person's work on the items counts as after signing, if ever. Of
+// inventories signed without knowing of each other, their own decides, or else
+// the last.
+export const findLockingTime = (job, userId) => {
+  const documents = lockingDocuments(job);
+  const listTimes = some => some.map(({ signedAt }) => signedAt).sort();
+  const rivals = documents.filter(
+    ({ kind, supersededIds }) => kind === 'inventory' && !supersededIds?.length,
+  );
+  if (rivals.length < 2) {
+    return listTimes(documents)[0];
+  }
+  const own = rivals.filter(({ createdBy }) => createdBy === userId);
+  return listTimes(own)[0] ?? listTimes(rivals).pop();
+};
