@@ -1,4 +1,5 @@
 import { photoSizes } from '../config/index.js';
+import { isFinished } from '../domain/orders/statuses.js';
 import { withholdNotes } from '../domain/orders/withheldNotes.js';
 import { printSizes } from '../domain/pdf/printSizes.js';
 import { pdfPath, photoPath, reprintPath, snapshotPath } from './paths.js';
@@ -49,6 +50,12 @@ export const releaseJob = async (parts, transaction, shipmentId) => {
     return false;
   }
   const paths = listFiles(await records.loadContents(shipmentId));
+  if (isFinished(shipment)) {
+    // Its half-filled forms can no longer be saved.
+    transaction.add([
+      ['DELETE FROM drafts WHERE instr(key, ?) > 0', [shipmentId]],
+    ]);
+  }
   drafts.set(transaction, RELEASED_FILES, { shipmentId, paths });
   transaction.add(
     TABLES.map(table => [

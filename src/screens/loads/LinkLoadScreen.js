@@ -57,7 +57,8 @@ const LinkLoadScreen = ({ navigation, job }) => {
     try {
       await linkLoad(workspace, job.shipment.id, load);
     } catch (error) {
-      if (error.status) {
+      // The load has changed or gone, so it must be chosen again.
+      if (error.status >= 400 && error.status < 500) {
         setChosen(null);
         loads.reload();
       }
