@@ -6,11 +6,11 @@ import { test } from 'node:test';
 import { openApp, openShipment, startCarrier } from './support/app.js';
 import { writeBarcodeVideo } from './support/barcodeVideo.js';
 import { button, look, seeText } from './support/browser.js';
-import { addDamage } from './support/editor.js';
 import {
   cell,
   checkPieces,
   markRestPresent,
+  noteNewDamage,
   openView,
   signHandOff,
   startHandOff,
@@ -76,7 +76,7 @@ test('a move goes from inventory to a piece found later, signed offline', async 
   await phone.tap('Close');
   await checkPieces(phone, ['B1']);
   await seeText(phone, /^At origin: soiled/);
-  await addDamage(phone, ['Gouged', 'Top'], { photo: true });
+  await noteNewDamage(phone, ['Gouged', 'Top']);
   await cell(page, 'B1', 'New damage').waitFor();
   await phone.tap('Extra piece');
   await phone.type('What is it?', 'Garden hose');

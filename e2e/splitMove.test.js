@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openApp, openShipment, startCarrier } from './support/app.js';
 import { button, look, seeText } from './support/browser.js';
-import { addDamage } from './support/editor.js';
 import {
   cell,
   checkPieces,
   markRestPresent,
+  noteNewDamage,
   openView,
   signHandOff,
   startHandOff,
@@ -242,7 +242,7 @@ test('two phones settle a disagreement, and sign for what came late', async t =>
 
   await ana.goOffline();
   await checkPieces(ana, ['B1']);
-  await addDamage(ana, ['Gouged', 'Top'], { photo: true });
+  await noteNewDamage(ana, ['Gouged', 'Top']);
   await ana.tap('Extra piece');
   await ana.type('What is it?', 'Garden hose');
   await ana.tap('Log it');

@@ -6,6 +6,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { furnish } from '../../__tests__/support/smallHouse.js';
 import { inSigningOrder } from '../../src/domain/documents/index.js';
 import { button } from './browser.js';
+import { takePhoto } from './editor.js';
 import { signAll } from './signing.js';
 
 // A piece on the grid, in any state or in the one named.
@@ -39,6 +40,15 @@ export const markRestPresent = async phone => {
     phone.page.getByRole('button', { name: /^Mark the rest present/ }),
   );
   await phone.tap('Mark present');
+};
+
+// On the item that was touched last, with a photo.
+export const noteNewDamage = async (phone, chips) => {
+  for (const name of ['Damage', ...chips]) {
+    await phone.tap(name);
+  }
+  await takePhoto(phone);
+  await phone.tap('Done');
 };
 
 // From the check-off, back to the shipment.

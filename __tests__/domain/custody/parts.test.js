@@ -11,6 +11,7 @@ import {
   itemTimeline,
   listCustodyLabels,
   listHolders,
+  listLateFindings,
   listOpenHandOffs,
   markRestPresent,
   markRestStaying,
@@ -196,6 +197,15 @@ test('an extra piece stays with the rest, and goes with it later', () => {
   expect(finishAndRead(move).handoff_receipt).toContain(
     'Rake (first logged at the transfer)',
   );
+});
+
+test('damage that Missing replaced on the signing phone is no late finding', () => {
+  const move = loaded();
+  move.start('transfer', toBen);
+  move.addFinding('B1', { conditionCodes: ['G'] });
+  move.check('B1', { result: 'missing' });
+  finishAndRead(move);
+  expect(listLateFindings(move.job)).toEqual([]);
 });
 
 test('a loss at a transfer is on the customer’s receipt and exception report', () => {

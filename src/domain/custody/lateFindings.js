@@ -4,7 +4,7 @@ import { expectationOf } from './expectations.js';
 import { findPartingLink, findSigningMove } from './findings.js';
 import { isUnderWay } from './handOffs.js';
 import { findCustody, listLinksSince } from './holders.js';
-import { isFinding, readMarkAuthor } from './marks.js';
+import { isFinding, listMarks, readMarkAuthor } from './marks.js';
 import { crewName, giverOf } from './parties.js';
 
 // A late finding is a mark, a damage or an extra that a receipt should have had,
@@ -71,13 +71,23 @@ const listLateMarks = (job, source, isUnknown) =>
       return link ? { kind: classifyMark(mark), record: mark, link } : [];
     });
 
+// Damage was noted on the wrong item, which was then marked missing by someone
+// who had seen that: no mark is left that says it is here.
+const isWithdrawn = (job, { handOffId, itemId }, { check }) =>
+  check?.result === 'missing' &&
+  !listMarks(job, handOffId, itemId).some(
+    ({ result, method }) => result !== 'missing' && method !== 'bulk',
+  );
+
 const listLateDamage = (job, source, isOpen) =>
   job.contents.where('damages', 'handOffId', source.id).flatMap(damage => {
     const link =
       !findSigningMove(job, damage) &&
       !(isOpen && expectationOf(job, source, damage.itemId)) &&
       findPartingLink(job, source, damage.itemId);
-    return link ? { kind: 'damage', record: damage, link } : [];
+    return link && !isWithdrawn(job, damage, link)
+      ? { kind: 'damage', record: damage, link }
+      : [];
   });
 
 const listLateExtras = (job, source, isUnknown) => {
