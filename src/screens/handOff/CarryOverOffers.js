@@ -38,11 +38,7 @@ const CarryOverOffers = ({ handOff }) => {
 };
 
 const styles = StyleSheet.create({
-  notice: {
-    marginTop: space.sm,
-    flexDirection: 'column',
-    alignItems: 'stretch',
-  },
+  notice: { marginTop: space.sm },
 });
 
 export default CarryOverOffers;
