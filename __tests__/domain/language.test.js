@@ -1,3 +1,8 @@
+import {
+  formatDate,
+  formatDateTime,
+  formatNumber,
+} from '../../src/domain/language/formats.js';
 import { inLocale, plural, t } from '../../src/domain/language/index.js';
 import { chooseLocale } from '../../src/domain/language/locales.js';
 
@@ -26,4 +31,19 @@ test('only one is singular', () => {
   expect(
     [0, 1, 2].map(count => plural(count, '{count} item', '{count} items')),
   ).toEqual(['0 items', '1 item', '2 items']);
+});
+
+test.each([
+  ['en-US', 'Jan 6, 2027', '2:05 PM', '12,345.5'],
+  ['en-GB', '6 Jan 2027', '14:05', '12,345.5'],
+  ['es-US', '6 ene 2027', '2:05 p. m.', '12,345.5'],
+  ['es-ES', '6 ene 2027', '14:05', '12.345,5'],
+])('%s writes %s, %s and %s', (locale, date, time, number) => {
+  expect(
+    inLocale(locale, () => [
+      formatDate('2027-01-06'),
+      formatDateTime('2027-01-06T14:05:00'),
+      formatNumber(12345.5),
+    ]),
+  ).toEqual([date, `${date}, ${time}`, number]);
 });
