@@ -201,11 +201,13 @@ const removeItems = (job, items, listFields) => [
 
 // With a reason the number is listed as void, and without one as unaccounted for.
 export const deleteItemEdits = (job, itemIds, deletedReason) =>
-  removeItems(
-    job,
-    findItems(job, itemIds),
-    () => deletedReason && { deletedReason },
-  );
+  removeItems(job, findItems(job, itemIds), item => ({
+    // A colleague's work may have brought it back with these still set.
+    ...((deletedReason || item.deletedReason) && {
+      deletedReason: deletedReason ?? '',
+    }),
+    ...(item.tagReturned && { tagReturned: false }),
+  }));
 
 // Unlike a deletion, an undo offers the tags again if the roll has not moved on.
 export const undoItemEdits = (job, itemIds, rollPlaces) => {

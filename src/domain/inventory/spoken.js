@@ -1,11 +1,13 @@
 import { bundledIndex } from '../catalog/index.js';
 import { capitalised } from '../strings.js';
 import { readClauses } from './entryLine/clauses.js';
+import { markCounts } from './entryLine/counts.js';
 import { describeMention } from './entryLine/describe.js';
 import { markFacts } from './entryLine/facts.js';
 import { joinFormalNames } from './entryLine/formalNames.js';
 import { gatherMentions } from './entryLine/gather.js';
-import { joinNumbers, markCounts, markSizes } from './entryLine/numbers.js';
+import { joinNumbers } from './entryLine/numbers.js';
+import { markSizes } from './entryLine/sizes.js';
 import { markThings } from './entryLine/things.js';
 import {
   addTerms,

@@ -3,7 +3,7 @@ import { parseDamage } from '../../damage/index.js';
 import { capitalised } from '../../strings.js';
 import { BED_SIZE, identifyMention, isSized } from './identify.js';
 import { measures, units } from './vocabulary.js';
-import { isDescriber, readTerms } from './words.js';
+import { isDescriber, quote, readTerms } from './words.js';
 
 // Writes a mention as an item. Its name is the entry's, then in brackets what
 // was said that the entry does not say.
@@ -11,11 +11,6 @@ import { isDescriber, readTerms } from './words.js';
 const PLAIN_SYNONYMS = 2;
 // These also pick a carton's size, and are its contents all the same.
 const USUAL_CONTENTS = /^(book|clothe|toy|linen|kitchen)$/;
-
-const quote = (line, words) =>
-  words.length > 0
-    ? line.slice(words[0].start, words.at(-1).end).replace(/\s+/g, ' ')
-    : '';
 
 const asTyped = word => word.raw;
 const inEnglish = word =>

@@ -11,7 +11,7 @@ import {
   SERIAL,
   SPANISH_ROOM,
 } from './vocabulary.js';
-import { isFigure, readTerms } from './words.js';
+import { isFigure, quote, readTerms } from './words.js';
 
 // Finds the fixed phrases of a line: rooms, who packed, serial numbers. Their
 // words get a `fact` or a `room`, and take no part in naming the item.
@@ -79,95 +79,93 @@ const isRoomNumber = (words, at) => {
   );
 };
 
+const NUMBERED_ROOM =
+  /room|bdrm|bath|recamara|cuarto|habitacion|dormitorio|bano/;
+const ROOM_OR_THING =
+  /^(comedor|pantry|shed|closet|cobertizo|(home )?gym|lounge)$/;
+const FAMILY_ROOM = /^(kid|boy|girl|baby|son|daughter|children)s /;
+
+// Whether the words from `from` to `end` can only be a room: "in the den",
+// "Kitchen:", "garage two bikes", "master bedroom".
+const isSurelyRoom = (words, { from, end, lead, name, isSpecific }) => {
+  const { [from - 1]: before, [end]: next } = words;
+  const opens = isBreak(before) && before?.text !== 'with';
+  const closes = isBreak(next) && !/^(with|con)$/.test(next?.text);
+  if (/^(now|moving|going|in|from|into|inside|out|en)\b/.test(lead)) {
+    return opens || closes || startsCount(next) || next.damage.kind !== 'other';
+  }
+  const standsAlone =
+    closes &&
+    (!ROOM_OR_THING.test(name) || (from === 0 && startsCount(words[end + 1])));
+  return (
+    opens &&
+    (isSpecific || standsAlone || startsCount(next) || next?.text === ':')
+  );
+};
+
 const markRoom = (line, words, { from, to, groups: [lead = '', name] }) => {
   const first = to - name.split(' ').length;
-  const isOwned =
-    /s (bed)?room$/.test(name) &&
-    !/^(kid|boy|girl|baby|son|daughter|children)s /.test(name);
+  // "Ana's room", but not "glass room".
+  const isOwned = /s (bed)?room$/.test(name) && !FAMILY_ROOM.test(name);
   if (isOwned && !/['’]|^[A-Z]/.test(words[to - 2].raw)) {
     return;
   }
-  const isNumbered =
-    /room|bdrm|bath|recamara|cuarto|habitacion|dormitorio|bano/.test(name) &&
-    isRoomNumber(words, to);
+  const isNumbered = NUMBERED_ROOM.test(name) && isRoomNumber(words, to);
   const end = isNumbered ? to + 1 : to;
-  const spoken = line
-    .slice(words[first].start, words[to - 1].end)
-    .replace(/\s+/g, ' ');
-  const room = [
-    translateRoom(name) ?? capitalised(spoken),
-    ...(isNumbered ? [readSmallNumber(words[to])] : []),
-  ].join(' ');
-  const opens = isBreak(words[from - 1]) && words[from - 1]?.text !== 'with';
-  const closes = isBreak(words[end]) && !/^(with|con)$/.test(words[end]?.text);
-  const isAlsoThing =
-    /^(comedor|pantry|shed|closet|cobertizo|(home )?gym|lounge)$/.test(name);
-  const isSure = /^(now|moving|going|in|from|into|inside|out|en)\b/.test(lead)
-    ? closes ||
-      opens ||
-      startsCount(words[end]) ||
-      words[end].damage.kind !== 'other'
-    : opens &&
-      (startsCount(words[end]) ||
-        isNumbered ||
-        words[end]?.text === ':' ||
-        (closes &&
-          (!isAlsoThing || (from === 0 && startsCount(words[end + 1])))));
-  const hasPlace =
-    to - first > 2 || /^(master|primary|guest|spare) \w/.test(name) || isOwned;
-  if (isSure || (hasPlace && opens && !lead)) {
+  const kind =
+    translateRoom(name) ?? capitalised(quote(line, words.slice(first, to)));
+  const room = isNumbered ? `${kind} ${readSmallNumber(words[to])}` : kind;
+  const isSpecific =
+    isNumbered ||
+    (!lead &&
+      (isOwned ||
+        to - first > 2 ||
+        /^(master|primary|guest|spare) \w/.test(name)));
+  if (isSurelyRoom(words, { from, end, lead, name, isSpecific })) {
     words.slice(from, end).forEach(word => (word.room = room));
   } else {
     // A "kitchen table" is a kind of table, and a "garage fridge" is not.
-    const isLed = /^(de |del|for|on)/.test(lead);
-    words
-      .slice(isLed ? from : first, end)
-      .forEach(word => (word.nearbyRoom = room));
+    const start = /^(de |del|for|on)/.test(lead) ? from : first;
+    words.slice(start, end).forEach(word => (word.nearbyRoom = room));
   }
 };
 
-// Any few words before a colon name a room, unless they name an item.
+// The words of a sentence's opening that ends at the colon at `at`, if they are few.
+const readHeading = (words, at) => {
+  const said = words.slice(Math.max(0, at - LONGEST_OWN_ROOM - 1), at);
+  const stop = said.findLastIndex(word => separators.has(word.text));
+  const opensSentence =
+    stop < 0
+      ? at <= LONGEST_OWN_ROOM
+      : separators.get(said[stop].text) === 'stop';
+  return opensSentence ? said.slice(stop + 1) : [];
+};
+
+// "Unit 7:" names a room, where "Dresser:", "Kitchen table:" and "Gong: dented" name items.
+const namesOwnRoom = (said, next, lexicon) => {
+  const last = said.at(-1);
+  const isOther = word =>
+    word.entry || word.fact || word.damage.kind === 'condition';
+  if (!last || last.room || startsCount(said[0]) || said.some(isOther)) {
+    return false;
+  }
+  if (said.some(word => word.room || word.nearbyRoom)) {
+    return Boolean(last.nearbyRoom) || !lexicon.isWholeName(last.text);
+  }
+  const namesThing = word =>
+    !isFigure(word) && lexicon.search(`${word.text} `).length > 0;
+  return (
+    next?.damage.kind !== 'condition' &&
+    (said.some(word => /^(room|area|unit|floor)$/.test(word.text)) ||
+      !said.some(namesThing))
+  );
+};
+
 const markOwnRooms = (line, words, lexicon) =>
   words.forEach((word, at) => {
-    if (word.text !== ':' || isBreak(words[at - 1])) {
-      return;
-    }
-    let from = at - 1;
-    while (
-      at - from <= LONGEST_OWN_ROOM &&
-      words[from - 1] &&
-      !separators.has(words[from - 1].text)
-    ) {
-      from -= 1;
-    }
-    const said = words.slice(from, at);
-    const isRoom =
-      said.length <= LONGEST_OWN_ROOM &&
-      (from === 0 || separators.get(words[from - 1].text) === 'stop') &&
-      !startsCount(said[0]) &&
-      !said.some(one => one.entry) &&
-      (words[at + 1]?.damage.kind !== 'condition' ||
-        said.some(one => one.room)) &&
-      !said.some(one => one.fact || one.damage.kind === 'condition') &&
-      (said.some(
-        one =>
-          one.room ||
-          one.nearbyRoom ||
-          /^(room|area|unit|floor)$/.test(one.text),
-      ) ||
-        !said.some(
-          one => lexicon.search(`${one.text} `).length > 0 && !isFigure(one),
-        ));
-    const endsOnThing =
-      !said[said.length - 1].nearbyRoom &&
-      readTerms(said[said.length - 1].text).some(lexicon.isWholeName);
-    if (
-      isRoom &&
-      !(endsOnThing && said.some(one => one.room || one.nearbyRoom))
-    ) {
-      const room = capitalised(
-        line.slice(said[0].start, said[said.length - 1].end),
-      );
+    const said = word.text === ':' ? readHeading(words, at) : [];
+    if (namesOwnRoom(said, words[at + 1], lexicon)) {
+      const room = capitalised(quote(line, said));
       said.forEach(one => (one.room = room));
     }
   });

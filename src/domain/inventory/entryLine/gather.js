@@ -1,4 +1,3 @@
-import { findThing } from './clauses.js';
 import { reportsDamage } from './damageStart.js';
 import {
   addContents,
@@ -16,6 +15,7 @@ import {
   startsItem,
 } from './relations.js';
 import { fillInThing, readSubset, splitOff } from './subsets.js';
+import { findThing } from './things.js';
 import { definiteArticles } from './vocabulary.js';
 import { isPlace } from './words.js';
 

@@ -1,6 +1,6 @@
-import { describesNext, isAdjectiveFault, isMentioned } from './clauses.js';
+import { describesNext, isAdjectiveFault } from './clauses.js';
 import { findDamageStart, isSmallWord, reportsDamage } from './damageStart.js';
-import { isPartOf } from './things.js';
+import { isMentioned, isPartOf } from './things.js';
 import {
   cartonTerms,
   containerTerms,

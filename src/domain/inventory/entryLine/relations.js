@@ -1,7 +1,7 @@
-import { findThing, isAdjectiveFault } from './clauses.js';
+import { isAdjectiveFault } from './clauses.js';
 import { isSmallWord, reportsDamage } from './damageStart.js';
 import { findOwner, holdsContents, isCarton } from './mentions.js';
-import { isPartOf } from './things.js';
+import { findThing, isPartOf } from './things.js';
 import { contentsLeads, everyWords } from './vocabulary.js';
 import { isDescriber, isFault, isPlace } from './words.js';
 

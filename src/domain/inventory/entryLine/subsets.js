@@ -1,7 +1,7 @@
-import { findThing, isAdjectiveFault } from './clauses.js';
+import { isAdjectiveFault } from './clauses.js';
 import { reportsDamage } from './damageStart.js';
 import { findOwner, holdsContents } from './mentions.js';
-import { isPartOf } from './things.js';
+import { findThing, isPartOf } from './things.js';
 import { sizeTerms, subsetWords } from './vocabulary.js';
 import { isDescriber } from './words.js';
 

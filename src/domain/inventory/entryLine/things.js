@@ -1,4 +1,10 @@
-import { containerTerms, partTerms, units } from './vocabulary.js';
+import {
+  containerTerms,
+  definiteArticles,
+  partTerms,
+  prepositions,
+  units,
+} from './vocabulary.js';
 import { isDescriber, isFault, isPlace } from './words.js';
 
 // A thing is a run of words that is one of the catalogue's names. Each of its
@@ -169,3 +175,33 @@ export const isPartOf = (thing, owner = { name: '' }) => {
     Boolean(partTerms.get(head)?.test(ownerName))
   );
 };
+
+const REACH = 7;
+const GROUP = /^(set|pair|piece|stack|roll|juego|par|rollo)s?$/;
+
+const leadsUpToThing = word =>
+  !word.thing &&
+  (word.isArticle ||
+    definiteArticles.has(word.text) ||
+    isDescriber(word) ||
+    word.value !== undefined ||
+    isPlace(word));
+
+/** "near the mirror" mentions a mirror, where "set of four chairs" lists chairs. */
+export const isMentioned = (words, at) => {
+  let before = at - 1;
+  while (before > Math.max(-1, at - REACH) && leadsUpToThing(words[before])) {
+    before -= 1;
+  }
+  const { [before - 1]: earlier, [before]: word } = words;
+  return (
+    prepositions.has(word?.text) &&
+    !word.isCounting &&
+    !earlier?.isSize &&
+    !GROUP.test(earlier?.text)
+  );
+};
+
+/** The first thing that these words list. */
+export const findThing = words =>
+  words.find((word, at) => word.thing && !isMentioned(words, at))?.thing;

@@ -13,6 +13,9 @@ const WORD =
 
 const SHORTEST_HALF = 3;
 
+// A word in English, if it has been translated.
+export const say = word => word?.english ?? word?.text;
+
 export const isFigure = word => /^\d/.test(word?.text ?? '');
 
 export const splitLine = line => {
@@ -57,6 +60,11 @@ export const joinWords = (line, [first, ...rest], fields) => {
   const { end } = rest[rest.length - 1] ?? first;
   return { ...first, end, raw: line.slice(first.start, end), ...fields };
 };
+
+export const quote = (line, words) =>
+  words.length > 0
+    ? line.slice(words[0].start, words.at(-1).end).replace(/\s+/g, ' ')
+    : '';
 
 export const readTerms = text => splitWords(text).flatMap(termsOf);
 
