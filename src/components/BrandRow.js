@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { t } from '../domain/language';
 import { colors, readableWidth, space } from '../theme';
 import { formatWeekday } from '../utils/dates';
 import { useToday } from '../utils/useToday';
@@ -27,7 +28,7 @@ const BrandRow = ({ userName }) => {
             numberOfLines={1}
             maxFontSizeMultiplier={1.2}
           >
-            Hello {userName.split(' ')[0]}
+            {t('Hello {name}', { name: userName.split(' ')[0] })}
           </AppText>
         )}
         <AppText

@@ -1,18 +1,25 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { openSettings } from '../device/permissions';
+import { english, t } from '../domain/language';
 import EmptyState from './EmptyState';
 import LinkButton from './LinkButton';
 
 const WORDS = {
   denied: {
-    title: 'Camera access is off',
-    message: `Scanning needs the camera. Allow it in ${
-      openSettings ? 'Settings' : 'this site’s browser settings'
-    }, or type the code below.`,
+    title: english('Camera access is off'),
+    message: openSettings
+      ? english(
+          'Scanning needs the camera. Allow it in Settings, or type the code below.',
+        )
+      : english(
+          'Scanning needs the camera. Allow it in this site’s browser settings, or type the code below.',
+        ),
   },
   unavailable: {
-    title: 'No camera found',
-    message: 'This device has no camera to scan with. Type the code below.',
+    title: english('No camera found'),
+    message: english(
+      'This device has no camera to scan with. Type the code below.',
+    ),
   },
 };
 
@@ -23,19 +30,19 @@ const CameraRefused = ({ reason, instead, onRetry }) => (
   >
     <EmptyState
       icon="camera-off-outline"
-      {...WORDS[reason]}
-      {...(instead && { message: instead })}
+      title={t(WORDS[reason].title)}
+      message={instead || t(WORDS[reason].message)}
       action={
         reason === 'denied' && openSettings
           ? {
-              label: 'Open Settings',
+              label: t('Open Settings'),
               variant: 'outline',
               onPress: openSettings,
             }
           : undefined
       }
     >
-      <LinkButton label="Try the camera again" onPress={onRetry} />
+      <LinkButton label={t('Try the camera again')} onPress={onRetry} />
     </EmptyState>
   </ScrollView>
 );

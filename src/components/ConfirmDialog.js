@@ -5,6 +5,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { t } from '../domain/language';
 import { colors, radius, size, space } from '../theme';
 import AppText from './AppText';
 import Loading from './Loading';
@@ -22,9 +23,9 @@ const ConfirmDialog = ({
   visible,
   title,
   message,
-  confirmLabel = 'Confirm',
-  cancelLabel = 'Cancel',
-  workingMessage = 'Working…',
+  confirmLabel = t('Confirm'),
+  cancelLabel = t('Cancel'),
+  workingMessage = t('Working…'),
   doneMessage,
   danger,
   confirmDisabled,
@@ -74,7 +75,7 @@ const ConfirmDialog = ({
             {step === 'done' && (
               <>
                 <Notice tone="success" message={doneMessage} />
-                <PillFooter primary={{ label: 'Done', onPress: finish }} />
+                <PillFooter primary={{ label: t('Done'), onPress: finish }} />
               </>
             )}
             {leave === close && (
@@ -85,7 +86,7 @@ const ConfirmDialog = ({
                 <PillFooter
                   secondary={{ label: cancelLabel, onPress: close }}
                   primary={{
-                    label: failure ? 'Try again' : confirmLabel,
+                    label: failure ? t('Try again') : confirmLabel,
                     variant: danger ? 'danger' : 'primary',
                     disabled: confirmDisabled,
                     onPress: confirm,

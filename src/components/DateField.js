@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DatePicker from '../device/DatePicker';
+import { t } from '../domain/language';
 import { colors, size, space } from '../theme';
 import { formatDate, todayIso } from '../utils/dates';
 import AppText from './AppText';
@@ -13,7 +14,7 @@ const DateField = ({
   label,
   value,
   onChange,
-  placeholder = 'Choose a date',
+  placeholder = t('Choose a date'),
   error,
   disabled,
   style,

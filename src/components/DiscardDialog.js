@@ -1,11 +1,12 @@
+import { t } from '../domain/language';
 import ConfirmDialog from './ConfirmDialog';
 
 const DiscardDialog = props => (
   <ConfirmDialog
     danger
-    title="Discard what you typed?"
-    cancelLabel="Keep editing"
-    confirmLabel="Discard"
+    title={t('Discard what you typed?')}
+    cancelLabel={t('Keep editing')}
+    confirmLabel={t('Discard')}
     {...props}
   />
 );

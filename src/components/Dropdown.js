@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
+import { t } from '../domain/language';
 import { colors, radius, size, space, type } from '../theme';
 import AppText from './AppText';
 import FieldNote from './FieldNote';
@@ -30,7 +31,7 @@ const Dropdown = ({
   options,
   value,
   onChange,
-  placeholder = 'Choose',
+  placeholder = t('Choose'),
   error,
   disabled,
   style,

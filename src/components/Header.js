@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../domain/language';
 import { colors, readableWidth, size, space } from '../theme';
 import AppText from './AppText';
 import BrandRow from './BrandRow';
@@ -19,7 +20,7 @@ const Header = ({ title, brand, userName, onBack, actions = [] }) => {
           {onBack && (
             <IconButton
               icon="arrow-left"
-              label="Back"
+              label={t('Back')}
               color={colors.onDark}
               onPress={onBack}
             />

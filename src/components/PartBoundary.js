@@ -1,12 +1,13 @@
 import { ErrorBoundary } from 'react-error-boundary';
+import { t } from '../domain/language';
 import Notice from './Notice';
 
 const FailedPart = ({ resetErrorBoundary }) => (
   <Notice
     tone="error"
-    title="This could not be shown"
-    message="It is still saved, and the rest works."
-    action={{ label: 'Try again', onPress: () => resetErrorBoundary() }}
+    title={t('This could not be shown')}
+    message={t('It is still saved, and the rest works.')}
+    action={{ label: t('Try again'), onPress: () => resetErrorBoundary() }}
   />
 );
 

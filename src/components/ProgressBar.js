@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { t } from '../domain/language';
 import { colors, radius } from '../theme';
 
-const ProgressBar = ({ value, total = 1, label = 'Progress' }) => {
+const ProgressBar = ({ value, total = 1, label = t('Progress') }) => {
   const share = total > 0 ? Math.min(1, Math.max(0, value / total)) : 0;
   return (
     <View

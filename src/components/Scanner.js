@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { buzz } from '../device/haptics';
+import { t } from '../domain/language';
 import { colors, space } from '../theme';
 import { createScanGate } from '../utils/scanGate';
 import CameraView from './CameraView';
@@ -10,8 +11,8 @@ import { errorMessage, showError } from './toasts';
 
 const Scanner = ({
   onCode,
-  caption = 'Point at a barcode',
-  manualLabel = 'Tag number',
+  caption = t('Point at a barcode'),
+  manualLabel = t('Tag number'),
   active = true,
   paused = false,
   children,
@@ -48,7 +49,7 @@ const Scanner = ({
 
   const enterTyped = () => {
     if (!typed.trim()) {
-      return setTypedError('Type a code first.');
+      return setTypedError(t('Type a code first.'));
     }
     setTyped('');
     return handle(typed.trim(), 'typed', error => {
@@ -65,7 +66,7 @@ const Scanner = ({
         <TextField
           label={manualLabel}
           kind="code"
-          placeholder="Type it instead"
+          placeholder={t('Type it instead')}
           enterKeyHint="go"
           submitBehavior="submit"
           value={typed}
@@ -77,7 +78,7 @@ const Scanner = ({
           onSubmit={enterTyped}
           right={
             <LinkButton
-              label="Enter"
+              label={t('Enter')}
               icon="keyboard-return"
               onPress={enterTyped}
               style={styles.enter}

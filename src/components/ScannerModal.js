@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { t } from '../domain/language';
 import Overlay from './Overlay';
 import Scanner from './Scanner';
 import Screen from './Screen';
 
 const ScannerModal = ({
   visible,
-  title = 'Scan',
+  title = t('Scan'),
   onCode,
   onClose,
   ...scanner

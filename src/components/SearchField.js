@@ -1,3 +1,4 @@
+import { t } from '../domain/language';
 import { colors } from '../theme';
 import IconButton from './IconButton';
 import TextField from './TextField';
@@ -18,7 +19,7 @@ const SearchField = ({ label, value, onChange, onScan, ...rest }) => (
           <IconButton
             icon="close-circle"
             size={20}
-            label="Clear search"
+            label={t('Clear search')}
             color={colors.muted}
             onPress={() => onChange('')}
           />
@@ -26,7 +27,7 @@ const SearchField = ({ label, value, onChange, onScan, ...rest }) => (
         {onScan && (
           <IconButton
             icon="barcode-scan"
-            label="Scan a barcode"
+            label={t('Scan a barcode')}
             onPress={onScan}
           />
         )}

@@ -3,6 +3,7 @@ import { useContext, useRef, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../domain/language';
 import { colors, radius, readableWidth, size, space } from '../theme';
 import AppText from './AppText';
 import DiscardDialog from './DiscardDialog';
@@ -87,7 +88,7 @@ const Sheet = ({ visible, title, unsaved, onClose, footer, children }) => {
                 <AppText role="heading" variant="title">
                   {title}
                 </AppText>
-                <IconButton icon="close" label="Close" onPress={close} />
+                <IconButton icon="close" label={t('Close')} onPress={close} />
               </Row>
               <TypedTextContext value={typedFields}>
                 {children}

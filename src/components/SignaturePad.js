@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { signatureBox } from '../domain/documents/strokes';
+import { t } from '../domain/language';
 import { colors } from '../theme';
 import { isNewPoint, strokePath, toBoxPoint } from '../utils/signaturePath';
 import AppText from './AppText';
@@ -26,7 +27,7 @@ const SignaturePad = ({
   onChange,
   caption,
   error,
-  clearLabel = 'Clear',
+  clearLabel = t('Clear'),
 }) => {
   const points = useRef([]);
   const padWidth = useRef(width);
@@ -63,7 +64,7 @@ const SignaturePad = ({
           <View
             accessible
             role="img"
-            aria-label="Signature pad"
+            aria-label={t('Signature pad')}
             collapsable={false}
             style={[styles.pad, error && styles.invalid]}
             onLayout={event => {
@@ -71,7 +72,9 @@ const SignaturePad = ({
             }}
           >
             {!value && !stroke && (
-              <AppText color={colors.muted}>Sign here with a finger</AppText>
+              <AppText color={colors.muted}>
+                {t('Sign here with a finger')}
+              </AppText>
             )}
             <View style={styles.ink}>
               <Svg

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { t } from '../domain/language';
 import { radius, space, statusLooks, tones } from '../theme';
 import AppText from './AppText';
 
@@ -8,7 +9,7 @@ const StatusChip = ({ status, label, tone }) => {
   return (
     <View style={[styles.chip, { backgroundColor: fill }]}>
       <AppText variant="labelStrong" color={ink} maxFontSizeMultiplier={1.5}>
-        {label ?? look?.label ?? status}
+        {label ?? (look ? t(look.label) : status)}
       </AppText>
     </View>
   );

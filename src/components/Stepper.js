@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { t } from '../domain/language';
 import { colors, radius } from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -9,7 +10,7 @@ const Stepper = ({ label, value, onChange, max = 99 }) => (
     <IconButton
       icon="minus"
       size={20}
-      label={`Decrease ${label.toLowerCase()}`}
+      label={t('Decrease {label}', { label: label.toLowerCase() })}
       color={colors.onDark}
       disabled={value <= 1}
       onPress={() => onChange(value - 1)}
@@ -26,12 +27,12 @@ const Stepper = ({ label, value, onChange, max = 99 }) => (
     <IconButton
       icon="plus"
       size={20}
-      label={`Increase ${label.toLowerCase()}`}
+      label={t('Increase {label}', { label: label.toLowerCase() })}
       color={colors.onDark}
       onPress={() =>
         value < max
           ? onChange(value + 1)
-          : showError(`${label} can be at most ${max}.`)
+          : showError(t('{label} can be at most {max}.', { label, max }))
       }
     />
   </View>

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { t } from '../domain/language';
 import { colors } from '../theme';
 import AppText from './AppText';
 
 const TrainingBanner = ({ style }) => (
   <View style={[styles.banner, style]}>
     <AppText variant="labelStrong" center style={styles.word}>
-      TRAINING
+      {t('TRAINING')}
     </AppText>
   </View>
 );

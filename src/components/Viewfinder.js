@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BarcodeCamera from '../device/BarcodeCamera';
+import { t } from '../domain/language';
 import { colors, radius, size, space } from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -52,12 +53,14 @@ const Viewfinder = ({ live, caption, square, onCode }) => {
           color={colors.onDark}
           center
         >
-          {square ? 'Fill the frame with it' : 'Code 128, Code 39, QR or EAN'}
+          {square
+            ? t('Fill the frame with it')
+            : t('Code 128, Code 39, QR or EAN')}
         </AppText>
       </View>
       <IconButton
         icon={torch ? 'flashlight' : 'flashlight-off'}
-        label="Torch"
+        label={t('Torch')}
         selected={torch}
         color={torch ? colors.text : colors.onDark}
         onPress={() => setTorch(!torch)}

@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { t } from '../domain/language';
 
 const SHOWN_MS = 3000;
 const ERROR_SHOWN_MS = 7000;
@@ -35,7 +36,7 @@ export const showToast = (message, { tone = 'success', action } = {}) => {
 
 export const errorMessage = error =>
   (typeof error === 'string' ? error : error?.message) ||
-  'That did not work. Try again.';
+  t('That did not work. Try again.');
 
 export const showError = error =>
   showToast(errorMessage(error), { tone: 'error' });

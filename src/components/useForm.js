@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { getDotPath, safeParse } from 'valibot';
+import { t } from '../domain/language';
 import { hideToast, showError } from './toasts';
 
 const findMessages = issues => {
@@ -39,7 +40,7 @@ const useForm = (schema, initial, resumed = initial) => {
     setErrors(found);
     // The field may be scrolled out of view, or the issue may have no field.
     const homeless = Object.keys(found).find(name => !(name in values));
-    showError(found[homeless] ?? 'Check the marked fields.');
+    showError(found[homeless] ?? t('Check the marked fields.'));
   };
 
   const submit = onValid => async () => {
@@ -56,7 +57,7 @@ const useForm = (schema, initial, resumed = initial) => {
         throw error;
       }
       setError(error.field, error.message);
-      showError('Check the marked fields.');
+      showError(t('Check the marked fields.'));
     }
   };
 

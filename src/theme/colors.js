@@ -1,3 +1,5 @@
+import { english } from '../domain/language';
+
 export const colors = {
   navy: '#233E55',
   slate: '#5D768B',
@@ -42,15 +44,15 @@ export const rollColors = {
 };
 
 export const statusLooks = {
-  draft: { label: 'Draft', tone: 'neutral' },
-  inventorying: { label: 'Inventorying', tone: 'warning' },
-  inventoried: { label: 'Inventoried', tone: 'info' },
-  in_transit: { label: 'In transit', tone: 'info' },
-  delivered: { label: 'Delivered', tone: 'success' },
-  closed: { label: 'Closed', tone: 'brand' },
-  awaiting_signature: { label: 'Awaiting signature', tone: 'warning' },
-  signed: { label: 'Signed', tone: 'success' },
-  linked: { label: 'Linked', tone: 'success' },
-  stale: { label: 'Stale', tone: 'warning' },
-  error: { label: 'Error', tone: 'error' },
+  draft: { label: english('Draft'), tone: 'neutral' },
+  inventorying: { label: english('Inventorying'), tone: 'warning' },
+  inventoried: { label: english('Inventoried'), tone: 'info' },
+  in_transit: { label: english('In transit'), tone: 'info' },
+  delivered: { label: english('Delivered'), tone: 'success' },
+  closed: { label: english('Closed'), tone: 'brand' },
+  awaiting_signature: { label: english('Awaiting signature'), tone: 'warning' },
+  signed: { label: english('Signed'), tone: 'success' },
+  linked: { label: english('Linked'), tone: 'success' },
+  stale: { label: english('Stale'), tone: 'warning' },
+  error: { label: english('Error'), tone: 'error' },
 };
