@@ -30,7 +30,12 @@ const tasks = {
 
 // An error loses its class and fields between threads, so a refusal is a result.
 export default async function runTask({ task, input, storage, now }) {
-  const backend = await openBackend({ ...storage, now: () => now });
+  // The server has upgraded the data, and checking that reads every shipment.
+  const backend = await openBackend({
+    ...storage,
+    now: () => now,
+    upgrade: false,
+  });
   try {
     return { result: await tasks[task](backend, input) };
   } catch (error) {
