@@ -1,5 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { restartApp, scan, tap, tapText, type } from '../support/app';
+import {
+  openApp,
+  restartApp,
+  scan,
+  startCarrier,
+  tap,
+  tapText,
+  type,
+} from '../support/app';
 import {
   expectOnServer,
   openEditor,
@@ -135,6 +143,17 @@ describe('tags', () => {
     await seeButton('Tag G7');
     await list('desk', 'G8');
     await expectOnServer(carrier, 'items', [{ tagLabel: 'G7', barcode: null }]);
+  });
+
+  test('on a job with no roll, a scanned B3 is B3', async () => {
+    const carrier = await startCarrier();
+    await openApp(carrier);
+    await tapEach('Try a practice order', 'Back');
+    await tap('Scan', 'tab');
+    await scan('B3');
+    await tapEach('Add item with this tag', 'Start roll');
+    await list('desk', 'B4');
+    await expectOnServer(carrier, 'items', [{ tagLabel: 'B3', barcode: null }]);
   });
 
   test('a scan moves nothing, a bare number offers each roll’s item, and Scan outlasts a restart', async () => {

@@ -68,9 +68,11 @@ const ShipmentFacts = ({ job }) => {
 
   return (
     <Card>
-      <Row wrap>
+      <Row wrap gap={space.xs}>
         <View style={styles.customer}>
-          <AppText variant="title">{shipment.customerName}</AppText>
+          <AppText variant={isFolded ? 'strong' : 'title'}>
+            {shipment.customerName}
+          </AppText>
           <AppText variant="label">{`Moving ${formatDate(shipment.moveDate)}`}</AppText>
         </View>
         <StatusChip status={shipment.status} />
@@ -113,7 +115,7 @@ const ShipmentFacts = ({ job }) => {
 };
 
 const styles = StyleSheet.create({
-  customer: { flexGrow: 1, flexShrink: 1 },
+  customer: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
   fact: { width: '50%', paddingRight: space.sm },
 });

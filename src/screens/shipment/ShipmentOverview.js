@@ -37,6 +37,7 @@ const ShipmentOverview = ({ job, download }) => {
         <Tile
           label="Paperwork"
           icon="file-sign"
+          style={styles.longWord}
           onPress={open('ShipmentPaperwork')}
         />
         <Tile label="Pass work" icon="qrcode" onPress={open('PassWork')} />
@@ -65,6 +66,8 @@ const ShipmentOverview = ({ job, download }) => {
 
 const styles = StyleSheet.create({
   overview: { gap: space.sm },
+  // The other labels can break between words.
+  longWord: { minWidth: 86 },
 });
 
 export default ShipmentOverview;
