@@ -49,9 +49,15 @@ const findHead = (naming, lexicon) => {
   );
 };
 
-// "foosball" is in one entry's name alone.
-const identifyByOneWord = (naming, lexicon) => {
-  const head = naming.findLast(word => !isDescriber(word));
+// "foosball" is in one entry's name alone, and a "baby grand" is a piano.
+const identifyUnnamed = (naming, lexicon) => {
+  const words = naming.filter(word => !isDescriber(word));
+  const head = words.at(-1);
+  if (head?.text === 'grand') {
+    const terms = [...words.flatMap(word => word.terms), 'piano'];
+    const piano = lexicon.identify({ terms, head: 'piano' });
+    return piano && { ...piano, head };
+  }
   const entry =
     head?.terms.length === 1 && lexicon.findByRareTerm(head.terms[0]);
   return entry ? { entry, said: head.terms, head } : undefined;
@@ -71,7 +77,7 @@ const identifyName = (name, lexicon) => {
   );
   const head = findHead(naming, lexicon);
   if (!head) {
-    return identifyByOneWord(naming, lexicon);
+    return identifyUnnamed(naming, lexicon);
   }
   const lacking = after.find(word => /^(without|no|sin)$/.test(word.text));
   const isAside = word =>

@@ -86,7 +86,9 @@ const readLead = (mention, lead, thingWord) => {
   ) {
     start -= 1;
   }
-  const end = Math.max(fault, link) + 1;
+  const end =
+    Math.max(fault, link) +
+    (lead[fault + 1]?.text === 'up' && link < 0 ? 2 : 1);
   mention.damage.push(lead.slice(start, end));
   mention.name.push(...lead.slice(0, start), ...lead.slice(end));
 };
