@@ -166,7 +166,7 @@ test('the customer reads in Spanish on a small phone, and a restart stays locked
   const text = await readCopies(phone, 'spanish', 2);
   for (const words of [
     'Soiled: left arm Sucio: izquierda, brazo',
-    'Recibo de custodia: recolección',
+    'Recibo de custodia: recogida',
     'Read in English',
     'Read in Spanish',
   ]) {

@@ -219,7 +219,7 @@ describe('a complete inventory again', () => {
     expect(checkSitting(move.changes.at(-1))).toBeTruthy();
     const { text } = await readPrinted(second);
     expect(text).toContain(
-      `replaces the one signed 8 Jun 2026, 08:01 UTC-06:00 (document ${first.document.id})`,
+      `replaces the one signed Jun 8, 2026, 8:01 AM UTC-06:00 (document ${first.document.id})`,
     );
     expect(text).toMatch(/Changed since it was last signed[^]*Bicycle/);
     expect(await readPrinted(move.signed(first.document))).toEqual(before);

@@ -1,3 +1,4 @@
+import { t } from '../language/index.js';
 import { fontCoverage } from './fontCoverage.js';
 
 const NOT_PLAIN = /[^ -~]/;
@@ -91,5 +92,8 @@ export const unprintableNotice = value => {
   }
   const shown = characters.slice(0, SHOWN).join(' ');
   const more = characters.length > SHOWN ? ' …' : '';
-  return `The PDF cannot draw ${shown}${more}. Each prints as its code, such as ${spellCode(characters[0])}. The exact text stays in the signed record.`;
+  return t(
+    'The PDF cannot draw {characters}. Each prints as its code, such as {code}. The exact text stays in the signed record.',
+    { characters: shown + more, code: spellCode(characters[0]) },
+  );
 };

@@ -6,6 +6,7 @@ import { buildCustomerReportFiles } from './customerReports.js';
 import { listEvidence } from './evidence.js';
 import { changesByItem, hasSnapshots } from './exceptions.js';
 import { documentFileName } from './fileNames.js';
+import { inEnglish } from './inEnglish.js';
 import { itemHistoryCsv } from './itemHistory.js';
 import { listSignedRemarksByItem } from './remarks.js';
 import { inSigningOrder } from '../records/signedDocuments.js';
@@ -72,8 +73,10 @@ export const writeClaimFile = async (
   const pace = createPace();
   const zip = createZip({ write, pace, now });
   const documents = inSigningOrder(job.contents.all('documents'));
-  const { photos: crewPhotos, items } = listEvidence(job, documents, snapshots);
-  const reported = buildCustomerReportFiles(job);
+  const { photos: crewPhotos, items } = inEnglish(() =>
+    listEvidence(job, documents, snapshots),
+  );
+  const reported = inEnglish(() => buildCustomerReportFiles(job));
   const photos = [...crewPhotos, ...(reported?.photos ?? [])];
   const written = { documents: 0, photos: 0, absent: [] };
   const origins = [];
@@ -99,7 +102,7 @@ export const writeClaimFile = async (
     );
     const path = `documents/${twoDigits(at + 1)}_${name}`;
     await add('documents', path, pdf?.bytes);
-    origins.push(...describeOrigin(job, document, path));
+    origins.push(...inEnglish(() => describeOrigin(job, document, path)));
   }
   const filesByOwner = new Map();
   for (const { photo, name, isLate } of photos) {
@@ -114,7 +117,9 @@ export const writeClaimFile = async (
 
   const filesOf = ownerId => filesByOwner.get(ownerId)?.join(' ') ?? '';
   const isCompared = hasSnapshots(job, snapshots);
-  const changes = isCompared ? changesByItem(job, snapshots) : new Map();
+  const changes = isCompared
+    ? inEnglish(() => changesByItem(job, snapshots))
+    : new Map();
   const remarks = listSignedRemarksByItem(job, snapshots);
   const history = await itemHistoryCsv(job, items, {
     filesOf,

@@ -12,7 +12,7 @@ import { lineFields, printFields } from './lineFields.js';
 import { freezeLine, listLinePhotos, withoutBlanks } from './lines.js';
 import { asDamage, joined, phrase } from './phrase.js';
 import { findSignedLines, mergeSignedLines } from './signedLines.js';
-import { sayInEnglish } from './speaker.js';
+import { sayInAppLanguage } from './speaker.js';
 
 const damageWording = ['conditionCodes', 'locationCodes', 'note', 'deleted'];
 
@@ -139,19 +139,19 @@ export const listItemChanges = (job, snapshots) => {
   });
 };
 
-const putInEnglish = change => ({
+const putInWords = change => ({
   ...change,
   differences: change.differences.map(difference => ({
     ...difference,
-    label: sayInEnglish(difference.label),
-    before: sayInEnglish(difference.before),
-    after: sayInEnglish(difference.after),
+    label: sayInAppLanguage(difference.label),
+    before: sayInAppLanguage(difference.before),
+    after: sayInAppLanguage(difference.after),
   })),
 });
 
 // The changes that nobody has signed for, in words, for screens and reports.
 export const exceptionRecords = (job, snapshots) =>
-  listItemChanges(job, snapshots).map(putInEnglish);
+  listItemChanges(job, snapshots).map(putInWords);
 
 // Every change since the first signature, signed for or not, by item id.
 export const changesByItem = (job, snapshots) => {
@@ -167,7 +167,7 @@ export const changesByItem = (job, snapshots) => {
         ...differences.map(difference => ({ ...difference, isSigned })),
       ]),
     );
-  add(signed.map(putInEnglish), true);
+  add(signed.map(putInWords), true);
   add(exceptionRecords(job, snapshots), false);
   return byItem;
 };

@@ -12,5 +12,5 @@ export {
 } from '../records/signedDocuments.js';
 export { contentChanged, draftSitting, prepareSitting } from './sitting.js';
 export { signingWarnings } from './warnings.js';
-export { documentTitle, kindNames } from './titles.js';
+export { documentTitle, kindNames, translateTitle } from './titles.js';
 export { refusalText } from './wording.js';

@@ -5,6 +5,7 @@ import { methodNames } from '../custody/methodNames.js';
 import { crewName, partyName } from '../custody/parties.js';
 import { damageShorthand, describeDamage } from '../damage/describe.js';
 import { lastEditOf } from '../records/edits.js';
+import { inEnglish } from './inEnglish.js';
 
 const columns = {
   tag: 'Tag',
@@ -86,48 +87,48 @@ const listLateExtraRows = job =>
       signedFor: sayYesOrNo(isSigned),
     }));
 
+const listItemRows = (job, item, { filesOf, changes, remarks }) => {
+  const { tagLabel: tag, name, room, quantity, serial } = item;
+  const rows = itemTimeline(job, item.id).flatMap(step =>
+    rowsOfStep(step, step.kind === 'listed' ? filesOf(item.id) : '', filesOf),
+  );
+  rows.push(...(changes.get(item.id) ?? []).map(rowOfChange));
+  for (const { title, signedAt, author, text } of remarks.get(item.id) ?? []) {
+    rows.push({
+      title: `Remark (${title})`,
+      at: signedAt,
+      by: author.name,
+      remark: text,
+    });
+  }
+  if (item.deleted) {
+    const { updatedAt: at, updatedBy } = lastEditOf(item, ['deleted']);
+    rows.push({
+      title: 'Deleted after signing',
+      at,
+      by: crewName(job, updatedBy),
+    });
+  }
+  return rows.map(row => ({ ...row, tag, name, room, quantity, serial }));
+};
+
+const writeRows = listRows =>
+  csvRows(
+    inEnglish(listRows).map(row =>
+      Object.keys(columns).map(column => row[column]),
+    ),
+  );
+
 // One row for each step of each item's timeline, for each further damage, and
 // for each of its `changes` and `remarks`.
 // `filesOf(ownerId)` names the photos of an item or a damage.
-export const itemHistoryCsv = async (
-  job,
-  items,
-  { filesOf, changes, remarks, pace },
-) => {
-  const names = Object.keys(columns);
+export const itemHistoryCsv = async (job, items, { pace, ...evidence }) => {
   let csv = BYTE_ORDER_MARK + csvRows([Object.values(columns)]);
   for (const item of items) {
-    const { tagLabel: tag, name, room, quantity, serial } = item;
-    const rows = itemTimeline(job, item.id).flatMap(step =>
-      rowsOfStep(step, step.kind === 'listed' ? filesOf(item.id) : '', filesOf),
-    );
-    rows.push(...(changes.get(item.id) ?? []).map(rowOfChange));
-    for (const { title, signedAt, author, text } of remarks.get(item.id) ??
-      []) {
-      rows.push({
-        title: `Remark (${title})`,
-        at: signedAt,
-        by: author.name,
-        remark: text,
-      });
-    }
-    if (item.deleted) {
-      const { updatedAt: at, updatedBy } = lastEditOf(item, ['deleted']);
-      rows.push({
-        title: 'Deleted after signing',
-        at,
-        by: crewName(job, updatedBy),
-      });
-    }
-    csv += csvRows(
-      rows
-        .map(row => ({ ...row, tag, name, room, quantity, serial }))
-        .map(row => names.map(column => row[column])),
-    );
+    csv += writeRows(() => listItemRows(job, item, evidence));
     if (pace.isDue()) {
       await pace.rest();
     }
   }
-  const extras = listLateExtraRows(job);
-  return csv + csvRows(extras.map(row => names.map(column => row[column])));
+  return csv + writeRows(() => listLateExtraRows(job));
 };

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections.js';
-import { counted } from '../plural.js';
+import { plural } from '../language/index.js';
 import {
   inSigningOrder,
   withoutSuperseded,
@@ -29,8 +29,18 @@ export const listSignedDocuments = ({ contents }) => {
 // "3 items not signed for · 1 signed item deleted"
 export const describeUnsignedItems = ({ added, removed }) =>
   [
-    added > 0 && `${counted(added, 'item')} not signed for`,
-    removed > 0 && `${counted(removed, 'signed item')} deleted`,
+    added > 0 &&
+      plural(
+        added,
+        '{count} item not signed for',
+        '{count} items not signed for',
+      ),
+    removed > 0 &&
+      plural(
+        removed,
+        '{count} signed item deleted',
+        '{count} signed items deleted',
+      ),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,4 +1,5 @@
 import { buildReview, compareReviews } from './review.js';
+import { getAppLanguage } from './speaker.js';
 
 // What follows from the state of a sitting on its way to being signed.
 
@@ -46,13 +47,21 @@ export const turnOf = ({ sitting, signings }) =>
 export const findSigner = ({ step, sitting, signings }) =>
   step === 'sign' ? sitting.signers[signings.length] : undefined;
 
+// The signer who holds the phone, also once they have pressed Can't sign.
+export const findReader = state =>
+  findSigner(
+    state.step === 'refusal' ? { ...state, step: state.stepBefore } : state,
+  );
+
 // A language chosen at the review is the guest's, not the phone owner's.
 export const chooseReadingLanguage = state => {
   const { languages, sitting } = state;
-  const signer = findSigner(state);
-  const isOwner = signer !== undefined && signer.userId === sitting.user.id;
+  const reader = findReader(state);
+  const isOwner = reader !== undefined && reader.userId === sitting.user.id;
   return (
-    languages[signer?.side] ?? (isOwner ? 'en' : (languages.review ?? 'en'))
+    languages[reader?.side] ??
+    (isOwner ? undefined : languages.review) ??
+    getAppLanguage()
   );
 };
 

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { derivedId, newId } from '../ids.js';
+import { english } from '../language/index.js';
 import { limits } from '../limits.js';
 import { shipmentBarcode } from '../orders/barcode.js';
 import { flag, id, text } from '../records/fields.js';
@@ -7,17 +8,29 @@ import { parseOrThrow } from '../records/types.js';
 import { RuleError, ruleError } from '../errors/index.js';
 import { canonicalText, hashOf, isTooLarge } from './canonical.js';
 import { colleaguesSchema } from './coverage.js';
+import { inEnglish } from './inEnglish.js';
 import { withoutBlanks } from './lines.js';
 import { phrase } from './phrase.js';
 import { planSitting } from './plans.js';
 import { authorSchema, freezeRemarks } from './remarks.js';
 import { FORMAT, VERSION } from './snapshotSchema.js';
 import { sayInEnglish } from './speaker.js';
+import { translateTitle } from './titles.js';
 import { collectWording } from './wording.js';
 
-const side = v.picklist(['receiving', 'giving'], 'Choose a party');
+const side = v.picklist(['receiving', 'giving'], english('Choose a party'));
 
 const remarkFields = { itemId: v.nullish(id), text: text(limits.note) };
+
+export const refusalSchema = v.object({
+  // By default, the party who does not hold this phone.
+  side: v.optional(side),
+  reason: v.picklist(
+    ['refused', 'absent'],
+    english('Say why they did not sign'),
+  ),
+  note: v.optional(text(limits.note), ''),
+});
 
 const requestSchema = v.object({
   purpose: v.picklist([
@@ -42,14 +55,7 @@ const requestSchema = v.object({
   colleagues: colleaguesSchema,
   // Photos that are not on the signing phone.
   unseenPhotoIds: v.optional(v.array(id), []),
-  refusal: v.nullish(
-    v.object({
-      // By default, the party who does not hold this phone.
-      side: v.optional(side),
-      reason: v.picklist(['refused', 'absent'], 'Say why they did not sign'),
-      note: v.optional(text(limits.note), ''),
-    }),
-  ),
+  refusal: v.nullish(refusalSchema),
 });
 
 const consent = {
@@ -84,6 +90,16 @@ const headerOf = ({ shipment, directory }) => {
   };
 };
 
+// What stops a plan is for the crew, so it is planned again in their language.
+const planInEnglish = (...args) => {
+  try {
+    return inEnglish(() => planSitting(...args));
+  } catch (error) {
+    planSitting(...args);
+    throw error;
+  }
+};
+
 // The documents as they stand, for reading. Nothing is hashed yet.
 export const draftSitting = (
   job,
@@ -91,7 +107,7 @@ export const draftSitting = (
   { user, now, snapshots = {}, id: sittingId = newId() },
 ) => {
   const request = parseOrThrow(requestSchema, wanted);
-  const { parties, signers, handOffId, bodies } = planSitting(job, request, {
+  const { parties, signers, handOffId, bodies } = planInEnglish(job, request, {
     user,
     snapshots,
   });
@@ -140,7 +156,9 @@ export const prepareSitting = (job, request, options) => {
     const snapshot = { ...document.snapshot, wording };
     const snapshotText = canonicalText(snapshot);
     if (isTooLarge(snapshotText)) {
-      throw ruleError('document_too_long', { title: document.title });
+      throw ruleError('document_too_long', {
+        title: translateTitle(document.title),
+      });
     }
     const contentHash = hashOf(snapshotText);
     return { ...document, snapshot, snapshotText, contentHash };

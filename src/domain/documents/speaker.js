@@ -1,6 +1,9 @@
 import moment from 'moment';
 import { MINUTE } from '../durations.js';
+import { getLocale } from '../language/index.js';
+import { findLanguage } from '../language/locales.js';
 import { capitalised, twoDigits } from '../strings.js';
+import { phrase } from './phrase.js';
 import { languages, phraseTable } from './phrases/index.js';
 
 const LONGEST_WORD = 60;
@@ -46,8 +49,12 @@ export const createSpeaker = ({
     findTemplate(`${kind}.${say(code)}`)?.[0].slice(0, LONGEST_WORD) ??
     say(code);
 
-  const sayDay = day =>
-    `${day.date()} ${findTemplate('months')[0].split(' ')[day.month()]} ${day.year()}`;
+  const nameDay = day =>
+    phrase('day', {
+      day: day.date(),
+      month: findTemplate('months')[0].split(' ')[day.month()],
+      year: day.year(),
+    });
 
   const sayDamage = ({ conditionCodes, locationCodes }, separator) =>
     [
@@ -77,10 +84,20 @@ export const createSpeaker = ({
         asList(parts).map(say).join(say(separator).slice(0, 3)),
       lowerCase: ({ text }) => say(text).toLowerCase(),
       upperCase: ({ text }) => say(text).toUpperCase(),
-      date: ({ on }) => sayDay(moment.utc(Date.parse(say(on)))),
+      date: ({ on }) => say(nameDay(moment.utc(Date.parse(say(on))))),
       time: ({ at, offset = utcOffset }) => {
         const local = moment.utc(Date.parse(say(at)) + offset * MINUTE);
-        return `${sayDay(local)}, ${twoDigits(local.hours())}:${twoDigits(local.minutes())} ${nameZone(offset)}`;
+        const hours = local.hours();
+        return say(
+          phrase('dayAndTime', {
+            day: nameDay(local),
+            hourOf12: hours % 12 || 12,
+            hourOf24: twoDigits(hours),
+            minutes: twoDigits(local.minutes()),
+            half: phrase(hours < 12 ? 'beforeNoon' : 'afterNoon'),
+            zone: nameZone(offset),
+          }),
+        );
       },
       dollars: ({ amount }) =>
         `$${say(amount)
@@ -121,4 +138,13 @@ export const createSpeaker = ({
   return say;
 };
 
-export const sayInEnglish = createSpeaker();
+const speakers = Object.fromEntries(
+  languages.map(language => [language, createSpeaker({ language })]),
+);
+
+export const sayInEnglish = speakers.en;
+
+export const getAppLanguage = () => findLanguage(getLocale());
+
+// For the crew's own screens. Nothing that is stored may come from this.
+export const sayInAppLanguage = text => speakers[getAppLanguage()](text);

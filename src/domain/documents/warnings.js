@@ -1,4 +1,4 @@
-import { counted } from '../plural.js';
+import { plural, t } from '../language/index.js';
 import { runLabel, sortByTag } from '../tags/labels.js';
 import { duplicateTags, rollsOfJob, tallyRoll } from '../tags/tally.js';
 import { areItemsLocked } from '../records/signedDocuments.js';
@@ -7,7 +7,10 @@ const TAGS_NAMED = 8;
 
 const someTags = tags =>
   tags.length > TAGS_NAMED
-    ? `${tags.slice(0, TAGS_NAMED).join(', ')} and ${tags.length - TAGS_NAMED} more`
+    ? t('{tags} and {count} more', {
+        tags: tags.slice(0, TAGS_NAMED).join(', '),
+        count: tags.length - TAGS_NAMED,
+      })
     : tags.join(', ');
 
 // A warning is `{ code, blocks, message, itemIds }`.
@@ -19,7 +22,9 @@ export const duplicateWarning = job => {
     : {
         code: 'duplicate_tags',
         blocks: true,
-        message: `Retag before signing. Used twice: ${someTags(groups.map(([item]) => item.tagLabel))}`,
+        message: t('Retag before signing. Used twice: {tags}', {
+          tags: someTags(groups.map(([item]) => item.tagLabel)),
+        }),
         itemIds: groups.flat().map(item => item.id),
       };
 };
@@ -31,11 +36,13 @@ const warning = (code, message, items = []) => ({
   itemIds: items.map(item => item.id),
 });
 
-const aboutItems = (code, items, noun, lack) =>
+const aboutItems = (code, items, describe) =>
   items.length > 0 &&
   warning(
     code,
-    `${counted(items.length, noun)} with no ${lack}: ${someTags(items.map(item => item.tagLabel))}`,
+    describe(items.length, {
+      tags: someTags(items.map(item => item.tagLabel)),
+    }),
     items,
   );
 
@@ -45,7 +52,12 @@ const rollWarnings = (job, roll) => {
     gaps.length > 0 &&
       warning(
         'unaccounted_tags',
-        `${counted(unaccountedCount, 'tag')} neither used nor void: ${someTags(gaps.map(gap => runLabel(roll, gap)))}`,
+        plural(
+          unaccountedCount,
+          '{count} tag neither used nor void: {tags}',
+          '{count} tags neither used nor void: {tags}',
+          { tags: someTags(gaps.map(gap => runLabel(roll, gap))) },
+        ),
       ),
   ];
 };
@@ -70,25 +82,44 @@ export const signingWarnings = (job, { purpose, absentPhotos = 0 }) => {
     aboutItems(
       'high_value_description',
       valuables.filter(item => !isDescribed(item)),
-      'high-value item',
-      'description',
+      (count, tags) =>
+        plural(
+          count,
+          '{count} high-value item with no description: {tags}',
+          '{count} high-value items with no description: {tags}',
+          tags,
+        ),
     ),
     aboutItems(
       'high_value_photo',
       valuables.filter(item => !hasPhoto(item)),
-      'high-value item',
-      'photo',
+      (count, tags) =>
+        plural(
+          count,
+          '{count} high-value item with no photo: {tags}',
+          '{count} high-value items with no photo: {tags}',
+          tags,
+        ),
     ),
     aboutItems(
       'carton_contents',
       items.filter(item => item.carton && !item.contents),
-      'carton',
-      'contents',
+      (count, tags) =>
+        plural(
+          count,
+          '{count} carton with no contents: {tags}',
+          '{count} cartons with no contents: {tags}',
+          tags,
+        ),
     ),
     absentPhotos > 0 &&
       warning(
         'absent_photos',
-        `${counted(absentPhotos, 'photo')} not on this phone. The PDF will mark each as not seen at signing.`,
+        plural(
+          absentPhotos,
+          '{count} photo not on this phone. The PDF will mark each as not seen at signing.',
+          '{count} photos not on this phone. The PDF will mark each as not seen at signing.',
+        ),
       ),
   ].filter(Boolean);
 };

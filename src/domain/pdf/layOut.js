@@ -2,17 +2,15 @@ import { describeDocument } from '../documents/content/index.js';
 import { listSigningPlaces } from '../documents/content/signatures.js';
 import { languages } from '../documents/phrases/index.js';
 import { createSpeaker } from '../documents/speaker.js';
+import { readWording } from '../documents/version1/upgrade.js';
 import { createSectionDrawer } from './drawSections.js';
 import { createFlow } from './flow.js';
 import { createFrame } from './frame.js';
 
-// A document prints in English, and in any other language that a signer read.
-const createVoice = ({ wording }, signatures, utcOffset) => {
+// A document prints in English, and in any other language of its readers.
+const createVoice = (wording, readLanguages, utcOffset) => {
   const [say, ...others] = languages
-    .filter(
-      (language, at) =>
-        at === 0 || signatures.some(one => one.language === language),
-    )
+    .filter((language, at) => at === 0 || readLanguages.includes(language))
     .map(language => createSpeaker({ language, wording, utcOffset }));
   const isBilingual = others.length > 0;
   const listLines = text => {
@@ -26,13 +24,17 @@ const createVoice = ({ wording }, signatures, utcOffset) => {
 
 // The pages of a document, laid out and ready to paint.
 export const layOut = async (
-  { document, snapshot, signatures, mark },
+  { document, snapshot, signatures, mark, draftLanguage },
   { typesetter, pace },
 ) => {
   const places = listSigningPlaces(snapshot, signatures);
   // Other times print in the zone where the document was signed.
   const utcOffset = places[0].signature?.utcOffset ?? 0;
-  const voice = createVoice(snapshot, signatures, utcOffset);
+  const voice = createVoice(
+    readWording(snapshot),
+    [draftLanguage, ...signatures.map(one => one.language)],
+    utcOffset,
+  );
   const frame = createFrame(typesetter, {
     document,
     snapshot,

@@ -20,6 +20,7 @@ export const renderWith = async (
     loadFont = () => null,
     loadPhoto = () => null,
     mark = null,
+    draftLanguage,
     onProgress = () => {},
   },
 ) => {
@@ -35,6 +36,7 @@ export const renderWith = async (
     snapshot,
     snapshotText,
     mark,
+    draftLanguage,
     signatures: isDraft ? [] : own,
   };
 

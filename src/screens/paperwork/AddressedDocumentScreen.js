@@ -1,4 +1,5 @@
 import { EmptyState, errorMessage, Loading, Screen } from '../../components';
+import { t } from '../../domain/language';
 import { useDownload } from '../../store/job';
 import withJob from '../withJob';
 import DocumentScreen from './DocumentScreen';
@@ -6,17 +7,19 @@ import DocumentScreen from './DocumentScreen';
 const AwaitedDocument = ({ navigation, job }) => {
   const { error, retry } = useDownload(job.shipment.id);
   return (
-    <Screen title="Document" onBack={navigation.goBack}>
+    <Screen title={t('Document')} onBack={navigation.goBack}>
       {error || job.downloaded ? (
         <EmptyState
           icon="file-alert-outline"
-          title="This document is not here"
+          title={t('This document is not here')}
           message={
             error
               ? errorMessage(error)
-              : 'It appears as soon as it has synced. If it does not, check the address.'
+              : t(
+                  'It appears as soon as it has synced. If it does not, check the address.',
+                )
           }
-          action={{ label: 'Try again', variant: 'outline', onPress: retry }}
+          action={{ label: t('Try again'), variant: 'outline', onPress: retry }}
         />
       ) : (
         <Loading />

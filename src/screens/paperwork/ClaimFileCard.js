@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Card, ListRow, Notice, ProgressBar } from '../../components';
 import { shareFileOnce } from '../../device/share';
 import { claimFileName } from '../../domain/documents/index';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 import { makeClaimFile } from '../../store/actions/claimFile';
 import { useWorkspace } from '../../store/workspace';
 
@@ -30,17 +30,21 @@ const ClaimFileCard = ({ shipment }) => {
       <ListRow
         plain
         icon="folder-zip-outline"
-        title="Share the claim file"
-        subtitle="One zip of the PDFs, full-size photos and item history"
+        title={t('Share the claim file')}
+        subtitle={t('One zip of the PDFs, full-size photos and item history')}
         onPress={share}
       />
       {progress !== null && (
-        <ProgressBar value={progress} label="Making the claim file" />
+        <ProgressBar value={progress} label={t('Making the claim file')} />
       )}
       {absent.length > 0 && (
         <Notice
           tone="warning"
-          message={`${counted(absent.length, 'file')} not on this phone, and only listed in the zip. Sync, then share it again.`}
+          message={plural(
+            absent.length,
+            '{count} file not on this phone, and only listed in the zip. Sync, then share it again.',
+            '{count} files not on this phone, and only listed in the zip. Sync, then share it again.',
+          )}
         />
       )}
     </Card>

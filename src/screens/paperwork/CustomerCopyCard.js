@@ -8,6 +8,7 @@ import {
   Sheet,
 } from '../../components';
 import { describeCustomerCopy } from '../../domain/documents/customerCopy';
+import { t } from '../../domain/language';
 import { isAdmin } from '../../domain/roles';
 import {
   makeCustomerLink,
@@ -22,14 +23,16 @@ const listEvents = ({ link, isRevoked, shownAt, sharedAt, openedAt }) => {
   if (!link) {
     return [
       isRevoked
-        ? 'The link was revoked. A new one has another address.'
-        : 'The customer has not been given a link yet.',
+        ? t('The link was revoked. A new one has another address.')
+        : t('The customer has not been given a link yet.'),
     ];
   }
   return [
-    `QR code first shown ${formatDateTime(shownAt)}`,
-    sharedAt && `Link shared ${formatDateTime(sharedAt)}`,
-    openedAt ? `First opened ${formatDateTime(openedAt)}` : 'Not opened yet',
+    t('QR code first shown {time}', { time: formatDateTime(shownAt) }),
+    sharedAt && t('Link shared {time}', { time: formatDateTime(sharedAt) }),
+    openedAt
+      ? t('First opened {time}', { time: formatDateTime(openedAt) })
+      : t('Not opened yet'),
   ].filter(Boolean);
 };
 
@@ -54,30 +57,36 @@ const CustomerCopyCard = ({ job }) => {
         plain
         chevron
         icon="qrcode"
-        title={copy.isRevoked ? 'Make a new customer link' : 'Customer’s copy'}
-        subtitle="A QR code and a link to the PDFs that the customer signed"
+        title={
+          copy.isRevoked ? t('Make a new customer link') : t('Customer’s copy')
+        }
+        subtitle={t(
+          'A QR code and a link to the PDFs that the customer signed',
+        )}
         onPress={showLink}
       />
       <AppText variant="label">{listEvents(copy).join('\n')}</AppText>
       {copy.link && isAdmin(user) && (
         <LinkButton
           icon="link-off"
-          label="Revoke link"
+          label={t('Revoke link')}
           color={colors.danger}
           onPress={() => setShown('revoke')}
         />
       )}
       {shown === 'link' && copy.link && (
-        <Sheet visible title="Customer’s copy" onClose={close}>
+        <Sheet visible title={t('Customer’s copy')} onClose={close}>
           <CustomerLink job={job} copy={copy} />
         </Sheet>
       )}
       <ConfirmDialog
         danger
         visible={shown === 'revoke'}
-        title="Revoke the customer’s link?"
-        message="It stops working for everyone once this device has synced. PDFs that were already saved cannot be taken back."
-        confirmLabel="Revoke"
+        title={t('Revoke the customer’s link?')}
+        message={t(
+          'It stops working for everyone once this device has synced. PDFs that were already saved cannot be taken back.',
+        )}
+        confirmLabel={t('Revoke')}
         onConfirm={() => revokeCustomerLinks(workspace, job.shipment.id)}
         onClose={close}
       />

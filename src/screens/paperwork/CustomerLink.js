@@ -12,6 +12,7 @@ import { composeEmail } from '../../device/composeEmail';
 import { shareText } from '../../device/shareText';
 import { phrase } from '../../domain/documents/phrase';
 import { createSpeaker } from '../../domain/documents/speaker';
+import { t } from '../../domain/language';
 import { buildLinkUrl, noteLinkShared } from '../../store/actions/customerCopy';
 import { selectIsUnsent, selectOrganisation } from '../../store/selectors';
 import { useSelected, useWorkspace } from '../../store/workspace';
@@ -37,7 +38,7 @@ const CustomerLink = ({ job, copy: { link, documents, language } }) => {
       await noteLinkShared(workspace, shipmentId);
     }
     if (isBrowser) {
-      showToast('Copied');
+      showToast(t('Copied'));
     }
   };
   const email = async () => {
@@ -49,18 +50,18 @@ const CustomerLink = ({ job, copy: { link, documents, language } }) => {
     <View style={styles.link}>
       <AppText center>{say(phrase('copy.scan'))}</AppText>
       <View style={styles.code}>
-        <QrCode text={url} label="QR code of the customer’s link" />
+        <QrCode text={url} label={t('QR code of the customer’s link')} />
       </View>
       <Row wrap gap={space.lg} style={styles.actions}>
         <LinkButton
           icon={isBrowser ? 'content-copy' : 'share-variant-outline'}
-          label={isBrowser ? 'Copy link' : 'Share link'}
+          label={isBrowser ? t('Copy link') : t('Share link')}
           onPress={share}
         />
         {customerEmail ? (
           <LinkButton
             icon="email-outline"
-            label="E-mail link"
+            label={t('E-mail link')}
             onPress={email}
           />
         ) : null}

@@ -1,4 +1,6 @@
 import { ListRow, StatusChip } from '../../components';
+import { translateTitle } from '../../domain/documents/titles';
+import { english, t } from '../../domain/language';
 import { statusLooks } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 
@@ -10,16 +12,21 @@ const ICONS = {
 
 // The crew alone signed a report of a refusal, so it never reads as "Signed".
 const REFUSALS = {
-  refused: { label: 'Refused', tone: 'error' },
-  absent: { label: 'Absent', tone: 'warning' },
+  refused: { label: english('Refused'), tone: 'error' },
+  absent: { label: english('Absent'), tone: 'warning' },
 };
 
 const describeSigning = ({ signedAt, signerNames = [], isReplaced, isRider }) =>
   [
-    isReplaced && 'Replaced by a later inventory',
-    isRider && 'Rider',
-    signerNames.join(' and '),
-    formatDateTime(signedAt) || 'Not signed yet',
+    isReplaced && t('Replaced by a later inventory'),
+    isRider && t('Rider'),
+    signerNames.length > 1
+      ? t('{first} and {second}', {
+          first: signerNames[0],
+          second: signerNames[1],
+        })
+      : signerNames[0],
+    formatDateTime(signedAt) || t('Not signed yet'),
   ]
     .filter(Boolean)
     .join('\n');
@@ -29,9 +36,9 @@ const DocumentRow = ({ document, subtitle, onPress }) => {
   return (
     <ListRow
       icon={ICONS[document.kind]}
-      title={document.title}
+      title={translateTitle(document.title)}
       subtitle={subtitle ?? describeSigning(document)}
-      right={<StatusChip {...status} />}
+      right={<StatusChip {...status} label={t(status.label)} />}
       onPress={onPress}
     />
   );

@@ -10,14 +10,16 @@ import {
   Screen,
 } from '../../components';
 import PdfView from '../../device/PdfView';
+import { translateTitle } from '../../domain/documents/titles';
+import { english, t } from '../../domain/language';
 import { sharePdfs, usePdf } from '../../store/paperwork';
 import { useWorkspace } from '../../store/workspace';
 import { colors, space } from '../../theme';
 import { nextStepOf } from './nextStep';
 
 const MARKS = {
-  draft: 'Draft. Nobody has signed this.',
-  reprint: 'Reprint. The original PDF has not reached this phone yet.',
+  draft: english('Draft. Nobody has signed this.'),
+  reprint: english('Reprint. The original PDF has not reached this phone yet.'),
 };
 
 const DocumentScreen = ({ navigation, route, job }) => {
@@ -34,7 +36,7 @@ const DocumentScreen = ({ navigation, route, job }) => {
     pdf.retry();
   };
   const share = {
-    label: 'Share',
+    label: t('Share'),
     icon: 'share-variant',
     disabled: !file,
     onPress: () => sharePdfs(workspace, job.shipment, [file]),
@@ -48,20 +50,26 @@ const DocumentScreen = ({ navigation, route, job }) => {
 
   return (
     <Screen
-      title={(document ?? draft).title}
+      title={translateTitle((document ?? draft).title)}
       scroll={false}
       onBack={navigation.goBack}
       footer={<PillFooter {...buttons} />}
     >
       {file?.mark && (
-        <Notice tone="warning" message={MARKS[file.mark]} style={styles.mark} />
+        <Notice
+          tone="warning"
+          message={t(MARKS[file.mark])}
+          style={styles.mark}
+        />
       )}
       {error && (
         <EmptyState
           icon="file-alert-outline"
-          title={draft ? 'No draft to show yet' : 'The PDF could not be shown'}
+          title={
+            draft ? t('No draft to show yet') : t('The PDF could not be shown')
+          }
           message={errorMessage(error)}
-          action={{ label: 'Try again', variant: 'outline', onPress: retry }}
+          action={{ label: t('Try again'), variant: 'outline', onPress: retry }}
         />
       )}
       {!error && file && (
@@ -75,9 +83,9 @@ const DocumentScreen = ({ navigation, route, job }) => {
       {!error && !file && (
         <View style={styles.waiting}>
           <AppText color={colors.muted} center>
-            Preparing the PDF…
+            {t('Preparing the PDF…')}
           </AppText>
-          <ProgressBar value={progress} label="Preparing the PDF" />
+          <ProgressBar value={progress} label={t('Preparing the PDF')} />
         </View>
       )}
     </Screen>

@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, LabelValue, Row, StatusChip } from '../../components';
+import { english, t } from '../../domain/language';
 import { space } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import PhotoStrip from '../damage/PhotoStrip';
 import ItemTag from '../signing/ItemTag';
 
 const KINDS = {
-  added: { label: 'Added', tone: 'info' },
-  edited: { label: 'Edited', tone: 'warning' },
-  removed: { label: 'Removed', tone: 'error' },
+  added: { label: english('Added'), tone: 'info' },
+  edited: { label: english('Edited'), tone: 'warning' },
+  removed: { label: english('Removed'), tone: 'error' },
 };
 
 // How one item differs from what was signed: before, after, who and when.
@@ -19,13 +20,16 @@ const ExceptionRecord = ({ job, record }) => (
       <AppText variant="strong" style={styles.name}>
         {record.name}
       </AppText>
-      <StatusChip {...KINDS[record.kind]} />
+      <StatusChip {...KINDS[record.kind]} label={t(KINDS[record.kind].label)} />
     </Row>
     {record.differences.map(({ label, before, after, by, at, photos }, no) => (
       <View key={no} style={styles.difference}>
         <Row top>
-          <LabelValue label={`${label} as signed`} value={before} />
-          <LabelValue label="Now" value={after} />
+          <LabelValue
+            label={t('{field} as signed', { field: label })}
+            value={before}
+          />
+          <LabelValue label={t('Now')} value={after} />
         </Row>
         {photos && <PhotoStrip photos={photos} />}
         <AppText variant="label">

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { AppText, Card } from '../../components';
-import { sayInEnglish } from '../../domain/documents/speaker';
+import { sayInAppLanguage } from '../../domain/documents/speaker';
+import { translateTitle } from '../../domain/documents/titles';
+import { t } from '../../domain/language';
 import { listItemRemarks } from '../../store/actions/paperwork';
 import { useAsync } from '../../store/useAsync';
 import { formatDateTime } from '../../utils/dates';
@@ -14,12 +16,12 @@ const ItemRemarks = ({ job, itemId }) => {
     { refreshOn: job },
   );
   return remarks.length === 0 ? null : (
-    <Card title="Remarks">
+    <Card title={t('Remarks')}>
       {remarks.map((remark, at) => (
         <View key={at}>
-          <RemarkLine remark={remark} say={sayInEnglish} />
+          <RemarkLine remark={remark} say={sayInAppLanguage} />
           <AppText variant="label">
-            {remark.title} · {formatDateTime(remark.signedAt)}
+            {translateTitle(remark.title)} · {formatDateTime(remark.signedAt)}
           </AppText>
         </View>
       ))}

@@ -1,4 +1,5 @@
 import { EmptyState, List, Screen } from '../../components';
+import { t } from '../../domain/language';
 import { useRememberedShipmentId } from '../../store/currentShipment';
 import { usePaperworkShipments } from '../../store/paperwork';
 import { useUser } from '../../store/workspace';
@@ -12,7 +13,7 @@ const PaperworkScreen = ({ navigation }) => {
   const shipments = usePaperworkShipments(currentId);
 
   return (
-    <Screen brand userName={user.name} title="Paperwork" scroll={false}>
+    <Screen brand userName={user.name} title={t('Paperwork')} scroll={false}>
       <List
         spaced
         data={shipments}
@@ -20,10 +21,12 @@ const PaperworkScreen = ({ navigation }) => {
         empty={
           <EmptyState
             icon="file-sign"
-            title="No paperwork yet"
-            message="Open a shipment and add its items. Its inventory, receipts and reports appear here."
+            title={t('No paperwork yet')}
+            message={t(
+              'Open a shipment and add its items. Its inventory, receipts and reports appear here.',
+            )}
             action={{
-              label: 'Find a shipment',
+              label: t('Find a shipment'),
               onPress: () => navigation.navigate('Shipments'),
             }}
           />

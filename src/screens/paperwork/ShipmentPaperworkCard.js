@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, ListRow } from '../../components';
+import { t } from '../../domain/language';
 import { useJob } from '../../store/job';
 import { usePaperwork, useServerDocuments } from '../../store/paperwork';
 import { colors, statusLooks } from '../../theme';
@@ -15,9 +16,9 @@ const ShipmentPaperworkCard = ({ shipment }) => {
   const paperwork = documents ? { documents, drafts: [] } : onPhone;
   const title = shipmentTitle(shipment);
   const facts = [
-    statusLooks[shipment.status].label,
+    t(statusLooks[shipment.status].label),
     formatShortDate(shipment.moveDate),
-    job?.downloaded === false && !documents && 'Not downloaded yet',
+    job?.downloaded === false && !documents && t('Not downloaded yet'),
     paperwork?.error?.message,
   ];
 

@@ -12,6 +12,7 @@ import {
   SectionHeading,
 } from '../../components';
 import { canReplaceInventory } from '../../domain/documents/index';
+import { t } from '../../domain/language';
 import { lastName } from '../../domain/orders/names';
 import { useDownload } from '../../store/job';
 import { usePaperwork } from '../../store/paperwork';
@@ -47,23 +48,27 @@ const ShipmentPaperworkScreen = ({ navigation, job }) => {
       {error && (
         <Notice
           tone="error"
-          title="The paperwork is not all on this phone"
+          title={t('The paperwork is not all on this phone')}
           message={errorMessage(error)}
-          action={{ label: 'Try again', onPress: download.retry }}
+          action={{ label: t('Try again'), onPress: download.retry }}
         />
       )}
       {!error && !isReady && <Loading />}
       {shipment.contested && (
         <Notice
           tone="warning"
-          message="Two phones signed for the same step. Both sets of documents are kept."
+          message={t(
+            'Two phones signed for the same step. Both sets of documents are kept.',
+          )}
         />
       )}
       {!error && isReady && isEmpty && (
         <EmptyState
           icon="file-sign"
-          title="Nothing to sign yet"
-          message="The inventory appears here once the shipment has an item."
+          title={t('Nothing to sign yet')}
+          message={t(
+            'The inventory appears here once the shipment has an item.',
+          )}
         />
       )}
       {!isEmpty && (
@@ -78,7 +83,9 @@ const ShipmentPaperworkScreen = ({ navigation, job }) => {
             chevron
             icon="file-replace-outline"
             title={replacement.label}
-            subtitle="Every item as it is now, in place of the signed inventory."
+            subtitle={t(
+              'Every item as it is now, in place of the signed inventory.',
+            )}
             onPress={replacement.onPress}
           />
         </Card>
@@ -86,14 +93,17 @@ const ShipmentPaperworkScreen = ({ navigation, job }) => {
       <CustomerReportsLink job={job} />
       {isReady && documents.length > 0 && <ClaimFileCard shipment={shipment} />}
       {changes.length > 0 && (
-        <SectionHeading title="Changed after signing" detail={changes.length} />
+        <SectionHeading
+          title={t('Changed after signing')}
+          detail={changes.length}
+        />
       )}
     </View>
   );
 
   return (
     <Screen
-      title={`Paperwork · ${lastName(shipment.customerName)}`}
+      title={t('Paperwork · {name}', { name: lastName(shipment.customerName) })}
       scroll={false}
       onBack={navigation.goBack}
       footer={

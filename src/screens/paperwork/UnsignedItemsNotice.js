@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components';
 import { canReplaceInventory } from '../../domain/documents/index';
 import { describeUnsignedItems } from '../../domain/documents/listing';
+import { t } from '../../domain/language';
 import { isClosed } from '../../domain/orders/statuses';
 import { compareSignedItems } from '../../store/actions/paperwork';
 import { useAsync } from '../../store/useAsync';
@@ -26,7 +27,7 @@ const UnsignedItemsNotice = ({ job }) => {
     <Notice
       tone="warning"
       icon="file-compare"
-      title="The list differs from what was signed"
+      title={t('The list differs from what was signed')}
       message={describeUnsignedItems(difference)}
       action={!isClosed(shipment) && nextStepOf(navigate, shipment.id, request)}
     />

@@ -1,13 +1,15 @@
+import { english, t } from '../../domain/language';
+
 const NEXT_STEPS = {
-  inventory: ['Review & sign', 'Signing', { purpose: 'inventory' }],
+  inventory: [english('Review & sign'), 'Signing', { purpose: 'inventory' }],
   replacement: [
-    'Sign a complete inventory',
+    english('Sign a complete inventory'),
     'Signing',
     { purpose: 'inventory', isReplacement: true },
   ],
-  lateFindings: ['Review the findings', 'LateFindings'],
-  changes: ['Sign changes', 'Signing', { purpose: 'exceptions' }],
-  handOff: ['Go to check-off', 'CheckOff'],
+  lateFindings: [english('Review the findings'), 'LateFindings'],
+  changes: [english('Sign changes'), 'Signing', { purpose: 'exceptions' }],
+  handOff: [english('Go to check-off'), 'CheckOff'],
 };
 
 // The button that takes a draft towards its signatures.
@@ -15,5 +17,8 @@ export const nextStepOf = (go, shipmentId, request) => {
   const { purpose, handOffId, isReplacement } = request;
   const [label, screen, params = { handOffId }] =
     NEXT_STEPS[isReplacement ? 'replacement' : purpose];
-  return { label, onPress: () => go(screen, { shipmentId, ...params }) };
+  return {
+    label: t(label),
+    onPress: () => go(screen, { shipmentId, ...params }),
+  };
 };

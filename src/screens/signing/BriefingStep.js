@@ -9,6 +9,7 @@ import {
   SectionHeading,
 } from '../../components';
 import { partyName } from '../../domain/custody/index';
+import { t } from '../../domain/language';
 import { findQuestionBeforeSigning } from '../../domain/passing/crewOnJob';
 import { listRollClashes } from '../../domain/tags/rollClashes';
 import CrewOnJob from '../passing/CrewOnJob';
@@ -27,18 +28,20 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem, onGetWork }) => {
   const withPickup = request.purpose === 'inventoryAndPickup';
   const fix = ([itemId]) =>
     itemId && {
-      label: `Open ${job.contents.get('items', itemId).tagLabel}`,
+      label: t('Open {tag}', {
+        tag: job.contents.get('items', itemId).tagLabel,
+      }),
       onPress: () => onOpenItem(itemId),
     };
 
   return (
     <Screen
       {...frame}
-      title="Before signing"
+      title={t('Before signing')}
       footer={
         <PillFooter
           primary={{
-            label: 'Start review',
+            label: t('Start review'),
             icon: 'lock-outline',
             disabled: sitting === null,
             onPress: question ? () => setAsking(true) : flow.beginReview,
@@ -49,7 +52,9 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem, onGetWork }) => {
       {request.isReplacement && (
         <Notice
           icon="file-replace-outline"
-          message="This is a new inventory of every item. It names the one that it replaces, which is kept unchanged."
+          message={t(
+            'This is a new inventory of every item. It names the one that it replaces, which is kept unchanged.',
+          )}
         />
       )}
       <RollClashNotices job={job} />
@@ -64,7 +69,7 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem, onGetWork }) => {
       {warnings.length === 0 && !question && (
         <Notice
           tone="success"
-          message="Nothing needs attention before signing."
+          message={t('Nothing needs attention before signing.')}
         />
       )}
       {crew && (
@@ -72,19 +77,25 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem, onGetWork }) => {
       )}
       {offersPickup && sitting && (
         <>
-          <SectionHeading title="What is signed now?" />
+          <SectionHeading title={t('What is signed now?')} />
           <Card flush>
             <ListRow
               icon="clipboard-text-outline"
-              title="Inventory only"
-              subtitle="The goods stay with the customer until the pickup."
+              title={t('Inventory only')}
+              subtitle={t('The goods stay with the customer until the pickup.')}
               selected={!withPickup}
               onPress={() => flow.amendRequest({ purpose: 'inventory' })}
             />
             <ListRow
               icon="truck-outline"
-              title="Inventory and pickup"
-              subtitle={`${withPickup ? partyName(sitting.parties[0]) : 'The crew'} takes custody, with no second walk.`}
+              title={t('Inventory and pickup')}
+              subtitle={
+                withPickup
+                  ? t('{name} takes custody, with no second walk.', {
+                      name: partyName(sitting.parties[0]),
+                    })
+                  : t('The crew takes custody, with no second walk.')
+              }
               selected={withPickup}
               onPress={() =>
                 flow.amendRequest({ purpose: 'inventoryAndPickup' })
@@ -97,16 +108,22 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem, onGetWork }) => {
         <Notice
           tone="neutral"
           icon="lock-outline"
-          message={`Next, the app shows only this paperwork, so you can hand the phone over. ${sitting.signers.map(partyName).join(' signs first, then ')}.`}
+          message={t(
+            'Next, the app shows only this paperwork, so you can hand the phone over. {first} signs first, then {second}.',
+            {
+              first: partyName(sitting.signers[0]),
+              second: partyName(sitting.signers[1]),
+            },
+          )}
         />
       )}
       <ConfirmDialog
         danger
         visible={isAsking && Boolean(question)}
-        title="Sign without their pieces?"
+        title={t('Sign without their pieces?')}
         message={question}
-        confirmLabel="Sign without"
-        cancelLabel="Go back"
+        confirmLabel={t('Sign without')}
+        cancelLabel={t('Go back')}
         onConfirm={flow.beginReview}
         onClose={() => setAsking(false)}
       />

@@ -1,29 +1,29 @@
 import { useEffect } from 'react';
-import { any } from 'valibot';
 import {
   Card,
   ChipGroup,
   Notice,
   PillFooter,
+  Row,
   Screen,
   showError,
   TextField,
   useForm,
 } from '../../components';
+import { useTranslator } from '../../components/language';
 import { partyName } from '../../domain/custody/index';
 import { listAbsentable } from '../../domain/documents/plans';
-import { sayInEnglish } from '../../domain/documents/speaker';
+import { refusalSchema } from '../../domain/documents/sitting';
+import { limits } from '../../domain/limits';
+import LanguageSwitch from './LanguageSwitch';
 import NewsNotice from './NewsNotice';
 
-const REASONS = [
-  { value: 'refused', label: 'Refuses to sign' },
-  { value: 'absent', label: 'Is not here' },
-];
-
-const RefusalStep = ({ frame, state, flow }) => {
+const RefusalStep = ({ frame, reading }) => {
+  const t = useTranslator();
+  const { state, flow, say } = reading;
   const { sitting, request, news, refusalEntry } = state;
   const parties = listAbsentable(sitting.parties, sitting.user);
-  const form = useForm(any(), {
+  const form = useForm(refusalSchema, {
     side: parties[0].side,
     reason: undefined,
     note: '',
@@ -36,46 +36,63 @@ const RefusalStep = ({ frame, state, flow }) => {
     }
   }, [flow, values, dirty]);
   const outcome = ['handOff', 'inventoryAndPickup'].includes(request.purpose)
-    ? 'The hand-off stays open for that signature. Later hand-offs can go ahead, and will say that this one is not signed.'
-    : 'The paperwork stays unsigned, and can be signed later.';
+    ? t(
+        'The crew alone signs an exception report that records this. The hand-off stays open for that signature. Later hand-offs can go ahead, and will say that this one is not signed.',
+      )
+    : t(
+        'The crew alone signs an exception report that records this. The paperwork stays unsigned, and can be signed later.',
+      );
 
   return (
     <Screen
       {...frame}
-      title="Can’t sign"
+      title={t('Can’t sign')}
       footer={
         <PillFooter
           secondary={{
-            label: 'Cancel',
+            label: t('Cancel'),
             onPress: frame.onBack ?? flow.cancelRefusal,
           }}
           primary={{
-            label: 'Continue',
+            label: t('Continue'),
             onPress: form.submit(flow.recordRefusal),
           }}
         />
       }
     >
-      <NewsNotice news={news} say={sayInEnglish} />
+      <NewsNotice news={news} say={say} />
       <Card>
         <ChipGroup
-          label="Who can’t sign?"
+          label={t('Who can’t sign?')}
           options={parties.map(party => ({
             value: party.side,
             label: partyName(party),
           }))}
           {...form.field('side')}
         />
-        <ChipGroup label="Why?" options={REASONS} {...form.field('reason')} />
+        <ChipGroup
+          label={t('Why?')}
+          options={[
+            { value: 'refused', label: t('Refuses to sign') },
+            { value: 'absent', label: t('Is not here') },
+          ]}
+          {...form.field('reason')}
+          error={form.errors.reason && t('Say why they did not sign')}
+        />
       </Card>
       <TextField
         multiline
-        label="What happened (optional)"
+        label={t('What happened (optional)')}
         {...form.field('note')}
+        error={
+          form.errors.note &&
+          t('Keep this to {count} characters', { count: limits.note })
+        }
       />
-      <Notice
-        message={`The crew alone signs an exception report that records this. ${outcome}`}
-      />
+      <Notice message={outcome} />
+      <Row>
+        <LanguageSwitch reading={reading} />
+      </Row>
     </Screen>
   );
 };

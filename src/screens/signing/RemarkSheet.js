@@ -15,12 +15,14 @@ import {
   parseAgent,
 } from '../../domain/documents/remarks';
 import SignAgainNotice from './SignAgainNotice';
+import useErrorText from './useErrorText';
 
 const NO_AGENT = { name: '', relation: '' };
 
 // Anyone's own words about one line, or about it all when `subject` is no item.
 const RemarkSheet = ({ subject, reading, onClose }) => {
   const { job, state, flow, say } = reading;
+  const describeError = useErrorText();
   const itemId = subject.itemId ?? null;
   const saved = state.remarks.filter(remark => remark.itemId === itemId);
   const authors = listAuthors(job.shipment, state, saved);
@@ -98,7 +100,7 @@ const RemarkSheet = ({ subject, reading, onClose }) => {
         label={words('remark.words')}
         hint={words('remark.hint')}
         value={typed[writer] ?? findSaved(writer)}
-        error={error && !error.field && error.message}
+        error={error && !error.field && describeError(error)}
         onChange={text => {
           setError(null);
           setTyped({ ...typed, [writer]: text });

@@ -10,6 +10,7 @@ import {
   TextField,
   useForm,
 } from '../../components';
+import { inLanguage } from '../../components/language';
 import {
   unprintableCharacters,
   unprintableNotice,
@@ -20,6 +21,7 @@ import {
   findSigner,
   turnOf,
 } from '../../domain/documents/signingState';
+import { getAppLanguage } from '../../domain/documents/speaker';
 import ConsentCard from './ConsentCard';
 import SigningSummary from './SigningSummary';
 
@@ -40,7 +42,8 @@ const SignStep = ({ frame, reading, position, onRead }) => {
   }
   const field = name => {
     const { error, ...rest } = form.field(name);
-    const isTranslated = error && language !== 'en';
+    const isTranslated =
+      error && (language !== 'en' || getAppLanguage() !== 'en');
     return { ...rest, error: isTranslated ? words(`fix.${name}`) : error };
   };
 
@@ -65,11 +68,13 @@ const SignStep = ({ frame, reading, position, onRead }) => {
     () => unprintableCharacters(sitting.documents.map(one => one.snapshot)),
     [sitting],
   );
-  const unprintable = unprintableNotice([
-    lacking,
-    values.signerName,
-    signings.map(signing => signing.signerName),
-  ]);
+  const unprintable = inLanguage(language, () =>
+    unprintableNotice([
+      lacking,
+      values.signerName,
+      signings.map(signing => signing.signerName),
+    ]),
+  );
   const unseenCount = review.unseenPhotoIds.length;
 
   return (

@@ -2,6 +2,7 @@ import { Card, errorMessage, Notice } from '../../components';
 import { describeCustomerCopy } from '../../domain/documents/customerCopy';
 import { phrase } from '../../domain/documents/phrase';
 import { createSpeaker } from '../../domain/documents/speaker';
+import { t } from '../../domain/language';
 import { makeCustomerLink } from '../../store/actions/customerCopy';
 import { useAsync } from '../../store/useAsync';
 import CustomerLink from '../paperwork/CustomerLink';
@@ -19,9 +20,9 @@ const SignedCopy = ({ job, documents }) => {
     return (
       <Notice
         tone="error"
-        title="The signatures are saved, but the link could not be made"
+        title={t('The signatures are saved, but the link could not be made')}
         message={errorMessage(error)}
-        action={{ label: 'Try again', onPress: reload }}
+        action={{ label: t('Try again'), onPress: reload }}
       />
     );
   }

@@ -2,7 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, PillFooter, Screen } from '../../components';
 import { partyName } from '../../domain/custody/index';
 import { phrase } from '../../domain/documents/phrase';
-import { createSpeaker, sayInEnglish } from '../../domain/documents/speaker';
+import {
+  createSpeaker,
+  getAppLanguage,
+  sayInAppLanguage,
+} from '../../domain/documents/speaker';
+import { t } from '../../domain/language';
 import { openPdf } from '../../store/actions/pdfs';
 import { sharePdfs } from '../../store/paperwork';
 import { useWorkspace } from '../../store/workspace';
@@ -27,12 +32,12 @@ const SignedStep = ({ job, state, onOpenDocument, onDone }) => {
 
   return (
     <Screen
-      title={isRefusal ? 'Recorded' : 'Signed'}
+      title={isRefusal ? t('Recorded') : t('Signed')}
       footer={
         <PillFooter
-          secondary={{ label: 'Done', onPress: onDone }}
+          secondary={{ label: t('Done'), onPress: onDone }}
           primary={{
-            label: 'Share copy',
+            label: t('Share copy'),
             onPress: share,
           }}
         />
@@ -45,15 +50,18 @@ const SignedStep = ({ job, state, onOpenDocument, onDone }) => {
           color={isRefusal ? colors.warning : colors.success}
         />
         <AppText variant="title" center>
-          {isRefusal ? 'Recorded as not signed' : 'Signed by both parties'}
+          {isRefusal
+            ? t('Recorded as not signed')
+            : t('Signed by both parties')}
         </AppText>
         <AppText color={colors.muted} center>
-          {movedCustody && `${partyName(sitting.parties[0])} has custody. `}
+          {movedCustody &&
+            `${t('{name} has custody.', { name: partyName(sitting.parties[0]) })} `}
           {isRefusal
-            ? 'Only the crew signed this report.'
-            : sayInEnglish(HAND_BACK)}
+            ? t('Only the crew signed this report.')
+            : sayInAppLanguage(HAND_BACK)}
         </AppText>
-        {!isRefusal && language !== 'en' && (
+        {!isRefusal && language !== getAppLanguage() && (
           <AppText center>{createSpeaker({ language })(HAND_BACK)}</AppText>
         )}
       </View>

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { Loading, Screen } from '../../components';
-import { turnOf } from '../../domain/documents/signingState';
+import { GuestLanguageContext, inLanguage } from '../../components/language';
+import {
+  chooseReadingLanguage,
+  turnOf,
+} from '../../domain/documents/signingState';
+import { t } from '../../domain/language';
 import { useLatestPosition, useSigningFlow } from '../../store/signing';
 import withJob from '../withJob';
 import BriefingStep from './BriefingStep';
@@ -9,16 +14,15 @@ import RefusalStep from './RefusalStep';
 import RemarkSheet from './RemarkSheet';
 import ReviewStep from './ReviewStep';
 import SignedStep from './SignedStep';
+import SigningLock from './SigningLock';
 import SignStep from './SignStep';
 import useReading from './useReading';
-import useSigningLock from './useSigningLock';
 import ValueSheet from './ValueSheet';
 
 const SigningScreen = ({ navigation, route, job }) => {
   const { shipmentId, handOffId } = route.params;
   const [state, flow] = useSigningFlow(job, route.params);
   const position = useLatestPosition();
-  const lockDialog = useSigningLock(state.isLocked, flow.stop);
   const [remarkSubject, setRemarkSubject] = useState(null);
   const [valuedLine, setValuedLine] = useState(null);
   const [isReading, setReading] = useState(false);
@@ -31,11 +35,16 @@ const SigningScreen = ({ navigation, route, job }) => {
     onValue: setValuedLine,
   });
 
+  const language = chooseReadingLanguage(state);
   const leave = () => navigation.goBack();
   const frame = state.isLocked
     ? {
         actions: [
-          { icon: 'lock-outline', label: 'Crew: unlock', onPress: leave },
+          {
+            icon: 'lock-outline',
+            label: inLanguage(language, () => t('Crew: unlock')),
+            onPress: leave,
+          },
         ],
       }
     : { onBack: leave };
@@ -50,9 +59,15 @@ const SigningScreen = ({ navigation, route, job }) => {
       : leave();
 
   return (
-    <>
+    <GuestLanguageContext
+      value={
+        state.isLocked || step === 'refusal' || step === 'sign'
+          ? language
+          : null
+      }
+    >
       {step === 'opening' && (
-        <Screen {...frame} title="Signing">
+        <Screen {...frame} title={t('Signing')}>
           <Loading />
         </Screen>
       )}
@@ -79,7 +94,7 @@ const SigningScreen = ({ navigation, route, job }) => {
           onRead={() => setReading(true)}
         />
       )}
-      {step === 'refusal' && <RefusalStep {...shared} />}
+      {step === 'refusal' && <RefusalStep frame={frame} reading={reading} />}
       {step === 'halted' && <HaltedStep {...shared} onLeave={leave} />}
       {step === 'signed' && (
         <SignedStep
@@ -102,8 +117,8 @@ const SigningScreen = ({ navigation, route, job }) => {
           onClose={() => setValuedLine(null)}
         />
       )}
-      {lockDialog}
-    </>
+      <SigningLock isLocked={state.isLocked} onStop={flow.stop} />
+    </GuestLanguageContext>
   );
 };
 

@@ -10,10 +10,12 @@ import {
 import { findUndeclaredLines } from '../../domain/documents/declaredValues';
 import { phrase } from '../../domain/documents/phrase';
 import SignAgainNotice from './SignAgainNotice';
+import useErrorText from './useErrorText';
 
 // The customer's value for a line. With no line, she first picks one.
 const ValueSheet = ({ line: given, reading, onClose }) => {
   const { review, flow, say } = reading;
+  const describeError = useErrorText();
   const [line, setLine] = useState(given);
   const [query, setQuery] = useState('');
   const [typed, setTyped] = useState(String(given.declaredValue ?? ''));
@@ -25,7 +27,9 @@ const ValueSheet = ({ line: given, reading, onClose }) => {
       await flow.declareValue(line.id, amount);
       onClose();
     } catch (failure) {
-      setError(failure.field ? words('fix.declaredValue') : failure.message);
+      setError(
+        failure.field ? words('fix.declaredValue') : describeError(failure),
+      );
     }
   };
 

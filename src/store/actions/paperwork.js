@@ -1,9 +1,11 @@
 import {
-  handOffName,
   listOpenHandOffs,
   listUnsignedLateFindings,
 } from '../../domain/custody/index.js';
-import { nameLateFindings } from '../../domain/documents/handOff/facts.js';
+import {
+  nameHandOff,
+  nameLateFindings,
+} from '../../domain/documents/handOff/facts.js';
 import {
   documentTitle,
   exceptionRecords,
@@ -11,6 +13,7 @@ import {
   kindNames,
 } from '../../domain/documents/index.js';
 import { listSignedDocuments } from '../../domain/documents/listing.js';
+import { phrase } from '../../domain/documents/phrase.js';
 import { listSignedRemarksByItem } from '../../domain/documents/remarks.js';
 import {
   findSignedLines,
@@ -36,7 +39,7 @@ const unsignedOf = (job, changes) => {
       },
     ...listOpenHandOffs(job).map(handOff => ({
       kind: 'handoff_receipt',
-      title: documentTitle('handoff_receipt', handOffName(handOff)),
+      title: documentTitle('handoff_receipt', nameHandOff(handOff)),
       request: { purpose: 'handOff', handOffId: handOff.id },
     })),
     ...Array.from(withLateFindings, handOff => ({
@@ -46,7 +49,7 @@ const unsignedOf = (job, changes) => {
     })),
     changes.length > 0 && {
       kind: 'exception',
-      title: documentTitle('exception', 'Changes after signing'),
+      title: documentTitle('exception', phrase('changesSubject')),
       request: { purpose: 'changes' },
     },
   ].filter(Boolean);

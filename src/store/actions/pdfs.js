@@ -1,5 +1,6 @@
 import { timeouts } from '../../config/index.js';
 import { pdfPath, reprintPath, snapshotPath } from '../../db/paths.js';
+import { getAppLanguage } from '../../domain/documents/speaker.js';
 import { renderPdf } from '../../domain/pdf/index.js';
 import { createTurns } from '../../domain/turns.js';
 import { downloadFile, isOnServer } from '../../sync/downloads.js';
@@ -136,6 +137,7 @@ export const openDraftPdf = (workspace, shipmentId, request, onProgress) =>
       document,
       snapshotText: document.snapshotText,
       signatures: [],
+      draftLanguage: getAppLanguage(),
       mark: file.mark,
       onProgress,
     });

@@ -5,7 +5,7 @@ import {
   chooseReadingLanguage,
   chooseRequest,
   describeNews,
-  findSigner,
+  findReader,
   startingState,
   turnOf,
 } from '../../domain/documents/signingState.js';
@@ -63,7 +63,7 @@ export const createSigningFlow = (workspace, target) => {
       if (!(error instanceof RuleError)) {
         throw error;
       }
-      show({ ...UNSIGNED, step: 'halted', problem: error.message });
+      show({ ...UNSIGNED, step: 'halted', problem: error });
     }
   };
 
@@ -195,7 +195,7 @@ export const createSigningFlow = (workspace, target) => {
       try {
         await (follow[state.step] ?? check)();
       } catch (error) {
-        show({ step: 'halted', problem: error.message });
+        show({ step: 'halted', problem: error });
       }
     },
 
@@ -214,7 +214,7 @@ export const createSigningFlow = (workspace, target) => {
       keep({
         languages: {
           ...state.languages,
-          [findSigner(state)?.side ?? 'review']: language,
+          [findReader(state)?.side ?? 'review']: language,
         },
       }),
 

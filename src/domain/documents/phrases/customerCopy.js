@@ -29,7 +29,7 @@ export const customerCopyPhrases = {
   ],
   'copy.reprint': [
     'This is a reprint until the original arrives from the crew’s phone.',
-    'Esta es una reimpresión hasta que llegue el original desde el teléfono del equipo.',
+    'Esta es una reimpresión hasta que llegue el original desde el teléfono de la cuadrilla.',
   ],
   'copy.advice': [
     'Save each PDF for your records. Whatever you sign later in this move will appear here too. Anyone with this link can read these documents.',
@@ -37,6 +37,6 @@ export const customerCopyPhrases = {
   ],
   'copy.unavailable': [
     'This link has no paperwork at the moment. If you have just signed, it will work once the crew’s phone has a signal, so keep it and try again later. Otherwise, ask your mover for a new link.',
-    'Este enlace no tiene documentos por ahora. Si acaba de firmar, funcionará cuando el teléfono del equipo tenga señal, así que guárdelo e inténtelo más tarde. Si no, pida un enlace nuevo a su empresa de mudanzas.',
+    'Este enlace no tiene documentos por ahora. Si acaba de firmar, funcionará cuando el teléfono de la cuadrilla tenga señal, así que guárdelo e inténtelo más tarde. Si no, pida un enlace nuevo a su empresa de mudanzas.',
   ],
 };

@@ -1,9 +1,9 @@
 export const handOffPhrases = {
-  'event.pickup': ['Pickup', 'Recolección'],
-  'event.transfer': ['Transfer', 'Traspaso'],
+  'event.pickup': ['Pickup', 'Recogida'],
+  'event.transfer': ['Transfer', 'Transferencia'],
   'event.delivery': ['Delivery', 'Entrega'],
-  'eventInSentence.pickup': ['the pickup', 'la recolección'],
-  'eventInSentence.transfer': ['the transfer', 'el traspaso'],
+  'eventInSentence.pickup': ['the pickup', 'la recogida'],
+  'eventInSentence.transfer': ['the transfer', 'la transferencia'],
   'eventInSentence.delivery': ['the delivery', 'la entrega'],
   rider: [
     'Also called a rider: whoever takes custody lists new damage and shortages here.',
@@ -53,7 +53,7 @@ export const handOffPhrases = {
   'where.now': ['Handed over now', 'Se entrega ahora'],
   'where.delivered': ['Delivered before', 'Entregado antes'],
   'where.with': ['With {name}', 'Con {name}'],
-  'where.origin': ['Awaiting pickup', 'Por recolectar'],
+  'where.origin': ['Awaiting pickup', 'Por recoger'],
   'where.nextTruck': [
     'Staying for the next truck',
     'Queda para el próximo camión',
@@ -125,7 +125,7 @@ export const handOffPhrases = {
   alreadyShort_one: ['1 already short before', 'ya faltaba 1'],
   sinceEarlier: [
     '{shortage} since an earlier hand-off',
-    '{shortage} desde un cambio de custodia anterior',
+    '{shortage} desde un traspaso anterior',
   ],
   foundAfterShortage: [
     'Found after an earlier shortage',
@@ -139,7 +139,7 @@ export const handOffPhrases = {
   notDescribed: ['not described', 'sin describir'],
   damagedNotDescribed: ['Damaged, not described', 'Dañado, sin describir'],
 
-  notedHere: ['Noted at this hand-off', 'Anotado en este cambio de custodia'],
+  notedHere: ['Noted at this hand-off', 'Anotado en este traspaso'],
   nothingNoted: [
     'No shortage and no new damage.',
     'Sin faltantes ni daños nuevos.',
@@ -201,7 +201,7 @@ export const handOffPhrases = {
   lateSubject: ['Findings after {event}', 'Hallazgos tras {event}'],
   late: [
     'Noted at the hand-off, but not on its receipt',
-    'Anotado en el cambio de custodia, pero no en su recibo',
+    'Anotado en el traspaso, pero no en su recibo',
   ],
   lateCount: [
     '{count} findings not on the receipt',
@@ -233,16 +233,16 @@ export const handOffPhrases = {
 
   'gap.absent': [
     'Not signed: {name} was absent at {event}. Only the crew’s report records it.',
-    'Sin firmar: {name} no estuvo en {event}. Solo consta en el informe del personal.',
+    'Sin firmar: {name} no estuvo en {event}. Solo consta en el informe de la cuadrilla.',
   ],
   'gap.refused': [
     'Not signed: {name} refused to sign for {event}. Only the crew’s report records it.',
-    'Sin firmar: {name} se negó a firmar {event}. Solo consta en el informe del personal.',
+    'Sin firmar: {name} se negó a firmar {event}. Solo consta en el informe de la cuadrilla.',
   ],
   chainUnsigned: ['Not signed', 'Sin firmar'],
   chainItems: ['{count} items', '{count} artículos'],
   chainItems_one: ['1 item', '1 artículo'],
-  chain: ['Earlier hand-offs', 'Cambios de custodia anteriores'],
+  chain: ['Earlier hand-offs', 'Traspasos anteriores'],
   chainEvent: ['Event', 'Evento'],
   chainFrom: ['From', 'De'],
   chainTo: ['To', 'A'],

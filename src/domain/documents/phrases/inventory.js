@@ -85,11 +85,11 @@ export const inventoryPhrases = {
   ],
   'statement.highValue': [
     'The customer declares that these are all the articles in this shipment worth more than $100 a pound. Each value is the customer’s own, in US dollars, for the whole line. The carrier has not appraised them.',
-    'El cliente declara que estos son todos los artículos de este envío que valen más de $100 por libra. Cada valor lo indica el cliente, en dólares estadounidenses, por el renglón completo. El transportista no los ha tasado.',
+    'El cliente declara que estos son todos los artículos de este embarque que valen más de $100 por libra. Cada valor lo indica el cliente, en dólares estadounidenses, por el renglón completo. El transportista no los ha tasado.',
   ],
   'statement.noHighValue': [
     'The customer declares no article in this shipment as worth more than $100 a pound.',
-    'El cliente no declara ningún artículo de este envío con un valor de más de $100 por libra.',
+    'El cliente no declara ningún artículo de este embarque con un valor de más de $100 por libra.',
   ],
 
   tagRolls: ['Tag rolls', 'Rollos de etiquetas'],

@@ -109,7 +109,7 @@ export const reviewPhrases = {
   'sign.electronically': ['Signing electronically', 'Firma electrónica'],
   'sign.handBack': [
     'Please hand the phone back to the crew.',
-    'Firmado. Por favor, devuelva el teléfono al personal.',
+    'Por favor, devuelva el teléfono a la cuadrilla.',
   ],
   'agent.choice': ['I am an agent for {name}', 'Soy representante de {name}'],
   'agent.name': ['Agent’s name', 'Nombre del representante'],

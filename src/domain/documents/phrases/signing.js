@@ -1,10 +1,10 @@
 export const signingPhrases = {
   'role.customer': ['Customer', 'Cliente'],
-  'role.crew': ['Crew', 'Personal'],
+  'role.crew': ['Crew', 'Cuadrilla'],
   'role.receiver': ['Outside party', 'Tercero'],
   carrierReceiving: ['Carrier, receiving', 'Transportista que recibe'],
   carrierGiving: ['Carrier, handing over', 'Transportista que entrega'],
-  recordedByCrew: ['Recorded by the crew', 'Registrado por el personal'],
+  recordedByCrew: ['Recorded by the crew', 'Registrado por la cuadrilla'],
   agentRole: [
     'agent for {customer}: {relation}',
     'representante de {customer}: {relation}',
@@ -46,7 +46,7 @@ export const signingPhrases = {
   ],
   consentWithdrawal: [
     'You may decline before you sign, and withdraw for later documents by telling the crew or the carrier.',
-    'Puede negarse antes de firmar, y retirar su consentimiento para documentos posteriores avisando al personal o al transportista.',
+    'Puede negarse antes de firmar, y retirar su consentimiento para documentos posteriores avisando a la cuadrilla o al transportista.',
   ],
   consentFormat: [
     'Your copy is a PDF file, which needs a phone or computer that opens PDFs.',
@@ -81,9 +81,9 @@ export const signingPhrases = {
   ],
   'unsigned.refused': ['Refused to sign', 'Se negó a firmar'],
   'unsigned.absent': ['Absent, did not sign', 'Ausente, no firmó'],
-  crewNote: ['The crew’s note: {note}', 'Nota del personal: {note}'],
+  crewNote: ['The crew’s note: {note}', 'Nota de la cuadrilla: {note}'],
   crewRecordAlone: [
     'What follows is the crew’s record alone. It completes neither the inventory nor a hand-off.',
-    'Lo que sigue es solo el registro del personal. No completa el inventario ni un cambio de custodia.',
+    'Lo que sigue es solo el registro de la cuadrilla. No completa el inventario ni un traspaso.',
   ],
 };

@@ -25,6 +25,19 @@ export const readComparableLine = ({ version }, line) => {
   return withoutBlanks({ ...upgraded, packedBy: freezePacker(upgraded) });
 };
 
+// Version 1 did not freeze this wording, which a reprint must give as before.
+const VERSION_1_WORDING = {
+  en: {
+    crewRecordAlone:
+      'What follows is the crew’s record alone. It does not complete the inventory or move custody.',
+    day: '{day} {month} {year}',
+    dayAndTime: '{day}, {hourOf24}:{minutes} {zone}',
+  },
+};
+
+export const readWording = ({ version, wording }) =>
+  version === 1 ? VERSION_1_WORDING : wording;
+
 // A snapshot of any version in today's shape, saying what it said when signed.
 export const upgradeSnapshot = snapshot => {
   if (snapshot.version !== 1) {

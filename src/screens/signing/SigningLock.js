@@ -1,10 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Checkbox, ConfirmDialog, hideToast } from '../../components';
+import { useTranslator } from '../../components/language';
 
 // While a signer holds the phone, Back and the lock button both come to one
 // question, which no stray tap can answer.
-const useSigningLock = (isLocked, onStop) => {
+const SigningLock = ({ isLocked, onStop }) => {
+  const t = useTranslator();
   const navigation = useNavigation();
   const isReleased = useRef(false);
   const [isAsking, setAsking] = useState(false);
@@ -33,10 +35,10 @@ const useSigningLock = (isLocked, onStop) => {
     <ConfirmDialog
       visible={isAsking}
       danger
-      title="Leave without signing?"
-      message="Signatures given so far are discarded. Remarks are kept."
-      cancelLabel="Stay"
-      confirmLabel="Leave"
+      title={t('Leave without signing?')}
+      message={t('Signatures given so far are discarded. Remarks are kept.')}
+      cancelLabel={t('Stay')}
+      confirmLabel={t('Leave')}
       confirmDisabled={!isCrew}
       onConfirm={leave}
       onDone={navigation.goBack}
@@ -45,9 +47,13 @@ const useSigningLock = (isLocked, onStop) => {
         setCrew(false);
       }}
     >
-      <Checkbox label="I am on the crew" value={isCrew} onChange={setCrew} />
+      <Checkbox
+        label={t('I am on the crew')}
+        value={isCrew}
+        onChange={setCrew}
+      />
     </ConfirmDialog>
   );
 };
 
-export default useSigningLock;
+export default SigningLock;
