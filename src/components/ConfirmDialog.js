@@ -5,9 +5,9 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { t } from '../domain/language';
 import { colors, radius, size, space } from '../theme';
 import AppText from './AppText';
+import { useTranslator } from './language';
 import Loading from './Loading';
 import Notice from './Notice';
 import Overlay from './Overlay';
@@ -23,9 +23,9 @@ const ConfirmDialog = ({
   visible,
   title,
   message,
-  confirmLabel = t('Confirm'),
-  cancelLabel = t('Cancel'),
-  workingMessage = t('Working…'),
+  confirmLabel,
+  cancelLabel,
+  workingMessage,
   doneMessage,
   danger,
   confirmDisabled,
@@ -34,6 +34,7 @@ const ConfirmDialog = ({
   onDone,
   children,
 }) => {
+  const t = useTranslator();
   const [{ step, failure }, setState] = useState(ASKING);
   const training = useContext(TrainingContext);
 
@@ -71,7 +72,9 @@ const ConfirmDialog = ({
             <AppText role="heading" variant="title">
               {title}
             </AppText>
-            {step === 'working' && <Loading label={workingMessage} />}
+            {step === 'working' && (
+              <Loading label={workingMessage ?? t('Working…')} />
+            )}
             {step === 'done' && (
               <>
                 <Notice tone="success" message={doneMessage} />
@@ -84,9 +87,14 @@ const ConfirmDialog = ({
                 {children}
                 {failure && <Notice tone="error" message={failure} />}
                 <PillFooter
-                  secondary={{ label: cancelLabel, onPress: close }}
+                  secondary={{
+                    label: cancelLabel ?? t('Cancel'),
+                    onPress: close,
+                  }}
                   primary={{
-                    label: failure ? t('Try again') : confirmLabel,
+                    label: failure
+                      ? t('Try again')
+                      : (confirmLabel ?? t('Confirm')),
                     variant: danger ? 'danger' : 'primary',
                     disabled: confirmDisabled,
                     onPress: confirm,

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { t } from '../domain/language';
 import { colors, readableWidth, size, space } from '../theme';
 import AppText from './AppText';
 import BrandRow from './BrandRow';
 import IconButton from './IconButton';
+import { useTranslator } from './language';
 import LinkButton from './LinkButton';
 
 const Header = ({ title, brand, userName, onBack, actions = [] }) => {
+  const t = useTranslator();
   const { top, left, right } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
   return (

@@ -3,11 +3,11 @@ import { useContext, useRef, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { t } from '../domain/language';
 import { colors, radius, readableWidth, size, space } from '../theme';
 import AppText from './AppText';
 import DiscardDialog from './DiscardDialog';
 import IconButton from './IconButton';
+import { useTranslator } from './language';
 import Overlay from './Overlay';
 import Row from './Row';
 import TrainingBanner from './TrainingBanner';
@@ -33,6 +33,7 @@ const renderGripAndBanner = () => (
 
 // It asks before typed text is lost. An owner that knows better sets `unsaved`.
 const Sheet = ({ visible, title, unsaved, onClose, footer, children }) => {
+  const t = useTranslator();
   const sheet = useRef(null);
   const reducesMotion = useReducedMotion();
   const insets = useSafeAreaInsets();

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { signatureBox } from '../domain/documents/strokes';
-import { t } from '../domain/language';
 import { colors } from '../theme';
 import { isNewPoint, strokePath, toBoxPoint } from '../utils/signaturePath';
 import AppText from './AppText';
 import Card from './Card';
 import FieldNote from './FieldNote';
+import { useTranslator } from './language';
 import LinkButton from './LinkButton';
 import Row from './Row';
 
@@ -22,13 +22,8 @@ const INK = {
   strokeLinejoin: 'round',
 };
 
-const SignaturePad = ({
-  value,
-  onChange,
-  caption,
-  error,
-  clearLabel = t('Clear'),
-}) => {
+const SignaturePad = ({ value, onChange, caption, error }) => {
+  const t = useTranslator();
   const points = useRef([]);
   const padWidth = useRef(width);
   const [stroke, setStroke] = useState('');
@@ -92,7 +87,7 @@ const SignaturePad = ({
         <Row spread>
           <AppText variant="label">{caption}</AppText>
           <LinkButton
-            label={clearLabel}
+            label={t('Clear')}
             disabled={!value}
             onPress={() => onChange('')}
           />

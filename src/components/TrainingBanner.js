@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { t } from '../domain/language';
 import { colors } from '../theme';
 import AppText from './AppText';
+import { useTranslator } from './language';
 
-const TrainingBanner = ({ style }) => (
-  <View style={[styles.banner, style]}>
-    <AppText variant="labelStrong" center style={styles.word}>
-      {t('TRAINING')}
-    </AppText>
-  </View>
-);
+const TrainingBanner = ({ style }) => {
+  const t = useTranslator();
+  return (
+    <View style={[styles.banner, style]}>
+      <AppText variant="labelStrong" center style={styles.word}>
+        {t('TRAINING')}
+      </AppText>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   banner: { backgroundColor: colors.amber, paddingVertical: 2 },

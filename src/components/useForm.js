@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { getDotPath, safeParse } from 'valibot';
-import { t } from '../domain/language';
+import { useTranslator } from './language';
 import { hideToast, showError } from './toasts';
 
 const findMessages = issues => {
@@ -13,6 +13,7 @@ const findMessages = issues => {
 
 // `resumed` is what had been typed into the form before it was last left.
 const useForm = (schema, initial, resumed = initial) => {
+  const t = useTranslator();
   const [start, setStart] = useState(initial);
   const [values, replaceValues] = useState(resumed);
   const [errors, setErrors] = useState({});

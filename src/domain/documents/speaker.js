@@ -1,8 +1,10 @@
 import moment from 'moment';
 import { MINUTE } from '../durations.js';
+import { formatNumber } from '../language/formats.js';
 import { getLocale } from '../language/index.js';
 import { findLanguage } from '../language/locales.js';
 import { capitalised, twoDigits } from '../strings.js';
+import { inEnglish } from './inEnglish.js';
 import { phrase } from './phrase.js';
 import { languages, phraseTable } from './phrases/index.js';
 
@@ -100,9 +102,7 @@ export const createSpeaker = ({
         );
       },
       dollars: ({ amount }) =>
-        `$${say(amount)
-          .slice(0, 20)
-          .replace(/\B(?=(\d{3})+$)/g, ',')}`,
+        `$${inEnglish(() => formatNumber(say(amount).slice(0, 20)))}`,
       damage: recallDamage,
       damageInSentence: facts => sayDamage(facts, ', '),
     }),

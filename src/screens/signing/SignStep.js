@@ -151,7 +151,6 @@ const SignStep = ({ frame, reading, position, onRead }) => {
           turn: signings.length + 1,
           turns: sitting.signers.length,
         })}
-        clearLabel={words('review.clear')}
         {...field('strokes')}
       />
     </Screen>

@@ -23,7 +23,6 @@ export const reviewPhrases = {
   'review.cannotSign': ['Can’t sign', 'No puedo firmar'],
   'review.startOver': ['Start over', 'Empezar de nuevo'],
   'review.accept': ['Accept', 'Aceptar'],
-  'review.clear': ['Clear', 'Borrar'],
   'review.backToSigning': ['Back to signing', 'Volver a la firma'],
   'review.readAll': ['Read the whole document', 'Leer el documento completo'],
   'review.moreNoted': ['{count} more noted', '{count} anotaciones más'],

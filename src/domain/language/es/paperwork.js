@@ -34,7 +34,6 @@ export default {
   'This document is not here': 'Este documento no está aquí',
   'It appears as soon as it has synced. If it does not, check the address.':
     'Aparece en cuanto se sincronice. Si no, revise la dirección.',
-  'Try again': 'Reintentar',
   'Share the claim file': 'Compartir el expediente de reclamación',
   'One zip of the PDFs, full-size photos and item history':
     'Un zip con los PDF, las fotos a tamaño completo y el historial de los artículos',
@@ -74,7 +73,6 @@ export default {
   'Draft. Nobody has signed this.': 'Borrador. Nadie lo ha firmado.',
   'Reprint. The original PDF has not reached this phone yet.':
     'Reimpresión. El PDF original aún no llega a este teléfono.',
-  Share: 'Compartir',
   'No draft to show yet': 'Aún no hay borrador',
   'The PDF could not be shown': 'No se pudo mostrar el PDF',
   'Preparing the PDF…': 'Preparando el PDF…',
@@ -85,11 +83,9 @@ export default {
   '{field} as signed': '{field}, al firmar',
   Now: 'Ahora',
   Remarks: 'Observaciones',
-  Paperwork: 'Documentos',
   'No paperwork yet': 'Aún no hay documentos',
   'Open a shipment and add its items. Its inventory, receipts and reports appear here.':
     'Abra un embarque y agregue sus artículos. Su inventario, sus recibos y sus informes aparecen aquí.',
-  'Find a shipment': 'Buscar un embarque',
   'Not downloaded yet': 'Aún sin descargar',
   'The paperwork is not all on this phone':
     'Faltan documentos en este teléfono',
@@ -129,7 +125,6 @@ export default {
     'A continuación la app muestra solo estos documentos, para que pueda entregar el teléfono. Primero firma {first} y luego {second}.',
   'Sign without their pieces?': '¿Firmar sin sus piezas?',
   'Sign without': 'Firmar así',
-  'Go back': 'Volver',
   Signing: 'Firma',
   'Signing can’t go on. Please hand the phone back to the crew.':
     'No se puede seguir con la firma. Por favor, devuelva el teléfono a la cuadrilla.',
@@ -139,8 +134,6 @@ export default {
   'The crew alone signs an exception report that records this. The paperwork stays unsigned, and can be signed later.':
     'Solo la cuadrilla firma un informe de excepciones que lo registra. Los documentos quedan sin firmar y se pueden firmar después.',
   'Can’t sign': 'No puede firmar',
-  Cancel: 'Cancelar',
-  Continue: 'Continuar',
   'Who can’t sign?': '¿Quién no puede firmar?',
   'Why?': '¿Por qué?',
   'Refuses to sign': 'Se niega a firmar',
@@ -156,8 +149,6 @@ export default {
     'Las firmas se guardaron, pero no se pudo crear el PDF',
   'Making {title}': 'Creando: {title}',
   Recorded: 'Registrado',
-  Signed: 'Firmado',
-  Done: 'Listo',
   'Share copy': 'Compartir copia',
   'Recorded as not signed': 'Registrado como no firmado',
   'Signed by both parties': 'Firmado por ambas partes',
