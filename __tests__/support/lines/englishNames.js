@@ -108,6 +108,6 @@ a high value painting => Painting, original highValue=true
 four chairs, one high value => 3× Chair, straight + Chair, straight highValue=true
 lawn mower => Mower, push
 flat screen tv => TV, 40 to 59 in (flat screen)
-baby grand scratched lid => "Baby grand" {SC [lid]}
-Steinway grand => "Steinway grand"
+baby grand scratched lid => Piano, baby grand {SC [lid]}
+Steinway grand => Piano, grand (Steinway)
 `;

@@ -76,7 +76,7 @@ const identifyName = (name, lexicon) => {
     name.filter(word => !word.isAside && !word.isLater),
   );
   const head = findHead(naming, lexicon);
-  if (!head) {
+  if (!head || head.text === 'grand') {
     return identifyUnnamed(naming, lexicon);
   }
   const lacking = after.find(word => /^(without|no|sin)$/.test(word.text));
