@@ -1,6 +1,6 @@
 import { inCreationOrder } from '../records/lists.js';
-import { findCustody, listLinksSince } from './holders.js';
-import { isSameParty } from './lots.js';
+import { findCustody, findFirstStep, listLinksSince } from './holders.js';
+import { isSameParty, isWith } from './lots.js';
 import { giverOf } from './parties.js';
 
 // What becomes of damage that was noted at a hand-off. It is on a receipt, or
@@ -27,14 +27,24 @@ export const listMovesSince = (job, handOff, itemId) => {
 };
 
 // The hand-off at which the giver of `handOff` parted with an item, if any. One
-// whose signer did not know of the item took it along with the last of the rest.
-export const findPartingLink = (job, handOff, itemId) =>
-  listMovesSince(job, handOff, itemId).find(move => move.check) ??
-  listLinksSince(findCustody(job), handOff, giverOf(job, handOff)).find(
-    link =>
-      link.emptiesGiver &&
-      !listMoves(job, itemId).some(move => move.step <= link.step),
+// whose signer did not know of the item took it along with the last of the rest,
+// and a rival may have taken it without the giver.
+export const findPartingLink = (job, handOff, itemId) => {
+  const custody = findCustody(job);
+  const giver = giverOf(job, handOff);
+  const moves = listMoves(job, itemId);
+  const isStillHeld = custody.lotsByItem.get(itemId)?.some(isWith(giver));
+  return (
+    listMovesSince(job, handOff, itemId).find(move => move.check) ??
+    listLinksSince(custody, handOff, giver).find(
+      link => link.emptiesGiver && !moves.some(move => move.step <= link.step),
+    ) ??
+    moves.find(
+      ({ check, step }) =>
+        check && !isStillHeld && step >= findFirstStep(custody, handOff),
+    )
   );
+};
 
 const isCarriedTo = (job, handOff, damage) => {
   const source = job.contents.get('handOffs', damage.handOffId);

@@ -125,11 +125,16 @@ export const listAccountableItems = (job, { lotsByItem }) =>
     .everything('items')
     .filter(item => !item.deleted || lotsByItem.has(item.id));
 
-// The links of a giver since `handOff` began, its own among them.
-export const listLinksSince = ({ links }, handOff, giver) => {
+// The earliest step that `handOff` did not know of when it began.
+export const findFirstStep = ({ links }, handOff) => {
   const findStep = id => links.find(link => link.handOff.id === id)?.step;
-  const first = findStep(handOff.id) ?? (findStep(handOff.previousId) ?? 0) + 1;
-  return links.filter(
+  return findStep(handOff.id) ?? (findStep(handOff.previousId) ?? 0) + 1;
+};
+
+// The links of a giver since `handOff` began, its own among them.
+export const listLinksSince = (custody, handOff, giver) => {
+  const first = findFirstStep(custody, handOff);
+  return custody.links.filter(
     link =>
       link.handOff.twinOf === handOff.id ||
       (link.step >= first && isSameParty(link.giver, giver)),

@@ -12,9 +12,7 @@ import { crewName, giverOf } from './parties.js';
 // is shown, and can be signed as an exception report:
 //   { id, kind, record, item, link, watch, by, createdAt, isSigned }
 // `kind` is missing, short, staying, present, damage or extra, and `link` is the
-// signed hand-off whose receipt lacks it.
-
-const isSigned = ({ handOff }) => handOff.state === 'signed';
+// hand-off whose receipt, or crew's report, lacks it.
 
 const classifyMark = mark => {
   if (mark.result === 'missing' || mark.result === 'staying') {
@@ -114,7 +112,10 @@ const listLateAt = (job, source) => {
   const isUnknown = ({ id }) =>
     source.state === 'open' || source.seenIds?.includes(id) === false;
   return [
-    ...(isOpen ? [] : listLateMarks(job, source, isUnknown)),
+    // An open checklist shows its own marks, except of items that have left.
+    ...listLateMarks(job, source, mark =>
+      isOpen ? !expectationOf(job, source, mark.itemId) : isUnknown(mark),
+    ),
     ...listLateDamage(job, source, isOpen),
     ...(isOpen ? [] : listLateExtras(job, source, isUnknown)),
   ];
@@ -129,7 +130,6 @@ const buildLateFindings = job => {
     .all('handOffs')
     .filter(source => !source.twinOf)
     .flatMap(source => listLateAt(job, source))
-    .filter(({ link }) => isSigned(link))
     .map(({ kind, record, link }) => ({
       id: record.id,
       kind,
@@ -172,6 +172,6 @@ export const listLateFindings = job => {
 // Those of one hand-off that no exception report holds yet.
 export const listUnsignedLateFindings = (job, handOffId) =>
   listLateFindings(job).filter(
-    ({ link, isSigned: isReported }) =>
-      !isReported && (!handOffId || link.handOff.id === handOffId),
+    ({ link, isSigned }) =>
+      !isSigned && (!handOffId || link.handOff.id === handOffId),
   );

@@ -1,11 +1,6 @@
-import {
-  countFindings,
-  describeChain,
-  describeCheckOff,
-  describeFindings,
-  describeGaps,
-  describeParties,
-} from '../handOff/content.js';
+import { describeChain, describeGaps } from '../handOff/chainContent.js';
+import { describeCheckOff, describeParties } from '../handOff/content.js';
+import { countFindings, describeFindings } from '../handOff/findingsContent.js';
 import { ifAny, joined, phrase } from '../phrase.js';
 import { upgradeSnapshot } from '../version1/upgrade.js';
 import { describeChanges } from './changes.js';

@@ -2,10 +2,7 @@ import { groupBy } from '../../collections.js';
 import {
   body,
   column,
-  describeDamageLines,
-  describePhotoStack,
   gap,
-  label,
   labelledBox,
   prose,
   quiet,
@@ -13,20 +10,11 @@ import {
   strong,
   total,
 } from '../content/paragraphs.js';
-import {
-  asDamage,
-  asTime,
-  ifAny,
-  inLowerCase,
-  joined,
-  phrase,
-  withAside,
-} from '../phrase.js';
+import { ifAny, joined, phrase } from '../phrase.js';
 import { checkMethods } from './schema.js';
+import { countExtras, describeExtras, identifyItem } from './sharedContent.js';
 
 // What a document says of a hand-off. content/index.js explains the sections.
-
-const identifyItem = ({ itemId, tag, name }) => ({ itemId, tag, name });
 
 const nameMethod = method => method && phrase(`method.${method}`);
 
@@ -55,30 +43,6 @@ export const describeParties = ({ snapshot }) => [
     ),
   },
 ];
-
-const countExtras = extras => {
-  const unmatched = extras.filter(extra => !extra.matchedItemId);
-  const withheld = unmatched.filter(extra => extra.withheld).length;
-  return [
-    ifAny('extraCount', unmatched.length - withheld),
-    ifAny('withheldCount', withheld),
-  ];
-};
-
-const describeExtras = (id, extras) => ({
-  id,
-  type: 'table',
-  part: 'report',
-  title: phrase('extras'),
-  columns: [column('description', 400, 'detail'), column('matchedTo', 140)],
-  rows: extras,
-  identify: ({ description }) => ({ name: description }),
-  listCells: ({ description, tag }) => [
-    [body(description)],
-    [tag ? strong(tag) : body(phrase('noMatch'))],
-  ],
-  listNotes: ({ tag }) => !tag && [{ text: phrase('extra') }],
-});
 
 // "300 scanned, 19 tapped, 1 marked in bulk"
 export const summariseMethods = sheets => {
@@ -275,190 +239,3 @@ export const describeCheckOff = ({ snapshot }) => {
     ...sheets.map(describeSheet),
   ];
 };
-
-export const countFindings = ({ missing, damaged, extras, late = [] }) => [
-  ifAny('missingOrShortCount', missing.length),
-  ifAny('newlyDamagedCount', damaged.length),
-  ifAny('lateCount', late.length),
-  ...countExtras(extras),
-];
-
-const describeFindingsTable = (paper, title, rows) => {
-  const withPhotos = damage => [
-    ...describeDamageLines(damage),
-    ...describePhotoStack(paper, damage.photos),
-    gap(3),
-  ];
-  const describeOrigin = entry => [
-    ...(entry.origin?.flatMap(withPhotos) ?? [quiet(phrase('noDamageNoted'))]),
-    ...describePhotoStack(paper, entry.photos),
-  ];
-  const describeEarlier = entry =>
-    entry.earlier?.flatMap(damage => [
-      ...withPhotos(damage),
-      quiet(
-        phrase('earlierFinding', {
-          title: damage.title,
-          time: asTime(damage.at),
-          custody: damage.custody,
-        }),
-      ),
-      gap(3),
-    ]) ?? [quiet(phrase('none'))];
-  const describeNew = ({ finding, findings, lastSeen }) =>
-    finding
-      ? [
-          strong(finding),
-          lastSeen &&
-            quiet(
-              phrase('lastChecked', {
-                by: lastSeen.by,
-                title: inLowerCase(lastSeen.title),
-                time: asTime(lastSeen.at),
-              }),
-            ),
-        ]
-      : (findings?.flatMap(withPhotos) ?? [
-          body(phrase('damagedNotDescribed')),
-        ]);
-  const noteDamage = (damage, when) => ({
-    text: withAside(asDamage(damage), inLowerCase(when)),
-    photos: damage.photos,
-  });
-
-  return {
-    id: title,
-    type: 'table',
-    part: 'report',
-    title: phrase(title),
-    columns: [
-      column('field.item', 108),
-      column('originCondition', 144),
-      column('earlierFindings', 144),
-      column('newFinding', 144),
-    ],
-    padding: 4,
-    hasPhotos: true,
-    rows,
-    identify: entry => ({
-      ...identifyItem(entry),
-      isAbsent: Boolean(entry.finding),
-    }),
-    listCells: entry => [
-      [
-        strong(entry.tag),
-        body(entry.name),
-        quiet(entry.room),
-        gap(4),
-        label(phrase('custodyLabel')),
-        body(entry.custody),
-      ],
-      describeOrigin(entry),
-      describeEarlier(entry),
-      describeNew(entry),
-    ],
-    // The receipt's note has named the new damage; these are its evidence.
-    listNotes: ({ finding, findings = [], origin = [], earlier = [] }) =>
-      !finding && [
-        { photos: findings.flatMap(damage => damage.photos ?? []) },
-        ...origin.map(damage => noteDamage(damage, phrase('atOrigin'))),
-        ...earlier.map(damage => noteDamage(damage, damage.title)),
-      ],
-  };
-};
-
-const describeLateFindings = (paper, rows = []) => ({
-  id: 'late',
-  type: 'table',
-  part: 'report',
-  title: phrase('late'),
-  columns: [
-    column('field.item', 160),
-    column('onReceipt', 120),
-    column('newFinding', 260),
-  ],
-  padding: 4,
-  hasPhotos: true,
-  rows,
-  identify: row => ({ ...identifyItem(row), isAbsent: row.kind === 'missing' }),
-  listCells: ({
-    tag,
-    name,
-    custody,
-    onReceipt,
-    finding,
-    findings = [],
-    by,
-    at,
-  }) => [
-    [
-      strong(tag),
-      body(name),
-      gap(4),
-      label(phrase('custodyLabel')),
-      body(custody),
-    ],
-    [body(onReceipt)],
-    [
-      strong(finding),
-      ...findings.flatMap(damage => [
-        ...describeDamageLines(damage),
-        ...describePhotoStack(paper, damage.photos),
-      ]),
-      quiet(phrase('lateNotedBy', { by, time: asTime(at) })),
-    ],
-  ],
-  listNotes: ({ finding, findings: [damage] = [] }) => [
-    {
-      text: joined(': ', [finding, damage && asDamage(damage, true)]),
-      photos: damage?.photos,
-    },
-  ],
-});
-
-export const describeFindings = paper => {
-  const { missing, damaged, extras, late } = paper.snapshot.exceptions;
-  return [
-    describeFindingsTable(paper, 'missingOrShort', missing),
-    describeFindingsTable(paper, 'newlyDamaged', damaged),
-    describeExtras('extras', extras),
-    describeLateFindings(paper, late),
-  ];
-};
-
-// A hand-off that only the crew sealed is a gap, which every later document names.
-export const describeGaps = ({ snapshot: { chain = [] } }) => {
-  const gaps = chain.filter(link => link.unsigned);
-  return (
-    gaps.length > 0 && {
-      id: 'gaps',
-      type: 'paragraphs',
-      part: 'summary',
-      paragraphs: gaps.flatMap(({ unsigned }) => [
-        gap(8),
-        { ...strong(unsigned), headline: unsigned },
-      ]),
-    }
-  );
-};
-
-export const describeChain = ({ snapshot }) => ({
-  id: 'chain',
-  type: 'table',
-  part: 'terms',
-  title: phrase('chain'),
-  columns: [
-    column('chainEvent', 100, 'detail'),
-    column('chainFrom', 155, 'labelledDetail'),
-    column('chainTo', 155, 'labelledDetail'),
-    column('chainSigned', 130, 'labelledDetail'),
-  ],
-  rows: snapshot.chain,
-  identify: ({ title }) => ({ name: title, isFixed: true }),
-  listCells: ({ title, from, to, at, itemCount, unsigned }) => [
-    [strong(title), quiet(ifAny('chainItems', itemCount))],
-    [body(from)],
-    [body(to)],
-    [unsigned && strong(phrase('chainUnsigned')), body(asTime(at))],
-  ],
-});

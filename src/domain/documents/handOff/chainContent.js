@@ -1,0 +1,41 @@
+import { body, column, gap, quiet, strong } from '../content/paragraphs.js';
+import { asTime, ifAny, phrase } from '../phrase.js';
+
+// What every document says of the hand-offs before it.
+
+// A hand-off that only the crew sealed is a gap, which every later document names.
+export const describeGaps = ({ snapshot: { chain = [] } }) => {
+  const gaps = chain.filter(link => link.unsigned);
+  return (
+    gaps.length > 0 && {
+      id: 'gaps',
+      type: 'paragraphs',
+      part: 'summary',
+      paragraphs: gaps.flatMap(({ unsigned }) => [
+        gap(8),
+        { ...strong(unsigned), headline: unsigned },
+      ]),
+    }
+  );
+};
+
+export const describeChain = ({ snapshot }) => ({
+  id: 'chain',
+  type: 'table',
+  part: 'terms',
+  title: phrase('chain'),
+  columns: [
+    column('chainEvent', 100, 'detail'),
+    column('chainFrom', 155, 'labelledDetail'),
+    column('chainTo', 155, 'labelledDetail'),
+    column('chainSigned', 130, 'labelledDetail'),
+  ],
+  rows: snapshot.chain,
+  identify: ({ title }) => ({ name: title, isFixed: true }),
+  listCells: ({ title, from, to, at, itemCount, unsigned }) => [
+    [strong(title), quiet(ifAny('chainItems', itemCount))],
+    [body(from)],
+    [body(to)],
+    [unsigned && strong(phrase('chainUnsigned')), body(asTime(at))],
+  ],
+});
