@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Overlay, Row, Tile, Touchable } from '../../components';
+import { useTranslator } from '../../components/language';
 import AbsentPhotoNote from './AbsentPhotoNote';
 import PhotoThumbnail from './PhotoThumbnail';
 import PhotoViewer from './PhotoViewer';
@@ -9,6 +10,7 @@ const SIDE = 68;
 
 // Without `onTake` and `onRemove` it only shows the photos.
 const PhotoStrip = ({ photos, side = SIDE, onTake, onRemove }) => {
+  const t = useTranslator();
   const [openAt, setOpenAt] = useState(null);
   const close = () => setOpenAt(null);
   return (
@@ -16,7 +18,10 @@ const PhotoStrip = ({ photos, side = SIDE, onTake, onRemove }) => {
       {photos.map((photo, at) => (
         <Touchable
           key={photo.id}
-          label={`Photo ${at + 1} of ${photos.length}`}
+          label={t('Photo {number} of {count}', {
+            number: at + 1,
+            count: photos.length,
+          })}
           onPress={() => setOpenAt(at)}
         >
           <PhotoThumbnail photoId={photo.id} side={side} />
@@ -25,13 +30,13 @@ const PhotoStrip = ({ photos, side = SIDE, onTake, onRemove }) => {
       {onTake && (
         <>
           <Tile
-            label="Camera"
+            label={t('Camera')}
             icon="camera-outline"
             style={styles.source}
             onPress={() => onTake('camera')}
           />
           <Tile
-            label="Gallery"
+            label={t('Gallery')}
             icon="image-outline"
             style={styles.source}
             onPress={() => onTake('gallery')}
@@ -40,7 +45,7 @@ const PhotoStrip = ({ photos, side = SIDE, onTake, onRemove }) => {
       )}
       {photos.length > 0 && <AbsentPhotoNote photos={photos} />}
       {openAt !== null && photos.length > 0 && (
-        <Overlay label="Photos" onClose={close}>
+        <Overlay label={t('Photos')} onClose={close}>
           <PhotoViewer
             photos={photos}
             startAt={openAt}

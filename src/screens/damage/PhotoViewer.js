@@ -7,6 +7,11 @@ import {
   Row,
   Screen,
 } from '../../components';
+import {
+  inLanguage,
+  useShownLanguage,
+  useTranslator,
+} from '../../components/language';
 import { useDirectory } from '../../store/workspace';
 import { formatDateTime } from '../../utils/dates';
 import ZoomablePhoto from './ZoomablePhoto';
@@ -14,6 +19,8 @@ import ZoomablePhoto from './ZoomablePhoto';
 const CLOSE_UP = 2.5;
 
 const PhotoViewer = ({ photos, startAt = 0, onClose, onRemove }) => {
+  const t = useTranslator();
+  const language = useShownLanguage();
   const directory = useDirectory();
   const [wantedAt, setAt] = useState(startAt);
   const [zoom, setZoom] = useState(1);
@@ -29,25 +36,28 @@ const PhotoViewer = ({ photos, startAt = 0, onClose, onRemove }) => {
   };
   const toggleZoom = () => setZoom(zoom > 1 ? 1 : CLOSE_UP);
   const origin = [
-    photo.source === 'camera' ? 'Taken' : 'Added from the gallery',
-    formatDateTime(photo.takenAt),
+    photo.source === 'camera' ? t('Taken') : t('Added from the gallery'),
+    inLanguage(language, () => formatDateTime(photo.takenAt)),
     directory.get('crew', photo.createdBy)?.name,
   ];
 
   return (
     <Screen
-      title={`Photo ${at + 1} of ${photos.length}`}
+      title={t('Photo {number} of {count}', {
+        number: at + 1,
+        count: photos.length,
+      })}
       scroll={false}
       onBack={onClose}
       actions={[
         {
           icon: zoom > 1 ? 'magnify-minus-outline' : 'magnify-plus-outline',
-          label: zoom > 1 ? 'Zoom out' : 'Zoom in',
+          label: zoom > 1 ? t('Zoom out') : t('Zoom in'),
           onPress: toggleZoom,
         },
         onRemove && {
           icon: 'delete-outline',
-          label: 'Remove photo',
+          label: t('Remove photo'),
           onPress: () => setAsking(true),
         },
       ]}
@@ -55,7 +65,7 @@ const PhotoViewer = ({ photos, startAt = 0, onClose, onRemove }) => {
         <Row>
           <IconButton
             icon="chevron-left"
-            label="Previous photo"
+            label={t('Previous photo')}
             disabled={at === 0}
             onPress={() => turn(-1)}
           />
@@ -64,7 +74,7 @@ const PhotoViewer = ({ photos, startAt = 0, onClose, onRemove }) => {
           </AppText>
           <IconButton
             icon="chevron-right"
-            label="Next photo"
+            label={t('Next photo')}
             disabled={at === photos.length - 1}
             onPress={() => turn(1)}
           />
@@ -82,8 +92,8 @@ const PhotoViewer = ({ photos, startAt = 0, onClose, onRemove }) => {
       <ConfirmDialog
         visible={asking}
         danger
-        title="Remove this photo?"
-        confirmLabel="Remove"
+        title={t('Remove this photo?')}
+        confirmLabel={t('Remove')}
         onConfirm={() => onRemove(photo)}
         onClose={() => setAsking(false)}
       />

@@ -6,6 +6,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { AppText } from '../../components';
+import { useTranslator } from '../../components/language';
 import { usePhotoUri } from '../../store/photos';
 import { colors, space } from '../../theme';
 
@@ -17,6 +18,7 @@ const within = (value, low, high) => Math.min(high, Math.max(low, value));
 
 // Pinch to zoom and drag to look around. At full size a drag turns the page.
 const ZoomablePhoto = ({ photoId, zoom, onZoom, onToggleZoom, onSwipe }) => {
+  const t = useTranslator();
   const fullUri = usePhotoUri(photoId, 'full');
   const smallUri = usePhotoUri(photoId, 'best');
   const uri = fullUri ?? smallUri;
@@ -78,7 +80,7 @@ const ZoomablePhoto = ({ photoId, zoom, onZoom, onToggleZoom, onSwipe }) => {
           <Animated.View style={[StyleSheet.absoluteFill, zoomed]}>
             <Image
               accessible
-              accessibilityLabel="The photo"
+              accessibilityLabel={t('The photo')}
               source={{ uri }}
               resizeMode="contain"
               style={StyleSheet.absoluteFill}
@@ -86,7 +88,7 @@ const ZoomablePhoto = ({ photoId, zoom, onZoom, onToggleZoom, onSwipe }) => {
           </Animated.View>
         ) : (
           <AppText center color={colors.onDark} style={styles.waiting}>
-            This photo has not reached this phone yet.
+            {t('This photo has not reached this phone yet.')}
           </AppText>
         )}
       </View>

@@ -161,4 +161,21 @@ export default {
   Leave: 'Salir',
   'I am on the crew': 'Soy de la cuadrilla',
   'Crew: unlock': 'Cuadrilla: desbloquear',
+  'Photo {number} of {count}': 'Foto {number} de {count}',
+  Camera: 'Cámara',
+  Gallery: 'Galería',
+  Photos: 'Fotos',
+  Taken: 'Tomada',
+  'Added from the gallery': 'Agregada de la galería',
+  'Zoom out': 'Alejar',
+  'Zoom in': 'Acercar',
+  'Remove photo': 'Quitar foto',
+  'Previous photo': 'Foto anterior',
+  'Next photo': 'Foto siguiente',
+  'Remove this photo?': '¿Quitar esta foto?',
+  'The photo': 'La foto',
+  'Not every photo is on this phone yet.':
+    'Aún no están todas las fotos en este teléfono.',
+  'This photo has not reached this phone yet.':
+    'Esta foto aún no llega a este teléfono.',
 };
