@@ -33,6 +33,7 @@ test.each(
   archivero de cuatro cajones => File cabinet, 4 drawer
   cómoda con espejo => Dresser, with mirror
   santa cruz bike => Bicycle
+  fire place screen => Screen, fireplace
   dish barr => Carton, dish pack
 `),
 )('"%s" puts "%s" first', (query, name) => {

@@ -105,7 +105,12 @@ export const searchInBothLanguages = (english, text) => {
     !mayBecomeEnglish &&
     isForeign(last) &&
     completeSpanish([last]).length > 0;
+  // Among English words, "place" is no slip for "plaza".
+  const mayBeMisspelt =
+    typed.some(word => isForeign(word) && isSpanishWord(word)) ||
+    typed.every(word => isNumber(word) || isForeign(word));
   const words = typed.map((word, at) =>
+    mayBeMisspelt &&
     isForeign(word) &&
     isSettled(word, at) &&
     !(isOnItsWay && at === typed.length - 1)
