@@ -3,5 +3,8 @@ export {
   damageShorthand,
   describeDamage,
   summariseDamage,
+  translateCondition,
+  translateDamage,
+  translateLocation,
 } from './describe.js';
 export { parseDamage, readDamageWords, translateDamageWords } from './parse.js';

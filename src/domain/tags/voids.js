@@ -16,8 +16,6 @@ import {
   storedNextNo,
 } from './rolls.js';
 
-export const voidReasons = ['Torn', 'Lost', 'Skipped', 'Will not stick'];
-
 const FORMER_TAGS_KEPT = 50;
 
 const pickTag = ({ tagRollId, tagNo, tagLabel }) => ({

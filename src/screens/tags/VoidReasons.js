@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Chip, Row } from '../../components';
-import { voidReasons } from '../../domain/tags/voids';
+import { voidReasons } from '../../domain/tags/translate';
 import EntryField from './EntryField';
 
 const VoidReasons = ({ onVoid }) => {

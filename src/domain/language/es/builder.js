@@ -1,1 +1,15 @@
-export default {};
+export default {
+  Blue: 'Azul',
+  Red: 'Rojo',
+  Green: 'Verde',
+  Yellow: 'Amarillo',
+  Orange: 'Naranja',
+  White: 'Blanco',
+  Torn: 'Rota',
+  Lost: 'Perdida',
+  Skipped: 'Saltada',
+  'Will not stick': 'No pega',
+  'Listed twice': 'Anotado dos veces',
+  'Listed by mistake': 'Anotado por error',
+  'Not being moved': 'No se va a mudar',
+};

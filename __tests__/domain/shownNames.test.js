@@ -1,0 +1,74 @@
+/** @jest-environment node */
+import { catalog, rooms, usualContents } from '../../src/domain/catalog';
+import {
+  spanishNames,
+  translateContents,
+  translateItemName,
+  translateRoomName,
+  translateShortName,
+} from '../../src/domain/catalog/translate';
+import { describeDamage, summariseDamage } from '../../src/domain/damage';
+import { inLocale } from '../../src/domain/language';
+import {
+  translateColor,
+  translateVoidReason,
+} from '../../src/domain/tags/translate';
+
+const inSpanish = work => inLocale('es-US', work);
+
+test.each([
+  ['items', catalog.map(entry => entry.name)],
+  ['parts', catalog.flatMap(entry => entry.parts ?? [])],
+  ['rooms', rooms],
+  ['contents', rooms.flatMap(usualContents)],
+])('the catalog’s %s all have a Spanish name', (kind, names) => {
+  expect(names.filter(name => !spanishNames[kind].get(name)?.name)).toEqual([]);
+});
+
+test('no two entries share a Spanish name, and no name outlives its entry', () => {
+  const names = catalog.map(({ name }) =>
+    inSpanish(() => translateItemName(name)),
+  );
+  expect(new Set(names).size).toBe(catalog.length);
+  expect(spanishNames.items.size).toBe(catalog.length);
+});
+
+test.each([
+  [translateItemName, 'Bed, queen: headboard', 'Cama queen: cabecera'],
+  [
+    translateItemName,
+    'Bed, queen (old oak): rails',
+    'Cama queen (old oak): largueros',
+  ],
+  [translateItemName, 'Desk (note: top)', 'Escritorio (note: top)'],
+  [translateItemName, 'Grandma’s chair: legs', 'Grandma’s chair: legs'],
+  [translateItemName, 'Desk of my father', 'Desk of my father'],
+  [translateRoomName, 'Bedroom 2', 'Recámara 2'],
+  [translateRoomName, 'Ann’s Kitchen', 'Ann’s Kitchen'],
+  [translateContents, 'Books, old Toys', 'Libros, old Toys'],
+  [translateVoidReason, 'Torn', 'Rota'],
+  [translateVoidReason, 'Cancel', 'Cancel'],
+])(
+  'stored text is shown in Spanish, and own words as they are (%#)',
+  (translate, stored, shown) => {
+    expect(inSpanish(() => translate(stored))).toBe(shown);
+    expect(translate(stored)).toBe(stored);
+  },
+);
+
+test('tiles, colors and damage follow the language, and stored damage words do not', () => {
+  const damage = { conditionCodes: ['SC'], locationCodes: ['top', 'left'] };
+  expect(
+    inSpanish(() => [
+      translateShortName(catalog[0]),
+      translateColor('red'),
+      summariseDamage(damage),
+      describeDamage(damage),
+    ]),
+  ).toEqual([
+    'Sofá',
+    'Rojo',
+    'Rayado: arriba, izquierda',
+    'Scratched: top left',
+  ]);
+});

@@ -1,0 +1,34 @@
+import { english, t } from '../language/index.js';
+
+// Records hold these in English.
+
+const colorNames = {
+  blue: english('Blue'),
+  red: english('Red'),
+  green: english('Green'),
+  yellow: english('Yellow'),
+  orange: english('Orange'),
+  white: english('White'),
+};
+
+/** A roll's stored color, with a capital. */
+export const translateColor = color => t(colorNames[color] ?? color);
+
+export const voidReasons = [
+  english('Torn'),
+  english('Lost'),
+  english('Skipped'),
+  english('Will not stick'),
+];
+
+export const deleteReasons = [
+  english('Listed twice'),
+  english('Listed by mistake'),
+  english('Not being moved'),
+];
+
+/** Why a tag is void or an item deleted. Someone's own words stay as they are. */
+export const translateVoidReason = reason =>
+  voidReasons.includes(reason) || deleteReasons.includes(reason)
+    ? t(reason)
+    : reason;
