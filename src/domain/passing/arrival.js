@@ -1,6 +1,6 @@
 import { groupBy } from '../collections.js';
 import { crewName } from '../custody/parties.js';
-import { counted } from '../plural.js';
+import { plural, t } from '../language/index.js';
 import { isLive } from '../records/lists.js';
 
 // What a parcel brought, as lines of `{ icon, text, isWarning }`.
@@ -13,48 +13,62 @@ export const describeArrival = (job, facts) => {
       .filter(isLive);
   const countChanged = type =>
     writes.filter(write => write.type === type && write.before).length;
-  const line = (icon, count, text, isWarning = false) =>
-    count > 0 && { icon, text, isWarning };
-  const tally = (icon, count, one, many) =>
-    line(icon, count, counted(count, one, many));
+  const line = (icon, count, describe, isWarning = false) =>
+    count > 0 && { icon, text: describe(count), isWarning };
 
   const itemsByAuthor = groupBy(listNew('items'), item => item.createdBy);
   return [
     ...listNew('shipments').map(({ number }) =>
-      line('truck-outline', 1, `Order ${number} is now on this phone`),
-    ),
-    ...Array.from(itemsByAuthor, ([userId, { length }]) =>
-      line(
-        'package-variant-closed',
-        length,
-        `${counted(length, 'piece')} from ${crewName(job, userId)}`,
+      line('truck-outline', 1, () =>
+        t('Order {number} is now on this phone', { number }),
       ),
     ),
-    tally(
-      'pencil-outline',
-      countChanged('items'),
-      'piece updated',
-      'pieces updated',
+    ...Array.from(itemsByAuthor, ([userId, { length }]) =>
+      line('package-variant-closed', length, count =>
+        plural(
+          count,
+          '{count} piece from {name}',
+          '{count} pieces from {name}',
+          { name: crewName(job, userId) },
+        ),
+      ),
     ),
-    tally('image-broken-variant', listNew('damages').length, 'damage note'),
-    tally('camera-outline', photoCount, 'photo'),
-    tally('tag-off-outline', listNew('tagVoids').length, 'void tag'),
-    tally(
+    line('pencil-outline', countChanged('items'), count =>
+      plural(count, '{count} piece updated', '{count} pieces updated'),
+    ),
+    line('image-broken-variant', listNew('damages').length, count =>
+      plural(count, '{count} damage note', '{count} damage notes'),
+    ),
+    line('camera-outline', photoCount, count =>
+      plural(count, '{count} photo', '{count} photos'),
+    ),
+    line('tag-off-outline', listNew('tagVoids').length, count =>
+      plural(count, '{count} void tag', '{count} void tags'),
+    ),
+    line(
       'checkbox-marked-outline',
       listNew('checks').length + countChanged('checks'),
-      'check-off mark',
+      count =>
+        plural(count, '{count} check-off mark', '{count} check-off marks'),
     ),
-    tally('file-sign', listNew('documents').length, 'signed document'),
+    line('file-sign', listNew('documents').length, count =>
+      plural(count, '{count} signed document', '{count} signed documents'),
+    ),
     line(
       'tag-multiple-outline',
       newClashCount,
-      counted(newClashCount, 'tag clash', 'tag clashes'),
+      count => plural(count, '{count} tag clash', '{count} tag clashes'),
       true,
     ),
     line(
       'cloud-clock-outline',
       turnedDownCount,
-      `${counted(turnedDownCount, 'change')} left for the server to decide`,
+      count =>
+        plural(
+          count,
+          '{count} change left for the server to decide',
+          '{count} changes left for the server to decide',
+        ),
       true,
     ),
   ].filter(Boolean);
@@ -65,5 +79,10 @@ export const describeAbsentPhotos = (job, photos) =>
   Array.from(
     groupBy(photos, photo => photo.createdBy),
     ([userId, { length }]) =>
-      `${counted(length, 'photo is', 'photos are')} still on ${crewName(job, userId)}’s phone.`,
+      plural(
+        length,
+        '{count} photo is still on {name}’s phone.',
+        '{count} photos are still on {name}’s phone.',
+        { name: crewName(job, userId) },
+      ),
   );

@@ -1,6 +1,7 @@
 import { groupBy } from '../collections.js';
 import { crewName } from '../custody/parties.js';
 import { MINUTE } from '../durations.js';
+import { t } from '../language/index.js';
 import { compareText } from '../strings.js';
 import { rollsOnJob } from '../tags/rolls.js';
 
@@ -66,9 +67,14 @@ export const listCrewOnJob = (job, { user, now, passed, synced }) => {
 export const findQuestionBeforeSigning = ({ members, wasPassedOn }) => {
   const names = members.filter(one => !one.isCurrent).map(one => one.name);
   if (names.length > 0) {
-    return `This phone has not heard lately from ${names.join(', ')}. Pieces that they have listed may be missing, and the inventory will say so.`;
+    return t(
+      'This phone has not heard lately from {names}. Pieces that they have listed may be missing, and the inventory will say so.',
+      { names: names.join(', ') },
+    );
   }
   return wasPassedOn && members.length === 1
-    ? 'This job was passed to another phone, and no work has come back. The inventory will cover this phone only.'
+    ? t(
+        'This job was passed to another phone, and no work has come back. The inventory will cover this phone only.',
+      )
     : null;
 };

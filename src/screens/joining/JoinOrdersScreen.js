@@ -6,6 +6,7 @@ import {
   Screen,
   showToast,
 } from '../../components';
+import { t } from '../../domain/language';
 import { joinOrders } from '../../store/actions/joinOrders';
 import { useDirectory, useWorkspace } from '../../store/workspace';
 import OfficeOrderChooser from './OfficeOrderChooser';
@@ -13,8 +14,12 @@ import OrderFacts from './OrderFacts';
 
 const describeDetails = (local, office) =>
   local.signed
-    ? 'The customer, addresses and date that were signed stand. Signed documents do not change, and go on showing the number that they were signed under.'
-    : `The customer, addresses and date of ${office.number} stand.`;
+    ? t(
+        'The customer, addresses and date that were signed stand. Signed documents do not change, and go on showing the number that they were signed under.',
+      )
+    : t('The customer, addresses and date of {number} stand.', {
+        number: office.number,
+      });
 
 // Without an `officeId`, the admin first finds the office's order.
 const JoinOrdersScreen = ({ navigation, route }) => {
@@ -26,28 +31,36 @@ const JoinOrdersScreen = ({ navigation, route }) => {
   const office = directory.get('shipments', officeId);
 
   const finish = () => {
-    showToast(`${local.number} is now part of ${office.number}`);
+    showToast(
+      t('{local} is now part of {office}', {
+        local: local.number,
+        office: office.number,
+      }),
+    );
     navigation.goBack();
   };
 
   return (
     <Screen
-      title="Join two orders"
+      title={t('Join two orders')}
       onBack={navigation.goBack}
       footer={
         local &&
         office && (
           <PillFooter
             secondary={{
-              label: 'Another order',
+              label: t('Another order'),
               onPress: () => navigation.setParams({ officeId: undefined }),
             }}
-            primary={{ label: 'Join orders', onPress: () => setAsking(true) }}
+            primary={{
+              label: t('Join orders'),
+              onPress: () => setAsking(true),
+            }}
           />
         )
       }
     >
-      {local && <OrderFacts caption="The crew’s order" order={local} />}
+      {local && <OrderFacts caption={t('The crew’s order')} order={local} />}
       {local && !office && (
         <OfficeOrderChooser
           local={local}
@@ -56,18 +69,28 @@ const JoinOrdersScreen = ({ navigation, route }) => {
       )}
       {local && office && (
         <>
-          <OrderFacts caption="The office’s order" order={office} />
+          <OrderFacts caption={t('The office’s order')} order={office} />
           <Notice
             icon="call-merge"
-            title={`Everything goes under ${office.number}`}
-            message={`That includes work still on phones with no signal. Either number or barcode will find it. ${describeDetails(local, office)}`}
+            title={t('Everything goes under {number}', {
+              number: office.number,
+            })}
+            message={[
+              t(
+                'That includes work still on phones with no signal. Either number or barcode will find it.',
+              ),
+              describeDetails(local, office),
+            ].join(' ')}
           />
           <ConfirmDialog
             visible={isAsking}
-            title="Are these the same move?"
-            message={`${local.number} and ${office.number} cannot be parted again.`}
-            confirmLabel="Join them"
-            workingMessage="Joining…"
+            title={t('Are these the same move?')}
+            message={t('{local} and {office} cannot be parted again.', {
+              local: local.number,
+              office: office.number,
+            })}
+            confirmLabel={t('Join them')}
+            workingMessage={t('Joining…')}
             onConfirm={() => joinOrders(workspace, { localId, officeId })}
             onClose={() => setAsking(false)}
             onDone={finish}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components';
+import { t } from '../../domain/language';
 import { isDismissed } from '../../domain/notices/dismissals';
 import { isAdmin } from '../../domain/roles';
 import { findPairsFor } from '../../store/actions/joinOrders';
@@ -31,17 +32,25 @@ const LikelyPairNotices = ({ job }) => {
         icon="call-merge"
         title={
           source === 'local'
-            ? `The office may have this move as ${office.number}`
-            : `A crew may have started this move as ${local.number}`
+            ? t('The office may have this move as {number}', {
+                number: office.number,
+              })
+            : t('A crew may have started this move as {number}', {
+                number: local.number,
+              })
         }
         message={
           isAdmin(user)
-            ? 'Join them to keep all its items and paperwork under one order.'
-            : 'Work in either one. An admin can join them, and nothing is lost.'
+            ? t(
+                'Join them to keep all its items and paperwork under one order.',
+              )
+            : t(
+                'Work in either one. An admin can join them, and nothing is lost.',
+              )
         }
         action={
           isAdmin(user) && {
-            label: 'Compare and join',
+            label: t('Compare and join'),
             onPress: () =>
               navigation.navigate('JoinOrders', {
                 localId: local.id,
@@ -50,7 +59,7 @@ const LikelyPairNotices = ({ job }) => {
           }
         }
         secondAction={{
-          label: 'Not the same',
+          label: t('Not the same'),
           onPress: () =>
             dismissNotice(workspace, id, nameKey({ local, office })),
         }}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { AppText, Card, ListRow, SearchField } from '../../components';
+import { t } from '../../domain/language';
 import { isJoinableOfficeOrder } from '../../domain/orders/likelyPairs';
 import { useSelected } from '../../store/workspace';
 import { formatDate } from '../../utils/dates';
@@ -18,14 +19,15 @@ const OfficeOrderChooser = ({ local, onChoose }) => {
   return (
     <>
       <SearchField
-        label="The office’s number or customer"
+        label={t('The office’s number or customer')}
         value={query}
         onChange={setQuery}
       />
       {orders.length === 0 ? (
         <AppText>
-          None of the office’s orders matches. Try its number, or import it
-          first.
+          {t(
+            'None of the office’s orders matches. Try its number, or import it first.',
+          )}
         </AppText>
       ) : (
         <Card flush>

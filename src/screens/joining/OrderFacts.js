@@ -1,4 +1,5 @@
 import { AppText, Card, LabelValue, Row, StatusChip } from '../../components';
+import { t } from '../../domain/language';
 import { formatDate } from '../../utils/dates';
 
 const OrderFacts = ({ caption, order }) => (
@@ -9,12 +10,12 @@ const OrderFacts = ({ caption, order }) => (
     </Row>
     <AppText variant="title">{order.customerName}</AppText>
     <Row top>
-      <LabelValue label="From" value={order.originAddress} />
-      <LabelValue label="To" value={order.destAddress} />
+      <LabelValue label={t('From')} value={order.originAddress} />
+      <LabelValue label={t('To')} value={order.destAddress} />
     </Row>
     <Row top>
-      <LabelValue label="Move date" value={formatDate(order.moveDate)} />
-      <LabelValue label="Items" value={String(order.itemCount)} />
+      <LabelValue label={t('Move date')} value={formatDate(order.moveDate)} />
+      <LabelValue label={t('Items')} value={String(order.itemCount)} />
     </Row>
   </Card>
 );

@@ -1,4 +1,5 @@
 import { AppText, Card, EmptyState, ListRow, Notice } from '../../components';
+import { t } from '../../domain/language';
 import { tones } from '../../theme';
 import { shipmentTitle } from '../shipment/shipmentTitle';
 
@@ -7,13 +8,15 @@ const Arrival = ({ arrival: { shipment, lines, absentPhotos, isWhole } }) => (
     {lines.length === 0 ? (
       <EmptyState
         icon="check"
-        title="Up to date"
-        message={`This phone has all their work on ${shipmentTitle(shipment)}.`}
+        title={t('Up to date')}
+        message={t('This phone has all their work on {shipment}.', {
+          shipment: shipmentTitle(shipment),
+        })}
       />
     ) : (
       <Card>
         <AppText role="heading" variant="title">
-          {`Received for ${shipmentTitle(shipment)}`}
+          {t('Received for {shipment}', { shipment: shipmentTitle(shipment) })}
         </AppText>
         {lines.map(({ icon, text, isWarning }) => (
           <ListRow
@@ -30,13 +33,17 @@ const Arrival = ({ arrival: { shipment, lines, absentPhotos, isWhole } }) => (
       <Notice
         icon="camera-outline"
         title={absentPhotos.join(' ')}
-        message="Ask for the work as a file, or wait until both phones have synced."
+        message={t(
+          'Ask for the work as a file, or wait until both phones have synced.',
+        )}
       />
     )}
     {!isWhole && (
       <Notice
         tone="warning"
-        message="The other phone has downloaded work that it could not pass on. Sync to get the rest."
+        message={t(
+          'The other phone has downloaded work that it could not pass on. Sync to get the rest.',
+        )}
       />
     )}
   </>

@@ -6,7 +6,7 @@ import {
   PillButton,
   SectionHeading,
 } from '../../components';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 import { askAfterColleagues } from '../../store/actions/crewOnJob';
 import { useAsync } from '../../store/useAsync';
 import { tones } from '../../theme';
@@ -14,11 +14,11 @@ import { formatDateTime } from '../../utils/dates';
 
 const describeHearing = ({ isUser, heardAt }) => {
   if (isUser) {
-    return 'This phone';
+    return t('This phone');
   }
   return heardAt
-    ? `Last heard from ${formatDateTime(heardAt)}`
-    : 'Not heard from';
+    ? t('Last heard from {time}', { time: formatDateTime(heardAt) })
+    : t('Not heard from');
 };
 
 // With a signal, colleagues who have just synced need not be asked.
@@ -35,7 +35,7 @@ const CrewOnJob = ({ crew: { members, wasPassedOn }, onHeard, onGetWork }) => {
 
   return (
     <>
-      <SectionHeading title="Who listed this house?" />
+      <SectionHeading title={t('Who listed this house?')} />
       <Card flush>
         {members.map(member => (
           <ListRow
@@ -44,20 +44,25 @@ const CrewOnJob = ({ crew: { members, wasPassedOn }, onHeard, onGetWork }) => {
             color={member.isCurrent ? undefined : tones.warning.ink}
             title={member.name}
             subtitle={describeHearing(member)}
-            right={<AppText>{counted(member.itemCount, 'piece')}</AppText>}
+            right={
+              <AppText>
+                {plural(member.itemCount, '{count} piece', '{count} pieces')}
+              </AppText>
+            }
           />
         ))}
       </Card>
       {wasPassedOn && (
         <AppText variant="label">
-          Anyone who read this phone’s code and is not listed has not passed
-          their pieces back.
+          {t(
+            'Anyone who read this phone’s code and is not listed has not passed their pieces back.',
+          )}
         </AppText>
       )}
       <PillButton
         variant="outline"
         icon="qrcode-scan"
-        label="Get their pieces"
+        label={t('Get their pieces')}
         onPress={onGetWork}
       />
     </>

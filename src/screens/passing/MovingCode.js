@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { t } from '../../domain/language';
 import { FRAMES_PER_SECOND } from '../../domain/passing/frames';
 import { drawFrame } from '../../domain/passing/frameImage';
 import { colors } from '../../theme';
@@ -17,7 +18,12 @@ const MovingCode = ({ frames }) => {
   }, [frames]);
 
   return (
-    <View accessible role="img" aria-label="Moving code" style={styles.code}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('Moving code')}
+      style={styles.code}
+    >
       <Svg width="100%" height="100%" viewBox={`0 0 ${side} ${side}`}>
         <Path d={path} fill={colors.text} />
       </Svg>

@@ -11,8 +11,8 @@ import {
   Screen,
 } from '../../components';
 import { shareFileOnce } from '../../device/share';
+import { plural, t } from '../../domain/language';
 import { estimateSeconds } from '../../domain/passing/frames';
-import { counted } from '../../domain/plural';
 import { makeWorkFile, prepareMovingCode } from '../../store/actions/giveWork';
 import { useAsync } from '../../store/useAsync';
 import { useWorkspace } from '../../store/workspace';
@@ -44,17 +44,17 @@ const PassWorkScreen = ({ navigation, job }) => {
 
   return (
     <Screen
-      title={`Pass work · ${number}`}
+      title={t('Pass work · {number}', { number })}
       onBack={navigation.goBack}
       footer={
         <>
           {fileProgress !== null && (
-            <ProgressBar label="Making the file" value={fileProgress} />
+            <ProgressBar label={t('Making the file')} value={fileProgress} />
           )}
           <PillFooter
-            secondary={{ label: 'Send as a file', onPress: sendFile }}
+            secondary={{ label: t('Send as a file'), onPress: sendFile }}
             primary={{
-              label: 'Get their pieces',
+              label: t('Get their pieces'),
               onPress: () => navigation.navigate('GetWork'),
             }}
           />
@@ -65,29 +65,39 @@ const PassWorkScreen = ({ navigation, job }) => {
         <Notice
           tone="error"
           message={errorMessage(code.error)}
-          action={{ label: 'Try again', onPress: code.reload }}
+          action={{ label: t('Try again'), onPress: code.reload }}
         />
       )}
-      {!code.error && !code.data && <Loading label="Making the code…" />}
+      {!code.error && !code.data && <Loading label={t('Making the code…')} />}
       {code.data && (
         <>
           <View style={styles.edgeToEdge}>
             <MovingCode frames={code.data.frames} />
           </View>
           <AppText variant="title" center>
-            {`${counted(itemCount, 'piece')} · about ${counted(estimateSeconds(code.data.frames), 'second')}`}
+            {[
+              plural(itemCount, '{count} piece', '{count} pieces'),
+              plural(
+                estimateSeconds(code.data.frames),
+                'about {count} second',
+                'about {count} seconds',
+              ),
+            ].join(' · ')}
           </AppText>
           <AppText center>
-            On the other phone, open Scan and point it at this code. No signal
-            is needed.
+            {t(
+              'On the other phone, open Scan and point it at this code. No signal is needed.',
+            )}
           </AppText>
           <AppText variant="label" center>
-            The code leaves out photos. A file carries them too.
+            {t('The code leaves out photos. A file carries them too.')}
           </AppText>
           {!code.data.isWhole && (
             <Notice
               tone="warning"
-              message="Some of what this phone downloaded cannot be passed on until it next syncs. Your own work is all here."
+              message={t(
+                'Some of what this phone downloaded cannot be passed on until it next syncs. Your own work is all here.',
+              )}
             />
           )}
         </>

@@ -8,24 +8,27 @@ import {
   ProgressBar,
   Screen,
 } from '../../components';
+import { t } from '../../domain/language';
 import { space } from '../../theme';
 import Arrival from './Arrival';
 import { useWorkReading } from './useWorkReading';
 
 const describeProgress = ({ progress, isStoring }) => {
   if (isStoring) {
-    return 'Checking and saving…';
+    return t('Checking and saving…');
   }
   return progress > 0
-    ? `${Math.floor(progress * 100)}% read. Keep holding the phone there.`
-    : 'Ask your colleague to open the shipment and tap Pass work.';
+    ? t('{percent}% read. Keep holding the phone there.', {
+        percent: Math.floor(progress * 100),
+      })
+    : t('Ask your colleague to open the shipment and tap Pass work.');
 };
 
 // `onDone` gets the shipment that the work belongs to.
 const WorkReader = ({ active = true, fileAddress, onBack, onDone }) => {
   const reading = useWorkReading(fileAddress);
   const { arrival, failure, isStoring, readAgain } = reading;
-  const frame = { title: 'Get their pieces', onBack };
+  const frame = { title: t('Get their pieces'), onBack };
 
   if (arrival) {
     return (
@@ -33,8 +36,11 @@ const WorkReader = ({ active = true, fileAddress, onBack, onDone }) => {
         {...frame}
         footer={
           <PillFooter
-            secondary={{ label: 'Another phone', onPress: readAgain }}
-            primary={{ label: 'Done', onPress: () => onDone(arrival.shipment) }}
+            secondary={{ label: t('Another phone'), onPress: readAgain }}
+            primary={{
+              label: t('Done'),
+              onPress: () => onDone(arrival.shipment),
+            }}
           />
         }
       >
@@ -50,11 +56,11 @@ const WorkReader = ({ active = true, fileAddress, onBack, onDone }) => {
       footer={
         <PillFooter
           secondary={{
-            label: 'Open a file',
+            label: t('Open a file'),
             disabled: isStoring,
             onPress: reading.openFile,
           }}
-          primary={failure && { label: 'Scan again', onPress: readAgain }}
+          primary={failure && { label: t('Scan again'), onPress: readAgain }}
         />
       }
     >
@@ -62,7 +68,7 @@ const WorkReader = ({ active = true, fileAddress, onBack, onDone }) => {
         <EmptyState
           scroll
           icon="alert-circle-outline"
-          title="That could not be read"
+          title={t('That could not be read')}
           message={failure}
         />
       ) : (
@@ -73,13 +79,15 @@ const WorkReader = ({ active = true, fileAddress, onBack, onDone }) => {
             <CameraView
               square
               active={active}
-              caption="Point at their moving code"
-              whenRefused="Reading a code needs the camera. You can still open their work as a file."
+              caption={t('Point at their moving code')}
+              whenRefused={t(
+                'Reading a code needs the camera. You can still open their work as a file.',
+              )}
               onCode={reading.onCode}
             />
           )}
           <View style={styles.panel}>
-            <ProgressBar label="Work read" value={reading.progress} />
+            <ProgressBar label={t('Work read')} value={reading.progress} />
             <AppText center>{describeProgress(reading)}</AppText>
           </View>
         </>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Notice } from '../../components';
 import { crewName } from '../../domain/custody/parties';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 import { findLateTags, listRollClashes } from '../../domain/tags/rollClashes';
 import { relabelLateTags } from '../../store/actions/rollClashes';
 import { useWorkspace } from '../../store/workspace';
@@ -20,10 +20,21 @@ const RollClashNotices = ({ job }) => {
           key={clash.roll.id}
           tone="warning"
           icon="tag-multiple-outline"
-          title={`Two rolls share ${counted(clash.labels.length, 'tag')}, from ${clash.labels[0]}`}
-          message={`${nameHolder(clash.otherRoll)} and ${nameHolder(clash.roll)} gave out the same numbers. Rename one roll, and leave every sticker where it is.`}
+          title={t('Two rolls share {count} tags, from {tag}', {
+            count: clash.labels.length,
+            tag: clash.labels[0],
+          })}
+          message={t(
+            '{otherHolder} and {holder} gave out the same numbers. Rename one roll, and leave every sticker where it is.',
+            {
+              otherHolder: nameHolder(clash.otherRoll),
+              holder: nameHolder(clash.roll),
+            },
+          )}
           action={{
-            label: `Rename ${nameHolder(clash.roll)}’s roll`,
+            label: t('Rename {holder}’s roll', {
+              holder: nameHolder(clash.roll),
+            }),
             onPress: () => setSettling(clash),
           }}
         />
@@ -32,10 +43,14 @@ const RollClashNotices = ({ job }) => {
         <Notice
           tone="warning"
           icon="tag-multiple-outline"
-          title={`${counted(late.length, 'tag')} came from a roll that has been renamed`}
-          message="Give them the roll’s new prefix. No sticker changes."
+          title={plural(
+            late.length,
+            '{count} tag came from a roll that has been renamed',
+            '{count} tags came from a roll that has been renamed',
+          )}
+          message={t('Give them the roll’s new prefix. No sticker changes.')}
           action={{
-            label: 'Use the new prefix',
+            label: t('Use the new prefix'),
             onPress: () => relabelLateTags(workspace, job.shipment.id),
           }}
         />

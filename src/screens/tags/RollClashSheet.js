@@ -9,6 +9,7 @@ import {
   TextField,
   useForm,
 } from '../../components';
+import { t } from '../../domain/language';
 import { rollFields } from '../../domain/records/schemas/tags';
 import { replaceClashingRoll } from '../../store/actions/rollClashes';
 import { useWorkspace } from '../../store/workspace';
@@ -27,31 +28,46 @@ const RollClashSheet = ({ job, clash: { roll, prefix }, holder, onClose }) => {
 
   const save = async fields => {
     await replaceClashingRoll(workspace, job.shipment.id, roll.id, fields);
-    showToast(`${holder}’s tags now start with ${fields.prefix}`);
+    showToast(
+      t('{holder}’s tags now start with {prefix}', {
+        holder,
+        prefix: fields.prefix,
+      }),
+    );
     onClose();
   };
 
   return (
-    <Sheet visible title={`Rename ${holder}’s roll`} onClose={onClose}>
+    <Sheet
+      visible
+      title={t('Rename {holder}’s roll', { holder })}
+      onClose={onClose}
+    >
       <AppText>
-        {`No sticker changes: ${roll.prefix}${roll.startNo} from this roll is listed as ${typed}${roll.startNo}, and so on. Its true color and lot will tell the rolls apart at delivery.`}
+        {t(
+          'No sticker changes: {tag} from this roll is listed as {newTag}, and so on. Its true color and lot will tell the rolls apart at delivery.',
+          {
+            tag: `${roll.prefix}${roll.startNo}`,
+            newTag: `${typed}${roll.startNo}`,
+          },
+        )}
       </AppText>
       <ColourPicker {...form.field('colour')} />
       <Row top>
         <TextField
-          label="Prefix"
+          label={t('Prefix')}
           kind="code"
           style={styles.half}
           {...form.field('prefix')}
         />
         <TextField
-          label="Lot (optional)"
+          label={t('Lot (optional)')}
           kind="code"
           style={styles.half}
           {...form.field('lotNo')}
         />
       </Row>
-      <PillButton label="Rename roll" onPress={form.submit(save)} />
+      <PillButton label={t('Rename roll')} onPress={form.submit(save)} />
     </Sheet>
   );
 };

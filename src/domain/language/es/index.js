@@ -4,6 +4,7 @@ import custody from './custody.js';
 import messages from './messages.js';
 import office from './office.js';
 import paperwork from './paperwork.js';
+import passing from './passing.js';
 import shipments from './shipments.js';
 
 // Spanish as crews in the United States speak it, by its English. Model-written.
@@ -14,6 +15,7 @@ export const spanishBySubject = {
   messages,
   office,
   paperwork,
+  passing,
   shipments,
 };
 
