@@ -47,7 +47,8 @@ export const openReplica = async ({ database, user, phoneTime }) => {
   };
   const { directory } = records;
 
-  // The sets in a job are live, and so is its shipment.
+  // A job is all that a rule may read about one shipment: the record set of its
+  // `contents`, and that of the organisation's `directory`. All of it is live.
   const jobOf = (shipmentId, contents) => ({
     get shipment() {
       return directory.get('shipments', shipmentId);

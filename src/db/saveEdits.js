@@ -12,6 +12,10 @@ import { newRecord, shortened } from '../domain/records/newRecord.js';
 import { isContentType, recordKey } from '../domain/records/types.js';
 import { summarised } from './summaries.js';
 
+// A change is an edit as it is queued, synced and passed on:
+//   { id, type, recordId, updatedAt, fields, seen }
+// `fields` holds only what differs, and `seen` what its author had seen.
+
 // Writes edits to one shipment's records, and queues them, in one transaction.
 // With no shipment, the edits are to the directory alone.
 export const saveEdits = async (parts, transaction, shipmentId, edits) => {

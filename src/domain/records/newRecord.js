@@ -2,7 +2,8 @@ import { sameValue } from './edits.js';
 import { startingFields } from './startingFields.js';
 import { defaultFields } from './types.js';
 
-// A record as the server first stores it.
+// A record as the server first stores it: who made it and last edited it, the
+// fields that the server owns, and those that phones write. Edits add `versions`.
 export const newRecord = ({ type, id, fields }, { updatedAt, user }) => ({
   id,
   orgId: user.orgId,
