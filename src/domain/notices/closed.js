@@ -1,3 +1,4 @@
+import { t } from '../language/index.js';
 import { isClosed } from '../orders/statuses.js';
 import { isLive } from '../records/lists.js';
 import { sortByTag } from '../tags/labels.js';
@@ -12,7 +13,7 @@ const findOwner = ({ contents }, photo) =>
   );
 
 const describeItem = item =>
-  isLive(item) ? item.tagLabel : `${item.tagLabel} (deleted)`;
+  isLive(item) ? item.tagLabel : t('{tag} (deleted)', { tag: item.tagLabel });
 
 export const findClosedNotices = job => {
   if (!isClosed(job.shipment)) {
@@ -38,11 +39,15 @@ export const findClosedNotices = job => {
     key: `closed/${at}`,
     tone: 'warning',
     icon: 'archive-alert-outline',
-    title: 'Work arrived after this shipment was closed',
+    title: t('Work arrived after this shipment was closed'),
     message:
       tags.length > MOST_TAGS
-        ? `${authors} added or changed ${listed} and ${tags.length - MOST_TAGS} more.`
-        : `${authors} added or changed ${listed}.`,
+        ? t('{authors} added or changed {tags} and {count} more.', {
+            authors,
+            tags: listed,
+            count: tags.length - MOST_TAGS,
+          })
+        : t('{authors} added or changed {tags}.', { authors, tags: listed }),
     at,
     dismissible: true,
   };

@@ -1,4 +1,5 @@
 import { renumberEdits } from '../inventory/sets.js';
+import { t } from '../language/index.js';
 import {
   listDeletions,
   listRevivingWork,
@@ -13,26 +14,36 @@ import { rollName, rollsOnJob } from '../tags/rolls.js';
 import { findItem, nameAuthors, nameItem, openItem } from './wording.js';
 
 const restoredTitles = {
-  shipments: () => 'This order was deleted, and is back',
-  tagRolls: (_, roll) => `${rollName(roll)} was deleted, and is back`,
-  items: item => `${nameItem(item)} was deleted, and is back`,
-  damages: item => `Damage on ${nameItem(item)} was deleted, and is back`,
+  shipments: () => t('This order was deleted, and is back'),
+  tagRolls: (_, roll) =>
+    t('{name} was deleted, and is back', { name: rollName(roll) }),
+  items: item => t('{name} was deleted, and is back', { name: nameItem(item) }),
+  damages: item =>
+    t('Damage on {name} was deleted, and is back', { name: nameItem(item) }),
 };
 
 const deletedTitles = {
-  items: item => `${nameItem(item)} was deleted while it was being changed`,
+  items: item =>
+    t('{name} was deleted while it was being changed', {
+      name: nameItem(item),
+    }),
   damages: item =>
-    `Damage on ${nameItem(item)} was deleted while it was being changed`,
+    t('Damage on {name} was deleted while it was being changed', {
+      name: nameItem(item),
+    }),
 };
 
 const explainReturn = (job, deletions, work) => {
   if (deletions.length === 0 || work.length === 0) {
-    return 'Work arrived that the person who deleted it had not seen.';
+    return t('Work arrived that the person who deleted it had not seen.');
   }
   const deleter = nameAuthors(job, deletions);
   return work.some(({ type }) => type === 'documents')
-    ? `${deleter} deleted it, but it is on signed paperwork.`
-    : `${deleter} deleted it without seeing what ${nameAuthors(job, work)} had added.`;
+    ? t('{deleter} deleted it, but it is on signed paperwork.', { deleter })
+    : t('{deleter} deleted it without seeing what {authors} had added.', {
+        deleter,
+        authors: nameAuthors(job, work),
+      });
 };
 
 const describeRestored = (job, type, record, findWork) => {
@@ -69,11 +80,14 @@ const describeLostEdits = (job, type, record) => {
     icon: 'delete-alert-outline',
     title: deletedTitles[type](item),
     message: [
-      `${nameAuthors(job, listDeletions(record))} deleted it without seeing a change by ${nameAuthors(job, edits)}.`,
+      t('{deleter} deleted it without seeing a change by {authors}.', {
+        deleter: nameAuthors(job, listDeletions(record)),
+        authors: nameAuthors(job, edits),
+      }),
       ...describeFields(job.directory, fields),
     ].join('\n'),
     action: !isClosed(job.shipment) && {
-      label: 'Bring it back',
+      label: t('Bring it back'),
       edits: [
         ...Array.from(new Set([record, item]), restore),
         ...(item.deleted ? renumberEdits(job, [item], { deleted: false }) : []),

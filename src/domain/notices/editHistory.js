@@ -1,4 +1,5 @@
-import { describeDamage } from '../damage/describe.js';
+import { translateDamage } from '../damage/describe.js';
+import { english, t } from '../language/index.js';
 import { describeValue, fieldNames } from '../merge/describeChange.js';
 import { isClosed, isOrderLocked } from '../orders/statuses.js';
 import { sameValue } from '../records/edits.js';
@@ -8,8 +9,8 @@ import { nameAuthor } from './wording.js';
 
 const labels = {
   ...fieldNames,
-  conditionCodes: 'Damage',
-  locationCodes: 'Where',
+  conditionCodes: english('Damage'),
+  locationCodes: english('Where'),
 };
 
 // These have rules of their own, so their own screens change them.
@@ -19,14 +20,16 @@ const describeVersion = ({ directory }, name, version) => {
   const inWords = value => describeValue(directory, name, value);
   if (setFields.includes(name)) {
     return [
-      version.added?.length > 0 && `Added: ${inWords(version.added)}`,
-      version.removed && `Removed: ${inWords(version.removed)}`,
+      version.added?.length > 0 &&
+        t('Added: {values}', { values: inWords(version.added) }),
+      version.removed &&
+        t('Removed: {values}', { values: inWords(version.removed) }),
     ]
       .filter(Boolean)
       .join('\n');
   }
   return name.endsWith('Codes')
-    ? describeDamage({ [name]: version.value })
+    ? translateDamage({ [name]: version.value })
     : inWords(version.value);
 };
 
@@ -63,8 +66,8 @@ const listFieldHistories = (job, type, record) =>
         key: `${record.id}/${name}`,
         label:
           type === 'damages'
-            ? `${labels[name]} · ${describeDamage(record) || 'Damage'}`
-            : labels[name],
+            ? `${t(labels[name])} · ${translateDamage(record) || t('Damage')}`
+            : t(labels[name]),
         versions: versions.filter(({ text }) => text || !isSet).reverse(),
       };
     });

@@ -1,3 +1,4 @@
+import { t } from '../language/index.js';
 import { limits } from '../limits.js';
 import { isLive } from '../records/lists.js';
 import { holdsNote, listStanding, noteFields } from '../records/versions.js';
@@ -51,8 +52,11 @@ export const findNoteNotices = job =>
           return {
             key: `notice/${other.key}`,
             icon: 'note-multiple-outline',
-            title: `${nameItem(item)} has two notes`,
-            message: `${other.author} wrote one that a colleague had not seen. Both are kept.`,
+            title: t('{name} has two notes', { name: nameItem(item) }),
+            message: t(
+              '{author} wrote one that a colleague had not seen. Both are kept.',
+              { author: other.author },
+            ),
             action: openItem(item),
             dismissible: true,
           };

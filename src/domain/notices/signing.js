@@ -1,10 +1,15 @@
+import { translateTitle } from '../documents/titles.js';
 import { listFindingChanges } from '../inventory/signedFindings.js';
+import { t } from '../language/index.js';
 import { describeFields } from '../merge/describeChange.js';
 import { signedOrderFields } from '../merge/signedValues.js';
 import { isFirstVersion, listStanding } from '../records/versions.js';
 import { nameAuthor, nameAuthors, nameItem } from './wording.js';
 
-const openPaperwork = { label: 'Paperwork', route: 'ShipmentPaperwork' };
+const openPaperwork = () => ({
+  label: t('Paperwork'),
+  route: 'ShipmentPaperwork',
+});
 
 // Everyone is told, as the driver needs to know of a new destination too.
 const findOverruledDetails = job => {
@@ -22,9 +27,12 @@ const findOverruledDetails = job => {
     key: `overruled/${latest.id}/${lost.length}`,
     tone: 'warning',
     icon: 'file-lock-outline',
-    title: 'The signed details stand',
+    title: t('The signed details stand'),
     message: [
-      `${nameAuthors(job, lost)} changed the order, but the customer signed without that change. Tell the office if it matters.`,
+      t(
+        '{authors} changed the order, but the customer signed without that change. Tell the office if it matters.',
+        { authors: nameAuthors(job, lost) },
+      ),
       ...lost.flatMap(({ name, value }) =>
         describeFields(directory, { [name]: value }),
       ),
@@ -50,9 +58,14 @@ const findRewordedFindings = job =>
               .pop()}`,
             tone: 'warning',
             icon: 'file-lock-outline',
-            title: `The signed damage on ${nameItem(item)} stands`,
-            message: `${nameAuthors(job, changes)} changed it, but it was signed without that change. The change is an exception record.`,
-            action: openPaperwork,
+            title: t('The signed damage on {name} stands', {
+              name: nameItem(item),
+            }),
+            message: t(
+              '{authors} changed it, but it was signed without that change. The change is an exception record.',
+              { authors: nameAuthors(job, changes) },
+            ),
+            action: openPaperwork(),
             dismissible: true,
           };
     });
@@ -65,10 +78,15 @@ const findFutureSignatures = job =>
       key: `future/${document.id}`,
       tone: 'warning',
       icon: 'clock-alert-outline',
-      title: `${document.title} has a signing time in the future`,
-      message: `It reached the server from ${nameAuthor(job, document.sentBy)} before the time that it gives. The phone’s clock may have been wrong.`,
+      title: t('{title} has a signing time in the future', {
+        title: translateTitle(document.title),
+      }),
+      message: t(
+        'It reached the server from {sender} before the time that it gives. The phone’s clock may have been wrong.',
+        { sender: nameAuthor(job, document.sentBy) },
+      ),
       at: document.receivedAt,
-      action: openPaperwork,
+      action: openPaperwork(),
       dismissible: true,
     }));
 
@@ -87,11 +105,11 @@ const findCustodySignedElsewhere = (job, user) =>
         icon: 'account-arrow-right-outline',
         title:
           handOff.toUserId === user.id
-            ? `You were given custody on ${owner}’s phone`
-            : `You handed over custody on ${owner}’s phone`,
-        message: 'If you did not sign for it, tell the office.',
+            ? t('You were given custody on {owner}’s phone', { owner })
+            : t('You handed over custody on {owner}’s phone', { owner }),
+        message: t('If you did not sign for it, tell the office.'),
         at: receipt.signedAt,
-        action: openPaperwork,
+        action: openPaperwork(),
         dismissible: true,
       };
     });

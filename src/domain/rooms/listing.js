@@ -1,6 +1,7 @@
+import { translateContents } from '../catalog/translate.js';
 import { groupBy, sumOf } from '../collections.js';
 import { summariseDamage } from '../damage/describe.js';
-import { counted } from '../plural.js';
+import { plural, t } from '../language/index.js';
 import { capitalised } from '../strings.js';
 import { sortByTag } from '../tags/labels.js';
 
@@ -9,7 +10,12 @@ export const cubicFeetOf = items =>
 
 // "46 items · 512 cu ft", breaking only at the dot.
 export const sizeOf = items =>
-  `${counted(items.length, 'item')} · ${cubicFeetOf(items)}\u00a0cu\u00a0ft`;
+  plural(
+    items.length,
+    '{count} item · {cubicFeet}\u00a0cu\u00a0ft',
+    '{count} items · {cubicFeet}\u00a0cu\u00a0ft',
+    { cubicFeet: cubicFeetOf(items) },
+  );
 
 // What a total of cubic feet leaves out, if anything.
 export const describeUnmeasured = items => {
@@ -17,7 +23,11 @@ export const describeUnmeasured = items => {
   if (count === 0) {
     return null;
   }
-  return count === 1 ? '1 item has no volume' : `${count} items have no volume`;
+  return plural(
+    count,
+    '{count} item has no volume',
+    '{count} items have no volume',
+  );
 };
 
 // Rooms in the order of their first tag, which is how the house was walked.
@@ -43,12 +53,14 @@ export const itemSummary = (job, item) => {
     job.contents.where('photos', 'ownerId', id).length;
   const [first, ...others] = damages;
   const parts = [
-    item.partCount && `${item.partNo} of ${item.partCount}`,
-    item.contents,
-    item.carton && `${item.packedBy} packed`,
-    item.serial && `Serial ${item.serial}`,
-    first && (summariseDamage(first) || 'Damage noted'),
-    others.length > 0 && `${others.length} more`,
+    item.partCount &&
+      t('{number} of {count}', { number: item.partNo, count: item.partCount }),
+    item.contents && translateContents(item.contents),
+    item.carton &&
+      (item.packedBy === 'owner' ? t('owner packed') : t('carrier packed')),
+    item.serial && t('Serial {serial}', { serial: item.serial }),
+    first && (summariseDamage(first) || t('Damage noted')),
+    others.length > 0 && t('{count} more', { count: others.length }),
   ];
   return {
     text: capitalised(parts.filter(Boolean).join(' · ')),

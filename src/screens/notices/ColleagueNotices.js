@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { LinkButton, Notice } from '../../components';
+import { t } from '../../domain/language';
 import { listNotices } from '../../domain/notices';
 import { dismissNotice, saveOfferedEdits } from '../../store/actions/notices';
 import { useUser, useWorkspace } from '../../store/workspace';
@@ -35,7 +36,7 @@ const ColleagueNotices = ({ job }) => {
           action={action && buildAction(action)}
           secondAction={
             dismissible && {
-              label: 'Got it',
+              label: t('Got it'),
               onPress: () => dismissNotice(workspace, shipmentId, key),
             }
           }
@@ -44,7 +45,7 @@ const ColleagueNotices = ({ job }) => {
       {shown.length < notices.length && (
         <LinkButton
           icon="chevron-down"
-          label={`Show all ${notices.length} notices`}
+          label={t('Show all {count} notices', { count: notices.length })}
           onPress={() => setShowsAll(true)}
         />
       )}

@@ -8,6 +8,7 @@ import {
   Row,
   Screen,
 } from '../../components';
+import { t } from '../../domain/language';
 import { listEditHistory } from '../../domain/notices/editHistory';
 import { saveOfferedEdits } from '../../store/actions/notices';
 import { useWorkspace } from '../../store/workspace';
@@ -21,17 +22,19 @@ const Version = ({ version, onUse }) => {
     <Row style={styles.version}>
       <View style={styles.words}>
         <AppText selectable variant={isCurrent ? 'strong' : undefined}>
-          {text || '(blank)'}
+          {text || t('(blank)')}
         </AppText>
         <AppText variant="label">{`${author} · ${formatDateTime(at)}`}</AppText>
         {wasUnseen && (
           <AppText variant="label">
-            Replaced by someone who had not seen it
+            {t('Replaced by someone who had not seen it')}
           </AppText>
         )}
       </View>
-      {isCurrent && <AppText variant="label">Current</AppText>}
-      {edits && <LinkButton label="Use this" onPress={() => onUse(edits)} />}
+      {isCurrent && <AppText variant="label">{t('Current')}</AppText>}
+      {edits && (
+        <LinkButton label={t('Use this')} onPress={() => onUse(edits)} />
+      )}
     </Row>
   );
 };
@@ -44,7 +47,9 @@ const EditHistoryScreen = ({ navigation, route, job }) => {
 
   return (
     <Screen
-      title={`Earlier values · ${subject ?? job.shipment.number}`}
+      title={t('Earlier values · {subject}', {
+        subject: subject ?? job.shipment.number,
+      })}
       onBack={navigation.goBack}
       scroll={false}
     >
@@ -55,8 +60,10 @@ const EditHistoryScreen = ({ navigation, route, job }) => {
         empty={
           <EmptyState
             icon="history"
-            title="Nothing has been changed"
-            message="When someone changes a value, the earlier one is kept here."
+            title={t('Nothing has been changed')}
+            message={t(
+              'When someone changes a value, the earlier one is kept here.',
+            )}
           />
         }
         renderItem={({ item: { label, versions } }) => (

@@ -1,4 +1,5 @@
 import { AppText, Card } from '../../components';
+import { t } from '../../domain/language';
 import { listOtherItemNotes } from '../../domain/notices/otherNotes';
 import OtherNote from './OtherNote';
 
@@ -7,7 +8,7 @@ const ItemNotes = ({ job, item }) => {
   const others = listOtherItemNotes(job, item);
   return (
     (item.notes !== '' || others.length > 0) && (
-      <Card title="Notes">
+      <Card title={t('Notes')}>
         {item.notes ? <AppText>{item.notes}</AppText> : null}
         {others.map(other => (
           <OtherNote

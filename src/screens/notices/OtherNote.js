@@ -1,4 +1,5 @@
 import { Notice } from '../../components';
+import { t } from '../../domain/language';
 import { joinNotes } from '../../domain/notices/otherNotes';
 import { dismissNotice } from '../../store/actions/notices';
 import { useWorkspace } from '../../store/workspace';
@@ -13,17 +14,17 @@ const OtherNote = ({ shipmentId, note, other, onJoin }) => {
       icon="note-multiple-outline"
       title={
         other.type === 'damages'
-          ? `${other.author} also wrote, about damage`
-          : `${other.author} also wrote`
+          ? t('{author} also wrote, about damage', { author: other.author })
+          : t('{author} also wrote', { author: other.author })
       }
       message={other.text}
       detail={formatDateTime(other.at)}
       action={
         onJoin &&
-        joined && { label: 'Keep both', onPress: () => onJoin(joined) }
+        joined && { label: t('Keep both'), onPress: () => onJoin(joined) }
       }
       secondAction={{
-        label: 'Clear it',
+        label: t('Clear it'),
         onPress: () => dismissNotice(workspace, shipmentId, other.key),
       }}
     />
