@@ -275,7 +275,7 @@ test('the office at a desk', async t => {
       await desk.tap('Customer');
       await seeText(desk, /"22\/7\/2027" on line 4 reads only one way/);
       await desk.tap('Month first');
-      await seeText(desk, /“2\/3\/2027” is February 3, 2027/);
+      await seeText(desk, /“2\/3\/2027” is Feb 3, 2027/);
       await page.getByText(/^Line 3: Customer/).waitFor({ state: 'attached' });
       await page.getByText(/^Line 4: Move date/).waitFor({ state: 'attached' });
       assert.ok(await button(page, 'Save import').isDisabled());

@@ -101,7 +101,7 @@ test('a carrier starts from nothing, and the server stops cleanly', async () => 
   const importing = () => run(storage, 'import', 'shipments', 'orders.csv');
   expect((await importing()).out.split('\n')).toEqual([
     '1 created, 0 updated, 0 unchanged',
-    'Dates can be read only one way: “2027-01-06” is January 6, 2027.',
+    'Dates can be read only one way: “2027-01-06” is Jan 6, 2027.',
     '007: New',
     '',
   ]);

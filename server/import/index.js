@@ -1,3 +1,4 @@
+import { t } from '../../src/domain/language/index.js';
 import {
   MAX_IMPORT_BYTES,
   MAX_IMPORT_MEGABYTES,
@@ -25,7 +26,10 @@ export async function readImportFile(kind, bytes, options = {}) {
   if (bytes.length > MAX_IMPORT_BYTES) {
     throw fileError(
       'too_large',
-      `The file is larger than ${MAX_IMPORT_MEGABYTES} MB. Split it and import each part.`,
+      t(
+        'The file is larger than {megabytes} MB. Split it and import each part.',
+        { megabytes: MAX_IMPORT_MEGABYTES },
+      ),
     );
   }
   return readRows(await readSheets(bytes), layouts[kind], options);

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { t } from '../../src/domain/language/index.js';
 import { quoted } from './readError.js';
 
 const LONGEST_DATE = 60;
@@ -78,13 +79,31 @@ function isProven(order, found) {
 }
 
 function askForOrder({ text, line }, proof) {
-  const slip = proof
-    ? ` ${quoted(proof.text)} on line ${proof.line} reads only one way, but it may be a slip.`
-    : '';
-  const doubt = `Day and month cannot be told apart in ${quoted(text)}.${slip}`;
-  const message = `${doubt} Give the date order: mdy (month first) or dmy (day first).`;
+  const doubt = [
+    t('Day and month cannot be told apart in {text}.', { text: quoted(text) }),
+    proof &&
+      t('{text} on line {line} reads only one way, but it may be a slip.', {
+        text: quoted(proof.text),
+        line: proof.line,
+      }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+  const message = `${doubt} ${t('Give the date order: mdy (month first) or dmy (day first).')}`;
   return { line, doubt, message };
 }
+
+const describeMisfit = (text, ownOrder) =>
+  ({
+    dmy: t(
+      '{text} has the day first, but the file is read with the month first. Write all dates one way',
+      { text },
+    ),
+    mdy: t(
+      '{text} has the month first, but the file is read with the day first. Write all dates one way',
+      { text },
+    ),
+  })[ownOrder] ?? t('{text} is not a date. Write it like 2027-03-25', { text });
 
 /**
  * Takes a column's `{ line, text }` cells. `readDate(text)` gives `{ date }` as
@@ -111,12 +130,7 @@ export function createDateReader(cells, dateOrder) {
     if (date || (turned && isOpen)) {
       return { date: date ?? turned };
     }
-    const [first, rest] = order === 'dmy' ? ['month', 'day'] : ['day', 'month'];
-    return {
-      problem: turned
-        ? `${quoted(text)} has the ${first} first, but the file is read with the ${rest} first. Write all dates one way`
-        : `${quoted(text)} is not a date. Write it like 2027-03-25`,
-    };
+    return { problem: describeMisfit(quoted(text), turned && otherOrder) };
   };
   const known = new Map();
   const readDate = text =>

@@ -1,3 +1,5 @@
+import { formatNumber } from '../../src/domain/language/formats.js';
+import { t } from '../../src/domain/language/index.js';
 import { describeProblem } from '../../src/domain/orders/importWording.js';
 
 const PROBLEMS_SHOWN = 20;
@@ -11,7 +13,9 @@ export class ImportError extends Error {
   constructor(code, problems, reading) {
     const lines = problems.slice(0, PROBLEMS_SHOWN).map(describeProblem);
     if (problems.length > PROBLEMS_SHOWN) {
-      lines.push(`More problems follow these ${PROBLEMS_SHOWN}.`);
+      lines.push(
+        t('More problems follow these {count}.', { count: PROBLEMS_SHOWN }),
+      );
     }
     super(lines.join('\n'));
     this.name = 'ImportError';
@@ -24,10 +28,12 @@ export class ImportError extends Error {
 export const fileError = (code, message, line = null, reading) =>
   new ImportError(code, [{ line, message }], reading);
 
-export const tooMany = (limit, what) =>
+export const tooManyRows = limit =>
   fileError(
     'too_large',
-    `The file has more than ${limit.toLocaleString('en-US')} ${what}. Split it and import each part.`,
+    t('The file has more than {limit} rows. Split it and import each part.', {
+      limit: formatNumber(limit),
+    }),
   );
 
 /** Stops an import that has a bad row or an open question, naming them all. */

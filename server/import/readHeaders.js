@@ -1,3 +1,4 @@
+import { t } from '../../src/domain/language/index.js';
 import { compact } from '../../src/domain/words.js';
 import { fileError, quoted } from './readError.js';
 
@@ -107,7 +108,10 @@ function checkChoices(columns, chosen) {
   if (unknown) {
     throw fileError(
       'no_header',
-      `No column can be read as ${quoted(unknown)}. Choose from ${Object.keys(columns).join(', ')}.`,
+      t('No column can be read as {field}. Choose from {fields}.', {
+        field: quoted(unknown),
+        fields: Object.keys(columns).join(', '),
+      }),
     );
   }
 }

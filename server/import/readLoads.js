@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { english } from '../../src/domain/language/index.js';
 import { limits } from '../../src/domain/limits.js';
 import { requiredText, text } from '../../src/domain/records/fields.js';
 import { loadId } from '../services/schemas.js';
@@ -27,15 +28,15 @@ export const loadLayout = {
   },
   required: [{ header: 'Load #', anyOf: ['loadNumber', 'loadId'] }],
   fields: {
-    loadId: ['Load id', unrounded(optionalLine)],
+    loadId: [english('Load id'), unrounded(optionalLine)],
     loadNumber: [
-      'Load number',
-      unrounded(requiredText('This is empty', limits.code)),
+      english('Load number'),
+      unrounded(requiredText(english('This is empty'), limits.code)),
     ],
-    driverEmail: ['Driver e-mail', email],
-    origin: ['Origin', text(limits.address)],
-    destination: ['Destination', text(limits.address)],
-    pickupDate: ['Pickup date', text()],
+    driverEmail: [english('Driver e-mail'), email],
+    origin: [english('Origin'), text(limits.address)],
+    destination: [english('Destination'), text(limits.address)],
+    pickupDate: [english('Pickup date'), text()],
   },
   keyField: 'loadId',
   dateField: 'pickupDate',

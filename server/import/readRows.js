@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { t } from '../../src/domain/language/index.js';
 import { isEmailAddress } from '../../src/domain/records/fields.js';
 import { createDateReader } from './readDates.js';
 import { quoted } from './readError.js';
@@ -7,7 +8,10 @@ import { readTable } from './readTable.js';
 const keepsItsDigits = v.check(
   text => !/^\d([.,]\d+)?e\+\d+$/i.test(text),
   issue =>
-    `The spreadsheet shortened this to ${issue.input}. Format the column as text and enter it again`,
+    t(
+      'The spreadsheet shortened this to {text}. Format the column as text and enter it again',
+      { text: issue.input },
+    ),
 );
 
 /** Adds to a number's schema the check that a spreadsheet has not rounded it. */
@@ -15,9 +19,8 @@ export const unrounded = schema => v.pipe(schema, keepsItsDigits);
 
 export const email = v.pipe(
   v.string(),
-  v.check(
-    isEmailAddress,
-    issue => `${quoted(issue.input)} is not an e-mail address`,
+  v.check(isEmailAddress, issue =>
+    t('{text} is not an e-mail address', { text: quoted(issue.input) }),
   ),
   v.toLowerCase(),
 );
@@ -56,7 +59,9 @@ export function readRows(sheets, layout, options) {
     const values = withoutUndefined(toRow(cells));
     for (const [field, value] of Object.entries(values)) {
       const { output, messages } = checkValue(field, value);
-      messages.forEach(message => complain(`${fields[field][0]}: ${message}.`));
+      messages.forEach(message =>
+        complain(`${t(fields[field][0])}: ${message}.`),
+      );
       values[field] = messages.length > 0 ? undefined : output;
     }
     return values;
@@ -76,7 +81,10 @@ export function readRows(sheets, layout, options) {
       rowsByKey.set(key, rows.at(-1));
     } else if (JSON.stringify(earlier.values) !== JSON.stringify(values)) {
       complain(
-        `${quoted(values[keyField])} is also on line ${earlier.line}, with other details. Keep one of the two.`,
+        t(
+          '{number} is also on line {line}, with other details. Keep one of the two.',
+          { number: quoted(values[keyField]), line: earlier.line },
+        ),
       );
     }
   }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { english } from '../../src/domain/language/index.js';
 import { limits } from '../../src/domain/limits.js';
 import {
   optionalEmail,
@@ -15,7 +16,7 @@ import {
 import { email, unrounded } from './readRows.js';
 
 const CUSTOMER = 'customer, shipper, client, transferee';
-const EMPTY = 'This is empty';
+const EMPTY = english('This is empty');
 
 const ofCustomer = parts => [...combined(CUSTOMER, parts), ...names(parts)];
 
@@ -70,16 +71,19 @@ export const shipmentLayout = {
     { header: 'Move Date', anyOf: ['moveDate'] },
   ],
   fields: {
-    number: ['Order number', unrounded(requiredText(EMPTY, limits.code))],
-    customerName: ['Customer', requiredText(EMPTY, limits.name)],
-    originAddress: ['Origin', requiredText(EMPTY, limits.address)],
-    destAddress: ['Destination', requiredText(EMPTY, limits.address)],
-    moveDate: ['Move date', requiredText(EMPTY)],
-    notes: ['Notes', text(limits.note)],
-    phone: ['Phone', unrounded(text(limits.code))],
-    customerEmail: ['Customer e-mail', optionalEmail],
-    reference: ['Reference', unrounded(text(limits.code))],
-    assignedTo: ['Assigned to', v.array(email)],
+    number: [
+      english('Order number'),
+      unrounded(requiredText(EMPTY, limits.code)),
+    ],
+    customerName: [english('Customer'), requiredText(EMPTY, limits.name)],
+    originAddress: [english('Origin'), requiredText(EMPTY, limits.address)],
+    destAddress: [english('Destination'), requiredText(EMPTY, limits.address)],
+    moveDate: [english('Move date'), requiredText(EMPTY)],
+    notes: [english('Notes'), text(limits.note)],
+    phone: [english('Phone'), unrounded(text(limits.code))],
+    customerEmail: [english('Customer e-mail'), optionalEmail],
+    reference: [english('Reference'), unrounded(text(limits.code))],
+    assignedTo: [english('Assigned to'), v.array(email)],
   },
   keyField: 'number',
   dateField: 'moveDate',

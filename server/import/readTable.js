@@ -1,4 +1,5 @@
-import { fileError, quoted, tooMany } from './readError.js';
+import { t } from '../../src/domain/language/index.js';
+import { fileError, quoted, tooManyRows } from './readError.js';
 import {
   createHeaderMatcher,
   labelHeaders,
@@ -59,7 +60,10 @@ const listWanted = columns =>
   columns.map(({ header }) => `"${header}"`).join(', ');
 
 const noHeaderRow = required =>
-  `No header row was found. Start the table with a row that names its columns: ${listWanted(required)}.`;
+  t(
+    'No header row was found. Start the table with a row that names its columns: {headers}.',
+    { headers: listWanted(required) },
+  );
 
 // Of sheets that have every required column, the first is read.
 function chooseHeader(sheets, layout, { sheet: wanted, columns }) {
@@ -72,7 +76,10 @@ function chooseHeader(sheets, layout, { sheet: wanted, columns }) {
   if (wanted && names.length > 0 && !names.includes(wanted)) {
     throw fileError(
       'no_header',
-      `The workbook has no sheet ${quoted(wanted)}. Its sheets are ${names.map(quoted).join(', ')}.`,
+      t('The workbook has no sheet {sheet}. Its sheets are {sheets}.', {
+        sheet: quoted(wanted),
+        sheets: names.map(quoted).join(', '),
+      }),
     );
   }
   const header =
@@ -85,16 +92,22 @@ function chooseHeader(sheets, layout, { sheet: wanted, columns }) {
 function findRowProblem({ isMisquoted }, values, header) {
   const { headers, positions } = header;
   if (isMisquoted) {
-    return 'A quotation mark is out of place or never closed.';
+    return t('A quotation mark is out of place or never closed.');
   }
   const failed = Object.values(positions).find(at =>
     FORMULA_ERROR.test(values[at]),
   );
   if (failed !== undefined) {
-    return `${labelHeaders(headers)[failed]}: The spreadsheet saved the error ${values[failed]}. Correct its formula.`;
+    return t(
+      '{header}: The spreadsheet saved the error {error}. Correct its formula.',
+      { header: labelHeaders(headers)[failed], error: values[failed] },
+    );
   }
   return values.slice(header.values.length).some(Boolean)
-    ? `The row has ${values.length} cells but the header has ${header.values.length}. Put quotation marks around text that holds the separator.`
+    ? t(
+        'The row has {cells} cells but the header has {columns}. Put quotation marks around text that holds the separator.',
+        { cells: values.length, columns: header.values.length },
+      )
     : undefined;
 }
 
@@ -117,7 +130,7 @@ function readBody(header) {
       return;
     }
     if (rows.length === MAX_IMPORT_ROWS) {
-      throw tooMany(MAX_IMPORT_ROWS, 'rows');
+      throw tooManyRows(MAX_IMPORT_ROWS);
     }
     values.forEach((value, at) => (examples[at] ||= value));
     rows.push({
@@ -149,11 +162,16 @@ function findHeaderProblem({ found, missing, repeated }) {
     return noHeaderRow(missing);
   }
   if (missing.length > 0) {
-    return `The header row has no column for ${listWanted(missing)}. Add one, or say which column it is.`;
+    return t(
+      'The header row has no column for {headers}. Add one, or say which column it is.',
+      { headers: listWanted(missing) },
+    );
   }
   return (
     repeated &&
-    `Two columns are named ${quoted(repeated)}. Remove one, or say which to read.`
+    t('Two columns are named {header}. Remove one, or say which to read.', {
+      header: quoted(repeated),
+    })
   );
 }
 
@@ -178,7 +196,7 @@ export function readTable(sheets, layout, options) {
     throw fileError('no_header', problem, line, reading);
   }
   if (rows.length === 0) {
-    const message = 'There are no rows under the header.';
+    const message = t('There are no rows under the header.');
     throw fileError('no_rows', message, header.line, reading);
   }
   return { rows, reading };

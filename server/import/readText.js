@@ -1,7 +1,8 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
-import { fileError, tooMany } from './readError.js';
+import { t } from '../../src/domain/language/index.js';
+import { fileError, tooManyRows } from './readError.js';
 
 const LONGEST_HEADER = 8000;
 // A spreadsheet may save all of its million rows, though they are empty.
@@ -18,7 +19,9 @@ function decode(bytes) {
   if (!encoding) {
     throw fileError(
       'not_text',
-      'This is not an .xlsx, CSV or TSV file. In the spreadsheet, use Save As and choose .xlsx or CSV UTF-8.',
+      t(
+        'This is not an .xlsx, CSV or TSV file. In the spreadsheet, use Save As and choose .xlsx or CSV UTF-8.',
+      ),
     );
   }
   return legacyHookDecode(bytes, encoding);
@@ -50,7 +53,7 @@ function forEachRow(text, { line, delimiter }, visit) {
 export function readText(bytes) {
   const text = decode(bytes).replace(/\r\r\n|\r\n?/g, '\n');
   if (countLines(text, 0, text.length) > MOST_LINES) {
-    throw tooMany(MOST_LINES, 'lines');
+    throw tooManyRows(MOST_LINES);
   }
 
   // The separator is the header's, so each line is split as if it were that.

@@ -1,6 +1,7 @@
 import { convertBinary } from '@borgar/xlsx-convert';
 import { unzipSync, zipSync } from 'fflate';
 import { format, getFormatInfo } from 'numfmt';
+import { t } from '../../src/domain/language/index.js';
 import {
   MAX_IMPORT_BYTES,
   MAX_IMPORT_MEGABYTES,
@@ -20,7 +21,10 @@ function flatten(bytes) {
     if (size > MAX_IMPORT_BYTES) {
       throw fileError(
         'too_large',
-        `The workbook unpacks to more than ${MAX_IMPORT_MEGABYTES} MB. Save its sheet as CSV UTF-8, or split it.`,
+        t(
+          'The workbook unpacks to more than {megabytes} MB. Save its sheet as CSV UTF-8, or split it.',
+          { megabytes: MAX_IMPORT_MEGABYTES },
+        ),
       );
     }
     return true;
@@ -36,7 +40,9 @@ async function open(bytes) {
       ? error
       : fileError(
           'not_text',
-          'This is not a readable .xlsx workbook. Open it in the spreadsheet, use Save As and choose .xlsx or CSV UTF-8.',
+          t(
+            'This is not a readable .xlsx workbook. Open it in the spreadsheet, use Save As and choose .xlsx or CSV UTF-8.',
+          ),
         );
   }
 }

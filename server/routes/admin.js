@@ -20,6 +20,7 @@ import {
 import { createKey, listKeys, revokeKey } from '../services/keys.js';
 import { updateOrganisation } from '../services/organisations.js';
 import { close, join } from '../services/shipments.js';
+import { locale } from './locale.js';
 import { account, byId, changeResult, listed, record } from './replies.js';
 
 const member = v.object({
@@ -121,6 +122,7 @@ export const adminRoutes = [
     method: 'GET',
     url: '/hand-ins',
     summary: 'Work that removed users have handed in',
+    query: v.object({ locale }),
     replies: listed(
       'handIns',
       v.object({
@@ -131,8 +133,8 @@ export const adminRoutes = [
         shipments: v.array(handedInWork),
       }),
     ),
-    handle: async ({ backend, user }) => ({
-      handIns: await listHandIns(backend, user.orgId),
+    handle: async ({ backend, user, query }) => ({
+      handIns: await listHandIns(backend, user.orgId, query.locale),
     }),
   },
   {

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import * as v from 'valibot';
 import { MAX_IMPORT_BYTES } from '../../src/domain/limits.js';
 import { outcomeLabels } from '../../src/domain/orders/importWording.js';
+import { locale } from './locale.js';
 import { counts } from './replies.js';
 
 const dateOrder = v.picklist(['mdy', 'dmy']);
@@ -14,6 +15,7 @@ const inJson = (schema, description) =>
 
 const importOptions = v.object({
   preview: v.optional(v.picklist(['true', 'false'])),
+  locale,
   dateOrder: v.optional(dateOrder),
   sheet: v.optional(v.string()),
   columns: inJson(
@@ -81,8 +83,15 @@ export const importRoutes = ['shipments', 'loads'].map(kind => ({
       kind,
       bytes,
       options,
+      locale: query.locale,
     });
-    const request = { kind, orgId: user.orgId, file, restore };
+    const request = {
+      kind,
+      orgId: user.orgId,
+      file,
+      restore,
+      locale: query.locale,
+    };
     // A preview of a bad file names all its problems, and holds up no phone.
     return preview === 'true' || !isSound
       ? workers.run('previewImport', request)

@@ -6,7 +6,7 @@ const listRows = ({ db }, table, column, handInId) =>
   db.selectFrom(table).select(column).where('handInId', '=', handInId);
 
 /** What a hand-in holds, by shipment, so that an admin knows what they decide. */
-export async function describeHandIn(backend, orgId, handInId) {
+export async function describeHandIn(backend, orgId, handInId, locale) {
   const reader = createReader(backend.db, orgId);
   const changes = await listRows(backend, 'handInChanges', 'data', handInId)
     .orderBy('position')
@@ -20,6 +20,7 @@ export async function describeHandIn(backend, orgId, handInId) {
   return describeHandedInWork({
     changes: changes.map(row => JSON.parse(row.data)),
     pdfIds: pdfs.map(row => row.documentId),
+    locale,
     findRecords: reader.find,
     loadJob: await createJobLoader(backend, orgId),
   });

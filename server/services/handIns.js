@@ -80,14 +80,14 @@ export const holdPdf = async (transaction, user, { id, hash }) => {
   }
 };
 
-export const listHandIns = async (backend, orgId) => {
+export const listHandIns = async (backend, orgId, locale) => {
   const handIns = await pending(backend.db, orgId)
     .innerJoin('users', 'users.id', 'handIns.userId')
     .select(['handIns.id', 'name as userName', countChanges, 'receivedAt'])
     .orderBy('receivedAt')
     .execute();
   for (const row of handIns) {
-    row.shipments = await describeHandIn(backend, orgId, row.id);
+    row.shipments = await describeHandIn(backend, orgId, row.id, locale);
   }
   return handIns;
 };

@@ -1,3 +1,4 @@
+import { t } from '../../src/domain/language/index.js';
 import { makeRecord, mergeEdit } from '../../src/domain/merge/index.js';
 import { clearOutdatedCities } from '../../src/domain/orders/correctedCity.js';
 import { isOrderLocked } from '../../src/domain/orders/statuses.js';
@@ -102,10 +103,13 @@ function planChange(shipment, lastImported, values, isRestoring) {
 // import let through does not block the file.
 const listProblems = (number, phone, unknownCrew) => [
   ...(phone && !isPhoneNumber(phone)
-    ? [`Phone: ${quoted(phone)} is not a phone number.`]
+    ? [t('Phone: {text} is not a phone number.', { text: quoted(phone) })]
     : []),
-  ...unknownCrew.map(
-    email => `Order ${number}: ${email} is not in the crew. Invite them first.`,
+  ...unknownCrew.map(email =>
+    t('Order {number}: {email} is not in the crew. Invite them first.', {
+      number,
+      email,
+    }),
   ),
 ];
 

@@ -4,9 +4,9 @@ import { ImportError } from '../import/readError.js';
 
 const IDLE_MS = 60 * 1000;
 
-const errorOf = ({ code, problem, parameters, problems, reading }) =>
+const errorOf = ({ code, message, problem, parameters, problems, reading }) =>
   problems
-    ? new ImportError(code, problems, reading)
+    ? Object.assign(new ImportError(code, problems, reading), { message })
     : ruleError(problem, parameters);
 
 // Runs the long jobs of tasks.js on other threads, so that this one goes on

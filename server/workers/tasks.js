@@ -1,4 +1,5 @@
 import { RuleError } from '../../src/domain/errors/index.js';
+import { setLocale } from '../../src/domain/language/index.js';
 import { openBackend } from '../backend.js';
 import { readImportFile } from '../import/index.js';
 import { ImportError } from '../import/readError.js';
@@ -30,6 +31,8 @@ const tasks = {
 
 // An error loses its class and fields between threads, so a refusal is a result.
 export default async function runTask({ task, input, storage, now }) {
+  // A thread runs one task at a time, so the locale can last while it waits.
+  setLocale(input.locale ?? 'en-US');
   // The server has upgraded the data, and checking that reads every shipment.
   const backend = await openBackend({
     ...storage,

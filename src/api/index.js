@@ -1,4 +1,5 @@
 import { timeouts } from '../config/index.js';
+import { getLocale } from '../domain/language/index.js';
 import { createClient } from './client.js';
 import { postLarge, whileMoving } from './patience.js';
 
@@ -75,7 +76,7 @@ export const createApi = options => {
     changeRole: (id, role) => client.patch(`/crew/${id}`, { role }),
     correctMember: (id, details) => client.patch(`/crew/${id}`, details),
     removeMember: id => client.delete(`/crew/${id}`),
-    handIns: () => client.get('/hand-ins'),
+    handIns: () => client.get('/hand-ins', { params: { locale: getLocale() } }),
     acceptHandIn: id => client.post(`/hand-ins/${id}/accept`, {}),
     discardHandIn: id => client.post(`/hand-ins/${id}/discard`, {}),
     keys: () => client.get('/keys'),
@@ -90,6 +91,7 @@ export const createApi = options => {
       upload(`/import/${kind}`, {}, file, {
         ...choices,
         dateOrder,
+        locale: getLocale(),
         columns: JSON.stringify(columns),
         restore: JSON.stringify(restore),
       }),

@@ -1,17 +1,22 @@
-import moment from 'moment';
 import { describeLinkTrouble } from '../accounts/loads.js';
+import { formatShortDate } from '../language/formats.js';
+import { english, plural, t } from '../language/index.js';
 import { findLikelyPairs } from '../orders/likelyPairs.js';
-import { counted } from '../plural.js';
 import { compareText } from '../strings.js';
 import { describeSilence, listSilentCrew } from './silentCrew.js';
 
-const describeUploads = ({ photos, pdfs }) =>
-  [
-    pdfs > 0 && counted(pdfs, 'signed PDF'),
-    photos > 0 && counted(photos, 'photo'),
-  ]
-    .filter(Boolean)
-    .join(' and ');
+const describeUploads = ({ photos, pdfs }) => {
+  const [first, second] = [
+    pdfs > 0 && plural(pdfs, '{count} signed PDF', '{count} signed PDFs'),
+    photos > 0 && plural(photos, '{count} photo', '{count} photos'),
+  ].filter(Boolean);
+  return second
+    ? t('{pdfs} and {photos} still on a phone.', {
+        pdfs: first,
+        photos: second,
+      })
+    : first && t('{files} still on a phone.', { files: first });
+};
 
 const isOverdue = ({ moveDate, status, unsignedEvent }, today) =>
   moveDate < today &&
@@ -22,85 +27,101 @@ const isOverdue = ({ moveDate, status, unsignedEvent }, today) =>
 // holds, and `cause` names the place where the office can see it.
 export const attentionReasons = {
   missing: {
-    label: 'Missing or short',
+    label: english('Missing or short'),
     tone: 'error',
     cause: 'findings',
     describe: ({ missingCount }) =>
-      missingCount > 0 && `${counted(missingCount, 'item')} missing or short.`,
+      missingCount > 0 &&
+      plural(
+        missingCount,
+        '{count} item missing or short.',
+        '{count} items missing or short.',
+      ),
   },
   damaged: {
-    label: 'New damage',
+    label: english('New damage'),
     tone: 'error',
     cause: 'findings',
     describe: ({ damagedCount }) =>
-      damagedCount > 0 && `${counted(damagedCount, 'item')} with new damage.`,
+      damagedCount > 0 &&
+      plural(
+        damagedCount,
+        '{count} item with new damage.',
+        '{count} items with new damage.',
+      ),
   },
   unreadable: {
-    label: 'Record damaged',
+    label: english('Record damaged'),
     tone: 'error',
     cause: 'paperwork',
     describe: (_, { review }) =>
       review?.isUnreadable &&
-      'The server cannot read one of its signed records.',
+      t('The server cannot read one of its signed records.'),
   },
   signedTwice: {
-    label: 'Signed twice',
+    label: english('Signed twice'),
     tone: 'warning',
     cause: 'paperwork',
     describe: ({ contested }) =>
-      contested && 'Two phones signed for the same items.',
+      contested && t('Two phones signed for the same items.'),
   },
   unsignedChanges: {
-    label: 'Unsigned changes',
+    label: english('Unsigned changes'),
     tone: 'warning',
     cause: 'paperwork',
     describe: (_, { review }) =>
       review?.unsignedChanges > 0 &&
-      `${counted(review.unsignedChanges, 'change')} after signing, not signed for.`,
+      plural(
+        review.unsignedChanges,
+        '{count} change after signing, not signed for.',
+        '{count} changes after signing, not signed for.',
+      ),
   },
   unsignedHandOff: {
-    label: 'Hand-off unsigned',
+    label: english('Hand-off unsigned'),
     tone: 'warning',
     cause: 'paperwork',
     describe: ({ unsignedEvent }) =>
-      unsignedEvent && 'Only the crew has signed a hand-off.',
+      unsignedEvent && t('Only the crew has signed a hand-off.'),
   },
   overdue: {
-    label: 'Past its date, unsigned',
+    label: english('Past its date, unsigned'),
     tone: 'warning',
     cause: 'shipment',
     describe: (shipment, { today }) =>
       isOverdue(shipment, today) &&
-      'Its move date has passed with no signed inventory.',
+      t('Its move date has passed with no signed inventory.'),
   },
   silentCrew: {
-    label: 'Crew silent',
+    label: english('Crew silent'),
     tone: 'warning',
     cause: 'shipment',
     describe: (shipment, { crewById, today }) =>
       listSilentCrew(shipment, crewById, today).map(describeSilence).join(' '),
   },
   uploads: {
-    label: 'Uploads outstanding',
+    label: english('Uploads outstanding'),
     tone: 'warning',
     cause: 'shipment',
     outlastsClosing: true,
-    describe: (_, { review = {} }) =>
-      describeUploads(review) && `${describeUploads(review)} still on a phone.`,
+    describe: (_, { review = {} }) => describeUploads(review),
   },
   load: {
-    label: 'Stale load',
+    label: english('Stale load'),
     tone: 'warning',
     cause: 'load',
     describe: (_, { link }) => describeLinkTrouble(link)?.message,
   },
   duplicate: {
-    label: 'Likely duplicate',
+    label: english('Likely duplicate'),
     tone: 'info',
     cause: 'pair',
     describe: (_, { twin }) =>
       twin &&
-      `It may be the same move as ${twin.number}, on ${moment(twin.moveDate).format('D MMM')}.`,
+      t('It may be the same move as {number}, on {date}.', {
+        number: twin.number,
+        date: formatShortDate(twin.moveDate),
+      }),
   },
 };
 

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { ruleError } from '../errors/index.js';
 import { newId } from '../ids.js';
 import { photoEdits } from '../inventory/photos.js';
+import { english } from '../language/index.js';
 import { deletion } from '../records/edits.js';
 import { customerReportFields } from '../records/schemas/customerReports.js';
 import { isAdmin } from '../roles.js';
@@ -12,7 +13,7 @@ export const createReportFormSchema = today =>
   v.object({
     reportedOn: v.pipe(
       reportedOn,
-      v.maxValue(today, 'This day has not come yet'),
+      v.maxValue(today, english('This day has not come yet')),
     ),
     reportedBy,
     itemIds,

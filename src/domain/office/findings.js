@@ -4,6 +4,7 @@ import {
   partyName,
 } from '../custody/index.js';
 import { describeDamage } from '../damage/index.js';
+import { t } from '../language/index.js';
 import { sortByTag } from '../tags/labels.js';
 
 export const describeDamages = damages =>
@@ -15,14 +16,14 @@ export const describeDamages = damages =>
 
 const describeResult = ({ kind, result, shortBy }) => {
   if (shortBy > 0) {
-    return `${shortBy} short`;
+    return t('{count} short', { count: shortBy });
   }
   const words = {
-    present: 'no new damage',
-    missing: 'missing',
-    staying: 'kept by the customer',
+    present: t('no new damage'),
+    missing: t('missing'),
+    staying: t('kept by the customer'),
   };
-  return kind === 'listed' ? 'no damage noted' : words[result];
+  return kind === 'listed' ? t('no damage noted') : words[result];
 };
 
 /** A line for each step in an item's history, to set beside a customer's word. */
@@ -71,8 +72,11 @@ function listItemFindings(job, item) {
       count,
       description:
         count < item.quantity
-          ? `${count} of ${item.quantity} missing`
-          : 'Missing',
+          ? t('{count} of {quantity} missing', {
+              count,
+              quantity: item.quantity,
+            })
+          : t('Missing'),
     }));
   return [...losses, ...damage].map(finding => ({ ...finding, item }));
 }

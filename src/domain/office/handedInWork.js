@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 import { groupBy } from '../collections.js';
+import { translateTitle } from '../documents/titles.js';
+import { inLocale, t } from '../language/index.js';
 import { describeChange } from '../merge/describeChange.js';
 import { changeSchema } from '../merge/index.js';
 import { editsOf } from '../records/edits.js';
@@ -7,7 +9,6 @@ import { isId } from '../records/fields.js';
 import { recordKey, recordTypes } from '../records/types.js';
 
 const MOST_LISTED = 200;
-const UNREADABLE = { title: 'A change that cannot be read', details: [] };
 
 // A hand-in is stored unchecked, and one bad change must not hide the rest.
 const describeAndApply = (job, change) => {
@@ -18,7 +19,7 @@ const describeAndApply = (job, change) => {
     }
     return { title, details: details.map(String) };
   } catch {
-    return UNREADABLE;
+    return { title: t('A change that cannot be read'), details: [] };
   }
 };
 
@@ -52,7 +53,10 @@ const describeShipment = (job, changes, pdfs) => {
     customerName: String(order.customerName ?? ''),
     signed: [
       ...described.filter(isSitting).map(pick),
-      ...pdfs.map(({ title }) => ({ title: 'Original PDF', details: [title] })),
+      ...pdfs.map(({ title }) => ({
+        title: t('Original PDF'),
+        details: [translateTitle(title)],
+      })),
     ],
     changeCount: others.length,
     changes: others.slice(0, MOST_LISTED).map(pick),
@@ -68,6 +72,7 @@ export async function describeHandedInWork({
   pdfIds,
   findRecords,
   loadJob,
+  locale,
 }) {
   const fetchByKey = async references =>
     new Map(
@@ -101,7 +106,9 @@ export async function describeHandedInWork({
       shipments.get(recordKey('shipments', id)) ?? { id },
     );
     described.push(
-      describeShipment(job, byShipment.get(id) ?? [], pdfs.get(id) ?? []),
+      inLocale(locale, () =>
+        describeShipment(job, byShipment.get(id) ?? [], pdfs.get(id) ?? []),
+      ),
     );
   }
   return described;

@@ -1,3 +1,4 @@
+import { t } from '../language/index.js';
 import { citiesOf } from '../orders/addresses.js';
 import { lastName } from '../orders/names.js';
 import { statuses } from '../orders/statuses.js';
@@ -20,17 +21,25 @@ const remembered = read => {
   };
 };
 
-export const describeRoute = remembered(shipment => {
+const readRoute = remembered(shipment => {
   const { origin, dest } = citiesOf(shipment);
-  return `${origin || shipment.originAddress} to ${dest || shipment.destAddress}`;
+  return {
+    from: origin || shipment.originAddress,
+    to: dest || shipment.destAddress,
+  };
 });
+
+export const describeRoute = shipment =>
+  t('{from} to {to}', readRoute(shipment));
 
 const sortKeys = {
   number: remembered(({ number }) => padNumbers(number)),
   customer: remembered(({ customerName }) =>
     fold(`${lastName(customerName)} ${customerName}`),
   ),
-  route: remembered(shipment => fold(describeRoute(shipment))),
+  route: remembered(shipment =>
+    fold(Object.values(readRoute(shipment)).join(' ')),
+  ),
   moveDate: ({ moveDate }) => moveDate,
   itemCount: ({ itemCount }) => itemCount,
   status: ({ status }) => statuses.indexOf(status),

@@ -1,5 +1,7 @@
 import moment from 'moment';
 import { MINUTE } from '../durations.js';
+import { formatDateTime } from '../language/formats.js';
+import { t } from '../language/index.js';
 
 // The server notes a sync at most once a minute.
 const SLACK = 5 * MINUTE;
@@ -42,5 +44,8 @@ export function listSilentCrew(shipment, crewById, today) {
 
 export const describeSilence = ({ name, syncedAt }) =>
   syncedAt
-    ? `${name} last synced on ${moment(syncedAt).format('D MMM [at] h:mm A')}.`
-    : `${name} has never synced.`;
+    ? t('{name} last synced on {time}.', {
+        name,
+        time: formatDateTime(syncedAt),
+      })
+    : t('{name} has never synced.', { name });

@@ -1,106 +1,121 @@
-import moment from 'moment';
-import { counted } from '../plural.js';
+import { formatDate } from '../language/formats.js';
+import { english, plural, t } from '../language/index.js';
 
 // An import's result, as the command line and the admin’s screen both show it.
 
-const addressParts = {
-  Street: 'address or street',
-  Unit: 'unit',
-  City: 'city',
-  State: 'state',
-  Postcode: 'ZIP code',
-  Country: 'country',
+const addressColumns = {
+  originStreet: english('Origin address or street'),
+  originUnit: english('Origin unit'),
+  originCity: english('Origin city'),
+  originState: english('Origin state'),
+  originPostcode: english('Origin ZIP code'),
+  originCountry: english('Origin country'),
+  destStreet: english('Destination address or street'),
+  destUnit: english('Destination unit'),
+  destCity: english('Destination city'),
+  destState: english('Destination state'),
+  destPostcode: english('Destination ZIP code'),
+  destCountry: english('Destination country'),
 };
-
-const nameAddressColumns = (end, label) =>
-  Object.entries(addressParts).map(([part, name]) => [
-    end + part,
-    `${label} ${name}`,
-  ]);
-
-const addressColumns = Object.fromEntries([
-  ...nameAddressColumns('origin', 'Origin'),
-  ...nameAddressColumns('dest', 'Destination'),
-]);
 
 /** What a column of each kind of file can be read as. */
 export const importColumns = {
   shipments: {
-    number: 'Order number',
-    customerName: 'Customer',
-    firstName: 'First name',
-    lastName: 'Last name',
+    number: english('Order number'),
+    customerName: english('Customer'),
+    firstName: english('First name'),
+    lastName: english('Last name'),
     ...addressColumns,
-    moveDate: 'Move date',
-    notes: 'Notes',
-    phone: 'Phone',
-    customerEmail: 'Customer e-mail',
-    reference: 'Reference',
-    assignedTo: 'Crew',
+    moveDate: english('Move date'),
+    notes: english('Notes'),
+    phone: english('Phone'),
+    customerEmail: english('Customer e-mail'),
+    reference: english('Reference'),
+    assignedTo: english('Crew'),
   },
   loads: {
-    loadNumber: 'Load number',
-    loadId: 'Load id',
-    driverEmail: 'Driver e-mail',
+    loadNumber: english('Load number'),
+    loadId: english('Load id'),
+    driverEmail: english('Driver e-mail'),
     ...addressColumns,
-    pickupDate: 'Pickup date',
+    pickupDate: english('Pickup date'),
   },
 };
 
 export const importFieldLabels = {
   ...importColumns.shipments,
   ...importColumns.loads,
-  originAddress: 'Origin',
-  destAddress: 'Destination',
-  origin: 'Origin',
-  destination: 'Destination',
+  originAddress: english('Origin'),
+  destAddress: english('Destination'),
+  origin: english('Origin'),
+  destination: english('Destination'),
 };
 
 export const outcomeLabels = {
-  created: 'New',
-  updated: 'Changed',
-  restored: 'Restored',
-  unchanged: 'Signed, so left as it is',
-  deleted: 'Deleted, so left out',
+  created: english('New'),
+  updated: english('Changed'),
+  restored: english('Restored'),
+  unchanged: english('Signed, so left as it is'),
+  deleted: english('Deleted, so left out'),
 };
 
 export const describeProblem = ({ line, message }) =>
-  line ? `Line ${line}: ${message}` : message;
+  line ? t('Line {line}: {message}', { line, message }) : message;
 
 export function describeDates({ order, example }) {
   if (!example) {
     return null;
   }
-  const date = moment(example.date).format('MMMM D, YYYY');
-  const sample = `“${example.text}” is ${date}`;
+  const sample = { text: example.text, date: formatDate(example.date) };
   return (
     {
-      mdy: `Dates are read with the month first: ${sample}.`,
-      dmy: `Dates are read with the day first: ${sample}.`,
-    }[order] ?? `Dates can be read only one way: ${sample}.`
+      mdy: t(
+        'Dates are read with the month first: “{text}” is {date}.',
+        sample,
+      ),
+      dmy: t('Dates are read with the day first: “{text}” is {date}.', sample),
+    }[order] ?? t('Dates can be read only one way: “{text}” is {date}.', sample)
   );
 }
 
 export function describeIgnoredColumns(columns) {
   const ignored = columns.filter(({ field }) => !field);
   return ignored.length > 0
-    ? `${counted(ignored.length, 'column')} ignored: ${ignored.map(({ header }) => header).join(', ')}`
+    ? plural(
+        ignored.length,
+        '{count} column ignored: {headers}',
+        '{count} columns ignored: {headers}',
+        { headers: ignored.map(({ header }) => header).join(', ') },
+      )
     : null;
 }
 
-const show = value => (value ? `“${value}”` : 'nothing');
+const show = value => (value ? `“${value}”` : t('nothing'));
 
-const describeChange = ({ field, from, to, replacesEdit }) =>
-  replacesEdit
-    ? `${importFieldLabels[field]}: ${show(from)}, which was entered in the app, becomes ${show(to)}`
-    : `${importFieldLabels[field]}: ${show(from)} becomes ${show(to)}`;
+const showChange = ({ field, from, to }) => ({
+  field: t(importFieldLabels[field]),
+  from: show(from),
+  to: show(to),
+});
+
+const describeChange = change =>
+  change.replacesEdit
+    ? t(
+        '{field}: {from}, which was entered in the app, becomes {to}',
+        showChange(change),
+      )
+    : t('{field}: {from} becomes {to}', showChange(change));
 
 /** A sentence for each thing that a row changes, or cannot. */
 export const describeRow = ({ changes, kept = [], removedCrew = [] }) => [
   ...changes.map(describeChange),
-  ...kept.map(
-    ({ field, from, to }) =>
-      `${importFieldLabels[field]}: the file has ${show(to)}, but the signed ${show(from)} stands`,
+  ...kept.map(change =>
+    t(
+      '{field}: the file has {to}, but the signed {from} stands',
+      showChange(change),
+    ),
   ),
-  ...removedCrew.map(name => `${name} has left the crew, so is not assigned`),
+  ...removedCrew.map(name =>
+    t('{name} has left the crew, so is not assigned', { name }),
+  ),
 ];

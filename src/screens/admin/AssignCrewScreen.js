@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Checkbox, List, AppText, PillFooter, Screen } from '../../components';
 import { activeCrew } from '../../domain/accounts/crew';
+import { t } from '../../domain/language';
 import { roleName } from '../../domain/roles';
 import { assignCrew } from '../../store/actions/admin';
 import { useDirectory, useWorkspace } from '../../store/workspace';
@@ -24,17 +25,17 @@ const AssignCrewScreen = ({ navigation, job: { shipment } }) => {
 
   return (
     <Screen
-      title={`Assign crew · ${shipment.number}`}
+      title={t('Assign crew · {number}', { number: shipment.number })}
       onBack={navigation.goBack}
       scroll={false}
-      footer={<PillFooter primary={{ label: 'Save', onPress: save }} />}
+      footer={<PillFooter primary={{ label: t('Save'), onPress: save }} />}
     >
       <List
         data={crew}
         extraData={chosen}
         header={
           <AppText variant="label">
-            Their phones list this shipment and keep it for use offline.
+            {t('Their phones list this shipment and keep it for use offline.')}
           </AppText>
         }
         renderItem={({ item: { id, name, role } }) => (

@@ -7,6 +7,7 @@ import {
   useForm,
 } from '../../components';
 import { organisationSchema } from '../../domain/accounts/schemas';
+import { t } from '../../domain/language';
 import { saveCarrier } from '../../store/actions/admin';
 import { selectOrganisation } from '../../store/selectors';
 import { useSelected, useWorkspace } from '../../store/workspace';
@@ -30,34 +31,38 @@ const CarrierScreen = ({ navigation }) => {
 
   const save = form.submit(async details => {
     await saveCarrier(workspace, details);
-    showToast('Carrier details saved');
+    showToast(t('Carrier details saved'));
     guard.leave(navigation.goBack);
   });
 
   return (
     <Screen
-      title="Carrier details"
+      title={t('Carrier details')}
       onBack={navigation.goBack}
-      footer={<PillFooter primary={{ label: 'Save', onPress: save }} />}
+      footer={<PillFooter primary={{ label: t('Save'), onPress: save }} />}
     >
-      <TextField label="Carrier’s name" kind="name" {...form.field('name')} />
       <TextField
-        label="USDOT number (optional)"
+        label={t('Carrier’s name')}
+        kind="name"
+        {...form.field('name')}
+      />
+      <TextField
+        label={t('USDOT number (optional)')}
         kind="number"
         {...form.field('dotNumber')}
       />
       <TextField
-        label="Address (optional)"
+        label={t('Address (optional)')}
         kind="name"
         {...form.field('address')}
       />
       <TextField
-        label="Phone (optional)"
+        label={t('Phone (optional)')}
         kind="number"
         {...form.field('phone')}
       />
       <AppText variant="label">
-        New paperwork prints these. Signed paperwork stays as it is.
+        {t('New paperwork prints these. Signed paperwork stays as it is.')}
       </AppText>
       {guard.dialog}
     </Screen>

@@ -6,6 +6,7 @@ import {
   Screen,
   StatusChip,
 } from '../../components';
+import { t } from '../../domain/language';
 import { roleName } from '../../domain/roles';
 import { fetchCrew, inviteMember } from '../../store/actions/admin';
 import { selectLastSyncedAt } from '../../store/selectors';
@@ -20,16 +21,17 @@ import SecretSheet from './SecretSheet';
 
 const chipOf = ({ removed, invited }) =>
   removed ? (
-    <StatusChip label="Removed" />
+    <StatusChip label={t('Removed')} />
   ) : (
-    invited && <StatusChip label="Invited" tone="info" />
+    invited && <StatusChip label={t('Invited')} tone="info" />
   );
 
 const describeMember = ({ role, email, removed, invited, syncedAt }) => (
   <>
     <AppText variant="label">{`${roleName(role)} · ${email}`}</AppText>
-    {syncedAt && `\nLast synced ${formatDateTime(syncedAt)}`}
-    {!syncedAt && !invited && !removed && '\nNever synced'}
+    {syncedAt &&
+      `\n${t('Last synced {time}', { time: formatDateTime(syncedAt) })}`}
+    {!syncedAt && !invited && !removed && `\n${t('Never synced')}`}
   </>
 );
 
@@ -53,13 +55,13 @@ const CrewScreen = ({ navigation }) => {
 
   return (
     <Screen
-      title="Crew"
+      title={t('Crew')}
       onBack={navigation.goBack}
       scroll={false}
       footer={
         <PillFooter
           primary={{
-            label: 'Invite',
+            label: t('Invite'),
             onPress: () => setOpen({ sheet: 'invite', member: {} }),
           }}
         />
@@ -103,8 +105,10 @@ const CrewScreen = ({ navigation }) => {
       )}
       {sheet === 'link' && (
         <SecretSheet
-          title={`Link for ${member.name}`}
-          message="Send it to them yourself: no e-mail goes out. It lets them choose a password, once, within 7 days."
+          title={t('Link for {name}', { name: member.name })}
+          message={t(
+            'Send it to them yourself: no e-mail goes out. It lets them choose a password, once, within 7 days.',
+          )}
           secret={link}
           onClose={close}
         />

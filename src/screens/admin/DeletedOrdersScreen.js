@@ -10,8 +10,8 @@ import {
   SearchField,
   showToast,
 } from '../../components';
+import { plural, t } from '../../domain/language';
 import { listDeletedOrders } from '../../domain/notices/deletedOrders';
-import { counted } from '../../domain/plural';
 import { restoreOrder } from '../../store/actions/orders';
 import { useDirectory, useWorkspace } from '../../store/workspace';
 import { space } from '../../theme';
@@ -19,12 +19,16 @@ import { formatDate, formatDateTime } from '../../utils/dates';
 
 const MOST_WITHOUT_SEARCH = 6;
 
-const NONE = {
-  icon: 'delete-restore',
-  title: 'No deleted orders',
-  message: 'An order that someone deletes is kept here, with its items.',
-};
-const NO_MATCH = { icon: 'magnify', title: 'No deleted order matches' };
+const describeEmptyList = query =>
+  query
+    ? { icon: 'magnify', title: t('No deleted order matches') }
+    : {
+        icon: 'delete-restore',
+        title: t('No deleted orders'),
+        message: t(
+          'An order that someone deletes is kept here, with its items.',
+        ),
+      };
 
 const DeletedOrdersScreen = ({ navigation }) => {
   const workspace = useWorkspace();
@@ -33,20 +37,24 @@ const DeletedOrdersScreen = ({ navigation }) => {
 
   const restore = async ({ id, number }) => {
     await restoreOrder(workspace, id);
-    showToast(`Order ${number} restored`);
+    showToast(t('Order {number} restored', { number }));
   };
 
   return (
-    <Screen title="Deleted orders" onBack={navigation.goBack} scroll={false}>
+    <Screen
+      title={t('Deleted orders')}
+      onBack={navigation.goBack}
+      scroll={false}
+    >
       <List
         spaced
         data={orders}
         keyExtractor={({ order }) => order.id}
-        empty={<EmptyState {...(query ? NO_MATCH : NONE)} />}
+        empty={<EmptyState {...describeEmptyList(query)} />}
         header={
           (query !== '' || orders.length > MOST_WITHOUT_SEARCH) && (
             <SearchField
-              label="Number or customer"
+              label={t('Number or customer')}
               value={query}
               onChange={setQuery}
               style={styles.search}
@@ -57,14 +65,17 @@ const DeletedOrdersScreen = ({ navigation }) => {
           <Card training={order.source === 'training'}>
             <AppText variant="title">{order.customerName}</AppText>
             <AppText>
-              {`${order.number} · ${formatDate(order.moveDate)} · ${counted(order.itemCount, 'item')}`}
+              {`${order.number} · ${formatDate(order.moveDate)} · ${plural(order.itemCount, '{count} item', '{count} items')}`}
             </AppText>
             <AppText variant="label">
-              {`Deleted by ${deleter} · ${formatDateTime(at)}`}
+              {t('Deleted by {name} · {time}', {
+                name: deleter,
+                time: formatDateTime(at),
+              })}
             </AppText>
             <PillButton
               variant="outline"
-              label={`Restore ${order.number}`}
+              label={t('Restore {number}', { number: order.number })}
               onPress={() => restore(order)}
             />
           </Card>

@@ -8,7 +8,7 @@ import {
   PillFooter,
   Screen,
 } from '../../components';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 import {
   acceptHandIn,
   discardHandIn,
@@ -23,20 +23,33 @@ import HandedInShipment from './HandedInShipment';
 
 const MOST_REASONS = 5;
 
-const NOTHING = {
+const describeEmptyList = () => ({
   icon: 'tray-arrow-down',
-  title: 'Nothing to review',
-  message: 'When you remove someone, work still on their phone arrives here.',
-};
+  title: t('Nothing to review'),
+  message: t(
+    'When you remove someone, work still on their phone arrives here.',
+  ),
+});
 
 const noticeOf = ({ accepted, refused }) => {
   const reasons = Array.from(new Set(refused.map(one => one.message)));
-  const title = `${counted(accepted, 'change')} accepted`;
   return refused.length === 0
-    ? { tone: 'success', title }
+    ? {
+        tone: 'success',
+        title: plural(
+          accepted,
+          '{count} change accepted',
+          '{count} changes accepted',
+        ),
+      }
     : {
         tone: 'warning',
-        title: `${title}, ${refused.length} refused`,
+        title: plural(
+          accepted,
+          '{count} change accepted, {rejected} refused',
+          '{count} changes accepted, {rejected} refused',
+          { rejected: refused.length },
+        ),
         message: reasons.slice(0, MOST_REASONS).join('\n'),
       };
 };
@@ -46,8 +59,11 @@ const describeLoss = ({ shipments }) => {
     .filter(({ signed }) => signed.length > 0)
     .map(({ number }) => number);
   return numbers.length > 0
-    ? `It holds signed paperwork for ${numbers.join(', ')}, which will be missing from the record. You cannot accept it later.`
-    : 'It will reach no shipment. You cannot accept it later.';
+    ? t(
+        'It holds signed paperwork for {numbers}, which will be missing from the record. You cannot accept it later.',
+        { numbers: numbers.join(', ') },
+      )
+    : t('It will reach no shipment. You cannot accept it later.');
 };
 
 const HandInsScreen = ({ navigation }) => {
@@ -60,11 +76,15 @@ const HandInsScreen = ({ navigation }) => {
     setOutcome(await acceptHandIn(workspace, id).finally(handIns.reload));
 
   return (
-    <Screen title="Handed-in work" onBack={navigation.goBack} scroll={false}>
+    <Screen
+      title={t('Handed-in work')}
+      onBack={navigation.goBack}
+      scroll={false}
+    >
       <ServerList
         spaced
         source={handIns}
-        empty={NOTHING}
+        empty={describeEmptyList()}
         header={
           outcome && <Notice style={styles.outcome} {...noticeOf(outcome)} />
         }
@@ -72,17 +92,17 @@ const HandInsScreen = ({ navigation }) => {
           <Card>
             <AppText variant="title">{item.userName}</AppText>
             <AppText variant="label">
-              {`${item.changeCount > 0 ? counted(item.changeCount, 'change') : 'Signed PDFs'} · ${formatDateTime(item.receivedAt)}`}
+              {`${item.changeCount > 0 ? plural(item.changeCount, '{count} change', '{count} changes') : t('Signed PDFs')} · ${formatDateTime(item.receivedAt)}`}
             </AppText>
             {item.shipments.map(work => (
               <HandedInShipment key={work.shipmentId} work={work} />
             ))}
             <PillFooter
               secondary={{
-                label: 'Discard',
+                label: t('Discard'),
                 onPress: () => setDiscarding(item),
               }}
-              primary={{ label: 'Accept', onPress: () => accept(item) }}
+              primary={{ label: t('Accept'), onPress: () => accept(item) }}
             />
           </Card>
         )}
@@ -90,9 +110,11 @@ const HandInsScreen = ({ navigation }) => {
       <ConfirmDialog
         visible={discarding !== null}
         danger
-        title={`Discard ${discarding?.userName}’s work?`}
+        title={t('Discard {name}’s work?', {
+          name: discarding?.userName,
+        })}
         message={discarding && describeLoss(discarding)}
-        confirmLabel="Yes, discard"
+        confirmLabel={t('Yes, discard')}
         onConfirm={() => discardHandIn(workspace, discarding.id)}
         onClose={() => setDiscarding(null)}
         onDone={handIns.reload}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Divider, LinkButton, Notice } from '../../components';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 import { space } from '../../theme';
 
 const SHOWN_AT_FIRST = 5;
@@ -14,7 +14,7 @@ const HandedInShipment = ({ work }) => {
     <View style={styles.shipment}>
       <Divider />
       <AppText variant="strong">
-        {number ? `${number} · ${customerName}` : 'Tag rolls and other work'}
+        {number ? `${number} · ${customerName}` : t('Tag rolls and other work')}
       </AppText>
       {signed.map(({ title, details }, at) => (
         <Notice
@@ -35,12 +35,22 @@ const HandedInShipment = ({ work }) => {
       ))}
       {shown.length < changes.length ? (
         <LinkButton
-          label={`Show ${counted(changes.length - shown.length, 'more change')}`}
+          label={plural(
+            changes.length - shown.length,
+            'Show {count} more change',
+            'Show {count} more changes',
+          )}
           onPress={() => setOpen(true)}
         />
       ) : (
         changeCount > shown.length && (
-          <AppText variant="label">{`Besides these, ${counted(changeCount - shown.length, 'more change')}.`}</AppText>
+          <AppText variant="label">
+            {plural(
+              changeCount - shown.length,
+              'Besides these, {count} more change.',
+              'Besides these, {count} more changes.',
+            )}
+          </AppText>
         )
       )}
     </View>

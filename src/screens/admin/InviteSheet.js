@@ -7,10 +7,9 @@ import {
   useForm,
 } from '../../components';
 import { memberSchema } from '../../domain/accounts/schemas';
+import { t } from '../../domain/language';
 import { roleName, roles } from '../../domain/roles';
 import roleDuties from './roleDuties';
-
-const roleOptions = roles.map(value => ({ value, label: roleName(value) }));
 
 const InviteSheet = ({ member, onInvite, onClose }) => {
   const { name = '', email = '', role = 'packer' } = member;
@@ -18,16 +17,23 @@ const InviteSheet = ({ member, onInvite, onClose }) => {
   return (
     <Sheet
       visible
-      title="Invite a crew member"
+      title={t('Invite a crew member')}
       onClose={onClose}
       footer={
-        <PillButton label="Make invite link" onPress={form.submit(onInvite)} />
+        <PillButton
+          label={t('Make invite link')}
+          onPress={form.submit(onInvite)}
+        />
       }
     >
-      <TextField label="Name" kind="name" {...form.field('name')} />
-      <TextField label="E-mail" kind="email" {...form.field('email')} />
-      <ChipGroup label="Role" options={roleOptions} {...form.field('role')} />
-      <AppText variant="label">{roleDuties[form.values.role]}</AppText>
+      <TextField label={t('Name')} kind="name" {...form.field('name')} />
+      <TextField label={t('E-mail')} kind="email" {...form.field('email')} />
+      <ChipGroup
+        label={t('Role')}
+        options={roles.map(value => ({ value, label: roleName(value) }))}
+        {...form.field('role')}
+      />
+      <AppText variant="label">{t(roleDuties[form.values.role])}</AppText>
     </Sheet>
   );
 };

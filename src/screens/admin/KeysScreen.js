@@ -6,6 +6,7 @@ import {
   PillFooter,
   Screen,
 } from '../../components';
+import { t } from '../../domain/language';
 import { createKey, fetchKeys, revokeKey } from '../../store/actions/admin';
 import { useAsync } from '../../store/useAsync';
 import { useWorkspace } from '../../store/workspace';
@@ -15,12 +16,13 @@ import ServerList from '../ServerList';
 import NewKeySheet from './NewKeySheet';
 import SecretSheet from './SecretSheet';
 
-const NO_KEYS = {
+const describeEmptyList = () => ({
   icon: 'key-outline',
-  title: 'No keys yet',
-  message:
+  title: t('No keys yet'),
+  message: t(
     'With a key, your load app sends its loads and reads back the counts of linked shipments.',
-};
+  ),
+});
 
 const KeysScreen = ({ navigation }) => {
   const workspace = useWorkspace();
@@ -35,13 +37,13 @@ const KeysScreen = ({ navigation }) => {
 
   return (
     <Screen
-      title="Load app keys"
+      title={t('Load app keys')}
       onBack={navigation.goBack}
       scroll={false}
       footer={
         <PillFooter
           primary={{
-            label: 'New key',
+            label: t('New key'),
             onPress: () => setOpen({ isNaming: true }),
           }}
         />
@@ -49,16 +51,16 @@ const KeysScreen = ({ navigation }) => {
     >
       <ServerList
         source={keys}
-        empty={NO_KEYS}
+        empty={describeEmptyList()}
         renderItem={({ item }) => (
           <ListRow
             icon="key-outline"
             title={item.name}
-            subtitle={`Made ${formatDate(item.createdAt)}`}
+            subtitle={t('Made {date}', { date: formatDate(item.createdAt) })}
             action={
               <LinkButton
-                label="Revoke"
-                aria-label={`Revoke ${item.name}`}
+                label={t('Revoke')}
+                aria-label={t('Revoke {name}', { name: item.name })}
                 color={colors.danger}
                 onPress={() => setOpen({ revoking: item })}
               />
@@ -69,8 +71,8 @@ const KeysScreen = ({ navigation }) => {
       {isNaming && <NewKeySheet onCreate={create} onClose={close} />}
       {secret && (
         <SecretSheet
-          title="Your new key"
-          message="Put it in the load app now. It is not shown again."
+          title={t('Your new key')}
+          message={t('Put it in the load app now. It is not shown again.')}
           secret={secret}
           onClose={close}
         />
@@ -78,9 +80,9 @@ const KeysScreen = ({ navigation }) => {
       <ConfirmDialog
         visible={Boolean(revoking)}
         danger
-        title={`Revoke ${revoking?.name}?`}
-        message="The app that uses this key loses access at once."
-        confirmLabel="Yes, revoke"
+        title={t('Revoke {name}?', { name: revoking?.name })}
+        message={t('The app that uses this key loses access at once.')}
+        confirmLabel={t('Yes, revoke')}
         onConfirm={() => revokeKey(workspace, revoking.id)}
         onClose={close}
         onDone={keys.reload}

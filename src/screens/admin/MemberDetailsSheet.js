@@ -8,6 +8,7 @@ import {
   useForm,
 } from '../../components';
 import { memberSchema } from '../../domain/accounts/schemas';
+import { t } from '../../domain/language';
 import { correctMember } from '../../store/actions/admin';
 import { useWorkspace } from '../../store/workspace';
 
@@ -23,22 +24,23 @@ const MemberDetailsSheet = ({
 
   const save = form.submit(async details => {
     await correctMember(workspace, id, details);
-    showToast('Details saved');
+    showToast(t('Details saved'));
     onChanged();
   });
 
   return (
     <Sheet
       visible
-      title="Name and e-mail"
+      title={t('Name and e-mail')}
       onClose={onClose}
-      footer={<PillButton label="Save" onPress={save} />}
+      footer={<PillButton label={t('Save')} onPress={save} />}
     >
-      <TextField label="Name" kind="name" {...form.field('name')} />
-      <TextField label="E-mail" kind="email" {...form.field('email')} />
+      <TextField label={t('Name')} kind="name" {...form.field('name')} />
+      <TextField label={t('E-mail')} kind="email" {...form.field('email')} />
       <AppText variant="label">
-        They sign in with the new address and the same password or link. Signed
-        paperwork stays as it is.
+        {t(
+          'They sign in with the new address and the same password or link. Signed paperwork stays as it is.',
+        )}
       </AppText>
     </Sheet>
   );

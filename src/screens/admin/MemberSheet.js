@@ -7,6 +7,7 @@ import {
   Sheet,
   showToast,
 } from '../../components';
+import { t } from '../../domain/language';
 import { roleName, roles } from '../../domain/roles';
 import {
   changeRole,
@@ -22,11 +23,18 @@ const MemberSheet = ({ member, onLink, onCorrect, onChanged, onClose }) => {
   const user = useUser();
   const [isRemoving, setRemoving] = useState(false);
   const { id, name } = member;
-  const resetLabel = member.invited ? 'New invite link' : 'Reset password';
+  const resetLabel = member.invited
+    ? t('New invite link')
+    : t('Reset password');
 
   const giveRole = async role => {
     await changeRole(workspace, id, role);
-    showToast(`${name}’s role is now ${role}`);
+    showToast(
+      t('{name}’s role is now {role}', {
+        name,
+        role: roleName(role).toLowerCase(),
+      }),
+    );
     onChanged();
   };
 
@@ -42,7 +50,7 @@ const MemberSheet = ({ member, onLink, onCorrect, onChanged, onClose }) => {
       <ListRow
         plain
         icon="pencil-outline"
-        title="Correct name or e-mail"
+        title={t('Correct name or e-mail')}
         onPress={onCorrect}
       />
       {/* Another admin does these, so that nobody locks themselves out. */}
@@ -51,16 +59,16 @@ const MemberSheet = ({ member, onLink, onCorrect, onChanged, onClose }) => {
           <ListRow
             plain
             icon="account-remove-outline"
-            title="Remove from crew"
+            title={t('Remove from crew')}
             color={colors.danger}
             onPress={() => setRemoving(true)}
           />
-          <SectionHeading title="Role" />
+          <SectionHeading title={t('Role')} />
           {roles.map(role => (
             <ListRow
               key={role}
               title={roleName(role)}
-              subtitle={roleDuties[role]}
+              subtitle={t(roleDuties[role])}
               selected={role === member.role}
               onPress={() => giveRole(role)}
             />
@@ -70,9 +78,11 @@ const MemberSheet = ({ member, onLink, onCorrect, onChanged, onClose }) => {
       <ConfirmDialog
         visible={isRemoving}
         danger
-        title={`Remove ${name}?`}
-        message="They leave their shipments and rolls. When their phone next has a signal, it hands in any unsent work for you to review, and then clears itself. What they have signed stays."
-        confirmLabel="Remove"
+        title={t('Remove {name}?', { name })}
+        message={t(
+          'They leave their shipments and rolls. When their phone next has a signal, it hands in any unsent work for you to review, and then clears itself. What they have signed stays.',
+        )}
+        confirmLabel={t('Remove')}
         onConfirm={() => removeMember(workspace, id)}
         onClose={() => setRemoving(false)}
         onDone={onChanged}

@@ -1,5 +1,6 @@
 import { PillButton, Sheet, TextField, useForm } from '../../components';
 import { keySchema } from '../../domain/accounts/schemas';
+import { t } from '../../domain/language';
 
 const NewKeySheet = ({ onCreate, onClose }) => {
   const form = useForm(keySchema, { name: '' });
@@ -7,13 +8,13 @@ const NewKeySheet = ({ onCreate, onClose }) => {
   return (
     <Sheet
       visible
-      title="New key"
+      title={t('New key')}
       onClose={onClose}
-      footer={<PillButton label="Make key" onPress={submit} />}
+      footer={<PillButton label={t('Make key')} onPress={submit} />}
     >
       <TextField
-        label="Name"
-        hint="Say which app will use it."
+        label={t('Name')}
+        hint={t('Say which app will use it.')}
         {...form.field('name')}
       />
     </Sheet>

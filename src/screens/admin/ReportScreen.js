@@ -11,15 +11,17 @@ import { isBrowser } from '../../device/appInfo';
 import { shareFile } from '../../device/share';
 import { dateRangeSchema } from '../../domain/accounts/schemas';
 import { DAY } from '../../domain/durations';
+import { t } from '../../domain/language';
 import { exportKinds } from '../../domain/office/exportKinds';
 import { downloadReport } from '../../store/actions/admin';
 import { useWorkspace } from '../../store/workspace';
 import { formatIsoDate, todayIso } from '../../utils/dates';
 
-const kindOptions = Object.entries(exportKinds).map(([value, { label }]) => ({
-  value,
-  label,
-}));
+const listKinds = () =>
+  Object.entries(exportKinds).map(([value, { label }]) => ({
+    value,
+    label: t(label),
+  }));
 
 const ReportScreen = ({ navigation }) => {
   const workspace = useWorkspace();
@@ -39,34 +41,34 @@ const ReportScreen = ({ navigation }) => {
 
   return (
     <Screen
-      title="Exports"
+      title={t('Exports')}
       onBack={navigation.goBack}
       footer={
         <PillFooter
           primary={{
-            label: isBrowser ? 'Download CSV' : 'Share CSV',
+            label: isBrowser ? t('Download CSV') : t('Share CSV'),
             onPress: share,
           }}
         />
       }
     >
       <ChipGroup
-        label="Export"
-        options={kindOptions}
+        label={t('Export')}
+        options={listKinds()}
         value={kind}
         onChange={setKind}
       />
-      <AppText>{summary}</AppText>
+      <AppText>{t(summary)}</AppText>
       <DateField
-        label={isByHandOff ? 'First hand-off date' : 'First move date'}
+        label={isByHandOff ? t('First hand-off date') : t('First move date')}
         {...form.field('from')}
       />
       <DateField
-        label={isByHandOff ? 'Last hand-off date' : 'Last move date'}
+        label={isByHandOff ? t('Last hand-off date') : t('Last move date')}
         {...form.field('to')}
       />
       <AppText variant="label">
-        Training and deleted orders are left out.
+        {t('Training and deleted orders are left out.')}
       </AppText>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, PillFooter, Sheet, showToast } from '../../components';
 import { isBrowser } from '../../device/appInfo';
 import { shareText } from '../../device/shareText';
+import { t } from '../../domain/language';
 import { colors, radius, space } from '../../theme';
 
 // An invite link or a key, which the server gives out only once.
@@ -9,7 +10,7 @@ const SecretSheet = ({ title, message, secret, onClose }) => {
   const passOn = async () => {
     await shareText(secret);
     if (isBrowser) {
-      showToast('Copied');
+      showToast(t('Copied'));
     }
   };
   return (
@@ -19,8 +20,11 @@ const SecretSheet = ({ title, message, secret, onClose }) => {
       onClose={onClose}
       footer={
         <PillFooter
-          secondary={{ label: 'Done', onPress: onClose }}
-          primary={{ label: isBrowser ? 'Copy' : 'Share', onPress: passOn }}
+          secondary={{ label: t('Done'), onPress: onClose }}
+          primary={{
+            label: isBrowser ? t('Copy') : t('Share'),
+            onPress: passOn,
+          }}
         />
       }
     >

@@ -1,5 +1,7 @@
+import { english } from '../../domain/language';
+
 export default {
-  packer: 'Tags items and takes signatures.',
-  driver: 'Packs, carries loads and manages tag rolls.',
-  admin: 'Does everything, and runs the carrier’s set-up.',
+  packer: english('Tags items and takes signatures.'),
+  driver: english('Packs, carries loads and manages tag rolls.'),
+  admin: english('Does everything, and runs the carrier’s set-up.'),
 };

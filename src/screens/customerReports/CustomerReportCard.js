@@ -8,6 +8,7 @@ import {
   Row,
   StatusChip,
 } from '../../components';
+import { t } from '../../domain/language';
 import { describeCrewRecord } from '../../domain/office/findings';
 import { formatDate, formatDateTime } from '../../utils/dates';
 import PhotoStrip from '../damage/PhotoStrip';
@@ -20,17 +21,22 @@ const CustomerReportCard = ({ job, entry, onWithdraw }) => {
       <Row spread wrap>
         <AppText variant="title">{`${report.reportedBy}, ${formatDate(report.reportedOn)}`}</AppText>
         <StatusChip
-          label={report.deleted ? 'Withdrawn' : 'Their word'}
+          label={report.deleted ? t('Withdrawn') : t('Their word')}
           tone={report.deleted ? 'neutral' : 'info'}
         />
       </Row>
       <AppText selectable>{`“${report.words}”`}</AppText>
       {photos.length > 0 && <PhotoStrip photos={photos} />}
-      <AppText variant="label">{`Logged by ${loggedBy} on ${formatDateTime(report.createdAt)}`}</AppText>
+      <AppText variant="label">
+        {t('Logged by {loggedBy} on {time}', {
+          loggedBy,
+          time: formatDateTime(report.createdAt),
+        })}
+      </AppText>
       {items.length > 0 && (
         <>
           <Divider />
-          <AppText variant="labelStrong">What the crew recorded</AppText>
+          <AppText variant="labelStrong">{t('What the crew recorded')}</AppText>
         </>
       )}
       {items.map(item => (
@@ -50,7 +56,7 @@ const CustomerReportCard = ({ job, entry, onWithdraw }) => {
       ))}
       {onWithdraw && !report.deleted && (
         <LinkButton
-          label="Withdraw this report"
+          label={t('Withdraw this report')}
           onPress={() => onWithdraw(report)}
         />
       )}

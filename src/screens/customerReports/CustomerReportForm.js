@@ -11,6 +11,7 @@ import {
   TextField,
   useForm,
 } from '../../components';
+import { t } from '../../domain/language';
 import {
   buildBlankReport,
   createReportFormSchema,
@@ -74,37 +75,41 @@ const CustomerReportForm = ({ job, draft, onClose }) => {
 
   const save = async report => {
     await logCustomerReport(workspace, shipmentId, { ...report, photos });
-    showToast('Report logged');
+    showToast(t('Report logged'));
     await finish();
   };
 
   return (
     <Screen
-      title="Log a report"
+      title={t('Log a report')}
       onBack={onClose}
       footer={
         <PillFooter
           secondary={{
-            label: 'Cancel',
+            label: t('Cancel'),
             onPress: () => (isBegun ? setDiscarding(true) : finish()),
           }}
           primary={{
-            label: 'Save report',
+            label: t('Save report'),
             disabled: isTaking,
             onPress: () => form.submit(save)(),
           }}
         />
       }
     >
-      <DateField label="Reported on" {...form.field('reportedOn')} />
+      <DateField label={t('Reported on')} {...form.field('reportedOn')} />
       <TextField
-        label="Reported by"
+        label={t('Reported by')}
         kind="name"
         {...form.field('reportedBy')}
       />
-      <TextField label="In their words" multiline {...form.field('words')} />
+      <TextField
+        label={t('In their words')}
+        multiline
+        {...form.field('words')}
+      />
       <ItemChooser job={job} {...form.field('itemIds')} />
-      <Card title="Their photos">
+      <Card title={t('Their photos')}>
         <PhotoStrip
           photos={photos}
           onTake={addPhotos}
@@ -114,8 +119,9 @@ const CustomerReportForm = ({ job, draft, onClose }) => {
         />
       </Card>
       <AppText variant="label">
-        This records what they say, and changes no finding or signed document.
-        Once saved it cannot be reworded.
+        {t(
+          'This records what they say, and changes no finding or signed document. Once saved it cannot be reworded.',
+        )}
       </AppText>
       <DiscardDialog
         visible={isDiscarding}

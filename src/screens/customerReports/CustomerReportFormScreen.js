@@ -1,4 +1,5 @@
 import { Loading, Screen } from '../../components';
+import { t } from '../../domain/language';
 import { readReportDraft } from '../../store/actions/customerReports';
 import { useAsync } from '../../store/useAsync';
 import withJob from '../withJob';
@@ -7,7 +8,7 @@ import CustomerReportForm from './CustomerReportForm';
 const CustomerReportFormScreen = ({ navigation, job }) => {
   const { data: draft, error } = useAsync(readReportDraft, [job.shipment.id]);
   return draft === undefined && !error ? (
-    <Screen title="Log a report" onBack={navigation.goBack}>
+    <Screen title={t('Log a report')} onBack={navigation.goBack}>
       <Loading />
     </Screen>
   ) : (

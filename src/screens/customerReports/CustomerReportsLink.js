@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, ListRow } from '../../components';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 import { isAdmin } from '../../domain/roles';
 import { useUser } from '../../store/workspace';
 
@@ -16,11 +16,15 @@ const CustomerReportsLink = ({ job: { shipment, contents } }) => {
           plain
           chevron
           icon="comment-alert-outline"
-          title="Reported after delivery"
+          title={t('Reported after delivery')}
           subtitle={
             count > 0
-              ? `${counted(count, 'report')} from the customer`
-              : 'Log what the customer claims'
+              ? plural(
+                  count,
+                  '{count} report from the customer',
+                  '{count} reports from the customer',
+                )
+              : t('Log what the customer claims')
           }
           onPress={() =>
             navigation.navigate('CustomerReports', { shipmentId: shipment.id })

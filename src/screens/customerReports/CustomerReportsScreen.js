@@ -7,6 +7,7 @@ import {
   Screen,
 } from '../../components';
 import { listCustomerReports } from '../../domain/documents/customerReports';
+import { t } from '../../domain/language';
 import { isAdmin } from '../../domain/roles';
 import { withdrawCustomerReport } from '../../store/actions/customerReports';
 import { useDownload } from '../../store/job';
@@ -22,14 +23,14 @@ const CustomerReportsScreen = ({ navigation, job }) => {
   const download = useDownload(shipmentId);
   const [withdrawing, setWithdrawing] = useState(null);
   const log = {
-    label: 'Log a report',
+    label: t('Log a report'),
     disabled: !job.downloaded,
     onPress: () => navigation.navigate('CustomerReportForm', { shipmentId }),
   };
 
   return (
     <Screen
-      title="Reported after delivery"
+      title={t('Reported after delivery')}
       scroll={false}
       onBack={navigation.goBack}
       footer={mayLog && <PillFooter primary={log} />}
@@ -50,17 +51,19 @@ const CustomerReportsScreen = ({ navigation, job }) => {
           job.downloaded ? (
             <EmptyState
               icon="comment-alert-outline"
-              title="Nothing has been reported"
-              message="If the customer reports loss or damage later, the office logs their words and photos here, apart from the crew’s findings."
+              title={t('Nothing has been reported')}
+              message={t(
+                'If the customer reports loss or damage later, the office logs their words and photos here, apart from the crew’s findings.',
+              )}
             />
           ) : null
         }
       />
       <ConfirmDialog
         visible={withdrawing !== null}
-        title="Withdraw this report?"
-        message="It stays here and in the claim file, marked as withdrawn."
-        confirmLabel="Withdraw"
+        title={t('Withdraw this report?')}
+        message={t('It stays here and in the claim file, marked as withdrawn.')}
+        confirmLabel={t('Withdraw')}
         onConfirm={() => withdrawCustomerReport(workspace, withdrawing)}
         onClose={() => setWithdrawing(null)}
       />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { AppText, Card, Checkbox, SearchField } from '../../components';
 import { itemMatcher } from '../../domain/inventory/itemMatcher';
+import { t } from '../../domain/language';
 import { sortByTag } from '../../domain/tags/labels';
 
 const MOST_MATCHES = 6;
@@ -18,9 +19,9 @@ const ItemChooser = ({ job, value: chosenIds, onChange }) => {
   ];
 
   return (
-    <Card title="Which items">
+    <Card title={t('Which items')}>
       <SearchField
-        label="Find an item by tag or name"
+        label={t('Find an item by tag or name')}
         value={query}
         onChange={setQuery}
       />
@@ -40,8 +41,8 @@ const ItemChooser = ({ job, value: chosenIds, onChange }) => {
       ))}
       <AppText variant="label">
         {matches.length > offered.length
-          ? 'More items match. Add a word or the tag.'
-          : 'Choose none for something that is not on the inventory.'}
+          ? t('More items match. Add a word or the tag.')
+          : t('Choose none for something that is not on the inventory.')}
       </AppText>
     </Card>
   );

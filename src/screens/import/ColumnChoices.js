@@ -1,14 +1,15 @@
 import { View } from 'react-native';
 import { AppText, Dropdown } from '../../components';
+import { t } from '../../domain/language';
 import { importColumns } from '../../domain/orders/importWording';
 
 const IGNORE = 'ignore';
 
 const listOptions = kind => [
-  { value: IGNORE, label: 'Ignore this column' },
+  { value: IGNORE, label: t('Ignore this column') },
   ...Object.entries(importColumns[kind]).map(([value, label]) => ({
     value,
-    label,
+    label: t(label),
   })),
 ];
 
@@ -34,10 +35,9 @@ const ColumnChoices = ({ kind, columns, disabled, onChange }) =>
         onChange={chosen => onChange(chooseField(columns, header, chosen))}
       />
       {example ? (
-        <AppText
-          variant="label"
-          numberOfLines={1}
-        >{`For example: ${example}`}</AppText>
+        <AppText variant="label" numberOfLines={1}>
+          {t('For example: {example}', { example })}
+        </AppText>
       ) : null}
     </View>
   ));

@@ -1,13 +1,14 @@
 import { AppText, Card, ChipGroup, LinkButton } from '../../components';
+import { t } from '../../domain/language';
 import {
   describeDates,
   describeIgnoredColumns,
 } from '../../domain/orders/importWording';
 import ColumnChoices from './ColumnChoices';
 
-const dateOrders = [
-  { value: 'mdy', label: 'Month first' },
-  { value: 'dmy', label: 'Day first' },
+const listDateOrders = () => [
+  { value: 'mdy', label: t('Month first') },
+  { value: 'dmy', label: t('Day first') },
 ];
 
 // How the file was read. Without `onChoose` it only tells.
@@ -22,10 +23,10 @@ const ImportReading = ({
   const { sheet, sheets, columns, dates } = reading;
   const question = dates?.question;
   return (
-    <Card title="How the file is read">
+    <Card title={t('How the file is read')}>
       {sheets.length > 1 && (
         <ChipGroup
-          label="Sheet"
+          label={t('Sheet')}
           options={sheets.map(name => ({ value: name, label: name }))}
           value={sheet}
           disabled={disabled || !onChoose}
@@ -34,22 +35,24 @@ const ImportReading = ({
       )}
       {question && (
         <>
-          <AppText variant="title">Which comes first, day or month?</AppText>
+          <AppText variant="title">
+            {t('Which comes first, day or month?')}
+          </AppText>
           <AppText>{question.doubt}</AppText>
         </>
       )}
       {dates?.example && <AppText>{describeDates(dates)}</AppText>}
       {onChoose && (question || dates?.order) && (
         <ChipGroup
-          label="Order of day and month"
-          options={dateOrders}
+          label={t('Order of day and month')}
+          options={listDateOrders()}
           value={dates.order}
           disabled={disabled}
           onChange={dateOrder => onChoose({ dateOrder })}
         />
       )}
       <AppText>
-        {describeIgnoredColumns(columns) ?? 'Every column is read.'}
+        {describeIgnoredColumns(columns) ?? t('Every column is read.')}
       </AppText>
       {showsColumns ? (
         <ColumnChoices
@@ -65,7 +68,7 @@ const ImportReading = ({
         onChoose && (
           <LinkButton
             icon="table-edit"
-            label="Say which column is which"
+            label={t('Say which column is which')}
             onPress={onShowColumns}
           />
         )

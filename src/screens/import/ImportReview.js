@@ -9,6 +9,7 @@ import {
   PillFooter,
   Screen,
 } from '../../components';
+import { t } from '../../domain/language';
 import { describeProblem } from '../../domain/orders/importWording';
 import { previewImport, saveImport } from '../../store/actions/imports';
 import { useAsync } from '../../store/useAsync';
@@ -68,12 +69,14 @@ const ImportReview = ({ kind, file, kindChips, choose, onBack }) => {
       {preview.error && (
         <Notice
           tone="error"
-          title="The file could not be read"
+          title={t('The file could not be read')}
           message={preview.error.message}
-          action={{ label: 'Try again', onPress: preview.reload }}
+          action={{ label: t('Try again'), onPress: preview.reload }}
         />
       )}
-      {!result && !preview.error && <Loading label={`Reading ${file.name}…`} />}
+      {!result && !preview.error && (
+        <Loading label={t('Reading {name}…', { name: file.name })} />
+      )}
       {result && (
         <ImportSummary
           fileName={file.name}
@@ -100,7 +103,7 @@ const ImportReview = ({ kind, file, kindChips, choose, onBack }) => {
 
   return (
     <Screen
-      title="Import"
+      title={t('Import')}
       onBack={onBack}
       scroll={false}
       footer={
@@ -110,7 +113,7 @@ const ImportReview = ({ kind, file, kindChips, choose, onBack }) => {
           <PillFooter
             secondary={choose}
             primary={{
-              label: 'Save import',
+              label: t('Save import'),
               disabled: !canSave,
               onPress: save,
             }}

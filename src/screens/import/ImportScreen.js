@@ -8,20 +8,23 @@ import {
   Screen,
 } from '../../components';
 import { pickSpreadsheet } from '../../device/spreadsheet';
+import { english, t } from '../../domain/language';
 import { MAX_IMPORT_MEGABYTES } from '../../domain/limits';
 import { useWorkspace } from '../../store/workspace';
 import ImportReview from './ImportReview';
 
-const kinds = [
-  { value: 'shipments', label: 'Shipments' },
-  { value: 'loads', label: 'Loads' },
+const listKinds = () => [
+  { value: 'shipments', label: t('Shipments') },
+  { value: 'loads', label: t('Loads') },
 ];
 
 const columns = {
-  shipments:
+  shipments: english(
     'Columns: Order #, Customer, Origin, Destination and Move Date. Phone, Email, Reference, Notes and Assigned To are optional.',
-  loads:
+  ),
+  loads: english(
     'Columns: Load #. Driver Email, Origin, Destination and Pickup Date are optional.',
+  ),
 };
 
 const ImportScreen = ({ navigation }) => {
@@ -38,8 +41,8 @@ const ImportScreen = ({ navigation }) => {
 
   const kindChips = (
     <ChipGroup
-      label="The file holds"
-      options={kinds}
+      label={t('The file holds')}
+      options={listKinds()}
       value={kind}
       onChange={chosen => {
         setKind(chosen);
@@ -47,7 +50,7 @@ const ImportScreen = ({ navigation }) => {
       }}
     />
   );
-  const choose = { label: 'Choose a file', onPress: chooseFile };
+  const choose = { label: t('Choose a file'), onPress: chooseFile };
 
   if (file) {
     return (
@@ -63,23 +66,29 @@ const ImportScreen = ({ navigation }) => {
   }
   return (
     <Screen
-      title="Import"
+      title={t('Import')}
       onBack={navigation.goBack}
       footer={pickSpreadsheet && <PillFooter primary={choose} />}
     >
       {pickSpreadsheet ? (
         <Card>
           {kindChips}
-          <AppText>{columns[kind]}</AppText>
+          <AppText>{t(columns[kind])}</AppText>
           <AppText variant="label">
-            {`An .xlsx, CSV or TSV file of up to ${MAX_IMPORT_MEGABYTES} MB. You see what would change before anything is saved. Importing again changes only what the file has changed.`}
+            {t(
+              'An .xlsx, CSV or TSV file of up to {megabytes} MB. You see what would change before anything is saved. Importing again changes only what the file has changed.',
+              { megabytes: MAX_IMPORT_MEGABYTES },
+            )}
           </AppText>
         </Card>
       ) : (
         <EmptyState
           icon="monitor"
-          title="Import in a browser"
-          message={`Open ${serverUrl} on the computer that has your spreadsheet, and sign in. Import is under Profile.`}
+          title={t('Import in a browser')}
+          message={t(
+            'Open {serverUrl} on the computer that has your spreadsheet, and sign in. Import is under Profile.',
+            { serverUrl },
+          )}
         />
       )}
     </Screen>

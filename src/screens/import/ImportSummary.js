@@ -1,13 +1,18 @@
 import { Notice } from '../../components';
+import { plural, t } from '../../domain/language';
 import { describeProblem } from '../../domain/orders/importWording';
-import { counted } from '../../domain/plural';
 
 const advise = ({ code, problems }, fileName) => {
   if (code === 'date_order') {
-    return 'Say how its dates are written.';
+    return t('Say how its dates are written.');
   }
   return code === 'bad_rows'
-    ? `${counted(problems.length, 'problem')} below. Correct ${fileName}, then choose it again.`
+    ? plural(
+        problems.length,
+        '{count} problem below. Correct {fileName}, then choose it again.',
+        '{count} problems below. Correct {fileName}, then choose it again.',
+        { fileName },
+      )
     : describeProblem(problems[0]);
 };
 
@@ -17,10 +22,19 @@ const describeCounts = (
 ) =>
   [
     isSaved
-      ? `${created} added, ${updated} updated, ${unchanged} unchanged`
-      : `${created} to add, ${updated} to update, ${unchanged} unchanged`,
-    restored > 0 && `${restored} restored`,
-    deleted.length > 0 && `${deleted.length} deleted earlier`,
+      ? t('{created} added, {updated} updated, {unchanged} unchanged', {
+          created,
+          updated,
+          unchanged,
+        })
+      : t('{created} to add, {updated} to update, {unchanged} unchanged', {
+          created,
+          updated,
+          unchanged,
+        }),
+    restored > 0 && t('{restored} restored', { restored }),
+    deleted.length > 0 &&
+      t('{count} deleted earlier', { count: deleted.length }),
   ]
     .filter(Boolean)
     .join(', ');
@@ -30,7 +44,7 @@ const ImportSummary = ({ fileName, result, isSaved }) => {
     return (
       <Notice
         tone={result.code === 'date_order' ? 'warning' : 'error'}
-        title="Nothing was imported"
+        title={t('Nothing was imported')}
         message={advise(result, fileName)}
       />
     );
@@ -40,8 +54,8 @@ const ImportSummary = ({ fileName, result, isSaved }) => {
       tone={isSaved ? 'success' : 'info'}
       title={
         isSaved
-          ? `Imported ${fileName}`
-          : `Preview of ${fileName}. Nothing is saved yet.`
+          ? t('Imported {fileName}', { fileName })
+          : t('Preview of {fileName}. Nothing is saved yet.', { fileName })
       }
       message={describeCounts(result, isSaved)}
     />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Checkbox, Row, StatusChip } from '../../components';
+import { t } from '../../domain/language';
 import { describeRow, outcomeLabels } from '../../domain/orders/importWording';
 import { colors, space } from '../../theme';
 
@@ -21,8 +22,8 @@ const ImportedRow = ({ row, isRestoring, onRestore }) => (
         tone={tones[row.outcome]}
         label={
           isRestoring && onRestore
-            ? 'To be restored'
-            : outcomeLabels[row.outcome]
+            ? t('To be restored')
+            : t(outcomeLabels[row.outcome])
         }
       />
     </Row>
@@ -32,7 +33,7 @@ const ImportedRow = ({ row, isRestoring, onRestore }) => (
     ))}
     {row.outcome === 'deleted' && onRestore && (
       <Checkbox
-        label={`Restore ${row.number}`}
+        label={t('Restore {number}', { number: row.number })}
         value={isRestoring}
         onChange={onRestore}
       />

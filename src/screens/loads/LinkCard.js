@@ -1,13 +1,16 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Row, StatusChip } from '../../components';
 import { describeLinkTrouble } from '../../domain/accounts/loads';
+import { t } from '../../domain/language';
 import { formatDateTime } from '../../utils/dates';
 
 const LinkCard = ({ link }) => (
   <Card>
     <Row>
       <AppText variant="title" style={styles.name}>
-        {link ? `Load ${link.loadNumber}` : 'No load linked'}
+        {link
+          ? t('Load {loadNumber}', { loadNumber: link.loadNumber })
+          : t('No load linked')}
       </AppText>
       {link && <StatusChip status={link.state} />}
     </Row>
@@ -16,8 +19,10 @@ const LinkCard = ({ link }) => (
     )}
     <AppText variant="label">
       {link
-        ? `Since ${formatDateTime(link.syncedAt)}`
-        : 'Linking shows this shipment to the load’s driver, and its counts to the load app.'}
+        ? t('Since {time}', { time: formatDateTime(link.syncedAt) })
+        : t(
+            'Linking shows this shipment to the load’s driver, and its counts to the load app.',
+          )}
     </AppText>
   </Card>
 );

@@ -9,6 +9,7 @@ import {
   SectionHeading,
 } from '../../components';
 import { matchingLoads } from '../../domain/accounts/loads';
+import { t } from '../../domain/language';
 import { canUnlinkLoad, isAdmin } from '../../domain/roles';
 import { fetchLoads, linkLoad } from '../../store/actions/loads';
 import { selectLastSyncedAt } from '../../store/selectors';
@@ -27,13 +28,16 @@ import LoadRow from './LoadRow';
 
 const MOST_WITHOUT_SEARCH = 6;
 
-const NO_LOADS = {
-  icon: 'truck-outline',
-  title: 'No loads yet',
-  message:
-    'Loads come from your carrier’s load app, or from an admin’s import.',
-};
-const NO_MATCH = { icon: 'magnify', title: 'No load matches' };
+const describeEmptyList = query =>
+  query
+    ? { icon: 'magnify', title: t('No load matches') }
+    : {
+        icon: 'truck-outline',
+        title: t('No loads yet'),
+        message: t(
+          'Loads come from your carrier’s load app, or from an admin’s import.',
+        ),
+      };
 
 const LinkLoadScreen = ({ navigation, job }) => {
   const workspace = useWorkspace();
@@ -75,7 +79,7 @@ const LinkLoadScreen = ({ navigation, job }) => {
 
   return (
     <Screen
-      title={`Link load · ${job.shipment.number}`}
+      title={t('Link load · {number}', { number: job.shipment.number })}
       onBack={navigation.goBack}
       scroll={false}
       footer={
@@ -83,12 +87,12 @@ const LinkLoadScreen = ({ navigation, job }) => {
           secondary={
             link &&
             canUnlinkLoad(user, job.shipment) && {
-              label: 'Unlink',
+              label: t('Unlink'),
               onPress: () => setUnlinking(true),
             }
           }
           primary={{
-            label: 'Link',
+            label: t('Link'),
             disabled: chosen === null,
             onPress: () => linkTo(chosen),
           }}
@@ -100,18 +104,20 @@ const LinkLoadScreen = ({ navigation, job }) => {
         data={shown}
         extraData={chosen}
         keyExtractor={load => load.loadId}
-        empty={query ? NO_MATCH : NO_LOADS}
+        empty={describeEmptyList(query)}
         header={
           <View style={styles.header}>
             <LinkCard link={link} />
             {loads.data?.length > MOST_WITHOUT_SEARCH && (
               <SearchField
-                label="Load number or city"
+                label={t('Load number or city')}
                 value={query}
                 onChange={search}
               />
             )}
-            <SectionHeading title={seesAll ? 'All loads' : 'Your loads'} />
+            <SectionHeading
+              title={seesAll ? t('All loads') : t('Your loads')}
+            />
           </View>
         }
         renderItem={({ item: load }) => (
@@ -128,9 +134,13 @@ const LinkLoadScreen = ({ navigation, job }) => {
       <ConfirmDialog
         danger
         visible={isUnlinking}
-        title={`Unlink load ${job.shipment.loadNumber}?`}
-        message="The load app will no longer show this shipment on the load."
-        confirmLabel="Yes, unlink"
+        title={t('Unlink load {loadNumber}?', {
+          loadNumber: job.shipment.loadNumber,
+        })}
+        message={t(
+          'The load app will no longer show this shipment on the load.',
+        )}
+        confirmLabel={t('Yes, unlink')}
         onConfirm={() => linkTo(null)}
         onClose={() => setUnlinking(false)}
       />

@@ -12,6 +12,7 @@ import {
   Screen,
   StatusChip,
 } from '../../components';
+import { t } from '../../domain/language';
 import { attentionReasons } from '../../domain/office/attention';
 import { space } from '../../theme';
 import { shipmentTitle } from '../shipment/shipmentTitle';
@@ -20,12 +21,12 @@ import { findCause } from './attentionCauses';
 const PAGE = 100;
 
 const listKinds = ({ all, byReason }) => [
-  { value: 'all', label: `Everything (${all.length})` },
+  { value: 'all', label: t('Everything ({count})', { count: all.length }) },
   ...Object.entries(byReason)
     .filter(([, rows]) => rows.length > 0)
     .map(([value, rows]) => ({
       value,
-      label: `${attentionReasons[value].label} (${rows.length})`,
+      label: `${t(attentionReasons[value].label)} (${rows.length})`,
     })),
 ];
 
@@ -42,24 +43,26 @@ const AttentionList = ({ attention, onBack }) => {
       {error && (
         <Notice
           tone="warning"
-          message="Without the server, this list lacks unsigned changes, uploads and silent crew."
-          action={{ label: 'Try again', onPress: reload }}
+          message={t(
+            'Without the server, this list lacks unsigned changes, uploads and silent crew.',
+          )}
+          action={{ label: t('Try again'), onPress: reload }}
         />
       )}
       {all.length > 0 && (
         <Dropdown
-          label="Show"
+          label={t('Show')}
           options={listKinds(attention)}
           value={kind}
           onChange={setChosen}
         />
       )}
-      {isChecking && <Loading label="Checking signed jobs…" />}
+      {isChecking && <Loading label={t('Checking signed jobs…')} />}
     </View>
   );
 
   return (
-    <Screen title="Needs attention" scroll={false} onBack={onBack}>
+    <Screen title={t('Needs attention')} scroll={false} onBack={onBack}>
       <List
         header={header}
         data={rows.slice(0, limit)}
@@ -70,7 +73,7 @@ const AttentionList = ({ attention, onBack }) => {
             subtitle={row.message}
             right={
               <StatusChip
-                label={attentionReasons[row.reason].label}
+                label={t(attentionReasons[row.reason].label)}
                 tone={attentionReasons[row.reason].tone}
               />
             }
@@ -81,15 +84,19 @@ const AttentionList = ({ attention, onBack }) => {
           isChecking || error ? null : (
             <EmptyState
               icon="check-circle-outline"
-              title="Nothing needs attention"
-              message="Losses, new damage and paperwork that is not settled will show here."
+              title={t('Nothing needs attention')}
+              message={t(
+                'Losses, new damage and paperwork that is not settled will show here.',
+              )}
             />
           )
         }
         footer={
           all.length > 0 ? (
             <AppText variant="label" style={styles.footer}>
-              A row goes when its cause does, or when you close its shipment.
+              {t(
+                'A row goes when its cause does, or when you close its shipment.',
+              )}
             </AppText>
           ) : null
         }

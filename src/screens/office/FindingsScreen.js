@@ -6,6 +6,7 @@ import {
   Screen,
   StatusChip,
 } from '../../components';
+import { english, t } from '../../domain/language';
 import { listFindings } from '../../domain/office/findings';
 import { lastName } from '../../domain/orders/names';
 import { useDownload } from '../../store/job';
@@ -14,8 +15,8 @@ import DownloadState from '../shipment/DownloadState';
 import withJob from '../withJob';
 
 const chips = {
-  loss: { label: 'Missing', tone: 'missing' },
-  damage: { label: 'New damage', tone: 'damaged' },
+  loss: { label: english('Missing'), tone: 'missing' },
+  damage: { label: english('New damage'), tone: 'damaged' },
 };
 
 const FindingsScreen = ({ navigation, job }) => {
@@ -25,13 +26,18 @@ const FindingsScreen = ({ navigation, job }) => {
 
   return (
     <Screen
-      title={`Loss and damage · ${lastName(customerName)}`}
+      title={t('Loss and damage · {name}', {
+        name: lastName(customerName),
+      })}
       scroll={false}
       onBack={navigation.goBack}
       footer={
         <PillFooter
-          secondary={{ label: 'Shipment', onPress: open('Shipment') }}
-          primary={{ label: 'Paperwork', onPress: open('ShipmentPaperwork') }}
+          secondary={{ label: t('Shipment'), onPress: open('Shipment') }}
+          primary={{
+            label: t('Paperwork'),
+            onPress: open('ShipmentPaperwork'),
+          }}
         />
       }
     >
@@ -45,8 +51,17 @@ const FindingsScreen = ({ navigation, job }) => {
           <ListRow
             chevron
             title={`${item.tagLabel} ${item.name}`}
-            subtitle={`${description}\n${step}, ${formatDate(at)}\nIn the care of ${custodian}`}
-            right={<StatusChip {...chips[kind]} />}
+            subtitle={[
+              description,
+              `${step}, ${formatDate(at)}`,
+              t('In the care of {custodian}', { custodian }),
+            ].join('\n')}
+            right={
+              <StatusChip
+                label={t(chips[kind].label)}
+                tone={chips[kind].tone}
+              />
+            }
             onPress={() =>
               navigation.navigate('ItemHistory', {
                 shipmentId,
@@ -59,7 +74,7 @@ const FindingsScreen = ({ navigation, job }) => {
           job.downloaded ? (
             <EmptyState
               icon="check-circle-outline"
-              title="Nothing is missing or newly damaged"
+              title={t('Nothing is missing or newly damaged')}
             />
           ) : null
         }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { t } from '../../domain/language';
 import TableHeadings from './TableHeadings';
 import TableRow from './TableRow';
 
@@ -42,7 +43,7 @@ const ShipmentTable = ({
     shipments.find(({ id }) => id === openId) ??
     shipments[0];
   return (
-    <View role="grid" aria-label="Shipments">
+    <View role="grid" aria-label={t('Shipments')}>
       <TableHeadings sort={sort} onSort={onSort} />
       <View role="rowgroup" onKeyDown={moveFocus}>
         {shipments.map(shipment => (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
+import { t } from '../../domain/language';
 import { chooseNextSort } from '../../domain/office/shipmentTable';
 import { colors, space } from '../../theme';
 import { tableColumns } from './tableColumns';
@@ -17,12 +18,12 @@ const TableHeadings = ({ sort, onSort }) => (
           style={style}
         >
           <Touchable
-            label={label}
+            label={t(label)}
             style={styles.heading}
             onPress={() => onSort(chooseNextSort(sort, column))}
           >
             <AppText variant="labelStrong" color={colors.navy}>
-              {label}
+              {t(label)}
             </AppText>
             {isSorted && (
               <Icon

@@ -8,6 +8,7 @@ import {
   SearchField,
   TabStrip,
 } from '../../components';
+import { t } from '../../domain/language';
 import { statuses } from '../../domain/orders/statuses';
 import { useShipmentTable } from '../../store/office';
 import { colors, size, space, statusLooks } from '../../theme';
@@ -25,7 +26,7 @@ const TablePane = ({ attention, openId, onOpen, onNewOrder }) => {
   });
   const tabs = ['all', ...statuses].map(value => ({
     value,
-    label: statusLooks[value]?.label ?? 'All',
+    label: value === 'all' ? t('All') : t(statusLooks[value].label),
     count: counts[value],
   }));
 
@@ -33,18 +34,18 @@ const TablePane = ({ attention, openId, onOpen, onNewOrder }) => {
     <View style={styles.pane}>
       <Row spread style={styles.title}>
         <AppText role="heading" variant="title" color={colors.onDark}>
-          Shipments
+          {t('Shipments')}
         </AppText>
         <LinkButton
           icon="plus"
-          label="New order"
+          label={t('New order')}
           color={colors.onDark}
           onPress={onNewOrder}
         />
       </Row>
       <View style={styles.search}>
         <SearchField
-          label="Number, customer or city"
+          label={t('Number, customer or city')}
           value={query}
           onChange={setQuery}
           onSubmit={() => shipments.length > 0 && onOpen(shipments[0])}
@@ -52,7 +53,7 @@ const TablePane = ({ attention, openId, onOpen, onNewOrder }) => {
       </View>
       <TabStrip
         snug
-        label="Status"
+        label={t('Status')}
         options={tabs}
         value={status}
         onChange={setStatus}
@@ -71,20 +72,24 @@ const TablePane = ({ attention, openId, onOpen, onNewOrder }) => {
             icon="truck-outline"
             title={
               asked || status !== 'all'
-                ? 'No shipment matches'
-                : 'No shipments yet'
+                ? t('No shipment matches')
+                : t('No shipments yet')
             }
             message={
               asked || status !== 'all'
-                ? 'Try another word or status.'
-                : 'Import your orders, or create one.'
+                ? t('Try another word or status.')
+                : t('Import your orders, or create one.')
             }
           />
         )}
         <Row style={styles.end}>
-          {showMore && <LinkButton label="Show more" onPress={showMore} />}
+          {showMore && <LinkButton label={t('Show more')} onPress={showMore} />}
           {isCut && (
-            <AppText variant="label">{`These are the best ${shipments.length}. Add a word to narrow them.`}</AppText>
+            <AppText variant="label">
+              {t('These are the best {count}. Add a word to narrow them.', {
+                count: shipments.length,
+              })}
+            </AppText>
           )}
         </Row>
       </ScrollView>

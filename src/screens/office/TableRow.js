@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText, StatusChip } from '../../components';
 import { listCustodyLabels } from '../../domain/custody';
+import { t } from '../../domain/language';
 import { attentionReasons } from '../../domain/office/attention';
 import { describeRoute } from '../../domain/office/shipmentTable';
 import { colors, size, space, tones } from '../../theme';
@@ -44,7 +45,7 @@ const TableRow = ({
         <AppText variant="strong">{shipment.number}</AppText>
         {shipment.source === 'training' && (
           <AppText variant="labelStrong" color={colors.warning}>
-            TRAINING
+            {t('TRAINING')}
           </AppText>
         )}
       </Cell>
@@ -71,8 +72,8 @@ const TableRow = ({
         {gravest && (
           <AppText variant="labelStrong" color={tones[gravest.tone].ink}>
             {others.length > 0
-              ? `${gravest.label}, +${others.length}`
-              : gravest.label}
+              ? `${t(gravest.label)}, +${others.length}`
+              : t(gravest.label)}
           </AppText>
         )}
       </Cell>

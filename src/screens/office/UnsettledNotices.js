@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components';
+import { english, t } from '../../domain/language';
 import { attentionReasons } from '../../domain/office/attention';
 import { isAdmin } from '../../domain/roles';
 import { useShipmentAttention } from '../../store/office';
@@ -8,14 +9,16 @@ import { findCause } from './attentionCauses';
 
 // The reasons that nothing else on a shipment's screen tells of.
 const notices = {
-  silentCrew: { advice: 'Work on this job may still be on a phone.' },
+  silentCrew: { advice: english('Work on this job may still be on a phone.') },
   uploads: {
-    advice: 'They arrive when that phone has a signal and the app is open.',
+    advice: english(
+      'They arrive when that phone has a signal and the app is open.',
+    ),
   },
   overdue: {
-    advice: 'Ask its crew, or change its date, close it or delete it.',
+    advice: english('Ask its crew, or change its date, close it or delete it.'),
   },
-  load: { action: 'Open the load' },
+  load: { action: english('Open the load') },
 };
 
 const UnsettledNotices = ({ shipment }) => {
@@ -31,11 +34,11 @@ const UnsettledNotices = ({ shipment }) => {
         <Notice
           key={row.id}
           tone="warning"
-          title={attentionReasons[row.reason].label}
-          message={[row.message, advice].filter(Boolean).join(' ')}
+          title={t(attentionReasons[row.reason].label)}
+          message={[row.message, advice && t(advice)].filter(Boolean).join(' ')}
           action={
             action && {
-              label: action,
+              label: t(action),
               onPress: () => navigation.navigate(...findCause(row)),
             }
           }

@@ -1,6 +1,8 @@
+import admin from './admin.js';
 import builder from './builder.js';
 import common from './common.js';
 import custody from './custody.js';
+import imports from './imports.js';
 import messages from './messages.js';
 import notices from './notices.js';
 import office from './office.js';
@@ -9,9 +11,11 @@ import passing from './passing.js';
 
 // Spanish as crews in the United States speak it, by its English. Model-written.
 export const spanishBySubject = {
+  admin,
   builder,
   common,
   custody,
+  imports,
   messages,
   notices,
   office,
