@@ -161,7 +161,7 @@ test('three phones with no signal make one signed inventory', async t => {
       await ana.tap('Start review');
       await seeText(
         ana,
-        'Covers the work of 3 phones: Ana Ruiz (2), Ben Okafor (3), Dee Park (2).',
+        'Covers the work of 3 phones: Ana Ruiz (2 items), Ben Okafor (3 items), Dee Park (2 items).',
       );
       // Her own photo and Dee's, which came in the file.
       await ana.page.waitForFunction(

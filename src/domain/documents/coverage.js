@@ -5,7 +5,7 @@ import { id, instant } from '../records/fields.js';
 import { compareText } from '../strings.js';
 import { prose } from './content/paragraphs.js';
 import { withoutBlanks } from './lines.js';
-import { asTime, joined, phrase } from './phrase.js';
+import { asTime, joined, phrase, withAside } from './phrase.js';
 import { count, rows, shape, text } from './schemaParts.js';
 
 // Whose phones an inventory covers, and whose it was signed without.
@@ -61,7 +61,9 @@ export const describeCoverage = ({ phones, unheard = [] }) => {
     count: phones.length,
     phones: joined(
       ', ',
-      phones.map(one => phrase('phoneWithItems', one)),
+      phones.map(one =>
+        withAside(one.name, phrase('itemCount', { count: one.items })),
+      ),
     ),
   });
   const gaps = unheard.map(({ name, heardAt }) =>

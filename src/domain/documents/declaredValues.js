@@ -1,4 +1,6 @@
 import { ruleError } from '../errors/index.js';
+import { fold } from '../words.js';
+import { asItemName } from './phrase.js';
 
 const WHOLE_DOLLARS = /^\$?\s*([1-9]\d{0,7}|[1-9]\d{0,2}(,\d{3})+)(\.00?)?$/;
 const MOST_DOLLARS = 99999999;
@@ -32,15 +34,17 @@ export const buildDeclarationEdits = (itemId, typed) => [
 
 const MOST_CHOICES = 5;
 
-// The lines not yet declared whose tag or name holds what was typed.
-export const findUndeclaredLines = (lines, typed) => {
-  const wanted = typed.trim().toLowerCase();
+// The lines not yet declared whose tag or name holds what was typed. `say` gives
+// a name as the reader sees it.
+export const findUndeclaredLines = (lines, typed, say) => {
+  const wanted = fold(typed.trim());
   const undeclared = lines.filter(line => line.id && !line.highValue);
-  const hasTag = line => line.tag.toLowerCase() === wanted;
+  const hasTag = line => fold(line.tag) === wanted;
   return [
     ...undeclared.filter(hasTag),
     ...undeclared.filter(
-      line => !hasTag(line) && line.name.toLowerCase().includes(wanted),
+      line =>
+        !hasTag(line) && fold(say(asItemName(line.name))).includes(wanted),
     ),
   ].slice(0, MOST_CHOICES);
 };

@@ -10,7 +10,7 @@ import { nameLine } from './content/lineNames.js';
 import { createFindingDifferences } from './findingDifferences.js';
 import { lineFields, printFields } from './lineFields.js';
 import { freezeLine, listLinePhotos, withoutBlanks } from './lines.js';
-import { asDamage, joined, phrase } from './phrase.js';
+import { asDamage, asReason, joined, phrase } from './phrase.js';
 import { findSignedLines, mergeSignedLines } from './signedLines.js';
 import { sayInAppLanguage } from './speaker.js';
 
@@ -63,7 +63,7 @@ const listDifferences = (job, item, signed, after) => {
   }
   if (!after) {
     const before = describeWholeLine(mergeSignedLines(signed));
-    const reason = item.deletedReason;
+    const reason = asReason(item.deletedReason);
     const now = reason ? phrase('deletedItemVoid', { reason }) : '';
     note('item', before, now, lastEditOf(item, ['deleted']));
     return differences;

@@ -7,7 +7,7 @@ import { labelOf, runLabel, sortByTag } from '../tags/labels.js';
 import { listStandingVoids, rollsOfJob, tallyRoll } from '../tags/tally.js';
 import { disassemblyCodes, packingCodes, proGearCodes } from './lineFields.js';
 import { freezeLine, withoutBlanks } from './lines.js';
-import { phrase } from './phrase.js';
+import { asReason, phrase } from './phrase.js';
 import { nameRoll } from './titles.js';
 
 export const freezeLegend = () => ({
@@ -42,7 +42,7 @@ export const freezeInventory = job => ({
       ? {
           tag: record.tagLabel,
           voided: record.itemName
-            ? phrase('deletedItemVoid', { reason: record.reason })
+            ? phrase('deletedItemVoid', { reason: asReason(record.reason) })
             : record.reason,
         }
       : freezeLine(job, record),

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { body, code, quiet, strong } from './content/paragraphs.js';
-import { asDollars, phrase } from './phrase.js';
+import { asContents, asDollars, asItemName, asRoom, phrase } from './phrase.js';
 import { count, mark, text } from './schemaParts.js';
 
 const yesOrNo = isSet => phrase(isSet ? 'yes' : 'no');
@@ -68,8 +68,21 @@ export const lineFields = [
     print: strong,
     column: 'tag',
   },
-  { name: 'name', schema: text, isRequired: true, print: body },
-  { name: 'room', schema: text, isRequired: true, print: body, column: 'room' },
+  {
+    name: 'name',
+    schema: text,
+    isRequired: true,
+    show: asItemName,
+    print: name => body(asItemName(name)),
+  },
+  {
+    name: 'room',
+    schema: text,
+    isRequired: true,
+    show: asRoom,
+    print: room => body(asRoom(room)),
+    column: 'room',
+  },
   {
     name: 'quantity',
     schema: count,
@@ -124,8 +137,11 @@ export const lineFields = [
   {
     name: 'contents',
     schema: text,
+    show: asContents,
     print: (contents, line) =>
-      quietly(isUnnamedCarton(line) ? 'cartonContents' : 'contents')(contents),
+      quietly(isUnnamedCarton(line) ? 'cartonContents' : 'contents')(
+        asContents(contents),
+      ),
     describes: true,
   },
   { name: 'makeModel', schema: text, print: quiet, describes: true },

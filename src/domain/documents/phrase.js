@@ -25,6 +25,15 @@ export const asDate = on => phrase('date', { on });
 
 export const asDollars = amount => phrase('dollars', { amount });
 
+// Stored English that may be the app's own, such as a catalog name. Whatever is
+// not stays as it was written.
+const asStandard = kind => text => text && { say: 'standard', kind, text };
+
+export const asItemName = asStandard('name');
+export const asRoom = asStandard('room');
+export const asContents = asStandard('contents');
+export const asReason = asStandard('reason');
+
 // "3 missing", or nothing at all for none.
 export const ifAny = (say, count) => count > 0 && phrase(say, { count });
 

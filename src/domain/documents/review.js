@@ -71,7 +71,7 @@ export const buildReview = sitting => {
   const inPart = name => sections.filter(({ part }) => part === name);
   const listPart = (...names) => names.flatMap(inPart).flatMap(listEntries);
   const snapshots = sitting.documents.map(({ snapshot }) => snapshot);
-  const { headings, wording, consent, unseenPhotoIds } = snapshots[0];
+  const { headings, consent, unseenPhotoIds } = snapshots[0];
   const { lines, replaces = [] } =
     snapshots.find(({ inventory }) => inventory)?.inventory ?? {};
   // The totals head the review, so an unsigned hand-off is named after them.
@@ -82,7 +82,6 @@ export const buildReview = sitting => {
   const everyLine = listPart(lines ? 'lines' : 'checkOff');
   return {
     headings,
-    wording,
     consent,
     lines,
     asksValues: sections.some(({ id }) => id === 'declaration'),

@@ -23,13 +23,12 @@ import {
   texts,
 } from './schemaParts.js';
 import { roles } from './signers.js';
+import { LONGEST_WORDING } from './standardWords.js';
 import { documentKinds } from './titles.js';
 import { version1Line } from './version1/schema.js';
 
 export const FORMAT = 'moving-inventory';
 export const VERSION = 2;
-
-const LONGEST_WORDING = 1000;
 
 const listFieldSchemas = isRequired =>
   Object.fromEntries(

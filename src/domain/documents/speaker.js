@@ -7,6 +7,7 @@ import { capitalised, twoDigits } from '../strings.js';
 import { inEnglish } from './inEnglish.js';
 import { phrase } from './phrase.js';
 import { languages, phraseTable } from './phrases/index.js';
+import { nameStandardKey, translateStandard } from './standardWords.js';
 
 const LONGEST_WORD = 60;
 
@@ -24,12 +25,14 @@ const nameZone = offset =>
 
 // Gives the function that puts a phrase into words. The `wording` that a
 // snapshot was signed with outranks today's table. Times are given at
-// `utcOffset`, whatever zone this program is in. `onWording` hears of each key.
+// `utcOffset`, whatever zone this program is in. `onWording` hears of each key,
+// and `onStandard` of each stored name.
 export const createSpeaker = ({
   language = 'en',
   wording,
   utcOffset = 0,
   onWording,
+  onStandard,
 } = {}) => {
   const column = languages.indexOf(language);
   const signed = own(wording, language);
@@ -80,6 +83,18 @@ export const createSpeaker = ({
     return damages.get(key);
   };
 
+  // A signed document translates only what it did when it was signed.
+  const sayStandard = ({ kind, text: stored }) => {
+    const text = say(stored);
+    onStandard?.(kind, text);
+    if (column === 0) {
+      return text;
+    }
+    return wording
+      ? (own(signed, nameStandardKey(kind, text)) ?? text)
+      : translateStandard(kind, text, language);
+  };
+
   const forms = new Map(
     Object.entries({
       joined: ({ separator, parts }) =>
@@ -103,6 +118,7 @@ export const createSpeaker = ({
       },
       dollars: ({ amount }) =>
         `$${inEnglish(() => formatNumber(say(amount).slice(0, 20)))}`,
+      standard: sayStandard,
       damage: recallDamage,
       damageInSentence: facts => sayDamage(facts, ', '),
     }),

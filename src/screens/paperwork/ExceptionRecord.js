@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, LabelValue, Row, StatusChip } from '../../components';
+import { asItemName } from '../../domain/documents/phrase';
+import { sayInAppLanguage } from '../../domain/documents/speaker';
 import { english, t } from '../../domain/language';
 import { space } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
@@ -18,7 +20,7 @@ const ExceptionRecord = ({ job, record }) => (
     <Row>
       <ItemTag job={job} itemId={record.itemId} tag={record.tag} />
       <AppText variant="strong" style={styles.name}>
-        {record.name}
+        {sayInAppLanguage(asItemName(record.name))}
       </AppText>
       <StatusChip {...KINDS[record.kind]} label={t(KINDS[record.kind].label)} />
     </Row>

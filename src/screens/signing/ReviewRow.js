@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, LinkButton, Row } from '../../components';
-import { phrase } from '../../domain/documents/phrase';
+import { asItemName, phrase } from '../../domain/documents/phrase';
 import { describeEntry } from '../../domain/documents/reviewEntries';
 import { colors, size, space } from '../../theme';
 import ChangedMark from './ChangedMark';
@@ -24,7 +24,9 @@ const ReviewRow = ({ entry, reading, brief, style }) => {
   const { subject } = entry;
   const { itemId, tag } = subject;
   // A check-off holds only the tags of pieces that are in order.
-  const name = say(subject.name ?? job.contents.get('items', itemId)?.name);
+  const name = say(
+    subject.name ?? asItemName(job.contents.get('items', itemId)?.name),
+  );
   const { details, blocks } = describeEntry(entry, say);
   const remarks = reading.remarks.filter(
     remark => itemId && remark.itemId === itemId && !subject.author,

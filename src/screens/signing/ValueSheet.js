@@ -8,7 +8,7 @@ import {
   TextField,
 } from '../../components';
 import { findUndeclaredLines } from '../../domain/documents/declaredValues';
-import { phrase } from '../../domain/documents/phrase';
+import { asItemName, asRoom, phrase } from '../../domain/documents/phrase';
 import SignAgainNotice from './SignAgainNotice';
 import useErrorText from './useErrorText';
 
@@ -43,11 +43,11 @@ const ValueSheet = ({ line: given, reading, onClose }) => {
           value={query}
           onChange={setQuery}
         />
-        {findUndeclaredLines(review.lines, query).map(choice => (
+        {findUndeclaredLines(review.lines, query, say).map(choice => (
           <ListRow
             key={choice.id}
-            title={`${choice.tag} · ${choice.name}`}
-            subtitle={choice.room}
+            title={`${choice.tag} · ${say(asItemName(choice.name))}`}
+            subtitle={say(asRoom(choice.room))}
             onPress={() => setLine(choice)}
           />
         ))}
@@ -58,7 +58,7 @@ const ValueSheet = ({ line: given, reading, onClose }) => {
   return (
     <Sheet
       visible
-      title={`${line.tag} · ${line.name}`}
+      title={`${line.tag} · ${say(asItemName(line.name))}`}
       onClose={onClose}
       footer={<PillButton label={words('value.save')} onPress={save} />}
     >

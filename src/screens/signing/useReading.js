@@ -21,7 +21,6 @@ const useReading = (job, state, flow, handlers) => {
     language,
     say: createSpeaker({
       language,
-      wording: review.wording,
       utcOffset: 0 - new Date(sitting.now).getTimezoneOffset(),
     }),
     remarks: freezeRemarks(job, remarks, sitting.parties),

@@ -1,4 +1,4 @@
-import { asTime, phrase } from '../phrase.js';
+import { asItemName, asTime, phrase } from '../phrase.js';
 import {
   body,
   column,
@@ -42,9 +42,13 @@ export const describeChanges = (paper, title, changes) => {
         ...difference,
       })),
     ),
-    identify: ({ itemId, tag, name }) => ({ itemId, tag, name }),
+    identify: ({ itemId, tag, name }) => ({
+      itemId,
+      tag,
+      name: asItemName(name),
+    }),
     listCells: row => [
-      [strong(row.tag), body(row.name)],
+      [strong(row.tag), body(asItemName(row.name))],
       describeSide(row.before, row.after ? [] : row.photos),
       describeSide(row.after, row.photos),
       [

@@ -1,5 +1,5 @@
 import { inGroupsOf } from '../../collections.js';
-import { asDate, joined, phrase, withAside } from '../phrase.js';
+import { asDate, asItemName, joined, phrase, withAside } from '../phrase.js';
 import {
   body,
   carrierName,
@@ -109,13 +109,13 @@ export const describeRemarks = ({ remarks }) => ({
     author,
     itemId,
     tag,
-    name: tag ? name : phrase('generalRemark'),
+    name: tag ? asItemName(name) : phrase('generalRemark'),
   }),
   listCells: ({ by, tag, name, isItemDeleted, text }) => [
     [body(by)],
     [
       tag ? strong(tag) : body(phrase('generalRemark')),
-      body(name),
+      body(asItemName(name)),
       isItemDeleted && quiet(phrase('remarkedItemDeleted')),
     ],
     [body(text)],

@@ -2,7 +2,15 @@ import { groupBy } from '../../collections.js';
 import { totalProGear } from '../../inventory/proGear.js';
 import { describeCoverage } from '../coverage.js';
 import { lineFields, printFields } from '../lineFields.js';
-import { asDamage, asTime, ifAny, joined, phrase } from '../phrase.js';
+import {
+  asDamage,
+  asItemName,
+  asReason,
+  asTime,
+  ifAny,
+  joined,
+  phrase,
+} from '../phrase.js';
 import { describeHighValue } from './highValue.js';
 import { identifyLine } from './lineNames.js';
 import {
@@ -130,7 +138,13 @@ const describeLines = ({ snapshot }, photos) => {
         ? [
             [strong(line.tag)],
             [strong(phrase('voidMark'))],
-            [quiet(line.voided)],
+            [
+              quiet(
+                typeof line.voided === 'string'
+                  ? asReason(line.voided)
+                  : line.voided,
+              ),
+            ],
           ]
         : [
             printColumn('tag', line),
@@ -188,7 +202,8 @@ const describeGallery = (paper, photos) => ({
       photo,
       PHOTO_HEIGHT,
     );
-    const { tag, name } = line;
+    const { tag } = line;
+    const name = asItemName(line.name);
     return [
       [
         picture,

@@ -10,7 +10,7 @@ import {
   strong,
   total,
 } from '../content/paragraphs.js';
-import { ifAny, joined, phrase } from '../phrase.js';
+import { asItemName, ifAny, joined, phrase } from '../phrase.js';
 import { checkMethods } from './schema.js';
 import { countExtras, describeExtras, identifyItem } from './sharedContent.js';
 
@@ -149,7 +149,7 @@ const describeHandedOver = (rows = []) => ({
   identify: identifyItem,
   listCells: ({ tag, name, count, quantity, fromPlace }) => [
     [strong(tag)],
-    [body(name)],
+    [body(asItemName(name))],
     [
       body(
         count < quantity
@@ -186,11 +186,12 @@ export const describeCheckOff = ({ snapshot }) => {
       ...identifyItem(note),
       isAbsent: note.kind === 'missing' || note.kind === 'short',
     }),
-    listCells: ({ itemId, tag, name, text }) => [
+    listCells: ({ itemId, tag, name, kind, text }) => [
       [strong(tag)],
-      [body(name)],
+      [body(asItemName(name))],
       [body(text)],
-      [quiet(nameMethod(methodsByItem.get(itemId)))],
+      // A missing item was not seen, however its mark was made.
+      [quiet(kind !== 'missing' && nameMethod(methodsByItem.get(itemId)))],
     ],
     listNotes: ({ text }) => [{ text }],
   });

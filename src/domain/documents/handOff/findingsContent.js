@@ -10,6 +10,8 @@ import {
 } from '../content/paragraphs.js';
 import {
   asDamage,
+  asItemName,
+  asRoom,
   asTime,
   ifAny,
   inLowerCase,
@@ -92,8 +94,8 @@ const describeFindingsTable = (paper, title, rows) => {
     listCells: entry => [
       [
         strong(entry.tag),
-        body(entry.name),
-        quiet(entry.room),
+        body(asItemName(entry.name)),
+        quiet(asRoom(entry.room)),
         gap(4),
         label(phrase('custodyLabel')),
         body(entry.custody),
@@ -138,7 +140,7 @@ const describeLateFindings = (paper, rows = []) => ({
   }) => [
     [
       strong(tag),
-      body(name),
+      body(asItemName(name)),
       gap(4),
       label(phrase('custodyLabel')),
       body(custody),

@@ -1,9 +1,13 @@
 import { body, column, strong } from '../content/paragraphs.js';
-import { ifAny, phrase } from '../phrase.js';
+import { asItemName, ifAny, phrase } from '../phrase.js';
 
 // What a receipt and an exception report both say.
 
-export const identifyItem = ({ itemId, tag, name }) => ({ itemId, tag, name });
+export const identifyItem = ({ itemId, tag, name }) => ({
+  itemId,
+  tag,
+  name: asItemName(name),
+});
 
 export const countExtras = extras => {
   const unmatched = extras.filter(extra => !extra.matchedItemId);

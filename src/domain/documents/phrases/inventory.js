@@ -49,7 +49,6 @@ export const inventoryPhrases = {
     'Covers the work of 1 phone: {phones}.',
     'Incluye el trabajo de 1 teléfono: {phones}.',
   ],
-  phoneWithItems: ['{name} ({items})', '{name} ({items})'],
   phoneUnheard: [
     'Signed without word from the phone of {name}. Anything listed there is not included.',
     'Firmado sin noticias del teléfono de {name}. No se incluye lo que se haya anotado allí.',
