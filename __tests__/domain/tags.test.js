@@ -94,7 +94,7 @@ describe('a roll', () => {
   });
 
   test.each([
-    [rollFormValues(), 'Choose a colour'],
+    [rollFormValues(), 'Choose a color'],
     [{ prefix: 'ABCD' }, 'at most 3 letters'],
     [{ prefix: 'B1' }, 'at most 3 letters'],
     [{ startNo: '' }, 'The first number must be a whole number'],

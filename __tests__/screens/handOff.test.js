@@ -249,7 +249,7 @@ describe('the check-off', () => {
     );
     await carrier.send(move);
     await syncSoon();
-    await see('This hand-off was cancelled');
+    await see('This hand-off was canceled');
   });
 });
 

@@ -51,7 +51,7 @@ test('a packer sees who they are and their own rolls, and manages nothing', asyn
   ]) {
     await screen.findByText(text);
   }
-  expect(screen.getByText(/Version 0.1.0 · https:\/\/fake/)).toBeOnTheScreen();
+  expect(screen.getByText(/Version 0.3.0 · https:\/\/fake/)).toBeOnTheScreen();
   expect(screen.queryByText(/Red roll|Manage rolls|Crew/)).toBeNull();
 });
 

@@ -176,7 +176,7 @@ test('a roll that overlaps a colleague’s is refused, and the form is kept', as
   await screen.findByText('Sofa, 3 cushion');
   await tap('Choose a tag roll');
   await tap('Start roll');
-  await screen.findByText('Choose a colour');
+  await screen.findByText('Choose a color');
   await tap('Red');
   await type('Prefix', 'b');
   await type('First number', '0');

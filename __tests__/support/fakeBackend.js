@@ -6,7 +6,6 @@ import {
   httpBody,
   httpStatus,
   noOrganisation,
-  notFound,
   ruleError,
 } from '../../src/domain/errors/index.js';
 import { pause } from '../../src/domain/pace.js';
@@ -77,7 +76,7 @@ export const createFakeBackend = ({ now = Date.now, pageSize } = {}) => {
     }
     const handle = handInRoutes[route] ?? memberRoutes[route];
     if (!handle) {
-      throw notFound('address');
+      throw ruleError('address_not_found');
     }
     return handle({ ...request, server, user, store: stores.get(user.orgId) });
   };

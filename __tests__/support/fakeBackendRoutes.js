@@ -21,7 +21,7 @@ import {
   pushSchema,
   typesIn,
 } from '../../src/domain/merge/index.js';
-import { notFound, ruleError } from '../../src/domain/errors/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import {
   deriveServerSecret,
   issueKeys,
@@ -38,7 +38,7 @@ const PASSING_SECRET = Buffer.alloc(32).toString('base64');
 
 const required = (value, what) => {
   if (!value) {
-    throw notFound(what);
+    throw ruleError(`${what}_not_found`);
   }
   return value;
 };

@@ -114,7 +114,7 @@ export function createNodeDevice(directory) {
     readSetting: settings.read,
     writeSetting: settings.write,
     removeSetting: settings.remove,
-    appVersion: '0.1.0',
+    appVersion: '0.3.0',
 
     /** Sets what the next pickPhotos gives: a count, or files' bytes. */
     nextPick: choice => picks.push(choice),

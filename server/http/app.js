@@ -6,7 +6,7 @@ import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import { fileURLToPath } from 'node:url';
 import { DAY, MINUTE } from '../../src/domain/durations.js';
-import { notFound } from '../../src/domain/errors/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { routes } from '../routes/index.js';
 import { SMALL_BODY_BYTES } from './bodies.js';
 import { sendError } from './errors.js';
@@ -75,7 +75,9 @@ export const createApp = async (
   app.decorateRequest('user', null);
   app.decorateRequest('denial', null);
   app.setErrorHandler(sendError);
-  app.setNotFoundHandler(async () => Promise.reject(notFound('address')));
+  app.setNotFoundHandler(async () =>
+    Promise.reject(ruleError('address_not_found')),
+  );
   app.addHook('onRequest', async (request, reply) => {
     reply.headers(safeHeaders);
   });
@@ -90,6 +92,7 @@ export const createApp = async (
     await api.register(rateLimit, {
       max: requestsPerMinute,
       timeWindow: MINUTE,
+      errorResponseBuilder: () => ruleError('too_many_requests'),
       // Bad tokens count apart, so they keep nobody at that address from signing in.
       keyGenerator: ({ user, ip, denial }) =>
         user?.id ?? (denial ? `${ip} denied` : ip),

@@ -7,7 +7,7 @@ import {
 import { ImportError } from '../import/readError.js';
 import { isDiskFull } from '../storage/diskSpace.js';
 
-const codeByStatus = { 404: 'not_found', 413: 'too_large', 429: 'throttled' };
+const codeByStatus = { 404: 'not_found', 413: 'too_large' };
 
 // A database's message and details can quote a customer's data. The stack's
 // frames cannot.
@@ -43,7 +43,7 @@ export const describeError = (error, request) => {
     return [statusCode, { code, message }];
   }
   request.log.error({ fault: forLog(error) }, 'fault');
-  return [500, { code: 'server', message: 'The server failed. Try again.' }];
+  return [500, httpBody(ruleError('server_failed'))];
 };
 
 export const sendError = (error, request, reply) => {

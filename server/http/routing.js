@@ -1,4 +1,5 @@
 import { accessLevels, bearerOf } from './access.js';
+import { checkAppVersion } from './appVersion.js';
 import { readBody } from './bodies.js';
 import { readUpload } from './uploads.js';
 import { checkPart } from './validation.js';
@@ -49,6 +50,9 @@ export const addRoute = (app, backend, route) => {
       },
     ],
     preParsing: async request => {
+      if (route.access !== 'anyone' && !route.servesOldApps) {
+        checkAppVersion(request);
+      }
       if (request.denial) {
         throw request.denial;
       }

@@ -43,6 +43,7 @@ const signInRequest = v.object({
   email,
   redirectUri: shortText,
   state: urlSafe(1, 200),
+  language: v.optional(shortText),
   codeChallenge: v.pipe(
     v.string(),
     v.regex(/^[\w-]{43}$/, 'This is the verifier’s SHA-256 in base64url'),
@@ -65,7 +66,7 @@ const retryWith = (reply, sendForm, subject) => error => {
   if (!(error instanceof RuleError)) {
     throw error;
   }
-  return sendForm(reply.code(httpStatus(error)), subject, error.message);
+  return sendForm(reply.code(httpStatus(error)), subject, error);
 };
 
 const redirectWithToken =
@@ -155,6 +156,7 @@ export const authRoutes = [
     url: '/auth/signout',
     summary: 'Revoke this bearer token',
     access: 'account',
+    servesOldApps: true,
     handle: async ({ backend, request }) => {
       await endSession(backend, bearerOf(request));
     },

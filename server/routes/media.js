@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { notFound } from '../../src/domain/errors/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { limits } from '../../src/domain/limits.js';
 import { printSizes } from '../../src/domain/pdf/printSizes.js';
 import { hexHash, id } from '../../src/domain/records/fields.js';
@@ -42,7 +42,7 @@ export const mediaRoutes = [
     handle: async ({ backend, user, params, query: { size }, reply }) => {
       const bytes = await findPhotoBytes(backend, user.orgId, params.id);
       if (!bytes) {
-        throw notFound('photo');
+        throw ruleError('photo_not_found');
       }
       return reply
         .type('image/jpeg')

@@ -19,7 +19,9 @@ export const changeResult = v.object({
   id: v.string(),
   status: v.picklist([200, 400, 403, 409, 424]),
   code: v.optional(v.string()),
+  problem: v.optional(v.string()),
   message: v.optional(v.string()),
+  parameters: v.optional(v.looseObject({})),
   updatedAt: v.optional(v.string()),
   made: v.optional(v.literal(true)),
 });

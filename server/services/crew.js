@@ -2,7 +2,7 @@ import { memberSchema } from '../../src/domain/accounts/schemas.js';
 import { MINUTE } from '../../src/domain/durations.js';
 import { newId } from '../../src/domain/ids.js';
 import { putServerRecord } from '../../src/domain/merge/index.js';
-import { notFound, ruleError } from '../../src/domain/errors/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { pause } from '../../src/domain/pace.js';
 import { parseOrThrow } from '../../src/domain/records/types.js';
 import { orUpdate } from '../storage/database.js';
@@ -129,7 +129,7 @@ const withMember = (backend, orgId, id, work) =>
       .where('removed', '=', 0)
       .executeTakeFirst();
     if (!row) {
-      throw notFound('crew member');
+      throw ruleError('crew_member_not_found');
     }
     return work(transaction, row);
   });

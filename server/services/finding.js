@@ -1,4 +1,4 @@
-import { notFound } from '../../src/domain/errors/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import {
   createCurrentTest,
   listCurrentDays,
@@ -39,7 +39,7 @@ export const pullCurrent = async (backend, { id: userId, orgId }) => {
 export const pullOrder = async (backend, { orgId }, id) => {
   const shipment = await createReader(backend.db, orgId).get('shipments', id);
   if (!shipment) {
-    throw notFound('shipment');
+    throw ruleError('shipment_not_found');
   }
   return { ...stampReply(backend), shipments: [shipment] };
 };

@@ -1,10 +1,6 @@
 import { groupBy } from '../../src/domain/collections.js';
 import { attachPdf, pdfKey } from '../../src/domain/merge/index.js';
-import {
-  RuleError,
-  notFound,
-  ruleError,
-} from '../../src/domain/errors/index.js';
+import { RuleError, ruleError } from '../../src/domain/errors/index.js';
 import { orUpdate } from '../storage/database.js';
 import { transact } from '../storage/transaction.js';
 import { readCarriedRecord } from '../verify/carriedRecord.js';
@@ -103,7 +99,7 @@ const decide = async ({ db, orgId }, id, state) => {
     .returning('userId')
     .executeTakeFirst();
   if (!decided) {
-    throw notFound('hand-in');
+    throw ruleError('hand_in_not_found');
   }
   return decided.userId;
 };

@@ -1,5 +1,5 @@
 import { newId } from '../../src/domain/ids.js';
-import { notFound, ruleError } from '../../src/domain/errors/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { newSecret, sha256 } from './secrets.js';
 
 // The key is shown once. Only its hash is stored.
@@ -29,7 +29,7 @@ export const revokeKey = async ({ db }, orgId, id) => {
     .where('id', '=', id)
     .executeTakeFirst();
   if (!numDeletedRows) {
-    throw notFound('key');
+    throw ruleError('key_not_found');
   }
 };
 

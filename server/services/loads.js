@@ -1,5 +1,5 @@
 import { linkLoad, writeLink } from '../../src/domain/merge/index.js';
-import { notFound } from '../../src/domain/errors/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { parseOrThrow } from '../../src/domain/records/types.js';
 import { isAdmin } from '../../src/domain/roles.js';
 import { inSlices, orUpdate } from '../storage/database.js';
@@ -142,7 +142,7 @@ export const withdrawLoad = (backend, orgId, loadId) =>
       .where('loadId', '=', loadId)
       .executeTakeFirst();
     if (!numDeletedRows) {
-      throw notFound('load');
+      throw ruleError('load_not_found');
     }
     await markStale(transaction, [loadId], { withdrawn: true });
   });
@@ -151,7 +151,7 @@ export const rejectLink = (backend, orgId, shipmentId) =>
   transact(backend, orgId, async ({ ledger, authorFor }) => {
     const link = await ledger.fetch('loadLinks', shipmentId);
     if (!link || link.deleted) {
-      throw notFound('linked shipment');
+      throw ruleError('linked_shipment_not_found');
     }
     return writeLink(ledger, shipmentId, { state: 'error' }, authorFor());
   });

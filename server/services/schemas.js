@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { email, line } from '../../src/domain/accounts/schemas.js';
+import { english, t } from '../../src/domain/language/index.js';
 import { limits } from '../../src/domain/limits.js';
 import {
   calendarDate,
@@ -12,11 +13,10 @@ export const MIN_PASSWORD_LENGTH = 10;
 
 export const newPassword = v.pipe(
   v.string(),
-  v.minLength(
-    MIN_PASSWORD_LENGTH,
-    `Use at least ${MIN_PASSWORD_LENGTH} characters`,
+  v.minLength(MIN_PASSWORD_LENGTH, english('Use at least 10 characters')),
+  v.maxLength(limits.name, () =>
+    t('Use at most {count} characters', { count: limits.name }),
   ),
-  v.maxLength(limits.name, `Use at most ${limits.name} characters`),
 );
 
 export const loadId = line('A load needs an id', limits.code);

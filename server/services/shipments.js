@@ -1,4 +1,4 @@
-import { notFound } from '../../src/domain/errors/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { newId } from '../../src/domain/ids.js';
 import { closeShipment } from '../../src/domain/merge/index.js';
 import { joinOrders } from '../../src/domain/merge/joinOrders.js';
@@ -49,7 +49,7 @@ export const join = (backend, user, ids) =>
 export const listDocuments = async ({ db }, orgId, id) => {
   const reader = createReader(db, orgId);
   if (!(await reader.get('shipments', id))) {
-    throw notFound('shipment');
+    throw ruleError('shipment_not_found');
   }
   return (await reader.contents(id, 'documents')).map(entry => entry.record);
 };

@@ -1,4 +1,4 @@
-import { notFound, ruleError } from '../../src/domain/errors/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { pdfKey, photoKey, snapshotKey } from '../../src/domain/merge/index.js';
 import { createReader } from '../storage/records.js';
 import { transact } from '../storage/transaction.js';
@@ -69,7 +69,7 @@ export const readSnapshot = async (backend, document) =>
 
 export const getDocument = async ({ db }, orgId, id) =>
   (await createReader(db, orgId).get('documents', id)) ??
-  Promise.reject(notFound('document'));
+  Promise.reject(ruleError('document_not_found'));
 
 // Checks the files of each `{ type, orgId, id }`, as a request for them would.
 export const recheckFiles = async (backend, references) => {

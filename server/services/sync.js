@@ -7,7 +7,7 @@ import {
   snapshotKey,
   typesIn,
 } from '../../src/domain/merge/index.js';
-import { notFound } from '../../src/domain/errors/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { appendHistory, createReader, feedOf } from '../storage/records.js';
 import { transact } from '../storage/transaction.js';
 import { traceAuthors } from './passing.js';
@@ -64,7 +64,7 @@ export const pull = async (backend, { id: userId, orgId }, query) => {
   const { since = 0, scope, shipment, limit = limits.recordsPerPull } = query;
   const { db, epoch } = backend;
   if (shipment && !(await createReader(db, orgId).get('shipments', shipment))) {
-    throw notFound('shipment');
+    throw ruleError('shipment_not_found');
   }
   const [column, value] =
     scope || shipment ? ['feed', feedOf(orgId, shipment)] : ['orgId', orgId];

@@ -177,7 +177,14 @@ export const appendHistory = (db, orgId, entries, receivedAt) =>
       entry.updatedAt,
       JSON.stringify(entry.fields),
       entry.status,
-      entry.code ? JSON.stringify(entry, ['code', 'message']) : null,
+      entry.code
+        ? JSON.stringify({
+            code: entry.code,
+            problem: entry.problem,
+            message: entry.message,
+            parameters: entry.parameters,
+          })
+        : null,
       receivedAt,
       position,
     ]),

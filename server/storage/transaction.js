@@ -1,5 +1,5 @@
 import { createLedger } from '../../src/domain/merge/index.js';
-import { notFound } from '../../src/domain/errors/index.js';
+import { ruleError } from '../../src/domain/errors/index.js';
 import { createTurns } from '../../src/domain/turns.js';
 import { createReader, writeRecords } from './records.js';
 
@@ -37,7 +37,7 @@ export async function transactIn(
     .returning('clock')
     .executeTakeFirst();
   if (!locked) {
-    throw notFound('organisation');
+    throw ruleError('organization_not_found');
   }
 
   const now = backend.now();

@@ -1,19 +1,41 @@
 import axios from 'axios';
 import { timeouts } from '../config/index.js';
+import { describeServerError } from '../domain/errors/index.js';
+import { t } from '../domain/language/index.js';
 
 // `status` is 0 when the server gave no answer.
 export class ApiError extends Error {
   constructor(status, body) {
-    super(
-      body?.message ??
-        (status === 0
-          ? 'The server cannot be reached. Try again when you have a signal.'
-          : `The server answered with error ${status}. Try again later.`),
-    );
+    super();
     this.name = 'ApiError';
     this.status = status;
     this.code = body?.code ?? (status === 0 ? 'offline' : 'server_error');
     this.body = body;
+  }
+
+  // In the form of a rejected change's result.
+  get rejection() {
+    const { problem, message, ...parameters } = this.body ?? {};
+    return {
+      status: this.status,
+      code: this.code,
+      problem,
+      parameters,
+      message: message ?? this.message,
+    };
+  }
+
+  // Worded when it is read, as sync's last error outlasts a change of language.
+  get message() {
+    const { status, body } = this;
+    if (typeof body?.message === 'string') {
+      return describeServerError(this.rejection);
+    }
+    return status === 0
+      ? t('The server cannot be reached. Try again when you have a signal.')
+      : t('The server answered with error {status}. Try again later.', {
+          status,
+        });
   }
 }
 

@@ -3,10 +3,10 @@ import { getDotPath, safeParse } from 'valibot';
 import { useTranslator } from './language';
 import { hideToast, showError } from './toasts';
 
-const findMessages = issues => {
+const findMessages = (issues, t) => {
   const found = {};
   for (const issue of issues) {
-    found[getDotPath(issue)?.split('.')[0] ?? ''] ??= issue.message;
+    found[getDotPath(issue)?.split('.')[0] ?? ''] ??= t(issue.message);
   }
   return found;
 };
@@ -37,7 +37,7 @@ const useForm = (schema, initial, resumed = initial) => {
   };
 
   const showIssues = issues => {
-    const found = findMessages(issues);
+    const found = findMessages(issues, t);
     setErrors(found);
     // The field may be scrolled out of view, or the issue may have no field.
     const homeless = Object.keys(found).find(name => !(name in values));

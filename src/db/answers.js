@@ -1,14 +1,10 @@
+import { buildRejection, ruleError } from '../domain/errors/index.js';
 import { parentsOf } from '../domain/merge/parents.js';
 import { recordKey } from '../domain/records/types.js';
 import { isEnquiry } from './dismissRejected.js';
 
 // The server has yet to get something that this change rests on.
 export const WAITING = 424;
-
-const RESTS_ON_REFUSED = {
-  code: 'rests_on_refused',
-  message: 'It belongs to a record that the server refused',
-};
 
 // The results that settle a change, as `{ entry, result }`. A refusal is
 // `absent` if the reply lacks its record. What waits for such a record would
@@ -59,7 +55,11 @@ export const answersOf = (queue, reply) => {
       const cause = causeOf(entry.change);
       if (cause) {
         const { unjudged } = cause;
-        refuse(entry, { ...result, ...RESTS_ON_REFUSED, unjudged });
+        refuse(entry, {
+          id: result.id,
+          ...buildRejection(ruleError('rests_on_refused')),
+          unjudged,
+        });
       }
     }
   }

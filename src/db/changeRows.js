@@ -1,6 +1,13 @@
 import { forIds, insertRows } from './sql.js';
 
-const REFUSAL_FIELDS = ['code', 'message', 'absent', 'unjudged'];
+const serializeRejection = ({
+  code,
+  problem,
+  message,
+  parameters,
+  absent,
+  unjudged,
+}) => JSON.stringify({ code, problem, message, parameters, absent, unjudged });
 
 // The queue's SQL. `changes` holds every change, and `unaccepted` the state of
 // those that are unsent, refused or dismissed. Any other has been accepted.
@@ -47,7 +54,7 @@ export const refile = (fromId, toId) => [
 
 export const markRefused = result => [
   `UPDATE unaccepted SET state = 'refused', refusal = ? WHERE id = ?`,
-  [JSON.stringify(result, REFUSAL_FIELDS), result.id],
+  [serializeRejection(result), result.id],
 ];
 
 export const markDismissed = ids =>

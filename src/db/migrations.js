@@ -1,3 +1,5 @@
+import { t } from '../domain/language/index.js';
+
 // Migration N brings a database from version N - 1 to N. A released one is
 // never edited. All SQL here and beside it must run on SQLite 3.9.
 export const migrations = [
@@ -121,7 +123,9 @@ export const migrate = async (database, steps = migrations) => {
   );
   if (version > steps.length) {
     throw new Error(
-      'This phone’s records were saved by a newer version of the app. Update the app to open them.',
+      t(
+        'This phone’s records were saved by a newer version of the app. Update the app to open them.',
+      ),
     );
   }
   for (let next = version; next < steps.length; next += 1) {

@@ -1,3 +1,4 @@
+import { t } from '../domain/language/index.js';
 import { createListeners } from '../domain/listeners.js';
 import { createTurns } from '../domain/turns.js';
 
@@ -12,7 +13,7 @@ export const createTransactions = database => {
   const transact = work =>
     inTurn(async () => {
       if (closed) {
-        throw new Error('You were signed out. Sign in again to go on.');
+        throw new Error(t('You were signed out. Sign in again to go on.'));
       }
       const statements = [];
       const effects = [];

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { useMemo } from 'react';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { getLocale, t } from '../domain/language';
 
 const ISO_DATE = 'YYYY-MM-DD';
 
@@ -15,6 +16,9 @@ const DatePicker = ({ visible, value, onPick, onCancel }) => {
     <DateTimePickerModal
       isVisible={visible}
       mode="date"
+      locale={getLocale()}
+      confirmTextIOS={t('Confirm')}
+      cancelTextIOS={t('Cancel')}
       date={date}
       onConfirm={picked => onPick(moment(picked).format(ISO_DATE))}
       onCancel={onCancel}

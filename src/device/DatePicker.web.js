@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { t } from '../domain/language';
 
 const DatePicker = ({ visible, value, onPick, onCancel }) => {
   const dialogRef = useRef(null);
@@ -15,7 +16,7 @@ const DatePicker = ({ visible, value, onPick, onCancel }) => {
   return visible ? (
     <dialog
       ref={dialogRef}
-      aria-label="Choose a date"
+      aria-label={t('Choose a date')}
       onCancel={onCancel}
       style={styles.dialog}
     >
@@ -23,17 +24,17 @@ const DatePicker = ({ visible, value, onPick, onCancel }) => {
         <input
           type="date"
           name="date"
-          aria-label="Date"
+          aria-label={t('Date')}
           defaultValue={value}
           max="9999-12-31"
           required
           style={styles.input}
         />
         <button type="button" onClick={onCancel} style={styles.button}>
-          Cancel
+          {t('Cancel')}
         </button>
         <button type="submit" style={styles.button}>
-          Confirm
+          {t('Confirm')}
         </button>
       </form>
     </dialog>

@@ -2,7 +2,9 @@ import { read } from '@dr.pogodin/react-native-fs';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { t } from '../domain/language';
 import { fromFileUri } from './fileUri';
+import { buildPreviewLabels } from './previewLabels';
 
 // The file crosses in parts, so that a long one never sits in the app's heap.
 const PART_BYTES = 768 * 1024;
@@ -28,7 +30,12 @@ const PdfView = ({ folder, path, style, onError }) => {
     const length = Math.min(PART_BYTES, size - position);
     const base64 = await read(file, length, position, 'base64');
     if (asker === webView.current) {
-      const part = JSON.stringify({ base64, position, size });
+      const part = JSON.stringify({
+        base64,
+        position,
+        size,
+        labels: buildPreviewLabels(),
+      });
       asker?.injectJavaScript(`receivePdfPart(${part}); true;`);
     }
   };
@@ -53,7 +60,7 @@ const PdfView = ({ folder, path, style, onError }) => {
         onContentProcessDidTerminate={() => setRestarts(restarts + 1)}
         onRenderProcessGone={({ nativeEvent }) =>
           nativeEvent.didCrash
-            ? onError?.(new Error('The preview stopped.'))
+            ? onError?.(new Error(t('The preview stopped.')))
             : setRestarts(restarts + 1)
         }
       />

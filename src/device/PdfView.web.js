@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
+import { buildPreviewLabels } from './previewLabels';
 
 const PdfView = ({ folder, path, style, onError }) => {
   const hostRef = useRef(null);
@@ -12,7 +13,9 @@ const PdfView = ({ folder, path, style, onError }) => {
     const showing = Promise.all([
       import('./pdfPreview/inBrowser.web'),
       folder.readBytes(path),
-    ]).then(([{ showPdf }, bytes]) => showPdf(host, bytes, fail));
+    ]).then(([{ showPdf }, bytes]) =>
+      showPdf(host, bytes, buildPreviewLabels(), fail),
+    );
     showing.catch(fail);
 
     return () => {

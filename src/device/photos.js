@@ -1,5 +1,6 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { t } from '../domain/language';
 import { DeviceError } from './DeviceError';
 import { requestCamera } from './permissions';
 import { storageError } from './storageError';
@@ -37,7 +38,7 @@ export async function pickPhotos({ source, limit = 1 }) {
   if (errorCode) {
     throw pickerErrors[errorCode]
       ? new DeviceError(pickerErrors[errorCode])
-      : storageError(errorMessage ?? 'The photo could not be added.');
+      : storageError(errorMessage ?? t('The photo could not be added.'));
   }
   // Android's older picker ignores the limit.
   return assets.slice(0, limit).map(asset => asset.uri);

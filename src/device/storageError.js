@@ -1,10 +1,11 @@
+import { t } from '../domain/language';
 import { DeviceError } from './DeviceError.js';
 
 const OUT_OF_SPACE = /disk is full|ENOSPC|QuotaExceeded/;
 
 /** Turns whatever a storage library rejects with into an Error. */
 export function storageError(failure) {
-  const message = failure?.message ?? String(failure ?? 'Storage failed.');
+  const message = failure?.message ?? String(failure ?? t('Storage failed.'));
   if (OUT_OF_SPACE.test(`${failure?.name} ${message}`)) {
     return new DeviceError('disk_full', failure);
   }

@@ -1,3 +1,4 @@
+import { t } from '../domain/language';
 import { DeviceError } from './DeviceError';
 import { storageError } from './storageError';
 
@@ -18,7 +19,7 @@ export function connectWorker(worker) {
   };
   worker.onerror = event => {
     crash = new Error(
-      event.message ?? 'Storage did not load. Reload the page.',
+      event.message ?? t('Storage did not load. Reload the page.'),
     );
     waiting.splice(0).forEach(({ reject }) => reject(crash));
   };

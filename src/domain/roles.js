@@ -1,4 +1,4 @@
-import { capitalised } from './strings.js';
+import { english, t } from './language/index.js';
 
 export const roles = ['packer', 'driver', 'admin'];
 
@@ -12,4 +12,10 @@ export const canDeleteOrder = (user, order) =>
 export const canUnlinkLoad = (user, shipment) =>
   isAdmin(user) || shipment.loadDriverId === user.id;
 
-export const roleName = capitalised;
+const roleNames = {
+  packer: english('Packer'),
+  driver: english('Driver'),
+  admin: english('Admin'),
+};
+
+export const roleName = role => t(roleNames[role]);

@@ -4,6 +4,7 @@ import TablePane from '../screens/office/TablePane';
 import { useAttention } from '../store/office';
 import { colors, size } from '../theme';
 import { findTabName } from './addresses';
+import InLanguage from './InLanguage';
 import { OfficeAttentionContext, useIsOffice } from './officeLayout';
 import OfficeRail from './OfficeRail';
 
@@ -53,23 +54,27 @@ const OfficeFrame = ({ navigation, state, children }) => {
   return (
     <View style={styles.frame}>
       {isFramed && (
-        <OfficeRail
-          tabName={showsTable ? 'Shipments' : tabName}
-          pageName={top?.name}
-          onTab={screen =>
-            navigation.navigate('Tabs', { screen }, { pop: true })
-          }
-          onPage={open}
-        />
+        <InLanguage>
+          <OfficeRail
+            tabName={showsTable ? 'Shipments' : tabName}
+            pageName={top?.name}
+            onTab={screen =>
+              navigation.navigate('Tabs', { screen }, { pop: true })
+            }
+            onPage={open}
+          />
+        </InLanguage>
       )}
       {isOffice && (
         <View style={showsTable ? styles.table : styles.hidden}>
-          <TablePane
-            attention={attention}
-            openId={top?.params?.shipmentId}
-            onOpen={({ id }) => open('Shipment', { shipmentId: id })}
-            onNewOrder={() => open('OrderForm')}
-          />
+          <InLanguage>
+            <TablePane
+              attention={attention}
+              openId={top?.params?.shipmentId}
+              onOpen={({ id }) => open('Shipment', { shipmentId: id })}
+              onNewOrder={() => open('OrderForm')}
+            />
+          </InLanguage>
         </View>
       )}
       <View style={showsTable ? styles.pane : styles.whole}>

@@ -1,12 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../components';
+import { english, t } from '../domain/language';
 import { colors, size, space } from '../theme';
 import { tabs } from './routes';
 
 const officePages = [
-  { name: 'Crew', label: 'Crew', icon: 'account-multiple-outline' },
-  { name: 'Import', label: 'Import', icon: 'file-upload-outline' },
-  { name: 'Report', label: 'Exports', icon: 'file-chart-outline' },
+  { name: 'Crew', label: english('Crew'), icon: 'account-multiple-outline' },
+  { name: 'Import', label: english('Import'), icon: 'file-upload-outline' },
+  { name: 'Report', label: english('Exports'), icon: 'file-chart-outline' },
 ];
 
 const places = [...tabs.slice(0, -1), ...officePages, ...tabs.slice(-1)];
@@ -21,13 +22,13 @@ const OfficeRail = ({ tabName, pageName, onTab, onPage }) => {
       <ScrollView>
         <View role="tablist" aria-orientation="vertical">
           {places.map(place => {
-            const { name, label = name, icon } = place;
+            const { name, label, icon } = place;
             const open = officePages.includes(place) ? onPage : onTab;
             return (
               <Touchable
                 key={name}
                 role="tab"
-                label={label}
+                label={t(label)}
                 aria-selected={name === current}
                 onPress={() => open(name)}
                 style={[styles.place, name === current && styles.current]}
@@ -37,7 +38,7 @@ const OfficeRail = ({ tabName, pageName, onTab, onPage }) => {
                   variant={name === current ? 'labelStrong' : 'label'}
                   color={colors.onDark}
                 >
-                  {label}
+                  {t(label)}
                 </AppText>
               </Touchable>
             );

@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { AppText, EmptyState, errorMessage, Screen } from '../components';
+import { t } from '../domain/language';
 
 const FailedScreen = ({ error, resetErrorBoundary }) => {
   const navigation = useContext(NavigationContext);
@@ -12,9 +13,11 @@ const FailedScreen = ({ error, resetErrorBoundary }) => {
     >
       <EmptyState
         icon="alert-circle-outline"
-        title="This screen could not be shown"
-        message="Everything that you saved is safe on this phone, and so is the item in hand. If it happens again, read the line below to your office."
-        action={{ label: 'Try again', onPress: () => resetErrorBoundary() }}
+        title={t('This screen could not be shown')}
+        message={t(
+          'Everything that you saved is safe on this phone, and so is the item in hand. If it happens again, read the line below to your office.',
+        )}
+        action={{ label: t('Try again'), onPress: () => resetErrorBoundary() }}
       >
         <AppText selectable center variant="label">
           {errorMessage(error)}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../components';
+import { t } from '../domain/language';
 import { colors, readableWidth, size, space } from '../theme';
 import { useIsOffice } from './officeLayout';
 
@@ -8,25 +9,26 @@ const TabBar = ({ state, descriptors, navigation, insets }) =>
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.row}>
         {state.routes.map((route, index) => {
+          const { label, icon } = descriptors[route.key].options;
           const isCurrent = index === state.index;
           const color = isCurrent ? colors.navy : colors.muted;
           return (
             <Touchable
               key={route.key}
               role="tab"
-              label={route.name}
+              label={t(label)}
               aria-selected={isCurrent}
               onPress={() => navigation.navigate(route.name)}
               style={[styles.tab, isCurrent && styles.current]}
             >
-              <Icon name={descriptors[route.key].options.icon} color={color} />
+              <Icon name={icon} color={color} />
               <AppText
                 variant={isCurrent ? 'labelStrong' : 'label'}
                 color={color}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.1}
               >
-                {route.name}
+                {t(label)}
               </AppText>
             </Touchable>
           );

@@ -20,12 +20,12 @@ const TabNavigator = () => (
     tabBar={renderTabBar}
     screenOptions={{ headerShown: false }}
   >
-    {tabs.map(({ name, component, icon }) => (
+    {tabs.map(({ name, label, component, icon }) => (
       <Tabs.Screen
         key={name}
         name={name}
         component={component}
-        options={{ icon }}
+        options={{ label, icon }}
       />
     ))}
   </Tabs.Navigator>

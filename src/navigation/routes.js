@@ -1,3 +1,4 @@
+import { english } from '../domain/language';
 import AssignCrewScreen from '../screens/admin/AssignCrewScreen';
 import CarrierScreen from '../screens/admin/CarrierScreen';
 import CrewScreen from '../screens/admin/CrewScreen';
@@ -40,10 +41,30 @@ import { keepCatalogFresh } from '../store/actions/catalog';
 import HomeScreen from './HomeScreen';
 
 export const tabs = [
-  { name: 'Shipments', component: HomeScreen, icon: 'truck-outline' },
-  { name: 'Scan', component: ScanScreen, icon: 'barcode-scan' },
-  { name: 'Paperwork', component: PaperworkScreen, icon: 'file-sign' },
-  { name: 'Profile', component: ProfileScreen, icon: 'account-outline' },
+  {
+    name: 'Shipments',
+    label: english('Shipments'),
+    component: HomeScreen,
+    icon: 'truck-outline',
+  },
+  {
+    name: 'Scan',
+    label: english('Scan'),
+    component: ScanScreen,
+    icon: 'barcode-scan',
+  },
+  {
+    name: 'Paperwork',
+    label: english('Paperwork'),
+    component: PaperworkScreen,
+    icon: 'file-sign',
+  },
+  {
+    name: 'Profile',
+    label: english('Profile'),
+    component: ProfileScreen,
+    icon: 'account-outline',
+  },
 ];
 
 export const stackScreens = [

@@ -1,4 +1,5 @@
 import { EmptyState, List, Loading } from '../components';
+import { t } from '../domain/language';
 
 // A list of what `useAsync` gives. `empty` holds an EmptyState's props.
 const ServerList = ({ source, data = source.data, empty, ...list }) => {
@@ -6,9 +7,11 @@ const ServerList = ({ source, data = source.data, empty, ...list }) => {
   const withoutRows = error ? (
     <EmptyState
       icon="cloud-off-outline"
-      title={error.code === 'offline' ? 'No connection' : 'That did not load'}
+      title={
+        error.code === 'offline' ? t('No connection') : t('That did not load')
+      }
       message={error.message}
-      action={{ label: 'Try again', onPress: reload }}
+      action={{ label: t('Try again'), onPress: reload }}
     />
   ) : (
     <EmptyState {...empty} />

@@ -1,16 +1,21 @@
 import { useEffect } from 'react';
 import { EmptyState, Loading, Screen, TrainingContext } from '../components';
+import { t } from '../domain/language';
 import { useJob } from '../store/job';
 
-const DELETED = { icon: 'delete-outline', title: 'This order was deleted' };
+const describeDeleted = () => ({
+  icon: 'delete-outline',
+  title: t('This order was deleted'),
+});
 
 // A bookmark may be opened before the first sync has brought its shipment.
-const NOT_HERE = {
+const describeAbsent = () => ({
   icon: 'cloud-download-outline',
-  title: 'This shipment is not here yet',
-  message:
+  title: t('This shipment is not here yet'),
+  message: t(
     'It appears as soon as it has synced. If it does not, check the address.',
-};
+  ),
+});
 
 // Gives a screen the `job` of its route's shipment, once that is in memory.
 // Another phone may delete the order, or join it to another, while the
@@ -35,11 +40,11 @@ const withJob = JobScreen => {
       );
     }
     return (
-      <Screen title="Shipment" onBack={navigation.goBack}>
+      <Screen title={t('Shipment')} onBack={navigation.goBack}>
         {job && !joinedInto ? (
           <EmptyState
-            {...(job.shipment ? DELETED : NOT_HERE)}
-            action={{ label: 'Shipments', onPress: navigation.popToTop }}
+            {...(job.shipment ? describeDeleted() : describeAbsent())}
+            action={{ label: t('Shipments'), onPress: navigation.popToTop }}
           />
         ) : (
           <Loading />

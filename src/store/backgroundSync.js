@@ -4,14 +4,15 @@ import {
   scheduleWakes,
   watchBackground,
 } from '../device/background';
+import { t } from '../domain/language';
 import { setOutOfSight } from '../domain/pace';
 import { createSessionControl } from './actions/session';
 import { hasWorkToSend } from './actions/unsentWork';
 
-const NOTIFICATION = {
-  title: 'Sending your work',
-  message: 'This ends by itself once your photos and paperwork are sent.',
-};
+const describeNotification = () => ({
+  title: t('Sending your work'),
+  message: t('This ends by itself once your photos and paperwork are sent.'),
+});
 
 // Sync reports its own failures, and what is unsent stays in the queue.
 const syncQuietly = async workspace => workspace?.sync.run().catch(() => {});
@@ -23,7 +24,7 @@ export const syncInBackground = workspace => {
   const unwatch = watchBackground(async isOutOfSight => {
     setOutOfSight(isOutOfSight);
     if (isOutOfSight && (await hasWorkToSend(workspace).catch(() => false))) {
-      await keepAwakeFor(() => syncQuietly(current), NOTIFICATION);
+      await keepAwakeFor(() => syncQuietly(current), describeNotification());
     }
   });
   return () => {

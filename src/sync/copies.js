@@ -3,7 +3,7 @@ import { snapshotPath } from '../db/paths.js';
 import { derivedId } from '../domain/ids.js';
 import { passingLimits } from '../domain/passing/limits.js';
 import { readCopy } from '../domain/passing/proofs.js';
-import { rethrowUnlessOwnFault, shipmentFault } from './faults.js';
+import { rethrowUnlessOwnFault, buildResendFault } from './faults.js';
 
 const SMALL_PART = 4000;
 
@@ -142,7 +142,7 @@ export const returnOldCopies = async link => {
       await returnCopy(link, shipmentId, old).catch(async error => {
         await rethrowUnlessOwnFault(link, error);
         const shipment = directory.get('shipments', shipmentId);
-        faults.push(shipmentFault(shipment, 'sent again', error));
+        faults.push(buildResendFault(shipment, error));
       });
     }
   }

@@ -1,3 +1,5 @@
+import { t } from '../domain/language/index.js';
+
 const NO_ANSWER = [0, 502, 503, 504];
 
 // Having no signal, no session or a busy server is not the fault of the file
@@ -16,11 +18,29 @@ export const rethrowUnlessOwnFault = async ({ api }, error) => {
 
 // Reported when the rest of the run is done.
 export class PartFault extends Error {
-  constructor(what, cause) {
-    super(`${what}. ${cause.message}`);
-    Object.assign(this, { cause, status: cause.status });
+  // `describe` puts the cause's message in a sentence.
+  constructor(cause, describe) {
+    super();
+    Object.assign(this, { cause, describe, status: cause.status });
+  }
+
+  get message() {
+    return this.describe(this.cause.message);
   }
 }
 
-export const shipmentFault = (shipment, action, cause) =>
-  new PartFault(`Shipment ${shipment?.number} could not be ${action}`, cause);
+export const buildDownloadFault = (shipment, cause) =>
+  new PartFault(cause, reason =>
+    t('Shipment {number} could not be downloaded. {reason}', {
+      number: shipment?.number,
+      reason,
+    }),
+  );
+
+export const buildResendFault = (shipment, cause) =>
+  new PartFault(cause, reason =>
+    t('Shipment {number} could not be sent again. {reason}', {
+      number: shipment?.number,
+      reason,
+    }),
+  );

@@ -1,8 +1,9 @@
 import { snapshotPath } from '../db/paths.js';
 import { ApiError } from '../api/index.js';
+import { t } from '../domain/language/index.js';
 import { limits } from '../domain/limits.js';
 import { letOthersRun } from '../domain/pace.js';
-import { rethrowUnlessOwnFault, shipmentFault } from './faults.js';
+import { rethrowUnlessOwnFault, buildDownloadFault } from './faults.js';
 import { checkPage, checkRecords } from './replies.js';
 
 // Small enough that storing one leaves the screen responsive.
@@ -85,7 +86,7 @@ const fetchSnapshot = async ({ api, folder }, { id, contentHash }) => {
   if (!(await isHere())) {
     await folder.writeText(path, await api.downloadSnapshot(id));
     if (!(await isHere())) {
-      throw new Error('A signed document arrived damaged. Sync again.');
+      throw new Error(t('A signed document arrived damaged. Sync again.'));
     }
   }
 };
@@ -140,7 +141,7 @@ export const pullHeldShipments = async link => {
       // A restored server lacks a shipment until its maker has synced.
       if (!error.isUnknownShipment) {
         const shipment = directory.get('shipments', shipmentId);
-        faults.push(shipmentFault(shipment, 'downloaded', error));
+        faults.push(buildDownloadFault(shipment, error));
       }
     }
   }

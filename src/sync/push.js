@@ -1,4 +1,6 @@
 import { WAITING } from '../db/answers.js';
+import { buildRejection, ruleError } from '../domain/errors/index.js';
+import { t } from '../domain/language/index.js';
 import { recordKey } from '../domain/records/types.js';
 import {
   findProofs,
@@ -13,16 +15,11 @@ const UNACCEPTABLE = [400, 413];
 const SERVER_FAILED = 500;
 // A server with a full disk fails every change, so the search must end.
 const MOST_FAILED_CHANGES = 5;
-const SNAPSHOT_GONE = {
-  status: 400,
-  code: 'snapshot_gone',
-  message: 'The signed text is missing from this phone',
-};
 
-const setAside = ({ replica, inTurn }, { id }, { status, code, message }) =>
+const setAside = ({ replica, inTurn }, { id }, rejection) =>
   inTurn(() =>
     replica.receive({
-      results: [{ id, status, code, message, unjudged: true }],
+      results: [{ id, ...rejection, unjudged: true }],
     }),
   );
 
@@ -49,7 +46,11 @@ const pushBatch = async (link, batch, run) => {
   );
   const last = changes[changes.length - 1];
   if (last && (await lacksSnapshot(folder, last))) {
-    await setAside(link, changes.pop(), SNAPSHOT_GONE);
+    await setAside(
+      link,
+      changes.pop(),
+      buildRejection(ruleError('snapshot_gone')),
+    );
   }
   if (changes.length === 0) {
     return;
@@ -85,9 +86,13 @@ const pushBatch = async (link, batch, run) => {
       await pushBatch(link, changes.slice(half), run);
     } else if (error.status === SERVER_FAILED) {
       heldUp.add(recordKey(changes[0].type, changes[0].recordId));
-      faults.push(new PartFault('A change could not be sent', error));
+      faults.push(
+        new PartFault(error, reason =>
+          t('A change could not be sent. {reason}', { reason }),
+        ),
+      );
     } else {
-      await setAside(link, changes[0], error);
+      await setAside(link, changes[0], error.rejection);
     }
   }
 };

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { t } from '../domain/language/index.js';
 import { recordTypes } from '../domain/records/types.js';
 
 const isRecord = record => typeof record?.id === 'string';
@@ -22,7 +23,9 @@ const common = {
 const checker = schema => reply => {
   if (!v.is(schema, reply)) {
     throw new Error(
-      'The server’s answer made no sense. This network may need a sign-in of its own.',
+      t(
+        'The server’s answer made no sense. This network may need a sign-in of its own.',
+      ),
     );
   }
   return reply;

@@ -3,7 +3,7 @@ import { snapshotPath } from '../db/paths.js';
 import { createRecordSet } from '../domain/records/recordSet.js';
 import { isContentType, recordTypes } from '../domain/records/types.js';
 import { returnOldCopies } from './copies.js';
-import { rethrowUnlessOwnFault, shipmentFault } from './faults.js';
+import { rethrowUnlessOwnFault, buildResendFault } from './faults.js';
 import { lostChanges } from './lostChanges.js';
 import { fetchPage } from './pull.js';
 import { pushChanges } from './push.js';
@@ -62,7 +62,7 @@ export const rescueLostWork = async link => {
       await rescueShipment(link, id, { headers, noticedAt });
     } catch (error) {
       await rethrowUnlessOwnFault(link, error);
-      faults.push(shipmentFault(shipment, 'sent again', error));
+      faults.push(buildResendFault(shipment, error));
     }
   }
   if (faults.length === 0) {

@@ -62,7 +62,7 @@ jest.mock(
   () => require('./background').fakeBackgroundFetch,
 );
 jest.mock('react-native-webview', () => require('./WebView'));
-jest.mock('react-native-device-info', () => ({ getVersion: () => '0.1.0' }));
+jest.mock('react-native-device-info', () => ({ getVersion: () => '0.3.0' }));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

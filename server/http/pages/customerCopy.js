@@ -1,12 +1,13 @@
 import { buildLinkPath } from '../../../src/domain/documents/customerCopy.js';
 import { asTime, phrase } from '../../../src/domain/documents/phrase.js';
 import { languages } from '../../../src/domain/documents/phrases/index.js';
-import {
-  createSpeaker,
-  sayInEnglish,
-} from '../../../src/domain/documents/speaker.js';
+import { createSpeaker } from '../../../src/domain/documents/speaker.js';
+import { describeServerError } from '../../../src/domain/errors/index.js';
+import { getLocale } from '../../../src/domain/language/index.js';
+import { findLanguage } from '../../../src/domain/language/locales.js';
 import { withoutSuperseded } from '../../../src/domain/records/signedDocuments.js';
 import { describeError } from '../errors.js';
+import { inPageLocale } from './language.js';
 import { html, sendPage } from './layout.js';
 
 // `headings` are the documents' titles as phrases, by id.
@@ -53,13 +54,17 @@ const sayInEveryLanguage = text =>
   );
 
 export const sendCopyErrorPage = (error, request, reply) => {
-  const [status, { problem, message }] = describeError(error, request);
+  const [status, body] = describeError(error, request);
   reply.removeHeader('content-disposition');
-  sendPage(
-    reply.code(status),
-    sayInEnglish(phrase('copy.title')),
-    problem === 'copy_unavailable'
-      ? sayInEveryLanguage(phrase('copy.unavailable'))
-      : html`<p>${message}</p>`,
+  inPageLocale(reply, () =>
+    sendPage(
+      reply.code(status),
+      createSpeaker({ language: findLanguage(getLocale()) })(
+        phrase('copy.title'),
+      ),
+      body.problem === 'copy_unavailable'
+        ? sayInEveryLanguage(phrase('copy.unavailable'))
+        : html`<p>${describeServerError({ ...body, parameters: body })}</p>`,
+    ),
   );
 };

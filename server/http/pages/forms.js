@@ -1,12 +1,30 @@
+import { describeServerError } from '../../../src/domain/errors/index.js';
+import { t } from '../../../src/domain/language/index.js';
 import { MIN_PASSWORD_LENGTH } from '../../services/schemas.js';
 import { describeError } from '../errors.js';
+import { inPageLocale } from './language.js';
 import { html, sendPage } from './layout.js';
 
+// A page is worded only once its reader's language is set.
+const definePage =
+  draw =>
+  (reply, ...facts) =>
+    inPageLocale(reply, () => sendPage(reply, ...draw(...facts)));
+
+// A text's one parameter, in bold.
+const emphasize = (text, value) => {
+  const [before, after] = text.split(/\{\w+\}/);
+  return html`${before}<b>${value}</b>${after}`;
+};
+
 const problemNote = problem =>
-  problem && html`<p class="error" id="problem" role="alert">${problem}</p>`;
+  problem &&
+  html`<p class="error" id="problem" role="alert">
+    ${describeServerError(problem)}
+  </p>`;
 
 const emailField = (email, extra) =>
-  html`<label for="email">E-mail</label>
+  html`<label for="email">${t('E-mail')}</label>
     <input
       id="email"
       name="email"
@@ -32,74 +50,72 @@ const passwordField = (label, problem, extra) =>
 const hidden = (name, value) =>
   html`<input type="hidden" name="${name}" value="${value}" />`;
 
-const requestFields = ({ redirectUri, state, codeChallenge }) =>
+const requestFields = ({ redirectUri, state, codeChallenge, language }) =>
   html`${hidden('redirectUri', redirectUri)} ${hidden('state', state)}
-  ${hidden('codeChallenge', codeChallenge)}`;
+  ${hidden('codeChallenge', codeChallenge)}
+  ${language && hidden('language', language)}`;
 
-export const sendContinuePage = (reply, request) =>
-  sendPage(
-    reply,
-    'Sign in',
-    html`<form method="post" action="/auth/sign-in">
-      ${requestFields(request)} ${emailField(request.email, html`readonly`)}
+export const sendContinuePage = definePage(request => [
+  t('Sign in'),
+  html`<form method="post" action="/auth/sign-in">
+    ${requestFields(request)} ${emailField(request.email, html`readonly`)}
+    <p class="hint">
+      ${t('You have just chosen your password, so it is not needed.')}
+    </p>
+    <button>${t('Sign in')}</button>
+  </form>`,
+]);
+
+export const sendSignInPage = definePage((request, problem) => [
+  t('Sign in'),
+  html`<form method="post" action="/auth/sign-in">
+      ${requestFields(request)} ${emailField(request.email, html`required`)}
+      ${passwordField(t('Password'), problem, html`autocomplete="current-password"`)}
+      <button>${t('Sign in')}</button>
+    </form>
+    <p class="hint">
+      ${t('No password yet, or forgot it? Ask your carrier’s admin for a link.')}
+    </p>`,
+]);
+
+export const sendInvitePage = definePage((user, problem) => [
+  t('Choose a password'),
+  html`<p>${t('Welcome, {name}.', { name: user.name })}</p>
+    <form method="post">
+      ${emailField(user.email, html`readonly`)}
+      ${passwordField(
+        t('New password'),
+        problem,
+        html`autocomplete="new-password" minlength="${MIN_PASSWORD_LENGTH}"`,
+      )}
       <p class="hint">
-        You have just chosen your password, so it is not needed.
+        ${t('At least {count} characters.', { count: MIN_PASSWORD_LENGTH })}
       </p>
-      <button>Sign in</button>
+      <button>${t('Set password')}</button>
     </form>`,
-  );
+]);
 
-export const sendSignInPage = (reply, request, problem) =>
-  sendPage(
-    reply,
-    'Sign in',
-    html`<form method="post" action="/auth/sign-in">
-        ${requestFields(request)} ${emailField(request.email, html`required`)}
-        ${passwordField('Password', problem, html`autocomplete="current-password"`)}
-        <button>Sign in</button>
-      </form>
-      <p class="hint">
-        No password yet, or forgot it? Ask your carrier’s admin for a link.
-      </p>`,
-  );
+export const sendWelcomePage = definePage((user, serverUrl) => [
+  t('Your password is set'),
+  html`<p>
+      ${emphasize(t('Open Moving Inventory and sign in as {email}.'), user.email)}
+    </p>
+    <p>
+      ${emphasize(t('Your carrier’s server address is {address}.'), serverUrl)}
+    </p>
+    <a href="/?${String(new URLSearchParams({ invited: user.email }))}"
+      >${t('Open it in this browser')}</a
+    >`,
+]);
 
-export const sendInvitePage = (reply, user, problem) =>
-  sendPage(
-    reply,
-    'Choose a password',
-    html`<p>Welcome, ${user.name}.</p>
-      <form method="post">
-        ${emailField(user.email, html`readonly`)}
-        ${passwordField(
-          'New password',
-          problem,
-          html`autocomplete="new-password" minlength="${MIN_PASSWORD_LENGTH}"`,
-        )}
-        <p class="hint">At least ${MIN_PASSWORD_LENGTH} characters.</p>
-        <button>Set password</button>
-      </form>`,
-  );
-
-export const sendWelcomePage = (reply, user, serverUrl) =>
-  sendPage(
-    reply,
-    'Your password is set',
-    html`<p>Open Moving Inventory and sign in as <b>${user.email}</b>.</p>
-      <p>Your carrier’s server address is <b>${serverUrl}</b>.</p>
-      <a href="/?${String(new URLSearchParams({ invited: user.email }))}"
-        >Open it in this browser</a
-      >`,
-  );
+const sendProblemPage = definePage(problem => [
+  problem.problem === 'invite_spent'
+    ? t('Already chosen your password?')
+    : t('That did not work'),
+  html`${problemNote(problem)} <a href="/">${t('Sign in')}</a>`,
+]);
 
 export const sendErrorPage = (error, request, reply) => {
-  const [status, { message }] = describeError(error, request);
-  const title =
-    error.problem === 'invite_spent'
-      ? 'Already chosen your password?'
-      : 'That did not work';
-  sendPage(
-    reply.code(status),
-    title,
-    html`${problemNote(message)} <a href="/">Sign in</a>`,
-  );
+  const [status, body] = describeError(error, request);
+  sendProblemPage(reply.code(status), { ...body, parameters: body });
 };

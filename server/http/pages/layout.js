@@ -1,4 +1,6 @@
 import escapeHtml from 'escape-html';
+import { getLocale } from '../../../src/domain/language/index.js';
+import { findLanguage } from '../../../src/domain/language/locales.js';
 import { sha256 } from '../../services/secrets.js';
 
 class Markup extends String {}
@@ -78,7 +80,12 @@ const van = html`<svg
   <circle cx="18" cy="17" r="2" />
 </svg>`;
 
-export const sendPage = (reply, title, content, language = 'en') =>
+export const sendPage = (
+  reply,
+  title,
+  content,
+  language = findLanguage(getLocale()),
+) =>
   reply
     .type('text/html; charset=utf-8')
     .header('content-security-policy', policy)

@@ -12,14 +12,14 @@ const fail = error => tellApp({ error: error.message });
 let bytes;
 
 /** PdfView calls this with each part of the file that the page asks for. */
-window.receivePdfPart = ({ base64, position, size }) => {
+window.receivePdfPart = ({ base64, position, size, labels }) => {
   const part = Uint8Array.from(atob(base64), letter => letter.charCodeAt(0));
   bytes ??= new Uint8Array(size);
   bytes.set(part, position);
   if (position + part.length < size) {
     tellApp({ position: position + part.length });
   } else {
-    showPdf(document.body, bytes, fail).catch(fail);
+    showPdf(document.body, bytes, labels, fail).catch(fail);
   }
 };
 

@@ -12,12 +12,17 @@ const zoomButton = (textContent, ariaLabel) =>
   );
 
 /** Fills `host` with a scrolling column of blank pages and a zoom bar. */
-export function layOut(host, pageCount, aspectRatio) {
+export function layOut(host, pageCount, aspectRatio, labels) {
   const pages = Array.from({ length: pageCount }, (_, index) =>
     element(
       'div',
       `position:relative;margin-bottom:8px;aspect-ratio:${aspectRatio};background:Canvas;box-shadow:0 0 2px GrayText`,
-      { role: 'img', ariaLabel: `Page ${index + 1} of ${pageCount}` },
+      {
+        role: 'img',
+        ariaLabel: labels.page
+          .replace('{number}', index + 1)
+          .replace('{count}', pageCount),
+      },
     ),
   );
   const column = element('div', 'box-sizing:border-box;padding:8px 8px 64px');
@@ -25,12 +30,12 @@ export function layOut(host, pageCount, aspectRatio) {
   const scroller = element(
     'div',
     'position:absolute;inset:0;overflow:auto;scrollbar-gutter:stable;touch-action:pan-x pan-y',
-    { tabIndex: 0, role: 'region', ariaLabel: 'Document pages' },
+    { tabIndex: 0, role: 'region', ariaLabel: labels.pages },
   );
   scroller.append(column);
 
-  const zoomOut = zoomButton('−', 'Zoom out');
-  const zoomIn = zoomButton('+', 'Zoom in');
+  const zoomOut = zoomButton('−', labels.zoomOut);
+  const zoomIn = zoomButton('+', labels.zoomIn);
   const counter = element('span', 'white-space:nowrap');
   const bar = element(
     'div',

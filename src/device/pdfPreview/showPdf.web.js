@@ -19,10 +19,10 @@ async function drawPage(pdf, number, width) {
  * Shows a PDF inside `host`, and resolves to a function that closes it. Only
  * the pages near the view hold a bitmap, so length costs little memory.
  */
-export async function showPdf(host, bytes, onError) {
+export async function showPdf(host, bytes, labels, onError) {
   const pdf = await getDocument({ data: bytes, useWasm: false }).promise;
   const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
-  const view = layOut(host, pdf.numPages, width / height);
+  const view = layOut(host, pdf.numPages, width / height, labels);
   const { scroller, column, pages, counter } = view;
   const nearby = new Set();
   let drawing = false;

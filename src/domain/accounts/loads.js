@@ -1,3 +1,4 @@
+import { t } from '../language/index.js';
 import { compact, wordsOf } from '../words.js';
 import { compareText } from '../strings.js';
 
@@ -22,18 +23,27 @@ export const describeLinkTrouble = link => {
   const { loadNumber, state, withdrawn } = link;
   if (withdrawn) {
     return {
-      label: 'Withdrawn',
-      message: `Load ${loadNumber} was withdrawn. Unlink it, or choose another.`,
+      label: t('Withdrawn'),
+      message: t(
+        'Load {loadNumber} was withdrawn. Unlink it, or choose another.',
+        { loadNumber },
+      ),
     };
   }
   return state === 'error'
     ? {
-        label: 'Rejected',
-        message: `The load app rejected this link to load ${loadNumber}. Ask your office, then link it again.`,
+        label: t('Rejected'),
+        message: t(
+          'The load app rejected this link to load {loadNumber}. Ask your office, then link it again.',
+          { loadNumber },
+        ),
       }
     : {
-        label: 'Stale',
-        message: `Load ${loadNumber} has changed. Check its route and date, then link it again.`,
+        label: t('Stale'),
+        message: t(
+          'Load {loadNumber} has changed. Check its route and date, then link it again.',
+          { loadNumber },
+        ),
       };
 };
 

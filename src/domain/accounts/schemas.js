@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { english } from '../language/index.js';
 import { limits } from '../limits.js';
 import {
   calendarDate,
@@ -14,11 +15,14 @@ import { roles } from '../roles.js';
 export const line = (whenEmpty, max) =>
   v.pipe(
     requiredText(whenEmpty, max),
-    v.check(value => !/\p{Cc}/u.test(value), 'Use no control characters'),
+    v.check(
+      value => !/\p{Cc}/u.test(value),
+      english('Use no control characters'),
+    ),
   );
 
 export const email = v.pipe(
-  line('Enter an e-mail address'),
+  line(english('Enter an e-mail address')),
   v.toLowerCase(),
   v.check(isEmailAddress, ENTER_EMAIL),
 );
@@ -26,17 +30,17 @@ export const email = v.pipe(
 export const role = v.picklist(roles, `A role is one of ${roles.join(', ')}`);
 
 export const memberSchema = v.object({
-  name: line('Enter a name'),
+  name: line(english('Enter a name')),
   email,
   role,
 });
 
 export const organisationSchema = v.object({
-  name: requiredText('Enter the carrier’s name'),
+  name: requiredText(english('Enter the carrier’s name')),
   dotNumber: v.pipe(
     v.nullish(optionalText(limits.code), ''),
     v.transform(value => value.replace(/^(us ?)?dot[ #:]*/i, '')),
-    v.regex(/^\d{0,8}$/, 'A USDOT number is at most 8 digits'),
+    v.regex(/^\d{0,8}$/, english('A USDOT number is at most 8 digits')),
     v.transform(value => value || null),
   ),
   // Left as they are by a request that does not name them.
@@ -44,7 +48,7 @@ export const organisationSchema = v.object({
   phone: v.optional(text(limits.code)),
 });
 
-export const keySchema = v.object({ name: line('Name the key') });
+export const keySchema = v.object({ name: line(english('Name the key')) });
 
 export const dateRangeSchema = v.pipe(
   v.object({
@@ -54,13 +58,16 @@ export const dateRangeSchema = v.pipe(
     utcOffset: v.optional(
       v.pipe(
         v.string(),
-        v.regex(/^-?\d{1,3}$/, 'Give the offset in minutes'),
+        v.regex(/^-?\d{1,3}$/, english('Give the offset in minutes')),
         v.transform(Number),
       ),
     ),
   }),
   v.forward(
-    v.check(({ from, to }) => !(from > to), 'The range ends before it starts'),
+    v.check(
+      ({ from, to }) => !(from > to),
+      english('The range ends before it starts'),
+    ),
     ['to'],
   ),
 );

@@ -1,5 +1,6 @@
 import { sha256 } from 'js-sha256';
 import * as v from 'valibot';
+import { english } from '../language/index.js';
 import { limits } from '../limits.js';
 import { isEmailAddress } from '../records/fields.js';
 
@@ -18,19 +19,22 @@ export const signInSchema = ({ allowHttp }) =>
       v.string(),
       v.trim(),
       v.toLowerCase(),
-      v.maxLength(limits.name, 'That e-mail address is too long'),
-      v.check(isEmailAddress, 'Enter your work e-mail address'),
+      v.maxLength(limits.name, english('That e-mail address is too long')),
+      v.check(isEmailAddress, english('Enter your work e-mail address')),
     ),
     serverUrl: v.pipe(
       v.string(),
       v.trim(),
       v.toLowerCase(),
       v.transform(originOf),
-      v.regex(ORIGIN, 'Enter your carrier’s server, such as moves.example.com'),
+      v.regex(
+        ORIGIN,
+        english('Enter your carrier’s server, such as moves.example.com'),
+      ),
       v.check(origin => {
         const [, scheme, host] = ORIGIN.exec(origin) ?? [];
         return scheme !== 'http' || allowHttp || LOOPBACK.test(host);
-      }, 'The address must start with https://'),
+      }, english('The address must start with https://')),
     ),
   });
 

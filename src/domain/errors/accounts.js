@@ -25,7 +25,7 @@ export default {
   },
   key_invalid: {
     code: 'unauthorized',
-    message: 'Send a valid organisation key',
+    message: 'Send a valid organization key',
   },
   too_many_attempts: {
     code: 'throttled',

@@ -62,7 +62,7 @@ export default {
   hand_off_signed: {
     message: 'This hand-off has been signed and cannot change',
   },
-  hand_off_cancelled: { message: 'This hand-off was cancelled' },
+  hand_off_cancelled: { message: 'This hand-off was canceled' },
   hand_off_overtaken: {
     message: 'Another hand-off was signed since this one began',
   },

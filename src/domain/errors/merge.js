@@ -6,6 +6,7 @@ export default {
   record_not_arrived: {
     code: 'waiting',
     message: 'The record has not arrived yet, and {reason}',
+    translated: 'reason',
   },
   hand_off_fixed: {
     code: 'signed',
@@ -23,14 +24,42 @@ export default {
     code: 'waiting',
     message: 'The document has not arrived yet',
   },
-  parent_not_arrived: {
+  shipment_not_arrived: {
     code: 'waiting',
-    message: 'Its {parent} has not arrived yet',
+    message: 'Its shipment has not arrived yet',
   },
-  parent_of_other_shipment: {
+  item_not_arrived: {
+    code: 'waiting',
+    message: 'Its item has not arrived yet',
+  },
+  damage_not_arrived: {
+    code: 'waiting',
+    message: 'Its damage has not arrived yet',
+  },
+  hand_off_not_arrived: {
+    code: 'waiting',
+    message: 'Its hand-off has not arrived yet',
+  },
+  report_not_arrived: {
+    code: 'waiting',
+    message: 'Its report has not arrived yet',
+  },
+  item_of_other_shipment: {
     code: 'invalid',
-    message: 'Its {parent} belongs to another shipment',
+    message: 'Its item belongs to another shipment',
   },
+  damage_of_other_shipment: {
+    code: 'invalid',
+    message: 'Its damage belongs to another shipment',
+  },
+  report_of_other_shipment: {
+    code: 'invalid',
+    message: 'Its report belongs to another shipment',
+  },
+  rests_on_refused: {
+    message: 'It belongs to a record that the server refused',
+  },
+  snapshot_gone: { message: 'The signed text is missing from this phone' },
   field_fixed: {
     code: 'invalid',
     message: 'This cannot change once it is set',

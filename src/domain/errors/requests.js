@@ -30,7 +30,16 @@ export default {
     message:
       'The server’s disk is full. Your work stays on this phone until it has room.',
   },
-  invalid_field: { code: 'invalid', message: '{reason}' },
+  invalid_field: { code: 'invalid', message: '{reason}', translated: 'reason' },
+  app_too_old: {
+    message:
+      'This app is too old for the server. Update it, or reload it in a browser. Your work stays on this phone, and syncs once you have.',
+  },
+  server_failed: { code: 'server', message: 'The server failed. Try again.' },
+  too_many_requests: {
+    code: 'throttled',
+    message: 'Too many requests. Try again in a minute.',
+  },
   upload_unreadable: {
     code: 'invalid',
     message: 'The upload could not be read: {reason}',
@@ -54,5 +63,4 @@ export default {
     code: 'too_large',
     message: 'The file may be at most {bytes} bytes',
   },
-  not_found: { message: 'No such {thing} exists' },
 };

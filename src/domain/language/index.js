@@ -58,6 +58,10 @@ export const t = (text, parameters) => {
   return known.get(text);
 };
 
+// For text that may or may not be one of the app's, such as a server's message.
+export const translateKnown = text =>
+  Object.hasOwn(spanish, text) ? t(text) : text;
+
 // Both languages use the singular for exactly one.
 export const plural = (count, one, many, parameters) =>
   t(count === 1 ? one : many, { count, ...parameters });

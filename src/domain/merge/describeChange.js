@@ -1,87 +1,106 @@
-import { describeDamage } from '../damage/index.js';
-import { kindNames } from '../documents/titles.js';
+import {
+  translateContents,
+  translateItemName,
+  translateRoomName,
+} from '../catalog/translate.js';
+import { translateDamage } from '../damage/describe.js';
+import { kindNames, translateTitle } from '../documents/titles.js';
+import { english, t } from '../language/index.js';
 import { isContentType } from '../records/types.js';
+import { translateColor, translateVoidReason } from '../tags/translate.js';
 
 const subjects = {
-  shipments: 'Order',
-  tagRolls: 'Tag roll',
-  items: 'Item',
-  tagVoids: 'Void tag',
-  damages: 'Damage',
-  photos: 'Photo',
-  handOffs: 'Hand-off',
-  checks: 'Hand-off check',
-  extras: 'Extra piece',
-  customerReports: 'Customer’s report',
-  customerLinks: 'Customer’s link',
-  dismissals: 'Dismissed notice',
+  shipments: english('Order'),
+  tagRolls: english('Tag roll'),
+  items: english('Item'),
+  tagVoids: english('Void tag'),
+  damages: english('Damage'),
+  photos: english('Photo'),
+  handOffs: english('Hand-off'),
+  checks: english('Hand-off check'),
+  extras: english('Extra piece'),
+  customerReports: english('Customer’s report'),
+  customerLinks: english('Customer’s link'),
+  dismissals: english('Dismissed notice'),
 };
 
 // The fields that a person enters. Ids and hashes would tell them nothing.
 export const fieldNames = {
-  customerName: 'Customer',
-  originAddress: 'Origin',
-  destAddress: 'Destination',
-  originCity: 'Origin city',
-  destCity: 'Destination city',
-  moveDate: 'Move date',
-  phone: 'Phone',
-  customerEmail: 'Customer e-mail',
-  reference: 'Reference',
-  rooms: 'Rooms',
-  assignedUserIds: 'Crew',
-  colour: 'Colour',
-  prefix: 'Prefix',
-  startNo: 'First number',
-  endNo: 'Last number',
-  nextNo: 'Next number',
-  lotNo: 'Lot',
-  holderUserId: 'Held by',
-  tagLabel: 'Tag',
-  name: 'Name',
-  room: 'Room',
-  quantity: 'Quantity',
-  packedBy: 'Packed by',
-  carton: 'Carton',
-  contents: 'Contents',
-  highValue: 'High value',
-  makeModel: 'Make and model',
-  serial: 'Serial',
-  barcode: 'Barcode',
-  cubicFeet: 'Cubic feet',
-  declaredValue: 'Declared value',
-  caliber: 'Caliber',
-  odometer: 'Odometer',
-  keyCount: 'Keys handed over',
-  proGear: 'Professional gear',
-  proGearPounds: 'Weight in pounds',
-  disassembledBy: 'Taken apart by',
-  deletedReason: 'Reason for deleting',
-  reason: 'Reason',
-  event: 'Event',
-  fromParty: 'From',
-  toParty: 'To',
-  toCompany: 'Company',
-  result: 'Result',
-  shortBy: 'Short by',
-  description: 'Description',
-  reportedOn: 'Reported on',
-  reportedBy: 'Reported by',
-  words: 'In their words',
-  note: 'Note',
-  notes: 'Notes',
-  deleted: 'Deleted',
+  customerName: english('Customer'),
+  originAddress: english('Origin'),
+  destAddress: english('Destination'),
+  originCity: english('Origin city'),
+  destCity: english('Destination city'),
+  moveDate: english('Move date'),
+  phone: english('Phone'),
+  customerEmail: english('Customer e-mail'),
+  reference: english('Reference'),
+  rooms: english('Rooms'),
+  assignedUserIds: english('Crew'),
+  colour: english('Color'),
+  prefix: english('Prefix'),
+  startNo: english('First number'),
+  endNo: english('Last number'),
+  nextNo: english('Next number'),
+  lotNo: english('Lot'),
+  holderUserId: english('Held by'),
+  tagLabel: english('Tag'),
+  name: english('Name'),
+  room: english('Room'),
+  quantity: english('Quantity'),
+  packedBy: english('Packed by'),
+  carton: english('Carton'),
+  contents: english('Contents'),
+  highValue: english('High value'),
+  makeModel: english('Make and model'),
+  serial: english('Serial'),
+  barcode: english('Barcode'),
+  cubicFeet: english('Cubic feet'),
+  declaredValue: english('Declared value'),
+  caliber: english('Caliber'),
+  odometer: english('Odometer'),
+  keyCount: english('Keys handed over'),
+  proGear: english('Professional gear'),
+  proGearPounds: english('Weight in pounds'),
+  disassembledBy: english('Taken apart by'),
+  deletedReason: english('Reason for deleting'),
+  reason: english('Reason'),
+  event: english('Event'),
+  fromParty: english('From'),
+  toParty: english('To'),
+  toCompany: english('Company'),
+  result: english('Result'),
+  shortBy: english('Short by'),
+  description: english('Description'),
+  reportedOn: english('Reported on'),
+  reportedBy: english('Reported by'),
+  words: english('In their words'),
+  note: english('Note'),
+  notes: english('Notes'),
+  deleted: english('Deleted'),
 };
 
 const crewFields = ['assignedUserIds', 'holderUserId'];
 
+// Fields that may hold the app's own English.
+const translators = {
+  name: translateItemName,
+  room: translateRoomName,
+  rooms: translateRoomName,
+  contents: translateContents,
+  colour: color => translateColor(color).toLowerCase(),
+  reason: translateVoidReason,
+  deletedReason: translateVoidReason,
+};
+
 export const describeValue = (directory, name, value) => {
   const nameOf = id => directory.get('crew', id)?.name;
   if (typeof value === 'boolean') {
-    return value ? 'yes' : 'no';
+    return value ? t('yes') : t('no');
   }
+  const describe = crewFields.includes(name) ? nameOf : translators[name];
   const values = [value ?? []].flat();
-  return (crewFields.includes(name) ? values.map(nameOf) : values).join(', ');
+  return values.map(one => (describe ? describe(one) : one)).join(', ');
 };
 
 // A line for each entry. A new record lists every field, and its blanks were
@@ -92,15 +111,21 @@ export const describeFields = (directory, fields) => {
     .filter(([name, value]) => name in fieldNames && (value || !isNew))
     .map(([name, value]) => [name, describeValue(directory, name, value)])
     .filter(([, words]) => words || !isNew)
-    .map(([name, words]) => `${fieldNames[name]}: ${words || 'cleared'}`);
-  return [describeDamage(fields), ...lines].filter(Boolean);
+    .map(([name, words]) => `${t(fieldNames[name])}: ${words || t('cleared')}`);
+  return [translateDamage(fields), ...lines].filter(Boolean);
 };
 
 const describeSitting = ({ documents, signatures }) => ({
-  title: 'Signed paperwork',
+  title: t('Signed paperwork'),
   details: [
-    documents.map(({ title, kind }) => title ?? kindNames[kind]).join(', '),
-    `Signed by ${Array.from(new Set(signatures.map(one => one.signerName))).join(' and ')}`,
+    documents
+      .map(({ title, kind }) => translateTitle(title ?? kindNames[kind]))
+      .join(', '),
+    t('Signed by {names}', {
+      names: Array.from(new Set(signatures.map(one => one.signerName))).reduce(
+        (first, second) => t('{first} and {second}', { first, second }),
+      ),
+    }),
   ],
 });
 
@@ -120,7 +145,7 @@ export const describeChange = ({ directory, contents }, change) => {
   const which =
     (item ?? record).tagLabel ?? record.number ?? record.prefix ?? '';
   return {
-    title: `${subjects[type]} ${which}`.trim(),
+    title: `${t(subjects[type])} ${which}`.trim(),
     details: describeFields(directory, fields),
   };
 };

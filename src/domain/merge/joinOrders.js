@@ -1,4 +1,4 @@
-import { notFound, ruleError } from '../errors/index.js';
+import { ruleError } from '../errors/index.js';
 import { limits } from '../limits.js';
 import {
   isJoinableLocalOrder,
@@ -74,7 +74,7 @@ export const joinOrders = async (ledger, reader, ids, author) => {
   const local = await ledger.fetch('shipments', localId);
   const office = await ledger.fetch('shipments', officeId);
   if (!local || !office) {
-    throw notFound('shipment');
+    throw ruleError('shipment_not_found');
   }
   if (local.joinedInto === officeId) {
     return;

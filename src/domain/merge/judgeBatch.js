@@ -1,6 +1,6 @@
 import { isId } from '../records/fields.js';
 import { parseOrThrow, recordTypes } from '../records/types.js';
-import { RuleError, httpBody, httpStatus, ruleError } from '../errors/index.js';
+import { RuleError, buildRejection, ruleError } from '../errors/index.js';
 import { deriveFields } from './derive.js';
 import { loadJoinTargets, redirectChange } from './joinedOrders.js';
 import { judgeEdit } from './judgeEdit.js';
@@ -47,9 +47,10 @@ const fetchAffected = async (ledger, changes, named) => {
   await loadJoinTargets(ledger);
 };
 
-const resultOf = (change, { status, code, message, updatedAt }) => {
+const resultOf = (change, outcome) => {
+  const { status, code, problem, message, parameters, updatedAt } = outcome;
   if (status !== 200) {
-    return { id: change.id, status, code, message };
+    return { id: change.id, status, code, problem, message, parameters };
   }
   return updatedAt === change.updatedAt
     ? { id: change.id, status }
@@ -122,7 +123,7 @@ export const judgeBatch = async (ledger, reader, batch) => {
       if (!(error instanceof RuleError)) {
         throw error;
       }
-      entry = { ...entry, status: httpStatus(error), ...httpBody(error) };
+      entry = { ...entry, ...buildRejection(error) };
     }
     if (entry.status === 424 && ledger.get(sent.type, sent.recordId)) {
       heldUp.add(ledger.get(sent.type, sent.recordId));

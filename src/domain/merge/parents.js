@@ -27,12 +27,21 @@ const photoParents = ({ ownerType }) => ({
   ownerId: ownerTypes.get(ownerType) ?? 'items',
 });
 
-const nouns = {
-  shipments: 'shipment',
-  items: 'item',
-  damages: 'damage',
-  handOffs: 'hand-off',
-  customerReports: 'report',
+const problemsByParent = {
+  shipments: { absent: 'shipment_not_arrived' },
+  items: { absent: 'item_not_arrived', foreign: 'item_of_other_shipment' },
+  damages: {
+    absent: 'damage_not_arrived',
+    foreign: 'damage_of_other_shipment',
+  },
+  handOffs: {
+    absent: 'hand_off_not_arrived',
+    foreign: 'hand_off_of_other_shipment',
+  },
+  customerReports: {
+    absent: 'report_not_arrived',
+    foreign: 'report_of_other_shipment',
+  },
 };
 
 export const parentsOf = (type, fields) => {
@@ -49,15 +58,12 @@ export const parentsOf = (type, fields) => {
 export const checkParents = (ledger, type, fields) => {
   for (const parent of parentsOf(type, fields)) {
     const record = ledger.get(parent.type, parent.id);
-    const noun = nouns[parent.type];
+    const { absent, foreign } = problemsByParent[parent.type];
     if (!record) {
-      throw ruleError('parent_not_arrived', { parent: noun });
+      throw ruleError(absent);
     }
-    if (
-      parent.type !== 'shipments' &&
-      record.shipmentId !== fields.shipmentId
-    ) {
-      throw ruleError('parent_of_other_shipment', { parent: noun });
+    if (foreign && record.shipmentId !== fields.shipmentId) {
+      throw ruleError(foreign);
     }
   }
 };

@@ -1,11 +1,11 @@
 import { canUnlinkLoad, isAdmin } from '../roles.js';
 import { putServerRecord } from './writes.js';
-import { notFound, ruleError } from '../errors/index.js';
+import { ruleError } from '../errors/index.js';
 
 const fetchShipment = async (ledger, id) => {
   const shipment = await ledger.fetch('shipments', id);
   if (!shipment || shipment.deleted) {
-    throw notFound('shipment');
+    throw ruleError('shipment_not_found');
   }
   return shipment;
 };
@@ -46,7 +46,7 @@ export const linkLoad = async (
     throw ruleError('training');
   }
   if (loadId !== null && !load) {
-    throw notFound('load');
+    throw ruleError('load_not_found');
   }
   if (load && !maySeeLoad(author.user, load)) {
     throw ruleError('load_of_other_driver');

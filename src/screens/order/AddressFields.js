@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { TextField } from '../../components';
+import { t } from '../../domain/language';
 import { cityOf } from '../../domain/orders/addresses';
 import { correctionStillHolds } from '../../domain/orders/correctedCity';
 
 // The city follows the address until the user corrects it. The correction is
 // remembered with its address, so it returns if that is edited and put back.
-const AddressFields = ({ form, label, address, city }) => {
+const AddressFields = ({ form, label, cityLabel, address, city }) => {
   const cityField = form.field(city);
   const typed = form.values[address];
   const [correction, setCorrection] = useState(
@@ -21,9 +22,9 @@ const AddressFields = ({ form, label, address, city }) => {
   return (
     <>
       <TextField
-        label={`${label} address`}
+        label={label}
         kind="name"
-        placeholder="Street, city, state and ZIP"
+        placeholder={t('Street, city, state and ZIP')}
         {...form.field(address)}
         onChange={text =>
           form.setValues({
@@ -35,8 +36,8 @@ const AddressFields = ({ form, label, address, city }) => {
       {typed.trim() !== '' && (
         <TextField
           inline
-          label="City"
-          aria-label={`${label} city`}
+          label={t('City')}
+          aria-label={cityLabel}
           kind="name"
           {...cityField}
           value={isCorrected ? cityField.value : cityOf(typed)}

@@ -10,6 +10,7 @@ import {
   useForm,
   TrainingContext,
 } from '../../components';
+import { t } from '../../domain/language';
 import {
   blankOrder,
   orderFormSchema,
@@ -23,9 +24,9 @@ import useLeaveGuard from '../useLeaveGuard';
 import AddressFields from './AddressFields';
 import useOrderDraft from './useOrderDraft';
 
-const TYPES = [
-  { value: 'local', label: 'Local move' },
-  { value: 'training', label: 'Training' },
+const listTypes = () => [
+  { value: 'local', label: t('Local move') },
+  { value: 'training', label: t('Training') },
 ];
 
 // `shipment` is absent for a new order, and `draft` unless typing was cut short.
@@ -60,84 +61,100 @@ const OrderForm = ({ navigation, shipment, draft }) => {
   return (
     <TrainingContext value={form.values.source === 'training'}>
       <Screen
-        title={shipmentId ? 'Edit order' : 'New order'}
+        title={shipmentId ? t('Edit order') : t('New order')}
         onBack={navigation.goBack}
         footer={
           <PillFooter
-            secondary={{ label: 'Cancel', onPress: navigation.goBack }}
-            primary={{ label: 'Save order', onPress: form.submit(save) }}
+            secondary={{ label: t('Cancel'), onPress: navigation.goBack }}
+            primary={{ label: t('Save order'), onPress: form.submit(save) }}
           />
         }
       >
         {shipment?.deleted && (
           <Notice
             tone="error"
-            message="This order was deleted on another phone."
+            message={t('This order was deleted on another phone.')}
           />
         )}
         {draft && form.dirty && (
           <Notice
-            message="This is what you had typed and not saved."
-            action={{ label: 'Start over', onPress: () => form.reset() }}
+            message={t('This is what you had typed and not saved.')}
+            action={{ label: t('Start over'), onPress: () => form.reset() }}
           />
         )}
         {!shipmentId && (
-          <Dropdown label="Type" options={TYPES} {...form.field('source')} />
+          <Dropdown
+            label={t('Type')}
+            options={listTypes()}
+            {...form.field('source')}
+          />
         )}
         <TextField
-          label="Customer name"
+          label={t('Customer name')}
           kind="name"
           {...form.field('customerName')}
         />
         <AddressFields
           form={form}
-          label="Origin"
+          label={t('Origin address')}
+          cityLabel={t('Origin city')}
           address="originAddress"
           city="originCity"
         />
         <AddressFields
           form={form}
-          label="Destination"
+          label={t('Destination address')}
+          cityLabel={t('Destination city')}
           address="destAddress"
           city="destCity"
         />
-        <DateField label="Move date" {...form.field('moveDate')} />
+        <DateField label={t('Move date')} {...form.field('moveDate')} />
         <TextField
-          label="Phone (optional)"
+          label={t('Phone (optional)')}
           kind="number"
           {...form.field('phone')}
         />
         <TextField
-          label="E-mail (optional)"
+          label={t('E-mail (optional)')}
           kind="plain"
-          hint="For sending the customer a link to the signed paperwork."
+          hint={t('For sending the customer a link to the signed paperwork.')}
           {...form.field('customerEmail')}
         />
         <TextField
-          label="Reference (optional)"
+          label={t('Reference (optional)')}
           kind="code"
-          placeholder="Such as a bill of lading number"
+          placeholder={t('Such as a bill of lading number')}
           {...form.field('reference')}
         />
         {lacksNotes ? (
-          <Notice message="This order’s notes have not reached this phone yet." />
+          <Notice
+            message={t('This order’s notes have not reached this phone yet.')}
+          />
         ) : (
           <TextField
-            label="Notes (optional)"
+            label={t('Notes (optional)')}
             multiline
-            hint="For the crew. Notes are never printed."
+            hint={t('For the crew. Notes are never printed.')}
             {...form.field('notes')}
           />
         )}
         <ConfirmDialog
           visible={doubt !== null}
-          title="This may be a duplicate"
+          title={t('This may be a duplicate')}
           message={
             doubt &&
-            `${doubt.twin.number} is already an order for ${doubt.twin.customerName} on ${formatDate(doubt.twin.moveDate)}, from ${doubt.twin.originAddress}.`
+            t(
+              '{number} is already an order for {customerName} on {date}, from {originAddress}.',
+              {
+                number: doubt.twin.number,
+                customerName: doubt.twin.customerName,
+                date: formatDate(doubt.twin.moveDate),
+                originAddress: doubt.twin.originAddress,
+              },
+            )
           }
-          cancelLabel="Go back"
-          confirmLabel="Save anyway"
+          cancelLabel={t('Go back')}
+          confirmLabel={t('Save anyway')}
           onConfirm={() => create(doubt.order)}
           onClose={() => setDoubt(null)}
         />

@@ -1,4 +1,5 @@
 import { Screen } from '../../components';
+import { t } from '../../domain/language';
 import { readOrderDraft } from '../../store/actions/orderDrafts';
 import { useAsync } from '../../store/useAsync';
 import { useDirectory } from '../../store/workspace';
@@ -11,7 +12,7 @@ const OrderFormScreen = ({ navigation, route }) => {
 
   return draft === undefined && !error ? (
     <Screen
-      title={shipmentId ? 'Edit order' : 'New order'}
+      title={shipmentId ? t('Edit order') : t('New order')}
       onBack={navigation.goBack}
     />
   ) : (

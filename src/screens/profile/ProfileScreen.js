@@ -1,5 +1,6 @@
 import { AppText, Card, LabelValue, Row, Screen } from '../../components';
 import { appVersion } from '../../device/appInfo';
+import { t } from '../../domain/language';
 import { isAdmin, roleName } from '../../domain/roles';
 import { selectOrganisation } from '../../store/selectors';
 import { useSelected, useUser, useWorkspace } from '../../store/workspace';
@@ -16,12 +17,16 @@ const ProfileScreen = ({ navigation }) => {
   const user = useUser();
 
   return (
-    <Screen brand userName={user.name} title="Profile">
+    <Screen brand userName={user.name} title={t('Profile')}>
       <Card>
         <AppText variant="title">{user.name}</AppText>
         <Row top>
-          <LabelValue label="Organisation" value={organisation.name} grow={2} />
-          <LabelValue label="Role" value={roleName(user.role)} />
+          <LabelValue
+            label={t('Organization')}
+            value={organisation.name}
+            grow={2}
+          />
+          <LabelValue label={t('Role')} value={roleName(user.role)} />
         </Row>
       </Card>
       <SyncCard onShowRefused={() => navigation.navigate('RefusedChanges')} />
@@ -31,7 +36,7 @@ const ProfileScreen = ({ navigation }) => {
       <StorageCard />
       <SignOut />
       <AppText variant="label" center>
-        {`${user.email}\nVersion ${appVersion} · ${serverUrl}`}
+        {`${user.email}\n${t('Version {version}', { version: appVersion })} · ${serverUrl}`}
       </AppText>
     </Screen>
   );

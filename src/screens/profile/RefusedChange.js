@@ -1,4 +1,5 @@
 import { AppText, Card, Notice } from '../../components';
+import { describeServerError } from '../../domain/errors';
 import { describeChange } from '../../domain/merge/describeChange';
 import { useJob } from '../../store/job';
 import { useDirectory } from '../../store/workspace';
@@ -21,7 +22,7 @@ const RefusedChange = ({ change, shipmentId, refusal }) => {
           .filter(Boolean)
           .join(' · ')}
       </AppText>
-      <Notice tone="warning" message={refusal.message} />
+      <Notice tone="warning" message={describeServerError(refusal)} />
       {details.length > 0 && <AppText selectable>{details.join('\n')}</AppText>}
     </Card>
   );

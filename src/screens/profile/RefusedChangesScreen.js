@@ -7,7 +7,7 @@ import {
   PillFooter,
   Screen,
 } from '../../components';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 import {
   dismissRejectedChanges,
   retryRejectedChanges,
@@ -33,7 +33,7 @@ const RefusedChangesScreen = ({ navigation }) => {
 
   return (
     <Screen
-      title="Refused changes"
+      title={t('Refused changes')}
       onBack={navigation.goBack}
       scroll={false}
       footer={
@@ -41,11 +41,11 @@ const RefusedChangesScreen = ({ navigation }) => {
           <PillFooter
             secondary={
               dismissible.length > 0 && {
-                label: 'Dismiss',
+                label: t('Dismiss'),
                 onPress: () => setDismissing(true),
               }
             }
-            primary={{ label: 'Try again', onPress: retry }}
+            primary={{ label: t('Try again'), onPress: retry }}
           />
         )
       }
@@ -59,16 +59,22 @@ const RefusedChangesScreen = ({ navigation }) => {
           refused > 0 ? (
             <Loading />
           ) : (
-            <EmptyState icon="check" title="No refused changes" />
+            <EmptyState icon="check" title={t('No refused changes')} />
           )
         }
       />
       <ConfirmDialog
         visible={isDismissing}
         danger
-        title={`Dismiss ${counted(dismissible.length, 'change')}?`}
-        message="Dismissed changes are not sent again, and this phone goes back to what the server has. Note down anything that you still need. Signed paperwork stays listed until the server takes it."
-        confirmLabel="Yes, dismiss"
+        title={plural(
+          dismissible.length,
+          'Dismiss {count} change?',
+          'Dismiss {count} changes?',
+        )}
+        message={t(
+          'Dismissed changes are not sent again, and this phone goes back to what the server has. Note down anything that you still need. Signed paperwork stays listed until the server takes it.',
+        )}
+        confirmLabel={t('Yes, dismiss')}
         onConfirm={() => dismissRejectedChanges(workspace)}
         onClose={() => setDismissing(false)}
         onDone={navigation.goBack}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ConfirmDialog, Dropdown, LinkButton, Sheet } from '../../components';
 import { activeCrew } from '../../domain/accounts/crew';
+import { t } from '../../domain/language';
 import { rollName } from '../../domain/tags/rolls';
 import { addRoll, changeRoll, deleteRoll } from '../../store/actions/rolls';
 import { useDirectory, useWorkspace } from '../../store/workspace';
@@ -17,7 +18,7 @@ const RollEditor = ({ roll, onClose }) => {
   const [holder, setHolder] = useState(roll.holderUserId ?? NOBODY);
   const [isDeleting, setDeleting] = useState(false);
   const holders = [
-    { value: NOBODY, label: 'Nobody' },
+    { value: NOBODY, label: t('Nobody') },
     ...activeCrew(directory).map(({ id, name }) => ({
       value: id,
       label: name,
@@ -35,12 +36,17 @@ const RollEditor = ({ roll, onClose }) => {
   return (
     <Sheet
       visible
-      title={roll.id ? rollName(roll) : 'New roll'}
+      title={roll.id ? rollName(roll) : t('New roll')}
       onClose={onClose}
     >
-      <RollForm isStock roll={roll} submitLabel="Save roll" onSubmit={save}>
+      <RollForm
+        isStock
+        roll={roll}
+        submitLabel={t('Save roll')}
+        onSubmit={save}
+      >
         <Dropdown
-          label="Held by"
+          label={t('Held by')}
           options={holders}
           value={holder}
           onChange={setHolder}
@@ -49,7 +55,7 @@ const RollEditor = ({ roll, onClose }) => {
       {roll.id && <PrintLabels roll={roll} />}
       {roll.id && (
         <LinkButton
-          label="Delete roll"
+          label={t('Delete roll')}
           icon="delete-outline"
           color={colors.danger}
           onPress={() => setDeleting(true)}
@@ -58,9 +64,11 @@ const RollEditor = ({ roll, onClose }) => {
       <ConfirmDialog
         visible={isDeleting}
         danger
-        title="Delete this roll?"
-        message="Items keep their tags. Anyone who is using the roll will need another."
-        confirmLabel="Delete"
+        title={t('Delete this roll?')}
+        message={t(
+          'Items keep their tags. Anyone who is using the roll will need another.',
+        )}
+        confirmLabel={t('Delete')}
         onConfirm={() => deleteRoll(workspace, roll)}
         onClose={() => setDeleting(false)}
         onDone={onClose}

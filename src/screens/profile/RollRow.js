@@ -1,4 +1,5 @@
 import { ListRow, TagSticker } from '../../components';
+import { t } from '../../domain/language';
 import { labelOf } from '../../domain/tags/labels';
 import { stickersLeft } from '../../domain/tags/manage';
 import { rollName, rollRange, storedNextNo } from '../../domain/tags/rolls';
@@ -7,10 +8,12 @@ const RollRow = ({ roll, directory, user, ...rest }) => {
   const left = stickersLeft(roll);
   const holder = directory.get('crew', roll.holderUserId);
   const shipment = directory.get('shipments', roll.shipmentId);
-  const stock = `${rollRange(roll)} · ${left > 0 ? `${left} left` : 'used up'}`;
+  const stock = `${rollRange(roll)} · ${left > 0 ? t('{count} left', { count: left }) : t('used up')}`;
   const whereabouts = [
     holder && holder.id !== user.id && holder.name,
-    shipment && !shipment.deleted && `on ${shipment.number}`,
+    shipment &&
+      !shipment.deleted &&
+      t('on {number}', { number: shipment.number }),
   ]
     .filter(Boolean)
     .join(' · ');

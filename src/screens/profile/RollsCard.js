@@ -1,4 +1,5 @@
 import { AppText, Card, LinkButton } from '../../components';
+import { t } from '../../domain/language';
 import { canManageRolls } from '../../domain/roles';
 import { heldRolls } from '../../domain/tags/manage';
 import { useDirectory, useUser } from '../../store/workspace';
@@ -13,9 +14,11 @@ const RollsCard = ({ onOpen }) => {
   const manages = canManageRolls(user);
 
   return (
-    <Card title="Your tag rolls">
+    <Card title={t('Your tag rolls')}>
       {rolls.length === 0 && (
-        <AppText>You hold no roll. Start or take one on a shipment.</AppText>
+        <AppText>
+          {t('You hold no roll. Start or take one on a shipment.')}
+        </AppText>
       )}
       {rolls.slice(0, SHOWN).map(roll => (
         <RollRow
@@ -28,7 +31,11 @@ const RollsCard = ({ onOpen }) => {
       ))}
       {(manages || rolls.length > SHOWN) && (
         <LinkButton
-          label={manages ? 'Manage rolls' : `See all ${rolls.length}`}
+          label={
+            manages
+              ? t('Manage rolls')
+              : t('See all {count}', { count: rolls.length })
+          }
           icon="tag-multiple-outline"
           onPress={onOpen}
         />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { EmptyState, List, PillFooter, Screen } from '../../components';
+import { t } from '../../domain/language';
 import { canManageRolls } from '../../domain/roles';
 import { visibleRolls } from '../../domain/tags/manage';
 import { useDirectory, useUser } from '../../store/workspace';
@@ -15,13 +16,13 @@ const RollsScreen = ({ navigation }) => {
 
   return (
     <Screen
-      title="Tag rolls"
+      title={t('Tag rolls')}
       onBack={navigation.goBack}
       scroll={false}
       footer={
         manages && (
           <PillFooter
-            primary={{ label: 'New roll', onPress: () => setEditing({}) }}
+            primary={{ label: t('New roll'), onPress: () => setEditing({}) }}
           />
         )
       }
@@ -39,8 +40,10 @@ const RollsScreen = ({ navigation }) => {
         empty={
           <EmptyState
             icon="tag-multiple-outline"
-            title="No rolls yet"
-            message="A roll is listed here once it is added or started on a shipment."
+            title={t('No rolls yet')}
+            message={t(
+              'A roll is listed here once it is added or started on a shipment.',
+            )}
           />
         }
       />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ConfirmDialog, Notice, PillButton } from '../../components';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 import { useSession } from '../../store/session';
 import { useUnsentWork } from '../../store/syncStatus';
 
@@ -8,27 +8,30 @@ const SignOut = () => {
   const { signOut } = useSession();
   const { changes, refused, photos, pdfs } = useUnsentWork();
   const [isAsking, setAsking] = useState(false);
+  const edits = changes + refused;
   const unsent = [
-    [changes + refused, 'change'],
-    [photos, 'photo'],
-    [pdfs, 'PDF'],
-  ]
-    .filter(([count]) => count > 0)
-    .map(([count, thing]) => counted(count, thing));
+    edits > 0 && plural(edits, '{count} change', '{count} changes'),
+    photos > 0 && plural(photos, '{count} photo', '{count} photos'),
+    pdfs > 0 && plural(pdfs, '{count} PDF', '{count} PDFs'),
+  ].filter(Boolean);
 
   return (
     <>
       <PillButton
-        label="Sign out"
+        label={t('Sign out')}
         icon="logout"
         variant="outline"
         onPress={() => setAsking(true)}
       />
       <ConfirmDialog
         visible={isAsking}
-        title="Sign out?"
-        message="You will need a signal and your password to sign in again."
-        confirmLabel={unsent.length > 0 ? 'Sign out anyway' : 'Yes, sign out'}
+        title={t('Sign out?')}
+        message={t(
+          'You will need a signal and your password to sign in again.',
+        )}
+        confirmLabel={
+          unsent.length > 0 ? t('Sign out anyway') : t('Yes, sign out')
+        }
         danger={unsent.length > 0}
         onConfirm={signOut}
         onClose={() => setAsking(false)}
@@ -36,8 +39,10 @@ const SignOut = () => {
         {unsent.length > 0 && (
           <Notice
             tone="warning"
-            title={`Not sent yet: ${unsent.join(', ')}`}
-            message="This work stays on the phone. Nobody else gets it until you sign in here again."
+            title={t('Not sent yet: {work}', { work: unsent.join(', ') })}
+            message={t(
+              'This work stays on the phone. Nobody else gets it until you sign in here again.',
+            )}
           />
         )}
       </ConfirmDialog>

@@ -11,6 +11,7 @@ import {
   showToast,
 } from '../../components';
 import { diskReserves } from '../../config';
+import { t } from '../../domain/language';
 import { freeSpace, measureStorage } from '../../store/actions/storage';
 import { useAsync } from '../../store/useAsync';
 import { useWorkspace } from '../../store/workspace';
@@ -27,43 +28,50 @@ const StorageCard = () => {
     reload();
     showToast(
       count > 0
-        ? `Jobs taken off this phone: ${count}`
-        : 'Every job on this phone is still in hand, or has unsent work.',
+        ? t('Jobs taken off this phone: {count}', { count })
+        : t('Every job on this phone is still in hand, or has unsent work.'),
     );
   };
 
   return (
-    <Card title="Storage">
+    <Card title={t('Storage')}>
       <Row top>
         <LabelValue
-          label="Space used"
+          label={t('Space used')}
           value={storage ? formatBytes(storage.usedBytes) : '…'}
         />
         <LabelValue
-          label="Jobs on this phone"
+          label={t('Jobs on this phone')}
           value={String(storage?.jobCount ?? '…')}
         />
       </Row>
       {storage?.freeBytes < diskReserves.unasked && (
         <Notice
           tone="warning"
-          message={`Only ${formatBytes(storage.freeBytes)} is free, so colleagues’ photos are not being fetched.`}
+          message={t(
+            'Only {freeBytes} is free, so colleagues’ photos are not being fetched.',
+            { freeBytes: formatBytes(storage.freeBytes) },
+          )}
         />
       )}
       <PillButton
-        label="Free up space"
+        label={t('Free up space')}
         icon="broom"
         variant="outline"
         onPress={() => setAsking(true)}
       />
       <AppText variant="label" center>
-        Finished jobs leave this phone after 30 days. Unsent work never does.
+        {t(
+          'Finished jobs leave this phone after 30 days. Unsent work never does.',
+        )}
       </AppText>
       <ConfirmDialog
         visible={isAsking}
-        title="Free up space?"
-        message="Jobs that are finished, or that you only looked at, leave this phone. They stay on the server, and open again with a signal."
-        confirmLabel="Free up"
+        title={t('Free up space?')}
+        message={t(
+          'Jobs that are finished, or that you only looked at, leave this phone. They stay on the server, and open again with a signal.',
+        )}
+        confirmLabel={t('Free up')}
         onConfirm={free}
         onClose={() => setAsking(false)}
       />

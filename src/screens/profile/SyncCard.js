@@ -8,7 +8,7 @@ import {
   Row,
   useAction,
 } from '../../components';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 import { syncNow } from '../../store/actions/unsentWork';
 import { selectSyncStatus } from '../../store/selectors';
 import { useUnsentWork } from '../../store/syncStatus';
@@ -23,13 +23,25 @@ const SyncCard = ({ onShowRefused }) => {
   const [startSync, isSyncing] = useAction(() => syncNow(workspace));
 
   const counts = [
-    ['image-outline', photos, counted(photos, 'pending upload')],
-    ['pencil-outline', changes, counted(changes, 'unsent change')],
-    pdfs > 0 && ['file-sign', pdfs, counted(pdfs, 'unsent PDF')],
+    [
+      'image-outline',
+      photos,
+      plural(photos, '{count} pending upload', '{count} pending uploads'),
+    ],
+    [
+      'pencil-outline',
+      changes,
+      plural(changes, '{count} unsent change', '{count} unsent changes'),
+    ],
+    pdfs > 0 && [
+      'file-sign',
+      pdfs,
+      plural(pdfs, '{count} unsent PDF', '{count} unsent PDFs'),
+    ],
   ].filter(Boolean);
 
   return (
-    <Card title="Sync">
+    <Card title={t('Sync')}>
       {counts.map(([icon, count, words]) => (
         <Row key={icon}>
           <Icon
@@ -44,15 +56,25 @@ const SyncCard = ({ onShowRefused }) => {
       {failedUploads > 0 && (
         <Notice
           tone="warning"
-          title={`${counted(failedUploads, 'upload')} failed`}
-          message="The files are safe on this phone. Sync now to try again."
+          title={plural(
+            failedUploads,
+            '{count} upload failed',
+            '{count} uploads failed',
+          )}
+          message={t(
+            'The files are safe on this phone. Sync now to try again.',
+          )}
         />
       )}
       {refused > 0 && (
         <Notice
           tone="error"
-          title={counted(refused, 'refused change')}
-          action={{ label: 'See why', onPress: onShowRefused }}
+          title={plural(
+            refused,
+            '{count} refused change',
+            '{count} refused changes',
+          )}
+          action={{ label: t('See why'), onPress: onShowRefused }}
         />
       )}
       {error && (
@@ -63,15 +85,15 @@ const SyncCard = ({ onShowRefused }) => {
         />
       )}
       <PillButton
-        label={isSyncing ? 'Syncing…' : 'Sync now'}
+        label={isSyncing ? t('Syncing…') : t('Sync now')}
         icon="sync"
         disabled={isSyncing}
         onPress={startSync}
       />
       <AppText variant="label" center>
         {lastSyncedAt
-          ? `Last synced ${formatDateTime(lastSyncedAt)}`
-          : 'Not synced since the app opened'}
+          ? t('Last synced {time}', { time: formatDateTime(lastSyncedAt) })
+          : t('Not synced since the app opened')}
       </AppText>
     </Card>
   );

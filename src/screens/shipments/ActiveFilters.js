@@ -1,11 +1,16 @@
 import { Chip, Row } from '../../components';
+import { t } from '../../domain/language';
 import { formatShortDate } from '../../utils/dates';
-import { ownerOptions, sourceOptions, whenOptions } from './filterOptions';
+import {
+  listOwnerOptions,
+  listSourceOptions,
+  listWhenOptions,
+} from './filterOptions';
 
 const OPTIONS = {
-  everyone: ownerOptions,
-  source: sourceOptions,
-  when: whenOptions,
+  everyone: listOwnerOptions,
+  source: listSourceOptions,
+  when: listWhenOptions,
 };
 
 const ActiveFilters = ({ filters, defaults, onChange }) => {
@@ -16,14 +21,14 @@ const ActiveFilters = ({ filters, defaults, onChange }) => {
     <Row wrap>
       {active.map(name => {
         const label =
-          OPTIONS[name].find(option => option.value === filters[name])?.label ??
-          formatShortDate(filters.date);
+          OPTIONS[name]().find(option => option.value === filters[name])
+            ?.label ?? formatShortDate(filters.date);
         return (
           <Chip
             key={name}
             icon="close"
             label={label}
-            aria-label={`Remove the filter ${label}`}
+            aria-label={t('Remove the filter {label}', { label })}
             onPress={() => onChange({ ...filters, [name]: defaults[name] })}
           />
         );

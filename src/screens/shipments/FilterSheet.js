@@ -1,5 +1,10 @@
 import { ChipGroup, DateField, PillFooter, Sheet } from '../../components';
-import { ownerOptions, sourceOptions, whenOptions } from './filterOptions';
+import { t } from '../../domain/language';
+import {
+  listOwnerOptions,
+  listSourceOptions,
+  listWhenOptions,
+} from './filterOptions';
 
 const FilterSheet = ({ visible, filters, defaults, onChange, onClose }) => {
   const bind = name => ({
@@ -9,20 +14,32 @@ const FilterSheet = ({ visible, filters, defaults, onChange, onClose }) => {
   return (
     <Sheet
       visible={visible}
-      title="Filters"
+      title={t('Filters')}
       onClose={onClose}
       footer={
         <PillFooter
-          secondary={{ label: 'Reset', onPress: () => onChange(defaults) }}
-          primary={{ label: 'Done', onPress: onClose }}
+          secondary={{ label: t('Reset'), onPress: () => onChange(defaults) }}
+          primary={{ label: t('Done'), onPress: onClose }}
         />
       }
     >
-      <ChipGroup label="Whose" options={ownerOptions} {...bind('everyone')} />
-      <ChipGroup label="Type" options={sourceOptions} {...bind('source')} />
-      <ChipGroup label="Move date" options={whenOptions} {...bind('when')} />
+      <ChipGroup
+        label={t('Whose')}
+        options={listOwnerOptions()}
+        {...bind('everyone')}
+      />
+      <ChipGroup
+        label={t('Type')}
+        options={listSourceOptions()}
+        {...bind('source')}
+      />
+      <ChipGroup
+        label={t('Move date')}
+        options={listWhenOptions()}
+        {...bind('when')}
+      />
       <DateField
-        label="Or on one day"
+        label={t('Or on one day')}
         value={filters.when === 'date' ? filters.date : ''}
         onChange={date => onChange({ ...filters, when: 'date', date })}
       />

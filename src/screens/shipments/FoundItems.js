@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ListRow, SectionHeading, TagSticker } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
+import { t } from '../../domain/language';
 import { fetchFoundItem } from '../../store/actions/itemSearch';
 import { useWorkspace } from '../../store/workspace';
 import { space } from '../../theme';
@@ -18,13 +20,13 @@ const FoundItems = ({ items }) => {
 
   return (
     <View style={styles.found}>
-      <SectionHeading title="Pieces" />
+      <SectionHeading title={t('Pieces')} />
       {items.map(({ item, colour, shipment }) => (
         <ListRow
           key={item.id}
           chevron
           left={<TagSticker label={item.tagLabel} colour={colour} />}
-          title={item.name}
+          title={translateItemName(item.name)}
           subtitle={`${shipment.customerName} · ${shipment.number}`}
           onPress={() => open(item)}
         />

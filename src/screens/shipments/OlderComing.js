@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components';
+import { t } from '../../domain/language';
 import { useIsDirectoryWhole } from '../../store/shipmentSearch';
 import { space } from '../../theme';
 
 const OlderComing = () =>
   useIsDirectoryWhole() ? null : (
     <AppText role="status" variant="label" center style={styles.line}>
-      Current jobs are here. Older ones are still coming.
+      {t('Current jobs are here. Older ones are still coming.')}
     </AppText>
   );
 

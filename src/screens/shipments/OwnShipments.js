@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState, LinkButton, Loading } from '../../components';
+import { t } from '../../domain/language';
 import { createPracticeOrder } from '../../store/actions/orders';
 import { selectDirectory, selectSyncStatus } from '../../store/selectors';
 import { useSelected, useWorkspace } from '../../store/workspace';
@@ -38,22 +39,22 @@ const OwnShipments = ({
       <EmptyState
         scroll
         icon="filter-variant"
-        title="No shipment fits these filters"
-        action={{ label: 'Clear filters', onPress: onClearFilters }}
+        title={t('No shipment fits these filters')}
+        action={{ label: t('Clear filters'), onPress: onClearFilters }}
       />
     );
   }
   if (isFetching) {
-    return <Loading label="Fetching your carrier’s shipments…" />;
+    return <Loading label={t('Fetching your carrier’s shipments…')} />;
   }
   return (
     <EmptyState
       scroll
       icon="truck-outline"
-      message="No shipments yet. Search or create an order."
+      message={t('No shipments yet. Search or create an order.')}
       action={
         onShowEveryone && {
-          label: 'Show everyone’s',
+          label: t('Show everyone’s'),
           variant: 'outline',
           onPress: onShowEveryone,
         }
@@ -61,7 +62,7 @@ const OwnShipments = ({
     >
       <LinkButton
         icon="school-outline"
-        label="Try a practice order"
+        label={t('Try a practice order')}
         onPress={practice}
       />
     </EmptyState>

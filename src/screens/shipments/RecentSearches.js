@@ -1,5 +1,6 @@
 import { ScrollView } from 'react-native';
 import { Chip, Row } from '../../components';
+import { t } from '../../domain/language';
 
 const RecentSearches = ({ queries, onPick }) =>
   queries.length === 0 ? null : (
@@ -14,7 +15,7 @@ const RecentSearches = ({ queries, onPick }) =>
             key={query}
             icon="history"
             label={query}
-            aria-label={`Search again for ${query}`}
+            aria-label={t('Search again for {query}', { query })}
             onPress={() => onPick(query)}
           />
         ))}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, EmptyState, Loading } from '../../components';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 import { useItemSearch } from '../../store/itemSearch';
 import { space } from '../../theme';
 import FoundItems from './FoundItems';
@@ -25,7 +25,9 @@ const SearchResults = ({ query, search, onOpen, onClearFilters }) => {
         footer={
           isCut ? (
             <AppText variant="label" center style={styles.cut}>
-              These are the best {results.length}. Add a word to narrow them.
+              {t('These are the best {count}. Add a word to narrow them.', {
+                count: results.length,
+              })}
             </AppText>
           ) : null
         }
@@ -33,26 +35,34 @@ const SearchResults = ({ query, search, onOpen, onClearFilters }) => {
     );
   }
   if (!isComplete) {
-    return <Loading label="Searching…" />;
+    return <Loading label={t('Searching…')} />;
   }
 
   const showNear = nearNumbers.length > 0 && {
-    label: `Show ${counted(nearNumbers.length, 'similar number')}`,
+    label: plural(
+      nearNumbers.length,
+      'Show {count} similar number',
+      'Show {count} similar numbers',
+    ),
     onPress: () => setNearQuery(query),
   };
   const clear = onClearFilters && {
-    label: 'Clear filters',
+    label: t('Clear filters'),
     onPress: onClearFilters,
   };
   return (
     <EmptyState
       scroll
       icon="magnify"
-      title="No shipment matches"
+      title={t('No shipment matches')}
       message={
         lacksSignal
-          ? 'Try the last name, the city or any four digits of the number. Finding a piece in a shipment that is not on this phone needs a signal.'
-          : 'Try the last name, the city or any four digits of the number. A sticker’s lot and number find its piece.'
+          ? t(
+              'Try the last name, the city or any four digits of the number. Finding a piece in a shipment that is not on this phone needs a signal.',
+            )
+          : t(
+              'Try the last name, the city or any four digits of the number. A sticker’s lot and number find its piece.',
+            )
       }
       action={showNear || clear || undefined}
     />

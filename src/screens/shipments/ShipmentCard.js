@@ -8,6 +8,7 @@ import {
   StatusChip,
 } from '../../components';
 import { describeUnsignedItems } from '../../domain/documents/listing';
+import { english, t } from '../../domain/language';
 import { citiesOf } from '../../domain/orders/addresses';
 import { lastName } from '../../domain/orders/names';
 import { highlight } from '../../domain/search';
@@ -18,23 +19,23 @@ import Highlighted from './Highlighted';
 
 // Fields that search covers and the card does not otherwise show whole.
 const FIELD_LABELS = {
-  customerName: 'Customer',
-  originAddress: 'From',
-  destAddress: 'To',
-  reference: 'Reference',
-  phone: 'Phone',
-  rollLots: 'Roll lot',
-  formerNumbers: 'Former number',
-  loadNumber: 'Load',
+  customerName: english('Customer'),
+  originAddress: english('From'),
+  destAddress: english('To'),
+  reference: english('Reference'),
+  phone: english('Phone'),
+  rollLots: english('Roll lot'),
+  formerNumbers: english('Former number'),
+  loadNumber: english('Load'),
 };
 
 const syncLookOf = ({ unsent, onPhone }) => {
   if (unsent) {
-    return ['cloud-upload-outline', colors.warning, 'Waiting to sync'];
+    return ['cloud-upload-outline', colors.warning, t('Waiting to sync')];
   }
   return onPhone
-    ? ['cloud-check-outline', colors.success, 'Synced and ready offline']
-    : ['cloud-download-outline', colors.muted, 'Not on this phone'];
+    ? ['cloud-check-outline', colors.success, t('Synced and ready offline')]
+    : ['cloud-download-outline', colors.muted, t('Not on this phone')];
 };
 
 const ShipmentCard = ({ shipment, query, field, near, onOpen, ...sync }) => {
@@ -68,25 +69,30 @@ const ShipmentCard = ({ shipment, query, field, near, onOpen, ...sync }) => {
         </Row>
         <Row gap={space.xs} wrap>
           <Highlighted text={origin || shipment.originAddress} query={query} />
-          <Icon name="arrow-right" size={16} color={colors.muted} label="to" />
+          <Icon
+            name="arrow-right"
+            size={16}
+            color={colors.muted}
+            label={t('to')}
+          />
           <Highlighted text={dest || shipment.destAddress} query={query} />
         </Row>
       </View>
       <Row wrap>
         <View style={styles.number}>
-          <AppText variant="label">Number</AppText>
+          <AppText variant="label">{t('Number')}</AppText>
           <Highlighted variant="strong" text={shipment.number} query={query} />
         </View>
         <LabelValue
           grow={0}
           style={styles.fact}
-          label="Move date"
+          label={t('Move date')}
           value={formatShortDate(shipment.moveDate)}
         />
         <LabelValue
           grow={0}
           style={styles.fact}
-          label="Items"
+          label={t('Items')}
           value={shipment.itemCount}
         />
         <Icon name={icon} color={color} label={syncLabel} />
@@ -102,15 +108,17 @@ const ShipmentCard = ({ shipment, query, field, near, onOpen, ...sync }) => {
       <CustodyLabels shipment={shipment} />
       {FIELD_LABELS[field] && !isMatchShown && (
         <AppText variant="label" numberOfLines={2}>
-          {FIELD_LABELS[field]}:{' '}
+          {t(FIELD_LABELS[field])}:{' '}
           <Highlighted variant="labelStrong" text={matchedText} query={query} />
         </AppText>
       )}
       {(near || !sync.onPhone) && (
         <Row wrap>
-          {near && <StatusChip tone="warning" label="Near match" />}
+          {near && <StatusChip tone="warning" label={t('Near match')} />}
           {!sync.onPhone && (
-            <AppText variant="label">Open it online to use it offline</AppText>
+            <AppText variant="label">
+              {t('Open it online to use it offline')}
+            </AppText>
           )}
         </Row>
       )}

@@ -7,6 +7,7 @@ import {
   Screen,
   SearchField,
 } from '../../components';
+import { t } from '../../domain/language';
 import { limits } from '../../domain/limits';
 import { shipmentOfCode } from '../../domain/orders/barcode';
 import { selectDirectory } from '../../store/selectors';
@@ -17,6 +18,7 @@ import ActiveFilters from './ActiveFilters';
 import FilterSheet from './FilterSheet';
 import RecentSearches from './RecentSearches';
 import StatusLists from './StatusLists';
+import UpdateNotice from './UpdateNotice';
 import useFilters from './useFilters';
 
 const ShipmentsScreen = ({ navigation }) => {
@@ -53,12 +55,12 @@ const ShipmentsScreen = ({ navigation }) => {
       // Results need the room above the keyboard.
       brand={query === ''}
       userName={user.name}
-      title="Shipments"
+      title={t('Shipments')}
       scroll={false}
       actions={[
         {
           icon: 'plus',
-          label: 'New order',
+          label: t('New order'),
           showLabel: true,
           onPress: () => navigation.navigate('OrderForm'),
         },
@@ -67,7 +69,7 @@ const ShipmentsScreen = ({ navigation }) => {
       <View style={styles.search}>
         <Row gap={space.xs}>
           <SearchField
-            label="Number, customer or city"
+            label={t('Number, customer or city')}
             value={query}
             onChange={setQuery}
             onFocus={() => setPanel('recent')}
@@ -76,7 +78,7 @@ const ShipmentsScreen = ({ navigation }) => {
           />
           <IconButton
             icon="filter-variant"
-            label="Filters"
+            label={t('Filters')}
             onPress={() => setPanel('filters')}
           />
         </Row>
@@ -84,6 +86,7 @@ const ShipmentsScreen = ({ navigation }) => {
           <RecentSearches queries={recent} onPick={setQuery} />
         )}
         <ActiveFilters {...filtering} />
+        {query === '' && <UpdateNotice />}
       </View>
       <View aria-busy={asked !== query} style={styles.lists}>
         <StatusLists query={asked} filtering={filtering} onOpen={open} />
@@ -95,9 +98,9 @@ const ShipmentsScreen = ({ navigation }) => {
       />
       <ScannerModal
         visible={panel === 'scanner'}
-        title="Find a shipment"
-        caption="Point at the barcode on the paperwork"
-        manualLabel="Shipment number"
+        title={t('Find a shipment')}
+        caption={t('Point at the barcode on the paperwork')}
+        manualLabel={t('Shipment number')}
         onCode={openScanned}
         onClose={closePanel}
       />

@@ -1,5 +1,6 @@
 import { memo, useState } from 'react';
 import { TabStrip } from '../../components';
+import { t } from '../../domain/language';
 import { statuses } from '../../domain/orders/statuses';
 import { useShipmentList, useShipmentSearch } from '../../store/shipmentSearch';
 import { useDirectory } from '../../store/workspace';
@@ -11,7 +12,7 @@ import SearchResults from './SearchResults';
 const statusTabs = counts =>
   ['all', ...statuses].map(value => ({
     value,
-    label: statusLooks[value]?.label ?? 'All',
+    label: value === 'all' ? t('All') : t(statusLooks[value].label),
     count: counts[value],
   }));
 
@@ -35,7 +36,7 @@ const StatusLists = ({ query, filtering, onOpen }) => {
   return (
     <>
       <TabStrip
-        label="Status"
+        label={t('Status')}
         options={statusTabs((search ?? list).counts)}
         value={status}
         onChange={setStatus}

@@ -1,18 +1,20 @@
-export const sourceOptions = [
-  { value: 'any', label: 'Any type' },
-  { value: 'assigned', label: 'Assigned' },
-  { value: 'local', label: 'Local' },
-  { value: 'training', label: 'Training' },
+import { t } from '../../domain/language';
+
+export const listSourceOptions = () => [
+  { value: 'any', label: t('Any type') },
+  { value: 'assigned', label: t('Assigned') },
+  { value: 'local', label: t('Local') },
+  { value: 'training', label: t('Training') },
 ];
 
-export const whenOptions = [
-  { value: 'any', label: 'Any date' },
-  { value: 'today', label: 'Today' },
-  { value: 'week', label: 'Next 7 days' },
-  { value: 'past', label: 'Past' },
+export const listWhenOptions = () => [
+  { value: 'any', label: t('Any date') },
+  { value: 'today', label: t('Today') },
+  { value: 'week', label: t('Next 7 days') },
+  { value: 'past', label: t('Past') },
 ];
 
-export const ownerOptions = [
-  { value: false, label: 'Mine' },
-  { value: true, label: 'Everyone’s' },
+export const listOwnerOptions = () => [
+  { value: false, label: t('Mine') },
+  { value: true, label: t('Everyone’s') },
 ];

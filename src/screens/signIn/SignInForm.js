@@ -1,6 +1,7 @@
 import { Notice, PillButton, TextField, useForm } from '../../components';
 import { isBrowser } from '../../device/appInfo';
 import { signInSchema } from '../../domain/accounts/signIn';
+import { t } from '../../domain/language';
 import { signIn, useSession } from '../../store/session';
 
 const SignInForm = ({ last }) => {
@@ -12,7 +13,7 @@ const SignInForm = ({ last }) => {
     <>
       {notice ? <Notice tone="warning" message={notice} /> : null}
       <TextField
-        label="Work e-mail"
+        label={t('Work e-mail')}
         kind="email"
         onSubmit={submit}
         {...form.field('email')}
@@ -20,15 +21,15 @@ const SignInForm = ({ last }) => {
       {/* A browser can only use the server that it was loaded from. */}
       {!isBrowser && (
         <TextField
-          label="Carrier’s server"
+          label={t('Carrier’s server')}
           kind="plain"
           placeholder="moves.example.com"
-          hint="You can paste your invite link here."
+          hint={t('You can paste your invite link here.')}
           onSubmit={submit}
           {...form.field('serverUrl')}
         />
       )}
-      <PillButton label="Sign in" onPress={submit} />
+      <PillButton label={t('Sign in')} onPress={submit} />
     </>
   );
 };

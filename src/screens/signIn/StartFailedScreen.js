@@ -1,4 +1,5 @@
 import { EmptyState, Screen } from '../../components';
+import { t } from '../../domain/language';
 import { useSession } from '../../store/session';
 
 const StartFailedScreen = () => {
@@ -7,9 +8,9 @@ const StartFailedScreen = () => {
     <Screen title="Moving Inventory">
       <EmptyState
         icon="alert-circle-outline"
-        title="The app could not start"
+        title={t('The app could not start')}
         message={notice}
-        action={{ label: 'Try again', onPress: retry }}
+        action={{ label: t('Try again'), onPress: retry }}
       />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Icon } from '../../components';
+import { t } from '../../domain/language';
 import { colors, space } from '../../theme';
 
 const WelcomePanel = () => {
@@ -18,7 +19,7 @@ const WelcomePanel = () => {
         Moving Inventory
       </AppText>
       <AppText color={colors.onDark} center maxFontSizeMultiplier={1.5}>
-        Tag, sign and hand over, even offline.
+        {t('Tag, sign and hand over, even offline.')}
       </AppText>
     </View>
   );

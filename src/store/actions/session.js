@@ -1,3 +1,4 @@
+import { t } from '../../domain/language/index.js';
 import { createTurns } from '../../domain/turns.js';
 import { keepUnrenderedPdfs } from './pdfs.js';
 import {
@@ -13,10 +14,10 @@ import { releaseSigningLock } from './signingLock.js';
 import { queueSignOut, sendSignOuts } from './signOuts.js';
 import { openWorkspace } from './workspace.js';
 
-const EXPIRED = {
+const buildExpiredState = () => ({
   phase: 'signedOut',
-  notice: 'Sign in again. Your work is safe on this phone.',
-};
+  notice: t('Sign in again. Your work is safe on this phone.'),
+});
 
 // Only the phone that signed a document can make its original PDF.
 const sendEverything = async workspace => {
@@ -24,7 +25,9 @@ const sendEverything = async workspace => {
   await workspace.sync.handIn();
   if ((await workspace.replica.media.inState('unrendered')).length > 0) {
     throw new Error(
-      'A signed document’s PDF could not be made. Free some space and try again.',
+      t(
+        'A signed document’s PDF could not be made. Free some space and try again.',
+      ),
     );
   }
 };
@@ -60,9 +63,11 @@ export const createSessionControl = (device, onChange) => {
       // The token has expired, or its user was invited back.
       if (error.status === 401) {
         await forgetSession(device);
-        announce(EXPIRED);
+        announce(buildExpiredState());
       } else {
-        const notice = `Your unsent work is still on this phone. ${error.message}`;
+        const notice = t('Your unsent work is still on this phone. {reason}', {
+          reason: error.message,
+        });
         announce({ phase: 'noOrg', notice, canRetry: true });
       }
       return;
@@ -72,8 +77,9 @@ export const createSessionControl = (device, onChange) => {
     await forgetSession(device);
     announce({
       phase: 'noOrg',
-      notice:
+      notice: t(
         'You were removed from the crew. Any unsent work has gone to your carrier’s admin, and this phone no longer holds your shipments.',
+      ),
     });
   };
 
@@ -84,7 +90,9 @@ export const createSessionControl = (device, onChange) => {
       return;
     }
     await forgetSession(device);
-    await leave(error.code === 'no_org' ? { phase: 'noOrg' } : EXPIRED);
+    await leave(
+      error.code === 'no_org' ? { phase: 'noOrg' } : buildExpiredState(),
+    );
   };
 
   const step = task =>
@@ -147,7 +155,7 @@ export const createSessionControl = (device, onChange) => {
         if (attempt && attempt.state === link.state) {
           await finishAttempt(attempt, link);
         } else if (attempt && phase === 'signedOut') {
-          const notice = 'That sign-in page was out of date. Sign in again.';
+          const notice = t('That sign-in page was out of date. Sign in again.');
           announce({ phase, notice });
         }
       }),

@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import { createApi } from '../../api/index.js';
 import { challengeOf } from '../../domain/accounts/signIn.js';
 import { randomCode } from '../../domain/ids.js';
+import { getLocale, t } from '../../domain/language/index.js';
+import { findLanguage } from '../../domain/language/locales.js';
 import { checked } from './replies.js';
 
 const SESSION = 'session';
@@ -12,7 +14,7 @@ const LAST_SIGN_IN = 'last-sign-in';
 const identityKey = (serverUrl, userId) => `identity/${serverUrl}/${userId}`;
 
 const fromOurServer = (entries, reply) =>
-  checked(entries, reply, 'That address is not a Moving Inventory server.');
+  checked(entries, reply, t('That address is not a Moving Inventory server.'));
 
 const startReply = { url: v.pipe(v.string(), v.startsWith('/')) };
 const tokenReply = { token: v.string() };
@@ -56,6 +58,7 @@ export const beginSignIn = async (
       email,
       redirectUri,
       state,
+      language: findLanguage(getLocale()),
       codeChallenge: challengeOf(verifier),
     })
     .catch(error => {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { english } from '../../language/index.js';
 import { id, instant, orNull } from '../fields.js';
 
 // 130 random bits.
@@ -17,5 +18,7 @@ export const customerLinkFields = {
   ),
   sharedAt: orNull(instant),
   // It cannot be set back, so no clock or order of arrival revives a link.
-  revoked: v.exactOptional(v.literal(true, 'A revoked link stays revoked')),
+  revoked: v.exactOptional(
+    v.literal(true, english('A revoked link stays revoked')),
+  ),
 };

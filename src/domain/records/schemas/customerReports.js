@@ -1,3 +1,4 @@
+import { english } from '../../language/index.js';
 import { limits } from '../../limits.js';
 import { calendarDate, flag, id, listOf, requiredText } from '../fields.js';
 
@@ -5,8 +6,8 @@ import { calendarDate, flag, id, listOf, requiredText } from '../fields.js';
 export const customerReportFields = {
   shipmentId: id,
   reportedOn: calendarDate,
-  reportedBy: requiredText('Say who reported it'),
+  reportedBy: requiredText(english('Say who reported it')),
   itemIds: listOf(id, limits.itemsPerShipment),
-  words: requiredText('Enter what they said', limits.note),
+  words: requiredText(english('Enter what they said'), limits.note),
   deleted: flag,
 };

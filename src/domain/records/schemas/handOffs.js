@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { english } from '../../language/index.js';
 import { limits } from '../../limits.js';
 import {
   flag,
@@ -29,11 +30,11 @@ export const handOffFields = {
   shipmentId: id,
   event: v.picklist(['pickup', 'transfer', 'delivery']),
   fromKind: orNull(partyKind),
-  fromParty: requiredText('Name the giving party'),
+  fromParty: requiredText(english('Name the giving party')),
   fromCompany: optionalText(),
   fromUserId: orNull(id),
   toKind: partyKind,
-  toParty: requiredText('Name the receiving party'),
+  toParty: requiredText(english('Name the receiving party')),
   toCompany: optionalText(),
   toUserId: orNull(id),
   storage: flag,
@@ -58,9 +59,9 @@ export const checkFields = {
   result: v.picklist(['present', 'missing', 'damaged', 'staying']),
   method: v.picklist(['scanned', 'tapped', 'bulk']),
   // All the units that are missing, and those of them that were so already.
-  shortBy: v.optional(units('The shortage'), 0),
-  shortBefore: v.optional(units('The earlier shortage')),
-  staying: v.optional(units('The number that stay')),
+  shortBy: v.optional(units(english('The shortage')), 0),
+  shortBefore: v.optional(units(english('The earlier shortage'))),
+  staying: v.optional(units(english('The number that stay'))),
   stayReason: v.nullish(stayReason),
   place: v.optional(text(limits.code)),
   // Its author, when another person carried it over from another hand-off.
@@ -71,10 +72,10 @@ export const checkFields = {
 export const extraFields = {
   shipmentId: id,
   handOffId: id,
-  description: requiredText('Describe the piece'),
+  description: requiredText(english('Describe the piece')),
   matchedItemId: orNull(id),
   // How many of the item's units it is. Version 0.2.0 matched them all.
-  matchedCount: v.optional(units('The number of pieces', 1)),
+  matchedCount: v.optional(units(english('The number of pieces'), 1)),
   staying: v.optional(v.boolean()),
   deleted: flag,
 };

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { english } from '../../language/index.js';
 import { limits } from '../../limits.js';
 import {
   calendarDate,
@@ -14,9 +15,15 @@ import {
 
 // What a person types on the order form.
 export const orderFields = {
-  customerName: requiredText('Enter the customer’s name'),
-  originAddress: requiredText('Enter the origin address', limits.address),
-  destAddress: requiredText('Enter the destination address', limits.address),
+  customerName: requiredText(english('Enter the customer’s name')),
+  originAddress: requiredText(
+    english('Enter the origin address'),
+    limits.address,
+  ),
+  destAddress: requiredText(
+    english('Enter the destination address'),
+    limits.address,
+  ),
   originCity: optionalText(),
   destCity: optionalText(),
   moveDate: calendarDate,
@@ -26,18 +33,18 @@ export const orderFields = {
   notes: optionalText(limits.note),
 };
 
-const roomName = requiredText('Name the room', limits.code);
+const roomName = requiredText(english('Name the room'), limits.code);
 
 export const shipmentFields = {
   ...orderFields,
-  number: requiredText('A shipment needs a number', limits.code),
+  number: requiredText(english('A shipment needs a number'), limits.code),
   source: v.picklist(['assigned', 'local', 'training']),
   assignedUserIds: listOf(id, 200),
   rooms: listOf(roomName, 200),
   // The latest rename. Its versions are all the renames, which late items follow.
   renamedRoom: orNull(
     v.strictObject({
-      number: wholeNumber('A rename’s number', 1, 1e6),
+      number: wholeNumber(english('A rename’s number'), 1, 1e6),
       from: roomName,
       to: roomName,
     }),

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { english } from '../../language/index.js';
 import { limits } from '../../limits.js';
 import {
   flag,
@@ -26,20 +27,23 @@ export const rollFields = {
     v.string(),
     v.trim(),
     v.toUpperCase(),
-    v.regex(/^[A-Z]{0,3}$/, 'A prefix is at most 3 letters'),
+    v.regex(/^[A-Z]{0,3}$/, english('A prefix is at most 3 letters')),
   ),
-  colour: v.picklist(rollColours, 'Choose a colour'),
-  startNo: tagNumber('The first number'),
-  endNo: tagNumber('The last number'),
-  nextNo: wholeNumber('The next number', 0, limits.tagNumber + 1),
+  colour: v.picklist(rollColours, english('Choose a color')),
+  startNo: tagNumber(english('The first number')),
+  endNo: tagNumber(english('The last number')),
+  nextNo: wholeNumber(english('The next number'), 0, limits.tagNumber + 1),
   // The highest number given so far, which `nextNo` may have gone back from.
-  highestNo: orNull(tagNumber('The highest number')),
+  highestNo: orNull(tagNumber(english('The highest number'))),
   lotNo: optionalText(limits.code),
   // Scanned stickers, from which the barcodes of the rest are worked out.
   stickerCodes: listOf(
     v.object({
-      code: requiredText('A sticker’s code cannot be empty', limits.barcode),
-      tagNo: tagNumber('A tag number'),
+      code: requiredText(
+        english('A sticker’s code cannot be empty'),
+        limits.barcode,
+      ),
+      tagNo: tagNumber(english('A tag number')),
     }),
     limits.stickerCodesPerRoll,
   ),
@@ -52,8 +56,8 @@ export const rollFields = {
 
 export const tagFields = {
   tagRollId: id,
-  tagNo: tagNumber('A tag number'),
-  tagLabel: requiredText('An item needs a tag', 12),
+  tagNo: tagNumber(english('A tag number')),
+  tagLabel: requiredText(english('An item needs a tag'), 12),
   // Set when an undo put the sticker back on its roll.
   tagReturned: flag,
 };
@@ -61,6 +65,6 @@ export const tagFields = {
 export const voidFields = {
   shipmentId: id,
   ...tagFields,
-  reason: requiredText('Say why the tag is void'),
+  reason: requiredText(english('Say why the tag is void')),
   deleted: flag,
 };
