@@ -51,7 +51,7 @@ test('a roll starts from its colour and first number, and a void or a retag take
   await phone.type('Tag number', 'b 5');
   await phone.tap('Continue');
   await button(page, 'Tag B5').waitFor();
-  await phone.type('Search the catalogue or name it', 'dresser');
+  await phone.type('Search the catalog or name it', 'dresser');
   await phone.tap(page.getByRole('button', { name: /^Dresser/ }).first());
   await phone.tap('Save');
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillOrder, openApp, startCarrier, tap, type } from './app';
 
-export const SEARCH = 'Search the catalogue or name it';
+export const SEARCH = 'Search the catalog or name it';
 
 export const seeButton = name => screen.findByRole('button', { name });
 

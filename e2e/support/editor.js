@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { createOrder, openApp, startCarrier } from './app.js';
 import { button } from './browser.js';
 
-export const SEARCH = 'Search the catalogue or name it';
+export const SEARCH = 'Search the catalog or name it';
 
 // A packer's phone on a new item of a new order, with a blue roll from B1.
 export const openEditor = async (t, { lastNo = 500, ...options } = {}) => {

@@ -1,3 +1,9 @@
+import {
+  translateContents,
+  translateItemName,
+  translateRoomName,
+} from '../catalog/translate.js';
+import { getLocale } from '../language/index.js';
 import { limits } from '../limits.js';
 import { compact, wordsOf } from '../words.js';
 import { parseTag } from '../tags/labels.js';
@@ -6,12 +12,23 @@ import { parseTag } from '../tags/labels.js';
 const searchable = new WeakMap();
 
 const searchableOf = item => {
-  if (!searchable.has(item)) {
+  const locale = getLocale();
+  if (searchable.get(item)?.locale !== locale) {
     const { name, contents, makeModel, room, notes, serial, barcode } = item;
+    // What the list shows finds an item, and so does the stored English.
+    const texts = new Set([
+      name,
+      translateItemName(name),
+      contents,
+      translateContents(contents),
+      makeModel,
+      room,
+      translateRoomName(room),
+      notes,
+    ]);
     searchable.set(item, {
-      words: wordsOf([name, contents, makeModel, room, notes].join(' ')).join(
-        ' ',
-      ),
+      locale,
+      words: wordsOf(Array.from(texts).join(' ')).join(' '),
       codes: `${compact(serial)} ${compact(barcode)}`,
     });
   }

@@ -1,6 +1,7 @@
 import { pick, sumOf } from '../collections.js';
 import { ruleError } from '../errors/index.js';
 import { newId } from '../ids.js';
+import { formatNumber } from '../language/formats.js';
 import { limits } from '../limits.js';
 import { changedFields } from '../records/edits.js';
 import { parseChangedFields } from '../records/types.js';
@@ -32,7 +33,7 @@ const typedNumbers = ['declaredValue', 'odometer', 'keyCount', 'proGearPounds'];
 const checkRoomFor = ({ contents }, count) => {
   if (contents.count('items') + count > limits.itemsPerShipment) {
     throw ruleError('item_limit', {
-      count: limits.itemsPerShipment.toLocaleString('en-US'),
+      count: formatNumber(limits.itemsPerShipment),
     });
   }
 };

@@ -1,3 +1,4 @@
+import { translatePart } from '../catalog/translate.js';
 import { sumOf } from '../collections.js';
 import { translateDamageWords } from '../damage/index.js';
 import { ruleError } from '../errors/index.js';
@@ -64,7 +65,7 @@ export const findDamagedPart = (damage, parts) =>
 export const checkPartsKeepDamage = (damages, parts) => {
   const stranded = damages.find(({ part }) => part && !parts.includes(part));
   if (stranded && parts.length > 0) {
-    throw ruleError('part_has_damage', { part: stranded.part });
+    throw ruleError('part_has_damage', { part: translatePart(stranded.part) });
   }
 };
 

@@ -1,3 +1,5 @@
+import { translateContents, translateRoomName } from '../catalog/translate.js';
+import { english, t } from '../language/index.js';
 import { totalProGear } from './proGear.js';
 
 // "B47", or "B47–B51" for several.
@@ -8,45 +10,53 @@ export const tagRange = tagged =>
 
 export const describeVolume = ({ cubicFeet }) =>
   Number(cubicFeet) > 0
-    ? `${Math.round(cubicFeet * 10) / 10}\u00a0cu\u00a0ft`
-    : 'No volume';
+    ? t('{volume}\u00a0cu\u00a0ft', { volume: Math.round(cubicFeet * 10) / 10 })
+    : t('No volume');
 
-const packers = { carrier: 'Carrier packed', owner: 'Owner packed' };
+const packers = {
+  carrier: english('Carrier packed'),
+  owner: english('Owner packed'),
+};
 const disassemblers = {
-  carrier: 'Carrier took it apart',
-  owner: 'Owner took it apart',
+  carrier: english('Carrier took it apart'),
+  owner: english('Owner took it apart'),
 };
 const proGearOwners = {
-  member: 'Member’s pro gear',
-  spouse: 'Spouse’s pro gear',
+  member: english('Member’s pro gear'),
+  spouse: english('Spouse’s pro gear'),
 };
 
 // What a form will save, besides its name and damage.
 export const describeForm = form =>
   [
-    form.room || 'No room yet',
-    form.quantity > 1 && `${form.quantity} on one tag`,
-    form.contents,
+    translateRoomName(form.room) || t('No room yet'),
+    form.quantity > 1 && t('{count} on one tag', { count: form.quantity }),
+    translateContents(form.contents),
     (form.carton || form.contents || form.packedBy === 'owner') &&
-      packers[form.packedBy],
-    form.highValue && 'High value',
-    form.serial && `Serial ${form.serial}`,
-    disassemblers[form.disassembledBy],
-    proGearOwners[form.proGear],
+      form.packedBy &&
+      t(packers[form.packedBy]),
+    form.highValue && t('High value'),
+    form.serial && t('Serial {serial}', { serial: form.serial }),
+    form.disassembledBy && t(disassemblers[form.disassembledBy]),
+    form.proGear && t(proGearOwners[form.proGear]),
     form.proGearPounds && `${form.proGearPounds} lb`,
     form.name && describeVolume(form),
   ]
     .filter(Boolean)
     .join(' · ');
 
-const proGearLabels = { member: 'Member', spouse: 'Spouse' };
+const proGearLabels = { member: english('Member'), spouse: english('Spouse') };
 
 // "Member 120 lb · Spouse 35 lb (1 not weighed)"
 export const describeProGear = items =>
   totalProGear(items)
     .map(({ owner, pounds, unweighedCount }) =>
       unweighedCount > 0
-        ? `${proGearLabels[owner]} ${pounds} lb (${unweighedCount} not weighed)`
-        : `${proGearLabels[owner]} ${pounds} lb`,
+        ? t('{owner} {pounds} lb ({count} not weighed)', {
+            owner: t(proGearLabels[owner]),
+            pounds,
+            count: unweighedCount,
+          })
+        : `${t(proGearLabels[owner])} ${pounds} lb`,
     )
     .join(' · ');

@@ -2,7 +2,8 @@ import { printable } from '../documents/characters.js';
 import { createPace } from '../pace.js';
 import { writeLabelCode } from '../tags/codes.js';
 import { labelOf, runLabel } from '../tags/labels.js';
-import { colourName, rollName } from '../tags/rolls.js';
+import { rollName } from '../tags/rolls.js';
+import { translateColor } from '../tags/translate.js';
 import { bundledFonts, loadScriptFonts } from './fonts.js';
 import { createPage, shapesOf } from './page.js';
 import { drawQrCode } from './qrCode.js';
@@ -62,7 +63,7 @@ const drawLabel = ({ page, typesetter, sheet, roll, look }, tagNo, x, y) => {
   const bandInk =
     look.ink.toUpperCase() === '#FFFFFF' ? greys.paper : greys.ink;
   write(
-    colourName(roll.colour).toUpperCase(),
+    translateColor(roll.colour).toUpperCase(),
     y + margin + (height * (BAND - SMALL_SIZE)) / 2,
     SMALL_SIZE,
     bandInk,

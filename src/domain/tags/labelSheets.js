@@ -1,4 +1,6 @@
 import { ruleError } from '../errors/index.js';
+import { formatNumber } from '../language/formats.js';
+import { english } from '../language/index.js';
 import { limits } from '../limits.js';
 import { runLength } from './labels.js';
 
@@ -11,21 +13,21 @@ const LETTER = [8.5 * INCH, 11 * INCH];
 export const labelSheets = [
   {
     id: 'letter30',
-    name: '30 a sheet, 2⅝ × 1 in (5160)',
+    name: english('30 a sheet, 2⅝ × 1 in (5160)'),
     page: LETTER,
     ...{ columns: 3, rows: 10, width: 2.625 * INCH, height: INCH },
     ...{ left: 0.1875 * INCH, top: 0.5 * INCH, pitch: 2.75 * INCH },
   },
   {
     id: 'letter10',
-    name: '10 a sheet, 4 × 2 in (5163)',
+    name: english('10 a sheet, 4 × 2 in (5163)'),
     page: LETTER,
     ...{ columns: 2, rows: 5, width: 4 * INCH, height: 2 * INCH },
     ...{ left: 0.15625 * INCH, top: 0.5 * INCH, pitch: 4.1875 * INCH },
   },
   {
     id: 'a4x21',
-    name: 'A4, 21 a sheet (L7160)',
+    name: english('A4, 21 a sheet (L7160)'),
     page: [210 * MM, 297 * MM],
     ...{ columns: 3, rows: 7, width: 63.5 * MM, height: 38.1 * MM },
     ...{ left: 7.21 * MM, top: 15.15 * MM, pitch: 66.04 * MM },
@@ -42,7 +44,7 @@ export const checkLabelRun = ({ startNo, endNo }, typed) => {
   }
   if (runLength({ firstNo, lastNo }) > limits.labelsPerPdf) {
     throw ruleError('too_many_labels', {
-      count: limits.labelsPerPdf.toLocaleString('en-US'),
+      count: formatNumber(limits.labelsPerPdf),
     });
   }
   return { firstNo, lastNo };

@@ -1,3 +1,4 @@
+import { translateItemName } from '../catalog/translate.js';
 import { ruleError } from '../errors/index.js';
 import { cleanCode, listSpellings, readLabelCode } from './codes.js';
 import { labelOf, parseTag, sortByTag } from './labels.js';
@@ -10,6 +11,7 @@ import {
 } from './rolls.js';
 import { readStickerCode } from './stickerCodes.js';
 import { rollsOfJob } from './tally.js';
+import { translateVoidReason } from './translate.js';
 
 // A longer number with no prefix is more likely a product's code than a tag.
 const LONGEST_BARE_TAG = 4;
@@ -126,10 +128,11 @@ export const listItemsNumbered = (job, text) => {
     : [];
 };
 
-export const tagInUse = item => ruleError('tag_in_use', { name: item.name });
+export const tagInUse = item =>
+  ruleError('tag_in_use', { name: translateItemName(item.name) });
 
 export const tagIsVoid = ({ tagLabel, reason }) =>
-  ruleError('tag_void', { tag: tagLabel, reason });
+  ruleError('tag_void', { tag: tagLabel, reason: translateVoidReason(reason) });
 
 const refuseTaken = ({ item, voided }) => {
   if (item || voided) {

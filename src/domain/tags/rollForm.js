@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { english } from '../language/index.js';
 import { rollColours, rollFields } from '../records/schemas/tags.js';
 
 const DEFAULT_SIZE = 200;
@@ -23,7 +24,7 @@ export const rollFormSchema = v.pipe(
     v.partialCheck(
       [['startNo'], ['endNo']],
       ({ startNo, endNo }) => startNo <= endNo,
-      'The last number cannot be below the first',
+      english('The last number cannot be below the first'),
     ),
     ['endNo'],
   ),

@@ -1,9 +1,10 @@
 import { inCreationOrder } from '../records/lists.js';
 import { ruleError } from '../errors/index.js';
-import { capitalised } from '../strings.js';
+import { t } from '../language/index.js';
 import { labelOf } from './labels.js';
 import { applyReplacements } from './replacedRolls.js';
 import { listHandedOut, tallyRoll } from './tally.js';
+import { translateColor } from './translate.js';
 
 export const tagOf = (roll, tagNo) => ({
   tagRollId: roll.id,
@@ -17,11 +18,15 @@ export const rollEdit = (roll, fields) => ({
   fields,
 });
 
-export const colourName = capitalised;
-
 // "Blue roll B · lot 48213"
 export const rollName = ({ colour, prefix, lotNo }) =>
-  [`${colourName(colour)} roll ${prefix}`.trim(), lotNo && `lot ${lotNo}`]
+  [
+    t('{color} roll {prefix}', {
+      color: translateColor(colour),
+      prefix,
+    }).trim(),
+    lotNo && t('lot {lot}', { lot: lotNo }),
+  ]
     .filter(Boolean)
     .join(' · ');
 

@@ -27,8 +27,17 @@ export const deleteReasons = [
   english('Not being moved'),
 ];
 
+const standardReasons = [
+  ...voidReasons,
+  ...deleteReasons,
+  english('Retag undone'),
+];
+
 /** Why a tag is void or an item deleted. Someone's own words stay as they are. */
-export const translateVoidReason = reason =>
-  voidReasons.includes(reason) || deleteReasons.includes(reason)
-    ? t(reason)
-    : reason;
+export const translateVoidReason = reason => {
+  const [, tag] = /^Retagged as ([A-Z]*\d+)$/.exec(reason) ?? [];
+  if (tag) {
+    return t('Retagged as {tag}', { tag });
+  }
+  return standardReasons.includes(reason) ? t(reason) : reason;
+};

@@ -19,6 +19,7 @@ import {
   removeDamage,
 } from '../../domain/inventory/damageForm';
 import { checkDamage } from '../../domain/inventory/damages';
+import { t } from '../../domain/language';
 import DamageFields from './DamageFields';
 import DamageRow from './DamageRow';
 import LinePreview from './LinePreview';
@@ -90,10 +91,10 @@ const DamageEditor = ({
     isDamageFormChanged(value) ? setAsking(true) : onCancel();
 
   const addAnother = {
-    label: 'Add another',
+    label: t('Add another'),
     onPress: () => checked().then(() => update(openAnother)),
   };
-  const done = { label: 'Done', onPress: () => checked().then(onDone) };
+  const done = { label: t('Done'), onPress: () => checked().then(onDone) };
 
   return (
     <Overlay label={title} onClose={leave}>
@@ -106,7 +107,7 @@ const DamageEditor = ({
             <PillFooter
               secondary={done}
               primary={{
-                label: 'Save & next',
+                label: t('Save & next'),
                 onPress: () => checked().then(onSave),
               }}
             />
@@ -119,8 +120,8 @@ const DamageEditor = ({
         <TextField
           filled
           icon="microphone-outline"
-          label="Say or type the damage"
-          placeholder="Say or type it: “chipped left leg”"
+          label={t('Say or type the damage')}
+          placeholder={t('Say or type it: “chipped left leg”')}
           value={value.line}
           onChange={line => update(form => ({ ...form, line }))}
           onSubmit={confirm}
@@ -139,7 +140,7 @@ const DamageEditor = ({
           />
         )}
         {others.length > 0 && (
-          <Card title="Also on this piece">
+          <Card title={t('Also on this piece')}>
             {others.map(damage => (
               <DamageRow
                 key={damage.id}
@@ -152,8 +153,8 @@ const DamageEditor = ({
         )}
         <DiscardDialog
           visible={asking}
-          title="Discard these changes?"
-          message="The damage stays as it was before you opened it."
+          title={t('Discard these changes?')}
+          message={t('The damage stays as it was before you opened it.')}
           onConfirm={onCancel}
           onClose={() => setAsking(false)}
         />

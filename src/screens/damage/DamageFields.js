@@ -8,21 +8,28 @@ import {
   Row,
   TextField,
 } from '../../components';
-import { conditions, describeDamage, locations } from '../../domain/damage';
+import { translatePart } from '../../domain/catalog/translate';
+import {
+  conditions,
+  locations,
+  translateCondition,
+  translateDamage,
+  translateLocation,
+} from '../../domain/damage';
 import { isBlankDamage } from '../../domain/inventory/damageForm';
 import { findDamagedPart } from '../../domain/inventory/parts';
+import { t } from '../../domain/language';
 import { limits } from '../../domain/limits';
 import { without } from '../../domain/records/lists';
 import { capitalised } from '../../domain/strings';
 import PhotoStrip from './PhotoStrip';
 import ShortChipGroup from './ShortChipGroup';
 
-const optionOf = word => ({ value: word, label: capitalised(word) });
-const whatOptions = conditions.map(({ code, word }) => ({
-  value: code,
-  label: word,
-}));
-const whereOptions = locations.map(({ word }) => optionOf(word));
+const conditionCodes = conditions.map(({ code }) => code);
+const locationCodes = locations.map(({ word }) => word);
+
+const listOptions = (values, translate) =>
+  values.map(value => ({ value, label: capitalised(translate(value)) }));
 
 const DamageFields = ({ damage, parts, error, onChange, onTake, onRemove }) => {
   const [wantsNote, setWantsNote] = useState(false);
@@ -38,8 +45,8 @@ const DamageFields = ({ damage, parts, error, onChange, onTake, onRemove }) => {
       {parts.length > 1 && (
         <Card>
           <ChipGroup
-            label="Which piece"
-            options={parts.map(optionOf)}
+            label={t('Which piece')}
+            options={listOptions(parts, translatePart)}
             {...field('part')}
             value={findDamagedPart(damage, parts)}
           />
@@ -48,9 +55,9 @@ const DamageFields = ({ damage, parts, error, onChange, onTake, onRemove }) => {
       <Card>
         <ShortChipGroup
           multiple
-          label="What"
-          moreLabel="More conditions"
-          options={whatOptions}
+          label={t('What')}
+          moreLabel={t('More conditions')}
+          options={listOptions(conditionCodes, translateCondition)}
           first={7}
           {...field('conditionCodes')}
         />
@@ -58,9 +65,9 @@ const DamageFields = ({ damage, parts, error, onChange, onTake, onRemove }) => {
       <Card>
         <ShortChipGroup
           multiple
-          label="Where, as you face it"
-          moreLabel="More locations"
-          options={whereOptions}
+          label={t('Where, as you face it')}
+          moreLabel={t('More locations')}
+          options={listOptions(locationCodes, translateLocation)}
           first={11}
           {...field('locationCodes')}
         />
@@ -68,10 +75,13 @@ const DamageFields = ({ damage, parts, error, onChange, onTake, onRemove }) => {
       <Card>
         <Row spread>
           <AppText variant="strong" style={styles.summary}>
-            {describeDamage(damage) || 'One damage is one spot'}
+            {translateDamage(damage) || t('One damage is one spot')}
           </AppText>
           <AppText variant="label">
-            {damage.photos.length} of {limits.photosPerOwner} photos
+            {t('{count} of {most} photos', {
+              count: damage.photos.length,
+              most: limits.photosPerOwner,
+            })}
           </AppText>
         </Row>
         <PhotoStrip
@@ -84,7 +94,7 @@ const DamageFields = ({ damage, parts, error, onChange, onTake, onRemove }) => {
         {showsNote && (
           <TextField
             multiline
-            label="Note"
+            label={t('Note')}
             autoFocus={wantsNote}
             onFocus={() => setWantsNote(true)}
             {...field('note')}
@@ -94,14 +104,14 @@ const DamageFields = ({ damage, parts, error, onChange, onTake, onRemove }) => {
           {!showsNote && (
             <LinkButton
               icon="text"
-              label="Note"
+              label={t('Note')}
               onPress={() => setWantsNote(true)}
             />
           )}
           {!isBlankDamage(damage) && (
             <LinkButton
               icon="delete-outline"
-              label="Remove damage"
+              label={t('Remove damage')}
               onPress={onRemove}
             />
           )}

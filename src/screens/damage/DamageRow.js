@@ -1,7 +1,8 @@
 import { AppText, ListRow, Row } from '../../components';
+import { translatePart } from '../../domain/catalog/translate';
 import { damageShorthand, summariseDamage } from '../../domain/damage';
 import { findDamagedPart } from '../../domain/inventory/parts';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 import PhotoThumbnail from './PhotoThumbnail';
 
 const MOST_THUMBNAILS = 2;
@@ -9,9 +10,9 @@ const MOST_THUMBNAILS = 2;
 const DamageRow = ({ damage, parts = [], action, onPress }) => {
   const { note, photos = [], conditionCodes } = damage;
   const part = findDamagedPart(damage, parts);
-  const title = summariseDamage(damage) || 'Not described yet';
+  const title = summariseDamage(damage) || t('Not described yet');
   const details = [
-    part && `On the ${part}`,
+    part && t('On the {part}', { part: translatePart(part) }),
     damageShorthand(damage),
     conditionCodes.length > 0 && note,
   ];
@@ -27,7 +28,11 @@ const DamageRow = ({ damage, parts = [], action, onPress }) => {
           gap={4}
           {...(photos.length > 0 && {
             role: 'img',
-            'aria-label': counted(photos.length, 'photo'),
+            'aria-label': plural(
+              photos.length,
+              '{count} photo',
+              '{count} photos',
+            ),
           })}
         >
           {photos.slice(0, MOST_THUMBNAILS).map(photo => (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../components';
+import { t } from '../../domain/language';
 import { space } from '../../theme';
 
 // Shows the first options and any that are chosen. "More…" shows the rest.
@@ -15,7 +16,7 @@ const ShortChipGroup = ({ options, first, moreLabel, ...group }) => {
       <ChipGroup options={shown} {...group}>
         {shown.length < options.length && (
           <Chip
-            label="More…"
+            label={t('More…')}
             aria-label={moreLabel}
             onPress={() => setShowsAll(true)}
           />

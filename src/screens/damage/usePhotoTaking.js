@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { showError, showToast } from '../../components';
+import { t } from '../../domain/language';
 import { takePhotos } from '../../store/actions/damagePhotos';
 import { handOverRescuedPhoto } from '../../store/actions/interruptedPhotos';
 import { useSelected, useWorkspace } from '../../store/workspace';
@@ -16,7 +17,8 @@ const usePhotoTaking = ({ ownerKey, onPhoto, keepDraft }) => {
   );
   const takeRescued = useEffectEvent(() =>
     handOverRescuedPhoto(workspace, ownerKey, onPhoto, keepDraft).then(
-      () => showToast('The photo that you took before the app closed is here.'),
+      () =>
+        showToast(t('The photo that you took before the app closed is here.')),
       showError,
     ),
   );
@@ -35,7 +37,7 @@ const usePhotoTaking = ({ ownerKey, onPhoto, keepDraft }) => {
     });
     running.current.push(taking);
     if ((await taking) === 0) {
-      showToast('No photo was added.', { tone: 'neutral' });
+      showToast(t('No photo was added.'), { tone: 'neutral' });
     }
   };
 

@@ -1,7 +1,19 @@
 import { Card } from '../../components';
 import { usualContents } from '../../domain/catalog';
+import {
+  translateContents,
+  translateShortName,
+} from '../../domain/catalog/translate';
 import { contentsList, withCartonSize } from '../../domain/inventory/itemForm';
+import { t } from '../../domain/language';
+import { capitalised } from '../../domain/strings';
 import ShortChipGroup from '../damage/ShortChipGroup';
+
+// Under Size, the word for a carton goes without saying.
+const nameSize = entry =>
+  capitalised(
+    translateShortName(entry).replace(/^Carton | ctn$|^Caja (de )?/, ''),
+  );
 
 const CartonChoices = ({ form, catalog, change }) => {
   const contents = contentsList(form);
@@ -18,22 +30,25 @@ const CartonChoices = ({ form, catalog, change }) => {
   return (
     <Card>
       <ShortChipGroup
-        label="Size"
-        moreLabel="More sizes"
+        label={t('Size')}
+        moreLabel={t('More sizes')}
         first={6}
         options={catalog.cartonSizes.map(entry => ({
           value: entry.id,
-          label: (entry.short ?? entry.name).replace(/^Carton | ctn$/, ''),
+          label: nameSize(entry),
         }))}
         value={form.catalogItemId}
         onChange={chooseSize}
       />
       <ShortChipGroup
         multiple
-        label="Contents"
-        moreLabel="More contents"
+        label={t('Contents')}
+        moreLabel={t('More contents')}
         first={9}
-        options={Array.from(offered, word => ({ value: word, label: word }))}
+        options={Array.from(offered, word => ({
+          value: word,
+          label: translateContents(word),
+        }))}
         value={contents}
         onChange={words => change({ contents: words.join(', ') })}
       />

@@ -1,11 +1,13 @@
 import { Keyboard, View } from 'react-native';
 import { AppText, Card, ListRow, SearchField } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
 import {
   listMatches,
   readLine,
   withLineAsName,
   withPickedEntry,
 } from '../../domain/inventory/lineForms';
+import { t } from '../../domain/language';
 import { limits } from '../../domain/limits';
 import LineItems from './LineItems';
 
@@ -24,8 +26,8 @@ const CatalogSearch = ({ ref, job, form, catalog, change, error, photos }) => {
     <>
       <SearchField
         ref={ref}
-        label="Search the catalogue or name it"
-        placeholder="Search, or say “two lamps, one dented”"
+        label={t('Search the catalog or name it')}
+        placeholder={t('Search, or say “two lamps, one dented”')}
         value={form.query}
         error={isNameError || isLineError ? error?.message : undefined}
         onChange={query => change({ query })}
@@ -42,16 +44,16 @@ const CatalogSearch = ({ ref, job, form, catalog, change, error, photos }) => {
             onOpen={choose}
           />
           {matches.length > 0 && (
-            <AppText variant="label">Or pick from the catalog</AppText>
+            <AppText variant="label">{t('Or pick from the catalog')}</AppText>
           )}
           <Card flush>
-            <View role="group" aria-label="Matches">
+            <View role="group" aria-label={t('Matches')}>
               {matches.map(entry => (
                 <ListRow
                   key={entry.id}
                   icon={entry.icon ?? 'cube-outline'}
-                  title={entry.name}
-                  label={entry.name}
+                  title={translateItemName(entry.name)}
+                  label={translateItemName(entry.name)}
                   onPress={() =>
                     choose(now => withPickedEntry(job, now, entry, catalog))
                   }
@@ -61,8 +63,8 @@ const CatalogSearch = ({ ref, job, form, catalog, change, error, photos }) => {
             {typed.length <= limits.name && (
               <ListRow
                 icon="pencil-outline"
-                title={`Use “${typed}”`}
-                label={`Use “${typed}”`}
+                title={t('Use “{typed}”', { typed })}
+                label={t('Use “{typed}”', { typed })}
                 onPress={() => choose(now => withLineAsName(now, catalog))}
               />
             )}

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { errorMessage, Notice, showError } from '../../components';
 import { buzz } from '../../device/haptics';
+import { translateItemName } from '../../domain/catalog/translate';
+import { t } from '../../domain/language';
 import { areItemsLocked } from '../../domain/records/signedDocuments';
 import { hasUnsavedWork } from '../../domain/inventory/itemForm';
 import { tagRange } from '../../domain/inventory/wording';
@@ -43,8 +45,8 @@ const EditorNotices = ({ job, item, scanned, editor, state }) => {
         <Notice
           tone="neutral"
           icon="barcode-scan"
-          message={`Scanned ${scanned}`}
-          action={{ label: 'Add item', onPress: addWithScanned }}
+          message={t('Scanned {code}', { code: scanned })}
+          action={{ label: t('Add item'), onPress: addWithScanned }}
         />
       ) : null}
       {tagNotice && (
@@ -52,7 +54,7 @@ const EditorNotices = ({ job, item, scanned, editor, state }) => {
           tone="success"
           message={tagNotice.message}
           action={{
-            label: 'Undo',
+            label: t('Undo'),
             onPress: () =>
               tagNotice.undo().then(() => editor.showTagNotice(null)),
           }}
@@ -62,23 +64,26 @@ const EditorNotices = ({ job, item, scanned, editor, state }) => {
         <Notice
           tone="neutral"
           icon="undo"
-          message={`Removed ${tagRange(undone.items)} ${undone.name}`}
-          action={{ label: 'Redo', onPress: editor.redo }}
+          message={t('Removed {tags} {name}', {
+            tags: tagRange(undone.items),
+            name: translateItemName(undone.name),
+          })}
+          action={{ label: t('Redo'), onPress: editor.redo }}
         />
       )}
       {wasRestored && hasUnsavedWork(form) && (
-        <Notice icon="history" message="This draft is not saved yet." />
+        <Notice icon="history" message={t('This draft is not saved yet.')} />
       )}
       {error?.code === 'roll_ended' && (
         <Notice
           tone="warning"
-          message="Not saved yet: the roll had too few tags left."
+          message={t('Not saved yet: the roll had too few tags left.')}
         />
       )}
       {draftError && (
         <Notice
           tone="error"
-          title="The draft is not being kept"
+          title={t('The draft is not being kept')}
           message={errorMessage(draftError)}
         />
       )}
@@ -86,7 +91,9 @@ const EditorNotices = ({ job, item, scanned, editor, state }) => {
         <Notice
           tone="warning"
           icon="lock-outline"
-          message="The inventory is signed. A change becomes an exception record."
+          message={t(
+            'The inventory is signed. A change becomes an exception record.',
+          )}
         />
       )}
     </>

@@ -1,4 +1,5 @@
 import { LinkButton } from '../../components';
+import { t } from '../../domain/language';
 import { fieldsOfCode } from '../../store/actions/items';
 import { useWorkspace } from '../../store/workspace';
 import RollSheet from '../tags/RollSheet';
@@ -29,7 +30,7 @@ const EditorRollSheet = ({ job, strayTag, change, visible, onClose }) => {
     >
       <LinkButton
         icon="barcode"
-        label="It is a barcode, not a tag"
+        label={t('It is a barcode, not a tag')}
         onPress={() => drop({ barcode: strayTag.code })}
       />
     </RollSheet>

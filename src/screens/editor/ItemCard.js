@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Divider, LinkButton, Row } from '../../components';
 import { listAskedDetails } from '../../domain/inventory/details';
 import { withParts } from '../../domain/inventory/itemForm';
+import { t } from '../../domain/language';
 import { without } from '../../domain/records/lists';
 import PhotoStrip from '../damage/PhotoStrip';
 import ItemDamages from './ItemDamages';
@@ -86,10 +87,14 @@ const ItemCard = ({
       <View style={styles.links}>
         <Divider />
         <Row spread wrap gap={0}>
-          <LinkButton icon="plus" label="Damage" onPress={() => onDamage()} />
+          <LinkButton
+            icon="plus"
+            label={t('Damage')}
+            onPress={() => onDamage()}
+          />
           <LinkButton
             icon="camera-outline"
-            label="Photo"
+            label={t('Photo')}
             onPress={() => {
               unfold({ wantsPhotos: true });
               return takePhoto('camera');
@@ -97,7 +102,7 @@ const ItemCard = ({
           />
           <LinkButton
             icon={showsAll ? 'chevron-up' : 'text'}
-            label="Notes, serial"
+            label={t('Notes, serial')}
             aria-expanded={showsAll}
             onPress={() => unfold({ showsAll: !showsAll })}
           />

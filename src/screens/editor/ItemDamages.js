@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Checkbox, Chip, Row } from '../../components';
-import { conditions } from '../../domain/damage';
+import { conditions, translateCondition } from '../../domain/damage';
+import { t } from '../../domain/language';
 import { space } from '../../theme';
 import DamageRow from '../damage/DamageRow';
 
@@ -19,20 +20,24 @@ const ItemDamages = ({ form, change, onDamage }) => (
     ))}
     {form.lines > 1 && form.damages.length > 0 && (
       <Checkbox
-        label={`All ${form.lines} have this damage, not just the first`}
+        label={t('All {lines} have this damage, not just the first', {
+          lines: form.lines,
+        })}
         value={form.isDamageOnEach}
         onChange={isDamageOnEach => change({ isDamageOnEach })}
       />
     )}
     {form.name !== '' && !form.carton && (
-      <View role="group" aria-label="Add damage" style={styles.group}>
-        <AppText variant="label">Add damage</AppText>
+      <View role="group" aria-label={t('Add damage')} style={styles.group}>
+        <AppText variant="label">{t('Add damage')}</AppText>
         <Row wrap gap={6}>
-          {commonest.map(({ code, word }) => (
+          {commonest.map(({ code }) => (
             <Chip
               key={code}
-              label={word}
-              aria-label={`Add damage: ${word}`}
+              label={translateCondition(code)}
+              aria-label={t('Add damage: {condition}', {
+                condition: translateCondition(code),
+              })}
               style={styles.chip}
               onPress={() => onDamage({ conditionCodes: [code] })}
             />

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { EmptyState, Screen } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
 import { hasItemMoved } from '../../domain/custody';
+import { t } from '../../domain/language';
 import { isClosed } from '../../domain/orders/statuses';
 import { restoreItems } from '../../store/actions/items';
 import { useItemEditor } from '../../store/itemEditor';
@@ -23,18 +25,24 @@ const ItemEditor = ({ job, navigation, route }) => {
 
   if (isGone || !state.form) {
     return (
-      <Screen title={itemId ? 'Item' : 'New item'} onBack={navigation.goBack}>
+      <Screen
+        title={itemId ? t('Item') : t('New item')}
+        onBack={navigation.goBack}
+      >
         {isGone && (
           <EmptyState
             icon="delete-outline"
             title={
               item
-                ? `${item.tagLabel} ${item.name} was deleted`
-                : 'This item has not reached this phone'
+                ? t('{tag} {name} was deleted', {
+                    tag: item.tagLabel,
+                    name: translateItemName(item.name),
+                  })
+                : t('This item has not reached this phone')
             }
             action={
               item && {
-                label: 'Restore it',
+                label: t('Restore it'),
                 onPress: () => restoreItems(workspace, shipmentId, [itemId]),
               }
             }
@@ -72,10 +80,10 @@ const ItemEditorScreen = props => {
       onEdit={!isClosed(job.shipment) && (() => setShowsForm(true))}
     />
   ) : (
-    <Screen title="New item" onBack={navigation.goBack}>
+    <Screen title={t('New item')} onBack={navigation.goBack}>
       <EmptyState
         icon="archive-check-outline"
-        title="This shipment is closed"
+        title={t('This shipment is closed')}
       />
     </Screen>
   );

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { DiscardDialog, PillFooter, Screen } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
 import { openItemDamage } from '../../domain/inventory/damageForm';
 import { tagRange } from '../../domain/inventory/wording';
+import { t } from '../../domain/language';
 import { currentRoll, nextTag } from '../../domain/tags/rolls';
 import { useCatalog } from '../../store/itemEditor';
 import { useUser } from '../../store/workspace';
@@ -61,27 +63,27 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
 
   return (
     <Screen
-      title={item ? 'Item' : 'New item'}
+      title={item ? t('Item') : t('New item')}
       scrollRef={scroll}
       onBack={navigation.goBack}
       actions={[
         lastSaved && {
           icon: 'undo',
-          label: `Undo ${tagRange(lastSaved.items)}`,
+          label: t('Undo {tags}', { tags: tagRange(lastSaved.items) }),
           showLabel: true,
           onPress: saving.undo,
         },
         item && {
           icon: 'dots-vertical',
-          label: 'More actions',
+          label: t('More actions'),
           onPress: () => setOver('menu'),
         },
       ]}
       footer={
         !form.damageForm && (
           <PillFooter
-            secondary={{ label: 'Save', onPress: saving.saveAndClose }}
-            primary={{ label: 'Save & next', onPress: saving.saveAndNext }}
+            secondary={{ label: t('Save'), onPress: saving.saveAndClose }}
+            primary={{ label: t('Save & next'), onPress: saving.saveAndNext }}
           />
         )
       }
@@ -151,7 +153,10 @@ const ItemForm = ({ job, item, scanned, editor, state }) => {
       )}
       {form.damageForm && (
         <DamageEditor
-          title={`Damage · ${tag?.tagLabel ?? ''} ${form.name}`.trim()}
+          title={t('Damage · {tag} {name}', {
+            tag: tag?.tagLabel ?? '',
+            name: translateItemName(form.name),
+          }).trim()}
           parts={form.parts}
           value={form.damageForm}
           onChange={damageForm => editor.change({ damageForm })}

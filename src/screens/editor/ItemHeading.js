@@ -1,17 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, LinkButton, Row, Stepper } from '../../components';
+import {
+  translateContents,
+  translateItemName,
+} from '../../domain/catalog/translate';
 import { findLastKind } from '../../domain/inventory/sameAgain';
 import { describeVolume } from '../../domain/inventory/wording';
+import { t } from '../../domain/language';
 import { limits } from '../../domain/limits';
 import { colors } from '../../theme';
 
 const describeLast = kind =>
-  kind && `Last: ${[kind.name, kind.contents].filter(Boolean).join(' · ')}`;
+  kind &&
+  t('Last: {item}', {
+    item: [translateItemName(kind.name), translateContents(kind.contents)]
+      .filter(Boolean)
+      .join(' · '),
+  });
 
 const describePart = ({ partNo, partCount }, { allParts }) =>
   allParts.length > 0
-    ? `All ${partCount} pieces change`
-    : `Piece ${partNo} of ${partCount}`;
+    ? t('All {partCount} pieces change', { partCount })
+    : t('Piece {partNo} of {partCount}', { partNo, partCount });
 
 const ItemHeading = ({ job, form, item, change, onEditVolume }) => {
   const caption = form.name
@@ -27,7 +37,7 @@ const ItemHeading = ({ job, form, item, change, onEditVolume }) => {
             variant="strong"
             color={form.name ? colors.text : colors.muted}
           >
-            {form.name || 'Not picked yet'}
+            {translateItemName(form.name) || t('Not picked yet')}
           </AppText>
           {caption ? (
             <AppText variant="label" numberOfLines={1}>
@@ -38,7 +48,7 @@ const ItemHeading = ({ job, form, item, change, onEditVolume }) => {
         {form.name ? (
           <LinkButton
             label={volume}
-            aria-label={`${volume}. Change the volume`}
+            aria-label={t('{volume}. Change the volume', { volume })}
             onPress={onEditVolume}
             style={styles.volume}
           />
@@ -46,10 +56,10 @@ const ItemHeading = ({ job, form, item, change, onEditVolume }) => {
       </View>
       <View>
         <AppText variant="label" center>
-          Quantity on one tag
+          {t('Quantity on one tag')}
         </AppText>
         <Stepper
-          label="Quantity"
+          label={t('Quantity')}
           max={limits.quantity}
           value={Number(form.quantity) || 1}
           onChange={quantity => change({ quantity })}

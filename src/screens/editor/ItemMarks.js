@@ -1,34 +1,38 @@
 import { ChipGroup, Row } from '../../components';
 import { withCartonToggled } from '../../domain/inventory/itemForm';
+import { english, t } from '../../domain/language';
 import { space } from '../../theme';
 
 const packers = [
-  { value: 'carrier', label: 'Carrier' },
-  { value: 'owner', label: 'Owner' },
+  { value: 'carrier', label: english('Carrier') },
+  { value: 'owner', label: english('Owner') },
 ];
 
 const marks = [
-  { value: 'carton', label: 'Carton' },
-  { value: 'highValue', label: 'High value' },
+  { value: 'carton', label: english('Carton') },
+  { value: 'highValue', label: english('High value') },
 ];
 
 // Each of these may be left unanswered, and a second tap clears it.
 const optionalChoices = {
   disassembledBy: {
-    label: 'Taken apart by',
+    label: english('Taken apart by'),
     options: [
-      { value: 'carrier', label: 'Carrier (CD)' },
-      { value: 'owner', label: 'Owner (DBO)' },
+      { value: 'carrier', label: english('Carrier (CD)') },
+      { value: 'owner', label: english('Owner (DBO)') },
     ],
   },
   proGear: {
-    label: 'Professional gear',
+    label: english('Professional gear'),
     options: [
-      { value: 'member', label: 'Member’s' },
-      { value: 'spouse', label: 'Spouse’s' },
+      { value: 'member', label: english('Member’s') },
+      { value: 'spouse', label: english('Spouse’s') },
     ],
   },
 };
+
+const translateOptions = options =>
+  options.map(({ value, label }) => ({ value, label: t(label) }));
 
 const ItemMarks = ({ form, catalog, change, asked, showsAll }) => {
   const mark = chosen =>
@@ -39,15 +43,15 @@ const ItemMarks = ({ form, catalog, change, asked, showsAll }) => {
   return (
     <Row wrap top gap={space.md}>
       <ChipGroup
-        label="Packed by"
-        options={packers}
+        label={t('Packed by')}
+        options={translateOptions(packers)}
         value={form.packedBy}
         onChange={packedBy => change({ packedBy, usualPacker: undefined })}
       />
       <ChipGroup
         multiple
-        label="Mark as"
-        options={marks}
+        label={t('Mark as')}
+        options={translateOptions(marks)}
         value={marks.map(({ value }) => value).filter(name => form[name])}
         onChange={mark}
       />
@@ -56,7 +60,8 @@ const ItemMarks = ({ form, catalog, change, asked, showsAll }) => {
         .map(([name, choice]) => (
           <ChipGroup
             key={name}
-            {...choice}
+            label={t(choice.label)}
+            options={translateOptions(choice.options)}
             value={form[name]}
             onChange={value =>
               change({ [name]: value === form[name] ? null : value })

@@ -7,15 +7,18 @@ import {
   showToast,
   TextField,
 } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
+import { t } from '../../domain/language';
+import {
+  deleteReasons,
+  translateVoidReason,
+} from '../../domain/tags/translate';
 import { restoreItems } from '../../store/actions/items';
 import { useWorkspace } from '../../store/workspace';
 
-const reasons = ['Listed twice', 'Listed by mistake', 'Not being moved'].map(
-  label => ({ value: label, label }),
-);
-
 const ItemMenu = ({ item, editor, visible, onClose }) => {
-  const { id: itemId, shipmentId, tagLabel, name } = item;
+  const { id: itemId, shipmentId, tagLabel } = item;
+  const name = translateItemName(item.name);
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const [asking, setAsking] = useState(false);
@@ -25,9 +28,9 @@ const ItemMenu = ({ item, editor, visible, onClose }) => {
   const remove = async () => {
     await editor.remove(reason.trim());
     navigation.goBack();
-    showToast(`${tagLabel} is deleted`, {
+    showToast(t('{tag} is deleted', { tag: tagLabel }), {
       action: {
-        label: 'Undo',
+        label: t('Undo'),
         onPress: () => restoreItems(workspace, shipmentId, [itemId]),
       },
     });
@@ -41,19 +44,19 @@ const ItemMenu = ({ item, editor, visible, onClose }) => {
         onClose={onClose}
         actions={[
           {
-            label: 'History',
+            label: t('History'),
             icon: 'history',
             onPress: () =>
               navigation.navigate('ItemHistory', { shipmentId, itemId }),
           },
           {
-            label: 'Earlier values',
+            label: t('Earlier values'),
             icon: 'undo-variant',
             onPress: () =>
               navigation.navigate('EditHistory', { shipmentId, itemId }),
           },
           {
-            label: 'Delete item',
+            label: t('Delete item'),
             icon: 'delete-outline',
             danger: true,
             onPress: () => setAsking(true),
@@ -63,18 +66,29 @@ const ItemMenu = ({ item, editor, visible, onClose }) => {
       <ConfirmDialog
         visible={asking}
         danger
-        title={`Delete ${tagLabel} ${name}?`}
+        title={t('Delete {tag} {name}?', { tag: tagLabel, name })}
         message={
           reason.trim()
-            ? 'Its number is listed as void, with this reason.'
-            : 'Say why. With no reason, its number shows as unaccounted for.'
+            ? t('Its number is listed as void, with this reason.')
+            : t('Say why. With no reason, its number shows as unaccounted for.')
         }
-        confirmLabel="Delete"
+        confirmLabel={t('Delete')}
         onConfirm={remove}
         onClose={() => setAsking(false)}
       >
-        <ChipGroup options={reasons} value={reason} onChange={setReason} />
-        <TextField label="Reason" value={reason} onChange={setReason} />
+        <ChipGroup
+          options={deleteReasons.map(value => ({
+            value,
+            label: translateVoidReason(value),
+          }))}
+          value={reason}
+          onChange={setReason}
+        />
+        <TextField
+          label={t('Reason')}
+          value={translateVoidReason(reason)}
+          onChange={setReason}
+        />
       </ConfirmDialog>
     </>
   );

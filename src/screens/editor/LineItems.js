@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, IconButton, Row, TagSticker } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
 import { sumOf } from '../../domain/collections';
 import { tagsNeeded } from '../../domain/inventory/itemForm';
 import { listLineForms } from '../../domain/inventory/lineForms';
 import { describeForm, tagRange } from '../../domain/inventory/wording';
+import { t } from '../../domain/language';
 import { listNextTags } from '../../domain/tags/rolls';
 import { useUser } from '../../store/workspace';
 import { space } from '../../theme';
@@ -36,7 +38,7 @@ const LineItems = ({ job, form, items, catalog, change, photos, onOpen }) => {
     const own = form.strayTag
       ? []
       : tags.slice(first, first + tagsNeeded(listed));
-    const name = listed.name || 'Not named yet';
+    const name = translateItemName(listed.name) || t('Not named yet');
     return (
       <View key={itemAt} testID="line-item">
         <Row gap={space.md} style={styles.item}>
@@ -55,7 +57,7 @@ const LineItems = ({ job, form, items, catalog, change, photos, onOpen }) => {
           {forms.length === 1 && (
             <IconButton
               icon="pencil-outline"
-              label="Open in the card"
+              label={t('Open in the card')}
               onPress={() => onOpen(now => listLineForms(job, now, catalog)[0])}
             />
           )}
@@ -68,7 +70,10 @@ const LineItems = ({ job, form, items, catalog, change, photos, onOpen }) => {
               action={
                 <IconButton
                   icon="camera-outline"
-                  label={`Photograph damage ${damageAt + 1} on ${name}`}
+                  label={t('Photograph damage {number} on {name}', {
+                    number: damageAt + 1,
+                    name,
+                  })}
                   onPress={() => takePhoto(itemAt, damageAt)}
                 />
               }
@@ -80,10 +85,12 @@ const LineItems = ({ job, form, items, catalog, change, photos, onOpen }) => {
   };
 
   return (
-    <Card title="Will be saved as">
+    <Card title={t('Will be saved as')}>
       {shown.map(renderItem)}
       {forms.length > shown.length && (
-        <AppText>{`And ${forms.length - shown.length} more`}</AppText>
+        <AppText>
+          {t('And {count} more', { count: forms.length - shown.length })}
+        </AppText>
       )}
     </Card>
   );

@@ -6,6 +6,7 @@ import {
   Sheet,
   Stepper,
 } from '../../components';
+import { t } from '../../domain/language';
 
 const options = [1, 2, 3, 4, 5, 6, 8, 10].map(count => ({
   value: count,
@@ -15,13 +16,14 @@ const options = [1, 2, 3, 4, 5, 6, 8, 10].map(count => ({
 const LinesSheet = ({ visible, value, onChange, onClose }) => (
   <Sheet
     visible={visible}
-    title="How many, with a tag each?"
+    title={t('How many, with a tag each?')}
     onClose={onClose}
-    footer={<PillButton label="Done" onPress={onClose} />}
+    footer={<PillButton label={t('Done')} onPress={onClose} />}
   >
     <AppText>
-      List several of these at once, each with its own tag. Photos, serial and
-      notes go on the first.
+      {t(
+        'List several of these at once, each with its own tag. Photos, serial and notes go on the first.',
+      )}
     </AppText>
     <ChipGroup
       options={options}
@@ -32,8 +34,8 @@ const LinesSheet = ({ visible, value, onChange, onClose }) => (
       }}
     />
     <Row spread>
-      <AppText variant="strong">Another number</AppText>
-      <Stepper label="Lines" value={value} onChange={onChange} />
+      <AppText variant="strong">{t('Another number')}</AppText>
+      <Stepper label={t('Lines')} value={value} onChange={onChange} />
     </Row>
   </Sheet>
 );

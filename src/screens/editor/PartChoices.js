@@ -1,4 +1,6 @@
 import { Chip, Row } from '../../components';
+import { translatePart } from '../../domain/catalog/translate';
+import { plural } from '../../domain/language';
 import { capitalised } from '../../domain/strings';
 
 // Each chosen part gets its own tag, linked to the others.
@@ -10,7 +12,11 @@ const PartChoices = ({ offered, value, onChange }) => {
     <Row wrap gap={6}>
       <Chip
         icon="puzzle-outline"
-        label={`Tag as ${value.length || offered.length} pieces`}
+        label={plural(
+          value.length || offered.length,
+          'Tag as {count} piece',
+          'Tag as {count} pieces',
+        )}
         selected={isApart}
         onPress={() => onChange(isApart ? [] : offered)}
       />
@@ -18,7 +24,7 @@ const PartChoices = ({ offered, value, onChange }) => {
         offered.map(part => (
           <Chip
             key={part}
-            label={capitalised(part)}
+            label={capitalised(translatePart(part))}
             selected={value.includes(part)}
             onPress={() => toggle(part)}
           />

@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Dropdown, IconButton, Row } from '../../components';
+import { translateRoomName } from '../../domain/catalog/translate';
 import { roomChoices } from '../../domain/inventory/suggestions';
+import { t } from '../../domain/language';
 import { space } from '../../theme';
 import RoomsSheet from '../shipment/RoomsSheet';
 
@@ -9,7 +11,10 @@ const RoomField = ({ job, form, change, error }) => {
   const [naming, setNaming] = useState(false);
   const options = useMemo(
     () =>
-      roomChoices(job, form.room).map(room => ({ value: room, label: room })),
+      roomChoices(job, form.room).map(room => ({
+        value: room,
+        label: translateRoomName(room),
+      })),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- reading every item after each save would slow a large job
     [form.room, job.shipment.rooms],
   );
@@ -18,7 +23,7 @@ const RoomField = ({ job, form, change, error }) => {
   return (
     <Row gap={space.xs} style={styles.row}>
       <Dropdown
-        label="Room"
+        label={t('Room')}
         options={options}
         value={form.room}
         error={error?.field === 'room' ? error.message : undefined}
@@ -27,7 +32,7 @@ const RoomField = ({ job, form, change, error }) => {
       />
       <IconButton
         icon="home-edit-outline"
-        label="Add or rename a room"
+        label={t('Add or rename a room')}
         onPress={() => setNaming(true)}
       />
       {naming && (

@@ -6,8 +6,10 @@ import {
   View,
 } from 'react-native';
 import { Row, Tile } from '../../components';
+import { translateShortName } from '../../domain/catalog/translate';
 import { withEntry, withoutKind } from '../../domain/inventory/itemForm';
 import { tilesFor } from '../../domain/inventory/suggestions';
+import { t } from '../../domain/language';
 import { size, space } from '../../theme';
 
 const GAP = 6;
@@ -20,7 +22,7 @@ const SAME_AGAIN = { id: 'again' };
 
 const EntryTile = ({ entry, label, selected, change, style }) => (
   <Tile
-    label={label ?? entry.short ?? entry.name}
+    label={label ?? translateShortName(entry)}
     icon={entry.icon}
     selected={selected}
     style={style}
@@ -71,7 +73,7 @@ const SuggestionTiles = ({ form, catalog, picks, change, onSameAgain }) => {
     entry === SAME_AGAIN ? (
       <Tile
         key={entry.id}
-        label="Same again"
+        label={t('Same again')}
         icon="repeat"
         disabled={!canRepeat}
         style={style}
@@ -81,7 +83,7 @@ const SuggestionTiles = ({ form, catalog, picks, change, onSameAgain }) => {
       <EntryTile
         key={entry.id}
         entry={entry}
-        label={entry === carton ? 'New carton' : undefined}
+        label={entry === carton ? t('New carton') : undefined}
         selected={entry.id === catalogItemId}
         change={change}
         style={style}
@@ -93,7 +95,7 @@ const SuggestionTiles = ({ form, catalog, picks, change, onSameAgain }) => {
       ref={scroller}
       horizontal
       role="group"
-      aria-label="Suggestions"
+      aria-label={t('Suggestions')}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}

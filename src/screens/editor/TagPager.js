@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import { tagsNeeded } from '../../domain/inventory/itemForm';
 import { barcodeForItem, neighboursOf } from '../../domain/inventory/items';
+import { t } from '../../domain/language';
 import { fieldsOfCode } from '../../store/actions/items';
 import { useUser, useWorkspace } from '../../store/workspace';
 import { colors, size, space } from '../../theme';
@@ -60,7 +61,7 @@ const TagPager = ({
       <Row spread gap={0} style={styles.pager}>
         <IconButton
           icon="chevron-left"
-          label="Previous item"
+          label={t('Previous item')}
           disabled={!hasPrevious}
           onPress={() => turn('previous')}
         />
@@ -75,10 +76,10 @@ const TagPager = ({
                 maxFontSizeMultiplier={1.2}
                 style={styles.caption}
               >
-                Tags
+                {t('Tags')}
               </AppText>
               <Touchable
-                label={`Tagged lines: ×${form.lines}`}
+                label={t('Tagged lines: ×{lines}', { lines: form.lines })}
                 style={styles.lines}
                 onPress={() => setOver('lines')}
               >
@@ -90,7 +91,7 @@ const TagPager = ({
           )}
           {tag ? (
             <Touchable
-              label={`Tag ${sticker}`}
+              label={t('Tag {tag}', { tag: sticker })}
               style={styles.sticker}
               onPress={() => setOver('tag')}
             >
@@ -101,17 +102,17 @@ const TagPager = ({
               />
             </Touchable>
           ) : (
-            <LinkButton label="Choose a roll" onPress={onNeedsRoll} />
+            <LinkButton label={t('Choose a roll')} onPress={onNeedsRoll} />
           )}
           <IconButton
             icon="barcode-scan"
-            label="Scan a tag or barcode"
+            label={t('Scan a tag or barcode')}
             onPress={() => setOver('scanner')}
           />
         </Row>
         <IconButton
           icon="chevron-right"
-          label="Next item"
+          label={t('Next item')}
           disabled={!item}
           onPress={() => turn('next')}
         />
@@ -133,7 +134,7 @@ const TagPager = ({
       />
       <ScannerModal
         visible={over === 'scanner'}
-        caption="Point at the sticker, or at any barcode on the piece"
+        caption={t('Point at the sticker, or at any barcode on the piece')}
         onCode={takeCode}
         onClose={close}
       />

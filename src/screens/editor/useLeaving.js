@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { hasUnsavedWork } from '../../domain/inventory/itemForm';
+import { t } from '../../domain/language';
 
 // Nothing typed is dropped without a question. `dialog` is a DiscardDialog's props.
 const useLeaving = (editor, form) => {
@@ -24,10 +25,10 @@ const useLeaving = (editor, form) => {
 
   const dialog = {
     visible: pending !== null,
-    title: form.itemId ? 'Discard your changes?' : 'Discard this item?',
+    title: form.itemId ? t('Discard your changes?') : t('Discard this item?'),
     message: form.itemId
-      ? 'The item stays as it was last saved.'
-      : 'It has not been saved.',
+      ? t('The item stays as it was last saved.')
+      : t('It has not been saved.'),
     onConfirm: editor.discard,
     onDone: pending?.go,
     onClose: () => setPending(null),

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice, PillButton } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
+import { t } from '../../domain/language';
+import { translateVoidReason } from '../../domain/tags/translate';
 
 const LONGEST_SHOWN = 40;
 
@@ -17,9 +20,9 @@ const MissingItem = ({ result }) => {
     return (
       <Notice
         tone="warning"
-        title={`${voided.tagLabel} is void`}
-        message={voided.reason}
-        action={{ label: 'Tag tally', onPress: open('TagTally') }}
+        title={t('{tag} is void', { tag: voided.tagLabel })}
+        message={translateVoidReason(voided.reason)}
+        action={{ label: t('Tag tally'), onPress: open('TagTally') }}
       />
     );
   }
@@ -28,20 +31,22 @@ const MissingItem = ({ result }) => {
       <Notice
         tone="warning"
         icon="cloud-off-outline"
-        title="This shipment’s items are not on this phone yet"
-        action={{ label: 'Open shipment', onPress: open('Shipment') }}
+        title={t('This shipment’s items are not on this phone yet')}
+        action={{ label: t('Open shipment'), onPress: open('Shipment') }}
       />
     );
   }
   return (
     <>
       <Notice
-        title={`No item has ${tag?.tagLabel ?? shortened(code)}`}
-        message={closed && 'This shipment is closed.'}
+        title={t('No item has {code}', {
+          code: tag?.tagLabel ?? shortened(code),
+        })}
+        message={closed && t('This shipment is closed.')}
       />
       {!closed && (
         <PillButton
-          label="Add item with this tag"
+          label={t('Add item with this tag')}
           onPress={open('ItemEditor', { scanned: code })}
         />
       )}
@@ -61,7 +66,10 @@ const ScanResult = ({ result }) => {
           <PillButton
             key={itemId}
             variant="outline"
-            label={`Open ${tagLabel} ${shortened(name)}`}
+            label={t('Open {tag} {name}', {
+              tag: tagLabel,
+              name: shortened(translateItemName(name)),
+            })}
             onPress={() =>
               navigation.navigate('ItemEditor', { shipmentId, itemId })
             }

@@ -1,6 +1,7 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { ListRow, Scanner, Screen, TrainingContext } from '../../components';
+import { t } from '../../domain/language';
 import { isClosed } from '../../domain/orders/statuses';
 import { isFrame } from '../../domain/passing/frames';
 import { identifyCode } from '../../domain/tags/scan';
@@ -65,12 +66,12 @@ const ScanScreen = ({ navigation }) => {
   return (
     <TrainingContext value={current?.source === 'training'}>
       <Screen
-        title="Scan"
+        title={t('Scan')}
         scroll={false}
         actions={[
           {
             icon: 'cellphone-arrow-down',
-            label: 'Get a colleague’s work',
+            label: t('Get a colleague’s work'),
             onPress: () => navigation.navigate('GetWork'),
           },
         ]}
@@ -78,16 +79,18 @@ const ScanScreen = ({ navigation }) => {
         <ListRow
           chevron
           icon="truck-outline"
-          title={current ? shipmentTitle(current) : 'Which shipment?'}
+          title={current ? shipmentTitle(current) : t('Which shipment?')}
           subtitle={
-            current ? 'Change shipment' : 'Choose one, or scan its barcode'
+            current
+              ? t('Change shipment')
+              : t('Choose one, or scan its barcode')
           }
           onPress={() => setAsking({})}
         />
         <Scanner
           active={isFocused}
           paused={asking !== null}
-          caption="Point at a tag or a shipment’s barcode"
+          caption={t('Point at a tag or a shipment’s barcode')}
           onCode={code => follow(code, current?.id)}
         >
           {result && <ScanResult result={result} />}

@@ -8,6 +8,7 @@ import {
   StatusChip,
   TrainingContext,
 } from '../../components';
+import { t } from '../../domain/language';
 import { noFilters } from '../../domain/orders/listing';
 import { useShipmentList, useShipmentSearch } from '../../store/shipmentSearch';
 import { colors } from '../../theme';
@@ -28,11 +29,15 @@ const ShipmentChooser = ({ code, onChoose, onClose }) => {
     <TrainingContext value={false}>
       <Sheet
         visible
-        title={code ? `Which shipment is ${code} on?` : 'Which shipment?'}
+        title={
+          code
+            ? t('Which shipment is {code} on?', { code })
+            : t('Which shipment?')
+        }
         onClose={onClose}
       >
         <SearchField
-          label="Find a shipment"
+          label={t('Find a shipment')}
           value={query}
           onChange={setQuery}
         />
@@ -43,7 +48,7 @@ const ShipmentChooser = ({ code, onChoose, onClose }) => {
               plain
               title={shipmentTitle(shipment)}
               subtitle={[
-                shipment.source === 'training' && 'TRAINING',
+                shipment.source === 'training' && t('TRAINING'),
                 formatShortDate(shipment.moveDate),
               ]
                 .filter(Boolean)
@@ -56,8 +61,10 @@ const ShipmentChooser = ({ code, onChoose, onClose }) => {
         {shipments.length === 0 && (
           <AppText color={colors.muted} center>
             {found
-              ? 'No shipment matches.'
-              : 'You have no shipments yet. Search for one by number or customer.'}
+              ? t('No shipment matches.')
+              : t(
+                  'You have no shipments yet. Search for one by number or customer.',
+                )}
           </AppText>
         )}
       </Sheet>

@@ -1,5 +1,5 @@
 import { AppText, Card, Notice, ProgressBar } from '../../components';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 
 const DownloadState = ({ job, download: { error, retry } }) => {
   if (job.downloaded) {
@@ -11,16 +11,26 @@ const DownloadState = ({ job, download: { error, retry } }) => {
     <Notice
       tone="warning"
       icon="cloud-off-outline"
-      title="Its items are not on this phone yet"
-      message={`This shipment has ${counted(itemCount, 'item')}. ${error.message}`}
-      action={{ label: 'Try again', onPress: retry }}
+      title={t('Its items are not on this phone yet')}
+      message={plural(
+        itemCount,
+        'This shipment has {count} item. {problem}',
+        'This shipment has {count} items. {problem}',
+        { problem: error.message },
+      )}
+      action={{ label: t('Try again'), onPress: retry }}
     />
   ) : (
     <Card>
-      <AppText variant="strong">Downloading this shipment…</AppText>
-      <ProgressBar label="Download" value={arrived} total={itemCount} />
+      <AppText variant="strong">{t('Downloading this shipment…')}</AppText>
+      <ProgressBar label={t('Download')} value={arrived} total={itemCount} />
       <AppText variant="label">
-        {`${arrived} of ${counted(itemCount, 'item')}`}
+        {plural(
+          itemCount,
+          '{arrived} of {count} item',
+          '{arrived} of {count} items',
+          { arrived },
+        )}
       </AppText>
     </Card>
   );

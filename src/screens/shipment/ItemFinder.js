@@ -1,15 +1,16 @@
 import { useState, useTransition } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScannerModal, SearchField, TabStrip } from '../../components';
+import { english, t } from '../../domain/language';
 import { itemFilters } from '../../domain/rooms/listing';
 import { findByCode } from '../../domain/tags/lookup';
 import { colors, space } from '../../theme';
 
 const FILTER_NAMES = {
-  all: 'All',
-  damaged: 'Damaged',
-  highValue: 'High value',
-  missing: 'Missing',
+  all: english('All'),
+  damaged: english('Damaged'),
+  highValue: english('High value'),
+  missing: english('Missing'),
 };
 
 const optionsOf = job => {
@@ -17,7 +18,7 @@ const optionsOf = job => {
   return Object.entries(itemFilters)
     .map(([value, keeps]) => ({
       value,
-      label: FILTER_NAMES[value],
+      label: t(FILTER_NAMES[value]),
       count: items.filter(item => keeps(job, item)).length,
     }))
     .filter(({ value, count }) => value !== 'missing' || count > 0);
@@ -43,21 +44,21 @@ const ItemFinder = ({ job, value, onChange }) => {
     <View aria-busy={isFinding} style={styles.finder}>
       <SearchField
         autoFocus
-        label="Tag, name or serial"
+        label={t('Tag, name or serial')}
         value={shown.query}
         onChange={query => find({ ...shown, query })}
         onScan={() => setScanning(true)}
         style={styles.field}
       />
       <TabStrip
-        label="Show"
+        label={t('Show')}
         options={options}
         value={shown.filter}
         onChange={filter => find({ ...shown, filter })}
       />
       <ScannerModal
         visible={scanning}
-        caption="Point at a tag or serial"
+        caption={t('Point at a tag or serial')}
         onCode={findScanned}
         onClose={() => setScanning(false)}
       />

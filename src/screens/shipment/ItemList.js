@@ -1,5 +1,7 @@
 import { useImperativeHandle, useMemo, useRef } from 'react';
 import { AppText, LinkButton, List, SectionHeading } from '../../components';
+import { translateRoomName } from '../../domain/catalog/translate';
+import { t } from '../../domain/language';
 import {
   describeUnmeasured,
   groupByRoom,
@@ -36,13 +38,15 @@ const ItemList = ({ ref, job, items, chosen, onChoose, onOpen, ...list }) => {
     const isWhole = chosen && inRoom.every(item => chosen.has(item.id));
     return (
       <SectionHeading
-        title={room}
+        title={translateRoomName(room)}
         detail={chosen ? undefined : sizeOf(inRoom)}
         action={
           chosen ? (
             <LinkButton
-              label={isWhole ? 'None' : 'All'}
-              aria-label={`${isWhole ? 'None' : 'All'} in ${room}`}
+              label={isWhole ? t('None') : t('All')}
+              aria-label={t(isWhole ? 'None in {room}' : 'All in {room}', {
+                room: translateRoomName(room),
+              })}
               onPress={() => onChoose(inRoom, !isWhole)}
             />
           ) : (

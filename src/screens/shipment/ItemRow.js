@@ -6,18 +6,20 @@ import {
   StatusChip,
   TagSticker,
 } from '../../components';
-import { counted } from '../../domain/plural';
+import { translateItemName } from '../../domain/catalog/translate';
+import { plural, t } from '../../domain/language';
 import { itemSummary } from '../../domain/rooms/listing';
 import { colors } from '../../theme';
 
 // `selected` is undefined unless items are being chosen.
 const ItemRow = ({ job, item, selected, onPress, onLongPress }) => {
   const { text, photoCount, sharesTag } = itemSummary(job, item);
+  const name = translateItemName(item.name);
   const roll = job.directory.get('tagRolls', item.tagRollId);
   return (
     <ListRow
       testID="item-row"
-      title={item.quantity > 1 ? `${item.name} ×${item.quantity}` : item.name}
+      title={item.quantity > 1 ? `${name} ×${item.quantity}` : name}
       subtitle={text}
       selected={selected}
       onPress={onPress}
@@ -26,14 +28,14 @@ const ItemRow = ({ job, item, selected, onPress, onLongPress }) => {
       right={
         <Row gap={4}>
           {item.status === 'missing' && (
-            <StatusChip label="Missing" tone="missing" />
+            <StatusChip label={t('Missing')} tone="missing" />
           )}
           {sharesTag && (
             <Icon
               name="tag-multiple-outline"
               size={20}
               color={colors.danger}
-              label="Tag used twice"
+              label={t('Tag used twice')}
             />
           )}
           {item.highValue && (
@@ -41,7 +43,7 @@ const ItemRow = ({ job, item, selected, onPress, onLongPress }) => {
               name="diamond-stone"
               size={20}
               color={colors.warning}
-              label="High value"
+              label={t('High value')}
             />
           )}
           {photoCount > 0 && (
@@ -50,7 +52,7 @@ const ItemRow = ({ job, item, selected, onPress, onLongPress }) => {
                 name="camera"
                 size={20}
                 color={colors.slate}
-                label={counted(photoCount, 'photo')}
+                label={plural(photoCount, '{count} photo', '{count} photos')}
               />
               <AppText aria-hidden>{photoCount}</AppText>
             </>

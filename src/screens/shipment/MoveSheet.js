@@ -1,5 +1,6 @@
 import { Chip, Row, SectionHeading, Sheet, showToast } from '../../components';
-import { counted } from '../../domain/plural';
+import { translateRoomName } from '../../domain/catalog/translate';
+import { plural, t } from '../../domain/language';
 import { roomNamed, roomsOfJob } from '../../domain/rooms';
 import { moveToRoom } from '../../store/actions/rooms';
 import { useWorkspace } from '../../store/workspace';
@@ -9,26 +10,44 @@ import SignedNotice from './SignedNotice';
 const MoveSheet = ({ job, itemIds, onMoved, onClose }) => {
   const workspace = useWorkspace();
   const rooms = roomsOfJob(job);
-  const items = counted(itemIds.length, 'item');
 
   const move = async typed => {
     const room = roomNamed(job, typed);
     await moveToRoom(workspace, job.shipment.id, itemIds, room);
-    showToast(`${items} now in ${room}`);
+    showToast(
+      plural(
+        itemIds.length,
+        '{count} item now in {room}',
+        '{count} items now in {room}',
+        { room: translateRoomName(room) },
+      ),
+    );
     onClose();
     onMoved();
   };
 
   return (
-    <Sheet visible title={`Move ${items} to`} onClose={onClose}>
+    <Sheet
+      visible
+      title={plural(
+        itemIds.length,
+        'Move {count} item to',
+        'Move {count} items to',
+      )}
+      onClose={onClose}
+    >
       <SignedNotice job={job} />
       <Row wrap gap={6}>
         {rooms.map(room => (
-          <Chip key={room} label={room} onPress={() => move(room)} />
+          <Chip
+            key={room}
+            label={translateRoomName(room)}
+            onPress={() => move(room)}
+          />
         ))}
       </Row>
-      <SectionHeading title="Or a new room" />
-      <NewRoom rooms={rooms} button="Move" onName={move} />
+      <SectionHeading title={t('Or a new room')} />
+      <NewRoom rooms={rooms} button={t('Move')} onName={move} />
     </Sheet>
   );
 };

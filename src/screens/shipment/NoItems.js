@@ -1,4 +1,5 @@
 import { EmptyState } from '../../components';
+import { t } from '../../domain/language';
 import { isClosed } from '../../domain/orders/statuses';
 
 const NoItems = ({ job, finding }) => {
@@ -6,23 +7,23 @@ const NoItems = ({ job, finding }) => {
     return finding ? (
       <EmptyState
         icon="cloud-off-outline"
-        title="Its items are not on this phone yet"
+        title={t('Its items are not on this phone yet')}
       />
     ) : null;
   }
   return finding ? (
     <EmptyState
       icon="magnify"
-      title="No item matches"
-      message="Check the spelling, or look under All."
+      title={t('No item matches')}
+      message={t('Check the spelling, or look under All.')}
     />
   ) : (
     <EmptyState
-      title="No items yet"
+      title={t('No items yet')}
       message={
         isClosed(job.shipment)
-          ? 'This shipment is closed.'
-          : 'Put a sticker on the first piece, then tap Add item.'
+          ? t('This shipment is closed.')
+          : t('Put a sticker on the first piece, then tap Add item.')
       }
     />
   );

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Card, ListRow } from '../../components';
+import { t } from '../../domain/language';
 import { isClosed } from '../../domain/orders/statuses';
 import { isBeingTagged } from '../../domain/tags/picker';
 import { currentRoll, rollName, rollsOnJob } from '../../domain/tags/rolls';
@@ -21,7 +22,9 @@ const RollCard = ({ job, onPress }) => {
       return holder ? `${rollName(other)} (${holder.name})` : rollName(other);
     });
   const alsoHere =
-    others.length > 0 ? `Also on this job: ${others.join(', ')}` : null;
+    others.length > 0
+      ? t('Also on this job: {rolls}', { rolls: others.join(', ') })
+      : null;
 
   return roll ? (
     <Card onPress={onPress}>
@@ -38,8 +41,8 @@ const RollCard = ({ job, onPress }) => {
         plain
         chevron
         icon="tag-plus-outline"
-        label="Choose a tag roll"
-        title="Choose a tag roll"
+        label={t('Choose a tag roll')}
+        title={t('Choose a tag roll')}
         onPress={onPress}
         style={styles.choose}
       />

@@ -7,6 +7,8 @@ import {
   SectionHeading,
   Sheet,
 } from '../../components';
+import { translateRoomName } from '../../domain/catalog/translate';
+import { t } from '../../domain/language';
 import { roomsOfJob } from '../../domain/rooms';
 import { sizeOf } from '../../domain/rooms/listing';
 import { deleteRoom, saveRoom, saveRoomName } from '../../store/actions/rooms';
@@ -26,7 +28,9 @@ const RoomsSheet = ({ job, current, onChoose, onShowRoom, onClose }) => {
     Boolean,
   );
 
-  const rename = async name => {
+  const rename = async typed => {
+    // A standard room that is left as it was shown keeps its stored name.
+    const name = typed === translateRoomName(renaming) ? renaming : typed;
     await saveRoomName(workspace, shipmentId, renaming, name);
     if (renaming === current) {
       onChoose(await saveRoom(workspace, shipmentId, name));
@@ -50,7 +54,7 @@ const RoomsSheet = ({ job, current, onChoose, onShowRoom, onClose }) => {
       <ListRow
         key={room}
         plain
-        title={room}
+        title={translateRoomName(room)}
         subtitle={sizeOf(items)}
         selected={room === current || undefined}
         onPress={onChoose || items.length > 0 ? () => pick(room) : undefined}
@@ -59,13 +63,13 @@ const RoomsSheet = ({ job, current, onChoose, onShowRoom, onClose }) => {
             {items.length === 0 && room !== current && (
               <IconButton
                 icon="delete-outline"
-                label={`Remove ${room}`}
+                label={t('Remove {room}', { room: translateRoomName(room) })}
                 onPress={() => deleteRoom(workspace, shipmentId, room)}
               />
             )}
             <IconButton
               icon="pencil-outline"
-              label={`Rename ${room}`}
+              label={t('Rename {room}', { room: translateRoomName(room) })}
               onPress={() => setRenaming(room)}
             />
           </Row>
@@ -78,9 +82,9 @@ const RoomsSheet = ({ job, current, onChoose, onShowRoom, onClose }) => {
     <View key={room} style={styles.renaming}>
       <EntryField
         autoFocus
-        label={`New name for ${room}`}
-        initial={room}
-        button="Rename"
+        label={t('New name for {room}', { room: translateRoomName(room) })}
+        initial={translateRoomName(room)}
+        button={t('Rename')}
         onEnter={rename}
       />
       <SignedNotice job={job} />
@@ -88,14 +92,14 @@ const RoomsSheet = ({ job, current, onChoose, onShowRoom, onClose }) => {
   );
 
   return (
-    <Sheet visible title="Rooms" onClose={onClose}>
+    <Sheet visible title={t('Rooms')} onClose={onClose}>
       <View>
         {rooms.map(room =>
           room === renaming ? renderRenaming(room) : renderRoom(room),
         )}
       </View>
-      <SectionHeading title="Add a room" />
-      <NewRoom rooms={rooms} button="Add" onName={add} />
+      <SectionHeading title={t('Add a room')} />
+      <NewRoom rooms={rooms} button={t('Add')} onName={add} />
     </Sheet>
   );
 };

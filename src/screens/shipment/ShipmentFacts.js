@@ -11,7 +11,7 @@ import {
 import { describeWhereabouts } from '../../domain/custody';
 import { nameCustodians } from '../../domain/custody/whereabouts';
 import { describeLinkedLoad } from '../../domain/accounts/loads';
-import { counted } from '../../domain/plural';
+import { english, plural, t } from '../../domain/language';
 import { describeProGear } from '../../domain/inventory/wording';
 import { describeUnmeasured, sizeOf } from '../../domain/rooms/listing';
 import { space } from '../../theme';
@@ -21,7 +21,7 @@ import OtherOrderNotes from '../notices/OtherOrderNotes';
 
 const totalOf = ({ shipment, contents, downloaded }) => {
   if (!downloaded) {
-    return counted(shipment.itemCount, 'item');
+    return plural(shipment.itemCount, '{count} item', '{count} items');
   }
   return sizeOf(contents.all('items'));
 };
@@ -41,27 +41,29 @@ const ShipmentFacts = ({ job }) => {
     .filter(
       member => member && (!member.removed || shipment.status === 'closed'),
     )
-    .map(({ name, removed }) => (removed ? `${name} (removed)` : name));
+    .map(({ name, removed }) =>
+      removed ? t('{name} (removed)', { name }) : name,
+    );
   const whereabouts = job.downloaded && describeWhereabouts(job);
   const facts = [
-    ['From', shipment.originAddress],
-    ['To', shipment.destAddress],
+    [english('From'), shipment.originAddress],
+    [english('To'), shipment.destAddress],
     [
-      'Custody',
+      english('Custody'),
       whereabouts
         ? nameCustodians(job)
-        : (shipment.custodianName ?? 'Customer'),
+        : (shipment.custodianName ?? t('Customer')),
     ],
-    ['Total', totalOf(job)],
-    ['Pro gear', describeProGear(items)],
-    ['Phone', shipment.phone],
-    ['E-mail', shipment.customerEmail],
-    ['Reference', shipment.reference],
+    [english('Total'), totalOf(job)],
+    [english('Pro gear'), describeProGear(items)],
+    [english('Phone'), shipment.phone],
+    [english('E-mail'), shipment.customerEmail],
+    [english('Reference'), shipment.reference],
     [
-      'Load',
+      english('Load'),
       describeLinkedLoad(shipment, directory.get('loadLinks', shipment.id)),
     ],
-    ['Crew', crew.join(', ')],
+    [english('Crew'), crew.join(', ')],
   ].filter(
     ([label, value]) => value && (!isFolded || ALWAYS_SHOWN.includes(label)),
   );
@@ -73,13 +75,15 @@ const ShipmentFacts = ({ job }) => {
           <AppText variant={isFolded ? 'strong' : 'title'}>
             {shipment.customerName}
           </AppText>
-          <AppText variant="label">{`Moving ${formatDate(shipment.moveDate)}`}</AppText>
+          <AppText variant="label">
+            {t('Moving {date}', { date: formatDate(shipment.moveDate) })}
+          </AppText>
         </View>
         <StatusChip status={shipment.status} />
         {canFold && (
           <IconButton
             icon={isFolded ? 'chevron-down' : 'chevron-up'}
-            label="Order details"
+            label={t('Order details')}
             aria-expanded={!isFolded}
             onPress={() => setOpened(!isOpened)}
           />
@@ -87,13 +91,13 @@ const ShipmentFacts = ({ job }) => {
       </Row>
       <CustodyLabels shipment={shipment} />
       {whereabouts ? (
-        <LabelValue grow={0} label="Where it is" value={whereabouts} />
+        <LabelValue grow={0} label={t('Where it is')} value={whereabouts} />
       ) : null}
       <View style={styles.grid}>
         {facts.map(([label, value]) => (
           <LabelValue
             key={label}
-            label={label}
+            label={t(label)}
             value={value}
             grow={0}
             style={styles.fact}
@@ -103,7 +107,7 @@ const ShipmentFacts = ({ job }) => {
       {unmeasured && <AppText variant="label">{unmeasured}</AppText>}
       {shipment.notes ? (
         <View>
-          <AppText variant="label">Notes</AppText>
+          <AppText variant="label">{t('Notes')}</AppText>
           <AppText numberOfLines={isFolded ? 1 : undefined}>
             {shipment.notes}
           </AppText>

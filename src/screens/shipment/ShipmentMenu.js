@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActionMenu, ConfirmDialog, showToast } from '../../components';
+import { plural, t } from '../../domain/language';
 import { canEditOrder, isClosed } from '../../domain/orders/statuses';
 import { isJoinableLocalOrder } from '../../domain/orders/likelyPairs';
-import { counted } from '../../domain/plural';
 import { canDeleteOrder, isAdmin } from '../../domain/roles';
 import { closeShipment } from '../../store/actions/closeShipment';
 import { deleteOrder } from '../../store/actions/orders';
@@ -22,67 +22,67 @@ const ShipmentMenu = ({ job, visible, onClose, onChooseItems, onShowRoom }) => {
   const dismiss = () => setOver(null);
   const needsItems = !downloaded && {
     disabled: true,
-    detail: 'Once its items are on this phone',
+    detail: t('Once its items are on this phone'),
   };
   const isOpen = !isClosed(shipment);
   const administers = isAdmin(user) && isOpen;
 
   const remove = async () => {
     await deleteOrder(workspace, shipmentId);
-    showToast(`Order ${number} deleted`);
+    showToast(t('Order {number} deleted', { number }));
     navigation.popToTop();
   };
 
   const actions = [
     isOpen && {
-      label: 'Rooms',
+      label: t('Rooms'),
       icon: 'floor-plan',
       onPress: () => setOver('rooms'),
       ...needsItems,
     },
     isOpen &&
       itemCount > 0 && {
-        label: 'Move items',
+        label: t('Move items'),
         icon: 'checkbox-multiple-marked-outline',
         onPress: onChooseItems,
         ...needsItems,
       },
     {
-      label: 'Tag tally',
+      label: t('Tag tally'),
       icon: 'tag-multiple-outline',
       onPress: open('TagTally'),
       ...needsItems,
     },
     canEditOrder(shipment) && {
-      label: 'Edit order',
+      label: t('Edit order'),
       icon: 'pencil-outline',
       onPress: open('OrderForm'),
     },
     {
-      label: 'Earlier values',
+      label: t('Earlier values'),
       icon: 'history',
       onPress: open('EditHistory'),
     },
     administers && {
-      label: 'Assign crew',
+      label: t('Assign crew'),
       icon: 'account-multiple-outline',
       onPress: open('AssignCrew'),
     },
     isAdmin(user) &&
       isJoinableLocalOrder(shipment) && {
-        label: 'Join to an office order',
+        label: t('Join to an office order'),
         icon: 'call-merge',
         onPress: () =>
           navigation.navigate('JoinOrders', { localId: shipmentId }),
       },
     administers && {
-      label: 'Close shipment',
+      label: t('Close shipment'),
       icon: 'archive-check-outline',
       onPress: () => setOver('close'),
     },
     canEditOrder(shipment) &&
       canDeleteOrder(user, shipment) && {
-        label: 'Delete order',
+        label: t('Delete order'),
         icon: 'delete-outline',
         danger: true,
         onPress: () => setOver('delete'),
@@ -104,18 +104,37 @@ const ShipmentMenu = ({ job, visible, onClose, onChooseItems, onShowRoom }) => {
       <ConfirmDialog
         danger
         visible={over === 'delete'}
-        title="Delete this order?"
-        message={`${number}${itemCount > 0 ? `, with its ${counted(itemCount, 'item')},` : ''} will be removed from every phone. An admin can restore it.`}
-        confirmLabel="Delete"
+        title={t('Delete this order?')}
+        message={
+          itemCount > 0
+            ? plural(
+                itemCount,
+                '{number}, with its {count} item, will be removed from every phone. An admin can restore it.',
+                '{number}, with its {count} items, will be removed from every phone. An admin can restore it.',
+                { number },
+              )
+            : t(
+                '{number} will be removed from every phone. An admin can restore it.',
+                { number },
+              )
+        }
+        confirmLabel={t('Delete')}
         onConfirm={remove}
         onClose={dismiss}
       />
       <ConfirmDialog
         visible={over === 'close'}
-        title="Close this shipment?"
-        message={`${shipment.status === 'delivered' ? '' : 'It has not been delivered. '}A closed shipment takes no more items, edits or hand-offs, and cannot be reopened.`}
-        confirmLabel="Close it"
-        workingMessage="Closing…"
+        title={t('Close this shipment?')}
+        message={[
+          shipment.status !== 'delivered' && t('It has not been delivered.'),
+          t(
+            'A closed shipment takes no more items, edits or hand-offs, and cannot be reopened.',
+          ),
+        ]
+          .filter(Boolean)
+          .join(' ')}
+        confirmLabel={t('Close it')}
+        workingMessage={t('Closing…')}
         onConfirm={() => closeShipment(workspace, shipmentId)}
         onClose={dismiss}
       />

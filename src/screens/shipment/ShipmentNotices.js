@@ -1,4 +1,6 @@
 import { Notice } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
+import { t } from '../../domain/language';
 import { listRollClashes } from '../../domain/tags/rollClashes';
 import { isClosed } from '../../domain/orders/statuses';
 import { duplicateTags } from '../../domain/tags/tally';
@@ -28,8 +30,10 @@ const ShipmentNotices = ({ job, onRetag }) => {
       {contested && (
         <Notice
           tone="warning"
-          title="Signed twice"
-          message="Two phones signed for the same step. Both copies are kept in Paperwork; tell the office."
+          title={t('Signed twice')}
+          message={t(
+            'Two phones signed for the same step. Both copies are kept in Paperwork; tell the office.',
+          )}
         />
       )}
       {duplicates.slice(0, DUPLICATES_SHOWN).map(items => (
@@ -37,11 +41,18 @@ const ShipmentNotices = ({ job, onRetag }) => {
           key={items[0].tagLabel}
           tone="warning"
           icon="tag-multiple-outline"
-          title={`${items[0].tagLabel} is on ${items.length} items`}
-          message={`${items.map(item => item.name).join('; ')}. Give one a new sticker.`}
+          title={t('{tag} is on {count} items', {
+            tag: items[0].tagLabel,
+            count: items.length,
+          })}
+          message={t('{names}. Give one a new sticker.', {
+            names: items.map(item => translateItemName(item.name)).join('; '),
+          })}
           action={
             !isClosed(job.shipment) && {
-              label: `Retag ${latestOf(items).name}`,
+              label: t('Retag {name}', {
+                name: translateItemName(latestOf(items).name),
+              }),
               onPress: () => onRetag(latestOf(items)),
             }
           }
@@ -50,7 +61,7 @@ const ShipmentNotices = ({ job, onRetag }) => {
       {unshown > 0 && (
         <Notice
           tone="warning"
-          message={`${unshown} more to retag after these`}
+          message={t('{count} more to retag after these', { count: unshown })}
         />
       )}
     </>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Tile } from '../../components';
+import { t } from '../../domain/language';
 import { space } from '../../theme';
 import LikelyPairNotices from '../joining/LikelyPairNotices';
 import RollClashNotices from '../tags/RollClashNotices';
@@ -29,21 +30,21 @@ const ShipmentOverview = ({ job, download }) => {
       <RollCard job={job} onPress={() => setChoosingRoll(true)} />
       <Row top>
         <Tile
-          label="Hand-off"
+          label={t('Hand-off')}
           icon="swap-horizontal"
           disabled={!job.downloaded}
           onPress={open('HandOff')}
         />
         <Tile
-          label="Paperwork"
+          label={t('Paperwork')}
           icon="file-sign"
           style={styles.longWord}
           onPress={open('ShipmentPaperwork')}
         />
-        <Tile label="Pass work" icon="qrcode" onPress={open('PassWork')} />
+        <Tile label={t('Pass work')} icon="qrcode" onPress={open('PassWork')} />
         {source !== 'training' && (
           <Tile
-            label="Link load"
+            label={t('Link load')}
             icon="link-variant"
             onPress={open('LinkLoad')}
           />

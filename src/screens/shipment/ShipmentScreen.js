@@ -7,8 +7,8 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { PillFooter, Screen } from '../../components';
 import { hasSignedInventory } from '../../domain/documents';
 import { itemMatcher } from '../../domain/inventory/itemMatcher';
+import { plural, t } from '../../domain/language';
 import { isClosed } from '../../domain/orders/statuses';
-import { counted } from '../../domain/plural';
 import { itemFilters } from '../../domain/rooms/listing';
 import { useRememberedShipmentId } from '../../store/currentShipment';
 import { useDownload } from '../../store/job';
@@ -70,16 +70,16 @@ const ShipmentScreen = ({ navigation, job }) => {
 
   const pills = chosen
     ? {
-        secondary: { label: 'Cancel', onPress: leaveMode },
+        secondary: { label: t('Cancel'), onPress: leaveMode },
         primary: {
-          label: 'Move to…',
+          label: t('Move to…'),
           disabled: chosen.size === 0,
           onPress: () => setOver('move'),
         },
       }
     : {
         secondary: !hasSignedInventory(job) && {
-          label: 'Review & sign',
+          label: t('Review & sign'),
           disabled: !job.downloaded || shipment.itemCount === 0,
           onPress: () =>
             navigation.navigate('Signing', {
@@ -87,14 +87,14 @@ const ShipmentScreen = ({ navigation, job }) => {
               purpose: 'inventory',
             }),
         },
-        primary: { label: 'Add item', onPress: () => openEditor() },
+        primary: { label: t('Add item'), onPress: () => openEditor() },
       };
 
   return (
     <Screen
       title={
         chosen
-          ? `${counted(chosen.size, 'item')} chosen`
+          ? plural(chosen.size, '{count} item chosen', '{count} items chosen')
           : shipmentTitle(shipment)
       }
       scroll={false}
@@ -103,12 +103,12 @@ const ShipmentScreen = ({ navigation, job }) => {
         !search &&
           shipment.itemCount > 0 && {
             icon: 'magnify',
-            label: 'Find or filter items',
+            label: t('Find or filter items'),
             onPress: () => find(EVERYTHING),
           },
         !isInMode && {
           icon: 'dots-vertical',
-          label: 'More actions',
+          label: t('More actions'),
           onPress: () => setOver('menu'),
         },
       ]}

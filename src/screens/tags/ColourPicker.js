@@ -1,19 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, FieldNote, Icon, Touchable } from '../../components';
-import { colourName } from '../../domain/tags/rolls';
+import { t } from '../../domain/language';
 import { rollColours } from '../../domain/records/schemas/tags';
+import { translateColor } from '../../domain/tags/translate';
 import { colors, radius, rollColors, space } from '../../theme';
 
 const ColourPicker = ({ value, error, onChange }) => (
   <View>
-    <View role="group" aria-label="Colour" style={styles.grid}>
+    <View role="group" aria-label={t('Color')} style={styles.grid}>
       {rollColours.map(colour => {
         const { fill, ink, edge } = rollColors[colour];
         const selected = colour === value;
         return (
           <Touchable
             key={colour}
-            label={colourName(colour)}
+            label={translateColor(colour)}
             selected={selected}
             onPress={() => onChange(colour)}
             style={[styles.option, selected && styles.selected]}
@@ -26,7 +27,7 @@ const ColourPicker = ({ value, error, onChange }) => (
             >
               {selected && <Icon name="check" size={18} color={ink} />}
             </View>
-            <AppText color={colors.navy}>{colourName(colour)}</AppText>
+            <AppText color={colors.navy}>{translateColor(colour)}</AppText>
           </Touchable>
         );
       })}

@@ -12,14 +12,13 @@ import {
   TextField,
 } from '../../components';
 import { shareFile } from '../../device/share';
+import { t } from '../../domain/language';
 import { limits } from '../../domain/limits';
 import { labelSheets } from '../../domain/tags/labelSheets';
 import { rollName } from '../../domain/tags/rolls';
 import { makeLabels } from '../../store/actions/labels';
 import { useWorkspace } from '../../store/workspace';
 import { rollColors } from '../../theme';
-
-const options = labelSheets.map(({ id, name }) => ({ value: id, label: name }));
 
 const LabelSheet = ({ roll, firstNo, onClose }) => {
   const workspace = useWorkspace();
@@ -59,24 +58,33 @@ const LabelSheet = ({ roll, firstNo, onClose }) => {
     );
 
   return (
-    <Sheet visible unsaved={false} title="Print stickers" onClose={onClose}>
+    <Sheet
+      visible
+      unsaved={false}
+      title={t('Print stickers')}
+      onClose={onClose}
+    >
       <AppText variant="strong">{rollName(roll)}</AppText>
       <ChipGroup
-        label="Label sheet"
-        options={options}
+        label={t('Label sheet')}
+        options={labelSheets.map(({ id, name }) => ({
+          value: id,
+          label: t(name),
+        }))}
         value={sheetId}
         onChange={setSheetId}
       />
       <Row top>
-        {numberField('firstNo', 'From number')}
-        {numberField('lastNo', 'To number')}
+        {numberField('firstNo', t('From number'))}
+        {numberField('lastNo', t('To number'))}
       </Row>
       {problem && <Notice tone="error" message={problem} />}
       <AppText>
-        Print at actual size, not “fit to page”. The app scans these stickers
-        with no setup.
+        {t(
+          'Print at actual size, not “fit to page”. The app scans these stickers with no setup.',
+        )}
       </AppText>
-      <PillButton label="Make the PDF" onPress={print} />
+      <PillButton label={t('Make the PDF')} onPress={print} />
     </Sheet>
   );
 };
@@ -87,7 +95,7 @@ const PrintLabels = ({ roll, firstNo = roll.startNo }) => {
     <>
       <LinkButton
         icon="printer-outline"
-        label="Print stickers"
+        label={t('Print stickers')}
         onPress={() => setOpen(true)}
       />
       {isOpen && (

@@ -7,6 +7,7 @@ import {
   TextField,
   useForm,
 } from '../../components';
+import { t } from '../../domain/language';
 import { findTwinRoll, stickersLeft } from '../../domain/tags/manage';
 import {
   prefixOfColour,
@@ -61,13 +62,13 @@ const RollForm = ({
       <ColourPicker {...form.field('colour')} onChange={chooseColour} />
       <Row top>
         <TextField
-          label="Prefix"
+          label={t('Prefix')}
           kind="code"
           style={styles.half}
           {...form.field('prefix')}
         />
         <TextField
-          label="Lot (optional)"
+          label={t('Lot (optional)')}
           kind="code"
           style={styles.half}
           {...form.field('lotNo')}
@@ -75,14 +76,14 @@ const RollForm = ({
       </Row>
       <Row top>
         <TextField
-          label="First number"
+          label={t('First number')}
           kind="number"
           style={styles.half}
           {...form.field('startNo')}
           onChange={typeStart}
         />
         <TextField
-          label="Last number"
+          label={t('Last number')}
           kind="number"
           style={styles.half}
           {...form.field('endNo')}
@@ -93,13 +94,16 @@ const RollForm = ({
       <PillButton label={submitLabel} onPress={form.submit(submit)} />
       <ConfirmDialog
         visible={doubt !== null}
-        title="This roll is already listed"
+        title={t('This roll is already listed')}
         message={
           doubt &&
-          `${rollName(doubt.twin)} has the same numbers, with ${stickersLeft(doubt.twin)} left. Add it again only if this is a second roll.`
+          t(
+            '{roll} has the same numbers, with {count} left. Add it again only if this is a second roll.',
+            { roll: rollName(doubt.twin), count: stickersLeft(doubt.twin) },
+          )
         }
-        cancelLabel="Go back"
-        confirmLabel="It is a second roll"
+        cancelLabel={t('Go back')}
+        confirmLabel={t('It is a second roll')}
         onConfirm={() => onSubmit(doubt.typed)}
         onClose={() => setDoubt(null)}
       />

@@ -6,6 +6,7 @@ import {
   SectionHeading,
   TagSticker,
 } from '../../components';
+import { t } from '../../domain/language';
 import { labelOf } from '../../domain/tags/labels';
 import { mayHoldTag, rollsToTake } from '../../domain/tags/picker';
 import { rollName, findNextOnAnotherJob } from '../../domain/tags/rolls';
@@ -19,9 +20,12 @@ const whereabouts = ({ directory, shipment }, user, roll) => {
     roll.shipmentId !== shipment.id &&
     directory.get('shipments', roll.shipmentId);
   return [
-    `${roll.endNo - findNextOnAnotherJob(roll) + 1} left`,
-    holder && (holder.id === user.id ? 'yours' : `${holder.name} has it`),
-    other && `last on ${other.number}`,
+    t('{count} left', { count: roll.endNo - findNextOnAnotherJob(roll) + 1 }),
+    holder &&
+      (holder.id === user.id
+        ? t('yours')
+        : t('{name} has it', { name: holder.name })),
+    other && t('last on {number}', { number: other.number }),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -37,7 +41,7 @@ const RollOffers = ({ job, user, forTag, onTake }) => {
   }
   return (
     <View>
-      <SectionHeading title="Take a roll" />
+      <SectionHeading title={t('Take a roll')} />
       {rolls.slice(0, shown).map(roll => (
         <ListRow
           key={roll.id}
@@ -56,7 +60,7 @@ const RollOffers = ({ job, user, forTag, onTake }) => {
       ))}
       {rolls.length > shown && (
         <LinkButton
-          label={`More rolls (${rolls.length - shown})`}
+          label={t('More rolls ({count})', { count: rolls.length - shown })}
           icon="chevron-down"
           onPress={() => setShown(shown + SHOWN_PER_TAP)}
         />

@@ -1,12 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, ProgressBar, Row, TagSticker } from '../../components';
+import { t } from '../../domain/language';
 import { nextTag, rollName, rollSize, tagsLeft } from '../../domain/tags/rolls';
 
 const RollProgress = ({ job, roll, isBrief }) => {
   const next = nextTag(job, roll);
   const left = tagsLeft(job, roll);
   const size = rollSize(roll);
-  const count = <AppText variant="label">{`${left} of ${size} left`}</AppText>;
+  const count = (
+    <AppText variant="label">
+      {t('{left} of {size} left', { left, size })}
+    </AppText>
+  );
   return (
     <>
       <Row>
@@ -14,12 +19,16 @@ const RollProgress = ({ job, roll, isBrief }) => {
           <AppText variant="strong">{rollName(roll)}</AppText>
           {isBrief && count}
         </View>
-        <AppText>{next ? 'Next' : 'Ended'}</AppText>
+        <AppText>{next ? t('Next') : t('Ended')}</AppText>
         {next && <TagSticker label={next.tagLabel} colour={roll.colour} />}
       </Row>
       {!isBrief && (
         <>
-          <ProgressBar label="Tags used" value={size - left} total={size} />
+          <ProgressBar
+            label={t('Tags used')}
+            value={size - left}
+            total={size}
+          />
           {count}
         </>
       )}

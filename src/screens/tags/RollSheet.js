@@ -6,6 +6,7 @@ import {
   SectionHeading,
   Sheet,
 } from '../../components';
+import { plural, t } from '../../domain/language';
 import { guessRollFromTag, readRollNumbers } from '../../domain/tags/rollForm';
 import { currentRoll, nextTag, tagsLeft } from '../../domain/tags/rolls';
 import {
@@ -23,15 +24,16 @@ import StickerTeaching from './StickerTeaching';
 const describeShortage = left =>
   left === 0
     ? {
-        title: 'This roll has run out',
-        message: 'Start a new roll to go on. The item in hand is kept.',
+        title: t('This roll has run out'),
+        message: t('Start a new roll to go on. The item in hand is kept.'),
       }
     : {
-        title:
-          left === 1
-            ? 'This roll has 1 sticker left'
-            : `This roll has ${left} stickers left`,
-        message: 'They are used first. Choose the roll to go on with.',
+        title: plural(
+          left,
+          'This roll has {count} sticker left',
+          'This roll has {count} stickers left',
+        ),
+        message: t('They are used first. Choose the roll to go on with.'),
       };
 
 const RollChoices = ({ job, isShort, strayTag, onChosen, children }) => {
@@ -60,7 +62,7 @@ const RollChoices = ({ job, isShort, strayTag, onChosen, children }) => {
           <StickerTeaching
             roll={roll}
             likelyNo={nextTag(job, roll)?.tagNo}
-            invitation="Learn this roll’s barcodes"
+            invitation={t('Learn this roll’s barcodes')}
             onChange={codes =>
               saveStickerCodes(workspace, shipmentId, roll, codes)
             }
@@ -76,13 +78,13 @@ const RollChoices = ({ job, isShort, strayTag, onChosen, children }) => {
         forTag={strayTag}
         onTake={({ id }) => choose(takeExistingRoll, id)}
       />
-      <SectionHeading title="Start a new roll" />
+      <SectionHeading title={t('Start a new roll')} />
       <AppText>
-        Copy the color and first number from the roll in your hand.
+        {t('Copy the color and first number from the roll in your hand.')}
       </AppText>
       <RollForm
         roll={strayTag && guessRollFromTag(strayTag)}
-        submitLabel="Start roll"
+        submitLabel={t('Start roll')}
         onSubmit={fields => choose(startNewRoll, { ...fields, stickerCodes })}
         renderMore={typed => {
           const numbers = readRollNumbers(typed);
@@ -91,7 +93,7 @@ const RollChoices = ({ job, isShort, strayTag, onChosen, children }) => {
               <StickerTeaching
                 roll={{ ...numbers, stickerCodes }}
                 likelyNo={numbers.startNo}
-                invitation="Stickers with barcodes? Scan one"
+                invitation={t('Stickers with barcodes? Scan one')}
                 onChange={setStickerCodes}
               />
             )
@@ -108,7 +110,11 @@ const RollSheet = ({ visible, strayTag, onClose, onChosen, ...choices }) =>
   visible && (
     <Sheet
       visible
-      title={strayTag ? `Which roll is ${strayTag.tagLabel} from?` : 'Tag roll'}
+      title={
+        strayTag
+          ? t('Which roll is {tag} from?', { tag: strayTag.tagLabel })
+          : t('Tag roll')
+      }
       onClose={onClose}
     >
       <RollChoices

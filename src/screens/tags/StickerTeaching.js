@@ -6,6 +6,7 @@ import {
   Row,
   ScannerModal,
 } from '../../components';
+import { t } from '../../domain/language';
 import {
   addStickerCode,
   knowsStickerCodes,
@@ -16,11 +17,12 @@ const describeProgress = stickerCodes =>
   knowsStickerCodes(stickerCodes)
     ? {
         tone: 'success',
-        message: 'The app can now read every sticker on this roll.',
+        message: t('The app can now read every sticker on this roll.'),
       }
     : {
-        message:
+        message: t(
           'Scan one more sticker, so that the app can work out the rest.',
+        ),
       };
 
 // Teaches the app a roll's barcodes. `likelyNo` is the sticker at the roll's loose end.
@@ -42,15 +44,15 @@ const StickerTeaching = ({ roll, likelyNo, invitation, onChange }) => {
       )}
       {code !== null && (
         <>
-          <AppText numberOfLines={2}>{`Scanned ${code}`}</AppText>
+          <AppText numberOfLines={2}>{t('Scanned {code}', { code })}</AppText>
           <EntryField
             key={code}
-            label="Number on that sticker"
+            label={t('Number on that sticker')}
             kind="number"
             initial={String(
               lastNo === undefined ? (likelyNo ?? '') : lastNo + 1,
             )}
-            button="Learn"
+            button={t('Learn')}
             onEnter={learn}
           />
         </>
@@ -58,17 +60,19 @@ const StickerTeaching = ({ roll, likelyNo, invitation, onChange }) => {
       <Row spread wrap>
         <LinkButton
           icon="barcode-scan"
-          label={stickerCodes.length > 0 ? 'Scan another sticker' : invitation}
+          label={
+            stickerCodes.length > 0 ? t('Scan another sticker') : invitation
+          }
           onPress={() => setScanning(true)}
         />
         {stickerCodes.length > 0 && (
-          <LinkButton label="Forget them" onPress={() => onChange([])} />
+          <LinkButton label={t('Forget them')} onPress={() => onChange([])} />
         )}
       </Row>
       <ScannerModal
         visible={isScanning}
-        caption="Point at a sticker on the roll"
-        manualLabel="Its barcode"
+        caption={t('Point at a sticker on the roll')}
+        manualLabel={t('Its barcode')}
         onCode={setCode}
         onClose={() => setScanning(false)}
       />

@@ -10,6 +10,8 @@ import {
   Sheet,
   showToast,
 } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
+import { t } from '../../domain/language';
 import { currentRoll, nextTag } from '../../domain/tags/rolls';
 import { holdTypedTag } from '../../domain/tags/scan';
 import { listFormerTags } from '../../domain/tags/voids';
@@ -24,7 +26,7 @@ import RollSheet from './RollSheet';
 import VoidReasons from './VoidReasons';
 
 const showAsToast = ({ message, undo }) =>
-  showToast(message, { action: { label: 'Undo', onPress: undo } });
+  showToast(message, { action: { label: t('Undo'), onPress: undo } });
 
 // With a saved `item` it retags; otherwise it is about `tag`, the sticker in
 // hand, and `onHold` gets the item form's new `{ tag, strayTag }`. `onReport`
@@ -63,7 +65,10 @@ const TagSheet = ({
       item.id,
       code,
     );
-    onReport({ message: `${label} is now ${tagLabel}`, undo });
+    onReport({
+      message: t('{former} is now {tag}', { former: label, tag: tagLabel }),
+      undo,
+    });
     finish();
   };
 
@@ -80,68 +85,75 @@ const TagSheet = ({
     const now = nextTag(saved, currentRoll(saved, user));
     onReport({
       message: now
-        ? `${label} is void. Next is ${now.tagLabel}`
-        : `${label} is void`,
+        ? t('{tag} is void. Next is {next}', { tag: label, next: now.tagLabel })
+        : t('{tag} is void', { tag: label }),
       undo: () => restoreVoidedTag(workspace, shipmentId, voidId, rollPlaces),
     });
     finish();
   };
 
   const enterCode = item ? retagAs : goOnFrom;
-  const title = [item ? 'Retag' : 'Tag', label].filter(Boolean).join(' ');
+  const title = t(item ? 'Retag {tag}' : 'Tag {tag}', {
+    tag: label ?? '',
+  }).trim();
 
   return (
     <Sheet visible title={title} onClose={onClose}>
       {item && (
-        <AppText>{`${item.name} gets a new sticker. ${label} stays on its record.`}</AppText>
+        <AppText>
+          {t('{name} gets a new sticker. {tag} stays on its record.', {
+            name: translateItemName(item.name),
+            tag: label,
+          })}
+        </AppText>
       )}
       {item && next && (
         <PillButton
-          label={`Retag as ${next.tagLabel}`}
+          label={t('Retag as {tag}', { tag: next.tagLabel })}
           onPress={() => retagAs(next.tagLabel)}
         />
       )}
       {former && (
         <PillButton
           variant="outline"
-          label={`Go back to ${former.tagLabel}`}
+          label={t('Go back to {tag}', { tag: former.tagLabel })}
           onPress={() => retagAs(former.tagLabel)}
         />
       )}
       <SectionHeading
-        title={item ? 'Use another number' : 'Holding another number?'}
+        title={item ? t('Use another number') : t('Holding another number?')}
       />
       <Row top>
         <EntryField
-          label="Tag number"
+          label={t('Tag number')}
           kind="code"
-          button={item ? 'Retag' : 'Continue'}
+          button={item ? t('Retag') : t('Continue')}
           onEnter={enterCode}
           style={styles.field}
         />
         <IconButton
           icon="barcode-scan"
-          label="Scan the sticker"
+          label={t('Scan the sticker')}
           onPress={() => setOver('scanner')}
         />
       </Row>
       {!item && tag && (
         <>
-          <SectionHeading title={`Void ${label}`} />
+          <SectionHeading title={t('Void {tags}', { tags: label })} />
           <VoidReasons onVoid={voidFor} />
         </>
       )}
       {!(item && next) && (
         <PillButton
           variant="outline"
-          label={next ? 'Change roll' : 'Choose a roll'}
+          label={next ? t('Change roll') : t('Choose a roll')}
           onPress={() => setOver('rolls')}
           style={styles.roll}
         />
       )}
       <ScannerModal
         visible={over === 'scanner'}
-        caption="Point at the sticker"
+        caption={t('Point at the sticker')}
         onCode={enterCode}
         onClose={() => setOver(null)}
       />

@@ -9,8 +9,12 @@ import {
   Sheet,
   TagSticker,
 } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
+import { phrase } from '../../domain/documents/phrase';
+import { sayInAppLanguage } from '../../domain/documents/speaker';
+import { plural, t } from '../../domain/language';
 import { isClosed } from '../../domain/orders/statuses';
-import { counted } from '../../domain/plural';
+import { capitalised } from '../../domain/strings';
 import { tagsOfRun } from '../../domain/tags/gaps';
 import { runLabel, runLength, sortByTag } from '../../domain/tags/labels';
 import { findByCode } from '../../domain/tags/lookup';
@@ -19,6 +23,7 @@ import {
   rollsOfJob,
   tallyRoll,
 } from '../../domain/tags/tally';
+import { translateVoidReason } from '../../domain/tags/translate';
 import { restoreItems } from '../../store/actions/items';
 import { restoreVoidedTag, voidSkippedTags } from '../../store/actions/tags';
 import { useWorkspace } from '../../store/workspace';
@@ -69,12 +74,16 @@ const TagTallyScreen = ({ navigation, job }) => {
       icon="help-circle-outline"
       color={colors.warning}
       title={runLabel(roll, run)}
-      subtitle={`${counted(runLength(run), 'number')} unaccounted for`}
+      subtitle={plural(
+        runLength(run),
+        '{count} number unaccounted for',
+        '{count} numbers unaccounted for',
+      )}
       action={
         isOpen && (
           <LinkButton
-            label="Void"
-            aria-label={`Void ${runLabel(roll, run)}`}
+            label={t('Void')}
+            aria-label={t('Void {tags}', { tags: runLabel(roll, run) })}
             onPress={() => setGap({ roll, run })}
           />
         )
@@ -85,19 +94,22 @@ const TagTallyScreen = ({ navigation, job }) => {
   const renderVoid = ({ roll, voided }) => (
     <ListRow
       left={<TagSticker voided label={voided.tagLabel} colour={roll.colour} />}
-      title="Void"
+      title={capitalised(sayInAppLanguage(phrase('cell.void')))}
       subtitle={
         voided.itemName
-          ? `${voided.itemName} was deleted: ${voided.reason}`
-          : voided.reason
+          ? t('{name} was deleted: {reason}', {
+              name: translateItemName(voided.itemName),
+              reason: translateVoidReason(voided.reason),
+            })
+          : translateVoidReason(voided.reason)
       }
       action={
         // A retagged item's old number must go on finding it.
         isOpen &&
         !findByCode(job, voided.tagLabel).item && (
           <LinkButton
-            label="Restore"
-            aria-label={`Restore ${voided.tagLabel}`}
+            label={t('Restore')}
+            aria-label={t('Restore {tag}', { tag: voided.tagLabel })}
             onPress={() =>
               voided.itemName
                 ? restoreItems(workspace, shipmentId, [voided.id])
@@ -112,7 +124,7 @@ const TagTallyScreen = ({ navigation, job }) => {
   const renderers = { roll: renderRoll, gap: renderGap, void: renderVoid };
 
   return (
-    <Screen title="Tag tally" scroll={false} onBack={navigation.goBack}>
+    <Screen title={t('Tag tally')} scroll={false} onBack={navigation.goBack}>
       <List
         data={rows}
         getItemType={row => row.kind}
@@ -120,15 +132,17 @@ const TagTallyScreen = ({ navigation, job }) => {
         empty={
           <EmptyState
             icon="tag-outline"
-            title="No tag roll yet"
-            message="Choose a roll on the shipment, and its numbers are counted here."
+            title={t('No tag roll yet')}
+            message={t(
+              'Choose a roll on the shipment, and its numbers are counted here.',
+            )}
           />
         }
       />
       {gap && (
         <Sheet
           visible
-          title={`Why void ${runLabel(gap.roll, gap.run)}?`}
+          title={t('Why void {tags}?', { tags: runLabel(gap.roll, gap.run) })}
           onClose={() => setGap(null)}
         >
           <VoidReasons onVoid={voidGap} />

@@ -1,5 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Card, LabelValue, Row, TagSticker } from '../../components';
+import { phrase } from '../../domain/documents/phrase';
+import { sayInAppLanguage } from '../../domain/documents/speaker';
+import { t } from '../../domain/language';
 import { runLabel } from '../../domain/tags/labels';
 import { rollName } from '../../domain/tags/rolls';
 
@@ -21,9 +24,17 @@ const TallyCard = ({ tally }) => {
         )}
       </Row>
       <Row top wrap spread>
-        <LabelValue label="Used" value={used} grow={0} />
-        <LabelValue label="Void" value={voided} grow={0} />
-        <LabelValue label="Unaccounted" value={unaccountedCount} grow={0} />
+        <LabelValue label={t('Used')} value={used} grow={0} />
+        <LabelValue
+          label={sayInAppLanguage(phrase('voidTags'))}
+          value={voided}
+          grow={0}
+        />
+        <LabelValue
+          label={t('Unaccounted')}
+          value={unaccountedCount}
+          grow={0}
+        />
       </Row>
     </Card>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Chip, Row } from '../../components';
-import { voidReasons } from '../../domain/tags/translate';
+import { t } from '../../domain/language';
+import { translateVoidReason, voidReasons } from '../../domain/tags/translate';
 import EntryField from './EntryField';
 
 const VoidReasons = ({ onVoid }) => {
@@ -9,16 +10,25 @@ const VoidReasons = ({ onVoid }) => {
     <>
       <Row wrap gap={6}>
         {voidReasons.map(reason => (
-          <Chip key={reason} label={reason} onPress={() => onVoid(reason)} />
+          <Chip
+            key={reason}
+            label={translateVoidReason(reason)}
+            onPress={() => onVoid(reason)}
+          />
         ))}
         <Chip
-          label="Other…"
+          label={t('Other…')}
           selected={typing}
           onPress={() => setTyping(!typing)}
         />
       </Row>
       {typing && (
-        <EntryField label="Reason" button="Void" autoFocus onEnter={onVoid} />
+        <EntryField
+          label={t('Reason')}
+          button={t('Void')}
+          autoFocus
+          onEnter={onVoid}
+        />
       )}
     </>
   );

@@ -1,5 +1,7 @@
 import admin from './admin.js';
 import builder from './builder.js';
+import builderShipment from './builderShipment.js';
+import builderTags from './builderTags.js';
 import common from './common.js';
 import custody from './custody.js';
 import fields from './fields.js';
@@ -17,6 +19,8 @@ import serverErrors from './serverErrors.js';
 export const spanishBySubject = {
   admin,
   builder,
+  builderShipment,
+  builderTags,
   common,
   custody,
   fields,
