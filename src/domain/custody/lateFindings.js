@@ -1,7 +1,11 @@
 import { inCreationOrder } from '../records/lists.js';
 import { readCheckedId } from './chain.js';
 import { expectationOf } from './expectations.js';
-import { findPartingLink, findSigningMove } from './findings.js';
+import {
+  findPartingLink,
+  findSigningMove,
+  listMovesSince,
+} from './findings.js';
 import { isUnderWay } from './handOffs.js';
 import { findCustody, listLinksSince } from './holders.js';
 import { isFinding, listMarks, readMarkAuthor } from './marks.js';
@@ -42,6 +46,8 @@ const doesReceiptAgree = (mark, { check, stay }) => {
   return hasSameShortage && (mark.staying ?? 0) === (stay?.count ?? 0);
 };
 
+const isKept = ({ stay }) => stay?.reason === 'kept';
+
 // The signed hand-off whose receipt says otherwise than a mark, if any.
 const findDifferingLink = (job, source, mark) => {
   const { links, movesByItem } = findCustody(job);
@@ -52,7 +58,9 @@ const findDifferingLink = (job, source, mark) => {
   }
   const link =
     isFinding(mark) &&
-    (findPartingLink(job, source, mark.itemId) ?? links.find(isOwn));
+    (findPartingLink(job, source, mark.itemId) ??
+      listMovesSince(job, source, mark.itemId).find(isKept) ??
+      links.find(isOwn));
   return link && !doesReceiptAgree(mark, link) && link;
 };
 

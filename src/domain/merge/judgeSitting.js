@@ -30,7 +30,8 @@ const signHandOff = (ledger, edit, author) => {
     // Signed beats open and cancelled, whatever the stamps say.
     const { versions, ...signed } = applyEdit(handOff, edit, author);
     ledger.put('handOffs', signed);
-  } else {
+  } else if (handOff.sittingId !== edit.fields.sittingId) {
+    // A phone can have a sitting's hand-off before it has its documents.
     const twin = buildTwinHandOff(edit);
     if (twin) {
       makeRecord(ledger, twin, author);

@@ -158,7 +158,7 @@ export const receiveWorkFile = async (workspace, file, onProgress) => {
     // All of them open before anything is kept, so a damaged file changes nothing.
     for (const [at, attachment] of parcel.attachments.entries()) {
       const held = await replica.media.find(attachment.kind, attachment.id);
-      if (!held || held.state === 'wanted') {
+      if (!held || ['wanted', 'previewed'].includes(held.state)) {
         const bytes = await attachment.read();
         await folder.writeBytes(nameIncoming(attachment), bytes);
         unpacked.push(attachment);
