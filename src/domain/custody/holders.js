@@ -109,14 +109,19 @@ export const findCustody = (job, handOff) => {
   return at < 0 ? custody : followLinks(custody.links.slice(0, at));
 };
 
+// Two parties can each hold some units, so one's note does not end the other's.
+const findPlacement = ({ placement, versions }, { handOffId }) =>
+  placement &&
+  [...(versions?.placement ?? NONE).map(({ value }) => value), placement]
+    .filter(one => one?.handOffIds.includes(handOffId))
+    .pop();
+
 // Where each unit of an item is. The counts add up to its quantity.
 export const listLots = ({ lotsByItem, unlistedLot }, item) =>
   resizeLots(lotsByItem.get(item.id) ?? NONE, item.quantity).map(lot => {
     const listed = lot.state === 'unlisted' ? { ...lot, ...unlistedLot } : lot;
-    const isRegrouped =
-      listed.state === 'held' &&
-      item.placement?.handOffIds.includes(listed.handOffId);
-    return isRegrouped ? { ...listed, place: item.placement.place } : listed;
+    const placement = listed.state === 'held' && findPlacement(item, listed);
+    return placement ? { ...listed, place: placement.place } : listed;
   });
 
 // Deleting an item does not excuse its holder from producing it.

@@ -11,10 +11,17 @@ const labels = {
   ...fieldNames,
   conditionCodes: english('Damage'),
   locationCodes: english('Where'),
+  placement: english('Place'),
 };
 
 // These have rules of their own, so their own screens change them.
-const fieldsOnlyShown = ['tagLabel', 'barcode', 'deleted', ...setFields];
+const fieldsOnlyShown = [
+  'tagLabel',
+  'barcode',
+  'deleted',
+  'placement',
+  ...setFields,
+];
 
 const describeVersion = ({ directory }, name, version) => {
   const inWords = value => describeValue(directory, name, value);
@@ -27,6 +34,9 @@ const describeVersion = ({ directory }, name, version) => {
     ]
       .filter(Boolean)
       .join('\n');
+  }
+  if (name === 'placement') {
+    return version.value?.place ?? '';
   }
   return name.endsWith('Codes')
     ? translateDamage({ [name]: version.value })

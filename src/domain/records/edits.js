@@ -28,6 +28,7 @@ const inseparableFields = {
     ['tagRollId', 'tagNo', 'tagLabel'],
     ['partNo', 'partCount'],
   ],
+  extras: [['matchedItemId', 'matchedCount']],
   handOffs: [['toKind', 'toParty', 'toCompany', 'toUserId']],
 };
 
@@ -35,6 +36,7 @@ const inseparableFields = {
 export const withInseparableFields = (record, { type, fields }) =>
   (inseparableFields[type] ?? [])
     .filter(names => names.some(name => name in fields))
+    .map(names => names.filter(name => name in record))
     .reduce((all, names) => ({ ...pick(record, names), ...all }), fields);
 
 // A sitting is one change that writes several records; any other writes one.
