@@ -13,7 +13,7 @@ import {
   unprintableCharacters,
   unprintableNotice,
 } from '../../../src/domain/documents/index.js';
-import { summariseMethods } from '../../../src/domain/documents/handOff/content.js';
+import { summariseMethods } from '../../../src/domain/documents/handOff/sheetContent.js';
 import { inEnglish, readInEnglish } from '../../support/phrases.js';
 import { sha256 } from '../../support/sha256.js';
 

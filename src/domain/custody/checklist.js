@@ -1,4 +1,4 @@
-import { counted } from '../plural.js';
+import { plural, t } from '../language/index.js';
 import { expectationsOf } from './expectations.js';
 import { extrasOf } from './extras.js';
 import { buildEntry, isFound, isNewlyShort, isOutstanding } from './line.js';
@@ -38,15 +38,23 @@ export const checklistOf = (job, handOff) => {
 // Why the hand-off cannot be signed yet, or null.
 export const signingBlock = (handOff, counts) => {
   if (counts.unchecked > 0) {
-    return `${counted(counts.unchecked, 'item')} not checked`;
+    return plural(
+      counts.unchecked,
+      '{count} item not checked',
+      '{count} items not checked',
+    );
   }
   if (counts.disputed > 0) {
-    return `${counted(counts.disputed, 'disagreement')} to settle`;
+    return plural(
+      counts.disputed,
+      '{count} disagreement to settle',
+      '{count} disagreements to settle',
+    );
   }
   if (counts.changed > 0) {
     return null;
   }
   return handOff.followUp
-    ? 'Check the pieces that were found'
-    : 'Everything is staying, so there is nothing to sign for';
+    ? t('Check the pieces that were found')
+    : t('Everything is staying, so there is nothing to sign for');
 };

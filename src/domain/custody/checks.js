@@ -11,7 +11,7 @@ import { listFindings } from './findings.js';
 import { requireOpen } from './handOffs.js';
 import { findUsualShortage, isHere, isOutstanding, lineOf } from './line.js';
 import { listMarks, readMarkAuthor } from './marks.js';
-import { crewName } from './parties.js';
+import { crewName, translateCrewName } from './parties.js';
 import { normalisePlace } from './places.js';
 import { requireStayReason } from './starting.js';
 
@@ -166,7 +166,7 @@ export const uncheckItem = (job, { handOffId, itemId, ofAnyone }, user) => {
   if (undone.length < marks.length) {
     throw ruleError('marked_by_another', {
       tag: entry.item.tagLabel,
-      name: crewName(job, readMarkAuthor(marks[0])),
+      name: translateCrewName(crewName(job, readMarkAuthor(marks[0]))),
     });
   }
   return [...deleteMarks(undone), ...releaseMatches(job, handOffId, itemId)];

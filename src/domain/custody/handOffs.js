@@ -1,4 +1,5 @@
 import { ruleError } from '../errors/index.js';
+import { english, t } from '../language/index.js';
 import { inCreationOrder } from '../records/lists.js';
 import { isRecorded } from './chain.js';
 import { expectationsOf } from './expectations.js';
@@ -7,12 +8,12 @@ import { isFinding } from './marks.js';
 import { giverOf, receiverOf } from './parties.js';
 
 export const eventNames = {
-  pickup: 'Pickup',
-  transfer: 'Transfer',
-  delivery: 'Delivery',
+  pickup: english('Pickup'),
+  transfer: english('Transfer'),
+  delivery: english('Delivery'),
 };
 
-export const handOffName = handOff => eventNames[handOff.event];
+export const handOffName = handOff => t(eventNames[handOff.event]);
 
 // Other hand-offs have since taken all that this one was to hand over.
 const isOvertaken = (job, handOff) =>

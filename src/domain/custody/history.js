@@ -1,19 +1,22 @@
 import { groupBy } from '../collections.js';
+import { english } from '../language/index.js';
 import { inCreationOrder } from '../records/lists.js';
 import { findLockingTime } from '../records/signedDocuments.js';
 import { sortByTag } from '../tags/labels.js';
 import { readCheckedId } from './chain.js';
-import { handOffName } from './handOffs.js';
+import { eventNames } from './handOffs.js';
 import { findCustody } from './holders.js';
 import { listLateFindings } from './lateFindings.js';
 import { listMarks, readMarkAuthor } from './marks.js';
 import { crewName, partyName } from './parties.js';
 
+// Titles here are English, for exports. A screen shows them with `t`.
+
 // Every hand-off that moved items, first to last.
 export const chainOfCustody = job =>
   findCustody(job).links.map(({ handOff, giver, receiver, at }) => ({
     handOff,
-    title: handOffName(handOff),
+    title: eventNames[handOff.event],
     from: giver,
     to: receiver,
     at,
@@ -30,7 +33,7 @@ const buildHandOffStep = (job, move) => {
   return {
     key: handOff.id,
     kind: 'handOff',
-    title: handOffName(handOff),
+    title: eventNames[handOff.event],
     at,
     by: crewName(job, mark ? readMarkAuthor(mark) : handOff.updatedBy),
     handOffId: handOff.id,
@@ -54,12 +57,14 @@ const listHandOffSteps = (job, itemId) =>
     .map(move => buildHandOffStep(job, move));
 
 const lateTitles = {
-  missing: 'Marked missing on another phone, not on the receipt',
-  short: 'Marked short on another phone, not on the receipt',
-  staying: 'Marked as staying on another phone, not on the receipt',
-  present: 'Marked present on another phone, not on the receipt',
-  damage: 'Damage noted on another phone, not on the receipt',
-  extra: 'Matched to an untagged piece on another phone, not on the receipt',
+  missing: english('Marked missing on another phone, not on the receipt'),
+  short: english('Marked short on another phone, not on the receipt'),
+  staying: english('Marked as staying on another phone, not on the receipt'),
+  present: english('Marked present on another phone, not on the receipt'),
+  damage: english('Damage noted on another phone, not on the receipt'),
+  extra: english(
+    'Matched to an untagged piece on another phone, not on the receipt',
+  ),
 };
 
 const buildLateStep = ({ id, kind, record, link, watch, by, isSigned }) => ({
@@ -149,8 +154,8 @@ export const itemTimeline = (
     const custody = custodyAt(isLate(damage) ? createdAt : item.createdAt);
     if (isLate(damage)) {
       const title = handOffId
-        ? 'Noted at a hand-off, not signed'
-        : 'Added after signing';
+        ? english('Noted at a hand-off, not signed')
+        : english('Added after signing');
       note(title, createdAt, damage.createdBy, { custody, damages: [damage] });
     }
     if (
@@ -159,8 +164,8 @@ export const itemTimeline = (
       updatedAt > createdAt
     ) {
       const title = damage.deleted
-        ? 'Damage removed after signing'
-        : 'Damage reworded after signing';
+        ? english('Damage removed after signing')
+        : english('Damage reworded after signing');
       // Under another id, as the damage and its photos are in an earlier step.
       note(title, updatedAt, damage.updatedBy, {
         custody,
@@ -172,7 +177,10 @@ export const itemTimeline = (
     {
       key: 'listed',
       kind: 'listed',
-      title: item.createdAt > lockedAt ? 'Listed after signing' : 'Listed',
+      title:
+        item.createdAt > lockedAt
+          ? english('Listed after signing')
+          : english('Listed'),
       at: item.createdAt,
       by: crewName(job, item.createdBy),
       custody: custodyAt(item.createdAt),

@@ -1,7 +1,9 @@
+import { english, plural, t } from '../language/index.js';
+
 const unsignedLabels = {
-  pickup: 'Pickup not signed',
-  transfer: 'Transfer not signed',
-  delivery: 'Delivery not signed',
+  pickup: english('Pickup not signed'),
+  transfer: english('Transfer not signed'),
+  delivery: english('Delivery not signed'),
 };
 
 // What stands beside a shipment's status, as `{ code, label, tone }`. It needs
@@ -14,21 +16,21 @@ export const listCustodyLabels = ({
   unsignedEvent,
 }) =>
   [
-    storedCount > 0 && { code: 'stored', label: 'In storage', tone: 'info' },
+    storedCount > 0 && { code: 'stored', label: t('In storage'), tone: 'info' },
     deliveredCount > 0 &&
       undeliveredCount > 0 && {
         code: 'partDelivered',
-        label: 'Part delivered',
+        label: t('Part delivered'),
         tone: 'info',
       },
     missingCount > 0 && {
       code: 'missing',
-      label: `${missingCount} missing`,
+      label: plural(missingCount, '1 missing', '{count} missing'),
       tone: 'error',
     },
     unsignedEvent && {
       code: 'unsigned',
-      label: unsignedLabels[unsignedEvent],
+      label: t(unsignedLabels[unsignedEvent]),
       tone: 'warning',
     },
   ].filter(Boolean);

@@ -1,7 +1,9 @@
+import { english } from '../language/index.js';
+
 export const methodNames = {
-  scanned: 'scanned',
-  tapped: 'tapped',
-  bulk: 'marked in bulk',
-  inventoried: 'taken from the inventory',
-  matched: 'matched to an untagged piece',
+  scanned: english('scanned'),
+  tapped: english('tapped'),
+  bulk: english('marked in bulk'),
+  inventoried: english('taken from the inventory'),
+  matched: english('matched to an untagged piece'),
 };

@@ -1,4 +1,5 @@
 import { ruleError } from '../errors/index.js';
+import { english, t } from '../language/index.js';
 
 // A party is `{ kind, name, company, userId }`.
 
@@ -51,8 +52,14 @@ export const giverOf = (job, handOff) =>
 export const partyName = ({ name, company }) =>
   company ? `${name} (${company})` : name;
 
+const UNKNOWN_MEMBER = english('A crew member');
+
+// It may be signed for, so it is the same in every language.
 export const crewName = (job, userId) =>
-  job.directory.get('crew', userId)?.name ?? 'A crew member';
+  job.directory.get('crew', userId)?.name ?? UNKNOWN_MEMBER;
+
+export const translateCrewName = name =>
+  name === UNKNOWN_MEMBER ? t(name) : name;
 
 // Turns what the user chose into the party that receives the items.
 export const chosenReceiver = (job, event, to, user) => {

@@ -1,5 +1,6 @@
 import { groupBy } from '../collections.js';
 import { ruleError } from '../errors/index.js';
+import { t } from '../language/index.js';
 import { inCreationOrder } from '../records/lists.js';
 import { compareText } from '../strings.js';
 import { sortByTag } from '../tags/labels.js';
@@ -9,9 +10,9 @@ import { readMarkAuthor } from './marks.js';
 
 // A place is a note on where a holder keeps an item. It needs no signature.
 
-const VAULT = /^(?:vault|v)?[ #-]?0{0,5}([a-z]?\d{1,6}[a-z]?)$/i;
+const VAULT = /^(?:vault|b[oó]veda|v)?[ #-]?0{0,5}([a-z]?\d{1,6}[a-z]?)$/i;
 
-// "14", "v14" and "vault 14" are all Vault 14.
+// "14", "v14" and "bóveda 14" are all Vault 14.
 export const normalisePlace = text => {
   const place = text.trim().replace(/\s+/g, ' ');
   const [, number] = VAULT.exec(place) ?? [];
@@ -19,6 +20,13 @@ export const normalisePlace = text => {
 };
 
 export const readVaultNumber = place => /^Vault (.+)/i.exec(place ?? '')?.[1];
+
+// A stored place, or a list of them. Any but a vault is someone's own words.
+export const translatePlace = places =>
+  places?.replace(
+    /(^|, )Vault ([A-Z]?\d+[A-Z]?)(?=, |$)/g,
+    (_, comma, number) => comma + t('Vault {number}', { number }),
+  );
 
 export const isStored = lot =>
   lot.state === 'held' && Boolean(lot.isStored || readVaultNumber(lot.place));

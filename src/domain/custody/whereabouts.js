@@ -1,9 +1,15 @@
 import { groupBy } from '../collections.js';
+import { inLocale, plural, t } from '../language/index.js';
 import { sortByTag } from '../tags/labels.js';
 import { findCustody, listAccountableItems, listLots } from './holders.js';
 import { buildPartyKey, countUnits, isIn, isUndelivered } from './lots.js';
 import { customerParty, partyName } from './parties.js';
-import { comparePlaces, nameEveryPlace, readVaultNumber } from './places.js';
+import {
+  comparePlaces,
+  nameEveryPlace,
+  readVaultNumber,
+  translatePlace,
+} from './places.js';
 
 const STATE_ORDER = ['delivered', 'held', 'origin', 'kept', 'missing'];
 
@@ -42,7 +48,10 @@ export const isAnyItemAwaitingPickup = job =>
 
 const joinWithAnd = words =>
   words.length > 1
-    ? `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}`
+    ? t('{first} and {second}', {
+        first: words.slice(0, -1).join(', '),
+        second: words[words.length - 1],
+      })
     : words[0];
 
 // "Ben Okafor and Lee Park (Mesa Storage)": who has items now, or had them last.
@@ -62,15 +71,18 @@ const describeGroup = (lots, count) => {
     .filter(Boolean);
   if (state === 'held' && vaults.length > 0) {
     return vaults.length === 1
-      ? `${count} in vault ${vaults[0]}`
-      : `${count} in vaults ${joinWithAnd(vaults)}`;
+      ? t('{count} in vault {vault}', { count, vault: vaults[0] })
+      : t('{count} in vaults {vaults}', { count, vaults: joinWithAnd(vaults) });
   }
   return {
-    delivered: `${count} delivered`,
-    held: `${count} with ${party.company || party.name}`,
-    origin: `${count} awaiting pickup`,
-    kept: `${count} kept`,
-    missing: `${count} missing`,
+    delivered: plural(count, '1 delivered', '{count} delivered'),
+    held: t('{count} with {name}', {
+      count,
+      name: party.company || party.name,
+    }),
+    origin: t('{count} awaiting pickup', { count }),
+    kept: t('{count} kept', { count }),
+    missing: plural(count, '1 missing', '{count} missing'),
   }[state];
 };
 
@@ -98,11 +110,13 @@ export const describeWhereabouts = job =>
 export const describeLot = ({ state, party, place }) => {
   const name = partyName(party);
   return {
-    origin: 'With the customer',
-    held: place ? `With ${name}, ${place}` : `With ${name}`,
-    delivered: `Delivered to ${name}`,
-    kept: 'Kept by the customer',
-    missing: `Missing, last with ${name}`,
+    origin: t('With the customer'),
+    held: place
+      ? t('With {name}, {place}', { name, place: translatePlace(place) })
+      : t('With {name}', { name }),
+    delivered: t('Delivered to {name}', { name }),
+    kept: t('Kept by the customer'),
+    missing: t('Missing, last with {name}', { name }),
   }[state];
 };
 
@@ -115,7 +129,7 @@ const findCondition = (lots, moves = []) => {
     : 'good';
 };
 
-// `{ holder, place, condition, lots }` of one item.
+// `{ holder, place, condition, lots }` of one item, in English for exports.
 export const describeItemCustody = (job, item) => {
   const custody = findCustody(job);
   const lots = listLots(custody, item).map(lot =>
@@ -128,7 +142,9 @@ export const describeItemCustody = (job, item) => {
   );
   return {
     holder:
-      holders.size === 1 ? [...holders][0] : describeLots(lots, countUnits),
+      holders.size === 1
+        ? [...holders][0]
+        : inLocale('en-US', () => describeLots(lots, countUnits)),
     place: nameEveryPlace(lots),
     condition: findCondition(lots, custody.movesByItem.get(item.id)),
     lots,

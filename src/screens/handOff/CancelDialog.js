@@ -1,4 +1,5 @@
 import { ConfirmDialog } from '../../components';
+import { t } from '../../domain/language';
 import { cancelHandOff } from '../../store/actions/handOffs';
 import { useWorkspace } from '../../store/workspace';
 
@@ -8,14 +9,18 @@ const CancelDialog = ({ handOff, onClose }) => {
     <ConfirmDialog
       visible
       danger
-      title="Cancel this hand-off?"
+      title={t('Cancel this hand-off?')}
       message={
         handOff.unsigned
-          ? 'Do this only if the items did not change hands. They go back to the giving party, and the crew’s report stays in Paperwork.'
-          : 'Custody stays as it is. The next hand-off lists the damage that was noted, and offers to carry the other marks over.'
+          ? t(
+              'Do this only if the items did not change hands. They go back to the giving party, and the crew’s report stays in Paperwork.',
+            )
+          : t(
+              'Custody stays as it is. The next hand-off lists the damage that was noted, and offers to carry the other marks over.',
+            )
       }
-      cancelLabel="Keep it"
-      confirmLabel="Cancel it"
+      cancelLabel={t('Keep it')}
+      confirmLabel={t('Cancel it')}
       onConfirm={() => cancelHandOff(workspace, handOff)}
       onClose={onClose}
     />

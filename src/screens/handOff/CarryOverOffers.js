@@ -5,6 +5,7 @@ import {
   describeCarryOver,
   describeParties,
 } from '../../domain/custody/checkOff/wording';
+import { t } from '../../domain/language';
 import { carryOver } from '../../store/actions/handOffs';
 import { useJob } from '../../store/job';
 import { useWorkspace } from '../../store/workspace';
@@ -25,11 +26,14 @@ const CarryOverOffers = ({ handOff }) => {
         title={`${handOffName(source)}: ${describeParties(job, source)}`}
         message={
           isOpen
-            ? `That hand-off is open too, with ${marks}. If it is the same job, carry its marks over, which closes it.`
-            : `That hand-off ended unsigned, with ${marks}.`
+            ? t(
+                'That hand-off is open too, with {marks}. If it is the same job, carry its marks over, which closes it.',
+                { marks },
+              )
+            : t('That hand-off ended unsigned, with {marks}.', { marks })
         }
         action={{
-          label: 'Carry the marks over',
+          label: t('Carry the marks over'),
           onPress: () => carryOver(workspace, handOff, { sourceId: source.id }),
         }}
       />

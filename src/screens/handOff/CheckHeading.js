@@ -1,6 +1,8 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { AppText, Chip, Row, TabStrip } from '../../components';
 import { describeParties } from '../../domain/custody/checkOff/wording';
+import { translatePlace } from '../../domain/custody/places';
+import { t } from '../../domain/language';
 import { useChecked } from '../../store/handOffs';
 import { colors, space } from '../../theme';
 import CheckProgress from './CheckProgress';
@@ -15,21 +17,21 @@ const CheckHeading = ({ view, onChange, onOpen }) => {
     return {
       parties: describeParties(job, handOff),
       isStoring: handOff.storage,
-      place: checkOff.place(),
+      place: translatePlace(checkOff.place()),
     };
   });
   const summary = useChecked(checkOff => checkOff.summary());
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW;
   const views = [
-    { value: 'numbers', label: 'Numbers' },
+    { value: 'numbers', label: t('Numbers') },
     {
       value: 'outstanding',
-      label: isNarrow || summary.hasPlaces ? 'Left' : 'Outstanding',
+      label: isNarrow || summary.hasPlaces ? t('Left') : t('Outstanding'),
       count: summary.counts.unchecked + summary.counts.disputed,
     },
-    summary.hasPlaces && { value: 'places', label: 'By vault' },
-    { value: 'rooms', label: 'By room' },
-    { value: 'keypad', label: 'Keypad' },
+    summary.hasPlaces && { value: 'places', label: t('By vault') },
+    { value: 'rooms', label: t('By room') },
+    { value: 'keypad', label: t('Keypad') },
   ].filter(Boolean);
   return (
     <View style={styles.heading}>
@@ -41,7 +43,7 @@ const CheckHeading = ({ view, onChange, onOpen }) => {
           {(isStoring || place !== '') && (
             <Chip
               icon="warehouse"
-              label={place || 'Set the vault'}
+              label={place || t('Set the vault')}
               selected={place !== ''}
               maxFontSizeMultiplier={1.2}
               style={styles.place}
@@ -54,7 +56,7 @@ const CheckHeading = ({ view, onChange, onOpen }) => {
       {view && (
         <TabStrip
           snug
-          label="Check by"
+          label={t('Check by')}
           options={views}
           value={view}
           onChange={onChange}

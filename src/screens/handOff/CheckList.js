@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { EmptyState, List, SectionHeading } from '../../components';
+import { t } from '../../domain/language';
 import { useCheckOff } from '../../store/handOffs';
 import { size, space } from '../../theme';
 import CarryOverOffers from './CarryOverOffers';
@@ -52,8 +53,8 @@ const CheckList = ({ view, onOpen }) => {
       empty={
         <EmptyState
           icon="check-all"
-          title="Nothing is outstanding"
-          message="The hand-off is ready to sign."
+          title={t('Nothing is outstanding')}
+          message={t('The hand-off is ready to sign.')}
         />
       }
     />

@@ -14,6 +14,7 @@ import { listFindings } from '../../domain/custody/findings';
 import { isHere } from '../../domain/custody/line';
 import { startDamageForm } from '../../domain/inventory/damageForm';
 import { describeDamageRecord } from '../../domain/inventory/damages';
+import { t } from '../../domain/language';
 import { checkByCode, whyUnsignable } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff, useFindingDraft } from '../../store/handOffs';
 import CheckHeading from './CheckHeading';
@@ -54,9 +55,12 @@ const CheckOff = ({ title }) => {
     if (line(before.item.id)?.isDisputed) {
       setShown({ name: 'settle', itemId: before.item.id });
     } else if (isHere(before)) {
-      showToast(`${before.item.tagLabel} was checked already.`, {
-        tone: 'neutral',
-      });
+      showToast(
+        t('{tag} was checked already.', { tag: before.item.tagLabel }),
+        {
+          tone: 'neutral',
+        },
+      );
     }
   };
 
@@ -88,23 +92,23 @@ const CheckOff = ({ title }) => {
   const listActions = [
     {
       icon: 'barcode-scan',
-      label: 'Scan tags',
+      label: t('Scan tags'),
       onPress: () => setScanning(true),
     },
     {
       icon: 'dots-vertical',
-      label: 'More actions',
+      label: t('More actions'),
       onPress: () => setShown({ name: 'menu' }),
     },
   ];
   const done = {
     icon: 'check',
-    label: 'Done',
+    label: t('Done'),
     showLabel: true,
     onPress: stopScanning,
   };
   const extra = {
-    label: 'Extra piece',
+    label: t('Extra piece'),
     onPress: () => setShown({ name: 'extra' }),
   };
 
@@ -120,7 +124,7 @@ const CheckOff = ({ title }) => {
             {card}
             <PillFooter
               secondary={extra}
-              primary={{ label: 'Sign', onPress: sign }}
+              primary={{ label: t('Sign'), onPress: sign }}
             />
           </>
         )
@@ -133,7 +137,7 @@ const CheckOff = ({ title }) => {
       />
       {scanning && (
         <Scanner
-          caption="Point at each tag in turn"
+          caption={t('Point at each tag in turn')}
           active={isFocused && !draft.finding}
           paused={shown !== null}
           onCode={onCode}

@@ -1,6 +1,7 @@
 import { EmptyState, Screen } from '../../components';
 import { handOffName } from '../../domain/custody';
 import { requireOpen } from '../../domain/custody/handOffs';
+import { t } from '../../domain/language';
 import { lastName } from '../../domain/orders/names';
 import { CheckOffContext, useNewCheckOff } from '../../store/handOffs';
 import withJob from '../withJob';
@@ -29,7 +30,7 @@ const CheckOffScreen = ({ job, navigation, route }) => {
         icon="lock-outline"
         title={reason}
         action={{
-          label: 'See who has custody',
+          label: t('See who has custody'),
           onPress: () => navigation.popTo('HandOff', { shipmentId }),
         }}
       />

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActionMenu, ConfirmDialog } from '../../components';
+import { translatePlace } from '../../domain/custody/places';
+import { t } from '../../domain/language';
 import { uncheckItem } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';
 import DisagreementSheet from './DisagreementSheet';
@@ -25,35 +27,35 @@ const CheckOffWindows = ({ shown, onOpen }) => {
   const isAllChecked = useChecked(
     ({ summary }) => summary().counts.unchecked === 0,
   );
-  const place = useChecked(checkOff => checkOff.place());
+  const place = useChecked(checkOff => translatePlace(checkOff.place()));
   const { name, itemId, extraId, group, message } = shown ?? {};
   const onClose = () => onOpen(null);
   const ItemSheet = ITEM_SHEETS[name];
 
   const actions = [
     {
-      label: 'Mark the rest present',
-      detail: 'Without checking each piece',
+      label: t('Mark the rest present'),
+      detail: t('Without checking each piece'),
       icon: 'check-all',
       disabled: isAllChecked,
       onPress: () => onOpen({ name: 'rest' }),
     },
     {
-      label: 'The rest stays',
-      detail: 'Only what is checked goes now',
+      label: t('The rest stays'),
+      detail: t('Only what is checked goes now'),
       icon: 'pause',
       disabled: isAllChecked,
       onPress: () => onOpen({ name: 'stay' }),
     },
     event !== 'delivery' && {
-      label: 'Set the vault or place',
-      detail: 'For the pieces that you check next',
+      label: t('Set the vault or place'),
+      detail: t('For the pieces that you check next'),
       icon: 'warehouse',
       onPress: () => onOpen({ name: 'place' }),
     },
     {
-      label: 'Record a refusal or absence',
-      detail: 'When the other party will not sign',
+      label: t('Record a refusal or absence'),
+      detail: t('When the other party will not sign'),
       icon: 'account-cancel-outline',
       onPress: () =>
         navigation.navigate('Signing', {
@@ -63,8 +65,8 @@ const CheckOffWindows = ({ shown, onOpen }) => {
         }),
     },
     {
-      label: 'Custody and receiver',
-      detail: 'Change the receiver, or cancel',
+      label: t('Custody and receiver'),
+      detail: t('Change the receiver, or cancel'),
       icon: 'swap-horizontal',
       onPress: () => navigation.popTo('HandOff', { shipmentId }),
     },
@@ -74,7 +76,7 @@ const CheckOffWindows = ({ shown, onOpen }) => {
     <>
       <ActionMenu
         visible={name === 'menu'}
-        title="Check-off"
+        title={t('Check-off')}
         actions={actions}
         onClose={onClose}
       />
@@ -88,8 +90,10 @@ const CheckOffWindows = ({ shown, onOpen }) => {
       {name === 'rest' && <RestDialog group={group} onClose={onClose} />}
       {name === 'place' && (
         <PlaceSheet
-          title="Where are they going?"
-          hint="It stays set for every piece that you check, until you change it."
+          title={t('Where are they going?')}
+          hint={t(
+            'It stays set for every piece that you check, until you change it.',
+          )}
           place={place}
           onSave={setPlace}
           onClose={onClose}
@@ -97,10 +101,10 @@ const CheckOffWindows = ({ shown, onOpen }) => {
       )}
       <ConfirmDialog
         visible={name === 'undo'}
-        title="Remove a colleague’s mark?"
+        title={t('Remove a colleague’s mark?')}
         message={message}
-        cancelLabel="Keep it"
-        confirmLabel="Remove it"
+        cancelLabel={t('Keep it')}
+        confirmLabel={t('Remove it')}
         onConfirm={() =>
           uncheckItem(workspace, handOff, { itemId, ofAnyone: true })
         }

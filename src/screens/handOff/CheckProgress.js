@@ -5,6 +5,7 @@ import {
   progressOf,
   progressWords,
 } from '../../domain/custody/checkOff/wording';
+import { t } from '../../domain/language';
 import { space } from '../../theme';
 
 const CheckProgress = ({ summary }) => {
@@ -24,7 +25,7 @@ const CheckProgress = ({ summary }) => {
         </AppText>
       </Row>
       <ProgressBar
-        label="Check-off"
+        label={t('Check-off')}
         value={progress.done}
         total={progress.total}
       />

@@ -9,6 +9,7 @@ import {
 } from '../../components';
 import { describeWhereabouts, listHolders } from '../../domain/custody';
 import { nameCustodians } from '../../domain/custody/whereabouts';
+import { t } from '../../domain/language';
 import CustodyLabels from './CustodyLabels';
 
 const CustodyCard = ({ job }) => {
@@ -18,14 +19,17 @@ const CustodyCard = ({ job }) => {
   return (
     <Card>
       <Row>
-        <LabelValue label="In the custody of" value={nameCustodians(job)} />
+        <LabelValue
+          label={t('In the custody of')}
+          value={nameCustodians(job)}
+        />
         <StatusChip status={shipment.status} />
       </Row>
       {whereabouts !== '' && <AppText>{whereabouts}</AppText>}
       <CustodyLabels shipment={shipment} />
       {listHolders(job).some(({ party }) => party.kind !== 'customer') && (
         <LinkButton
-          label="Vaults and pull list"
+          label={t('Vaults and pull list')}
           icon="warehouse"
           onPress={() =>
             navigation.navigate('Vaults', { shipmentId: shipment.id })

@@ -1,6 +1,10 @@
 import { AppText, ListRow, Sheet } from '../../components';
-import { describeWord, pieceName } from '../../domain/custody/checkOff/wording';
+import {
+  describeWord,
+  nameWithTag,
+} from '../../domain/custody/checkOff/wording';
 import { listMarkIds } from '../../domain/custody/line';
+import { t } from '../../domain/language';
 import { settleDisagreement } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff, useCheckOffJob } from '../../store/handOffs';
 import { formatDateTime } from '../../utils/dates';
@@ -20,15 +24,13 @@ const DisagreementSheet = ({ itemId, onClose }) => {
     }).then(onClose);
 
   return (
-    <Sheet
-      visible
-      title={`${line.item.tagLabel} ${pieceName(line.item)}`}
-      onClose={onClose}
-    >
+    <Sheet visible title={nameWithTag(line.item)} onClose={onClose}>
       <AppText>
         {line.isDisputed
-          ? 'These marks disagree. Look at the piece, then tap the one that is right.'
-          : 'This has been settled on another phone.'}
+          ? t(
+              'These marks disagree. Look at the piece, then tap the one that is right.',
+            )
+          : t('This has been settled on another phone.')}
       </AppText>
       {line.words.map(word => {
         const { by, said } = describeWord(job, line, word);

@@ -1,5 +1,6 @@
 import { Card } from '../../components';
 import { earlierDamage } from '../../domain/custody/checkOff/wording';
+import { t } from '../../domain/language';
 import { useChecked, useCheckOff, useCheckOffJob } from '../../store/handOffs';
 import DamageNote from '../history/DamageNote';
 
@@ -10,7 +11,9 @@ const EarlierDamage = ({ itemId }) => {
   const steps = line ? earlierDamage(job, line, handOff) : [];
   return (
     <Card
-      title={steps.length > 0 ? 'Already noted' : 'No damage was noted before'}
+      title={
+        steps.length > 0 ? t('Already noted') : t('No damage was noted before')
+      }
     >
       {steps.flatMap(({ label, damages }) =>
         damages.map(damage => (

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { PillFooter, Sheet, TextField, useForm } from '../../components';
+import { t } from '../../domain/language';
 import { extraFields } from '../../domain/records/schemas/handOffs';
 import { addExtra } from '../../store/actions/handOffs';
 import { useCheckOff } from '../../store/handOffs';
@@ -22,7 +23,7 @@ const ExtraSheet = ({ visible, extraId, onLogged, onClose }) => {
   return (
     <Sheet
       visible={visible}
-      title="Extra piece"
+      title={t('Extra piece')}
       unsaved={false}
       onClose={onClose}
     >
@@ -32,12 +33,14 @@ const ExtraSheet = ({ visible, extraId, onLogged, onClose }) => {
         <>
           <TextField
             autoFocus
-            label="What is it?"
-            hint="A piece with no tag, or with a tag that is not on the list."
+            label={t('What is it?')}
+            hint={t(
+              'A piece with no tag, or with a tag that is not on the list.',
+            )}
             onSubmit={save}
             {...form.field('description')}
           />
-          <PillFooter primary={{ label: 'Log it', onPress: save }} />
+          <PillFooter primary={{ label: t('Log it'), onPress: save }} />
         </>
       )}
     </Sheet>

@@ -1,3 +1,5 @@
+import { translateItemName } from '../../domain/catalog/translate';
+import { t } from '../../domain/language';
 import { discardUnsavedPhotos } from '../../store/actions/damagePhotos';
 import { saveFindings } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';
@@ -32,7 +34,10 @@ const FindingEditor = ({ draft }) => {
 
   return (
     <DamageEditor
-      title={`New damage · ${item.tagLabel} ${item.name}`}
+      title={t('New damage · {tag} {name}', {
+        tag: item.tagLabel,
+        name: translateItemName(item.name),
+      })}
       value={form}
       onChange={next => draft.change({ itemId, form: next })}
       beforePick={draft.keep}

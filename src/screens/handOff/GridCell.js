@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
 import { stateNames, stateOf } from '../../domain/custody/checkOff/wording';
+import { t } from '../../domain/language';
 import { colors, radius } from '../../theme';
 import cellStyles from './cellStyles';
 import { lineLooks } from './looks';
@@ -17,7 +19,7 @@ const GridCell = ({ no, itemId, onOpen }) => {
   return (
     <Touchable
       testID="cell"
-      label={`${no}, ${stateNames[state]}: ${tagLabel} ${name}`}
+      label={`${no}, ${t(stateNames[state])}: ${tagLabel} ${translateItemName(name)}`}
       style={[cellStyles.cell, { backgroundColor: fill, borderColor: edge }]}
       {...press}
     >

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Row } from '../../components';
+import { t } from '../../domain/language';
 import { colors, tones } from '../../theme';
 import cellStyles, { CELL_GAP } from './cellStyles';
 import GridCell from './GridCell';
@@ -19,7 +20,7 @@ const renderCell = ({ no, itemId, voided }, at, onOpen) =>
             {no}
           </AppText>
           <AppText variant="label" maxFontSizeMultiplier={1.2}>
-            {voided ? 'void' : 'unused'}
+            {voided ? t('void') : t('unused')}
           </AppText>
         </>
       )}

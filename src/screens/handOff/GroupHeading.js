@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { IconButton, SectionHeading } from '../../components';
+import { t } from '../../domain/language';
 import { useChecked } from '../../store/handOffs';
 
 // Heads a room, or a vault of the pull list.
@@ -8,12 +9,12 @@ const GroupHeading = ({ title, where, total, onOpen }) => {
   return (
     <SectionHeading
       title={title}
-      detail={`${total - left} of ${total}`}
+      detail={t('{count} of {total}', { count: total - left, total })}
       style={styles.heading}
       action={
         <IconButton
           icon="check-all"
-          label={`Mark the rest of ${title} present`}
+          label={t('Mark the rest of {title} present', { title })}
           disabled={left === 0}
           onPress={() => onOpen({ name: 'rest', group: { title, where } })}
         />

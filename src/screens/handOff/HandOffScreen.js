@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { EmptyState, LinkButton } from '../../components';
 import { chainOfCustody, listOpenHandOffs } from '../../domain/custody';
 import { listGivers } from '../../domain/custody/starting';
+import { english, t } from '../../domain/language';
 import { useDownload } from '../../store/job';
 import { useUser } from '../../store/workspace';
 import DownloadState from '../shipment/DownloadState';
@@ -12,23 +13,23 @@ import NewHandOff from './NewHandOff';
 import OpenHandOffCard from './OpenHandOffCard';
 
 const NOTHING_YET = {
-  title: 'Nothing to hand off yet',
-  message: 'List the goods first, then come back for the pickup.',
+  title: english('Nothing to hand off yet'),
+  message: english('List the goods first, then come back for the pickup.'),
 };
 
 const NOTHING_LEFT = {
   icon: 'check-all',
-  title: 'Nothing is left to hand off',
+  title: english('Nothing is left to hand off'),
 };
 
 const ENDED = {
   in_transit: NOTHING_LEFT,
-  delivered: { icon: 'home-outline', title: 'This shipment is delivered' },
-  closed: { icon: 'lock-outline', title: 'This shipment is closed' },
+  delivered: {
+    icon: 'home-outline',
+    title: english('This shipment is delivered'),
+  },
+  closed: { icon: 'lock-outline', title: english('This shipment is closed') },
 };
-
-const STILL_MISSING =
-  'Something is still missing. If it turns up, it gets a signed receipt of its own.';
 
 const HandOffScreen = ({ job, navigation }) => {
   const user = useUser();
@@ -44,7 +45,9 @@ const HandOffScreen = ({ job, navigation }) => {
         <DownloadState job={job} download={download} />
         <EmptyState
           icon="cloud-download-outline"
-          message="A hand-off can start once the whole shipment is on this phone."
+          message={t(
+            'A hand-off can start once the whole shipment is on this phone.',
+          )}
         />
       </HandOffFrame>
     );
@@ -96,24 +99,24 @@ const HandOffScreen = ({ job, navigation }) => {
     </>
   );
   const pieceFound = finders.length > 0 && {
-    label: 'Piece found',
+    label: t('Piece found'),
     onPress: () => setAsked('found'),
   };
 
   if (checking.length > 0) {
     const pills = sole && {
       secondary: {
-        label: 'Cancel hand-off',
+        label: t('Cancel hand-off'),
         onPress: () => setCancelling(sole),
       },
-      primary: { label: 'Resume', onPress: () => checkOff(sole) },
+      primary: { label: t('Resume'), onPress: () => checkOff(sole) },
     };
     return (
       <HandOffFrame job={job} pills={pills}>
         {cards}
         {holders.length > 0 && (
           <LinkButton
-            label="Start another hand-off"
+            label={t('Start another hand-off')}
             icon="plus"
             onPress={() => setAsked('another')}
           />
@@ -122,6 +125,7 @@ const HandOffScreen = ({ job, navigation }) => {
       </HandOffFrame>
     );
   }
+  const idle = ENDED[status] ?? (open.length > 0 ? NOTHING_LEFT : NOTHING_YET);
   return holders.length > 0 ? (
     <NewHandOff key={formKey} {...form} pieceFound={pieceFound}>
       {cards}
@@ -130,8 +134,15 @@ const HandOffScreen = ({ job, navigation }) => {
     <HandOffFrame job={job} pills={pieceFound && { primary: pieceFound }}>
       {cards}
       <EmptyState
-        {...(ENDED[status] ?? (open.length > 0 ? NOTHING_LEFT : NOTHING_YET))}
-        {...(pieceFound && { message: STILL_MISSING })}
+        icon={idle.icon}
+        title={t(idle.title)}
+        message={
+          pieceFound
+            ? t(
+                'Something is still missing. If it turns up, it gets a signed receipt of its own.',
+              )
+            : idle.message && t(idle.message)
+        }
       />
     </HandOffFrame>
   );

@@ -7,6 +7,7 @@ import {
   Sheet,
 } from '../../components';
 import { describeChoice } from '../../domain/custody/checkOff/choosing';
+import { t } from '../../domain/language';
 import ItemChooser from './ItemChooser';
 import StayReasons from './StayReasons';
 
@@ -25,11 +26,11 @@ const ItemChoiceFields = ({ job, giver, form }) => {
     <>
       <Row spread>
         <LabelValue
-          label="What goes?"
+          label={t('What goes?')}
           value={describeChoice(giver.items, itemIds)}
         />
         <LinkButton
-          label="Choose items"
+          label={t('Choose items')}
           icon="format-list-checks"
           onPress={() => setDraftIds(itemIds ?? [])}
         />
@@ -37,24 +38,24 @@ const ItemChoiceFields = ({ job, giver, form }) => {
       {itemIds && (
         <StayReasons
           event={event}
-          label="Why does the rest stay?"
+          label={t('Why does the rest stay?')}
           {...form.field('stayReason')}
         />
       )}
       {draftIds && (
         <Sheet
           visible
-          title="What goes?"
+          title={t('What goes?')}
           unsaved={false}
           onClose={close}
           footer={
             <PillFooter
               secondary={{
-                label: 'Everything',
+                label: t('Everything'),
                 onPress: () => choose(giver.items),
               }}
               primary={{
-                label: `Take ${draftIds.length}`,
+                label: t('Take {count}', { count: draftIds.length }),
                 disabled: draftIds.length === 0,
                 onPress: () => choose(draftIds),
               }}

@@ -4,6 +4,7 @@ import {
   listItemGroups,
   toggleItems,
 } from '../../domain/custody/checkOff/choosing';
+import { t } from '../../domain/language';
 import RangeField from './RangeField';
 
 // Chooses some of a holder's items, by vault, room or number.
@@ -20,7 +21,7 @@ const ItemChooser = ({ job, holder, itemIds, onChange }) => {
         label={label}
         options={groups.map(group => ({
           value: group.name,
-          label: `${group.name} · ${group.itemIds.length}`,
+          label: `${group.label} · ${group.itemIds.length}`,
         }))}
         value={whole.map(group => group.name)}
         onChange={names => {
@@ -36,15 +37,15 @@ const ItemChooser = ({ job, holder, itemIds, onChange }) => {
   return (
     <>
       <RangeField items={holder.items} itemIds={itemIds} onChange={onChange} />
-      {places.length > 0 && renderGroups('By vault', places)}
-      {renderGroups('By room', rooms)}
+      {places.length > 0 && renderGroups(t('By vault'), places)}
+      {renderGroups(t('By room'), rooms)}
       <Row spread>
         <LabelValue
-          label="Chosen"
+          label={t('Chosen')}
           value={describeChoice(holder.items, itemIds)}
         />
         <LinkButton
-          label="Clear"
+          label={t('Clear')}
           disabled={itemIds.length === 0}
           onPress={() => onChange([])}
         />

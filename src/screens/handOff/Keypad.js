@@ -5,6 +5,7 @@ import { buzz } from '../../device/haptics';
 import { lineOfCode } from '../../domain/custody/checkOff/codes';
 import { pieceName } from '../../domain/custody/checkOff/wording';
 import { isHere } from '../../domain/custody/line';
+import { t } from '../../domain/language';
 import { limits } from '../../domain/limits';
 import { useChecked } from '../../store/handOffs';
 import { colors, space } from '../../theme';
@@ -19,8 +20,11 @@ const MOST_DIGITS = String(limits.tagNumber).length;
 const lookUp = ({ job, handOff }, code) => {
   try {
     const line = lineOfCode(job, handOff, code);
-    const again = isHere(line) ? 'Checked already: ' : '';
-    return { words: `${again}${pieceName(line.item)}`, isPiece: true };
+    const name = pieceName(line.item);
+    return {
+      words: isHere(line) ? t('Checked already: {name}', { name }) : name,
+      isPiece: true,
+    };
   } catch (error) {
     return { words: error.message };
   }
@@ -73,7 +77,7 @@ const Keypad = ({ rolls, onCode }) => {
           variant={found?.isPiece || refusal ? 'strong' : 'label'}
           color={refusal ? colors.danger : undefined}
         >
-          {refusal || found?.words || 'Type the number on the tag'}
+          {refusal || found?.words || t('Type the number on the tag')}
         </AppText>
       </Row>
       {(height < SHORT_WINDOW ? SQUAT : TALL).map(keys => (

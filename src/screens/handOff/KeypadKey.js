@@ -1,17 +1,26 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
+import { english, t } from '../../domain/language';
 import { colors, radius } from '../../theme';
 
 const COMMANDS = {
-  '<': { label: 'Delete a digit', icon: 'backspace-outline', ink: colors.navy },
-  '=': { label: 'Check this tag', icon: 'check-bold', ink: colors.onDark },
+  '<': {
+    label: english('Delete a digit'),
+    icon: 'backspace-outline',
+    ink: colors.navy,
+  },
+  '=': {
+    label: english('Check this tag'),
+    icon: 'check-bold',
+    ink: colors.onDark,
+  },
 };
 
 const KeypadKey = ({ name, onPress }) => {
   const command = COMMANDS[name];
   return (
     <Touchable
-      label={command?.label ?? name}
+      label={command ? t(command.label) : name}
       style={[styles.key, name === '=' && styles.enter]}
       onPress={onPress}
     >

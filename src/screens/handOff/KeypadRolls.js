@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Icon, TagSticker, Touchable } from '../../components';
+import { t } from '../../domain/language';
 
 // The tag being typed. Where there are several rolls, a tap moves to the next.
 const KeypadRolls = ({ rolls, at, code, onChange }) => {
@@ -8,7 +9,7 @@ const KeypadRolls = ({ rolls, at, code, onChange }) => {
   );
   return rolls.length > 1 ? (
     <Touchable
-      label={`Tag ${code}. Change the roll`}
+      label={t('Tag {code}. Change the roll', { code })}
       style={styles.switch}
       onPress={() => onChange((at + 1) % rolls.length)}
     >

@@ -8,12 +8,15 @@ import {
   StatusChip,
   TagSticker,
 } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
 import { groupBy } from '../../domain/collections';
 import { handOffName, listLateFindings } from '../../domain/custody';
 import {
   describeLateFinding,
   describeParties,
 } from '../../domain/custody/checkOff/wording';
+import { translateCrewName } from '../../domain/custody/parties';
+import { t } from '../../domain/language';
 import { formatDateTime } from '../../utils/dates';
 import withJob from '../withJob';
 
@@ -37,7 +40,11 @@ const LateFindingsScreen = ({ job, navigation }) => {
           )
         }
         title={describeLateFinding(finding)}
-        subtitle={[item?.name, by, formatDateTime(createdAt)]
+        subtitle={[
+          translateItemName(item?.name),
+          translateCrewName(by),
+          formatDateTime(createdAt),
+        ]
           .filter(Boolean)
           .join(' · ')}
         right={isSigned && <StatusChip status="signed" />}
@@ -51,14 +58,17 @@ const LateFindingsScreen = ({ job, navigation }) => {
   };
 
   return (
-    <Screen title="Not on the receipt" onBack={navigation.goBack}>
+    <Screen title={t('Not on the receipt')} onBack={navigation.goBack}>
       {byHandOff.size === 0 ? (
-        <EmptyState icon="check-all" title="Every finding is on a receipt" />
+        <EmptyState
+          icon="check-all"
+          title={t('Every finding is on a receipt')}
+        />
       ) : (
         <AppText>
-          The phone that signed did not have these. A receipt cannot change, so
-          its two parties sign them as an exception report. They are in the
-          claim file either way.
+          {t(
+            'The phone that signed did not have these. A receipt cannot change, so its two parties sign them as an exception report. They are in the claim file either way.',
+          )}
         </AppText>
       )}
       {Array.from(byHandOff, ([handOff, findings]) => (
@@ -69,7 +79,7 @@ const LateFindingsScreen = ({ job, navigation }) => {
           {findings.map(renderFinding)}
           {findings.some(finding => !finding.isSigned) && (
             <PillButton
-              label="Sign an exception report"
+              label={t('Sign an exception report')}
               onPress={() =>
                 navigation.navigate('Signing', {
                   shipmentId,

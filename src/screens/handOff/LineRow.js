@@ -1,4 +1,5 @@
 import { ListRow, TagSticker } from '../../components';
+import { translateRoomName } from '../../domain/catalog/translate';
 import { lineWords, pieceName } from '../../domain/custody/checkOff/wording';
 import { useChecked } from '../../store/handOffs';
 import LineMark from './LineMark';
@@ -11,7 +12,7 @@ const LineRow = ({ line, ...row }) => {
   return (
     <ListRow
       title={pieceName(item)}
-      subtitle={`${lineWords(line)} · ${item.room}`}
+      subtitle={`${lineWords(line)} · ${translateRoomName(item.room)}`}
       left={<TagSticker label={item.tagLabel} colour={colour} />}
       right={<LineMark line={line} />}
       {...row}

@@ -8,8 +8,10 @@ import {
   SearchField,
   showToast,
 } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
 import { likelyMatches } from '../../domain/custody/checkOff/rows';
 import { countUnseen } from '../../domain/custody/extraEdits';
+import { t } from '../../domain/language';
 import {
   leaveExtra,
   matchExtra,
@@ -30,7 +32,7 @@ const MatchChoices = ({ extraId, onDone }) => {
   const [counting, setCounting] = useState(null);
   const extra = extras.find(({ id }) => id === extraId);
   if (!extra) {
-    return <AppText>This piece was removed.</AppText>;
+    return <AppText>{t('This piece was removed.')}</AppText>;
   }
   const matched = job.contents.get('items', extra.matchedItemId);
   const lines = matched ? [] : matches;
@@ -40,7 +42,12 @@ const MatchChoices = ({ extraId, onDone }) => {
     await match(item.id, count);
     touch(item.id);
     onDone();
-    showToast(`Matched to ${item.tagLabel} ${item.name}.`);
+    showToast(
+      t('Matched to {tag} {name}.', {
+        tag: item.tagLabel,
+        name: translateItemName(item.name),
+      }),
+    );
   };
   if (counting) {
     return (
@@ -58,19 +65,24 @@ const MatchChoices = ({ extraId, onDone }) => {
       {matched ? (
         <Notice
           tone="success"
-          message={`Matched to ${matched.tagLabel} ${matched.name}`}
-          action={{ label: 'Unmatch', onPress: () => match(null) }}
+          message={t('Matched to {tag} {name}', {
+            tag: matched.tagLabel,
+            name: translateItemName(matched.name),
+          })}
+          action={{ label: t('Unmatch'), onPress: () => match(null) }}
         />
       ) : (
         <AppText variant="label">
           {lines.length > 0 || query
-            ? 'Did it lose its tag? Tap the listed piece to match it.'
-            : 'No listed piece is unaccounted for, so it is recorded as extra.'}
+            ? t('Did it lose its tag? Tap the listed piece to match it.')
+            : t(
+                'No listed piece is unaccounted for, so it is recorded as extra.',
+              )}
         </AppText>
       )}
       {!matched && (lines.length > MOST_SHOWN || query !== '') && (
         <SearchField
-          label="Tag, name or room"
+          label={t('Tag, name or room')}
           value={query}
           onChange={setQuery}
         />
@@ -88,7 +100,7 @@ const MatchChoices = ({ extraId, onDone }) => {
       ))}
       {extra.carriedFrom && !matched && (
         <Checkbox
-          label="It stays behind, and is not missing"
+          label={t('It stays behind, and is not missing')}
           value={extra.staying}
           onChange={staying =>
             leaveExtra(workspace, handOff, { extraId, staying })
@@ -97,11 +109,14 @@ const MatchChoices = ({ extraId, onDone }) => {
       )}
       <PillFooter
         secondary={{
-          label: 'Remove',
+          label: t('Remove'),
           onPress: () =>
             removeExtra(workspace, handOff, { extraId }).then(onDone),
         }}
-        primary={{ label: matched ? 'Done' : 'Keep as extra', onPress: onDone }}
+        primary={{
+          label: matched ? t('Done') : t('Keep as extra'),
+          onPress: onDone,
+        }}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { AppText, PillFooter, Row, Stepper } from '../../components';
 import { countUnseen } from '../../domain/custody/extraEdits';
+import { t } from '../../domain/language';
 import LineRow from './LineRow';
 
 const MatchCount = ({ line, onMatch, onBack }) => {
@@ -10,17 +11,22 @@ const MatchCount = ({ line, onMatch, onBack }) => {
     <>
       <LineRow plain line={line} right={null} />
       <Row spread>
-        <AppText>{`How many of the ${unseen} is it?`}</AppText>
+        <AppText>
+          {t('How many of the {count} is it?', { count: unseen })}
+        </AppText>
         <Stepper
-          label="Pieces matched"
+          label={t('Pieces matched')}
           value={count}
           max={unseen}
           onChange={setCount}
         />
       </Row>
       <PillFooter
-        secondary={{ label: 'Another piece', onPress: onBack }}
-        primary={{ label: `Match ${count}`, onPress: () => onMatch(count) }}
+        secondary={{ label: t('Another piece'), onPress: onBack }}
+        primary={{
+          label: t('Match {count}', { count }),
+          onPress: () => onMatch(count),
+        }}
       />
     </>
   );

@@ -1,5 +1,11 @@
 import { Card, LabelValue, Row } from '../../components';
+import {
+  translateContents,
+  translateRoomName,
+} from '../../domain/catalog/translate';
 import { missingPieceFacts } from '../../domain/custody';
+import { translateCrewName } from '../../domain/custody/parties';
+import { t } from '../../domain/language';
 import { useChecked, useCheckOffJob } from '../../store/handOffs';
 import { formatDateTime } from '../../utils/dates';
 import PhotoStrip from '../damage/PhotoStrip';
@@ -16,23 +22,30 @@ const MissingFacts = ({ itemId }) => {
   );
   return (
     <>
-      <Card title="Where to look">
+      <Card title={t('Where to look')}>
         {photos.length > 0 && <PhotoStrip photos={photos} />}
         <Row top>
-          <LabelValue label="Room" value={room} />
-          <LabelValue label="Last checked by" value={lastSeen.by} />
+          <LabelValue label={t('Room')} value={translateRoomName(room)} />
+          <LabelValue
+            label={t('Last checked by')}
+            value={translateCrewName(lastSeen.by)}
+          />
         </Row>
         <LabelValue
           grow={0}
-          label="Last seen"
-          value={`${lastSeen.title} · ${formatDateTime(lastSeen.at)}`}
+          label={t('Last seen')}
+          value={`${t(lastSeen.title)} · ${formatDateTime(lastSeen.at)}`}
         />
         {item.contents ? (
-          <LabelValue grow={0} label="Contents" value={item.contents} />
+          <LabelValue
+            grow={0}
+            label={t('Contents')}
+            value={translateContents(item.contents)}
+          />
         ) : null}
       </Card>
       {lines.length > 0 && (
-        <Card title="Tagged just before and after">
+        <Card title={t('Tagged just before and after')}>
           {lines.map(line => (
             <LineRow key={line.item.id} plain line={line} right={null} />
           ))}

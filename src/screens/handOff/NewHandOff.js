@@ -17,12 +17,19 @@ import {
   startForm,
 } from '../../domain/custody/checkOff/startForm';
 import { hasSignedInventory } from '../../domain/documents';
+import { english, t } from '../../domain/language';
 import { beginHandOff } from '../../store/actions/handOffs';
 import { useUser, useWorkspace } from '../../store/workspace';
 import HandOffFrame from './HandOffFrame';
 import ItemChoiceFields from './ItemChoiceFields';
 import { eventIcons } from './looks';
 import ReceiverFields from './ReceiverFields';
+
+const START_LABELS = {
+  pickup: english('Start pickup'),
+  transfer: english('Start transfer'),
+  delivery: english('Start delivery'),
+};
 
 // With `followUp`, it hands over items that were missing. Nothing is saved
 // until Start.
@@ -64,20 +71,25 @@ const NewHandOff = ({
   return (
     <HandOffFrame
       job={job}
-      title={followUp ? 'Piece found' : undefined}
+      title={followUp ? t('Piece found') : undefined}
       onBack={onBack}
       pills={{
         secondary: pieceFound,
-        primary: { label: `Start ${event}`, onPress: beginThen(onStarted) },
+        primary: {
+          label: t(START_LABELS[event]),
+          onPress: beginThen(onStarted),
+        },
       }}
     >
       {children}
-      <Card title={followUp ? 'Hand over what was found' : 'Next hand-off'}>
+      <Card
+        title={followUp ? t('Hand over what was found') : t('Next hand-off')}
+      >
         <Row top gap={6}>
           {Object.entries(eventNames).map(([option, name]) => (
             <Tile
               key={option}
-              label={name}
+              label={t(name)}
               icon={eventIcons[option]}
               selected={option === event}
               disabled={listGiversAt(givers, option).length === 0}
@@ -89,7 +101,7 @@ const NewHandOff = ({
         </Row>
         {choices.length > 1 && (
           <ChipGroup
-            label="Who hands it over?"
+            label={t('Who hands it over?')}
             options={choices.map(({ key, party }) => ({
               value: key,
               label: party.company || party.name,
@@ -101,12 +113,16 @@ const NewHandOff = ({
           />
         )}
         {choices.length === 1 && (followUp || givers.length > 1) && (
-          <LabelValue grow={0} label="From" value={partyName(giver.party)} />
+          <LabelValue
+            grow={0}
+            label={t('From')}
+            value={partyName(giver.party)}
+          />
         )}
         {followUp && (
           <LabelValue
             grow={0}
-            label="Missing"
+            label={t('Missing')}
             value={describeItems(giver.items)}
           />
         )}
@@ -115,8 +131,10 @@ const NewHandOff = ({
       </Card>
       {event === 'pickup' && !followUp && !hasSignedInventory(job) && (
         <Notice
-          message="Loading as you list? Sign the inventory and the pickup together, with no second walk."
-          action={{ label: 'Sign both now', onPress: beginThen(signBoth) }}
+          message={t(
+            'Loading as you list? Sign the inventory and the pickup together, with no second walk.',
+          )}
+          action={{ label: t('Sign both now'), onPress: beginThen(signBoth) }}
         />
       )}
     </HandOffFrame>

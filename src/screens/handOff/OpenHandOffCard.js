@@ -9,14 +9,21 @@ import {
 } from '../../components';
 import { checklistOf, handOffName, partyName } from '../../domain/custody';
 import { giverOf, receiverOf } from '../../domain/custody/parties';
+import { t } from '../../domain/language';
 import CarryOverOffers from './CarryOverOffers';
 import CheckProgress from './CheckProgress';
 import ReceiverSheet from './ReceiverSheet';
 
 const describeGap = ({ name, reason }) =>
   reason === 'absent'
-    ? `${name} was absent. The crew sealed a report, so later hand-offs can go ahead. Resume to get the signature.`
-    : `${name} refused to sign. The crew sealed a report, so later hand-offs can go ahead. Resume to get the signature.`;
+    ? t(
+        '{name} was absent. The crew sealed a report, so later hand-offs can go ahead. Resume to get the signature.',
+        { name },
+      )
+    : t(
+        '{name} refused to sign. The crew sealed a report, so later hand-offs can go ahead. Resume to get the signature.',
+        { name },
+      );
 
 // Without `onResume`, the screen's footer has the card's two actions.
 const OpenHandOffCard = ({ job, handOff, onResume, onCancel }) => {
@@ -30,11 +37,14 @@ const OpenHandOffCard = ({ job, handOff, onResume, onCancel }) => {
         <AppText role="heading" aria-level={2} variant="title">
           {handOffName(handOff)}
         </AppText>
-        <StatusChip label="Not signed yet" tone="warning" />
+        <StatusChip label={t('Not signed yet')} tone="warning" />
       </Row>
       <Row top>
-        <LabelValue label="From" value={partyName(giverOf(job, handOff))} />
-        <LabelValue label="To" value={partyName(receiverOf(handOff))} />
+        <LabelValue
+          label={t('From')}
+          value={partyName(giverOf(job, handOff))}
+        />
+        <LabelValue label={t('To')} value={partyName(receiverOf(handOff))} />
       </Row>
       {unsigned ? (
         <AppText>{describeGap(unsigned)}</AppText>
@@ -43,7 +53,7 @@ const OpenHandOffCard = ({ job, handOff, onResume, onCancel }) => {
           <CheckProgress summary={{ ...summary, listing: lines }} />
           <CarryOverOffers handOff={handOff} />
           <LinkButton
-            label="Change the receiver"
+            label={t('Change the receiver')}
             icon="account-edit-outline"
             onPress={() => setChanging(true)}
           />
@@ -51,8 +61,16 @@ const OpenHandOffCard = ({ job, handOff, onResume, onCancel }) => {
       )}
       {onResume && (
         <Row spread wrap>
-          <LinkButton label="Cancel hand-off" icon="close" onPress={onCancel} />
-          <LinkButton label="Resume" icon="play-outline" onPress={onResume} />
+          <LinkButton
+            label={t('Cancel hand-off')}
+            icon="close"
+            onPress={onCancel}
+          />
+          <LinkButton
+            label={t('Resume')}
+            icon="play-outline"
+            onPress={onResume}
+          />
         </Row>
       )}
       {isChanging && (

@@ -1,12 +1,14 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { AppText, Card, Chip, Icon, Row, Touchable } from '../../components';
+import { translateRoomName } from '../../domain/catalog/translate';
 import {
   earlierDamage,
   earlierDamageWords,
   lineWords,
-  pieceName,
+  nameWithTag,
 } from '../../domain/custody/checkOff/wording';
 import { isHere } from '../../domain/custody/line';
+import { t } from '../../domain/language';
 import { checkItem, uncheckItem } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';
 import { colors, size, space } from '../../theme';
@@ -17,10 +19,10 @@ const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
 const captionOf = (job, handOff, line) => {
   if (line.isDisputed) {
-    return 'Marks disagree · Tap to settle';
+    return t('Marks disagree · Tap to settle');
   }
   if (line.result === 'missing') {
-    return 'Missing · See where to look';
+    return t('Missing · See where to look');
   }
   const earlier = earlierDamageWords(earlierDamage(job, line, handOff));
   const isPlain =
@@ -29,7 +31,7 @@ const captionOf = (job, handOff, line) => {
     !line.place;
   return isPlain && earlier
     ? earlier
-    : `${lineWords(line)} · ${earlier || line.item.room}`;
+    : `${lineWords(line)} · ${earlier || translateRoomName(line.item.room)}`;
 };
 
 // The piece touched last. The card keeps its size and its buttons their places,
@@ -63,7 +65,7 @@ const PieceCard = ({ onOpen, onDamage }) => {
   const undoChip = (
     <Chip
       {...chip}
-      label="Undo"
+      label={t('Undo')}
       disabled={!line?.method}
       style={isTight ? styles.undo : styles.chip}
       onPress={undo}
@@ -88,10 +90,9 @@ const PieceCard = ({ onOpen, onDamage }) => {
             >
               <LineMark line={line} />
               <View style={styles.words}>
-                <AppText
-                  variant="strong"
-                  {...ONE_LINE}
-                >{`${item.tagLabel} ${pieceName(item)}`}</AppText>
+                <AppText variant="strong" {...ONE_LINE}>
+                  {nameWithTag(item)}
+                </AppText>
                 <AppText variant="label" {...ONE_LINE}>
                   {caption}
                 </AppText>
@@ -106,8 +107,9 @@ const PieceCard = ({ onOpen, onDamage }) => {
                 numberOfLines={2}
                 maxFontSizeMultiplier={1.4}
               >
-                Tap, scan or type a tag to check it. Then note any damage or
-                loss here.
+                {t(
+                  'Tap, scan or type a tag to check it. Then note any damage or loss here.',
+                )}
               </AppText>
             </View>
           )}
@@ -117,27 +119,27 @@ const PieceCard = ({ onOpen, onDamage }) => {
           {!isTight && undoChip}
           <Chip
             {...chip}
-            label="Stays"
+            label={t('Stays')}
             disabled={!(line?.due > 0)}
             selected={line?.staying > 0}
             onPress={() => onOpen({ name: 'stay', itemId: item.id })}
           />
           <Chip
             {...chip}
-            label="Short"
+            label={t('Short')}
             disabled={!(line?.due + line?.shortBefore > 1)}
             selected={line?.shortBy > 0 && isHere(line)}
             onPress={() => onOpen({ name: 'short', itemId: item.id })}
           />
           <Chip
             {...chip}
-            label="Damage"
+            label={t('Damage')}
             selected={Boolean(line) && isHere(line) && line.findings.length > 0}
             onPress={() => onDamage(item.id)}
           />
           <Chip
             {...chip}
-            label="Missing"
+            label={t('Missing')}
             restMs={400}
             disabled={!(line?.due > 0)}
             selected={isMissing}

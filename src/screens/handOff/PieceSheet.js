@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppText, Card, PillFooter, Row, Sheet } from '../../components';
-import { lineWords, pieceName } from '../../domain/custody/checkOff/wording';
+import { lineWords, nameWithTag } from '../../domain/custody/checkOff/wording';
 import { isHere } from '../../domain/custody/line';
+import { t } from '../../domain/language';
 import { checkItem } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff, useCheckOffJob } from '../../store/handOffs';
 import DamageNote from '../history/DamageNote';
@@ -32,15 +33,15 @@ const PieceSheet = ({ itemId, onClose }) => {
   return (
     <Sheet
       visible
-      title={`${item.tagLabel} ${pieceName(item)}`}
+      title={nameWithTag(item)}
       onClose={onClose}
       footer={
         <PillFooter
-          secondary={{ label: 'History', onPress: openHistory }}
+          secondary={{ label: t('History'), onPress: openHistory }}
           primary={
             isHere(line)
-              ? { label: 'Done', onPress: onClose }
-              : { label: 'It’s here', onPress: markHere }
+              ? { label: t('Done'), onPress: onClose }
+              : { label: t('It’s here'), onPress: markHere }
           }
         />
       }
@@ -53,7 +54,7 @@ const PieceSheet = ({ itemId, onClose }) => {
         <MissingFacts itemId={itemId} />
       )}
       {findings.length > 0 && (
-        <Card title="New at this hand-off">
+        <Card title={t('New at this hand-off')}>
           {findings.map(damage => (
             <DamageNote key={damage.id} job={job} damage={damage} />
           ))}

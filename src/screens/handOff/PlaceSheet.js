@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { PillFooter, Sheet, TextField, useForm } from '../../components';
+import { t } from '../../domain/language';
 import { placement } from '../../domain/records/schemas/handOffs';
 
 const schema = v.pick(placement, ['place']);
@@ -15,13 +16,13 @@ const PlaceSheet = ({ title, hint, place = '', onSave, onClose }) => {
       visible
       title={title}
       onClose={onClose}
-      footer={<PillFooter primary={{ label: 'Save', onPress: save }} />}
+      footer={<PillFooter primary={{ label: t('Save'), onPress: save }} />}
     >
       <TextField
         autoFocus
         selectTextOnFocus
-        label="Vault or place"
-        placeholder="14, or Sofa rack"
+        label={t('Vault or place')}
+        placeholder={t('14, or Sofa rack')}
         hint={hint}
         onSubmit={save}
         {...form.field('place')}

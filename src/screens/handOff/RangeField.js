@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { StyleSheet, View } from 'react-native';
 import { Chip, Row, TextField, useForm } from '../../components';
 import { findItemsInRanges } from '../../domain/custody/checkOff/choosing';
+import { t } from '../../domain/language';
 import { limits } from '../../domain/limits';
 import { text } from '../../domain/records/fields';
 
@@ -18,7 +19,7 @@ const RangeField = ({ items, itemIds, onChange }) => {
     <Row>
       <View style={styles.field}>
         <TextField
-          label="Tag numbers"
+          label={t('Tag numbers')}
           placeholder="B1-B12, B20"
           autoCapitalize="characters"
           autoCorrect={false}
@@ -26,7 +27,7 @@ const RangeField = ({ items, itemIds, onChange }) => {
           {...form.field('range')}
         />
       </View>
-      <Chip label="Add" icon="plus" style={styles.add} onPress={add} />
+      <Chip label={t('Add')} icon="plus" style={styles.add} onPress={add} />
     </Row>
   );
 };

@@ -4,11 +4,12 @@ import {
   listPossibleReceivers,
 } from '../../domain/custody/checkOff/startForm';
 import { receiverKinds } from '../../domain/custody';
+import { english, t } from '../../domain/language';
 
 const KIND_NAMES = {
-  crew: 'Our crew',
-  customer: 'Customer',
-  outside: 'Outside party',
+  crew: english('Our crew'),
+  customer: english('Customer'),
+  outside: english('Outside party'),
 };
 
 const ReceiverFields = ({ job, form }) => {
@@ -16,10 +17,10 @@ const ReceiverFields = ({ job, form }) => {
   return (
     <>
       <ChipGroup
-        label="Who receives it?"
+        label={t('Who receives it?')}
         options={receiverKinds[event].map(value => ({
           value,
-          label: KIND_NAMES[value],
+          label: t(KIND_NAMES[value]),
         }))}
         value={kind}
         onChange={next =>
@@ -28,7 +29,7 @@ const ReceiverFields = ({ job, form }) => {
       />
       {kind === 'crew' ? (
         <Dropdown
-          label="Receiver"
+          label={t('Receiver')}
           options={listPossibleReceivers(job, from).map(({ id, name }) => ({
             value: id,
             label: name,
@@ -37,11 +38,11 @@ const ReceiverFields = ({ job, form }) => {
         />
       ) : (
         <TextField
-          label="Receiver’s name"
+          label={t('Receiver’s name')}
           kind="name"
           hint={
             kind === 'customer'
-              ? 'Change it if someone else signs for them.'
+              ? t('Change it if someone else signs for them.')
               : undefined
           }
           {...form.field('name')}
@@ -49,14 +50,14 @@ const ReceiverFields = ({ job, form }) => {
       )}
       {kind === 'outside' && (
         <TextField
-          label="Company"
+          label={t('Company')}
           kind="name"
-          placeholder="A warehouse or another carrier"
+          placeholder={t('A warehouse or another carrier')}
           {...form.field('company')}
         />
       )}
       {event !== 'delivery' && (
-        <Checkbox label="Into storage" {...form.field('storage')} />
+        <Checkbox label={t('Into storage')} {...form.field('storage')} />
       )}
     </>
   );

@@ -6,6 +6,7 @@ import {
 } from '../../domain/custody/checkOff/startForm';
 import { buildPartyKey } from '../../domain/custody/lots';
 import { giverOf, receiverOf } from '../../domain/custody/parties';
+import { t } from '../../domain/language';
 import { changeReceiver } from '../../store/actions/handOffs';
 import { useWorkspace } from '../../store/workspace';
 import ReceiverFields from './ReceiverFields';
@@ -25,9 +26,9 @@ const ReceiverSheet = ({ job, handOff, onClose }) => {
   return (
     <Sheet
       visible
-      title="Change the receiver"
+      title={t('Change the receiver')}
       onClose={onClose}
-      footer={<PillFooter primary={{ label: 'Save', onPress: save }} />}
+      footer={<PillFooter primary={{ label: t('Save'), onPress: save }} />}
     >
       <ReceiverFields job={job} form={form} />
     </Sheet>

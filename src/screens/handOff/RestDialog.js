@@ -1,5 +1,5 @@
 import { ConfirmDialog } from '../../components';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 import { checkTheRest } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';
 
@@ -7,20 +7,28 @@ import { useChecked, useCheckOff } from '../../store/handOffs';
 const RestDialog = ({ group, onClose }) => {
   const { workspace, handOff, place } = useCheckOff();
   const where = group?.where ?? {};
-  const left = counted(
-    useChecked(({ outstandingIn }) => outstandingIn(where)),
-    'item',
-  );
+  const left = useChecked(({ outstandingIn }) => outstandingIn(where));
   return (
     <ConfirmDialog
       visible
       title={
         group
-          ? `Mark ${left} in ${group.title} present?`
-          : `Mark ${left} present?`
+          ? plural(
+              left,
+              'Mark {count} item in {place} present?',
+              'Mark {count} items in {place} present?',
+              { place: group.title },
+            )
+          : plural(
+              left,
+              'Mark {count} item present?',
+              'Mark {count} items present?',
+            )
       }
-      message="Do this only if both parties agree that they are here. The receipt says which pieces were marked in bulk and not checked one by one."
-      confirmLabel="Mark present"
+      message={t(
+        'Do this only if both parties agree that they are here. The receipt says which pieces were marked in bulk and not checked one by one.',
+      )}
+      confirmLabel={t('Mark present')}
       onConfirm={() =>
         checkTheRest(workspace, handOff, { ...where, place: place() })
       }

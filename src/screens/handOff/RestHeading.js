@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { LinkButton, Row, SectionHeading } from '../../components';
+import { t } from '../../domain/language';
 import { useChecked } from '../../store/handOffs';
 
 const RestHeading = ({ title, onOpen }) => {
@@ -10,13 +11,13 @@ const RestHeading = ({ title, onOpen }) => {
       <Row wrap spread gap={0}>
         <LinkButton
           icon="pause"
-          label="The rest stays"
+          label={t('The rest stays')}
           disabled={isDone}
           onPress={() => onOpen({ name: 'stay' })}
         />
         <LinkButton
           icon="check-all"
-          label="Mark all present"
+          label={t('Mark all present')}
           disabled={isDone}
           onPress={() => onOpen({ name: 'rest' })}
         />

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { AppText, PillFooter, Row, Sheet, Stepper } from '../../components';
-import { pieceName } from '../../domain/custody/checkOff/wording';
+import { nameWithTag } from '../../domain/custody/checkOff/wording';
 import { listMarkIds } from '../../domain/custody/line';
+import { plural, t } from '../../domain/language';
 import { checkItem } from '../../store/actions/handOffs';
 import { useCheckOff } from '../../store/handOffs';
 
@@ -26,21 +27,26 @@ const ShortSheet = ({ itemId, onClose }) => {
   return (
     <Sheet
       visible
-      title={`${item.tagLabel} ${pieceName(item)}`}
+      title={nameWithTag(item)}
       onClose={onClose}
       footer={
         <PillFooter
           primary={{
-            label: shortBy > 0 ? `Save ${shortBy} short` : 'All are here',
+            label:
+              shortBy > 0
+                ? plural(shortBy, 'Save 1 short', 'Save {count} short')
+                : t('All are here'),
             onPress: save,
           }}
         />
       }
     >
       <Row spread>
-        <AppText>{`How many of the ${most} are here?`}</AppText>
+        <AppText>
+          {t('How many of the {count} are here?', { count: most })}
+        </AppText>
         <Stepper
-          label="Pieces here"
+          label={t('Pieces here')}
           value={here}
           max={most}
           onChange={setHere}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { AppText, PillFooter, Row, Sheet, Stepper } from '../../components';
-import { pieceName } from '../../domain/custody/checkOff/wording';
+import { nameWithTag } from '../../domain/custody/checkOff/wording';
 import { listMarkIds } from '../../domain/custody/line';
-import { counted } from '../../domain/plural';
+import { plural, t } from '../../domain/language';
 import { checkItem, leaveTheRest } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';
 import StayReasons from './StayReasons';
@@ -34,33 +34,39 @@ const StaySheet = ({ itemId, onClose }) => {
       visible
       title={
         entry
-          ? `${entry.item.tagLabel} ${pieceName(entry.item)}`
-          : `${counted(unchecked, 'item')} not checked`
+          ? nameWithTag(entry.item)
+          : plural(
+              unchecked,
+              '{count} item not checked',
+              '{count} items not checked',
+            )
       }
       onClose={onClose}
       footer={
         <PillFooter
           secondary={
             entry?.staying > 0 && {
-              label: 'It all goes',
+              label: t('It all goes'),
               onPress: () => mark({ staying: 0 }),
             }
           }
-          primary={{ label: 'Save', disabled: !stayReason, onPress: save }}
+          primary={{ label: t('Save'), disabled: !stayReason, onPress: save }}
         />
       }
     >
       <StayReasons
         event={handOff.event}
-        label={entry ? 'Why does it stay?' : 'Why does the rest stay?'}
+        label={entry ? t('Why does it stay?') : t('Why does the rest stay?')}
         value={stayReason}
         onChange={setStayReason}
       />
       {most > 1 && (
         <Row spread>
-          <AppText>{`How many of the ${entry.due} stay?`}</AppText>
+          <AppText>
+            {t('How many of the {count} stay?', { count: entry.due })}
+          </AppText>
           <Stepper
-            label="Pieces that stay"
+            label={t('Pieces that stay')}
             value={staying}
             max={most}
             onChange={setStaying}
@@ -68,8 +74,9 @@ const StaySheet = ({ itemId, onClose }) => {
         </Row>
       )}
       <AppText variant="label">
-        What stays is listed on the receipt with this reason, and is not counted
-        as missing.
+        {t(
+          'What stays is listed on the receipt with this reason, and is not counted as missing.',
+        )}
       </AppText>
     </Sheet>
   );

@@ -13,15 +13,16 @@ import {
   showToast,
 } from '../../components';
 import { shareText } from '../../device/shareText';
+import { translateRoomName } from '../../domain/catalog/translate';
 import { listHolders } from '../../domain/custody';
 import { toggleItems } from '../../domain/custody/checkOff/choosing';
 import {
   pieceName,
   writePullList,
 } from '../../domain/custody/checkOff/wording';
-import { listByPlace } from '../../domain/custody/places';
+import { listByPlace, translatePlace } from '../../domain/custody/places';
+import { plural, t } from '../../domain/language';
 import { lastName } from '../../domain/orders/names';
-import { counted } from '../../domain/plural';
 import { regroupItems } from '../../store/actions/handOffs';
 import { useWorkspace } from '../../store/workspace';
 import { space } from '../../theme';
@@ -33,7 +34,7 @@ const listRows = groups =>
   groups.flatMap(({ place, entries }) => [
     {
       id: `place/${place}`,
-      title: place || 'No vault',
+      title: translatePlace(place) || t('No vault'),
       itemIds: entries.map(({ item }) => item.id),
     },
     ...entries.map(entry => ({ ...entry, id: `${place}/${entry.item.id}` })),
@@ -45,7 +46,9 @@ const VaultsScreen = ({ job, navigation }) => {
   const [holderKey, setHolderKey] = useState(null);
   const [pickedIds, setPickedIds] = useState([]);
   const [isMoving, setMoving] = useState(false);
-  const title = `Vaults · ${lastName(job.shipment.customerName)}`;
+  const title = t('Vaults · {name}', {
+    name: lastName(job.shipment.customerName),
+  });
   const holders = listHolders(job).filter(one => one.party.kind !== 'customer');
   const holder = holders.find(({ key }) => key === holderKey) ?? holders[0];
   if (!holder) {
@@ -53,7 +56,7 @@ const VaultsScreen = ({ job, navigation }) => {
       <Screen title={title} onBack={navigation.goBack}>
         <EmptyState
           icon="warehouse"
-          title="No crew or warehouse holds any item"
+          title={t('No crew or warehouse holds any item')}
         />
       </Screen>
     );
@@ -67,7 +70,9 @@ const VaultsScreen = ({ job, navigation }) => {
     const request = { party: holder.party, itemIds, place };
     await regroupItems(workspace, job.shipment.id, request);
     setPickedIds([]);
-    showToast(`Moved ${counted(itemIds.length, 'item')}.`);
+    showToast(
+      plural(itemIds.length, 'Moved {count} item.', 'Moved {count} items.'),
+    );
   };
   const share = () =>
     shareText(writePullList(job, groups, itemIds.length > 0 && picked));
@@ -76,7 +81,7 @@ const VaultsScreen = ({ job, navigation }) => {
     row.item ? (
       <ListRow
         title={pieceName({ ...row.item, quantity: row.count })}
-        subtitle={row.item.room}
+        subtitle={translateRoomName(row.item.room)}
         left={
           <TagSticker
             label={row.item.tagLabel}
@@ -94,7 +99,7 @@ const VaultsScreen = ({ job, navigation }) => {
         action={
           <IconButton
             icon="check-all"
-            label={`Choose all of ${row.title}`}
+            label={t('Choose all of {title}', { title: row.title })}
             onPress={() => toggle(row.itemIds)}
           />
         }
@@ -108,9 +113,12 @@ const VaultsScreen = ({ job, navigation }) => {
       onBack={navigation.goBack}
       footer={
         <PillFooter
-          secondary={{ label: 'Share pull list', onPress: share }}
+          secondary={{ label: t('Share pull list'), onPress: share }}
           primary={{
-            label: itemIds.length > 0 ? `Move ${itemIds.length}` : 'Move',
+            label:
+              itemIds.length > 0
+                ? t('Move {count}', { count: itemIds.length })
+                : t('Move'),
             disabled: itemIds.length === 0,
             onPress: () => setMoving(true),
           }}
@@ -125,7 +133,7 @@ const VaultsScreen = ({ job, navigation }) => {
         header={
           <View style={styles.header}>
             <ChipGroup
-              label="Held by"
+              label={t('Held by')}
               options={holders.map(({ key, party }) => ({
                 value: key,
                 label: party.company || party.name,
@@ -143,8 +151,12 @@ const VaultsScreen = ({ job, navigation }) => {
       />
       {isMoving && (
         <PlaceSheet
-          title={`Move ${counted(itemIds.length, 'item')}`}
-          hint="The holder stays the same, so nobody signs."
+          title={plural(
+            itemIds.length,
+            'Move {count} item',
+            'Move {count} items',
+          )}
+          hint={t('The holder stays the same, so nobody signs.')}
           onSave={move}
           onClose={() => setMoving(false)}
         />

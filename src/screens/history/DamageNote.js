@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Row } from '../../components';
-import { damageShorthand, describeDamage } from '../../domain/damage';
+import { damageShorthand, translateDamage } from '../../domain/damage';
 import { photosOf } from '../../domain/inventory/photos';
 import { size } from '../../theme';
 import PhotoStrip from '../damage/PhotoStrip';
 
 // A damage to read, with photos that open.
 const DamageNote = ({ job, damage, caption }) => {
-  const words = describeDamage(damage);
+  const words = translateDamage(damage);
   const photos = photosOf(job, damage.id);
   const details = [caption, damageShorthand(damage), words && damage.note]
     .filter(Boolean)

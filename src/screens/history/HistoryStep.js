@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components';
 import { stepWords } from '../../domain/custody/checkOff/wording';
 import { partyName } from '../../domain/custody';
+import { translateCrewName } from '../../domain/custody/parties';
+import { t } from '../../domain/language';
 import { colors, space } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import DamageNote from './DamageNote';
@@ -22,34 +24,41 @@ const lookOf = ({ kind, result, shortBy }) =>
   LOOKS[result === 'present' && shortBy > 0 ? 'short' : (result ?? kind)];
 
 const HistoryStep = ({ job, item, step, isLast }) => {
-  const { kind, title, at, by, from, to, custody, damages, isSigned } = step;
+  const { kind, title, at, from, to, custody, damages, isSigned } = step;
+  const by = translateCrewName(step.by);
   return (
     <TimelineStep
       {...lookOf(step)}
-      title={title}
+      title={t(title)}
       time={formatDateTime(at)}
       isLast={isLast}
     >
       {kind === 'handOff' && step.result !== 'staying' && (
-        <AppText>{`${partyName(from)} to ${partyName(to)}`}</AppText>
+        <AppText>
+          {t('{from} to {to}', { from: partyName(from), to: partyName(to) })}
+        </AppText>
       )}
       <AppText variant="label">
-        {kind === 'handOff' ? `${stepWords(step, item)} · ${by}` : `By ${by}`}
+        {kind === 'handOff'
+          ? `${stepWords(step, item)} · ${by}`
+          : t('By {name}', { name: by })}
       </AppText>
       {kind === 'handOff' && !isSigned && (
         <AppText variant="label">
-          Only the crew’s report records this. It is not signed by both parties.
+          {t(
+            'Only the crew’s report records this. It is not signed by both parties.',
+          )}
         </AppText>
       )}
       {kind === 'late' && (
         <AppText variant="label">
-          {isSigned ? 'Signed on an exception report' : 'Not signed for'}
+          {isSigned ? t('Signed on an exception report') : t('Not signed for')}
         </AppText>
       )}
       {damages.length > 0 && (
         <View style={styles.damages}>
           <AppText variant="labelStrong" color={colors.warning}>
-            {`First appeared in the custody of ${custody}`}
+            {t('First appeared in the custody of {custody}', { custody })}
           </AppText>
           {damages.map(damage => (
             <DamageNote key={damage.id} job={job} damage={damage} />

@@ -7,9 +7,11 @@ import {
   Screen,
   TagSticker,
 } from '../../components';
+import { translateRoomName } from '../../domain/catalog/translate';
 import { pieceName } from '../../domain/custody/checkOff/wording';
 import { itemTimeline } from '../../domain/custody';
 import { photosOf } from '../../domain/inventory/photos';
+import { t } from '../../domain/language';
 import PhotoStrip from '../damage/PhotoStrip';
 import ItemNotes from '../notices/ItemNotes';
 import ItemRemarks from '../paperwork/ItemRemarks';
@@ -21,8 +23,8 @@ const ItemHistoryScreen = ({ job, navigation, route, onEdit }) => {
   const item = job.contents.get('items', route.params.itemId);
   if (!item) {
     return (
-      <Screen title="History" onBack={navigation.goBack}>
-        <EmptyState title="This item is not on this phone" />
+      <Screen title={t('History')} onBack={navigation.goBack}>
+        <EmptyState title={t('This item is not on this phone')} />
       </Screen>
     );
   }
@@ -30,26 +32,27 @@ const ItemHistoryScreen = ({ job, navigation, route, onEdit }) => {
   const photos = photosOf(job, item.id);
   const colour = job.directory.get('tagRolls', item.tagRollId)?.colour;
   const facts = [
-    item.room,
-    item.formerTags.length > 0 && `Was ${item.formerTags.join(', ')}`,
-    item.deleted && 'Removed from the inventory',
+    translateRoomName(item.room),
+    item.formerTags.length > 0 &&
+      t('Was {tags}', { tags: item.formerTags.join(', ') }),
+    item.deleted && t('Removed from the inventory'),
   ];
 
   return (
     <Screen
-      title={`History · ${item.tagLabel}`}
+      title={t('History · {tag}', { tag: item.tagLabel })}
       onBack={navigation.goBack}
       footer={
         <PillFooter
           secondary={{
-            label: 'Earlier values',
+            label: t('Earlier values'),
             onPress: () =>
               navigation.navigate('EditHistory', {
                 shipmentId: item.shipmentId,
                 itemId: item.id,
               }),
           }}
-          primary={onEdit && { label: 'Edit item', onPress: onEdit }}
+          primary={onEdit && { label: t('Edit item'), onPress: onEdit }}
         />
       }
     >

@@ -3,6 +3,7 @@ import { groupBy } from '../../domain/collections';
 import { describeItemCustody } from '../../domain/custody';
 import { countUnits } from '../../domain/custody/lots';
 import { describeLot } from '../../domain/custody/whereabouts';
+import { t } from '../../domain/language';
 import { colors } from '../../theme';
 
 const ICONS = {
@@ -14,7 +15,7 @@ const ICONS = {
 };
 
 const WhereItIs = ({ job, item }) => (
-  <Card title="Where it is">
+  <Card title={t('Where it is')}>
     {Array.from(
       groupBy(describeItemCustody(job, item).lots, describeLot),
       ([words, lots]) => (
@@ -29,7 +30,11 @@ const WhereItIs = ({ job, item }) => (
           color={lots[0].state === 'missing' ? colors.danger : undefined}
           title={words}
           subtitle={
-            item.quantity > 1 && `${countUnits(lots)} of ${item.quantity}`
+            item.quantity > 1 &&
+            t('{count} of {total}', {
+              count: countUnits(lots),
+              total: item.quantity,
+            })
           }
         />
       ),

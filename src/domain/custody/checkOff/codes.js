@@ -1,3 +1,4 @@
+import { t } from '../../language/index.js';
 import { isHere, lineOf } from '../line.js';
 import { describeItemCustody, describeLot } from '../whereabouts.js';
 import { ruleError } from '../../errors/index.js';
@@ -46,7 +47,11 @@ export const lineOfCode = (job, handOff, text) => {
     throw ruleError('not_listed', { tag: shown });
   }
   if (labels.length > 1) {
-    throw ruleError('ambiguous', { tags: labels.join(' or ') });
+    throw ruleError('ambiguous', {
+      tags: labels.reduce((first, second) =>
+        t('{first} or {second}', { first, second }),
+      ),
+    });
   }
   return (
     lines.find(line => line.item.barcode === code) ??

@@ -1,11 +1,13 @@
+import { translateRoomName } from '../../catalog/translate.js';
 import { groupBy } from '../../collections.js';
 import { itemMatcher } from '../../inventory/itemMatcher.js';
+import { t } from '../../language/index.js';
 import { groupByRoom } from '../../rooms/listing.js';
 import { rollName } from '../../tags/rolls.js';
 import { countUnseen } from '../extraEdits.js';
 import { checkOffGrid } from '../grid.js';
 import { isOutstanding } from '../line.js';
-import { comparePlaces } from '../places.js';
+import { comparePlaces, translatePlace } from '../places.js';
 import { readTagPrefix } from '../tagRuns.js';
 import { stateOf } from './wording.js';
 
@@ -28,7 +30,7 @@ const pieceSection = (title, lines, headingType) =>
 
 const extrasSection = extras =>
   section(
-    'Extra pieces',
+    t('Extra pieces'),
     extras.map(extra => ({ id: extra.id, type: 'extra', extra })),
   );
 
@@ -37,7 +39,7 @@ const isUnchosen = line => line.due > 0 && !line.expected;
 const listedApart = ({ lines, extras }) => [
   ...extrasSection(extras),
   ...pieceSection(
-    'Missing before this hand-off',
+    t('Missing before this hand-off'),
     lines.filter(line => line.due === 0),
   ),
 ];
@@ -54,7 +56,7 @@ const rollRows = ({ rollId, roll, cells }, columns, heading) => [
     type: 'heading',
     title: [
       heading,
-      roll ? rollName(roll) : 'A roll that has not reached this phone',
+      roll ? rollName(roll) : t('A roll that has not reached this phone'),
     ]
       .filter(Boolean)
       .join(': '),
@@ -81,13 +83,19 @@ export const numberRows = (job, checklist, columns) => {
     ...(lines.some(line => line.due > 0)
       ? listedApart(checklist)
       : extrasSection(extras)),
-    ...gridRows(lines.filter(isUnchosen), 'Not chosen'),
+    ...gridRows(lines.filter(isUnchosen), t('Not chosen')),
   ];
 };
 
 // `where` picks the group's items for `markRestPresent`.
 const groupRows = (title, where, items) => [
-  { id: `group/${title}`, type: 'group', title, where, total: items.length },
+  {
+    id: `group/${JSON.stringify(where)}`,
+    type: 'group',
+    title,
+    where,
+    total: items.length,
+  },
   ...items.map(pieceRow),
 ];
 
@@ -95,7 +103,7 @@ const listExpected = ({ lines }) => lines.filter(line => line.expected);
 
 export const roomRows = checklist => [
   ...groupByRoom(listExpected(checklist).map(line => line.item)).flatMap(
-    ({ room, items }) => groupRows(room, { room }, items),
+    ({ room, items }) => groupRows(translateRoomName(room), { room }, items),
   ),
   ...listedApart(checklist),
 ];
@@ -106,7 +114,7 @@ export const placeRows = checklist => [
     .sort(([a], [b]) => comparePlaces(a, b))
     .flatMap(([fromPlace, lines]) =>
       groupRows(
-        fromPlace || 'No vault',
+        translatePlace(fromPlace) || t('No vault'),
         { fromPlace },
         lines.map(line => line.item),
       ),
@@ -120,16 +128,16 @@ export const outstandingRows = checklist => {
   const { lines } = checklist;
   return [
     ...pieceSection(
-      'Disagreements to settle',
+      t('Disagreements to settle'),
       lines.filter(line => line.isDisputed),
     ),
-    ...pieceSection('Not checked', lines.filter(isOutstanding), 'rest'),
+    ...pieceSection(t('Not checked'), lines.filter(isOutstanding), 'rest'),
     ...pieceSection(
-      'Missing, short or damaged',
+      t('Missing, short or damaged'),
       lines.filter(line => line.due > 0 && EXCEPTIONS.includes(stateOf(line))),
     ),
     ...pieceSection(
-      'Staying',
+      t('Staying'),
       listExpected(checklist).filter(line =>
         ['staying', 'kept', 'part'].includes(stateOf(line)),
       ),

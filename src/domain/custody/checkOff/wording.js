@@ -1,10 +1,19 @@
-import { describeDamage } from '../../damage/index.js';
+import { translateItemName } from '../../catalog/translate.js';
+import { translateDamage } from '../../damage/index.js';
+import { english, plural, t } from '../../language/index.js';
 import { capitalised } from '../../strings.js';
 import { itemTimeline } from '../history.js';
 import { isFound, isNewlyShort } from '../line.js';
 import { readMarkAuthor } from '../marks.js';
 import { methodNames } from '../methodNames.js';
-import { crewName, giverOf, partyName, receiverOf } from '../parties.js';
+import {
+  crewName,
+  giverOf,
+  partyName,
+  receiverOf,
+  translateCrewName,
+} from '../parties.js';
+import { translatePlace } from '../places.js';
 
 // The one thing that a cell or a row shows of its line.
 export const stateOf = line => {
@@ -30,54 +39,75 @@ export const stateOf = line => {
 };
 
 export const stateNames = {
-  unchecked: 'Not checked',
-  lost: 'Missing earlier',
-  missing: 'Missing',
-  damaged: 'New damage',
-  short: 'Partly short',
-  found: 'Found',
-  present: 'Present',
-  staying: 'Staying',
-  kept: 'Kept by the customer',
-  part: 'Part goes',
-  disputed: 'Marks disagree',
+  unchecked: english('Not checked'),
+  lost: english('Missing earlier'),
+  missing: english('Missing'),
+  damaged: english('New damage'),
+  short: english('Partly short'),
+  found: english('Found'),
+  present: english('Present'),
+  staying: english('Staying'),
+  kept: english('Kept by the customer'),
+  part: english('Part goes'),
+  disputed: english('Marks disagree'),
 };
 
 export const stayReasonNames = {
-  nextTruck: 'Next truck',
-  storage: 'Stays in storage',
-  kept: 'Kept by the customer',
+  nextTruck: english('Next truck'),
+  storage: english('Stays in storage'),
+  kept: english('Kept by the customer'),
 };
 
 const describeStaying = (count, reason) =>
   ({
-    nextTruck: `${count} for the next truck`,
-    storage: `${count} staying in storage`,
-    kept: `${count} kept by the customer`,
+    nextTruck: t('{count} for the next truck', { count }),
+    storage: t('{count} staying in storage', { count }),
+    kept: t('{count} kept by the customer', { count }),
   })[reason];
 
 export const pieceName = ({ name, quantity }) =>
-  quantity > 1 ? `${name} ×${quantity}` : name;
+  translateItemName(name) + (quantity > 1 ? ` ×${quantity}` : '');
+
+export const nameWithTag = item => `${item.tagLabel} ${pieceName(item)}`;
+
+const describeMissing = count => plural(count, '1 missing', '{count} missing');
+
+const describeFound = count => plural(count, '1 found', '{count} found');
+
+const describeExtras = count => t('{count} extra', { count });
+
+// Leaves out what is counted as none.
+const joinCounts = (separator, counts) =>
+  counts
+    .filter(([count]) => count > 0)
+    .map(([count, describe]) => describe(count))
+    .join(separator);
 
 const damageWords = damages =>
   damages
-    .map(damage => describeDamage(damage).toLowerCase() || damage.note)
+    .map(damage => translateDamage(damage).toLowerCase() || damage.note)
     .join('; ');
 
 const describeUnits = line => {
-  const { item, result, due, handed, shortBefore, staying, stayReason } = line;
+  const { result, due, handed, shortBefore, staying, stayReason } = line;
+  const { quantity } = line.item;
   if (result === null || result === 'staying') {
     return [
-      due > 0 && due < item.quantity && `${due} of ${item.quantity} due`,
+      due > 0 &&
+        due < quantity &&
+        t('{count} of {quantity} due', { count: due, quantity }),
       shortBefore > 0 &&
-        shortBefore < item.quantity &&
-        `${shortBefore} of ${item.quantity} short before`,
+        shortBefore < quantity &&
+        t('{count} of {quantity} short before', {
+          count: shortBefore,
+          quantity,
+        }),
     ];
   }
   return [
     handed > 0 &&
-      handed < item.quantity &&
-      `${handed} of ${item.quantity} here`,
+      handed < quantity &&
+      t('{count} of {quantity} here', { count: handed, quantity }),
     staying > 0 && describeStaying(staying, stayReason),
   ];
 };
@@ -85,16 +115,16 @@ const describeUnits = line => {
 // "New damage: gouged: top edge · 3 of 4 here · Vault 14"
 export const lineWords = line => {
   const state = stateOf(line);
-  let name = stateNames[state];
+  let name = t(stateNames[state]);
   if (state === 'staying') {
-    name = stayReasonNames[line.stayReason];
+    name = t(stayReasonNames[line.stayReason]);
   } else if (state === 'damaged' && line.findings.length > 0) {
     name = `${name}: ${damageWords(line.findings)}`;
   }
   return [
     name,
     ...describeUnits(line),
-    line.handed > 0 ? line.place : line.fromPlace,
+    translatePlace(line.handed > 0 ? line.place : line.fromPlace),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -111,16 +141,18 @@ export const describeWord = (
     missing: stateNames.missing,
   }[mark.result];
   const counts = [
-    handed > 0 && `${handed} here`,
-    lost > 0 && `${lost} missing`,
+    handed > 0 && t('{count} here', { count: handed }),
+    lost > 0 && describeMissing(lost),
     staying > 0 && describeStaying(staying, mark.stayReason),
   ];
   return {
-    by: crewName(job, readMarkAuthor(mark)),
+    by: translateCrewName(crewName(job, readMarkAuthor(mark))),
     said:
       item.quantity > 1
         ? counts.filter(Boolean).join(', ')
-        : (whole ?? `${stateNames.present}, ${methodNames[mark.method]}`),
+        : (whole ? [whole] : [stateNames.present, methodNames[mark.method]])
+            .map(word => t(word))
+            .join(', '),
   };
 };
 
@@ -129,7 +161,7 @@ export const earlierDamage = (job, { item, findings }, handOff) =>
   itemTimeline(job, item.id, { lateFindings: [] })
     .map(step => ({
       ...step,
-      label: step.kind === 'listed' ? 'At origin' : step.title,
+      label: step.kind === 'listed' ? t('At origin') : t(step.title),
       damages: step.damages.filter(
         ({ id, handOffId }) =>
           handOffId !== handOff.id && !findings.some(own => own.id === id),
@@ -142,27 +174,29 @@ export const earlierDamageWords = steps =>
 
 export const progressOf = ({ counts, listing }) =>
   counts.listed > 0
-    ? { done: counts.checked, total: counts.listed, verb: 'checked' }
-    : { done: counts.found, total: listing.length, verb: 'found' };
+    ? { done: counts.checked, total: counts.listed }
+    : { done: counts.found, total: listing.length, isSearch: true };
 
-export const progressWords = ({ done, total, verb }) =>
-  `${done} of ${total} ${verb}`;
+export const progressWords = ({ done, total, isSearch }) =>
+  isSearch
+    ? t('{done} of {total} found', { done, total })
+    : t('{done} of {total} checked', { done, total });
 
 // "1 missing · 1 damaged"
 export const exceptionWords = ({ counts, extras }) =>
-  [
-    [counts.disputed, 'to settle'],
-    [counts.missing, 'missing'],
-    [counts.short, 'short'],
-    [counts.damaged, 'damaged'],
-    [counts.listed > 0 ? counts.found : 0, 'found'],
-    [extras.filter(one => !one.matchedItemId && !one.staying).length, 'extra'],
-    [counts.staying, 'staying'],
-    [counts.kept, 'kept'],
-  ]
-    .filter(([count]) => count > 0)
-    .map(([count, word]) => `${count} ${word}`)
-    .join(' · ');
+  joinCounts(' · ', [
+    [counts.disputed, count => t('{count} to settle', { count })],
+    [counts.missing, describeMissing],
+    [counts.short, count => plural(count, '1 short', '{count} short')],
+    [counts.damaged, count => plural(count, '1 damaged', '{count} damaged')],
+    [counts.listed > 0 ? counts.found : 0, describeFound],
+    [
+      extras.filter(one => !one.matchedItemId && !one.staying).length,
+      describeExtras,
+    ],
+    [counts.staying, count => plural(count, '1 staying', '{count} staying')],
+    [counts.kept, count => t('{count} kept', { count })],
+  ]);
 
 // What a hand-off's receipt says of an item: "Present, scanned".
 export const stepWords = (step, item) => {
@@ -174,36 +208,51 @@ export const stepWords = (step, item) => {
     result !== 'present' &&
     result !== 'damaged'
   ) {
-    return stay ? stayReasonNames[stay.reason] : stateNames.missing;
+    return t(stay ? stayReasonNames[stay.reason] : stateNames.missing);
   }
   const isCounted = quantity > 1 && (handed ?? 0) < quantity;
   const counts =
     step.quantity === undefined && !stay
       ? [
-          (result === 'missing' && 'missing') ||
-            (shortBy > 0 ? `short by ${shortBy} of ${quantity}` : 'present'),
+          (result === 'missing' && t('missing')) ||
+            (shortBy > 0
+              ? t('short by {count} of {quantity}', {
+                  count: shortBy,
+                  quantity,
+                })
+              : t('present')),
         ]
       : [
           handed > 0 &&
-            (isCounted ? `${handed} of ${quantity} handed over` : 'present'),
-          found > 0 && (quantity > 1 ? `${found} found` : 'found'),
-          lost > 0 && `${lost} missing`,
+            (isCounted
+              ? t('{count} of {quantity} handed over', {
+                  count: handed,
+                  quantity,
+                })
+              : t('present')),
+          found > 0 && (quantity > 1 ? describeFound(found) : t('found')),
+          lost > 0 && describeMissing(lost),
           stay && describeStaying(stay.count, stay.reason),
         ];
   return capitalised(
-    [...counts, result !== 'missing' && methodNames[method], place]
+    [
+      ...counts,
+      result !== 'missing' && method && t(methodNames[method]),
+      translatePlace(place),
+    ]
       .filter(Boolean)
       .join(', '),
   );
 };
 
 const lateFindingNames = {
-  missing: () => 'Marked missing',
-  short: ({ shortBy }) => `Marked ${shortBy} short`,
-  staying: () => 'Marked as staying',
-  present: () => 'Marked present',
-  damage: damage => `New damage: ${damageWords([damage])}`,
-  extra: ({ description }) => `Extra piece: ${description}`,
+  missing: () => t('Marked missing'),
+  short: ({ shortBy }) =>
+    plural(shortBy, 'Marked 1 short', 'Marked {count} short'),
+  staying: () => t('Marked as staying'),
+  present: () => t('Marked present'),
+  damage: damage => `${t(stateNames.damaged)}: ${damageWords([damage])}`,
+  extra: ({ description }) => `${t('Extra piece')}: ${description}`,
 };
 
 export const describeLateFinding = ({ kind, record }) =>
@@ -214,7 +263,10 @@ export const describeLateFinding = ({ kind, record }) =>
 export const writePullList = ({ shipment }, groups, itemIds) => {
   const isWanted = ({ item }) => !itemIds || itemIds.has(item.id);
   return [
-    `Pull list for ${shipment.number}, ${shipment.customerName}`,
+    t('Pull list for {number}, {customer}', {
+      number: shipment.number,
+      customer: shipment.customerName,
+    }),
     ...groups.flatMap(({ place, entries }) => {
       const rows = entries
         .filter(isWanted)
@@ -222,7 +274,9 @@ export const writePullList = ({ shipment }, groups, itemIds) => {
           ({ item, count }) =>
             `${item.tagLabel}  ${pieceName({ ...item, quantity: count })}`,
         );
-      return rows.length > 0 ? ['', place || 'No vault', ...rows] : [];
+      return rows.length > 0
+        ? ['', translatePlace(place) || t('No vault'), ...rows]
+        : [];
     }),
   ].join('\n');
 };
@@ -232,16 +286,19 @@ export const describeCarryOver = ({ marks, extras }) => {
   const losses = marks.filter(
     mark => mark.result === 'missing' || mark.shortBy > (mark.shortBefore ?? 0),
   );
-  return [
-    [new Set(marks.map(mark => mark.itemId)).size, 'checked'],
-    [losses.length, 'missing or short'],
-    [extras.length, 'extra'],
-  ]
-    .filter(([count]) => count > 0)
-    .map(([count, words]) => `${count} ${words}`)
-    .join(', ');
+  return joinCounts(', ', [
+    [
+      new Set(marks.map(mark => mark.itemId)).size,
+      count => plural(count, '1 checked', '{count} checked'),
+    ],
+    [losses.length, count => t('{count} missing or short', { count })],
+    [extras.length, describeExtras],
+  ]);
 };
 
 // "Maria Schmidt to Ben Okafor"
 export const describeParties = (job, handOff) =>
-  `${partyName(giverOf(job, handOff))} to ${partyName(receiverOf(handOff))}`;
+  t('{from} to {to}', {
+    from: partyName(giverOf(job, handOff)),
+    to: partyName(receiverOf(handOff)),
+  });

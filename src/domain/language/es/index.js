@@ -2,6 +2,7 @@ import admin from './admin.js';
 import builder from './builder.js';
 import builderShipment from './builderShipment.js';
 import builderTags from './builderTags.js';
+import checkOff from './checkOff.js';
 import common from './common.js';
 import custody from './custody.js';
 import fields from './fields.js';
@@ -21,6 +22,7 @@ export const spanishBySubject = {
   builder,
   builderShipment,
   builderTags,
+  checkOff,
   common,
   custody,
   fields,
