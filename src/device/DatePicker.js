@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { useMemo } from 'react';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
-import { getLocale, t } from '../domain/language';
+import { getLocale, t } from '../domain/language/index.js';
 
 const ISO_DATE = 'YYYY-MM-DD';
 

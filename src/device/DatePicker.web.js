@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { t } from '../domain/language';
+import { t } from '../domain/language/index.js';
 
 const DatePicker = ({ visible, value, onPick, onCancel }) => {
   const dialogRef = useRef(null);

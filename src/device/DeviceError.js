@@ -1,4 +1,4 @@
-import { english, t } from '../domain/language';
+import { english, t } from '../domain/language/index.js';
 
 const messages = {
   camera_denied: english(

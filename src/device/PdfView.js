@@ -2,7 +2,7 @@ import { read } from '@dr.pogodin/react-native-fs';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { t } from '../domain/language';
+import { t } from '../domain/language/index.js';
 import { fromFileUri } from './fileUri';
 import { buildPreviewLabels } from './previewLabels';
 

@@ -1,6 +1,6 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { t } from '../domain/language';
+import { t } from '../domain/language/index.js';
 import { DeviceError } from './DeviceError';
 import { requestCamera } from './permissions';
 import { storageError } from './storageError';

@@ -1,4 +1,4 @@
-import { t } from '../domain/language';
+import { t } from '../domain/language/index.js';
 
 // The PDF preview is a page of its own on phones, so it is handed its words.
 export const buildPreviewLabels = () => ({

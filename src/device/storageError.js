@@ -1,4 +1,4 @@
-import { t } from '../domain/language';
+import { t } from '../domain/language/index.js';
 import { DeviceError } from './DeviceError.js';
 
 const OUT_OF_SPACE = /disk is full|ENOSPC|QuotaExceeded/;

@@ -1,4 +1,4 @@
-import { t } from '../domain/language';
+import { t } from '../domain/language/index.js';
 import { DeviceError } from './DeviceError';
 import { storageError } from './storageError';
 

@@ -68,7 +68,7 @@ const listRoutes = (name, params) => {
 
 // An address that names nothing shows Shipments.
 export const getStateFromPath = address => {
-  const path = address.replace(/(.)\/?([?#].*)?$/, '$1');
+  const path = address.split(/[?#]/)[0].replace(/(.)\/$/, '$1');
   const tab =
     Object.keys(tabPaths).find(name => tabPaths[name] === path) ?? 'Shipments';
   const routes = Object.keys(pages).flatMap(name => {

@@ -1,4 +1,4 @@
-import { english } from '../domain/language';
+import { english } from '../domain/language/index.js';
 
 export const colors = {
   navy: '#233E55',
