@@ -124,4 +124,20 @@ export default {
   Prefix: 'Prefijo',
   'Lot (optional)': 'Lote (opcional)',
   'Rename roll': 'Renombrar rollo',
+  'A crew may have started {office} as {local}':
+    'Puede que una cuadrilla haya empezado {office} como {local}',
+  'Did anyone else list pieces?': '¿Alguien más anotó piezas?',
+  'With no signal, this phone cannot tell. If a colleague did, go back and get their pieces, or the inventory will leave them out.':
+    'Sin señal, este teléfono no puede saberlo. Si un compañero anotó, vuelva y reciba sus piezas, o quedarán fuera del inventario.',
+  'Only I did': 'Solo yo',
+  'Touch both screens now and then, so that they stay on. If one goes dark, wake it: reading goes on where it stopped.':
+    'Toque las dos pantallas de vez en cuando para que no se apaguen. Si una se apaga, enciéndala: la lectura sigue donde se quedó.',
+  '{count} photo is on the server, and not yet on this phone.':
+    '{count} foto está en el servidor y aún no en este teléfono.',
+  '{count} photos are on the server, and not yet on this phone.':
+    '{count} fotos están en el servidor y aún no en este teléfono.',
+  'The server has pieces that this phone still lacks. Sync, or get them from another phone.':
+    'El servidor tiene piezas que aún le faltan a este teléfono. Sincronice o recíbalas de otro teléfono.',
+  'It was not saved, because another account has sent a different change in its place. Enter it again, and tell an admin.':
+    'No se guardó porque otra cuenta envió un cambio distinto en su lugar. Anótelo de nuevo y avise a un administrador.',
 };
