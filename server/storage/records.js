@@ -80,7 +80,15 @@ export const createReader = (db, orgId) => {
     const rows = await inSlices(ids, slice =>
       db
         .selectFrom('history')
-        .select(['id', 'status', 'updatedAt', 'refusal'])
+        .select([
+          'id',
+          'userId',
+          'type',
+          'recordId',
+          'status',
+          'updatedAt',
+          'refusal',
+        ])
         .where('orgId', '=', orgId)
         .where('id', 'in', slice),
     );

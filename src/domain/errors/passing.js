@@ -50,6 +50,11 @@ export default {
     code: 'forbidden',
     message: 'It is by {name}, and an admin discarded it',
   },
+  passing_id_used: {
+    code: 'forbidden',
+    message:
+      'It was not saved, because another account has sent a different change in its place. Enter it again, and tell an admin.',
+  },
   passing_unproven: {
     code: 'forbidden',
     message: 'That work does not carry its author’s signature.',

@@ -57,6 +57,13 @@ const resultOf = (change, outcome) => {
     : { id: change.id, status, updatedAt };
 };
 
+// Two phones may send one lost record again under one id, and an order's edit
+// may have followed a join.
+const isAnothersChange = (outcome, { type, recordId }, author) =>
+  outcome.userId !== author.id &&
+  (outcome.type !== type ||
+    (type !== 'shipments' && outcome.recordId !== recordId));
+
 // Judges a phone's changes one by one, and leaves the accepted ones in the
 // ledger. Besides the ledger's needs, `reader` gives:
 //   history(changeIds)   the entries that earlier batches returned
@@ -80,6 +87,8 @@ export const judgeBatch = async (ledger, reader, batch) => {
   // Records with a change that waits. Later ones may rest on it, so they wait.
   const heldUp = new Set();
 
+  const findAuthor = ({ id }) => authors?.get(id) ?? sender;
+
   const judge = sent => {
     let entry;
     try {
@@ -93,7 +102,7 @@ export const judgeBatch = async (ledger, reader, batch) => {
         throw ruleError('earlier_change_waiting');
       }
       const stamp = Math.max(Date.parse(change.updatedAt), 0);
-      const user = authors?.get(change.id) ?? sender;
+      const user = findAuthor(change);
       const author = {
         updatedAt: new Date(
           onPhone ? stamp : Math.min(stamp, now),
@@ -136,8 +145,16 @@ export const judgeBatch = async (ledger, reader, batch) => {
     return entry;
   };
 
+  // A pass shows colleagues a change's id before the server has it.
+  const findOutcome = change => {
+    const outcome = outcomes.get(change.id);
+    return outcome && isAnothersChange(outcome, change, findAuthor(change))
+      ? buildRejection(ruleError('passing_id_used'))
+      : outcome;
+  };
+
   const results = changes.map(change =>
-    resultOf(change, outcomes.get(change.id) ?? judge(change)),
+    resultOf(change, findOutcome(change) ?? judge(change)),
   );
   await deriveFields(ledger, reader);
   return { results, history, snapshots, named, made };
