@@ -8,9 +8,12 @@ import {
   openShipment,
   setOnline,
   startCarrier,
+  syncSoon,
   tap,
   tapText,
+  type,
 } from '../support/app';
+import { SEARCH } from '../support/editor';
 import {
   download,
   newOrder,
@@ -124,4 +127,21 @@ test('signing without a colleague takes an answer, and the customer reads it', a
   await screen.findByText(/not heard lately from Ben Okafor/);
   await tap('Sign without');
   await screen.findByText(/Signed without word from the phone of Ben Okafor/);
+});
+
+test('a phone that listed with no signal asks whether anyone else did', async () => {
+  await carrier.addShipment(carrier.packer, { build: furnish });
+  await openSyncedApp();
+  await tap('Shipments', 'tab');
+  await openShipment();
+  await tap('Add item');
+  await type(SEARCH, 'piano');
+  await tap('Save & next');
+  await syncSoon();
+  await tap('Back');
+  await tap('Review & sign');
+  await tap('Start review');
+  await screen.findByText('Did anyone else list pieces?');
+  await tap('Only I did');
+  await screen.findByText('Please review');
 });

@@ -26,6 +26,9 @@ export const startReview = async ({ withPickup } = {}) => {
       await tapText('Inventory and pickup');
     }
     await tap('Start review');
+    if (screen.queryByText('Only I did')) {
+      await tap('Only I did');
+    }
   }
   await screen.findByText('Please review');
 };

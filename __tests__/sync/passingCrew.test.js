@@ -32,7 +32,7 @@ describe('before signing', () => {
       await findCrewOnJob(workspace, await jobOn(workspace), {
         purpose: 'inventory',
       }),
-    );
+    )?.message ?? null;
 
   const signOn = async workspace => {
     const [{ contentHash }] = await sign(workspace, crew.shipmentId, {
@@ -79,6 +79,31 @@ describe('before signing', () => {
       ],
       unheard: [{ name: 'Dee Park' }],
     });
+  });
+
+  test('three phones that listed 9, 20 and 5 with no signal are asked, though nobody is assigned', async () => {
+    const { ana, ben, dee } = crew;
+    await sync(ana, ben, dee);
+    for (const [workspace, quantity] of [
+      [ana, 9],
+      [ben, 20],
+      [dee, 5],
+    ]) {
+      for (let made = 0; made < quantity; made += 1) {
+        await tag(workspace, 'Chair');
+      }
+    }
+    expect(await askOn(ana)).toBeNull();
+    const later = Date.now() + MINUTE;
+    jest.spyOn(ana.replica, 'now').mockReturnValue(later);
+    expect(await askOn(ana)).toMatch('this phone cannot tell');
+
+    await pass(ben, dee);
+    await pass(dee, ana);
+    expect(await askOn(ana)).toBeNull();
+    expect((await signOn(ana)).phones.map(one => one.items)).toEqual([
+      9, 20, 5,
+    ]);
   });
 
   test('a colleague who is online need not be asked', async () => {

@@ -16,6 +16,11 @@ export const startReview = async (phone, { withPickup } = {}) => {
       await phone.tap(page.getByText('Inventory and pickup'));
     }
     await phone.tap(start);
+    const alone = button(page, 'Only I did');
+    await alone.or(button(page, 'Continue')).waitFor();
+    if (await alone.isVisible()) {
+      await phone.tap(alone);
+    }
   }
   await button(page, 'Continue').waitFor();
 };

@@ -61,20 +61,44 @@ export const listCrewOnJob = (job, { user, now, passed, synced }) => {
   }).sort((a, b) => b.isUser - a.isUser || compareText(a.name, b.name));
 };
 
-// What to ask before signing, or null if no phone's work can be missing. A
-// phone cannot tell who read its code, so one that has shown it and heard from
-// nobody asks too.
-export const findQuestionBeforeSigning = ({ members, wasPassedOn }) => {
+export const isSurelyAlone = ({ members, wasPassedOn, mayBeListedElsewhere }) =>
+  members.length === 1 && !wasPassedOn && !mayBeListedElsewhere;
+
+const askToSignWithout = message => ({
+  title: t('Sign without their pieces?'),
+  message,
+  confirmLabel: t('Sign without'),
+  danger: true,
+});
+
+// What to ask before signing, as a dialog's properties, or null if there is no
+// reason to think that work is missing. A phone cannot tell who read its code
+// or opened the order with no signal, so one that knows of nobody may ask too.
+export const findQuestionBeforeSigning = crew => {
+  const { members, wasPassedOn } = crew;
   const names = members.filter(one => !one.isCurrent).map(one => one.name);
   if (names.length > 0) {
-    return t(
-      'This phone has not heard lately from {names}. Pieces that they have listed may be missing, and the inventory will say so.',
-      { names: names.join(', ') },
+    return askToSignWithout(
+      t(
+        'This phone has not heard lately from {names}. Pieces that they have listed may be missing, and the inventory will say so.',
+        { names: names.join(', ') },
+      ),
     );
   }
-  return wasPassedOn && members.length === 1
-    ? t(
-        'This job was passed to another phone, and no work has come back. The inventory will cover this phone only.',
+  if (members.length > 1 || isSurelyAlone(crew)) {
+    return null;
+  }
+  return wasPassedOn
+    ? askToSignWithout(
+        t(
+          'This job was passed to another phone, and no work has come back. The inventory will cover this phone only.',
+        ),
       )
-    : null;
+    : {
+        title: t('Did anyone else list pieces?'),
+        message: t(
+          'With no signal, this phone cannot tell. If a colleague did, go back and get their pieces, or the inventory will leave them out.',
+        ),
+        confirmLabel: t('Only I did'),
+      };
 };

@@ -118,11 +118,8 @@ const BriefingStep = ({ frame, job, state, flow, onOpenItem, onGetWork }) => {
         />
       )}
       <ConfirmDialog
-        danger
+        {...question}
         visible={isAsking && Boolean(question)}
-        title={t('Sign without their pieces?')}
-        message={question}
-        confirmLabel={t('Sign without')}
         cancelLabel={t('Go back')}
         onConfirm={flow.beginReview}
         onClose={() => setAsking(false)}

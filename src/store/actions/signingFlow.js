@@ -10,6 +10,7 @@ import {
   turnOf,
 } from '../../domain/documents/signingState.js';
 import { RuleError } from '../../domain/errors/index.js';
+import { isSurelyAlone } from '../../domain/passing/crewOnJob.js';
 import { createTurns } from '../../domain/turns.js';
 import { preparePdfs } from './pdfAssets.js';
 import {
@@ -97,7 +98,7 @@ export const createSigningFlow = (workspace, target) => {
         shipmentId,
         request,
       );
-      const isAlone = !crew || (crew.members.length === 1 && !crew.wasPassedOn);
+      const isAlone = !crew || isSurelyAlone(crew);
       if (maySkip && isAlone && warnings.length === 0 && !offersPickup) {
         return review(draft, { request });
       }
