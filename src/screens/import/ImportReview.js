@@ -15,6 +15,7 @@ import { previewImport, saveImport } from '../../store/actions/imports';
 import { useAsync } from '../../store/useAsync';
 import { useWorkspace } from '../../store/workspace';
 import { space } from '../../theme';
+import ImportedPairs from '../joining/ImportedPairs';
 import ImportedRow from './ImportedRow';
 import ImportReading from './ImportReading';
 import ImportSummary from './ImportSummary';
@@ -84,6 +85,7 @@ const ImportReview = ({ kind, file, kindChips, choose, onBack }) => {
           isSaved={Boolean(saved)}
         />
       )}
+      {saved && kind === 'shipments' && <ImportedPairs rows={saved.rows} />}
       {result?.reading && (
         <ImportReading
           kind={kind}
