@@ -1,6 +1,7 @@
 import { pdfPath, photoPath } from '../../src/db/paths.js';
 import { listOpenHandOffs } from '../../src/domain/custody/index.js';
 import { exceptionRecords } from '../../src/domain/documents/index.js';
+import { currentRoll, nextTag } from '../../src/domain/tags/rolls.js';
 import {
   beginHandOff,
   checkItem,
@@ -8,6 +9,10 @@ import {
 } from '../../src/store/actions/handOffs.js';
 import { keepPdf } from '../../src/store/actions/pdfs.js';
 import { loadSnapshots } from '../../src/store/actions/snapshots.js';
+import {
+  restoreVoidedTag,
+  voidTagInHand,
+} from '../../src/store/actions/tags.js';
 import {
   download,
   editItem,
@@ -114,6 +119,52 @@ test('an old pass does not undo what the receiver has since downloaded', async (
   expect((await pass(ben, late)).lines).toEqual([]);
   expect((await pass(dee, late)).lines).toEqual([]);
   expect((await jobOn(late)).contents.all('items')).toEqual(before);
+});
+
+test('work that the server has counted is not counted again', async () => {
+  const { ana, ben } = crew;
+  await sync(ana);
+  await tag(ana, 'Sofa');
+  await sync(ana, ben);
+  await tag(ana, 'Bed');
+  await pass(ana, ben);
+  expect(await jobOn(ben)).toMatchObject({
+    downloaded: true,
+    shipment: { itemCount: 2 },
+  });
+});
+
+test('a void crosses, and so does its undoing', async () => {
+  const { ana, ben, dee, shipmentId } = crew;
+  const listVoids = async workspace =>
+    (await jobOn(workspace)).contents.all('tagVoids').map(one => one.tagLabel);
+  await tag(ana, 'Sofa');
+  const job = await jobOn(ana);
+  const inHand = nextTag(job, currentRoll(job, ana.user));
+  const { voidId, rollPlaces } = await voidTagInHand(
+    ana,
+    shipmentId,
+    inHand,
+    'Torn',
+  );
+  expect((await pass(ana, ben)).lines.map(line => line.text)).toContain(
+    '1 void tag',
+  );
+  await pass(ben, dee);
+  expect(await listVoids(dee)).toEqual(['A2']);
+
+  await restoreVoidedTag(ana, shipmentId, voidId, rollPlaces);
+  await tag(ana, 'Bed');
+  await pass(ana, ben);
+  await pass(dee, ben);
+  expect(await listVoids(ben)).toEqual([]);
+  await sync(dee, ben);
+  expect(await crew.carrier.records()).toMatchObject({
+    items: expect.arrayContaining([
+      expect.objectContaining({ name: 'Bed', tagLabel: 'A2' }),
+    ]),
+    tagVoids: [{ deleted: true, createdBy: ana.user.id }],
+  });
 });
 
 test('a copy stays a few parts long as a colleague goes on tagging', async () => {

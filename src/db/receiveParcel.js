@@ -129,7 +129,8 @@ const introduceAuthors = ({ user }, working, { batches }) => {
 };
 
 // Stores a checked parcel in one transaction, and queues its changes for the
-// server under their authors. Gives `{ writes, turnedDown }`.
+// server under their authors. Gives `{ writes, turnedDown, lacksItems }`,
+// the last if the server is known to have items that this phone still lacks.
 export const receiveParcel = async (parts, transaction, parcel) => {
   const { records, queue, holdings, proofs, clock } = parts;
   const { shipmentId } = parcel;
@@ -137,6 +138,8 @@ export const receiveParcel = async (parts, transaction, parcel) => {
   const working = createWorkingSet(records.directory, contents);
   const knownTo = receiveCopies(parts, transaction, working, parcel);
   introduceAuthors(parts, working, parcel);
+  // The merge counts on from here, though the server may have counted those items.
+  const knownCount = working.get('shipments', shipmentId)?.itemCount ?? 0;
 
   const changes = await listNewChanges(parts, parcel);
   // What an earlier parcel could not show may have been waiting for this one.
@@ -158,13 +161,17 @@ export const receiveParcel = async (parts, transaction, parcel) => {
   }
   working.put(
     'shipments',
-    summarised(shipment, {
-      contents,
-      writes: working.listWrites(),
-      isCurrent: knownTo >= shipment.contentsAt,
-    }),
+    summarised(
+      { ...shipment, itemCount: knownCount },
+      {
+        contents,
+        writes: working.listWrites(),
+        isCurrent: knownTo >= shipment.contentsAt,
+      },
+    ),
   );
 
+  const lacksItems = working.listContents('items').length < knownCount;
   const writes = working.listWrites();
   records.write(transaction, writes);
   // The server has the last word, so it gets even what this phone cannot show.
@@ -179,9 +186,11 @@ export const receiveParcel = async (parts, transaction, parcel) => {
   );
   holdings.set(transaction, shipmentId, {
     cursor: holdings.get(shipmentId)?.cursor ?? 0,
-    complete: holdings.isDownloaded(shipmentId) || parcel.isWhole,
+    complete:
+      holdings.isDownloaded(shipmentId) || (parcel.isWhole && !lacksItems),
   });
+  holdings.touch(transaction, shipment, { isWork: true });
   transaction.news.edited = true;
   const turnedDown = changes.filter(({ id }) => statuses.get(id) !== 200);
-  return { writes, turnedDown };
+  return { writes, turnedDown, lacksItems };
 };

@@ -86,3 +86,10 @@ export const describeAbsentPhotos = (job, photos) =>
         { name: crewName(job, userId) },
       ),
   );
+
+export const describePhotosOnServer = count =>
+  plural(
+    count,
+    '{count} photo is on the server, and not yet on this phone.',
+    '{count} photos are on the server, and not yet on this phone.',
+  );

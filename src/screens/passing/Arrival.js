@@ -3,7 +3,9 @@ import { t } from '../../domain/language';
 import { tones } from '../../theme';
 import { shipmentTitle } from '../shipment/shipmentTitle';
 
-const Arrival = ({ arrival: { shipment, lines, absentPhotos, isWhole } }) => (
+const Arrival = ({
+  arrival: { shipment, lines, absentPhotos, isWhole, lacksItems },
+}) => (
   <>
     {lines.length === 0 ? (
       <EmptyState
@@ -35,6 +37,14 @@ const Arrival = ({ arrival: { shipment, lines, absentPhotos, isWhole } }) => (
         title={absentPhotos.join(' ')}
         message={t(
           'Ask for the work as a file, or wait until both phones have synced.',
+        )}
+      />
+    )}
+    {isWhole && lacksItems && (
+      <Notice
+        tone="warning"
+        message={t(
+          'The server has pieces that this phone still lacks. Sync, or get them from another phone.',
         )}
       />
     )}

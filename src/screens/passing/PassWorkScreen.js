@@ -20,6 +20,9 @@ import { space } from '../../theme';
 import withJob from '../withJob';
 import MovingCode from './MovingCode';
 
+// The shortest time after which phones commonly turn their screens off.
+const SLEEPS_AFTER_SECONDS = 15;
+
 const PassWorkScreen = ({ navigation, job }) => {
   const workspace = useWorkspace();
   const { id: shipmentId, number, itemCount } = job.shipment;
@@ -92,6 +95,14 @@ const PassWorkScreen = ({ navigation, job }) => {
           <AppText variant="label" center>
             {t('The code leaves out photos. A file carries them too.')}
           </AppText>
+          {estimateSeconds(code.data.frames) > SLEEPS_AFTER_SECONDS && (
+            <Notice
+              icon="gesture-tap"
+              message={t(
+                'Touch both screens now and then, so that they stay on. If one goes dark, wake it: reading goes on where it stopped.',
+              )}
+            />
+          )}
           {!code.data.isWhole && (
             <Notice
               tone="warning"

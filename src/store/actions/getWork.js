@@ -13,7 +13,7 @@ import {
   readCopy,
 } from '../../domain/passing/proofs.js';
 import { duplicateTags } from '../../domain/tags/tally.js';
-import { describeUnsentPhotos } from './absentPhotos.js';
+import { describeLackingPhotos } from './absentPhotos.js';
 import { attachmentKinds, requireKeys } from './giveWork.js';
 
 // Checks every signature that this phone has not checked before.
@@ -82,7 +82,8 @@ const receive = async (workspace, checked, keepFiles) => {
   }
   const job = await workspace.loadJob(shipmentId);
   const clashesBefore = duplicateTags(job).length;
-  const { writes, turnedDown } = await replica.receiveParcel(checked);
+  const { writes, turnedDown, lacksItems } =
+    await replica.receiveParcel(checked);
   const lines = describeArrival(job, {
     writes,
     photoCount: await keepFiles?.(job),
@@ -93,11 +94,8 @@ const receive = async (workspace, checked, keepFiles) => {
     shipment: job.shipment,
     lines,
     isWhole: checked.isWhole,
-    absentPhotos: await describeUnsentPhotos(
-      workspace,
-      job,
-      job.contents.all('photos'),
-    ),
+    lacksItems,
+    absentPhotos: await describeLackingPhotos(workspace, job),
   };
 };
 
