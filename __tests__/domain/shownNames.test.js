@@ -8,7 +8,10 @@ import {
   translateShortName,
 } from '../../src/domain/catalog/translate';
 import { describeDamage, summariseDamage } from '../../src/domain/damage';
+import { itemMatcher } from '../../src/domain/inventory/itemMatcher';
+import { roomChoices } from '../../src/domain/inventory/suggestions';
 import { inLocale } from '../../src/domain/language';
+import { roomNamed, unusedRoomName } from '../../src/domain/rooms';
 import {
   translateColor,
   translateVoidReason,
@@ -47,6 +50,7 @@ test.each([
   [translateRoomName, 'Ann’s Kitchen', 'Ann’s Kitchen'],
   [translateContents, 'Books, old Toys', 'Libros, old Toys'],
   [translateVoidReason, 'Torn', 'Rota'],
+  [translateVoidReason, 'Retagged as B12', 'Cambiada por B12'],
   [translateVoidReason, 'Cancel', 'Cancel'],
 ])(
   'stored text is shown in Spanish, and own words as they are (%#)',
@@ -71,4 +75,33 @@ test('tiles, colors and damage follow the language, and stored damage words do n
     'Rayado: arriba, izquierda',
     'Scratched: top left',
   ]);
+});
+
+test('the item finder matches the Spanish that is shown, and the English too', () => {
+  const item = {
+    name: 'Bed, queen: headboard',
+    contents: '',
+    room: 'Bedroom 2',
+    serial: '',
+    barcode: '',
+    formerTags: [],
+  };
+  const find = () =>
+    ['cabecera recamara', 'headboard', 'silla'].map(typed =>
+      itemMatcher(typed)(item),
+    );
+  expect(find()).toEqual([false, true, false]);
+  expect(inSpanish(find)).toEqual([true, true, false]);
+});
+
+test('a room that is typed in Spanish is no twin of the one that is shown so', () => {
+  const job = {
+    shipment: { rooms: ['Kitchen', 'Bedroom 2', 'Sala'] },
+    contents: { all: () => [] },
+  };
+  expect(roomNamed(job, 'cocina')).toBe('Kitchen');
+  expect(roomNamed(job, 'recamara 2')).toBe('Bedroom 2');
+  expect(roomNamed(job, 'Living room')).toBe('Sala');
+  expect(unusedRoomName(['Baño'], 'Bathroom')).toBe('Bathroom 2');
+  expect(roomChoices(job, '')).not.toContain('Living room');
 });

@@ -6,6 +6,7 @@ import english from '../support/lines/english.js';
 import englishLoose from '../support/lines/englishLoose.js';
 import englishNames from '../support/lines/englishNames.js';
 import englishVaried from '../support/lines/englishVaried.js';
+import runOn from '../support/lines/runOn.js';
 import spanish from '../support/lines/spanish.js';
 
 const SEEDED = { seed: 17, numRuns: 400 };
@@ -39,6 +40,7 @@ test.each(
     englishLoose,
     englishNames,
     englishVaried,
+    runOn,
     spanish,
   }),
 )('%s lines', (_, table) => {

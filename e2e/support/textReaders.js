@@ -1,7 +1,10 @@
+import { createDateReader } from '../../server/import/readDates.js';
 import { searchCatalog } from '../../src/domain/catalog/index.js';
+import { foldRoomName } from '../../src/domain/catalog/translate.js';
 import { csvRows } from '../../src/domain/csv.js';
 import { parseDamage } from '../../src/domain/damage/index.js';
 import { namePart } from '../../src/domain/documents/fileNames.js';
+import { readTypedNumber } from '../../src/domain/inventory/details.js';
 import { itemMatcher } from '../../src/domain/inventory/itemMatcher.js';
 import { parseEntry } from '../../src/domain/inventory/spoken.js';
 import { limits } from '../../src/domain/limits.js';
@@ -12,7 +15,10 @@ import {
   createShipmentIndex,
   highlight,
 } from '../../src/domain/search/index.js';
+import { cleanCode } from '../../src/domain/tags/codes.js';
 import { parseTag } from '../../src/domain/tags/labels.js';
+import { readRollNumbers } from '../../src/domain/tags/rollForm.js';
+import { readStickerCode } from '../../src/domain/tags/stickerCodes.js';
 
 const orderSaying = text => ({
   id: text.length,
@@ -48,6 +54,21 @@ export const textReaders = {
   damage: upTo(limits.note, parseDamage),
   'finding an item': upTo(limits.name, itemMatcher),
   tag: upTo(limits.barcode, parseTag),
+  'scanned code': upTo(limits.note, cleanCode),
+  'sticker barcode': upTo(limits.barcode, code =>
+    readStickerCode(
+      { stickerCodes: [{ code, tagNo: 12 }], startNo: 1, endNo: 200 },
+      `${code}1`,
+    ),
+  ),
+  'roll numbers': upTo(limits.note, text =>
+    readRollNumbers({ prefix: text, startNo: text, endNo: text }),
+  ),
+  'typed number': upTo(limits.note, readTypedNumber),
+  'room name': upTo(limits.name, foldRoomName),
+  'imported date': upTo(limits.note, text =>
+    createDateReader([{ line: 1, text }]).readDate(text),
+  ),
   'file name': upTo(limits.name, namePart),
   'spreadsheet cell': upTo(limits.note, text => csvRows([[text]])),
 };

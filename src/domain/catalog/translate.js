@@ -1,5 +1,6 @@
 import { getLocale } from '../language/index.js';
 import { findLanguage } from '../language/locales.js';
+import { fold } from '../words.js';
 import bedroom from './data/spanishNames/bedroom.js';
 import cartons from './data/spanishNames/cartons.js';
 import garage from './data/spanishNames/garage.js';
@@ -59,12 +60,31 @@ export const translateShortName = ({ name, short }) => {
   return row ? (row.short ?? row.name) : (short ?? name);
 };
 
+const splitRoomNumber = room => {
+  const number = / \d{1,3}$/.exec(room)?.[0] ?? '';
+  return [room.slice(0, room.length - number.length), number];
+};
+
 /** A standard room, which may be numbered: "Bedroom 2" is "Recámara 2". */
 export const translateRoomName = inSpanish(room => {
-  const number = / \d{1,3}$/.exec(room)?.[0] ?? '';
-  const name = room.slice(0, room.length - number.length);
+  const [name, number] = splitRoomNumber(room);
   return lookUp(spanishNames.rooms, name) + number;
 });
+
+const roomsBySpanish = new Map(
+  Array.from(spanishNames.rooms, ([english, { name }]) => [
+    fold(name),
+    fold(english),
+  ]),
+);
+
+/** The same for names that mean one room: "Kitchen", "kitchen" and "Cocina". */
+export const foldRoomName = room => {
+  const [name, number] = splitRoomNumber(
+    fold(room).replace(/\s+/g, ' ').trim(),
+  );
+  return (roomsBySpanish.get(name) ?? name) + number;
+};
 
 /** A carton's contents, as its chips wrote them: "Books, Decor". */
 export const translateContents = inSpanish(text =>

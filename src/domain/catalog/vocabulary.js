@@ -2,7 +2,7 @@ import { commonness } from './rooms.js';
 import { isNumber, splitWords, termsOf } from './words.js';
 
 // "TV, 40 to 59 in" and "TV, up to 39 in" answer to every size in their range.
-const sizeRange = /(?:up|(\d+)) to (\d+) in$/;
+const sizeRange = /\b(?:up|(\d+)) to (\d+) in$/;
 
 /**
  * Inverts a catalogue. A phrase is an entry's name or one of its synonyms, and `postings` lists

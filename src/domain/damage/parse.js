@@ -101,7 +101,7 @@ const listNoteWords = (term, hasRivals) => {
 export const readDamageWords = (line, options) => {
   const tokens = readTokens(line, options);
   tokens.forEach((token, at) => (token.at = at));
-  settleSenses(tokens);
+  settleSenses(tokens, options);
   return tokens;
 };
 

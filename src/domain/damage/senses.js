@@ -153,8 +153,9 @@ const takesBack = tokens => {
   );
 };
 
-export const settleSenses = tokens => {
-  if (takesBack(tokens)) {
+export const settleSenses = (tokens, { hasSeveralItems } = {}) => {
+  // A correction to one item must leave the others their damage.
+  if (!hasSeveralItems && takesBack(tokens)) {
     tokens.forEach(toNote);
     return;
   }

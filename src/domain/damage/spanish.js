@@ -55,7 +55,7 @@ export const spanishConditions = {
   rusted: 'oxidad* corroid* herrumbrad* herrumbros* ferruginos*',
   rust: 'oxido oxidacion herrumbre corrosion',
   peeling:
-    'pelad* pelando pelandose descarapelad* escarapelad* descarapelando descascarad* descascarando despellejad* levantad* despegando desprendid* pintura_saltada pintura_caida cayendo_la_pintura',
+    'pelad* pelando pelandose descarapelad* escarapelad* descarapelando descascarad* descascarando despellejad* levantad* levantando despegando desprendid* pintura_saltada pintura_caida cayendo_la_pintura',
   crushed: 'aplastad* apachurrad* estrujad* aplanad*',
   burned: 'quemad* chamuscad*',
   burn: 'quemadura quemon quemazon',

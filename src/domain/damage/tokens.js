@@ -4,7 +4,7 @@ import { alsoEnglish } from './spanish.js';
 import { longestPhrase, meanings, translations, units } from './vocabulary.js';
 
 const pieces =
-  /[a-z\u00c0-\u00d6\u00d8-\u1fff]+(?:['’][a-z]+)?|\d+(?:st|nd|rd|th)\b|\d+|\n|\S/gi;
+  /[a-z\u00c0-\u00d6\u00d8-\u1fff]+(?:['’][a-z]+)?|\d+(?:(?:st|nd|rd|th)\b)?|\n|\S/gi;
 const locationsByNumber = new Map(
   locations.map(({ word, number }) => [number, word]),
 );

@@ -31,5 +31,5 @@ export const readTypedNumber = typed => {
   if (digits === '') {
     return null;
   }
-  return /^\d*\.?\d+$/.test(digits) ? Number(digits) : NaN;
+  return /^(?:\d*\.)?\d+$/.test(digits) ? Number(digits) : NaN;
 };

@@ -1,6 +1,7 @@
 import { bundledIndex } from '../catalog/index.js';
 import { capitalised } from '../strings.js';
 import { readClauses } from './entryLine/clauses.js';
+import { applyCorrections } from './entryLine/corrections.js';
 import { markCounts } from './entryLine/counts.js';
 import { describeMention } from './entryLine/describe.js';
 import { markFacts } from './entryLine/facts.js';
@@ -48,16 +49,18 @@ export const readEntryLine = (text, catalogIndex) => {
   markCounts(words);
   let previous;
   let room = null;
-  return gatherMentions(readClauses(words), lexicon).map(mention => {
-    const { opensRoom, ...item } = describeMention(line, mention, {
-      lexicon,
-      isSpanish,
-      previous,
-    });
-    // In "nursery crib and rocker" the room holds for both.
-    room = opensRoom ? item.room : room;
-    // A second kind of chair still goes with the table.
-    previous = item.name.startsWith('Chair') ? previous : item;
-    return { ...item, room: item.room ?? room };
-  });
+  return gatherMentions(readClauses(applyCorrections(words)), lexicon).map(
+    mention => {
+      const { opensRoom, ...item } = describeMention(line, mention, {
+        lexicon,
+        isSpanish,
+        previous,
+      });
+      // In "nursery crib and rocker" the room holds for both.
+      room = opensRoom ? item.room : room;
+      // A second kind of chair still goes with the table.
+      previous = item.name.startsWith('Chair') ? previous : item;
+      return { ...item, room: item.room ?? room };
+    },
+  );
 };

@@ -1,4 +1,5 @@
 import { rooms as standardRooms, usualInRoom } from '../catalog/index.js';
+import { foldRoomName } from '../catalog/translate.js';
 import { roomsOfJob } from '../rooms/index.js';
 
 const PICKS_KEPT = 40;
@@ -29,7 +30,13 @@ export const tilesFor = (room, picks, entryOf) => {
   return Array.from(ids, entryOf).filter(Boolean);
 };
 
-export const roomChoices = (job, current) =>
-  Array.from(new Set([...roomsOfJob(job), current, ...standardRooms])).filter(
+export const roomChoices = (job, current) => {
+  const own = Array.from(new Set([...roomsOfJob(job), current])).filter(
     Boolean,
   );
+  const taken = new Set(own.map(foldRoomName));
+  return [
+    ...own,
+    ...standardRooms.filter(room => !taken.has(foldRoomName(room))),
+  ];
+};

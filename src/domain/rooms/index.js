@@ -1,9 +1,7 @@
+import { foldRoomName } from '../catalog/translate.js';
 import { itemFields } from '../records/schemas/items.js';
 import { parseOrThrow } from '../records/types.js';
 import { ruleError } from '../errors/index.js';
-import { fold } from '../words.js';
-
-const keyOf = name => fold(name).replace(/\s+/g, ' ').trim();
 
 export const roomsOfJob = ({ shipment, contents }) => {
   const rooms = new Set(shipment.rooms);
@@ -24,14 +22,14 @@ export const roomNamed = (job, typed) => {
   const rooms = roomsOfJob(job);
   return rooms.includes(name)
     ? name
-    : (rooms.find(room => keyOf(room) === keyOf(name)) ?? name);
+    : (rooms.find(room => foldRoomName(room) === foldRoomName(name)) ?? name);
 };
 
 // "Bedroom", or "Bedroom 2" when `rooms` has one already.
 export const unusedRoomName = (rooms, kind) => {
-  const taken = new Set(rooms.map(keyOf));
+  const taken = new Set(rooms.map(foldRoomName));
   let name = kind;
-  for (let number = 2; taken.has(keyOf(name)); number += 1) {
+  for (let number = 2; taken.has(foldRoomName(name)); number += 1) {
     name = `${kind} ${number}`;
   }
   return name;
@@ -64,7 +62,7 @@ const countRenames = ({ versions }) =>
 export const renameRoom = (job, room, typed) => {
   const name = checkedName(typed);
   const twin = roomsOfJob(job).find(
-    other => other !== room && keyOf(other) === keyOf(name),
+    other => other !== room && foldRoomName(other) === foldRoomName(name),
   );
   if (twin) {
     throw ruleError('room_exists', { room: twin });

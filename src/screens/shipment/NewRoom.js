@@ -13,7 +13,10 @@ const NewRoom = ({ rooms, button, onName }) => (
     <EntryField label={t('Room name')} button={button} onEnter={onName} />
     <Row wrap gap={6}>
       {standardRooms
-        .filter(kind => REPEATED.includes(kind) || !rooms.includes(kind))
+        .filter(
+          kind =>
+            REPEATED.includes(kind) || unusedRoomName(rooms, kind) === kind,
+        )
         .map(kind => {
           const name = unusedRoomName(rooms, kind);
           return (

@@ -98,5 +98,7 @@ export const readClauses = words => {
       joined.push(clause);
     }
   }
-  return joined.flatMap(clause => (clause.words ? splitRunOn(clause) : clause));
+  return joined.flatMap((clause, at) =>
+    clause.words ? splitRunOn(clause, joined[at + 1]) : clause,
+  );
 };

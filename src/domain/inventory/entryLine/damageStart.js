@@ -2,7 +2,8 @@ import { isAdjectiveFault } from './clauses.js';
 import { complaints } from './vocabulary.js';
 import { isDescriber, isFault, isPlace } from './words.js';
 
-const isComplaint = word => !word.thing && complaints.has(word.text);
+const isComplaint = word =>
+  !word.thing && !word.isReassuring && complaints.has(word.text);
 
 export const reportsDamage = words =>
   words.some(word => isFault(word) || isComplaint(word));
@@ -11,7 +12,7 @@ export const isSmallWord = word =>
   ['link', 'article'].includes(word.damage.kind) && /^[a-z]/.test(word.text);
 
 const OPENS_DAMAGE =
-  /ly$|^(very|some|thats?|its|which|que|muy|may|might|could|be|not|maybe|bit|little|poco)$/;
+  /ly$|^(very|some|thats?|its|which|que|muy|may|might|could|be|not|maybe|bit|little|poco|tod[oa])$/;
 const SIZES_DAMAGE = /^(small|large|big|long|heavy|old|white|black|dark|red)$/;
 
 // The "drawer" of "6 drawer" and the "glass" of "de vidrio" are part of the name.

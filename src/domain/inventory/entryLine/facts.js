@@ -1,15 +1,17 @@
 import { translateRoom } from '../../catalog/rooms.js';
+import { readSpanish } from '../../catalog/spanish.js';
 import { capitalised } from '../../strings.js';
 import {
-  articles,
   ENGLISH_ROOM,
-  facts,
   JOINED_NAME,
   PATTER,
+  REASSURANCE,
   ROOM_LEAD,
-  separators,
   SERIAL,
   SPANISH_ROOM,
+  articles,
+  facts,
+  separators,
 } from './vocabulary.js';
 import { isFigure, quote, readTerms } from './words.js';
 
@@ -25,6 +27,7 @@ const patterns = {
   serial: compile(SERIAL),
   joined: compile(JOINED_NAME),
   patter: compile(PATTER),
+  reassurance: compile(REASSURANCE),
   room: compile(
     `(${ROOM_LEAD} |the )?(${SPANISH_ROOM}|${ENGLISH_ROOM}|\\S+s (?:bed)?room)`,
   ),
@@ -85,6 +88,11 @@ const ROOM_OR_THING =
   /^(comedor|pantry|shed|closet|cobertizo|(home )?gym|lounge)$/;
 const FAMILY_ROOM = /^(kid|boy|girl|baby|son|daughter|children)s /;
 
+const isSpanishNoun = word => {
+  const [phrase] = word ? readSpanish([word.text]) : [];
+  return phrase?.nouns.length > 0 && !phrase.modifier;
+};
+
 // Whether the words from `from` to `end` can only be a room: "in the den",
 // "Kitchen:", "garage two bikes", "master bedroom".
 const isSurelyRoom = (words, { from, end, lead, name, isSpecific }) => {
@@ -99,7 +107,11 @@ const isSurelyRoom = (words, { from, end, lead, name, isSpecific }) => {
     (!ROOM_OR_THING.test(name) || (from === 0 && startsCount(words[end + 1])));
   return (
     opens &&
-    (isSpecific || standsAlone || startsCount(next) || next?.text === ':')
+    (isSpecific ||
+      standsAlone ||
+      (name === 'cocina' && from === 0 && isSpanishNoun(next)) ||
+      startsCount(next) ||
+      next?.text === ':')
   );
 };
 
@@ -193,6 +205,9 @@ export const markFacts = (line, words, lexicon) => {
   find(patterns.joined).forEach(({ said }) =>
     said.forEach(word => (word.isJoined = true)),
   );
+  find(patterns.reassurance).forEach(({ said }) => {
+    said[0].isReassuring = true;
+  });
   for (const [pattern, read] of patterns.facts) {
     for (const { said, groups } of find(pattern)) {
       const fact = read(...groups);

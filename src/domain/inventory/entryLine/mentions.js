@@ -1,6 +1,6 @@
 import { describesNext, isAdjectiveFault } from './clauses.js';
 import { findDamageStart, isSmallWord, reportsDamage } from './damageStart.js';
-import { isMentioned, isPartOf } from './things.js';
+import { isMentioned, isPackedFull, isPartOf } from './things.js';
 import {
   cartonTerms,
   containerTerms,
@@ -44,7 +44,7 @@ const findNameEnd = (words, first) => {
       break;
     }
     end = thing ? at + 1 : end;
-    if (thing?.entry.carton && words[at + 1]?.thing !== thing) {
+    if (thing && isPackedFull(thing) && words[at + 1]?.thing !== thing) {
       break;
     }
   }
@@ -127,6 +127,11 @@ export const addContents = (mention, words) => {
   }
 };
 
+const fillsTote = ({ name }, [first]) => {
+  const tote = name.at(-1)?.thing;
+  return Boolean(tote && first?.thing) && isPackedFull(tote) && !isPlace(first);
+};
+
 /** Shares out the words that follow a thing among its name, contents and damage. */
 export const readTail = (mention, words) => {
   const times = words.find(
@@ -171,7 +176,9 @@ export const readTail = (mention, words) => {
   if (
     isFull ||
     (leads > 0 && holdsContents(mention)) ||
-    (isCarton(mention) && !isPlaced && !isFault(rest[0] ?? {}))
+    ((isCarton(mention) || fillsTote(mention, rest)) &&
+      !isPlaced &&
+      !isFault(rest[0] ?? {}))
   ) {
     addContents(mention, rest.slice(leads));
     return;

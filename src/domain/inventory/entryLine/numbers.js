@@ -1,4 +1,4 @@
-import { isFigure, joinWords, say } from './words.js';
+import { isFault, isFigure, joinWords, say } from './words.js';
 
 const numberWords = new Map(
   `zero one two three four five six seven eight nine ten eleven twelve thirteen
@@ -59,10 +59,28 @@ const readNumber = (words, at) => {
     : [value, 1, words[at].raw.includes('.')];
 };
 
+// "las dos abolladas"
+const meansBoth = (words, at) =>
+  /^l[oa]s$/.test(words[at].text) &&
+  words[at + 1]?.text === 'dos' &&
+  Boolean(words[at + 2]) &&
+  isFault(words[at + 2]);
+
 /** Makes one word of each number, with its `value`. */
 export const joinNumbers = (line, words) => {
   const joined = [];
   for (let at = 0; at < words.length;) {
+    if (meansBoth(words, at)) {
+      joined.push(
+        joinWords(line, words.slice(at, at + 2), {
+          text: 'ambos',
+          terms: [],
+          damage: { kind: 'other' },
+        }),
+      );
+      at += 2;
+      continue;
+    }
     const [value, length = 1, isDecimal] = readNumber(words, at) ?? [];
     joined.push(
       value === undefined

@@ -9,9 +9,25 @@ import { isDescriber } from './words.js';
 
 const isOther = word => /^(other|another|una?|otr[oa])$/.test(word?.text);
 
-const readSubsetCount = ([first, second]) => {
-  const isTheOther = /^(the|el|la)$/.test(first.text) && isOther(second);
-  return first.count ?? (isOther(first) || isTheOther ? 1 : undefined);
+const isThe = word => /^(the|el|la)$/.test(word.text);
+
+/** The "left" of "the left one", which singles out one of several. */
+export const findSingledOut = ([first, second, third]) => {
+  const [word, next] = isThe(first) ? [second, third] : [first, second];
+  return next?.text === 'one' &&
+    (isDescriber(word) ||
+      /^(left|right|first|second|third|last)$/.test(word.text))
+    ? word
+    : undefined;
+};
+
+export const readSubsetCount = words => {
+  const [first, second] = words;
+  const isOne =
+    isOther(first) ||
+    (isThe(first) && isOther(second)) ||
+    findSingledOut(words);
+  return first.count ?? (isOne ? 1 : undefined);
 };
 
 // "two broken legs" is a damage, where "two broken" and "two have broken legs"
@@ -21,31 +37,36 @@ const isAboutItems = (words, rest) =>
   rest[0].damage.text === 'missing' ||
   (isAdjectiveFault(rest[0]) && !(words[0].count > 1 && rest[1]?.isPlural));
 
-/** "one with a broken leg", "two of them are scratched": `{ count, rest }`. */
+/** "one with a broken leg", "two of them are scratched": `{ count, which, rest }`. */
 export const readSubset = ({ words }, next, mention) => {
   const count = readSubsetCount(words);
   const most = mention.whole ? mention.whole.count : mention.count - 1;
   if (!(count <= most)) {
     return undefined;
   }
+  const which = findSingledOut(words);
   const from = words.findIndex(
-    (word, at) => at > 0 && !subsetWords.has(word.text) && word.value !== 1,
+    (word, at) =>
+      at > 0 &&
+      word !== which &&
+      !subsetWords.has(word.text) &&
+      word.value !== 1,
   );
   if (from < 0) {
     return next?.opener === 'with' || next?.fact
-      ? { count, rest: [] }
+      ? { count, which, rest: [] }
       : undefined;
   }
   const rest = words.slice(from);
   const thing = findThing(rest);
   const namesAnother = thing && !isPartOf(thing, findOwner(mention)?.entry);
   return !namesAnother && reportsDamage(rest) && isAboutItems(words, rest)
-    ? { count, rest }
+    ? { count, which, rest }
     : undefined;
 };
 
 /** Takes a subset out of its mention, so that only those items get the damage. */
-export const splitOff = (mention, { count, rest }) => {
+export const splitOff = (mention, { count, which, rest }) => {
   const whole = mention.whole ?? mention;
   const damage = rest.length > 0 ? [...whole.damage, rest] : whole.damage;
   whole.listedCount ??= whole.count;
@@ -54,6 +75,9 @@ export const splitOff = (mention, { count, rest }) => {
     ...whole,
     whole,
     count,
+    name: which
+      ? [...whole.name, { ...which, isLater: true }]
+      : [...whole.name],
     facts: { ...whole.facts },
     damage: damage.map(words => [...words]),
     wasDamage: rest.length > 0,

@@ -77,9 +77,11 @@ const findThingAt = (words, from, lexicon) => {
         (!words[to] || words[to].separator) &&
         (from === 0 || /^(an|and)$/.test(words[from - 1].text))
       );
-    // "loose shelf" is a fault once something has been named, and glassware no carton.
+    // "loose shelf" is a fault once something has been named, glassware no carton,
+    // and "pictures the big one" no large picture.
     const isOther =
       (from > 1 && words[from].text === 'loose') ||
+      (said.at(-2)?.text === 'the' && words[to]?.text === 'one') ||
       (entry?.carton && /^(glassware|papers)$/.test(last.text));
     if (
       entry &&
@@ -175,6 +177,10 @@ export const isPartOf = (thing, owner = { name: '' }) => {
     Boolean(partTerms.get(head)?.test(ownerName))
   );
 };
+
+/** What follows these is what they hold: "three totes Christmas decorations". */
+export const isPackedFull = ({ entry, isPlural }) =>
+  Boolean(entry.carton) || (isPlural && entry.name.startsWith('Tote'));
 
 const REACH = 7;
 const GROUP = /^(set|pair|piece|stack|roll|juego|par|rollo)s?$/;

@@ -7,7 +7,8 @@ import { wordSet } from '../../words.js';
 const either = text =>
   `(?:${text
     .trim()
-    .split(/\s*\n\s*/)
+    .split('\n')
+    .map(row => row.trim())
     .join('|')})`;
 
 const OWNER = '(?:the )?(?:owner|customer|shipper|client|member|homeowner)s?';
@@ -128,7 +129,7 @@ export const definiteArticles = wordSet('the el la los las its their su sus');
 // After one of these, a thing is mentioned and not listed.
 export const prepositions =
   wordSet(`of on at in to by from for near under behind
-  around like than about x missing no without inside de del en al por para sin
+  around like matches fits than about x missing no without inside de del en al por para sin
   falta faltan sobre bajo`);
 
 // After one of these a number is a size: "4 poster", "55 inch".
@@ -193,6 +194,9 @@ export const woods =
 export const complaints =
   wordSet(`smell smells smelly odor work works working leak
   leaks flat dead wont doesnt noisy squeaks squeaky funciona sirve prende huele`);
+
+export const REASSURANCE =
+  '(?<!(?:not|no|never|doesnt|isnt) )(?:works|working|funciona|sirve|prende) (?:fine|well|ok|okay|good|great|bien)';
 
 export const subsetWords = wordSet(
   'of them which those these the other otro otra is are has have de ellos ellas esta estan tiene tienen',

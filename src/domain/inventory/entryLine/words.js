@@ -70,7 +70,7 @@ export const readTerms = text => splitWords(text).flatMap(termsOf);
 
 /** Adds what the damage parser makes of each word, as `damage`. */
 export const markDamageWords = (line, words, isSpanish) => {
-  const tokens = readDamageWords(line, { isSpanish });
+  const tokens = readDamageWords(line, { isSpanish, hasSeveralItems: true });
   let at = 0;
   for (const word of words) {
     while (tokens[at] && tokens[at].end <= word.start) {

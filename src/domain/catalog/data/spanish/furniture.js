@@ -175,7 +175,7 @@ china set | vajilla, loza, porcelana, platos, cristalería, trastes, copas, vaso
 breakfast nook | desayunador
 island | isla
 pantry | alacena, despensa, despensero
-trash can | bote de basura, basurero, zafacón, caneca, tacho, cubo de basura, lata de basura, tacho de basura, bote de la basura, tambo de basura, latón de basura
+trash can | bote de basura, basurero, zafacón, caneca, tacho, cubo de basura, lata de basura, tacho de basura, bote de la basura, tambo de basura, pipote, latón de basura
 step stool | escalerita, banco escalera, banquito de escalón, escalón
 pots and pans | ollas y sartenes, olla, sartén, cazuela, cacerola, caldero, batería de cocina, comal, paila, vaporera, tamalera
 dish rack | escurridor, escurreplatos
@@ -206,5 +206,5 @@ crate | huacal, guacal, cajón de madera, caja de madera, jaba, embalaje de made
 pallet | tarima, paleta, palé, estiba
 bundle | bulto, atado, paquete, manojo, amarre
 poster tube | tubo para planos, tubo de cartón
-tote | caja de plástico, caja plástica, contenedor, tina de plástico, envase plástico, recipiente, bin de plástico
+tote | caja de plástico, caja plástica, contenedor, tina de plástico, bote de plástico, envase plástico, recipiente, bin de plástico
 `;
