@@ -228,3 +228,17 @@ test('an admin assigns crew with no signal', async () => {
   await setOnline(carrier, true);
   await onServer('shipments', [{ assignedUserIds: [carrier.packer.id] }]);
 });
+
+test('a change of language shows at once, in sync’s last error too', async () => {
+  await openApp(carrier);
+  await setOnline(carrier, false);
+  await openProfile();
+  await tap('Sync now');
+  await screen.findAllByText(/The server cannot be reached/);
+
+  await tap('Español');
+  await screen.findByText(/No hay conexión con el servidor/);
+  expect(screen.getByRole('tab', { name: 'Embarques' })).toBeOnTheScreen();
+  await tap('Igual que el teléfono');
+  await screen.findByText('Packer');
+});

@@ -16,7 +16,7 @@ const BrandRow = ({ userName }) => {
         variant="title"
         color={colors.onDark}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1}
         style={styles.name}
       >
         Moving Inventory

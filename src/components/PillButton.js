@@ -1,3 +1,4 @@
+// eslint-disable-next-line no-restricted-syntax -- the rest is a timer, not the app's state
 import { useContext, useId, useSyncExternalStore } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, size, space } from '../theme';
@@ -5,6 +6,9 @@ import AppText from './AppText';
 import Icon from './Icon';
 import { PillRestContext } from './pillRest';
 import Touchable from './Touchable';
+
+// With large text, one long word would break in the middle.
+const SHRINK_TO_FIT = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 const PillButton = ({
   label,
@@ -39,6 +43,7 @@ const PillButton = ({
             color={ink}
             center
             maxFontSizeMultiplier={1.4}
+            {...(!label.includes(' ') && SHRINK_TO_FIT)}
           >
             {label}
           </AppText>

@@ -26,6 +26,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) =>
                 variant={isCurrent ? 'labelStrong' : 'label'}
                 color={color}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.1}
               >
                 {t(label)}

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { inLocale } from '../domain/language';
 import {
   listAttention,
   listShipmentAttention,
@@ -8,6 +9,7 @@ import { noFilters } from '../domain/orders/listing';
 import { isAdmin } from '../domain/roles';
 import { useToday } from '../utils/useToday';
 import { fetchAttention } from './actions/office';
+import { useLocale } from './language';
 import { selectDirectory, selectLastSyncedAt } from './selectors';
 import { useShipmentList, useShipmentSearch } from './shipmentSearch';
 import { useAsync } from './useAsync';
@@ -41,7 +43,11 @@ export const useAttention = ({ isWanted = true } = {}) => {
       reload();
     }
   }, [data, reload]);
-  const listed = isWanted ? listAttention(sources) : null;
+  // It outlasts a change of language, so it must depend on the locale.
+  const locale = useLocale();
+  const listed = isWanted
+    ? inLocale(locale, () => listAttention(sources))
+    : null;
   return (
     listed && {
       ...listed,

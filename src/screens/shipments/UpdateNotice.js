@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { Notice } from '../../components';
 import { t } from '../../domain/language';
 import { selectSyncStatus } from '../../store/selectors';
 import { useSelected } from '../../store/workspace';
+import { space } from '../../theme';
 
 const selectUpdateMessage = workspace => {
   const { error } = selectSyncStatus(workspace);
@@ -13,9 +15,16 @@ const UpdateNotice = () => {
   const message = useSelected(selectUpdateMessage);
   return (
     message && (
-      <Notice tone="warning" title={t('Update the app')} message={message} />
+      <Notice
+        tone="warning"
+        title={t('Update the app')}
+        message={message}
+        style={styles.notice}
+      />
     )
   );
 };
+
+const styles = StyleSheet.create({ notice: { marginRight: space.sm } });
 
 export default UpdateNotice;

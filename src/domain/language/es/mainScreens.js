@@ -109,7 +109,7 @@ export default {
   'Not synced since the app opened':
     'Sin sincronizar desde que se abrió la app',
   'Remove the filter {label}': 'Quitar el filtro {label}',
-  Reset: 'Restablecer',
+  Reset: 'Reiniciar',
   Whose: 'De quién',
   'Or on one day': 'O en un día',
   Pieces: 'Piezas',
