@@ -51,7 +51,7 @@ test('a customer who chose Spanish meets no English on an English phone', async 
   await tap('Cuadrilla: desbloquear');
   await screen.findByText('¿Salir sin firmar?');
   expect(listEnglish()).toEqual([]);
-  await tap('Quedarme');
+  await tap(spanish.Stay);
 
   // The report is the crew's to sign.
   await tap('Se niega a firmar');

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
+import { createMove } from '../../server/demo/sample/move.js';
 import { markRestPresent } from '../../src/domain/custody/index.js';
 import { hashOf } from '../../src/domain/documents/canonical.js';
 import { renderPdf } from '../../src/domain/pdf/index.js';
@@ -219,4 +220,18 @@ describe('export', () => {
     );
     expect(await readFile(join(folder, 'kept.zip'), 'utf8')).toBe('mine');
   });
+});
+
+test('verify names an agent and their relation', async () => {
+  const move = createMove();
+  move.addItem('B1');
+  const { signingsFor } = move;
+  move.signingsFor = sitting => {
+    const [crew, customer] = signingsFor(sitting);
+    return [crew, { ...customer, signerName: 'Lena', relation: 'daughter' }];
+  };
+  const [signed] = move.sign({ purpose: 'inventory' });
+  expect(await verify(await renderPdf(signed))).toEqual(
+    outcome(0, 'Lena (agent for the customer: daughter), Jun 8, 2026, 8:01 AM'),
+  );
 });

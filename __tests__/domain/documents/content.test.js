@@ -290,3 +290,21 @@ test('the signed-in person cannot be the absent party', () => {
   expect(() => report('giving')).toThrow('You are signed in');
   expect(report(undefined).documents[0].snapshot.refusal.name).toBe(ben.name);
 });
+
+test('a report of an unsigned hand-off says between whom it was, and not that it was received', async () => {
+  const move = createMove();
+  move.addItem('B1');
+  move.sign({ purpose: 'inventoryAndPickup' });
+  const handOffId = move.start('transfer', {
+    kind: 'outside',
+    name: 'Lee Park',
+    company: 'Mesa Storage',
+  });
+  move.check('B1', { result: 'missing' });
+  const refusal = { reason: 'absent' };
+  const [report] = move.sign({ purpose: 'handOff', handOffId, refusal });
+  const { text } = await readPrinted(report);
+  expect(text).toContain('FROM\nAna Ruiz\nTO\nLee Park\nMesa Storage');
+  expect(text).not.toMatch(/Received by/i);
+  expect(text).not.toMatch(/^tapped$/m);
+});

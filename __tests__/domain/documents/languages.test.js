@@ -130,5 +130,9 @@ test('the claim file is the same from a Spanish phone', async () => {
       ([name, bytes]) => [name, strFromU8(bytes)],
     );
   };
-  expect(await readFiles('es-US')).toEqual(await readFiles('en-US'));
+  const files = await readFiles('es-US');
+  expect(files).toEqual(await readFiles('en-US'));
+  expect(new Map(files).get('item-history.csv')).toMatch(
+    /^"B4",.*Remark \(Inventory\).*Maria Schmidt.*is dust, not damage/m,
+  );
 });

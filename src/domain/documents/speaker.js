@@ -117,7 +117,7 @@ export const createSpeaker = ({
         );
       },
       dollars: ({ amount }) =>
-        `$${inEnglish(() => formatNumber(say(amount).slice(0, 20)))}`,
+        `$${inEnglish(() => formatNumber(Number(say(amount).slice(0, 20))))}`,
       standard: sayStandard,
       damage: recallDamage,
       damageInSentence: facts => sayDamage(facts, ', '),

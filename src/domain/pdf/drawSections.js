@@ -1,4 +1,5 @@
 import { inGroupsOf } from '../collections.js';
+import { phrase } from '../documents/phrase.js';
 import { drawBarcode } from './frame.js';
 import { greys, MARGIN, styles, WIDTH } from './styles.js';
 import { wrap } from './wrap.js';
@@ -57,6 +58,11 @@ export const createSectionDrawer = (flow, { voice, pace }) => {
     return cell;
   };
 
+  const sayTitles = title => ({
+    title: sayAll(title),
+    laterTitle: sayAll(phrase('continued', { title })),
+  });
+
   const drawers = {
     masthead: ({ barcode, paragraphs }) => {
       const { left, bottom } = drawBarcode(flow, barcode);
@@ -85,7 +91,7 @@ export const createSectionDrawer = (flow, { voice, pace }) => {
         return flow.paragraphs(set([{ text: none, style: 'prose' }]));
       }
       return flow.table({
-        title: sayAll(title),
+        ...sayTitles(title),
         columns: columns.map(column => [
           listLines(column.title).join('\n'),
           column.width,
@@ -98,7 +104,7 @@ export const createSectionDrawer = (flow, { voice, pace }) => {
 
     gallery: ({ title, rows, listCells }) =>
       flow.table({
-        title: sayAll(title),
+        ...sayTitles(title),
         columns: Array(PHOTOS_ACROSS).fill(['', WIDTH / PHOTOS_ACROSS]),
         rows: inGroupsOf(PHOTOS_ACROSS, rows),
         padding: 4,

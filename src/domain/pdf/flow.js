@@ -107,6 +107,7 @@ export const createFlow = ({ typesetter, pace, frame }) => {
   // is ruled only around the cells that it has.
   flow.table = async ({
     title,
+    laterTitle = title,
     columns,
     rows,
     cellsOf,
@@ -141,7 +142,7 @@ export const createFlow = ({ typesetter, pace, frame }) => {
       close();
       flow.addPage();
       if (title) {
-        drawHeading(`${title}, continued`);
+        drawHeading(laterTitle);
       }
       open();
     };

@@ -37,7 +37,6 @@ const DocumentScreen = ({ navigation, route, job }) => {
   };
   const share = {
     label: t('Share'),
-    icon: 'share-variant',
     disabled: !file,
     onPress: () => sharePdfs(workspace, job.shipment, [file]),
   };
@@ -46,7 +45,7 @@ const DocumentScreen = ({ navigation, route, job }) => {
         secondary: share,
         primary: nextStepOf(navigation.replace, shipmentId, draft.request),
       }
-    : { primary: share };
+    : { primary: { ...share, icon: 'share-variant' } };
 
   return (
     <Screen

@@ -2,11 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, PillFooter, Screen } from '../../components';
 import { partyName } from '../../domain/custody/index';
 import { phrase } from '../../domain/documents/phrase';
-import {
-  createSpeaker,
-  getAppLanguage,
-  sayInAppLanguage,
-} from '../../domain/documents/speaker';
+import { createSpeaker, getAppLanguage } from '../../domain/documents/speaker';
 import { t } from '../../domain/language';
 import { openPdf } from '../../store/actions/pdfs';
 import { sharePdfs } from '../../store/paperwork';
@@ -14,8 +10,6 @@ import { useWorkspace } from '../../store/workspace';
 import { colors, space } from '../../theme';
 import SignedCopy from './SignedCopy';
 import SignedPdfRow from './SignedPdfRow';
-
-const HAND_BACK = phrase('sign.handBack');
 
 const SignedStep = ({ job, state, onOpenDocument, onDone }) => {
   const workspace = useWorkspace();
@@ -59,10 +53,12 @@ const SignedStep = ({ job, state, onOpenDocument, onDone }) => {
             `${t('{name} has custody.', { name: partyName(sitting.parties[0]) })} `}
           {isRefusal
             ? t('Only the crew signed this report.')
-            : sayInAppLanguage(HAND_BACK)}
+            : t('Please hand the phone back to the crew.')}
         </AppText>
         {!isRefusal && language !== getAppLanguage() && (
-          <AppText center>{createSpeaker({ language })(HAND_BACK)}</AppText>
+          <AppText center>
+            {createSpeaker({ language })(phrase('sign.signedHandBack'))}
+          </AppText>
         )}
       </View>
       <Card flush>

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { Loading, Screen } from '../../components';
+import { useEffect, useState } from 'react';
+import { hideError, Loading, Screen } from '../../components';
 import { GuestLanguageContext, inLanguage } from '../../components/language';
 import {
   chooseReadingLanguage,
@@ -30,6 +30,8 @@ const SigningScreen = ({ navigation, route, job }) => {
   if (isReading && step !== 'sign') {
     setReading(false);
   }
+  // An error on one page says nothing about the next.
+  useEffect(hideError, [step]);
   const reading = useReading(job, state, flow, {
     onRemark: setRemarkSubject,
     onValue: setValuedLine,

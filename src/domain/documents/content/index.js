@@ -1,4 +1,8 @@
-import { describeChain, describeGaps } from '../handOff/chainContent.js';
+import {
+  describeChain,
+  describeGaps,
+  describeUnsignedParties,
+} from '../handOff/chainContent.js';
 import { describeCheckOff, describeParties } from '../handOff/content.js';
 import { countFindings, describeFindings } from '../handOff/findingsContent.js';
 import { ifAny, joined, phrase } from '../phrase.js';
@@ -67,6 +71,7 @@ export const describeDocument = (
   return [
     describeHeader(snapshot),
     handOffId && !refusal && describeParties(paper),
+    handOff && refusal && describeUnsignedParties(paper),
     refusal && describeRefusal(refusal),
     describeGaps(paper),
     handOff && describeCheckOff(paper),

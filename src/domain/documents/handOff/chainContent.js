@@ -1,7 +1,37 @@
-import { body, column, gap, quiet, strong } from '../content/paragraphs.js';
+import {
+  body,
+  column,
+  gap,
+  labelledBox,
+  quiet,
+  strong,
+} from '../content/paragraphs.js';
 import { asTime, ifAny, phrase } from '../phrase.js';
 
 // What every document says of the hand-offs before it.
+
+// Its signers do not say between whom an unsigned hand-off was. "Received by"
+// would claim too much.
+export const describeUnsignedParties = ({ snapshot: { handOff, version } }) =>
+  version > 1 && {
+    id: 'parties',
+    type: 'boxes',
+    part: 'terms',
+    boxes: [
+      labelledBox(
+        270,
+        phrase('chainFrom'),
+        handOff.fromParty,
+        quiet(handOff.fromCompany),
+      ),
+      labelledBox(
+        270,
+        phrase('chainTo'),
+        handOff.toParty,
+        quiet(handOff.toCompany),
+      ),
+    ],
+  };
 
 // A hand-off that only the crew sealed is a gap, which every later document names.
 export const describeGaps = ({ snapshot: { chain = [] } }) => {

@@ -27,8 +27,8 @@ export const commonPhrases = {
     '{day}, {hourOf12}:{minutes} {half} {zone}',
     '{day}, {hourOf12}:{minutes} {half} {zone}',
   ],
-  beforeNoon: ['AM', 'a. m.'],
-  afterNoon: ['PM', 'p. m.'],
+  beforeNoon: ['AM', 'a.\u00a0m.'],
+  afterNoon: ['PM', 'p.\u00a0m.'],
   yes: ['Yes', 'Sí'],
   no: ['No', 'No'],
   none: ['None', 'Ninguno'],
@@ -64,6 +64,7 @@ export const commonPhrases = {
   ],
   'banner.draft': ['DRAFT · NOT SIGNED', 'BORRADOR · SIN FIRMAR'],
   'banner.reprint': ['REPRINT FROM THE SIGNED RECORD', 'REIMPRESIÓN'],
+  continued: ['{title}, continued', '{title}, continuación'],
   pageNumber: ['Page {page} of {pages}', 'Página {page} de {pages}'],
   identity: [
     'Document {id} · SHA-256 {hash}',

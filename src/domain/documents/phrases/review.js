@@ -106,9 +106,9 @@ export const reviewPhrases = {
   'sign.turn': ['{party} · {turn} of {turns}', '{party} · {turn} de {turns}'],
   'sign.details': ['Details', 'Detalles'],
   'sign.electronically': ['Signing electronically', 'Firma electrónica'],
-  'sign.handBack': [
-    'Please hand the phone back to the crew.',
-    'Por favor, devuelva el teléfono a la cuadrilla.',
+  'sign.signedHandBack': [
+    'Signed. Please hand the phone back to the crew.',
+    'Firmado. Por favor, devuelva el teléfono a la cuadrilla.',
   ],
   'agent.choice': ['I am an agent for {name}', 'Soy representante de {name}'],
   'agent.name': ['Agent’s name', 'Nombre del representante'],

@@ -128,6 +128,8 @@ export default {
   Signing: 'Firma',
   'Signing can’t go on. Please hand the phone back to the crew.':
     'No se puede seguir con la firma. Por favor, devuelva el teléfono a la cuadrilla.',
+  'Please hand the phone back to the crew.':
+    'Por favor, devuelva el teléfono a la cuadrilla.',
   'Leave signing': 'Salir de la firma',
   'The crew alone signs an exception report that records this. The hand-off stays open for that signature. Later hand-offs can go ahead, and will say that this one is not signed.':
     'Solo la cuadrilla firma un informe de excepciones que lo registra. El traspaso queda pendiente de esa firma. Los traspasos siguientes pueden hacerse, y dirán que este no está firmado.',
@@ -157,7 +159,7 @@ export default {
   'Leave without signing?': '¿Salir sin firmar?',
   'Signatures given so far are discarded. Remarks are kept.':
     'Se descartan las firmas dadas hasta ahora. Las observaciones se conservan.',
-  Stay: 'Quedarme',
+  Stay: 'Seguir',
   Leave: 'Salir',
   'I am on the crew': 'Soy de la cuadrilla',
   'Crew: unlock': 'Cuadrilla: desbloquear',
