@@ -105,7 +105,6 @@ export default {
   'Review the findings': 'Revisar los hallazgos',
   'Sign changes': 'Firmar cambios',
   'Go to check-off': 'Ir a verificar',
-  'Open {tag}': 'Abrir {tag}',
   'Before signing': 'Antes de firmar',
   'Start review': 'Empezar revisión',
   'This is a new inventory of every item. It names the one that it replaces, which is kept unchanged.':
