@@ -52,6 +52,7 @@ const buildVersion = (change, name, userId, versions) => {
     ...(seen?.work && name === 'deleted' && { work: seen.work }),
     ...(seen?.renames &&
       roomFields.includes(name) && { renames: seen.renames }),
+    ...(seen?.beside?.[name] !== undefined && { beside: seen.beside[name] }),
     ...(seen?.follows && name === 'room' && { follows: true }),
   };
 };

@@ -6,6 +6,7 @@ import {
   noteFields,
   setFields,
 } from '../records/versions.js';
+import { describeBeside } from './cities.js';
 import { listRenameIds } from './roomRenames.js';
 import { listAdditions } from './sets.js';
 import { createWorkFinder, listEdits, workTypes } from './work.js';
@@ -71,6 +72,12 @@ export const createSeenDescriber = contents => {
       const renames = listRenameIds(shipment, names);
       if (renames.length > 0) {
         seen.renames = renames;
+      }
+    }
+    if (record && type === 'shipments') {
+      const beside = describeBeside(record, edit);
+      if (Object.keys(beside).length > 0) {
+        seen.beside = beside;
       }
     }
     if (edit.followsRename) {

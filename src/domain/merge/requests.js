@@ -8,6 +8,7 @@ import {
   writableFields,
 } from '../records/types.js';
 import { ruleError } from '../errors/index.js';
+import { partnerFields } from './cities.js';
 
 export const changeTypes = [...Object.keys(writableFields), 'sittings'];
 
@@ -29,6 +30,13 @@ const seenSchema = v.object({
   work: v.optional(listUpTo(id, limits.idsSeen)),
   // The renames of the rooms that the change names.
   renames: v.optional(versionIds),
+  // By address, the corrected city that went with it, and by city the address.
+  beside: v.optional(
+    v.record(
+      v.picklist(Object.keys(partnerFields)),
+      v.pipe(v.string(), v.maxLength(limits.address)),
+    ),
+  ),
   // The change only carries out a room's rename.
   follows: v.optional(v.boolean()),
 });

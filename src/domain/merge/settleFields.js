@@ -1,24 +1,7 @@
 import { damageShorthand } from '../damage/describe.js';
 import { findWinner, listVersions, setFields } from '../records/versions.js';
+import { findSignedCities, settleCities } from './cities.js';
 import { listMembers } from './sets.js';
-
-const cityFields = { originCity: 'originAddress', destCity: 'destAddress' };
-
-// A city corrects the address that its author had, which may have lost.
-const findSignedCity = (order, name) => {
-  const address = cityFields[name];
-  const fitsSignedAddress = city => {
-    const typed = listVersions(order, address)
-      .filter(({ by, at }) => by === city.by && at <= city.at)
-      .pop();
-    return (
-      !typed ||
-      typed.at === order.createdAt ||
-      typed.value === order.signedAs[address]
-    );
-  };
-  return listVersions(order, name).filter(fitsSignedAddress).pop()?.value ?? '';
-};
 
 const listValues = (record, name) =>
   listVersions(record, name).map(({ value }) => value);
@@ -41,8 +24,7 @@ const findSignedCodes = damage => {
 const signedValues = {
   shipments: order => ({
     ...order.signedAs,
-    originCity: findSignedCity(order, 'originCity'),
-    destCity: findSignedCity(order, 'destCity'),
+    ...findSignedCities(order),
   }),
   damages: damage => ({
     ...findSignedCodes(damage),
@@ -66,6 +48,9 @@ export const settleFields = (type, record, names) => {
       rooms: listVersions(record, 'rooms'),
     };
     settled.rooms = listMembers(record, 'rooms');
+  }
+  if (type === 'shipments') {
+    Object.assign(settled, settleCities(settled, names));
   }
   return record.signedAs
     ? { ...settled, ...signedValues[type](record), deleted: false }

@@ -1,7 +1,10 @@
 import { compact, wordsOf } from '../words.js';
 import { cityOf, streetOf } from './addresses.js';
 
-const cityFields = { originAddress: 'originCity', destAddress: 'destCity' };
+export const cityFields = {
+  originAddress: 'originCity',
+  destAddress: 'destCity',
+};
 
 const joinWords = text => ` ${wordsOf(text).join(' ')} `;
 

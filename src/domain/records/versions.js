@@ -9,6 +9,7 @@ import { compareText } from '../strings.js';
 //   added, removed   in place of `value`, for a list that merges as a set
 //   work       on a deletion, the ids of the work that its author had seen
 //   renames    on a room's name, the renames of it that its author had seen
+//   beside     on an address, the corrected city that went with it, and the reverse
 //   follows    it only carries out a room's rename
 
 const FIRST = 'first-';
