@@ -1,5 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import { completeCustodyHeaders } from './services/custodyHeaders.js';
+import { releaseEarlierDepartures } from './services/departures.js';
 import { createLastSyncs } from './services/lastSyncs.js';
 import { connect, migrate } from './storage/database.js';
 import { openMedia } from './storage/media.js';
@@ -36,6 +37,7 @@ export const openBackend = async ({
     };
     if (upgrade) {
       await completeCustodyHeaders(backend);
+      await releaseEarlierDepartures(backend);
     }
     return backend;
   } catch (error) {

@@ -1,6 +1,8 @@
 import { createMove } from '../../server/demo/sample/move.js';
+import { releaseEarlierDepartures } from '../../server/services/departures.js';
 import { MINUTE } from '../../src/domain/durations.js';
 import { newId } from '../../src/domain/ids.js';
+import { inLocale } from '../../src/domain/language/index.js';
 import { change, jpeg, newOrder } from '../support/backendFixtures.js';
 import { PASSWORD } from '../support/realBackend.js';
 import { sha256 } from '../support/sha256.js';
@@ -99,6 +101,32 @@ describe('a member', () => {
       { holderUserId: null },
       { holderUserId: null },
     ]);
+  });
+
+  test('who was removed under 0.2.0 leaves them at the upgrade', async () => {
+    const { admin, packer, driver, server } = world;
+    await admin.send(
+      newOrder('open', { assignedUserIds: [packer.user.id, driver.user.id] }),
+      change('tagRolls', 'held', {
+        prefix: 'B',
+        colour: 'blue',
+        startNo: 1,
+        endNo: 9,
+        nextNo: 1,
+        holderUserId: packer.user.id,
+      }),
+    );
+    await server.backend.db
+      .updateTable('users')
+      .set({ removed: 1 })
+      .where('id', '=', packer.user.id)
+      .execute();
+    const { cursor } = await admin.pull();
+    await releaseEarlierDepartures(server.backend);
+    expect(await admin.pull({ since: cursor })).toMatchObject({
+      shipments: [{ assignedUserIds: [driver.user.id] }],
+      tagRolls: [{ holderUserId: null }],
+    });
   });
 });
 
@@ -223,6 +251,11 @@ test('a hand-in says what it holds, whatever else is in it', async () => {
     },
     { shipmentId: '', signed: [{ title: 'A change that cannot be read' }] },
   ]);
+
+  const inSpanish = await inLocale('es-US', admin.handIns);
+  expect(inSpanish.handIns[0].shipments[1].signed[0].title).toBe(
+    'Un cambio que no se puede leer',
+  );
 });
 
 test('unsigned changes and outstanding uploads are listed until they are dealt with', async () => {
