@@ -5,12 +5,14 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 // `action` sits beside the pressable part, since a button may not hold another.
+// A `chip` goes under the words where it would squeeze them.
 const ListRow = ({
   title,
   subtitle,
   icon,
   left,
   right,
+  chip,
   action,
   chevron,
   color,
@@ -32,11 +34,14 @@ const ListRow = ({
         <>
           {icon && <Icon name={icon} color={color} />}
           {left}
-          <View style={styles.words}>
-            <AppText variant="strong" color={color}>
-              {title}
-            </AppText>
-            {subtitle ? <AppText variant="label">{subtitle}</AppText> : null}
+          <View style={styles.wrapping}>
+            <View style={styles.words}>
+              <AppText variant="strong" color={color}>
+                {title}
+              </AppText>
+              {subtitle ? <AppText variant="label">{subtitle}</AppText> : null}
+            </View>
+            {chip}
           </View>
           {right}
           {press.selected && <Icon name="check" />}
@@ -65,7 +70,15 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.sm,
   },
-  words: { flex: 1 },
+  wrapping: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 });
 
 export default ListRow;

@@ -3,14 +3,14 @@ import {
   itemTimeline,
   partyName,
 } from '../custody/index.js';
-import { describeDamage } from '../damage/index.js';
+import { translateDamage } from '../damage/index.js';
 import { t } from '../language/index.js';
 import { sortByTag } from '../tags/labels.js';
 
 export const describeDamages = damages =>
   damages
     .map(damage =>
-      [describeDamage(damage), damage.note].filter(Boolean).join(', '),
+      [translateDamage(damage), damage.note].filter(Boolean).join(', '),
     )
     .join('; ');
 
@@ -34,14 +34,15 @@ export const describeCrewRecord = (job, item) =>
       !isDamageAlone && describeResult(step),
       describeDamages(step.damages),
     ].filter(Boolean);
-    return facts.length > 0 ? `${step.title}: ${facts.join('; ')}` : step.title;
+    const title = t(step.title);
+    return facts.length > 0 ? `${title}: ${facts.join('; ')}` : title;
   });
 
 const isLoss = ({ result, lost, shortBy }) =>
   result === 'missing' || (lost ?? shortBy) > 0;
 
 const describeStep = ({ title, at, handOffId }) => ({
-  step: title,
+  step: title && t(title),
   at,
   handOffId,
 });

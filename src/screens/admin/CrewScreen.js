@@ -73,7 +73,7 @@ const CrewScreen = ({ navigation }) => {
           <ListRow
             title={item.name}
             subtitle={describeMember(item)}
-            right={chipOf(item)}
+            chip={chipOf(item)}
             chevron
             onPress={() =>
               setOpen({

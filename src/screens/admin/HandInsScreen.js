@@ -8,6 +8,7 @@ import {
   PillFooter,
   Screen,
 } from '../../components';
+import { describeServerError } from '../../domain/errors';
 import { plural, t } from '../../domain/language';
 import {
   acceptHandIn,
@@ -32,7 +33,7 @@ const describeEmptyList = () => ({
 });
 
 const noticeOf = ({ accepted, refused }) => {
-  const reasons = Array.from(new Set(refused.map(one => one.message)));
+  const reasons = Array.from(new Set(refused.map(describeServerError)));
   return refused.length === 0
     ? {
         tone: 'success',

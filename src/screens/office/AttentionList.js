@@ -71,7 +71,7 @@ const AttentionList = ({ attention, onBack }) => {
           <ListRow
             title={shipmentTitle(row.shipment)}
             subtitle={row.message}
-            right={
+            chip={
               <StatusChip
                 label={t(attentionReasons[row.reason].label)}
                 tone={attentionReasons[row.reason].tone}

@@ -6,6 +6,7 @@ import {
   Screen,
   StatusChip,
 } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
 import { english, t } from '../../domain/language';
 import { listFindings } from '../../domain/office/findings';
 import { lastName } from '../../domain/orders/names';
@@ -50,13 +51,13 @@ const FindingsScreen = ({ navigation, job }) => {
         }) => (
           <ListRow
             chevron
-            title={`${item.tagLabel} ${item.name}`}
+            title={`${item.tagLabel} ${translateItemName(item.name)}`}
             subtitle={[
               description,
               `${step}, ${formatDate(at)}`,
               t('In the care of {custodian}', { custodian }),
             ].join('\n')}
-            right={
+            chip={
               <StatusChip
                 label={t(chips[kind].label)}
                 tone={chips[kind].tone}

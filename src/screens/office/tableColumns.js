@@ -6,6 +6,6 @@ export const tableColumns = {
   customer: { label: english('Customer'), style: { flex: 3 } },
   route: { label: english('Route'), style: { flex: 3 } },
   moveDate: { label: english('Move date'), style: { width: 104 } },
-  itemCount: { label: english('Items'), style: { width: 70 } },
-  status: { label: english('Status'), style: { width: 196 } },
+  itemCount: { label: english('Items'), style: { width: 92 } },
+  status: { label: english('Status'), style: { width: 190 } },
 };
