@@ -36,10 +36,11 @@ test('the office at a desk', async t => {
   const readPath = () => new URL(page.url()).pathname;
   const step = (name, run) =>
     t.test(name, async () => {
-      await page.goto(backend.serverUrl);
+      await desk.go('Shipments');
       await row('AB-100').waitFor();
       await run().catch(async error => {
         await screenshot(page, 'office-failure');
+        await page.goto(backend.serverUrl);
         throw error;
       });
     });
@@ -69,6 +70,7 @@ test('the office at a desk', async t => {
       await desk.type('Number, customer or city', 'portland');
       await row('AB-100').waitFor({ state: 'detached' });
       assert.deepEqual(await listNumbers(), ['AB-101']);
+      await desk.type('Number, customer or city', '');
     },
   );
 
@@ -131,6 +133,7 @@ test('the office at a desk', async t => {
         /Delivered\s+Missing or short, \+2/,
       );
       assert.equal(await trouble('AB-106', /./).count(), 0);
+      const seenPaths = new Set();
       for (const [number, reason, cause] of [
         ['AB-100', 'Missing or short', /B2 Mirror/],
         ['AB-100', 'New damage', /Gouged: top/],
@@ -147,7 +150,10 @@ test('the office at a desk', async t => {
         );
         await desk.tap(trouble(number, reason));
         await seeText(desk, cause);
-        await look(desk, `office-cause-${reason.split(' ')[0]}`);
+        if (!seenPaths.has(readPath())) {
+          seenPaths.add(readPath());
+          await look(desk, `office-cause-${reason.split(' ')[0]}`);
+        }
         await page.goBack();
         await heading('Needs attention');
       }

@@ -153,7 +153,9 @@ const settle = async page => {
 
 export const checkAccessibility = async page => {
   await settle(page);
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(axe.source);
+  }
   const { violations } = await page.evaluate(
     runOnly => window.axe.run({ runOnly }),
     WCAG_AA,
