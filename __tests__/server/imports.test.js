@@ -1,5 +1,6 @@
 import { createMove } from '../../server/demo/sample/move.js';
 import { up as addImportedRows } from '../../server/storage/migrations/002-imported-rows.js';
+import { inLocale } from '../../src/domain/language/index.js';
 import { citiesOf } from '../../src/domain/orders/addresses.js';
 import {
   listStanding,
@@ -232,6 +233,23 @@ describe.each([
     });
     expect(await fetchOrder()).toMatchObject({ deleted: false, ...row });
   });
+});
+
+test('problems come in the language of the app that asks, and of no other', async () => {
+  const listProblems = locale =>
+    inLocale(locale, () =>
+      importLines([
+        `${HEADER},Phone`,
+        '1,,A,B,soon,',
+        '2,Lee,A,B,2027-01-06,abc',
+      ]),
+    ).catch(({ body }) => body.problems.map(({ message }) => message));
+  expect(await listProblems('es-US')).toEqual([
+    'Cliente: Está vacío.',
+    expect.stringContaining('"soon" no es una fecha'),
+    'Teléfono: "abc" no es un número de teléfono.',
+  ]);
+  expect((await listProblems('en-US'))[0]).toBe('Customer: This is empty.');
 });
 
 test('a preview saves nothing, and says what saving then does', async () => {

@@ -5,8 +5,10 @@ import { MAX_IMPORT_BYTES } from '../../src/domain/limits.js';
 import {
   describeDates,
   describeIgnoredColumns,
+  describeLetters,
   describeProblem,
   describeRow,
+  importEncodings,
   outcomeLabels,
 } from '../../src/domain/orders/importWording.js';
 import { layouts, readImportFile } from '../import/index.js';
@@ -28,12 +30,14 @@ const addColumn = (text, columns) => {
   return { ...columns, [header]: field || null };
 };
 
-const describeReading = ({ sheet, sheets, columns, dates }) =>
+const describeReading = ({ sheet, sheets, columns, dates, letters }) =>
   [
     sheets.length > 1 &&
       `Read the sheet ${sheet}. To read another of ${sheets.join(', ')}, add --sheet.`,
     describeIgnoredColumns(columns),
     describeDates(dates),
+    letters &&
+      `${describeLetters(letters)} It is read as --encoding ${letters.encoding}.`,
   ].filter(Boolean);
 
 const describeResult = result =>
@@ -60,8 +64,20 @@ function printRows(file) {
 async function runImport(kind, path, options) {
   // One byte past the limit is enough for the reader to refuse the file.
   const bytes = await buffer(createReadStream(path, { end: MAX_IMPORT_BYTES }));
-  const { dateOrder, sheet, column: columns, restore, preview } = options;
-  const file = await readImportFile(kind, bytes, { dateOrder, sheet, columns });
+  const {
+    dateOrder,
+    sheet,
+    encoding,
+    column: columns,
+    restore,
+    preview,
+  } = options;
+  const file = await readImportFile(kind, bytes, {
+    dateOrder,
+    sheet,
+    encoding,
+    columns,
+  });
   if (options.dryRun) {
     printRows(file);
     return;
@@ -90,6 +106,11 @@ export const importFile = new Command('import')
       'mdy',
       'dmy',
     ]),
+  )
+  .addOption(
+    new Option('--encoding <name>', 'a text file’s, if it is misread').choices(
+      Object.keys(importEncodings),
+    ),
   )
   .option('--sheet <name>', 'the sheet of a workbook to read')
   .option(

@@ -13,14 +13,14 @@ export const layouts = { shipments: shipmentLayout, loads: loadLayout };
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
 // The readers' libraries are large, so only an import loads them.
-const readSheets = async bytes =>
+const readSheets = async (bytes, { encoding }) =>
   bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE
     ? (await import('./readWorkbook.js')).readWorkbook(bytes)
-    : [(await import('./readText.js')).readText(bytes)];
+    : [(await import('./readText.js')).readText(bytes, encoding)];
 
 /**
  * Reads an .xlsx, CSV or TSV file of shipments or loads, as `readRows` does.
- * The options are `dateOrder`, `sheet`, and `columns` from header to field.
+ * The options are `dateOrder`, `sheet`, `encoding`, and `columns` from header to field.
  */
 export async function readImportFile(kind, bytes, options = {}) {
   if (bytes.length > MAX_IMPORT_BYTES) {
@@ -32,5 +32,5 @@ export async function readImportFile(kind, bytes, options = {}) {
       ),
     );
   }
-  return readRows(await readSheets(bytes), layouts[kind], options);
+  return readRows(await readSheets(bytes, options), layouts[kind], options);
 }

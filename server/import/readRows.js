@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { t } from '../../src/domain/language/index.js';
+import { t, translateKnown } from '../../src/domain/language/index.js';
 import { isEmailAddress } from '../../src/domain/records/fields.js';
 import { createDateReader } from './readDates.js';
 import { quoted } from './readError.js';
@@ -52,7 +52,10 @@ export function readRows(sheets, layout, options) {
       return { output: date, messages: problem ? [problem] : [] };
     }
     const { output, issues = [] } = v.safeParse(fields[field][1], value);
-    return { output, messages: issues.map(issue => issue.message) };
+    return {
+      output,
+      messages: issues.map(issue => translateKnown(issue.message)),
+    };
   }
 
   function checkRow(cells, complain) {

@@ -189,6 +189,7 @@ export function readTable(sheets, layout, options) {
     sheet: header.sheet,
     sheets: header.sheets,
     columns: describeColumns(header, examples),
+    letters: sheets[0].letters,
   };
   const problem = findHeaderProblem(header);
   if (problem) {

@@ -1,31 +1,10 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { chardet } from 'jschardet';
 import Papa from 'papaparse';
-import { t } from '../../src/domain/language/index.js';
-import { fileError, tooManyRows } from './readError.js';
+import { decodeText } from './decodeText.js';
+import { tooManyRows } from './readError.js';
 
 const LONGEST_HEADER = 8000;
 // A spreadsheet may save all of its million rows, though they are empty.
 const MOST_LINES = 1100000;
-
-// What spreadsheets save in the Americas and western Europe.
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'cp1252'];
-
-function decode(bytes) {
-  const { encoding } = chardet.detect(bytes, {
-    maxBytes: bytes.length + 1,
-    includeEncodings: ENCODINGS,
-  });
-  if (!encoding) {
-    throw fileError(
-      'not_text',
-      t(
-        'This is not an .xlsx, CSV or TSV file. In the spreadsheet, use Save As and choose .xlsx or CSV UTF-8.',
-      ),
-    );
-  }
-  return legacyHookDecode(bytes, encoding);
-}
 
 function countLines(text, from, to) {
   let count = 0;
@@ -50,8 +29,9 @@ function forEachRow(text, { line, delimiter }, visit) {
 }
 
 /** A CSV or TSV file, as the one sheet that `readTable` takes. */
-export function readText(bytes) {
-  const text = decode(bytes).replace(/\r\r\n|\r\n?/g, '\n');
+export function readText(bytes, encoding) {
+  const { text: decoded, letters } = decodeText(bytes, encoding);
+  const text = decoded.replace(/\r\r\n|\r\n?/g, '\n');
   if (countLines(text, 0, text.length) > MOST_LINES) {
     throw tooManyRows(MOST_LINES);
   }
@@ -75,5 +55,5 @@ export function readText(bytes) {
     });
   }
 
-  return { name: null, listFirstRows };
+  return { name: null, letters, listFirstRows };
 }

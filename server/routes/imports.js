@@ -1,7 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import * as v from 'valibot';
 import { MAX_IMPORT_BYTES } from '../../src/domain/limits.js';
-import { outcomeLabels } from '../../src/domain/orders/importWording.js';
+import {
+  importEncodings,
+  outcomeLabels,
+} from '../../src/domain/orders/importWording.js';
 import { locale } from './locale.js';
 import { counts } from './replies.js';
 
@@ -18,6 +21,7 @@ const importOptions = v.object({
   locale,
   dateOrder: v.optional(dateOrder),
   sheet: v.optional(v.string()),
+  encoding: v.optional(v.picklist(Object.keys(importEncodings))),
   columns: inJson(
     v.record(v.string(), v.nullable(v.string())),
     'A JSON object from a header to its field, or to null to ignore it',
@@ -60,6 +64,9 @@ const importResult = v.object({
         field: v.nullable(v.string()),
         example: v.string(),
       }),
+    ),
+    letters: v.optional(
+      v.object({ encoding: v.string(), example: v.string() }),
     ),
     dates: v.object({
       order: v.nullable(dateOrder),

@@ -59,6 +59,34 @@ export const outcomeLabels = {
   deleted: english('Deleted, so left out'),
 };
 
+/** The encodings that an admin can say a text file has. */
+export const importEncodings = {
+  'utf-8': 'UTF-8',
+  cp1252: english('Western (Windows)'),
+  macroman: english('Western (Mac)'),
+  cp850: english('Western (MS-DOS)'),
+  cp1250: english('Central European'),
+  cp1257: english('Baltic'),
+  cp1254: english('Turkish'),
+  cp1258: english('Vietnamese'),
+  cp1251: english('Cyrillic (Windows)'),
+  'koi8-r': english('Cyrillic (KOI8-R)'),
+  cp1253: english('Greek'),
+  cp1255: english('Hebrew'),
+  cp1256: english('Arabic'),
+  cp874: english('Thai'),
+  cp932: english('Japanese'),
+  cp949: english('Korean'),
+  gb18030: english('Simplified Chinese'),
+  big5hkscs: english('Traditional Chinese'),
+};
+
+export const describeLetters = ({ example }) =>
+  t(
+    'Check that this reads right: “{example}”. If not, choose another encoding.',
+    { example },
+  );
+
 export const describeProblem = ({ line, message }) =>
   line ? t('Line {line}: {message}', { line, message }) : message;
 

@@ -8,6 +8,7 @@ import {
   Row,
   StatusChip,
 } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
 import { t } from '../../domain/language';
 import { describeCrewRecord } from '../../domain/office/findings';
 import { formatDate, formatDateTime } from '../../utils/dates';
@@ -44,7 +45,7 @@ const CustomerReportCard = ({ job, entry, onWithdraw }) => {
           plain
           chevron
           key={item.id}
-          title={`${item.tagLabel} ${item.name}`}
+          title={`${item.tagLabel} ${translateItemName(item.name)}`}
           subtitle={describeCrewRecord(job, item).join('\n')}
           onPress={() =>
             navigation.navigate('ItemHistory', {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { AppText, Card, Checkbox, SearchField } from '../../components';
+import { translateItemName } from '../../domain/catalog/translate';
 import { itemMatcher } from '../../domain/inventory/itemMatcher';
 import { t } from '../../domain/language';
 import { sortByTag } from '../../domain/tags/labels';
@@ -28,7 +29,7 @@ const ItemChooser = ({ job, value: chosenIds, onChange }) => {
       {shown.map(({ id, tagLabel, name }) => (
         <Checkbox
           key={id}
-          label={`${tagLabel} ${name}`}
+          label={`${tagLabel} ${translateItemName(name)}`}
           value={chosenIds.includes(id)}
           onChange={isOn =>
             onChange(

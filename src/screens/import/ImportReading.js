@@ -1,8 +1,16 @@
-import { AppText, Card, ChipGroup, LinkButton } from '../../components';
+import {
+  AppText,
+  Card,
+  ChipGroup,
+  Dropdown,
+  LinkButton,
+} from '../../components';
 import { t } from '../../domain/language';
 import {
   describeDates,
   describeIgnoredColumns,
+  describeLetters,
+  importEncodings,
 } from '../../domain/orders/importWording';
 import ColumnChoices from './ColumnChoices';
 
@@ -10,6 +18,12 @@ const listDateOrders = () => [
   { value: 'mdy', label: t('Month first') },
   { value: 'dmy', label: t('Day first') },
 ];
+
+const listEncodings = () =>
+  Object.entries(importEncodings).map(([value, label]) => ({
+    value,
+    label: t(label),
+  }));
 
 // How the file was read. Without `onChoose` it only tells.
 const ImportReading = ({
@@ -20,7 +34,7 @@ const ImportReading = ({
   onShowColumns,
   onChoose,
 }) => {
-  const { sheet, sheets, columns, dates } = reading;
+  const { sheet, sheets, columns, dates, letters } = reading;
   const question = dates?.question;
   return (
     <Card title={t('How the file is read')}>
@@ -32,6 +46,18 @@ const ImportReading = ({
           disabled={disabled || !onChoose}
           onChange={name => onChoose({ sheet: name })}
         />
+      )}
+      {letters && onChoose && (
+        <>
+          <AppText>{describeLetters(letters)}</AppText>
+          <Dropdown
+            label={t('Encoding')}
+            options={listEncodings()}
+            value={letters.encoding}
+            disabled={disabled}
+            onChange={encoding => onChoose({ encoding })}
+          />
+        </>
       )}
       {question && (
         <>

@@ -12,7 +12,7 @@ const resultFields = {
 };
 
 // A request is `{ kind, file, choices }`, and its choices are `dateOrder`,
-// `sheet`, `columns` and `restore`.
+// `sheet`, `encoding`, `columns` and `restore`.
 const sendFile = async ({ api, drafts }, { kind, file, choices }, preview) => {
   if (file.blob.size > MAX_IMPORT_BYTES) {
     throw ruleError('import_too_large', { megabytes: MAX_IMPORT_MEGABYTES });

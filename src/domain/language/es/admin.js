@@ -46,8 +46,6 @@ export default {
     'Si alguien elimina una orden, se guarda aquí con sus artículos.',
   'Order {number} restored': 'Orden {number} restaurada',
   'Number or customer': 'Número o cliente',
-  '{count} item': '{count} artículo',
-  '{count} items': '{count} artículos',
   'Deleted by {name} · {time}': 'Eliminada por {name} · {time}',
   'Nothing to review': 'Nada que revisar',
   'When you remove someone, work still on their phone arrives here.':
@@ -76,7 +74,6 @@ export default {
     'Además de estos, {count} cambios más.',
   'Invite a crew member': 'Invitar a la cuadrilla',
   'Make invite link': 'Crear invitación',
-  'E-mail': 'Correo',
   Role: 'Puesto',
   'No keys yet': 'Aún no hay claves',
   'With a key, your load app sends its loads and reads back the counts of linked shipments.':

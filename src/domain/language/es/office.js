@@ -14,7 +14,6 @@ export default {
   'Record damaged': 'Registro dañado',
   'The server cannot read one of its signed records.':
     'El servidor no puede leer uno de sus registros firmados.',
-  'Signed twice': 'Firmado dos veces',
   'Two phones signed for the same items.':
     'Dos teléfonos firmaron por los mismos artículos.',
   'Unsigned changes': 'Cambios sin firmar',
@@ -41,7 +40,6 @@ export default {
   'kept by the customer': 'se lo quedó el cliente',
   'no damage noted': 'sin daño anotado',
   '{count} of {quantity} missing': 'Faltan {count} de {quantity}',
-  Missing: 'Falta',
   '{from} to {to}': '{from} a {to}',
   '{name} last synced on {time}.': '{name} sincronizó por última vez el {time}',
   '{name} has never synced.': '{name} nunca ha sincronizado.',
@@ -86,7 +84,7 @@ export default {
   'Loads come from your carrier’s load app, or from an admin’s import.':
     'Las cargas vienen de la app de cargas de su empresa, o las importa un administrador.',
   'Link load · {number}': 'Vincular carga · {number}',
-  Unlink: 'Desvincular',
+  Unlink: 'Quitar',
   Link: 'Vincular',
   'Load number or city': 'Número de carga o ciudad',
   'All loads': 'Todas las cargas',
@@ -94,7 +92,7 @@ export default {
   'Unlink load {loadNumber}?': '¿Desvincular la carga {loadNumber}?',
   'The load app will no longer show this shipment on the load.':
     'La app de cargas ya no mostrará este embarque en la carga.',
-  'Yes, unlink': 'Sí, desvincular',
+  'Yes, unlink': 'Sí, quitar',
   'Everything ({count})': 'Todo ({count})',
   'Without the server, this list lacks unsigned changes, uploads and silent crew.':
     'Sin el servidor, esta lista no incluye cambios sin firmar, archivos sin subir ni cuadrillas sin noticias.',
