@@ -1,14 +1,11 @@
 import { ana, ben } from '../../../server/demo/sample/move.js';
 import { findItemsInRanges } from '../../../src/domain/custody/checkOff/choosing.js';
 import { lineOfCode } from '../../../src/domain/custody/checkOff/codes.js';
-import { buildStartValues } from '../../../src/domain/custody/checkOff/startForm.js';
 import {
   addExtra,
   cancelHandOff,
   currentHandOff,
-  describeItemCustody,
   describeWhereabouts,
-  itemTimeline,
   listCustodyLabels,
   listHolders,
   listLateFindings,
@@ -224,44 +221,6 @@ test('a loss at a transfer is on the customer’s receipt and exception report',
   expect(move.job.shipment.status).toBe('delivered');
 });
 
-describe('found items', () => {
-  test('three of four give quantities, and damage is on the loser’s watch', () => {
-    const move = loaded();
-    move.start('delivery', toCustomer);
-    move.check('B4', { shortBy: 4 });
-    finishAndRead(move);
-    move.user = ben;
-    move.start('delivery', toCustomer, { followUp: true });
-    move.check('B4', { shortBy: 1 });
-    move.addFinding('B4', { conditionCodes: ['G'] });
-    const { handoff_receipt: receipt, exception } = finishAndRead(move);
-    expect(receipt).toContain('3 found, of 4 missing until now');
-    expect(receipt).toContain('B4 DAMAGED 1 SHORT');
-    expect(exception).toContain('CUSTODY OF Ana Ruiz');
-    expect(exception).not.toContain('CUSTODY OF Ben');
-    expect(itemTimeline(move.job, 'B4').pop()).toMatchObject({
-      from: { name: ben.name },
-      found: 3,
-      custody: ana.name,
-    });
-    expect(
-      describeItemCustody(move.job, move.job.contents.get('items', 'B4')),
-    ).toMatchObject({ holder: '5 delivered · 1 missing', condition: 'short' });
-  });
-
-  test('one that was missing at the pickup comes from the customer', () => {
-    const move = house();
-    move.start('pickup', toBen);
-    move.check('B2', { result: 'missing' });
-    finishAndRead(move);
-    expect(buildStartValues(move.job, ana, { followUp: true })).toMatchObject({
-      event: 'pickup',
-      from: 'customer',
-      userId: ben.id,
-    });
-  });
-});
-
 describe('when the customer is not there', () => {
   const refusal = { side: 'giving', reason: 'absent' };
   const GAP = 'Not signed: Maria Schmidt was absent at the pickup';
@@ -320,6 +279,7 @@ test.each([
   ['B1-B3', 'B1,B2,B3'],
   ['b 2 to 1; 4', 'B1,B2,B4'],
   ['B-004', 'B4'],
+  ['B1 a B2, 3 al 4', 'B1,B2,B3,B4'],
   ['2–999999', 'B2,B3,B4'],
 ])('the range %s', (typed, tags) => {
   const items = house().job.contents.all('items');

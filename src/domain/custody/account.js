@@ -20,9 +20,7 @@ const findTerm = entry => {
     return 'unchecked';
   }
   if (shortBy > 0) {
-    return shortBy < item.quantity && entry.result !== 'missing'
-      ? 'short'
-      : 'missing';
+    return shortBy < item.quantity ? 'short' : 'missing';
   }
   if (handed > 0) {
     return handed === item.quantity ? 'received' : 'part';

@@ -1,6 +1,11 @@
 import { sortByTag } from '../tags/labels.js';
-import { findCustody, listAccountableItems, listLots } from './holders.js';
-import { countUnits, isIn, isWith } from './lots.js';
+import {
+  findCustody,
+  findFirstStep,
+  listAccountableItems,
+  listLots,
+} from './holders.js';
+import { countUnits, isIn, isKeptBefore, isWith } from './lots.js';
 import { giverOf, receiverOf } from './parties.js';
 import { nameEveryPlace } from './places.js';
 
@@ -17,9 +22,11 @@ import { nameEveryPlace } from './places.js';
 const buildExpectations = (job, handOff) => {
   const custody = findCustody(job, handOff);
   const chosen = handOff.itemIds && new Set(handOff.itemIds);
-  const isGivers = isWith(giverOf(job, handOff));
+  const giver = giverOf(job, handOff);
+  const isGivers = isWith(giver);
+  const wasKept = isKeptBefore(findFirstStep(findCustody(job), handOff), giver);
   const isReceivers = isWith(receiverOf(handOff));
-  const isDue = lot => !handOff.followUp && isGivers(lot);
+
   const reported = new Map(
     (handOff.unsigned ? handOff.checks : []).map(check => [
       check.itemId,
@@ -32,12 +39,16 @@ const buildExpectations = (job, handOff) => {
 
   return sortByTag(listAccountableItems(job, custody)).map(item => {
     const lots = listLots(custody, item);
+    // What the customer kept is due only if it was chosen since.
+    const isDue = lot =>
+      !handOff.followUp &&
+      (isGivers(lot) || (wasKept(lot) && Boolean(chosen?.has(item.id))));
     const dueLots = lots.filter(isDue);
     const [due, shortBefore, before, kept] = [
       isDue,
       isIn('missing'),
       isPast,
-      isIn('kept'),
+      lot => lot.state === 'kept' && !isDue(lot),
     ].map(passes => countUnits(lots, passes));
     return {
       item,

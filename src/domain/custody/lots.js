@@ -2,7 +2,8 @@ import { sumOf } from '../collections.js';
 
 // A lot is some units of one item that are in one state with one party:
 //   { state, count, party, handOffId, place, stayReason, isStored, isUnsigned }
-// `handOffId` names the hand-off that put them there. The states:
+// `handOffId` names the hand-off that put them there, and a kept lot has its
+// `step`. The states:
 //   unlisted   no hand-off has named them yet, so they have no party
 //   origin     the customer has them, for a later truck
 //   held       a crew member or an outside party has them
@@ -29,6 +30,11 @@ export const isWith = party => {
 };
 
 export const isIn = state => lot => lot.state === state;
+
+// The customer can change her mind at a later pickup. A rival pickup, which
+// had not seen that she kept them, is still a conflict.
+export const isKeptBefore = (step, giver) => lot =>
+  lot.state === 'kept' && giver.kind === 'customer' && lot.step < step;
 
 export const countUnits = (lots, isCounted = () => true) =>
   sumOf(lots, lot => (isCounted(lot) ? lot.count : 0));

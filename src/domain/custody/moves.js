@@ -1,9 +1,16 @@
 import { limits } from '../limits.js';
-import { countUnits, isIn, isWith, resizeLots, takeUnits } from './lots.js';
+import {
+  countUnits,
+  isIn,
+  isKeptBefore,
+  isWith,
+  resizeLots,
+  takeUnits,
+} from './lots.js';
 
 // What one hand-off does to the lots of one item. A move is
-// `{ handOff, giver, receiver, check, stay }`, with the hand-off's entries for
-// that item:
+// `{ handOff, step, giver, receiver, check, stay }`, with the hand-off's entries
+// for that item:
 //   check  { itemId, result, method, quantity, handed, found, lost, place, damageIds }
 //   stay   { itemId, quantity, count, reason }
 // `found` of the `handed` units were missing until then. Each function gives
@@ -35,16 +42,21 @@ const buildGiversLot = ({ handOff, giver }, state, count) => ({
 
 const withUnits = lots => lots.filter(lot => lot.count > 0);
 
+const listGiversTests = ({ giver, step }) => [
+  isWith(giver),
+  isUnlisted,
+  isKeptBefore(step, giver),
+];
+
 // Staying moves nothing, so it never competes with another hand-off.
 const noteStay = (lots, move) => {
   const { giver, stay } = move;
-  const { rest, taken } = takeUnits(lots, stay.count, [
-    isWith(giver),
-    isUnlisted,
-  ]);
+  const { rest, taken } = takeUnits(lots, stay.count, listGiversTests(move));
   const state = giver.kind === 'customer' ? 'origin' : 'held';
   const noted = taken.map(lot => ({
-    ...(isUnlisted(lot) ? buildGiversLot(move, state, lot.count) : lot),
+    ...(isUnlisted(lot) || lot.state === 'kept'
+      ? buildGiversLot(move, state, lot.count)
+      : lot),
     stayReason: stay.reason,
     isStored: lot.isStored || stay.reason === 'storage',
   }));
@@ -55,7 +67,7 @@ const applyCountedMove = (before, move) => {
   const { giver, check, stay } = move;
   const { handed = 0, found = 0, lost = 0 } = check ?? {};
   const kept = stay?.reason === 'kept' ? stay.count : 0;
-  const isGivers = [isWith(giver), isUnlisted];
+  const isGivers = listGiversTests(move);
   let lots = resizeLots(before, (check ?? stay).quantity);
   const take = (count, tests) => {
     const { rest, taken } = takeUnits(lots, count, tests);
@@ -86,7 +98,7 @@ const applyCountedMove = (before, move) => {
     lots: withUnits([
       ...lots,
       buildGiversLot(move, 'missing', lostCount),
-      buildGiversLot(move, 'kept', keptCount),
+      { ...buildGiversLot(move, 'kept', keptCount), step: move.step },
       ...(check ? [buildReceivedLot(move, received)] : []),
     ]),
     watch: given.length === 0 && recovered[0] ? recovered[0].party : giver,

@@ -5,7 +5,7 @@ import { listOpenHandOffs, requireOpen } from './handOffs.js';
 import { findCustody } from './holders.js';
 import { buildPartyKey, isSameParty } from './lots.js';
 import { chosenReceiver, crewParty, giverOf, receiverOf } from './parties.js';
-import { listAnswerable, listHolders } from './whereabouts.js';
+import { listAnswerable, listHolders, listKeepers } from './whereabouts.js';
 
 export const stayReasons = {
   pickup: ['nextTruck', 'kept'],
@@ -25,10 +25,12 @@ export const listEventsFrom = ({ kind }) =>
 
 // Who can hand something over, as `{ key, party, items }`. Missing items come
 // from whoever answers for them, or from the crew member who found them. Those
-// that never left the house can come only from the customer.
-export const listGivers = (job, { followUp, user }) => {
+// that never left the house can come only from the customer. With `wasKept`,
+// it is the customer, with what she kept.
+export const listGivers = (job, { followUp, wasKept, user }) => {
   if (!followUp) {
-    return job.shipment.status === 'closed' ? [] : listHolders(job);
+    const list = wasKept ? listKeepers : listHolders;
+    return job.shipment.status === 'closed' ? [] : list(job);
   }
   const answerable = listAnswerable(job);
   const items = answerable
@@ -63,9 +65,10 @@ const explainNoGiver = (job, { event, followUp }) => {
     : 'delivery_already_signed';
 };
 
-const chooseGiver = (job, { event, from, followUp, itemIds }, user) => {
-  const givers = listGivers(job, { followUp, user }).filter(({ party }) =>
-    listEventsFrom(party).includes(event),
+const chooseGiver = (job, request, user) => {
+  const { event, from, followUp, wasKept, itemIds } = request;
+  const givers = listGivers(job, { followUp, wasKept, user }).filter(
+    ({ party }) => listEventsFrom(party).includes(event),
   );
   if (givers.length === 0) {
     throw ruleError(explainNoGiver(job, { event, followUp }));
@@ -99,16 +102,20 @@ const buildReceiverFields = (job, { event, giver, to }, user) => {
   };
 };
 
-const buildChoiceFields = (giver, { event, itemIds, stayReason }) => {
-  if (!itemIds) {
+const buildChoiceFields = (giver, { event, itemIds, stayReason, wasKept }) => {
+  if (!itemIds && !wasKept) {
     return { itemIds: null, stayReason: null };
   }
-  const wanted = new Set(itemIds);
+  const wanted = new Set(itemIds ?? giver.items.map(({ id }) => id));
   const held = giver.items.map(({ id }) => id).filter(id => wanted.has(id));
   if (held.length === 0 || held.length < wanted.size) {
     throw ruleError(wanted.size === 0 ? 'items_unchosen' : 'items_not_held', {
       name: giver.party.company || giver.party.name,
     });
+  }
+  // Kept items must be named. What else she has still waits for its truck.
+  if (wasKept) {
+    return { itemIds: held, stayReason: 'nextTruck' };
   }
   return held.length === giver.items.length
     ? { itemIds: null, stayReason: null }
@@ -124,9 +131,9 @@ const describeTerms = (job, handOff) =>
     handOff.itemIds ?? '',
   ].join();
 
-// `request` is `{ event, to, from?, itemIds?, stayReason?, followUp? }`, where
-// `from` is a giver's key. Phones that start the same terms check one list, also
-// offline. Other terms make another hand-off, so joining never changes any.
+// `request` is `{ event, to, from?, itemIds?, stayReason?, followUp?, wasKept? }`,
+// where `from` is a giver's key. Phones that start the same terms check one list,
+// also offline. Other terms make another hand-off, so joining never changes any.
 export const startHandOff = (job, request, user) => {
   const { event, to, followUp = false } = request;
   const giver = chooseGiver(job, request, user);

@@ -43,6 +43,10 @@ export const listHolders = job =>
 export const listAnswerable = job =>
   groupByParty(job, listEveryLot(job).filter(isIn('missing')));
 
+// The customer, with what she kept, in the same shape.
+export const listKeepers = job =>
+  groupByParty(job, listEveryLot(job).filter(isIn('kept')));
+
 export const isAnyItemAwaitingPickup = job =>
   listEveryLot(job).some(isIn('origin'));
 

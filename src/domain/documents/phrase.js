@@ -32,6 +32,7 @@ const asStandard = kind => text => text && { say: 'standard', kind, text };
 export const asItemName = asStandard('name');
 export const asRoom = asStandard('room');
 export const asContents = asStandard('contents');
+export const asPlace = asStandard('place');
 export const asReason = asStandard('reason');
 
 // "3 missing", or nothing at all for none.

@@ -3,6 +3,7 @@ import {
   translateItemName,
   translateRoomName,
 } from '../catalog/translate.js';
+import { translatePlace } from '../custody/places.js';
 import { inLocale } from '../language/index.js';
 import { translateVoidReason } from '../tags/translate.js';
 
@@ -12,6 +13,7 @@ const translators = new Map([
   ['name', translateItemName],
   ['room', translateRoomName],
   ['contents', translateContents],
+  ['place', translatePlace],
   ['reason', translateVoidReason],
 ]);
 

@@ -35,7 +35,7 @@ const HandOffScreen = ({ job, navigation }) => {
   const user = useUser();
   const { id: shipmentId, status } = job.shipment;
   const download = useDownload(shipmentId);
-  // A form that the user asked for: 'found' or 'another'.
+  // A form that the user asked for: 'found', 'kept' or 'another'.
   const [asked, setAsked] = useState(null);
   const [cancelling, setCancelling] = useState(null);
 
@@ -59,11 +59,13 @@ const HandOffScreen = ({ job, navigation }) => {
   };
   const holders = listGivers(job, { user });
   const finders = listGivers(job, { user, followUp: true });
-  const givers = asked === 'found' ? finders : holders;
+  const keepers = listGivers(job, { user, wasKept: true });
+  const givers = { found: finders, kept: keepers }[asked] ?? holders;
   const form = {
     job,
     givers,
     followUp: asked === 'found',
+    wasKept: asked === 'kept',
     onStarted: checkOff,
   };
   // The form starts afresh when a synced hand-off changes who holds what.
@@ -90,6 +92,13 @@ const HandOffScreen = ({ job, navigation }) => {
           onCancel={() => setCancelling(handOff)}
         />
       ))}
+      {keepers.length > 0 && (
+        <LinkButton
+          label={t('Pick up kept items')}
+          icon="home-export-outline"
+          onPress={() => setAsked('kept')}
+        />
+      )}
       {cancelling && (
         <CancelDialog
           handOff={cancelling}

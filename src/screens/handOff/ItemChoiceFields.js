@@ -12,7 +12,7 @@ import ItemChooser from './ItemChooser';
 import StayReasons from './StayReasons';
 
 // Which of the giver's items go, and why the rest stays.
-const ItemChoiceFields = ({ job, giver, form }) => {
+const ItemChoiceFields = ({ job, giver, form, asksWhy }) => {
   const { event, itemIds } = form.values;
   const [draftIds, setDraftIds] = useState(null);
   const close = () => setDraftIds(null);
@@ -35,7 +35,7 @@ const ItemChoiceFields = ({ job, giver, form }) => {
           onPress={() => setDraftIds(itemIds ?? [])}
         />
       </Row>
-      {itemIds && (
+      {itemIds && asksWhy && (
         <StayReasons
           event={event}
           label={t('Why does the rest stay?')}

@@ -31,12 +31,13 @@ const START_LABELS = {
   delivery: english('Start delivery'),
 };
 
-// With `followUp`, it hands over items that were missing. Nothing is saved
-// until Start.
+// With `followUp`, it hands over items that were missing, and with `wasKept`,
+// items that the customer kept. Nothing is saved until Start.
 const NewHandOff = ({
   job,
   givers,
   followUp,
+  wasKept,
   pieceFound,
   onStarted,
   onBack,
@@ -46,7 +47,8 @@ const NewHandOff = ({
   const workspace = useWorkspace();
   const user = useUser();
   const shipmentId = job.shipment.id;
-  const offer = chosen => buildStartValues(job, user, { followUp, ...chosen });
+  const offer = chosen =>
+    buildStartValues(job, user, { followUp, wasKept, ...chosen });
   const form = useForm(startForm, offer({}));
   const { event, from } = form.values;
   const choices = listGiversAt(givers, event);
@@ -58,7 +60,7 @@ const NewHandOff = ({
         await beginHandOff(
           workspace,
           shipmentId,
-          buildStartRequest(values, followUp),
+          buildStartRequest(values, { followUp, wasKept }),
         ),
       ),
     );
@@ -71,7 +73,11 @@ const NewHandOff = ({
   return (
     <HandOffFrame
       job={job}
-      title={followUp ? t('Piece found') : undefined}
+      title={
+        (followUp && t('Piece found')) ||
+        (wasKept && t('Kept items')) ||
+        undefined
+      }
       onBack={onBack}
       pills={{
         secondary: pieceFound,
@@ -127,16 +133,26 @@ const NewHandOff = ({
           />
         )}
         <ReceiverFields job={job} form={form} />
-        {!followUp && <ItemChoiceFields job={job} giver={giver} form={form} />}
+        {!followUp && (
+          <ItemChoiceFields
+            job={job}
+            giver={giver}
+            form={form}
+            asksWhy={!wasKept}
+          />
+        )}
       </Card>
-      {event === 'pickup' && !followUp && !hasSignedInventory(job) && (
-        <Notice
-          message={t(
-            'Loading as you list? Sign the inventory and the pickup together, with no second walk.',
-          )}
-          action={{ label: t('Sign both now'), onPress: beginThen(signBoth) }}
-        />
-      )}
+      {event === 'pickup' &&
+        !followUp &&
+        !wasKept &&
+        !hasSignedInventory(job) && (
+          <Notice
+            message={t(
+              'Loading as you list? Sign the inventory and the pickup together, with no second walk.',
+            )}
+            action={{ label: t('Sign both now'), onPress: beginThen(signBoth) }}
+          />
+        )}
     </HandOffFrame>
   );
 };

@@ -20,9 +20,10 @@ export const startForm = v.object({
   stayReason: handOffFields.stayReason,
 });
 
-export const buildStartRequest = (values, followUp) => {
+// `purpose` may have `followUp` or `wasKept`.
+export const buildStartRequest = (values, purpose) => {
   const { event, from, itemIds, stayReason, ...to } = values;
-  return { event, from, itemIds, stayReason, followUp, to };
+  return { event, from, itemIds, stayReason, ...purpose, to };
 };
 
 export const listPossibleReceivers = (job, giverKey) =>
@@ -60,8 +61,12 @@ export const listGiversAt = (givers, event) =>
   givers.filter(({ party }) => listEventsFrom(party).includes(event));
 
 // What the form offers. `event` and `from` are what the user has chosen so far.
-export const buildStartValues = (job, user, { followUp, ...chosen }) => {
-  const all = listGivers(job, { followUp, user });
+export const buildStartValues = (
+  job,
+  user,
+  { followUp, wasKept, ...chosen },
+) => {
+  const all = listGivers(job, { followUp, wasKept, user });
   const givers = chosen.event ? listGiversAt(all, chosen.event) : all;
   const isUser = ({ party }) => party.userId === user.id;
   const isCustomer = ({ party }) => party.kind === 'customer';

@@ -1,5 +1,5 @@
 import { itemTimeline, lastSighting } from '../../custody/history.js';
-import { isIn } from '../../custody/lots.js';
+import { isIn, isSameParty } from '../../custody/lots.js';
 import { giverOf, partyName } from '../../custody/parties.js';
 import { freezeDamage, freezeLine, withoutBlanks } from '../lines.js';
 import { joined, phrase } from '../phrase.js';
@@ -14,32 +14,37 @@ import {
 
 export const noFindings = { missing: [], damaged: [], extras: [] };
 
-const nameLosers = ({ lots }) =>
-  [
-    ...new Set(lots.filter(isIn('missing')).map(lot => partyName(lot.party))),
-  ].join('; ');
+const listLosers = ({ lots }) =>
+  lots.filter(isIn('missing')).map(lot => lot.party);
+
+// Of a quantity, what reached somebody else is not the part that was lost.
+const couldSeeLoss = ({ to }, answerable) =>
+  !to ||
+  (to.kind !== 'customer' && answerable.some(party => isSameParty(party, to)));
 
 // The origin condition is the signed one, not what the item says today.
 export const freezeFindings = (job, handOff, account, signedLines) => {
-  const giver = partyName(giverOf(job, handOff));
+  const giver = giverOf(job, handOff);
   const nameStep = ({ handOffId }) =>
     handOffId
       ? nameHandOff(job.contents.get('handOffs', handOffId))
       : phrase('listed');
 
-  const freezeEntry = (entry, custody, finding) => {
+  const freezeEntry = (entry, answerable, finding) => {
     const { item } = entry;
     const origin = signedLines.get(item.id) ?? freezeLine(job, item);
     const timeline = itemTimeline(job, item.id).filter(
       step => step.handOffId !== handOff.id,
     );
-    const sighting = lastSighting(timeline);
+    const sighting =
+      finding &&
+      lastSighting(timeline.filter(step => couldSeeLoss(step, answerable)));
     return withoutBlanks({
       itemId: item.id,
       tag: item.tagLabel,
       name: item.name,
       room: item.room,
-      custody,
+      custody: [...new Set(answerable.map(partyName))].join('; '),
       lastSeen: finding && {
         title: joined(', ', [
           nameStep(sighting),
@@ -68,11 +73,11 @@ export const freezeFindings = (job, handOff, account, signedLines) => {
 
   const freezeLoss = entry => {
     if (entry.lost > 0) {
-      return freezeEntry(entry, giver, sayNewLoss(entry));
+      return freezeEntry(entry, [giver], sayNewLoss(entry));
     }
     // The customer must hear of a loss, wherever on the way it happened.
     return entry.shortBy > 0 && handOff.event === 'delivery'
-      ? freezeEntry(entry, nameLosers(entry), sayEarlierLoss(entry))
+      ? freezeEntry(entry, listLosers(entry), sayEarlierLoss(entry))
       : [];
   };
 
@@ -84,7 +89,7 @@ export const freezeFindings = (job, handOff, account, signedLines) => {
       .map(entry =>
         freezeEntry(
           entry,
-          entry.found === entry.handed ? nameLosers(entry) : giver,
+          entry.found === entry.handed ? listLosers(entry) : [giver],
         ),
       ),
     extras: freezeExtras(job, handOff, account.extras).filter(

@@ -30,7 +30,14 @@ export const summariseMethods = sheets => {
 const describeMark = cell => {
   const { mark, method, shortBy, handed, quantity } = cell;
   if (mark === 'missing') {
-    return { look: 'reversed', words: [phrase('cell.missing')] };
+    return {
+      look: 'reversed',
+      words: [
+        shortBy < quantity
+          ? phrase('cell.short', { count: shortBy })
+          : phrase('cell.missing'),
+      ],
+    };
   }
   const isHere = mark === 'present' || mark === 'damaged';
   const part =

@@ -3,7 +3,7 @@ import { isOutstanding } from '../../custody/line.js';
 import { countUnits, isIn } from '../../custody/lots.js';
 import { comparePlaces } from '../../custody/places.js';
 import { listTagRuns } from '../../custody/tagRuns.js';
-import { joined, phrase } from '../phrase.js';
+import { asPlace, joined, phrase } from '../phrase.js';
 
 // Where every unit of the inventory is once a hand-off is signed.
 
@@ -95,6 +95,9 @@ export const freezeWhereabouts = entries => {
     .map(group => {
       const [{ kind, name, place }] = group;
       const where = phrase(`where.${kind}`, name && { name });
-      return { where: joined(' · ', [where, place]), ...listTags(group) };
+      return {
+        where: joined(' · ', [where, asPlace(place)]),
+        ...listTags(group),
+      };
     });
 };

@@ -1,5 +1,5 @@
 import { body, column, strong } from '../content/paragraphs.js';
-import { asItemName, phrase } from '../phrase.js';
+import { asItemName, asPlace, phrase } from '../phrase.js';
 import { identifyItem } from './sharedContent.js';
 
 // What a receipt adds when only part of the inventory changes hands.
@@ -46,6 +46,6 @@ export const describeHandedOver = (rows = []) => ({
           : String(count),
       ),
     ],
-    [body(fromPlace)],
+    [body(asPlace(fromPlace))],
   ],
 });

@@ -192,4 +192,6 @@ export default {
   'Removed from the inventory': 'Quitado del inventario',
   'History · {tag}': 'Historial · {tag}',
   'Edit item': 'Editar artículo',
+  'Kept items': 'Lo conservado',
+  'Pick up kept items': 'Recoger lo que conservó el cliente',
 };
