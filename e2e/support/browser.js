@@ -120,7 +120,9 @@ export const button = (page, name) =>
   page.getByRole('button', { name, exact: true });
 
 export const drawSignature = async page => {
-  const pad = page.getByRole('img', { name: 'Signature pad' });
+  const pad = page.getByRole('img', {
+    name: /^(Signature pad|Espacio para firmar)$/,
+  });
   await pad.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await pad.boundingBox();
   const touch = await page.context().newCDPSession(page);
