@@ -82,6 +82,33 @@ const slowPatterns = level => ({
   'regexp/no-super-linear-move': level,
 });
 
+// Words that would be shown without passing through the translator.
+const shownName =
+  '/^(aria-label|label|title|subtitle|message|detail|placeholder|hint|caption|alt|instead|\\w+(Label|Title|Message))$/';
+const words =
+  '/^(?!\\s*(Moving Inventory|moves.example.com)\\s*$).*[A-Za-z]{2}/s';
+const shownPlaces = [
+  `JSXAttribute[name.name=${shownName}]`,
+  `JSXAttribute[name.name=${shownName}] > JSXExpressionContainer`,
+  'JSXElement > JSXExpressionContainer',
+  `Property[key.name=${shownName}]`,
+  `AssignmentPattern[left.name=${shownName}]`,
+  'CallExpression[callee.name=/^(showToast|showError)$/]',
+];
+const choice = ':matches(ConditionalExpression, LogicalExpression)';
+const untranslatedText = [
+  `JSXText[value=${words}]`,
+  ...['', `${choice} >`, `${choice} > ${choice} >`].flatMap(branch =>
+    [
+      `Literal[value=${words}]`,
+      `TemplateLiteral > TemplateElement[value.cooked=${words}]`,
+    ].map(text => `:matches(${shownPlaces.join(', ')}) > ${branch} ${text}`),
+  ),
+].map(selector => ({
+  selector,
+  message: 'Show text through t(): see docs/languages.md.',
+}));
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -121,6 +148,7 @@ module.exports = {
             message:
               'Read with useSelected, and write through an action: see docs/architecture.md.',
           })),
+          ...untranslatedText,
         ],
       },
     },
