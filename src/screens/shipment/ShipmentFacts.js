@@ -13,6 +13,7 @@ import { nameCustodians } from '../../domain/custody/whereabouts';
 import { describeLinkedLoad } from '../../domain/accounts/loads';
 import { english, plural, t } from '../../domain/language';
 import { describeProGear } from '../../domain/inventory/wording';
+import { translateOrderNotes } from '../../domain/orders/practice';
 import { describeUnmeasured, sizeOf } from '../../domain/rooms/listing';
 import { space } from '../../theme';
 import { formatDate } from '../../utils/dates';
@@ -109,7 +110,7 @@ const ShipmentFacts = ({ job }) => {
         <View>
           <AppText variant="label">{t('Notes')}</AppText>
           <AppText numberOfLines={isFolded ? 1 : undefined}>
-            {shipment.notes}
+            {translateOrderNotes(shipment.notes)}
           </AppText>
         </View>
       ) : null}
