@@ -47,7 +47,6 @@ export default {
     'Se firmó otro traspaso desde que empezó este',
   'This hand-off is not on this phone':
     'Este traspaso no está en este teléfono',
-  'This shipment is closed': 'Este embarque está cerrado',
   'Add an item before the pickup': 'Agregue un artículo antes de la recogida',
   'Sign the pickup first': 'Primero firme la recogida',
   'The pickup is already signed': 'La recogida ya está firmada',

@@ -51,7 +51,6 @@ export default {
   'Delete this roll?': '¿Eliminar este rollo?',
   'Items keep their tags. Anyone who is using the roll will need another.':
     'Los artículos conservan sus etiquetas. Quien esté usando el rollo necesitará otro.',
-  '{count} left': '{count} por usar',
   'used up': 'agotado',
   'on {number}': 'en {number}',
   'Your tag rolls': 'Sus rollos de etiquetas',

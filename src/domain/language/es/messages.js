@@ -79,4 +79,7 @@ export default {
   'Open it in this browser': 'Abrirlo en este navegador',
   'Already chosen your password?': '¿Ya eligió su contraseña?',
   'That did not work': 'No funcionó',
+  Place: 'Lugar',
+  'Nothing here is real. Tap Add item and start a roll in any color, from 1. Then tap a tile, or say “Den: armchair with a torn seat and two lamps”. When you have a few items, try Review & sign.':
+    'Nada de esto es real. Toque Agregar artículo y empiece un rollo de cualquier color, desde el 1. Luego toque un cuadro, o diga “Sala: sillón con el asiento roto y dos lámparas”. Cuando tenga algunos artículos, pruebe Revisar y firmar.',
 };

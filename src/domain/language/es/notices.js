@@ -93,7 +93,6 @@ export default {
   '{number} of {count}': '{number} de {count}',
   'owner packed': 'empacado por el dueño',
   'carrier packed': 'empacado por el transportista',
-  'Serial {serial}': 'Serie {serial}',
   'Damage noted': 'Daño anotado',
   '{count} more': '{count} más',
 };
