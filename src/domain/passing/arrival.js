@@ -1,5 +1,5 @@
 import { groupBy } from '../collections.js';
-import { crewName } from '../custody/parties.js';
+import { crewName, translateCrewName } from '../custody/parties.js';
 import { plural, t } from '../language/index.js';
 import { isLive } from '../records/lists.js';
 
@@ -29,7 +29,7 @@ export const describeArrival = (job, facts) => {
           count,
           '{count} piece from {name}',
           '{count} pieces from {name}',
-          { name: crewName(job, userId) },
+          { name: translateCrewName(crewName(job, userId)) },
         ),
       ),
     ),
@@ -83,7 +83,7 @@ export const describeAbsentPhotos = (job, photos) =>
         length,
         '{count} photo is still on {name}’s phone.',
         '{count} photos are still on {name}’s phone.',
-        { name: crewName(job, userId) },
+        { name: translateCrewName(crewName(job, userId)) },
       ),
   );
 

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections.js';
-import { crewName } from '../custody/parties.js';
+import { crewName, translateCrewName } from '../custody/parties.js';
 import { MINUTE } from '../durations.js';
 import { t } from '../language/index.js';
 import { compareText } from '../strings.js';
@@ -76,7 +76,9 @@ const askToSignWithout = message => ({
 // or opened the order with no signal, so one that knows of nobody may ask too.
 export const findQuestionBeforeSigning = crew => {
   const { members, wasPassedOn } = crew;
-  const names = members.filter(one => !one.isCurrent).map(one => one.name);
+  const names = members
+    .filter(one => !one.isCurrent)
+    .map(one => translateCrewName(one.name));
   if (names.length > 0) {
     return askToSignWithout(
       t(

@@ -6,6 +6,7 @@ import {
   PillButton,
   SectionHeading,
 } from '../../components';
+import { translateCrewName } from '../../domain/custody/parties';
 import { plural, t } from '../../domain/language';
 import { askAfterColleagues } from '../../store/actions/crewOnJob';
 import { useAsync } from '../../store/useAsync';
@@ -42,7 +43,7 @@ const CrewOnJob = ({ crew: { members, wasPassedOn }, onHeard, onGetWork }) => {
             key={member.userId}
             icon={member.isCurrent ? 'cellphone-check' : 'alert-outline'}
             color={member.isCurrent ? undefined : tones.warning.ink}
-            title={member.name}
+            title={translateCrewName(member.name)}
             subtitle={describeHearing(member)}
             right={
               <AppText>

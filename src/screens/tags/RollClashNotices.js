@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Notice } from '../../components';
-import { crewName } from '../../domain/custody/parties';
+import { crewName, translateCrewName } from '../../domain/custody/parties';
 import { plural, t } from '../../domain/language';
 import { findLateTags, listRollClashes } from '../../domain/tags/rollClashes';
 import { relabelLateTags } from '../../store/actions/rollClashes';
@@ -11,7 +11,8 @@ const RollClashNotices = ({ job }) => {
   const workspace = useWorkspace();
   const [settling, setSettling] = useState(null);
   const late = findLateTags(job).labels;
-  const nameHolder = roll => crewName(job, roll.holderUserId ?? roll.createdBy);
+  const nameHolder = roll =>
+    translateCrewName(crewName(job, roll.holderUserId ?? roll.createdBy));
 
   return (
     <>
