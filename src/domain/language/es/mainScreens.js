@@ -164,4 +164,7 @@ export default {
   'The app could not start': 'La app no pudo iniciar',
   'Tag, sign and hand over, even offline.':
     'Etiquete, firme y entregue, aun sin señal.',
+  '{count} item': '{count} artículo',
+  '{count} items': '{count} artículos',
+  'E-mail': 'Correo',
 };
