@@ -4,6 +4,7 @@ import { listEditHistory } from '../../src/domain/notices/editHistory.js';
 import {
   addExtra,
   beginHandOff,
+  cancelHandOff,
   checkItem,
   checkTheRest,
   matchExtra,
@@ -110,6 +111,19 @@ test('a loss is late if another receipt says that the customer kept the item', a
   expect(listLateFindings(await scene.loadJob(scene.ben))).toMatchObject([
     { kind: 'missing', item: { id: lamp } },
   ]);
+});
+
+test('a signed hand-off stays signed beside a passed copy that cancels it', async () => {
+  const handOff = await start(ana);
+  await scene.syncBoth();
+  await cancelHandOff(ana, handOff);
+  await ana.sync.run();
+  const office = await scene.openPhone(scene.carrier.admin);
+  await finish(ben, handOff);
+  await ben.sync.run();
+  await passByCode(office.workspace, ben, scene.shipmentId);
+  const contents = await scene.contentsOn(scene.ben);
+  expect(contents.get('handOffs', handOff.id).state).toBe('signed');
 });
 
 test('a passed sitting whose hand-off came in a reply is not counted twice', async () => {

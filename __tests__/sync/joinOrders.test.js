@@ -5,11 +5,13 @@ import {
   shipmentOfCode,
 } from '../../src/domain/orders/barcode.js';
 import { orderOf } from '../../src/domain/orders/orders.js';
+import { roomsOfJob } from '../../src/domain/rooms/index.js';
 import { createShipmentIndex } from '../../src/domain/search/index.js';
 import { currentRoll } from '../../src/domain/tags/rolls.js';
 import { findPairsFor } from '../../src/store/actions/joinOrders.js';
 import { changeOrder, deleteOrder } from '../../src/store/actions/orders.js';
 import { keepPdf } from '../../src/store/actions/pdfs.js';
+import { saveRoomName } from '../../src/store/actions/rooms.js';
 import { loadSnapshots } from '../../src/store/actions/snapshots.js';
 import {
   download,
@@ -123,6 +125,32 @@ test('late offline work, a late note and a late signature follow', async () => {
     signed: true,
     notes: 'Gate code 4411',
   });
+});
+
+test('a note beside the local order’s, and its renames, come along', async () => {
+  const { ana, ben, dee } = crew;
+  await pass(ana, dee);
+  for (const [phone, notes] of [
+    [ana, 'Gate code 4411'],
+    [ben, 'Mind the dog'],
+  ]) {
+    await changeOrder(phone, local.id, orderOf(local), {
+      ...orderOf(local),
+      notes,
+    });
+  }
+  await saveRoomName(ana, local.id, 'Kitchen', 'Galley');
+  await sync(ana, ben);
+  await join();
+  await tag(dee, 'Stool', { room: 'Kitchen' });
+  await sync(dee, ana);
+  const job = await ana.loadJob(officeId);
+  expect(job.shipment.notes.split('\n\n').sort()).toEqual([
+    'Gate code 4411',
+    'Mind the dog',
+  ]);
+  expect(job.contents.all('items')).toHaveLength(2);
+  expect(roomsOfJob(job)).toEqual(['Galley']);
 });
 
 test('a late deletion of the local order deletes nothing', async () => {

@@ -1,3 +1,4 @@
+import { findSignedHandOff } from '../domain/custody/twins.js';
 import { applyChange } from '../domain/merge/applyChange.js';
 import { applyEdit, editsOf } from '../domain/records/edits.js';
 import { recordKey, recordTypes } from '../domain/records/types.js';
@@ -211,7 +212,8 @@ export const openQueue = async database => {
                 updatedAt: change.updatedAt,
                 user: author,
               })
-            : applyChange(view, change, author);
+            : (findSignedHandOff(type, [view]) ??
+              applyChange(view, change, author));
       }
     });
     return view;

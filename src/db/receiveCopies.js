@@ -1,11 +1,10 @@
 import { groupBy } from '../domain/collections.js';
-import { placeHandOff } from '../domain/custody/twins.js';
+import { findSignedHandOff, placeHandOff } from '../domain/custody/twins.js';
 import { mergeCopies } from '../domain/merge/index.js';
 import { withKnownNotes } from '../domain/orders/withheldNotes.js';
 import { isContentType } from '../domain/records/types.js';
 
-const isSigned = record =>
-  Boolean(record.signed || record.signedAs) || record.state === 'signed';
+const isSigned = record => Boolean(record.signed || record.signedAs);
 
 // Saved values are the union of both. What only the server derives comes from
 // the later of the two, but nothing that is signed becomes unsigned.
@@ -13,9 +12,11 @@ const mergeRecord = (type, held, passed, isLater) => {
   if (!held) {
     return passed;
   }
-  return isLater && (isSigned(passed) || !isSigned(held))
-    ? mergeCopies(type, passed, held)
-    : mergeCopies(type, held, passed);
+  const copies =
+    isLater && (isSigned(passed) || !isSigned(held))
+      ? [passed, held]
+      : [held, passed];
+  return findSignedHandOff(type, copies) ?? mergeCopies(type, ...copies);
 };
 
 const putRecord = (working, type, passed, isLater) => {

@@ -25,15 +25,19 @@ const fieldsOf = (type, record) => {
 };
 
 // Where the server has had the copy's edit, its value is a colleague's later one.
-const lacksLastEdit = (current, copy, name) => {
+// An edit that is still queued goes as itself, with what its author had seen.
+const lacksLastEdit = (current, copy, name, isQueued) => {
   if (!copy.versions) {
     return true;
   }
   const { id } = findWinner(listVersions(copy, name));
-  return !listVersions(current, name).some(version => version.id === id);
+  return (
+    !isQueued(id) &&
+    !listVersions(current, name).some(version => version.id === id)
+  );
 };
 
-const lostFields = (type, copy, current, noticedAt) => {
+const lostFields = (type, copy, current, { noticedAt, isQueued }) => {
   // A twin is made by its sitting, and which of two is the twin may have changed.
   if (copy.twinOf) {
     return {};
@@ -50,7 +54,7 @@ const lostFields = (type, copy, current, noticedAt) => {
   const fields = fieldsOf(type, copy);
   delete fields.source;
   const names = Object.keys(fields).filter(name =>
-    lacksLastEdit(current, copy, name),
+    lacksLastEdit(current, copy, name, isQueued),
   );
   return changedFields(current, { type, fields: pick(fields, names) });
 };
@@ -90,7 +94,7 @@ const sittingOf = async (first, { copies, readSnapshot }) => {
 // The changes that give a restored server what this phone's `copies` of one
 // shipment hold and it lacks. `onServer(type, id)` is the server's record.
 export const lostChanges = async (shipmentId, sources) => {
-  const { copies, onServer, noticedAt } = sources;
+  const { copies, onServer } = sources;
   const changes = [];
   const add = (type, { id, updatedAt }, fields) => {
     if (Object.keys(fields).length > 0) {
@@ -106,7 +110,7 @@ export const lostChanges = async (shipmentId, sources) => {
   for (const type of editableTypes) {
     for (const copy of copies.everything(type)) {
       const current = onServer(type, copy.id);
-      add(type, copy, lostFields(type, copy, current, noticedAt));
+      add(type, copy, lostFields(type, copy, current, sources));
     }
   }
   for (const [roll, fields] of lostRolls(shipmentId, sources)) {

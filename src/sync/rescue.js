@@ -29,6 +29,7 @@ const rescueShipment = async (link, shipmentId, { headers, noticedAt }) => {
     directory: replica.directory,
     onServer: (type, id) =>
       (isContentType(type) ? contents : headers).get(type, id),
+    isQueued: changeId => Boolean(replica.queue.entry(changeId)),
     readSnapshot: async hash =>
       JSON.parse(await folder.readText(snapshotPath(hash))),
     noticedAt: new Date(noticedAt).toISOString(),

@@ -118,7 +118,7 @@ export const openFaultyPhone = async (world, user) => {
       state.saved.push(...edits);
       return edits;
     };
-    world.breakRule?.(workspace);
+    world.breakRule?.(workspace, state);
   };
   watch();
 

@@ -162,7 +162,7 @@ const endTheWaitForAuthors = async world => {
   );
 };
 
-// `breakRule(workspace)` damages the app on purpose, to show that it is caught.
+// `breakRule(workspace, state)` damages the app on purpose, to show that it is caught.
 export const simulate = async (server, seed, { breakRule } = {}) => {
   const random = createRandom(seed);
   const carrier = await addCarrier(server);

@@ -27,3 +27,9 @@ export const placeHandOff = (records, handOff) => {
     ? null
     : { ...handOff, id: nameTwin(first.id, sittingId), twinOf: first.id };
 };
+
+// A signed hand-off takes no edit, so of two copies the signed one stands whole.
+export const findSignedHandOff = (type, copies) =>
+  type === 'handOffs'
+    ? copies.find(({ state }) => state === 'signed')
+    : undefined;

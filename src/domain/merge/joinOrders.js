@@ -6,7 +6,9 @@ import {
 } from '../orders/likelyPairs.js';
 import { laterStatus } from '../orders/statuses.js';
 import { changedFields } from '../records/edits.js';
+import { listLostNotes } from '../records/lostNotes.js';
 import { contentTypes } from '../records/types.js';
+import { mergeCopies } from './applyChange.js';
 import { deriveFields } from './derive.js';
 import { moveRecord } from './joinedOrders.js';
 import { writeLink } from './shipmentActions.js';
@@ -16,10 +18,28 @@ const unite = (...lists) => Array.from(new Set(lists.flat()));
 
 const NO_LOAD = { linkedLoadId: null, loadNumber: null, loadDriverId: null };
 
+// With those that still show beside the order's own.
+const listNotes = async (ledger, order) => {
+  const dismissals = await ledger.contents(order.id, 'dismissals');
+  const others = listLostNotes('shipments', order).filter(
+    ({ key }) => !dismissals.some(dismissal => dismissal.key === key),
+  );
+  return [order.notes, ...others.map(({ value }) => value)];
+};
+
+// Late work in a room that the crew has renamed must still follow the rename.
+const withRenames = (office, { versions, ...local }) =>
+  versions?.renamedRoom
+    ? mergeCopies('shipments', office, {
+        ...local,
+        versions: { renamedRoom: versions.renamedRoom },
+      })
+    : office;
+
 // The office's details stand, and the crew's fill its blanks. Details that
 // were signed stand over both, as on any order.
-const combineOrders = (local, office) => {
-  const notes = unite([office.notes, local.notes]).filter(Boolean).join('\n\n');
+const combineOrders = (local, office, localNotes) => {
+  const notes = unite([office.notes], localNotes).filter(Boolean).join('\n\n');
   if (notes.length > limits.note) {
     throw ruleError('joined_notes_too_long');
   }
@@ -83,7 +103,9 @@ export const joinOrders = async (ledger, reader, ids, author) => {
     throw ruleError('orders_not_joinable');
   }
 
-  const fields = combineOrders(local, office);
+  const renamed = withRenames(office, local);
+  const fields = combineOrders(local, renamed, await listNotes(ledger, local));
+  ledger.put('shipments', renamed);
   mergeEdit(ledger, { type: 'shipments', id: officeId, fields }, author);
   for (const type of contentTypes) {
     for (const record of await ledger.contents(localId, type)) {

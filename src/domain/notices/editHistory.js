@@ -1,3 +1,4 @@
+import { translatePlace } from '../custody/places.js';
 import { translateDamage } from '../damage/describe.js';
 import { english, t } from '../language/index.js';
 import { describeValue, fieldNames } from '../merge/describeChange.js';
@@ -36,7 +37,7 @@ const describeVersion = ({ directory }, name, version) => {
       .join('\n');
   }
   if (name === 'placement') {
-    return version.value?.place ?? '';
+    return translatePlace(version.value?.place ?? '');
   }
   return name.endsWith('Codes')
     ? translateDamage({ [name]: version.value })

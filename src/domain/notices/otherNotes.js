@@ -1,22 +1,19 @@
 import { t } from '../language/index.js';
 import { limits } from '../limits.js';
 import { isLive } from '../records/lists.js';
-import { holdsNote, listStanding, noteFields } from '../records/versions.js';
+import { listLostNotes } from '../records/lostNotes.js';
 import { isDismissed } from './dismissals.js';
 import { findItem, nameAuthor, nameItem, openItem } from './wording.js';
 
 // The notes that lost to one whose author had not seen them, until cleared.
 // A signed finding's are exception records instead.
 export const listOtherNotes = (job, type, record) => {
-  const name = noteFields[type];
-  const versions = record.versions?.[name];
-  if (!versions || (type === 'damages' && record.signedAs)) {
+  if (type === 'damages' && record.signedAs) {
     return [];
   }
-  return listStanding(versions)
-    .filter(({ value }) => value && !holdsNote(record[name], value))
-    .map(({ id, value, at, by }) => ({
-      key: `note/${record.id}/${id}`,
+  return listLostNotes(type, record)
+    .map(({ key, value, at, by }) => ({
+      key,
       type,
       recordId: record.id,
       text: value,

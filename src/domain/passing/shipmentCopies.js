@@ -1,6 +1,6 @@
 import { sha256 } from 'js-sha256';
 import * as v from 'valibot';
-import { placeHandOff } from '../custody/twins.js';
+import { findSignedHandOff, placeHandOff } from '../custody/twins.js';
 import { deriveFields } from '../merge/derive.js';
 import { mergeCopies, sinceSchema } from '../merge/index.js';
 import {
@@ -61,10 +61,7 @@ const restoreRecord = (type, held, copy) => {
   if (!held) {
     return { ...copy, ...notYetHere[type] };
   }
-  if (type === 'handOffs' && [held.state, copy.state].includes('signed')) {
-    return held.state === 'signed' ? held : copy;
-  }
-  return mergeCopies(type, held, copy);
+  return findSignedHandOff(type, [held, copy]) ?? mergeCopies(type, held, copy);
 };
 
 // Puts back what the server once signed for and has since lost, with its
