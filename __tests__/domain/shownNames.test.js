@@ -1,5 +1,10 @@
 /** @jest-environment node */
-import { catalog, rooms, usualContents } from '../../src/domain/catalog';
+import {
+  catalog,
+  rooms,
+  searchCatalog,
+  usualContents,
+} from '../../src/domain/catalog';
 import {
   spanishNames,
   translateContents,
@@ -7,8 +12,13 @@ import {
   translateRoomName,
   translateShortName,
 } from '../../src/domain/catalog/translate';
-import { describeDamage, summariseDamage } from '../../src/domain/damage';
+import {
+  describeDamage,
+  parseDamage,
+  summariseDamage,
+} from '../../src/domain/damage';
 import { itemMatcher } from '../../src/domain/inventory/itemMatcher';
+import { findPartNamed } from '../../src/domain/inventory/parts';
 import { roomChoices } from '../../src/domain/inventory/suggestions';
 import { inLocale } from '../../src/domain/language';
 import { roomNamed, unusedRoomName } from '../../src/domain/rooms';
@@ -104,4 +114,40 @@ test('a room that is typed in Spanish is no twin of the one that is shown so', (
   expect(roomNamed(job, 'Living room')).toBe('Sala');
   expect(unusedRoomName(['Baño'], 'Bathroom')).toBe('Bathroom 2');
   expect(roomChoices(job, '')).not.toContain('Living room');
+});
+
+test('a name that is shown finds its entry, unless crews use it for another', () => {
+  const unfound = catalog
+    .map(entry => [entry, spanishNames.items.get(entry.name).name])
+    .filter(
+      ([entry, name]) => !searchCatalog(name).slice(0, 5).includes(entry),
+    );
+  expect(unfound.map(([, name]) => name)).toEqual([
+    'Silla giratoria',
+    'Mesa auxiliar',
+    'Arcón',
+    'Caja para bajo la cama',
+    'Sombrerera',
+    'Trastero',
+    'Trinchador',
+    'Carrito de servicio',
+    'Tendedero',
+    'Brasero',
+    'Catre',
+  ]);
+});
+
+test.each([
+  ['torre derecha rayada', 'right tower'],
+  ['péndulo doblado', 'pendulum'],
+  ['red stain', undefined],
+])('damage that names a part in Spanish is on that part: %s', (line, part) => {
+  expect(
+    findPartNamed(parseDamage(line)[0], [
+      'left tower',
+      'right tower',
+      'pendulum',
+      'net',
+    ]),
+  ).toBe(part);
 });

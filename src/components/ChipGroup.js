@@ -44,7 +44,7 @@ const ChipGroup = ({
 );
 
 const styles = StyleSheet.create({
-  group: { gap: space.xs },
+  group: { gap: space.xs, maxWidth: '100%' },
 });
 
 export default ChipGroup;

@@ -3,6 +3,7 @@ import appliances from './data/spanish/appliances.js';
 import furniture from './data/spanish/furniture.js';
 import modifiers from './data/spanish/modifiers.js';
 import outdoors from './data/spanish/outdoors.js';
+import { spanishNames } from './translate.js';
 
 // Spanish is put into the catalogue's own English, so one index serves both and
 // a record never depends on the language that it was said in. Each row of a
@@ -40,6 +41,20 @@ const spellPhrase = (words, spell = word => word) =>
     .map(spell)
     .join(' ');
 
+// What a Spanish phone shows must also find its entry. "Chair, swivel" is said
+// "swivel chair". A name with a size, or with two things, is read word by word.
+const listShownNames = () =>
+  Array.from(spanishNames.items)
+    .filter(
+      ([english, { name }]) =>
+        name !== english && !/\d|-| y /.test(english + name),
+    )
+    .map(
+      ([english, { name }]) =>
+        `${english.split(', ').reverse().join(' ')} | ${name}`,
+    )
+    .join('\n');
+
 const buildDictionary = () => {
   const bySpelling = new Map();
   const bySound = new Map();
@@ -54,6 +69,9 @@ const buildDictionary = () => {
         const words = phrase.split(' ');
         const spelling = spellPhrase(words);
         const sound = spellPhrase(words, hear);
+        if (kind === 'shown' && bySpelling.has(spelling)) {
+          continue;
+        }
         const meaning = bySpelling.get(spelling) ?? { nouns: [] };
         if (kind === 'modifier') {
           meaning.modifier ??= english;
@@ -70,6 +88,7 @@ const buildDictionary = () => {
   };
   [furniture, appliances, outdoors].forEach(table => add(table, 'noun'));
   add(modifiers, 'modifier');
+  add(listShownNames(), 'shown');
   return {
     bySpelling,
     bySound,

@@ -1,8 +1,11 @@
-import { translatePart } from '../catalog/translate.js';
+import { describers } from '../catalog/data/wording.js';
+import { spanishNames, translatePart } from '../catalog/translate.js';
 import { sumOf } from '../collections.js';
 import { translateDamageWords } from '../damage/index.js';
+import { spanishLocations } from '../damage/spanishNames.js';
 import { ruleError } from '../errors/index.js';
 import { capitalised } from '../strings.js';
+import { wordsOf } from '../words.js';
 
 // An item that comes apart is tagged in parts, named "Bed, queen: headboard".
 
@@ -44,8 +47,26 @@ export const shareVolume = (cubicFeet, parts, allParts = parts) => {
 
 const singular = text => text.replace(/(?:ves|f|s)\b/g, '');
 
+// By the name on its chip. The "red" of a trampoline is its net, or a color.
+const isSaidInSpanish = ({ note, locationCodes }, part) => {
+  const readStems = text =>
+    wordsOf(text)
+      .filter(word => !/^(del?|la|los|con|y)$/.test(word))
+      .map(word => word.replace(/[aeo]?s?$/, ''));
+  const name = spanishNames.parts.get(part)?.name;
+  const said = readStems(
+    [note, ...locationCodes.map(code => spanishLocations[code])].join(' '),
+  );
+  return (
+    Boolean(name) &&
+    !describers.has(name) &&
+    readStems(name).every(stem => said.includes(stem))
+  );
+};
+
 // The part that a damage's own words name: "footboard scratched", "leg broken".
-export const findPartNamed = ({ note, locationCodes }, parts) => {
+export const findPartNamed = (damage, parts) => {
+  const { note, locationCodes } = damage;
   const said = ` ${singular([translateDamageWords(note), ...locationCodes].join(' '))} `;
   const isSaid = part =>
     singular(part)
@@ -53,7 +74,7 @@ export const findPartNamed = ({ note, locationCodes }, parts) => {
       .every(word => word === 'section' || said.includes(` ${word} `));
   const isInNote = part => !locationCodes.includes(singular(part));
   const named = parts
-    .filter(isSaid)
+    .filter(part => isSaid(part) || isSaidInSpanish(damage, part))
     .sort((a, b) => isInNote(b) - isInNote(a) || b.length - a.length);
   // "top of the leg" is on the legs.
   return named.find(part => part !== 'top') ?? named[0];

@@ -54,7 +54,8 @@ const ItemHeading = ({ job, form, item, change, onEditVolume }) => {
           />
         ) : null}
       </View>
-      <View>
+      <View style={styles.quantity}>
+        {' '}
         <AppText variant="label" center>
           {t('Quantity on one tag')}
         </AppText>
@@ -71,6 +72,7 @@ const ItemHeading = ({ job, form, item, change, onEditVolume }) => {
 
 const styles = StyleSheet.create({
   name: { flex: 1 },
+  quantity: { alignItems: 'center', maxWidth: '50%' },
   volume: { alignSelf: 'flex-start' },
 });
 

@@ -71,16 +71,19 @@ const ShipmentFacts = ({ job }) => {
 
   return (
     <Card>
-      <Row wrap gap={space.xs}>
-        <View style={styles.customer}>
-          <AppText variant={isFolded ? 'strong' : 'title'}>
-            {shipment.customerName}
-          </AppText>
-          <AppText variant="label">
-            {t('Moving {date}', { date: formatDate(shipment.moveDate) })}
-          </AppText>
-        </View>
-        <StatusChip status={shipment.status} />
+      <Row top gap={space.xs}>
+        <Row wrap gap={space.xs} style={styles.heading}>
+          {' '}
+          <View style={styles.customer}>
+            <AppText variant={isFolded ? 'strong' : 'title'}>
+              {shipment.customerName}
+            </AppText>
+            <AppText variant="label">
+              {t('Moving {date}', { date: formatDate(shipment.moveDate) })}
+            </AppText>
+          </View>
+          <StatusChip status={shipment.status} />
+        </Row>
         {canFold && (
           <IconButton
             icon={isFolded ? 'chevron-down' : 'chevron-up'}
@@ -120,6 +123,7 @@ const ShipmentFacts = ({ job }) => {
 };
 
 const styles = StyleSheet.create({
+  heading: { flex: 1 },
   customer: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
   fact: { width: '50%', paddingRight: space.sm },

@@ -28,22 +28,30 @@ const ShipmentOverview = ({ job, download }) => {
       <LikelyPairNotices job={job} />
       <ShipmentFacts job={job} />
       <RollCard job={job} onPress={() => setChoosingRoll(true)} />
-      <Row top>
+      <Row top wrap>
         <Tile
+          style={styles.tile}
           label={t('Hand-off')}
           icon="swap-horizontal"
           disabled={!job.downloaded}
           onPress={open('HandOff')}
         />
         <Tile
+          style={styles.tile}
           label={t('Paperwork')}
           icon="file-sign"
-          style={styles.longWord}
+
           onPress={open('ShipmentPaperwork')}
         />
-        <Tile label={t('Pass work')} icon="qrcode" onPress={open('PassWork')} />
+        <Tile
+          style={styles.tile}
+          label={t('Pass work')}
+          icon="qrcode"
+          onPress={open('PassWork')}
+        />
         {source !== 'training' && (
           <Tile
+            style={styles.tile}
             label={t('Link load')}
             icon="link-variant"
             onPress={open('LinkLoad')}
@@ -67,8 +75,8 @@ const ShipmentOverview = ({ job, download }) => {
 
 const styles = StyleSheet.create({
   overview: { gap: space.sm },
-  // The other labels can break between words.
-  longWord: { minWidth: 86 },
+  // A tile moves to the next row before a word of its label would break.
+  tile: { flex: 0, flexGrow: 1, flexBasis: 'auto' },
 });
 
 export default ShipmentOverview;

@@ -31,7 +31,7 @@ export default {
   'Add another': 'Agregar otro',
   'Save & next': 'Guardar y seguir',
   'Say or type the damage': 'Diga o escriba el daño',
-  'Say or type it: “chipped left leg”': 'Diga o escriba: “pata rayada”',
+  'Say or type it: “chipped left leg”': 'Diga “pata rayada”',
   'Also on this piece': 'También en esta pieza',
   'Discard these changes?': '¿Descartar estos cambios?',
   'The damage stays as it was before you opened it.':
