@@ -1,4 +1,4 @@
-import { isAdjectiveFault } from './clauses.js';
+import { isAdjectiveFault } from './faultWords.js';
 import { complaints } from './vocabulary.js';
 import { isDescriber, isFault, isPlace } from './words.js';
 

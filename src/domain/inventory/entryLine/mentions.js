@@ -1,4 +1,4 @@
-import { describesNext, isAdjectiveFault } from './clauses.js';
+import { describesNext, isAdjectiveFault } from './faultWords.js';
 import { findDamageStart, isSmallWord, reportsDamage } from './damageStart.js';
 import { isMentioned, isPackedFull, isPartOf } from './things.js';
 import {

@@ -1,4 +1,4 @@
-import { isAdjectiveFault } from './clauses.js';
+import { isAdjectiveFault } from './faultWords.js';
 import { reportsDamage } from './damageStart.js';
 import { findOwner, holdsContents } from './mentions.js';
 import { findThing, isPartOf } from './things.js';
