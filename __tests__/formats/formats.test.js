@@ -1,7 +1,5 @@
 import * as fs from 'node:fs';
-import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
-import { unzipSync } from 'fflate';
+import { join } from 'node:path';
 import { restoreBackup } from '../../server/storage/restore.js';
 import { readRecord } from '../../server/verify/readRecord.js';
 import { checkSitting } from '../../src/domain/documents/index.js';
@@ -12,7 +10,7 @@ import { connect } from '../support/backendFixtures.js';
 import { tagItem } from '../support/fieldWork.js';
 import { startRealBackend } from '../support/realBackend.js';
 import { sha256 } from '../support/sha256.js';
-import { openStoredPhone } from '../support/storedFormats.js';
+import { openStoredPhone, unpackArchive } from '../support/storedFormats.js';
 
 const archives = fs.readdirSync(__dirname).filter(name => /\.zip$/.test(name));
 
@@ -47,12 +45,7 @@ describe.each(archives)('what was stored in %s', archive => {
   };
 
   beforeEach(() => {
-    folder = fs.mkdtempSync(join(tmpdir(), 'formats-'));
-    const files = unzipSync(fs.readFileSync(join(__dirname, archive)));
-    for (const [name, bytes] of Object.entries(files)) {
-      fs.mkdirSync(dirname(join(folder, name)), { recursive: true });
-      fs.writeFileSync(join(folder, name), bytes);
-    }
+    folder = unpackArchive(join(__dirname, archive));
     expected = JSON.parse(read('expected.json'));
     server = null;
   });

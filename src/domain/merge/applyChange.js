@@ -6,6 +6,7 @@ import {
   setFields,
 } from '../records/versions.js';
 import { addSetVersion, addVersion, isSameVersion } from './addVersion.js';
+import { readOlderMark } from './olderMarks.js';
 import { settleFields } from './settleFields.js';
 
 const KEPT_DELETIONS = 10;
@@ -101,10 +102,11 @@ const makeFromChange = (change, user) => {
 // The record with one more change by `user`, whose fields have been checked.
 // Applying changes twice, or in another order, gives the same record.
 // `stamps` are those that a 0.2.0 server stored beside the record.
-export const applyChange = (record, change, user, stamps) => {
+export const applyChange = (record, sent, user, stamps) => {
   if (!record) {
-    return makeFromChange(change, user);
+    return makeFromChange(sent, user);
   }
+  const change = readOlderMark(record, sent, user);
   if (holdsChange(record, change, user)) {
     return record;
   }

@@ -1,6 +1,7 @@
 import { damageShorthand } from '../damage/describe.js';
 import { findWinner, listVersions, setFields } from '../records/versions.js';
 import { findSignedCities, settleCities } from './cities.js';
+import { keepGravestMark } from './olderMarks.js';
 import { listMembers } from './sets.js';
 
 const listValues = (record, name) =>
@@ -51,6 +52,9 @@ export const settleFields = (type, record, names) => {
   }
   if (type === 'shipments') {
     Object.assign(settled, settleCities(settled, names));
+  }
+  if (type === 'checks' && names.some(name => name !== 'deleted')) {
+    return keepGravestMark(settled);
   }
   return record.signedAs
     ? { ...settled, ...signedValues[type](record), deleted: false }
