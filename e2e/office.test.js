@@ -32,6 +32,10 @@ test('the office at a desk', async t => {
       .getByRole('button')
       .filter({ hasText: number })
       .filter({ hasText: text });
+  const showOnly = async kind => {
+    await desk.tap(page.getByRole('button', { name: /^Show:/ }));
+    await desk.tap(page.getByRole('button', { name: `${kind} (` }).last());
+  };
   const heading = name => page.getByRole('heading', { name }).waitFor();
   const readPath = () => new URL(page.url()).pathname;
   const step = (name, run) =>
@@ -144,10 +148,7 @@ test('the office at a desk', async t => {
         ['AB-103', 'Stale load', /Fort Collins to Reno/],
         ['L-7K3M-Q9X2', 'Likely duplicate', /Join/],
       ]) {
-        await desk.tap(page.getByRole('button', { name: /^Show:/ }));
-        await desk.tap(
-          page.getByRole('button', { name: `${reason} (` }).last(),
-        );
+        await showOnly(reason);
         await desk.tap(trouble(number, reason));
         await seeText(desk, cause);
         if (!seenPaths.has(readPath())) {
@@ -157,6 +158,7 @@ test('the office at a desk', async t => {
         await page.goBack();
         await heading('Needs attention');
       }
+      await showOnly('Everything');
     },
   );
 
