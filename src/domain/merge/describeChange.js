@@ -5,6 +5,7 @@ import {
 } from '../catalog/translate.js';
 import { translateDamage } from '../damage/describe.js';
 import { kindNames, translateTitle } from '../documents/titles.js';
+import { formatDate } from '../language/formats.js';
 import { english, t } from '../language/index.js';
 import { isContentType } from '../records/types.js';
 import { translateColor, translateVoidReason } from '../tags/translate.js';
@@ -82,7 +83,23 @@ export const fieldNames = {
 
 const crewFields = ['assignedUserIds', 'holderUserId'];
 
-// Fields that may hold the app's own English.
+const choiceNames = {
+  carrier: english('carrier'),
+  owner: english('owner'),
+  member: english('member'),
+  spouse: english('spouse'),
+  present: english('present'),
+  missing: english('missing'),
+  damaged: english('damaged'),
+  staying: english('staying'),
+  pickup: english('pickup'),
+  transfer: english('transfer'),
+  delivery: english('delivery'),
+};
+
+const translateChoice = choice => t(choiceNames[choice] ?? choice);
+
+// Fields that may hold a date, or the app's own English.
 const translators = {
   name: translateItemName,
   room: translateRoomName,
@@ -91,6 +108,13 @@ const translators = {
   colour: color => translateColor(color).toLowerCase(),
   reason: translateVoidReason,
   deletedReason: translateVoidReason,
+  packedBy: translateChoice,
+  disassembledBy: translateChoice,
+  proGear: translateChoice,
+  result: translateChoice,
+  event: translateChoice,
+  moveDate: formatDate,
+  reportedOn: formatDate,
 };
 
 export const describeValue = (directory, name, value) => {

@@ -82,6 +82,14 @@ export default {
   Current: 'Actual',
   'Use this': 'Usar este',
   Where: 'Dónde',
+  carrier: 'transportista',
+  owner: 'dueño',
+  member: 'militar',
+  spouse: 'cónyuge',
+  damaged: 'dañado',
+  pickup: 'recogida',
+  transfer: 'transferencia',
+  delivery: 'entrega',
 
   // Rooms and their items
   '{count} item · {cubicFeet}\u00a0cu\u00a0ft':
