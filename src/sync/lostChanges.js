@@ -59,10 +59,15 @@ const lostFields = (type, copy, current, { noticedAt, isQueued }) => {
   return changedFields(current, { type, fields: pick(fields, names) });
 };
 
-const lostRolls = (shipmentId, { copies, onServer, directory }) =>
+const lostRolls = (
+  shipmentId,
+  { copies, onServer, directory, isMakingQueued },
+) =>
   Array.from(new Set(copies.all('items').map(item => item.tagRollId)))
     .map(id => directory.get('tagRolls', id))
-    .filter(roll => roll && !onServer('tagRolls', roll.id))
+    .filter(
+      roll => roll && !onServer('tagRolls', roll.id) && !isMakingQueued(roll),
+    )
     .map(roll => [
       roll,
       {

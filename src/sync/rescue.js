@@ -30,6 +30,13 @@ const rescueShipment = async (link, shipmentId, { headers, noticedAt }) => {
     onServer: (type, id) =>
       (isContentType(type) ? contents : headers).get(type, id),
     isQueued: changeId => Boolean(replica.queue.entry(changeId)),
+    isMakingQueued: roll =>
+      replica.queue
+        .entries()
+        .some(
+          ({ change }) =>
+            change.recordId === roll.id && 'startNo' in change.fields,
+        ),
     readSnapshot: async hash =>
       JSON.parse(await folder.readText(snapshotPath(hash))),
     noticedAt: new Date(noticedAt).toISOString(),
@@ -55,6 +62,8 @@ export const rescueLostWork = async link => {
   if (!noticedAt || faults.length > 0) {
     return faults;
   }
+  // Changes that waited for what those copies brought go first, as themselves.
+  await pushChanges(link);
   const headers = await fetchAll(link, { scope: 'directory' });
   for (const id of await replica.restore.shipmentIds()) {
     // This also loads the rolls that its items name.
