@@ -75,7 +75,7 @@ export const signInSpanish = async (phone, name) => {
   for (const turn of [1, 2]) {
     await seeText(phone, new RegExp(`· ${turn} de 2$`));
     await phone.tap(page.getByRole('checkbox', { name: /^Acepto firmar/ }));
-    await drawSignature(page, say('Signature pad'));
+    await drawSignature(page);
     await phone.look(`${name}-signature-${turn}`);
     await phone.tap('Aceptar');
   }

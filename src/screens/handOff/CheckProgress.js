@@ -12,7 +12,7 @@ const CheckProgress = ({ summary }) => {
   const progress = progressOf(summary);
   return (
     <View style={styles.progress}>
-      <Row spread wrap gap={0} style={styles.words}>
+      <Row spread wrap gap={0}>
         <AppText
           variant="title"
           maxFontSizeMultiplier={1.4}
@@ -35,8 +35,7 @@ const CheckProgress = ({ summary }) => {
 
 const styles = StyleSheet.create({
   progress: { gap: space.xs },
-  words: { columnGap: space.sm },
-  count: { flexShrink: 0 },
+  count: { flexShrink: 0, marginRight: space.sm },
 });
 
 export default CheckProgress;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import {
   Card,
   ChipGroup,
@@ -91,10 +92,11 @@ const NewHandOff = ({
       <Card
         title={followUp ? t('Hand over what was found') : t('Next hand-off')}
       >
-        <Row top gap={6}>
+        <Row top wrap gap={6}>
           {Object.entries(eventNames).map(([option, name]) => (
             <Tile
               key={option}
+              style={styles.event}
               label={t(name)}
               icon={eventIcons[option]}
               selected={option === event}
@@ -156,5 +158,10 @@ const NewHandOff = ({
     </HandOffFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  // As wide as its word, which must not break.
+  event: { flex: 0, flexGrow: 1, flexBasis: 'auto' },
+});
 
 export default NewHandOff;

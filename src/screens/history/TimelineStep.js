@@ -18,8 +18,13 @@ const TimelineStep = ({
       {!isLast && <View style={styles.line} />}
     </View>
     <View style={[styles.body, !isLast && styles.followed]}>
-      <Row wrap spread gap={0} style={styles.heading}>
-        <AppText role="heading" aria-level={2} variant="strong">
+      <Row wrap spread gap={0}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="strong"
+          style={styles.title}
+        >
           {title}
         </AppText>
         <AppText variant="label">{time}</AppText>
@@ -34,7 +39,7 @@ const styles = StyleSheet.create({
   dot: { padding: 7, borderRadius: radius.pill },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
   body: { flex: 1, gap: 2, paddingTop: space.xs },
-  heading: { columnGap: space.sm },
+  title: { marginRight: space.sm },
   followed: { paddingBottom: space.lg },
 });
 

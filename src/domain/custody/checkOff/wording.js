@@ -187,7 +187,10 @@ export const exceptionWords = ({ counts, extras }) =>
   joinCounts(' · ', [
     [counts.disputed, count => t('{count} to settle', { count })],
     [counts.missing, describeMissing],
-    [counts.short, count => plural(count, '1 short', '{count} short')],
+    [
+      counts.short,
+      count => plural(count, '1 short', '{items} short', { items: count }),
+    ],
     [counts.damaged, count => plural(count, '1 damaged', '{count} damaged')],
     [counts.listed > 0 ? counts.found : 0, describeFound],
     [

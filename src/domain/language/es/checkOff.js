@@ -18,7 +18,7 @@ export default {
   Outstanding: 'Resto',
   'By vault': 'Bóvedas',
   'By room': 'Cuartos',
-  Keypad: 'Teclado',
+  Keypad: 'Teclas',
   'Set the vault': 'Fijar bóveda',
   'Check by': 'Verificar por',
   'Nothing is outstanding': 'No queda nada pendiente',

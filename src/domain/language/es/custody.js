@@ -93,6 +93,7 @@ export default {
   '{done} of {total} checked': '{done} de {total} verificados',
   '{count} to settle': '{count} por resolver',
   '1 short': '1 incompleto',
+  '{items} short': '{items} incompletos',
   '1 damaged': '1 dañado',
   '{count} damaged': '{count} dañados',
   '1 staying': '1 se queda',
