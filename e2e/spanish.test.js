@@ -99,6 +99,6 @@ test('a whole move is done in Spanish with no signal, and a colleague reads it i
   await screenshot(ana.page, 'spanish-read-in-english');
   await ana.tap('Back');
   await ana.tap('Paperwork');
-  await seeText(ana, 'Hand-off receipt');
+  await seeText(ana, 'Share the claim file');
   assert.equal(await ana.page.getByText('Changed after signing').count(), 0);
 });

@@ -169,3 +169,17 @@ test('an item that was picked up opens on its story, and can still be edited', a
   await tap('Edit item');
   await screen.findByRole('button', { name: 'Save' });
 });
+
+test('an item that the customer kept can be picked up after all', async () => {
+  await openHandOff(move => {
+    furnish(move);
+    move.start('pickup', toWarehouse);
+    move.check('B9', { result: 'staying', stayReason: 'kept' });
+    finish(move);
+  });
+  await tap('Pick up kept items');
+  await see('B9 Mirror, wall');
+  await tap('Start pickup');
+  await checkPieces(['B9']);
+  await see('1 of 1 checked');
+});

@@ -5,7 +5,7 @@ import {
   listAccountableItems,
   listLots,
 } from './holders.js';
-import { countUnits, isIn, isKeptBefore, isWith } from './lots.js';
+import { countUnits, isIn, isWith } from './lots.js';
 import { giverOf, receiverOf } from './parties.js';
 import { nameEveryPlace } from './places.js';
 
@@ -24,7 +24,9 @@ const buildExpectations = (job, handOff) => {
   const chosen = handOff.itemIds && new Set(handOff.itemIds);
   const giver = giverOf(job, handOff);
   const isGivers = isWith(giver);
-  const wasKept = isKeptBefore(findFirstStep(findCustody(job), handOff), giver);
+  const firstStep = findFirstStep(findCustody(job), handOff);
+  const wasKept = lot =>
+    lot.state === 'kept' && giver.kind === 'customer' && lot.step < firstStep;
   const isReceivers = isWith(receiverOf(handOff));
 
   const reported = new Map(

@@ -31,11 +31,6 @@ export const isWith = party => {
 
 export const isIn = state => lot => lot.state === state;
 
-// The customer can change her mind at a later pickup. A rival pickup, which
-// had not seen that she kept them, is still a conflict.
-export const isKeptBefore = (step, giver) => lot =>
-  lot.state === 'kept' && giver.kind === 'customer' && lot.step < step;
-
 export const countUnits = (lots, isCounted = () => true) =>
   sumOf(lots, lot => (isCounted(lot) ? lot.count : 0));
 

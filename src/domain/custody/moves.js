@@ -1,12 +1,5 @@
 import { limits } from '../limits.js';
-import {
-  countUnits,
-  isIn,
-  isKeptBefore,
-  isWith,
-  resizeLots,
-  takeUnits,
-} from './lots.js';
+import { countUnits, isIn, isWith, resizeLots, takeUnits } from './lots.js';
 
 // What one hand-off does to the lots of one item. A move is
 // `{ handOff, step, giver, receiver, check, stay }`, with the hand-off's entries
@@ -42,10 +35,12 @@ const buildGiversLot = ({ handOff, giver }, state, count) => ({
 
 const withUnits = lots => lots.filter(lot => lot.count > 0);
 
-const listGiversTests = ({ giver, step }) => [
+// `wasKept` says that the signers knew that the customer had kept the item. A
+// rival pickup, which did not, is still a conflict.
+const listGiversTests = ({ giver, check, stay }) => [
   isWith(giver),
   isUnlisted,
-  isKeptBefore(step, giver),
+  ...((check ?? stay).wasKept ? [isIn('kept')] : []),
 ];
 
 // Staying moves nothing, so it never competes with another hand-off.

@@ -48,6 +48,7 @@ const freezeCell = entry => {
       ...pick(entry, ['staying', 'stayReason']),
       method: result !== 'staying' && entry.method,
       damageIds: findings.map(({ id }) => id),
+      wasKept: entry.dueLots.some(({ state }) => state === 'kept'),
     }),
   });
 };

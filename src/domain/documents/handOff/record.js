@@ -27,15 +27,18 @@ const buildCountedFields = ({ handOff, sittingId, refusal }, sealedAt) => {
     checks: cells.filter(isChecked).map(cell => ({
       ...buildCheck(cell),
       quantity: cell.quantity ?? 1,
-      ...withoutBlanks(pick(cell, ['handed', 'found', 'lost', 'place'])),
+      ...withoutBlanks(
+        pick(cell, ['handed', 'found', 'lost', 'place', 'wasKept']),
+      ),
     })),
     stays: cells
       .filter(cell => cell.staying)
-      .map(({ itemId, quantity = 1, staying, stayReason }) => ({
+      .map(({ itemId, quantity = 1, staying, stayReason, wasKept }) => ({
         itemId,
         quantity,
         count: staying,
         reason: stayReason,
+        ...withoutBlanks({ wasKept }),
       })),
     extraIds: handOff.extras.map(({ id }) => id),
     unsigned: null,

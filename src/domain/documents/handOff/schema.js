@@ -46,6 +46,7 @@ const unitsLeft = {
   shortBy: count,
   staying: units,
   stayReason,
+  wasKept: mark,
 };
 
 const extras = rows(
