@@ -87,7 +87,7 @@ test('a cancelled hand-off takes no checks, and the next starts clean', () => {
   move.check('B1');
   move.save(cancelHandOff(move.job, { handOffId }));
   expect(() => checkItem(move.job, { handOffId, itemId: 'B2' }, ana)).toThrow(
-    'cancelled',
+    'canceled',
   );
   expect(move.start('pickup', toAna)).not.toBe(handOffId);
   expect(listOf(move).counts.checked).toBe(0);
