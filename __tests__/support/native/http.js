@@ -1,6 +1,7 @@
 // React Native's FormData and XMLHttpRequest, over Node's real HTTP.
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { gzipSync } from 'node:zlib';
 import { currentPhone } from './state';
 
 export class PhoneFormData extends FormData {
@@ -73,8 +74,18 @@ export class PhoneXMLHttpRequest extends EventTarget {
       }
       headers.delete('content-type');
     }
-    const { signal } = stopper;
-    const reply = await fetch(url, { method, headers, body, signal });
+    // Android compresses only text, and drops the header from any other body.
+    const compresses =
+      headers.has('content-encoding') && typeof body === 'string';
+    if (!compresses) {
+      headers.delete('content-encoding');
+    }
+    const reply = await fetch(url, {
+      method,
+      headers,
+      body: compresses ? gzipSync(body) : body,
+      signal: stopper.signal,
+    });
     if (this.responseType === 'arraybuffer') {
       this.response = Uint8Array.from(
         new Uint8Array(await reply.arrayBuffer()),

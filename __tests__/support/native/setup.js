@@ -88,6 +88,7 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
 
 globalThis.FormData = PhoneFormData;
 globalThis.XMLHttpRequest = PhoneXMLHttpRequest;
+delete globalThis.CompressionStream;
 
 // Before, and not after, so that a test's own clean-up still has its phone.
 beforeEach(discardPhones);
