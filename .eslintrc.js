@@ -114,10 +114,15 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   env: { es2022: true },
   globals: { TextDecoder: 'readonly', TextEncoder: 'readonly' },
-  plugins: ['regexp'],
+  plugins: ['import', 'regexp'],
+  settings: { 'import/ignore': ['node_modules'] },
   rules: slowPatterns('error'),
   ignorePatterns: ['web/dist/', '*.generated.js'],
   overrides: [
+    {
+      files: ['src/domain/**', 'server/**'],
+      rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+    },
     {
       files: ['__tests__/**', 'e2e/**', 'bench/**', 'scripts/**', 'web/**'],
       rules: slowPatterns('off'),

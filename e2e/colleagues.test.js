@@ -9,7 +9,7 @@ import {
   tagItem,
 } from '../__tests__/support/fieldWork.js';
 import { openTestPhone } from '../__tests__/support/testPhone.js';
-import { orderOf } from '../src/domain/orders/orders.js';
+import { pickOrder } from '../src/domain/orders/orders.js';
 import { deleteItem } from '../src/store/actions/items.js';
 import { changeOrder, deleteOrder } from '../src/store/actions/orders.js';
 import { openApp, openShipment, startCarrier } from './support/app.js';
@@ -38,7 +38,7 @@ const startJob = async t => {
   await meet();
   await download(ben, id);
   const editOrder = (workspace, fields) => {
-    const before = orderOf(workspace.directory.get('shipments', id));
+    const before = pickOrder(workspace.directory.get('shipments', id));
     return changeOrder(workspace, id, before, { ...before, ...fields });
   };
   const { number } = ana.directory.get('shipments', id);

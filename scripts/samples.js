@@ -1,7 +1,7 @@
 // Writes one of each document, signed and rendered by the product's own code.
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { hashOf } from '../src/domain/documents/canonical.js';
+import { hashContent } from '../src/domain/documents/canonical.js';
 import { DAY } from '../src/domain/durations.js';
 import { renderPdf } from '../src/domain/pdf/index.js';
 import { createHouse, deliver } from '../server/demo/sample/house.js';
@@ -24,7 +24,7 @@ const { inventory, exception, receipt } = deliver(
   createHouse({
     items: 120,
     photos: 9,
-    photoHash: id => hashOf(photos.get(id)),
+    photoHash: id => hashContent(photos.get(id)),
   }),
 );
 const [large] = createHouse({ items: 2000 }).sign({ purpose: 'inventory' });

@@ -1,4 +1,4 @@
-import { hashOf, sealHashOf } from '../../src/domain/documents/canonical.js';
+import { hashContent, hashSeal } from '../../src/domain/documents/canonical.js';
 import { createMove } from '../../server/demo/sample/move.js';
 import { asFile, change, newItem, pdf } from '../support/backendFixtures.js';
 import { describeBothBackends } from './backends.js';
@@ -132,8 +132,8 @@ describeBothBackends(world => {
     const reworded = signed.snapshotText.replace('Schmidt', 'Smith');
     const renamed = signed.signatures.map(one => ({ ...one, signerName: 'X' }));
     const withOwnHashes = (snapshotText, signatures) => {
-      const contentHash = hashOf(snapshotText);
-      const sealHash = sealHashOf(contentHash, signatures);
+      const contentHash = hashContent(snapshotText);
+      const sealHash = hashSeal(contentHash, signatures);
       const forged = { ...document, contentHash, sealHash };
       return pdf({ document: forged, snapshotText, signatures });
     };

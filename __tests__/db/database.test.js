@@ -1,5 +1,5 @@
 import { migrate, migrations } from '../../src/db/migrations.js';
-import { storageNameOf } from '../../src/store/actions/workspace.js';
+import { nameStorage } from '../../src/store/actions/workspace.js';
 import { sign, tagItem } from '../support/fieldWork.js';
 import { createNodeDevice } from '../support/nodeDevice.js';
 import { withTwoPhones } from '../support/twoPhones.js';
@@ -9,7 +9,7 @@ const scene = withTwoPhones();
 const withDatabaseOf = async (phone, work) => {
   await phone.workspace.close();
   const database = await createNodeDevice(phone.directory).openDatabase(
-    storageNameOf(phone.session),
+    nameStorage(phone.session),
   );
   try {
     return await work(database);

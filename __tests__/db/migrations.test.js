@@ -24,7 +24,7 @@ test('each change of a first-release phone keeps its state and its place', async
       user: { id: 'ana', orgId: 'carrier' },
       phoneTime: Date.now,
     });
-  const refusal = { code: 'forbidden', message: 'No', absent: true };
+  const rejection = { code: 'forbidden', message: 'No', absent: true };
   const states = ['sent', 'unsent', 'refused', 'dismissed', 'sent', 'unsent'];
   const old = await connect();
   await migrate(old, migrations.slice(0, 1));
@@ -39,7 +39,7 @@ test('each change of a first-release phone keeps its state and its place', async
           change.id,
           state,
           JSON.stringify(change),
-          isRefusal ? JSON.stringify(refusal) : null,
+          isRefusal ? JSON.stringify(rejection) : null,
         ],
       ];
     }),
@@ -49,10 +49,10 @@ test('each change of a first-release phone keeps its state and its place', async
   const upgraded = await open();
   const { queue } = upgraded;
   expect(recordIdsIn(queue.entries())).toEqual(['unsent-1', 'unsent-5']);
-  expect(await queue.refused()).toMatchObject([
-    { change: { recordId: 'refused-2' }, shipmentId: 'job', refusal },
+  expect(await queue.rejected()).toMatchObject([
+    { change: { recordId: 'refused-2' }, shipmentId: 'job', rejection },
   ]);
-  expect(queue.refusalOfAbsent('items/dismissed-3')).toEqual(refusal);
+  expect(queue.findRejectionOfAbsent('items/dismissed-3')).toEqual(rejection);
 
   // A restored server gets the accepted ones again, and no refused one.
   const resent = ['sent-0', 'unsent-1', 'sent-4', 'unsent-5'];
@@ -62,7 +62,7 @@ test('each change of a first-release phone keeps its state and its place', async
 
   const restarted = await open();
   expect(recordIdsIn(restarted.queue.entries())).toEqual(resent);
-  expect(restarted.queue.refusedCount()).toBe(1);
+  expect(restarted.queue.rejectedCount()).toBe(1);
   await restarted.close();
 });
 
@@ -90,6 +90,6 @@ test('a dismissed change that the server never judged is listed again', async ()
     user: { id: 'ana', orgId: 'carrier' },
     phoneTime: Date.now,
   });
-  expect(recordIdsIn(await upgraded.queue.refused())).toEqual(['unjudged']);
+  expect(recordIdsIn(await upgraded.queue.rejected())).toEqual(['unjudged']);
   await upgraded.close();
 });

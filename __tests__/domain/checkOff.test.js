@@ -4,7 +4,7 @@ import { lineOfCode } from '../../src/domain/custody/checkOff/codes.js';
 import { followChecklist } from '../../src/domain/custody/checkOff/liveChecklist.js';
 import {
   addExtra,
-  checklistOf,
+  buildChecklist,
   currentHandOff,
   findingEdits,
   checkItem,
@@ -14,7 +14,10 @@ import {
   uncheckItem,
 } from '../../src/domain/custody/index.js';
 import { isOutstanding } from '../../src/domain/custody/line.js';
-import { blankDamage, damagesOf } from '../../src/domain/inventory/damages.js';
+import {
+  blankDamage,
+  listDamages,
+} from '../../src/domain/inventory/damages.js';
 import { RuleError } from '../../src/domain/errors/index.js';
 import { furnish } from '../support/smallHouse.js';
 
@@ -54,7 +57,7 @@ const steps = {
       {
         ...at,
         damages: [],
-        before: damagesOf(job, at.itemId, at.handOffId),
+        before: listDamages(job, at.itemId, at.handOffId),
       },
       user,
     ),
@@ -91,7 +94,7 @@ test('the live checklist always equals one worked out afresh', () => {
         }
         live.refresh();
         const { lines, extras, counts } = live.whole();
-        expect({ lines, extras, counts }).toEqual(checklistOf(job, handOff));
+        expect({ lines, extras, counts }).toEqual(buildChecklist(job, handOff));
         expect(live.outstandingIn({ room: 'Living room' })).toBe(
           lines
             .filter(isOutstanding)

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {
-  citiesOf,
+  readCities,
   cityOf,
-  streetOf,
+  readStreet,
 } from '../../src/domain/orders/addresses.js';
 import { likelyDuplicates } from '../../src/domain/orders/duplicates.js';
 import { lastName } from '../../src/domain/orders/names.js';
@@ -86,15 +86,15 @@ test.each([
 });
 
 test('the street is what comes before the city', () => {
-  expect(streetOf('12 Oak St\nApt 4\nAustin TX')).toBe('12 Oak St, Apt 4');
-  expect(streetOf('12 Oak Ct')).toBe('12 Oak Ct');
-  expect(streetOf('Austin')).toBe('');
+  expect(readStreet('12 Oak St\nApt 4\nAustin TX')).toBe('12 Oak St, Apt 4');
+  expect(readStreet('12 Oak Ct')).toBe('12 Oak Ct');
+  expect(readStreet('Austin')).toBe('');
 });
 
 test('a corrected city wins over the address', () => {
   const address = '1 Elm St, Austin, TX';
   expect(
-    citiesOf({
+    readCities({
       originAddress: address,
       destAddress: address,
       destCity: 'Buda',
@@ -114,7 +114,7 @@ test('any text gives text back', () => {
   );
   fc.assert(
     fc.property(text, value =>
-      [cityOf, streetOf, lastName].every(f => typeof f(value) === 'string'),
+      [cityOf, readStreet, lastName].every(f => typeof f(value) === 'string'),
     ),
     { seed: 1, numRuns: 3000 },
   );

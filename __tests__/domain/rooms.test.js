@@ -7,14 +7,14 @@ import {
   roomsOfJob,
   unusedRoomName,
 } from '../../src/domain/rooms/index.js';
-import { cubicFeetOf, groupByRoom } from '../../src/domain/rooms/listing.js';
-import { tagOf } from '../../src/domain/tags/rolls.js';
+import { sumCubicFeet, groupByRoom } from '../../src/domain/rooms/listing.js';
+import { buildTag } from '../../src/domain/tags/rolls.js';
 import { memoryJob } from '../support/memoryJob.js';
 
 const house = () => {
   const job = memoryJob();
   const add = (tagNo, fields) =>
-    job.addItem(tagOf({ id: 'roll', prefix: 'B' }, tagNo), fields);
+    job.addItem(buildTag({ id: 'roll', prefix: 'B' }, tagNo), fields);
   add(10, {
     name: 'Chair, dining',
     room: 'Kitchen',
@@ -30,7 +30,7 @@ const layoutOf = job =>
   groupByRoom(job.contents.all('items')).map(({ room, items }) => [
     room,
     items.map(item => item.tagLabel).join(' '),
-    cubicFeetOf(items),
+    sumCubicFeet(items),
   ]);
 
 test('items are grouped by room in numeric tag order, with their volume', () => {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { statuses } from '../../src/domain/orders/statuses.js';
 import {
   likelyDuplicates,
-  suspectsOf,
+  listSuspects,
 } from '../../src/domain/orders/duplicates.js';
 import { createListing, noFilters } from '../../src/domain/orders/listing.js';
 import { lastName } from '../../src/domain/orders/names.js';
@@ -144,7 +144,7 @@ test('the search index narrows the duplicate check and misses nothing', () => {
         order,
         idsOf(likelyDuplicates(order, candidates)).sort(),
       ];
-      expect(idsAmong(suspectsOf(order, index))).toEqual(idsAmong(shipments));
+      expect(idsAmong(listSuspects(order, index))).toEqual(idsAmong(shipments));
     }
   }
 });

@@ -6,7 +6,11 @@ import {
   rollFormSchema,
   rollFormValues,
 } from '../../src/domain/tags/rollForm.js';
-import { currentRoll, tagOf, tagsLeft } from '../../src/domain/tags/rolls.js';
+import {
+  currentRoll,
+  buildTag,
+  tagsLeft,
+} from '../../src/domain/tags/rolls.js';
 import { identifyCode } from '../../src/domain/tags/scan.js';
 import {
   duplicateTags,
@@ -38,7 +42,7 @@ describe('a roll', () => {
   test('skips labels in use when its next number is stale', () => {
     const job = jobWithRoll();
     const roll = currentRoll(job, ana);
-    [1, 2, 4].forEach(tagNo => job.addItem(tagOf(roll, tagNo)));
+    [1, 2, 4].forEach(tagNo => job.addItem(buildTag(roll, tagNo)));
     expect(tagsLeft(job, roll)).toBe(197);
     expect(addNext(job, 2).map(item => item.tagNo)).toEqual([3, 5]);
   });

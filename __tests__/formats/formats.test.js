@@ -78,7 +78,7 @@ describe.each(archives)('what was stored in %s', archive => {
       expect((await openForm(workspace, shipmentId)).name).toBe('Half typed');
       await tagItem(workspace, shipmentId, { name: 'Mirror' });
       await workspace.sync.run();
-      expect([queue.count(), queue.refusedCount()]).toEqual([0, 0]);
+      expect([queue.count(), queue.rejectedCount()]).toEqual([0, 0]);
       expect(await media.unsentCounts()).toEqual([]);
     } finally {
       await workspace.close();

@@ -1,7 +1,7 @@
 import * as fs from 'node:fs';
 import { join } from 'node:path';
 import {
-  checklistOf,
+  buildChecklist,
   currentHandOff,
   listLateFindings,
 } from '../../src/domain/custody/index.js';
@@ -44,7 +44,7 @@ afterEach(async () => {
 
 const readCheckOff = async (phone, shipmentId) => {
   const job = await phone.loadJob(shipmentId);
-  const { lines } = checklistOf(job, currentHandOff(job));
+  const { lines } = buildChecklist(job, currentHandOff(job));
   return Object.fromEntries(lines.map(line => [line.item.name, line]));
 };
 
@@ -61,7 +61,7 @@ const syncInOrder = async (...order) => {
   }
   for (const { replica } of order) {
     expect(replica.queue.count()).toBe(0);
-    expect(await replica.queue.refused()).toEqual([]);
+    expect(await replica.queue.rejected()).toEqual([]);
     expect(await replica.media.unsentCounts()).toEqual([]);
   }
 };

@@ -4,7 +4,7 @@ import {
   exceptionRecords,
 } from '../../src/domain/documents/index.js';
 import { listSignedRemarksByItem } from '../../src/domain/documents/remarks.js';
-import { applyEdit, editsOf } from '../../src/domain/records/edits.js';
+import { applyEdit, splitIntoEdits } from '../../src/domain/records/edits.js';
 import { isContentType } from '../../src/domain/records/types.js';
 import { connect } from '../support/backendFixtures.js';
 import { addCarrier } from '../support/carrier.js';
@@ -20,7 +20,7 @@ const replay = (count = stored.changes.length) => {
   const move = createMove({ startsAt: Date.parse('2026-06-09T00:00:00Z') });
   const { contents, directory } = move.job;
   for (const change of stored.changes.slice(0, count)) {
-    for (const edit of editsOf(change)) {
+    for (const edit of splitIntoEdits(change)) {
       const set = isContentType(edit.type) ? contents : directory;
       const old = set.get(edit.type, edit.id);
       set.put(edit.type, applyEdit(old, edit, { ...change, user: ana }));

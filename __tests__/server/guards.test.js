@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { createJsonGauge } from '../../server/http/json.js';
 import { transact } from '../../server/storage/transaction.js';
 import { openBackend } from '../../server/backend.js';
-import { sumOf } from '../../src/domain/collections.js';
+import { sumBy } from '../../src/domain/collections.js';
 import { limits } from '../../src/domain/limits.js';
 import { pause } from '../../src/domain/pace.js';
 import { change, jpeg, newItem, newOrder } from '../support/backendFixtures.js';
@@ -30,7 +30,7 @@ test('JSON is gauged the same however it is cut into chunks', () => {
   const countValues = value =>
     value && typeof value === 'object'
       ? Math.max(1, Object.keys(value).length) +
-        sumOf(Object.values(value), countValues)
+        sumBy(Object.values(value), countValues)
       : 0;
   const text = fc.string({ unit: fc.constantFrom(...'"\\,[{a') });
   const values = fc.array(fc.oneof(text, fc.dictionary(text, fc.array(text))));

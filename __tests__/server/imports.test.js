@@ -1,7 +1,7 @@
 import { createMove } from '../../server/demo/sample/move.js';
 import { up as addImportedRows } from '../../server/storage/migrations/002-imported-rows.js';
 import { inLocale } from '../../src/domain/language/index.js';
-import { citiesOf } from '../../src/domain/orders/addresses.js';
+import { readCities } from '../../src/domain/orders/addresses.js';
 import {
   listStanding,
   listVersions,
@@ -215,7 +215,7 @@ describe.each([
       { originCity: 'Lakewood' },
     );
     await importOrder({ origin });
-    expect(citiesOf(await fetchOrder()).origin).toBe(city);
+    expect(readCities(await fetchOrder()).origin).toBe(city);
   });
 
   test('after its deletion names it, and restores it when asked', async () => {

@@ -76,8 +76,8 @@ test('a rejected change keeps its problem through a restart, and reads in Spanis
   ]);
   await phone.workspace.sync.run();
   await phone.restart();
-  const [{ refusal }] = await listRejectedChanges(phone.workspace);
-  expect(inSpanish(() => describeServerError(refusal))).toBe(
+  const [{ rejection }] = await listRejectedChanges(phone.workspace);
+  expect(inSpanish(() => describeServerError(rejection))).toBe(
     'Solo un administrador asigna embarques',
   );
   await phone.discard();

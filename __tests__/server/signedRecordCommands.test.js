@@ -6,7 +6,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { createMove } from '../../server/demo/sample/move.js';
 import { markRestPresent } from '../../src/domain/custody/index.js';
-import { hashOf } from '../../src/domain/documents/canonical.js';
+import { hashContent } from '../../src/domain/documents/canonical.js';
 import { renderPdf } from '../../src/domain/pdf/index.js';
 import { addCarrier } from '../support/carrier.js';
 import { samplePhoto } from '../support/photoFiles.js';
@@ -64,7 +64,7 @@ beforeAll(async () => {
     build: move => {
       move.addItem('B1', { name: '=HYPERLINK("x")\nSofa' });
       move.addItem('B2');
-      move.addPhoto('B1', { id: 'sofa', hash: hashOf(photo) });
+      move.addPhoto('B1', { id: 'sofa', hash: hashContent(photo) });
       move.addPhoto('B2', { id: 'unsent' });
       move.edit('photos', move.addPhoto('B2'), { deleted: true });
       [inventory, receipt] = move.sign({ purpose: 'inventoryAndPickup' });
@@ -77,10 +77,10 @@ beforeAll(async () => {
   });
   const api = carrier.apiOf(carrier.driver);
   original = await renderPdf(inventory);
-  await api.uploadPhoto('sofa', hashOf(photo), new Blob([photo]));
+  await api.uploadPhoto('sofa', hashContent(photo), new Blob([photo]));
   await api.uploadPdf(
     inventory.document.id,
-    hashOf(original),
+    hashContent(original),
     new Blob([original]),
   );
 });
@@ -182,8 +182,10 @@ describe('export', () => {
       'item-history.csv',
       'README.txt',
     ]);
-    expect(hashOf(Object.values(files)[0])).toBe(hashOf(original));
-    expect(hashOf(files['photos/B1_01_origin.jpg'])).toBe(hashOf(photo));
+    expect(hashContent(Object.values(files)[0])).toBe(hashContent(original));
+    expect(hashContent(files['photos/B1_01_origin.jpg'])).toBe(
+      hashContent(photo),
+    );
     expect(strFromU8(files['README.txt'])).toContain(
       'made:\r\nphotos/B2_01_origin.jpg\r\n\r\n',
     );
@@ -199,7 +201,7 @@ describe('export', () => {
     });
     expect(data[3]).toMatchObject({
       Event: 'Changed after signing: photo',
-      'As signed': `Photo ${hashOf(photo).slice(0, 12)}`,
+      'As signed': `Photo ${hashContent(photo).slice(0, 12)}`,
       'Changed to': '',
     });
     expect(data[6]).toMatchObject({

@@ -1,7 +1,7 @@
 // Two phones that work without hearing of each other, and then sync.
 import { strFromU8, unzipSync } from 'fflate';
 import { listNotices } from '../../src/domain/notices/index.js';
-import { orderOf } from '../../src/domain/orders/orders.js';
+import { pickOrder } from '../../src/domain/orders/orders.js';
 import { makeClaimFile } from '../../src/store/actions/claimFile.js';
 import { changeOrder } from '../../src/store/actions/orders.js';
 import { download } from './fieldWork.js';
@@ -36,7 +36,7 @@ export const withColleagues = () => {
     },
 
     editOrder: async (phone, fields, opened) => {
-      const before = orderOf(opened ?? (await loadJob(phone)).shipment);
+      const before = pickOrder(opened ?? (await loadJob(phone)).shipment);
       await changeOrder(phone.workspace, scene.shipmentId, before, {
         ...before,
         ...fields,

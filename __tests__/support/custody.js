@@ -1,6 +1,6 @@
 import { ben, createMove } from '../../server/demo/sample/move.js';
 import {
-  checklistOf,
+  buildChecklist,
   currentHandOff,
   markRestPresent,
 } from '../../src/domain/custody/index.js';
@@ -32,7 +32,7 @@ export const loaded = () => {
   return move;
 };
 
-export const listOf = ({ job }) => checklistOf(job, currentHandOff(job));
+export const listOf = ({ job }) => buildChecklist(job, currentHandOff(job));
 
 export const finish = move => {
   const handOffId = currentHandOff(move.job).id;

@@ -13,7 +13,7 @@ import { keepPhoto } from '../../src/store/actions/photoFiles.js';
 import {
   finishSitting,
   freezeSitting,
-  signingOf,
+  buildSigning,
   startSitting,
 } from '../../src/store/actions/signing.js';
 import { startNewRoll } from '../../src/store/actions/tags.js';
@@ -75,7 +75,7 @@ export const sign = async (workspace, shipmentId, request) => {
   const draft = await startSitting(workspace, shipmentId, request);
   const sitting = await freezeSitting(workspace, shipmentId, draft, {});
   const signings = sitting.signers.map(({ name }) =>
-    signingOf(workspace, {
+    buildSigning(workspace, {
       signerName: name,
       consent: true,
       strokes: handwriting(name),

@@ -2,7 +2,7 @@ import { createPace } from '../../src/domain/pace.js';
 import { layOut } from '../../src/domain/pdf/layOut.js';
 
 // Text takes no room here, so each paragraph stays one run.
-const typesetter = { widthOf: () => 0 };
+const typesetter = { measureWidth: () => 0 };
 
 // What a document's PDF prints, as `{ texts, text, photoIds }`.
 export const readPrinted = async (

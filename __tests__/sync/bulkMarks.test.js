@@ -1,4 +1,4 @@
-import { checklistOf } from '../../src/domain/custody/index.js';
+import { buildChecklist } from '../../src/domain/custody/index.js';
 import {
   beginHandOff,
   checkItem,
@@ -21,7 +21,7 @@ test.each(['ana', 'ben'])(
     });
     await scene.syncBoth();
     const linesOn = async ({ workspace }) =>
-      checklistOf(await workspace.loadJob(shipmentId), handOff).lines;
+      buildChecklist(await workspace.loadJob(shipmentId), handOff).lines;
     const [{ item }] = await linesOn(ana);
 
     await checkItem(ana.workspace, handOff, {

@@ -2,7 +2,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { completeCustodyHeaders } from '../../server/services/custodyHeaders.js';
 import { transact } from '../../server/storage/transaction.js';
 import {
-  checklistOf,
+  buildChecklist,
   describeWhereabouts,
   listCarryOvers,
   listLateFindings,
@@ -38,7 +38,7 @@ const start = (workspace, request) =>
     ...request,
   });
 const findEntry = async (workspace, handOff, itemId) =>
-  checklistOf(await jobOn(workspace), handOff).lines.find(
+  buildChecklist(await jobOn(workspace), handOff).lines.find(
     ({ item }) => item.id === itemId,
   );
 const finish = async (workspace, handOff) => {
@@ -77,7 +77,7 @@ describe.each(['ana', 'ben'])('when %s syncs first', first => {
     await syncFrom(first);
 
     for (const phone of [ana, ben]) {
-      expect(checklistOf(await jobOn(phone), handOff).lines).toMatchObject([
+      expect(buildChecklist(await jobOn(phone), handOff).lines).toMatchObject([
         { result: 'missing', isDisputed: true },
         { handed: 3, lost: 1, isDisputed: true },
       ]);
@@ -130,7 +130,7 @@ describe.each(['ana', 'ben'])('when %s syncs first', first => {
     await syncFrom(first);
 
     const job = await jobOn(ben);
-    expect(ana.replica.queue.refusedCount()).toBe(0);
+    expect(ana.replica.queue.rejectedCount()).toBe(0);
     expect(
       listUnsignedLateFindings(job).map(({ kind, by }) => [kind, by]),
     ).toEqual(
@@ -257,7 +257,7 @@ test('a tap on a finding that has synced is a disagreement too', async () => {
   await scene.syncBoth();
   await checkItem(ben, handOff, { itemId: table, method: 'scanned' });
   await checkItem(ben, handOff, { itemId: chairs, method: 'scanned' });
-  expect(checklistOf(await jobOn(ben), handOff).lines).toMatchObject([
+  expect(buildChecklist(await jobOn(ben), handOff).lines).toMatchObject([
     { result: 'missing', isDisputed: true },
     { lost: 1, isDisputed: false },
   ]);

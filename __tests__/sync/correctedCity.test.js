@@ -1,5 +1,5 @@
-import { citiesOf } from '../../src/domain/orders/addresses.js';
-import { orderOf } from '../../src/domain/orders/orders.js';
+import { readCities } from '../../src/domain/orders/addresses.js';
+import { pickOrder } from '../../src/domain/orders/orders.js';
 import { changeOrder } from '../../src/store/actions/orders.js';
 import { addCarrier } from '../support/carrier.js';
 import { download, sign, tagItem } from '../support/fieldWork.js';
@@ -27,7 +27,7 @@ const findOrder = ({ workspace }) =>
   workspace.directory.get('shipments', shipmentId);
 
 const editOrder = (phone, fields) => {
-  const before = orderOf(findOrder(phone));
+  const before = pickOrder(findOrder(phone));
   return changeOrder(phone.workspace, shipmentId, before, {
     ...before,
     ...fields,
@@ -40,7 +40,7 @@ const listCities = async () => {
   }
   const [stored] = (await carrier.records()).shipments;
   return [stored, findOrder(ana), findOrder(ben)].map(
-    order => citiesOf(order).origin,
+    order => readCities(order).origin,
   );
 };
 

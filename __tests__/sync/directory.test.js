@@ -1,5 +1,5 @@
 import { newId } from '../../src/domain/ids.js';
-import { orderOf } from '../../src/domain/orders/orders.js';
+import { pickOrder } from '../../src/domain/orders/orders.js';
 import { changeOrder } from '../../src/store/actions/orders.js';
 import { todayIso } from '../../src/utils/dates.js';
 import { change } from '../support/backendFixtures.js';
@@ -13,7 +13,7 @@ const findHeader = ({ workspace }, id) =>
   workspace.directory.get('shipments', id);
 
 const setNotes = (phone, id, notes) => {
-  const before = orderOf(findHeader(phone, id));
+  const before = pickOrder(findHeader(phone, id));
   return changeOrder(phone.workspace, id, before, { ...before, notes });
 };
 
@@ -40,7 +40,7 @@ describe('an order’s notes', () => {
     await scene.syncBoth();
     expect(findHeader(ben, id).notes).toBe('Ring the bell');
 
-    const before = orderOf(findHeader(ana, id));
+    const before = pickOrder(findHeader(ana, id));
     await changeOrder(ana.workspace, id, before, {
       ...before,
       phone: '555 0142',

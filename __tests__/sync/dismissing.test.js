@@ -28,16 +28,16 @@ test('a dismissed change that the server never judged leaves the phone', async (
 
   // With no signal the phone still differs, and says that it has unsent changes.
   ana.controls.network = noAnswer;
-  await ana.workspace.replica.dismissRefused();
+  await ana.workspace.replica.dismissRejected();
   await ana.restart();
   const { queue } = ana.workspace.replica;
-  expect([queue.refusedCount(), queue.countFor(shipmentId)]).toEqual([0, 3]);
+  expect([queue.rejectedCount(), queue.countFor(shipmentId)]).toEqual([0, 3]);
 
   ana.controls.network = passThrough;
   await ana.workspace.sync.run();
   const { shipment, contents } = await ana.workspace.loadJob(shipmentId);
   const onServer = await carrier.records();
-  expect([queue.refusedCount(), queue.count()]).toEqual([0, 0]);
+  expect([queue.rejectedCount(), queue.count()]).toEqual([0, 0]);
   expect(contents.everything('items')).toEqual(onServer.items);
   expect(contents.everything('damages')).toEqual([]);
   expect([shipment]).toEqual(onServer.shipments);
@@ -50,8 +50,8 @@ test('signed paperwork that did not get through cannot be dismissed', async () =
   await sign(ana.workspace, shipmentId, { purpose: 'inventory' });
   blockAtProxy('sittings');
   await ana.workspace.sync.syncRecords();
-  await ana.workspace.replica.dismissRefused();
-  expect(await ana.workspace.replica.queue.refused()).toMatchObject([
+  await ana.workspace.replica.dismissRejected();
+  expect(await ana.workspace.replica.queue.rejected()).toMatchObject([
     { change: { type: 'sittings' } },
   ]);
 });

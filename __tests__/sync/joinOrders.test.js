@@ -4,7 +4,7 @@ import {
   shipmentBarcode,
   shipmentOfCode,
 } from '../../src/domain/orders/barcode.js';
-import { orderOf } from '../../src/domain/orders/orders.js';
+import { pickOrder } from '../../src/domain/orders/orders.js';
 import { roomsOfJob } from '../../src/domain/rooms/index.js';
 import { createShipmentIndex } from '../../src/domain/search/index.js';
 import { currentRoll } from '../../src/domain/tags/rolls.js';
@@ -59,7 +59,7 @@ const expectAllUnderOffice = async (...workspaces) => {
     expect(job.downloaded).toBe(true);
     expect(new Set(job.contents.all('items'))).toEqual(new Set(records.items));
     expect(workspace.replica.queue.count()).toBe(0);
-    expect(await workspace.replica.queue.refused()).toEqual([]);
+    expect(await workspace.replica.queue.rejected()).toEqual([]);
   }
   return shipment;
 };
@@ -114,8 +114,8 @@ test('late offline work, a late note and a late signature follow', async () => {
   const { ana, ben } = crew;
   await join();
   await tag(ben, 'Bed', { damages: [scratchWith([await takePhoto(ben)])] });
-  await changeOrder(ben, local.id, orderOf(local), {
-    ...orderOf(local),
+  await changeOrder(ben, local.id, pickOrder(local), {
+    ...pickOrder(local),
     notes: 'Gate code 4411',
   });
   await sign(ben, local.id, { purpose: 'inventory' });
@@ -134,8 +134,8 @@ test('a note beside the local order’s, and its renames, come along', async () 
     [ana, 'Gate code 4411'],
     [ben, 'Mind the dog'],
   ]) {
-    await changeOrder(phone, local.id, orderOf(local), {
-      ...orderOf(local),
+    await changeOrder(phone, local.id, pickOrder(local), {
+      ...pickOrder(local),
       notes,
     });
   }

@@ -54,7 +54,7 @@ beforeEach(async () => {
   await scene.syncBoth();
   await scene.openFilesOn(scene.ben);
   document = (await scene.contentsOn(scene.ben)).get('documents', signed.id);
-  const locate = key => scene.server.backend.media.pathOf(document.orgId, key);
+  const locate = key => scene.server.backend.media.locate(document.orgId, key);
   paths = {
     photo: locate(photoKey(photo.hash)),
     pdf: locate(pdfKey(document.pdfHash)),

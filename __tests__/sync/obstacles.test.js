@@ -48,7 +48,7 @@ test('changes that rest on a refused one are set aside with it, and return with 
 
   const { replica } = ana.workspace;
   expect(replica.queue.count()).toBe(0);
-  const refused = await replica.queue.refused();
+  const refused = await replica.queue.rejected();
   expect(refused.map(({ change }) => change.type).sort()).toEqual([
     'damages',
     'items',
@@ -58,7 +58,7 @@ test('changes that rest on a refused one are set aside with it, and return with 
   expect((await scene.contentsOn(ana)).count('damages')).toBe(1);
 
   ana.controls.network = passThrough;
-  await replica.retryRefused();
+  await replica.retryRejected();
   await scene.syncBoth();
   const contents = await scene.contentsOn(ben);
   expect(contents.get('items', itemId).notes).toBe('Wobbly');
@@ -96,7 +96,7 @@ test('a change that always fails the server waits, and blocks no other', async (
   expect(await scene.namesOn(ben)).toEqual(['Lamp', 'Rug', 'Sofa']);
   expect(await rowOf(ana, photo)).toMatchObject({ state: 'uploaded' });
   const { queue } = ana.workspace.replica;
-  expect([queue.count(), queue.refusedCount()]).toEqual([2, 0]);
+  expect([queue.count(), queue.rejectedCount()]).toEqual([2, 0]);
 
   ana.controls.network = passThrough;
   await scene.syncBoth();
@@ -117,7 +117,7 @@ test.each([
   const pushes = failPushes(ana, fails);
   await expect(ana.workspace.sync.run()).rejects.toMatchObject({ status: 500 });
   expect(pushes.length).toBeLessThanOrEqual(most);
-  expect([queue.count(), queue.refusedCount()]).toEqual([queued, 0]);
+  expect([queue.count(), queue.rejectedCount()]).toEqual([queued, 0]);
 });
 
 test('a sitting whose signed text is gone blocks no other change', async () => {
@@ -128,7 +128,7 @@ test('a sitting whose signed text is gone blocks no other change', async () => {
   await ana.workspace.folder.remove(snapshotPath(contentHash));
   await scene.syncBoth();
   expect(await scene.namesOn(ben)).toEqual(['Lamp', 'Sofa']);
-  expect(await ana.workspace.replica.queue.refused()).toMatchObject([
+  expect(await ana.workspace.replica.queue.rejected()).toMatchObject([
     { change: { type: 'sittings' } },
   ]);
 });

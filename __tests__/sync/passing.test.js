@@ -75,7 +75,7 @@ test('passing twice and syncing in any order doubles nothing', async () => {
   for (const workspace of [ana, ben, dee]) {
     expect((await jobOn(workspace)).contents.all('items')).toEqual([made]);
     expect(workspace.replica.queue.count()).toBe(0);
-    expect(workspace.replica.queue.refusedCount()).toBe(0);
+    expect(workspace.replica.queue.rejectedCount()).toBe(0);
   }
   expect(await crew.carrier.records()).toMatchObject({
     items: [{ ...made, name: 'Bunk bed' }],

@@ -170,7 +170,7 @@ describe('two rolls that clash whole', () => {
       expect(nextTag(job, currentRoll(job, workspace.user)).tagLabel).toBe(
         next,
       );
-      expect(await workspace.replica.queue.refused()).toEqual([]);
+      expect(await workspace.replica.queue.rejected()).toEqual([]);
     }
   });
 

@@ -91,9 +91,9 @@ test('a change whose id a colleague has used up is not taken for saved', async (
     ],
   });
   await sync(ana);
-  const [{ change, refusal }] = await ana.replica.queue.refused();
+  const [{ change, rejection }] = await ana.replica.queue.rejected();
   expect(change.fields.name).toBe('Sofa');
-  expect(refusal.message).toMatch('another account');
+  expect(rejection.message).toMatch('another account');
 });
 
 test('an admin who was made a packer gains nothing from an old certificate or copy', async () => {

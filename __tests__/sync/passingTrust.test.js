@@ -121,7 +121,7 @@ describe('a removed user’s', () => {
     await crew.office.discardHandIn(await removeAnaAfterPassing());
     await sync(crew.ben);
     expect(await listItems(crew.ben)).toEqual([]);
-    expect((await crew.ben.replica.queue.refused())[0].refusal.message).toBe(
+    expect((await crew.ben.replica.queue.rejected())[0].rejection.message).toBe(
       'It is by Ana Ruiz, and an admin discarded it',
     );
     expect((await crew.office.handIns()).handIns).toEqual([]);

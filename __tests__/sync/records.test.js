@@ -1,5 +1,5 @@
 import { DAY } from '../../src/domain/durations.js';
-import { orderOf } from '../../src/domain/orders/orders.js';
+import { pickOrder } from '../../src/domain/orders/orders.js';
 import { pause } from '../../src/domain/pace.js';
 import { deleteItem } from '../../src/store/actions/items.js';
 import { changeOrder, deleteOrder } from '../../src/store/actions/orders.js';
@@ -166,7 +166,7 @@ test('a signed order wins over an edit, which is set aside and blocks nothing', 
   await tag(ana, 'Sofa');
   await sign(ana.workspace, scene.shipmentId, { purpose: 'inventory' });
   await ana.workspace.sync.run();
-  const order = orderOf(shipmentOn(ben));
+  const order = pickOrder(shipmentOn(ben));
   await changeOrder(ben.workspace, scene.shipmentId, order, {
     ...order,
     customerName: 'Mary Smith',
@@ -176,10 +176,10 @@ test('a signed order wins over an edit, which is set aside and blocks nothing', 
   await ben.restart();
 
   expect(shipmentOn(ben).customerName).toBe('Maria Schmidt');
-  expect(await ben.workspace.replica.queue.refused()).toMatchObject([
+  expect(await ben.workspace.replica.queue.rejected()).toMatchObject([
     {
       change: { fields: { customerName: 'Mary Smith' } },
-      refusal: { code: 'signed' },
+      rejection: { code: 'signed' },
     },
   ]);
   expect(await scene.namesOn(ana)).toEqual(['Lamp', 'Sofa']);
@@ -197,10 +197,10 @@ test('a change that a proxy refuses is set aside, and can be tried again', async
   await scene.syncBoth();
   expect(await scene.namesOn(ben)).toEqual(['Lamp', 'Sofa']);
   expect(await scene.namesOn(ana)).toHaveLength(3);
-  expect(ana.workspace.replica.queue.refusedCount()).toBe(1);
+  expect(ana.workspace.replica.queue.rejectedCount()).toBe(1);
 
   ana.controls.network = passThrough;
-  await ana.workspace.replica.retryRefused();
+  await ana.workspace.replica.retryRejected();
   await scene.syncBoth();
   expect(await scene.namesOn(ben)).toHaveLength(3);
 });

@@ -117,7 +117,7 @@ test('work whose author never returns comes back from a phone that holds it', as
     );
   }
   const { queue } = ben.workspace.replica;
-  expect([queue.count(), queue.refusedCount()]).toEqual([0, 0]);
+  expect([queue.count(), queue.rejectedCount()]).toEqual([0, 0]);
 
   // An author who turns up after all changes nothing.
   await scene.syncBoth();

@@ -1,6 +1,6 @@
 import { exceptionRecords } from '../../src/domain/documents/index.js';
 import { DAY } from '../../src/domain/durations.js';
-import { damagesOf } from '../../src/domain/inventory/damages.js';
+import { listDamages } from '../../src/domain/inventory/damages.js';
 import {
   beginHandOff,
   checkTheRest,
@@ -117,7 +117,7 @@ describe.each(['ana', 'ben'])('when %s syncs first', first => {
   test('a finding that is reworded unseen stays as signed', async () => {
     const { ana, ben } = scene;
     const { itemId, handOff, finding, signPickup } = await shareFinding();
-    const before = damagesOf(await scene.loadJob(ana), itemId, handOff.id);
+    const before = listDamages(await scene.loadJob(ana), itemId, handOff.id);
     await saveFindings(ana.workspace, handOff, {
       itemId,
       before,
@@ -232,5 +232,5 @@ test('a value that lost to a signature is still told after a restore', async () 
   expect(await scene.listNotices(ana)).toMatchObject([
     { title: 'The signed details stand' },
   ]);
-  expect(ben.workspace.replica.queue.refusedCount()).toBe(1);
+  expect(ben.workspace.replica.queue.rejectedCount()).toBe(1);
 });

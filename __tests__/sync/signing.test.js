@@ -1,6 +1,6 @@
 import { handwriting } from '../../server/demo/sample/handwriting.js';
 import { pdfPath } from '../../src/db/paths.js';
-import { turnOf } from '../../src/domain/documents/signingState.js';
+import { findTurn } from '../../src/domain/documents/signingState.js';
 import { limits } from '../../src/domain/limits.js';
 import { listPaperwork } from '../../src/store/actions/paperwork.js';
 import {
@@ -11,7 +11,7 @@ import {
 import {
   finishSitting,
   freezeSitting,
-  signingOf,
+  buildSigning,
   sittingKey,
   startSitting,
 } from '../../src/store/actions/signing.js';
@@ -62,7 +62,7 @@ const prepare = async () => {
   const draft = await startSitting(workspace, shipmentId, request);
   const sitting = await freezeSitting(workspace, shipmentId, draft, {});
   const signings = sitting.signers.map(one =>
-    signingOf(workspace, entryOf(one)),
+    buildSigning(workspace, entryOf(one)),
   );
   return () => finishSitting(workspace, shipmentId, sitting, signings);
 };
@@ -75,7 +75,7 @@ const openFlow = async () => {
   const accept = () => {
     const state = flow.read();
     const signer = state.sitting.signers[state.signings.length];
-    return flow.accept(turnOf(state), entryOf(signer), null);
+    return flow.accept(findTurn(state), entryOf(signer), null);
   };
   return {
     flow,
@@ -148,7 +148,7 @@ describe('a sitting', () => {
       isLocked: true,
       signings: [],
       remarks: [{ text: 'Clean' }],
-      news: { voidsSignatures: true },
+      changedParts: { voidsSignatures: true },
     });
   });
 

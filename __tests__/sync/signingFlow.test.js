@@ -1,8 +1,8 @@
 import { handwriting } from '../../server/demo/sample/handwriting.js';
 import { snapshotPath } from '../../src/db/paths.js';
 import { itemTimeline } from '../../src/domain/custody/index.js';
-import { turnOf } from '../../src/domain/documents/signingState.js';
-import { orderOf } from '../../src/domain/orders/orders.js';
+import { findTurn } from '../../src/domain/documents/signingState.js';
+import { pickOrder } from '../../src/domain/orders/orders.js';
 import { canEditOrder } from '../../src/domain/orders/statuses.js';
 import { beginHandOff } from '../../src/store/actions/handOffs.js';
 import { changeOrder } from '../../src/store/actions/orders.js';
@@ -43,7 +43,7 @@ const accept = flow => {
   const { sitting, signings } = flow.read();
   const { name } = sitting.signers[signings.length];
   const entry = { signerName: name, consent: true, strokes: handwriting(name) };
-  return flow.accept(turnOf(flow.read()), entry);
+  return flow.accept(findTurn(flow.read()), entry);
 };
 
 const readSigned = async (phone, document) =>
@@ -122,8 +122,8 @@ test('after a refusal the name can be mended, and her remarks follow her to anot
 
   const { shipment } = await loadJob(ben);
   expect(canEditOrder(shipment)).toBe(true);
-  await changeOrder(ben.workspace, shipmentId, orderOf(shipment), {
-    ...orderOf(shipment),
+  await changeOrder(ben.workspace, shipmentId, pickOrder(shipment), {
+    ...pickOrder(shipment),
     customerName: 'Marie Schmitt',
   });
   await scene.syncBoth();
@@ -201,7 +201,7 @@ test('a colleague’s change is named, and leaves a Can’t sign note in place',
   expect(flow.read()).toMatchObject({
     step: 'refusal',
     refusalEntry,
-    news: { tags: ['B2'] },
+    changedParts: { tags: ['B2'] },
   });
   await flow.cancelRefusal();
   expect(flow.read().step).toBe('review');
@@ -284,7 +284,7 @@ test('a review that release 0.2.0 left half done opens locked, with its remarks'
     step: 'review',
     isLocked: true,
     signings: [],
-    news: { voidsSignatures: true },
+    changedParts: { voidsSignatures: true },
     remarks: [{ author: { name: 'Maria Schmidt' }, text: 'Clean' }],
   });
 });

@@ -8,7 +8,7 @@ import { readTypedNumber } from '../../src/domain/inventory/details.js';
 import { itemMatcher } from '../../src/domain/inventory/itemMatcher.js';
 import { parseEntry } from '../../src/domain/inventory/spoken.js';
 import { limits } from '../../src/domain/limits.js';
-import { cityOf, streetOf } from '../../src/domain/orders/addresses.js';
+import { cityOf, readStreet } from '../../src/domain/orders/addresses.js';
 import { likelyDuplicates } from '../../src/domain/orders/duplicates.js';
 import { lastName } from '../../src/domain/orders/names.js';
 import {
@@ -36,7 +36,7 @@ const upTo = (limit, read) => ({ limit, read });
 // Everything that takes apart what a person typed, with the longest text that it gets.
 export const textReaders = {
   city: upTo(limits.address, cityOf),
-  street: upTo(limits.address, streetOf),
+  street: upTo(limits.address, readStreet),
   surname: upTo(limits.name, lastName),
   'duplicate orders': upTo(limits.address, text =>
     likelyDuplicates(orderSaying(text), [{ ...orderSaying(text), id: 'b' }]),

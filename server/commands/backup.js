@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import { recheckFiles } from '../services/storedFiles.js';
 import { writeBackup } from '../storage/backup.js';
 import { reportFileFaults } from './fileFaults.js';
-import { dataOption, storageOf, withBackend } from './options.js';
+import { dataOption, chooseStorage, withBackend } from './options.js';
 
 export const backup = new Command('backup')
   .description('copy the database and media, while the server runs or not')
@@ -10,7 +10,7 @@ export const backup = new Command('backup')
   .addOption(dataOption())
   .action(async (folder, options) => {
     const { records, files, faults, mistaken } = await writeBackup(
-      storageOf(options),
+      chooseStorage(options),
       folder,
     );
     console.log(`Backed up ${records} records and ${files} files to ${folder}`);

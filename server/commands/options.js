@@ -37,13 +37,13 @@ export const webDistOption = () =>
   new Option('--web-dist <dir>', 'the browser build').env('WEB_DIST');
 
 // The database's address holds a password, so it is never an argument.
-export const storageOf = ({ data }) => ({
+export const chooseStorage = ({ data }) => ({
   dataDir: data,
   databaseUrl: process.env.DATABASE_URL,
 });
 
 export const withBackend = async (options, work, settings) => {
-  const backend = await openBackend({ ...storageOf(options), ...settings });
+  const backend = await openBackend({ ...chooseStorage(options), ...settings });
   try {
     return await work(backend);
   } finally {

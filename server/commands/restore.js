@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { recheckFiles } from '../services/storedFiles.js';
 import { restoreBackup } from '../storage/restore.js';
-import { dataOption, storageOf, withBackend } from './options.js';
+import { dataOption, chooseStorage, withBackend } from './options.js';
 
 export const restore = new Command('restore')
   .description('load a backup into an empty SQLite or PostgreSQL database')
@@ -10,7 +10,7 @@ export const restore = new Command('restore')
   .addOption(dataOption())
   .action(async (folder, options) => {
     const { records, files, lacking, mistaken } = await restoreBackup(
-      storageOf(options),
+      chooseStorage(options),
       folder,
       options,
     );

@@ -3,7 +3,7 @@ import { startServer } from '../server.js';
 import {
   dataOption,
   portOption,
-  storageOf,
+  chooseStorage,
   webDistOption,
   wholeNumber,
 } from './options.js';
@@ -43,7 +43,7 @@ export const serve = new Command('serve')
   .action(async options => {
     const { url, close } = await startServer({
       ...options,
-      ...storageOf(options),
+      ...chooseStorage(options),
       logger: { level: options.logLevel, stream: process.stderr },
     });
     process.once('SIGINT', close);

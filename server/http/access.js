@@ -3,7 +3,7 @@ import { isAdmin } from '../../src/domain/roles.js';
 import { authenticateKey } from '../services/keys.js';
 import { authenticate } from '../services/tokens.js';
 
-export const bearerOf = request =>
+export const readBearerToken = request =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
 const formerOrPresent = async (backend, token) => {

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 
 const PER_PIECE = 200;
 
-function* piecesOf(head, lists) {
+function* listChunks(head, lists) {
   yield JSON.stringify(head).slice(0, -1);
   for (const [name, texts] of lists) {
     yield `,"${name}":[`;
@@ -18,5 +18,5 @@ function* piecesOf(head, lists) {
 // long one is a stream, so its start is on the way while its end is joined.
 export const jsonWithLists = ({ head, lists }) =>
   Array.from(lists.values()).some(texts => texts.length > PER_PIECE)
-    ? Readable.from(piecesOf(head, lists))
-    : Array.from(piecesOf(head, lists)).join('');
+    ? Readable.from(listChunks(head, lists))
+    : Array.from(listChunks(head, lists)).join('');

@@ -15,7 +15,7 @@ const convert = schema => {
 
 const binary = { type: 'string', format: 'binary' };
 
-const responsesOf = ({ replies, produces }) => ({
+const describeResponses = ({ replies, produces }) => ({
   ...(replies && { 200: { description: 'Done', ...convert(replies) } }),
   ...(produces && {
     200: { description: 'Done', content: { [produces]: { schema: binary } } },
@@ -27,7 +27,7 @@ const responsesOf = ({ replies, produces }) => ({
   },
 });
 
-const formOf = ({ fields, maxBytes }) => {
+const describeUploadForm = ({ fields, maxBytes }) => {
   const { properties, required = [] } = convert(fields);
   const file = { ...binary, description: `Last part, ≤ ${maxBytes} bytes` };
   return {
@@ -47,9 +47,9 @@ const describe = route => ({
   ...(route.params && { params: convert(route.params) }),
   ...(route.query && { querystring: convert(route.query) }),
   ...(route.body && { body: convert(route.documentedBody ?? route.body) }),
-  ...(route.upload && { body: formOf(route.upload) }),
+  ...(route.upload && { body: describeUploadForm(route.upload) }),
   consumes: route.upload ? ['multipart/form-data'] : route.consumes,
-  response: responsesOf(route),
+  response: describeResponses(route),
 });
 
 const bearer = description => ({ type: 'http', scheme: 'bearer', description });

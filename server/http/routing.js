@@ -1,4 +1,4 @@
-import { accessLevels, bearerOf } from './access.js';
+import { accessLevels, readBearerToken } from './access.js';
 import { checkAppVersion } from './appVersion.js';
 import { readBody } from './bodies.js';
 import { readUpload } from './uploads.js';
@@ -43,7 +43,7 @@ export const addRoute = (app, backend, route) => {
     // Both come before the body, so strangers cannot make the server read one.
     onRequest: [
       async request => {
-        await identify(backend, bearerOf(request)).then(
+        await identify(backend, readBearerToken(request)).then(
           user => (request.user = user),
           error => (request.denial = error),
         );

@@ -7,7 +7,7 @@ const FORM_BYTES = 16 * 1024;
 const unreadable = error =>
   ruleError('upload_unreadable', { reason: error.message });
 
-async function* chunksOf(file, maxBytes) {
+async function* readChunks(file, maxBytes) {
   try {
     yield* file;
   } catch (error) {
@@ -37,6 +37,6 @@ export const readUpload = async (request, { fields, maxBytes }) => {
   ]);
   return {
     ...parseOrThrow(fields, Object.fromEntries(values)),
-    chunks: chunksOf(part.file, maxBytes),
+    chunks: readChunks(part.file, maxBytes),
   };
 };

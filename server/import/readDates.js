@@ -22,7 +22,7 @@ const UNAMBIGUOUS = [
 ];
 
 /** A date's parts between single spaces, without weekday, time or ordinals. */
-const partsOf = text =>
+const splitDate = text =>
   text
     .slice(0, LONGEST_DATE)
     .replace(WEEKDAY, '')
@@ -39,7 +39,7 @@ function toMoment(text, order) {
   if (serial) {
     return moment.utc(SERIAL_EPOCH).add(Number(serial[1]), 'days');
   }
-  const parts = partsOf(text);
+  const parts = splitDate(text);
   const dayAndMonth = order === 'dmy' ? 'D M' : 'M D';
   const formats = YEAR_LAST.test(parts)
     ? [`${dayAndMonth} YYYY`, `${dayAndMonth} YY`]
@@ -52,7 +52,7 @@ function sortByOrder(cells) {
   const found = { mdy: [], dmy: [], either: [] };
   const seen = new Set();
   for (const cell of cells) {
-    const parts = partsOf(cell.text);
+    const parts = splitDate(cell.text);
     const [, a, b] = YEAR_LAST.exec(parts)?.map(Number) ?? [];
     if (a !== b && Math.min(a, b) <= MONTHS && !seen.has(parts)) {
       seen.add(parts);

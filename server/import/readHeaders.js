@@ -60,7 +60,7 @@ export const addressParts = end =>
 const ZERO_ZIP_STATES = /^(ct|ma|me|nh|nj|pr|ri|vt)$/i;
 
 /** The address at one end of a row, or undefined when no column holds it. */
-export function addressOf(cells, end) {
+export function joinAddress(cells, end) {
   const parts = addressParts(end).map(part => cells[part]);
   if (parts.every(part => part === undefined)) {
     return undefined;

@@ -3,7 +3,7 @@ import { english } from '../../src/domain/language/index.js';
 import { limits } from '../../src/domain/limits.js';
 import { requiredText, text } from '../../src/domain/records/fields.js';
 import { loadId } from '../services/schemas.js';
-import { addressColumns, addressOf, combined, names } from './readHeaders.js';
+import { addressColumns, joinAddress, combined, names } from './readHeaders.js';
 import { email, unrounded } from './readRows.js';
 
 const optionalLine = v.lazy(id => (id ? loadId : v.string()));
@@ -44,8 +44,8 @@ export const loadLayout = {
     loadId: cells.loadId || cells.loadNumber || '',
     loadNumber: cells.loadNumber ?? cells.loadId,
     driverEmail: cells.driverEmail || undefined,
-    origin: addressOf(cells, 'origin') || undefined,
-    destination: addressOf(cells, 'dest') || undefined,
+    origin: joinAddress(cells, 'origin') || undefined,
+    destination: joinAddress(cells, 'dest') || undefined,
     pickupDate: cells.pickupDate || undefined,
   }),
 };

@@ -8,7 +8,7 @@ import {
 } from '../../src/domain/records/fields.js';
 import {
   addressColumns,
-  addressOf,
+  joinAddress,
   addressParts,
   combined,
   names,
@@ -96,8 +96,8 @@ export const shipmentLayout = {
       !customerName.includes(lastName)
         ? `${customerName} ${lastName}`
         : customerName || [firstName, lastName].filter(Boolean).join(' '),
-    originAddress: addressOf(cells, 'origin'),
-    destAddress: addressOf(cells, 'dest'),
+    originAddress: joinAddress(cells, 'origin'),
+    destAddress: joinAddress(cells, 'dest'),
     moveDate: cells.moveDate,
     notes: cells.notes,
     phone: cells.phone,

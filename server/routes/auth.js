@@ -5,7 +5,7 @@ import {
   httpStatus,
   ruleError,
 } from '../../src/domain/errors/index.js';
-import { bearerOf } from '../http/access.js';
+import { readBearerToken } from '../http/access.js';
 import {
   sendContinuePage,
   sendErrorPage,
@@ -17,7 +17,7 @@ import { readWelcomeCookie, setWelcomeCookie } from '../http/welcomeCookie.js';
 import { getOrganisation } from '../services/organisations.js';
 import {
   acceptInvite,
-  inviteeOf,
+  findInvitee,
   isWelcomed,
   signIn,
   signInWelcomed,
@@ -158,7 +158,7 @@ export const authRoutes = [
     access: 'account',
     servesOldApps: true,
     handle: async ({ backend, request }) => {
-      await endSession(backend, bearerOf(request));
+      await endSession(backend, readBearerToken(request));
     },
   },
   {
@@ -184,7 +184,7 @@ export const authRoutes = [
     summary: 'The page on which an invited user chooses a password',
     params: byToken,
     handle: async ({ backend, params, reply }) =>
-      sendInvitePage(reply, await inviteeOf(backend, params.token)),
+      sendInvitePage(reply, await findInvitee(backend, params.token)),
   },
   {
     ...form,
@@ -193,7 +193,7 @@ export const authRoutes = [
     params: byToken,
     body: v.object({ password: v.string() }),
     handle: async ({ backend, params, body, request, reply }) => {
-      const user = await inviteeOf(backend, params.token);
+      const user = await findInvitee(backend, params.token);
       const serverUrl = `${request.protocol}://${request.host}`;
       return acceptInvite(backend, params.token, body.password).then(
         ({ welcomeToken }) =>

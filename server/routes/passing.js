@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { sumOf } from '../../src/domain/collections.js';
+import { sumBy } from '../../src/domain/collections.js';
 import { limits } from '../../src/domain/limits.js';
 import { copyRequestSchema } from '../../src/domain/passing/shipmentCopies.js';
 import { weighStatement } from '../../src/domain/passing/statements.js';
@@ -67,7 +67,7 @@ export const passingRoutes = [
       statements: v.pipe(v.array(v.string()), v.maxLength(MOST_PARTS)),
       snapshots: v.record(hexHash, v.string()),
     }),
-    weigh: ({ statements }) => sumOf(statements, weighStatement),
+    weigh: ({ statements }) => sumBy(statements, weighStatement),
     handle: ({ backend, user, body }) => takeBackCopy(backend, user, body),
   },
 ];

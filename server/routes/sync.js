@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { catalog, catalogUpdatedAt } from '../../src/domain/catalog/index.js';
-import { sumOf } from '../../src/domain/collections.js';
+import { sumBy } from '../../src/domain/collections.js';
 import { limits } from '../../src/domain/limits.js';
 import {
   changeSchema,
@@ -13,7 +13,7 @@ import {
 import { id } from '../../src/domain/records/fields.js';
 import { weighStatement } from '../../src/domain/passing/statements.js';
 import { writableFields } from '../../src/domain/records/types.js';
-import { bearerOf } from '../http/access.js';
+import { readBearerToken } from '../http/access.js';
 import { jsonWithLists } from '../http/jsonWithLists.js';
 import { noteSync } from '../services/crew.js';
 import { handIn } from '../services/handIns.js';
@@ -23,7 +23,7 @@ import { changeResult, recordLists } from './replies.js';
 
 const stamped = { epoch: v.string(), serverTime: v.number() };
 
-const changeOf = (type, fields) =>
+const describeChangeType = (type, fields) =>
   v.object({
     ...changeSchema.entries,
     type: v.literal(type),
@@ -34,10 +34,10 @@ const changeOf = (type, fields) =>
 // The merge holds each change to these, and answers for each by itself.
 const anyChange = v.variant('type', [
   ...Object.entries(writableFields).map(([type, fields]) =>
-    changeOf(type, v.partial(v.strictObject(fields))),
+    describeChangeType(type, v.partial(v.strictObject(fields))),
   ),
   v.object({
-    ...changeOf('sittings', v.looseObject({})).entries,
+    ...describeChangeType('sittings', v.looseObject({})).entries,
     snapshots: v.record(v.string(), v.string()),
   }),
 ]);
@@ -58,7 +58,7 @@ export const syncRoutes = [
     handle: async ({ backend, user, query, request, reply }) => {
       // A phone asks for the directory once it has sent its own work.
       if (query.scope) {
-        backend.lastSyncs.note(user, sha256(bearerOf(request)));
+        backend.lastSyncs.note(user, sha256(readBearerToken(request)));
         await noteSync(backend, user);
       }
       return reply
@@ -74,7 +74,7 @@ export const syncRoutes = [
     bodyLimit: limits.pushBytes,
     body: pushSchema,
     weigh: ({ proofs = [] }) =>
-      sumOf(proofs, ({ batch }) => weighStatement(batch)),
+      sumBy(proofs, ({ batch }) => weighStatement(batch)),
     documentedBody: v.object({
       ...pushSchema.entries,
       changes: v.pipe(v.array(anyChange), v.maxLength(limits.changesPerPush)),

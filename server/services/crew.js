@@ -12,7 +12,7 @@ import { refreshDriver } from './loads.js';
 import { sha256 } from './secrets.js';
 import { issueToken, revokeTokens } from './tokens.js';
 
-const crewOf = (db, orgId) =>
+const selectCrew = (db, orgId) =>
   db.selectFrom('users').selectAll().where('orgId', '=', orgId);
 
 const describe = ({
@@ -74,7 +74,9 @@ const newInvite = async ({ db, now }, userId) => {
 // when an account was made with this address, and then corrected.
 const chooseMemberId = async ({ db, orgId }, email) => {
   const id = sha256(`${orgId} ${email}`).slice(0, 20);
-  const taken = await crewOf(db, orgId).where('id', '=', id).executeTakeFirst();
+  const taken = await selectCrew(db, orgId)
+    .where('id', '=', id)
+    .executeTakeFirst();
   return taken ? newId() : id;
 };
 
@@ -120,11 +122,11 @@ export const inviteMember = (backend, orgId, details) =>
   transact(backend, orgId, transaction => addMember(transaction, details));
 
 export const listCrew = async ({ db }, orgId) =>
-  (await crewOf(db, orgId).orderBy('name').execute()).map(describe);
+  (await selectCrew(db, orgId).orderBy('name').execute()).map(describe);
 
 const withMember = (backend, orgId, id, work) =>
   transact(backend, orgId, async transaction => {
-    const row = await crewOf(transaction.db, orgId)
+    const row = await selectCrew(transaction.db, orgId)
       .where('id', '=', id)
       .where('removed', '=', 0)
       .executeTakeFirst();
@@ -141,7 +143,7 @@ export const resetMember = (backend, orgId, id) =>
   }));
 
 const keepAnAdmin = async ({ db, orgId }) => {
-  const admin = await crewOf(db, orgId)
+  const admin = await selectCrew(db, orgId)
     .where('role', '=', 'admin')
     .where('removed', '=', 0)
     .executeTakeFirst();

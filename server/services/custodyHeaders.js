@@ -1,6 +1,6 @@
 import { summarise } from '../../src/domain/custody/index.js';
-import { inGroupsOf } from '../../src/domain/collections.js';
-import { feedOf } from '../storage/records.js';
+import { splitIntoGroups } from '../../src/domain/collections.js';
+import { nameFeed } from '../storage/records.js';
 import { transact } from '../storage/transaction.js';
 
 const SHIPMENTS_A_TRANSACTION = 100;
@@ -27,12 +27,12 @@ export const completeCustodyHeaders = async backend => {
     const rows = await db
       .selectFrom('records')
       .select('data')
-      .where('feed', '=', feedOf(orgId))
+      .where('feed', '=', nameFeed(orgId))
       .where('type', '=', 'shipments')
       .where('data', 'like', '%"custodianName":"%')
       .where('data', 'not like', '%"missingCount":%')
       .execute();
-    for (const some of inGroupsOf(SHIPMENTS_A_TRANSACTION, rows)) {
+    for (const some of splitIntoGroups(SHIPMENTS_A_TRANSACTION, rows)) {
       await transact(backend, orgId, async ({ ledger }) => {
         for (const { data } of some) {
           await resummarise(ledger, JSON.parse(data).id);

@@ -1,4 +1,4 @@
-import { sumOf } from '../../src/domain/collections.js';
+import { sumBy } from '../../src/domain/collections.js';
 import { BYTE_ORDER_MARK, csvRows } from '../../src/domain/csv.js';
 import { DAY } from '../../src/domain/durations.js';
 import { ruleError } from '../../src/domain/errors/index.js';
@@ -32,7 +32,7 @@ async function buildTable(backend, orgId, kind, period) {
   const shipments = tablesByMoveDate[kind]
     ? await listShipmentsByMoveDate(backend, orgId, period)
     : await listShipments(backend, orgId, mayHaveHandOffIn(period));
-  if (sumOf(shipments, shipment => shipment.itemCount) > MOST_ITEMS) {
+  if (sumBy(shipments, shipment => shipment.itemCount) > MOST_ITEMS) {
     throw ruleError('export_too_large', {
       most: MOST_ITEMS.toLocaleString('en-US'),
     });

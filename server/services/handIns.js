@@ -115,7 +115,7 @@ const attachHeldPdfs = async (media, { db, orgId, ledger }, handInId, user) => {
     .where('handInId', '=', handInId)
     .execute();
   for (const pdf of pdfs) {
-    await readCarriedRecord(media.pathOf(orgId, pdfKey(pdf.hash)), pdf.id)
+    await readCarriedRecord(media.locate(orgId, pdfKey(pdf.hash)), pdf.id)
       .then(carried => attachPdf(ledger, { ...pdf, ...carried }, user))
       .catch(error => {
         // One whose sitting was rejected, or whose file is lost, stays held.

@@ -4,7 +4,7 @@ import { compareText } from '../../src/domain/strings.js';
 import { createReader } from '../storage/records.js';
 import { readSnapshot } from './storedFiles.js';
 
-const recordSetOf = entries => {
+const buildRecordSet = entries => {
   const records = createRecordSet();
   entries.forEach(({ type, record }) => records.put(type, record));
   return records;
@@ -12,7 +12,7 @@ const recordSetOf = entries => {
 
 // All that the domain's rules need from the directory, for many jobs.
 export const loadDirectory = async ({ db }, orgId) =>
-  recordSetOf(
+  buildRecordSet(
     await createReader(db, orgId).inFeed('', [
       'organisations',
       'crew',
@@ -24,7 +24,7 @@ export const loadJob = async ({ db }, shipment, directory) => {
   const entries = shipment.contentsAt
     ? await createReader(db, shipment.orgId).inFeed(shipment.id, contentTypes)
     : [];
-  return { shipment, directory, contents: recordSetOf(entries) };
+  return { shipment, directory, contents: buildRecordSet(entries) };
 };
 
 // Gives a `loadJob(shipment)` for a few jobs. It fetches the crew and each job's
@@ -36,7 +36,7 @@ export const createJobLoader = async (backend, orgId) => {
     .select('id')
     .where('orgId', '=', orgId)
     .execute();
-  const directory = recordSetOf(
+  const directory = buildRecordSet(
     await reader.find([
       { type: 'organisations', id: orgId },
       ...users.map(({ id }) => ({ type: 'crew', id })),

@@ -8,7 +8,7 @@ import { loadSchema } from './schemas.js';
 import { sha256 } from './secrets.js';
 
 // A load names its driver by e-mail, so either may be added first.
-const loadsOf = (db, orgId) =>
+const selectLoads = (db, orgId) =>
   db
     .selectFrom('loads')
     .leftJoin('users', join =>
@@ -36,10 +36,10 @@ const describe = ({ data, driverUserId }) => {
 };
 
 const findLoads = ({ db, orgId }, ids) =>
-  inSlices(ids, slice => loadsOf(db, orgId).where('loadId', 'in', slice));
+  inSlices(ids, slice => selectLoads(db, orgId).where('loadId', 'in', slice));
 
 export const listLoads = async ({ db }, user) => {
-  const all = loadsOf(db, user.orgId).orderBy('loadId');
+  const all = selectLoads(db, user.orgId).orderBy('loadId');
   const query = isAdmin(user) ? all : all.where('users.id', '=', user.id);
   return (await query.execute()).map(describe);
 };
@@ -85,7 +85,7 @@ const markStale = async (transaction, loadIds, { withdrawn = false } = {}) => {
 };
 
 export const refreshDriver = async (transaction, email) => {
-  const rows = await loadsOf(transaction.db, transaction.orgId)
+  const rows = await selectLoads(transaction.db, transaction.orgId)
     .where('driverEmail', '=', email)
     .execute();
   await followLoads(

@@ -1,5 +1,5 @@
 import { describeLinkTrouble } from '../../src/domain/accounts/loads.js';
-import { sumOf } from '../../src/domain/collections.js';
+import { sumBy } from '../../src/domain/collections.js';
 import { BYTE_ORDER_MARK, csvRows } from '../../src/domain/csv.js';
 import { signedHandOffs } from '../../src/domain/custody/index.js';
 import {
@@ -14,7 +14,7 @@ import {
   loadSnapshots,
 } from './jobs.js';
 
-const countsOf = async (backend, shipment, directory) => {
+const countFindings = async (backend, shipment, directory) => {
   const job = await loadJob(backend, shipment, directory);
   const items = job.contents.all('items');
   const snapshots = await loadSnapshots(backend, lockingDocuments(job));
@@ -23,8 +23,8 @@ const countsOf = async (backend, shipment, directory) => {
     .filter(check => check.result === 'damaged');
   return {
     items: items.length,
-    pieces: sumOf(items, item => item.quantity),
-    cubicFeet: Math.round(sumOf(items, item => item.quantity * item.cubicFeet)),
+    pieces: sumBy(items, item => item.quantity),
+    cubicFeet: Math.round(sumBy(items, item => item.quantity * item.cubicFeet)),
     missing: items.filter(item => item.status === 'missing').length,
     newlyDamaged: new Set(damaged.map(check => check.itemId)).size,
     changedAfterSigning: exceptionRecords(job, snapshots).length,
@@ -67,7 +67,7 @@ export const shipmentReport = async (backend, orgId, period) => {
   const table = [Object.values(columns)];
   // One job is in memory at a time.
   for (const shipment of shipments) {
-    const counts = await countsOf(backend, shipment, directory);
+    const counts = await countFindings(backend, shipment, directory);
     const row = {
       ...shipment,
       ...counts,
@@ -92,7 +92,7 @@ export const linkedShipments = async (backend, orgId, loadId) => {
   const rows = [];
   for (const shipment of shipments) {
     const { id, number, status } = shipment;
-    const counts = await countsOf(backend, shipment, directory);
+    const counts = await countFindings(backend, shipment, directory);
     rows.push({ id, number, status, linkState: states.get(id), ...counts });
   }
   return rows;

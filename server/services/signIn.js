@@ -4,7 +4,7 @@ import { newPassword } from './schemas.js';
 import { hashPassword, passwordMatches, sha256 } from './secrets.js';
 import { countAttempt, forgetAttempts, noteSuccess } from './signInAttempts.js';
 import {
-  holderOf,
+  findTokenHolder,
   issueToken,
   revokeTokens,
   spendToken,
@@ -44,8 +44,8 @@ export const tradeToken = async (backend, { token, codeVerifier }) => {
 
 const spentInvite = () => ruleError('invite_spent');
 
-export const inviteeOf = async (backend, token) => {
-  const user = await holderOf(backend, 'invite', token);
+export const findInvitee = async (backend, token) => {
+  const user = await findTokenHolder(backend, 'invite', token);
   if (!user) {
     throw spentInvite();
   }
@@ -54,7 +54,7 @@ export const inviteeOf = async (backend, token) => {
 
 // A new password signs the account out everywhere.
 export const acceptInvite = async (backend, token, password) => {
-  const user = await inviteeOf(backend, token);
+  const user = await findInvitee(backend, token);
   const passwordHash = await hashPassword(parseOrThrow(newPassword, password));
   await backend.db.transaction().execute(async db => {
     if (!(await spendToken({ ...backend, db }, 'invite', token))) {
@@ -72,7 +72,7 @@ export const acceptInvite = async (backend, token, password) => {
 };
 
 export const isWelcomed = async (backend, welcomeToken, email) =>
-  (await holderOf(backend, 'welcome', welcomeToken))?.email === email;
+  (await findTokenHolder(backend, 'welcome', welcomeToken))?.email === email;
 
 // As `signIn`, once, for the browser in which the password was just chosen.
 export const signInWelcomed = async (backend, welcomeToken, request) => {

@@ -42,7 +42,7 @@ export const findPdfPath = async (backend, document) => {
   const key = pdfKey(pdfHash);
   const isSound = await backend.media.isSound(orgId, key);
   await noteKey(backend, 'documents', document, 'pdfKey', isSound ? key : null);
-  return isSound ? backend.media.pathOf(orgId, key) : null;
+  return isSound ? backend.media.locate(orgId, key) : null;
 };
 
 // The signed text. A lost one is taken from the PDF, which carries it.

@@ -8,7 +8,7 @@ import {
   typesIn,
 } from '../../src/domain/merge/index.js';
 import { ruleError } from '../../src/domain/errors/index.js';
-import { appendHistory, createReader, feedOf } from '../storage/records.js';
+import { appendHistory, createReader, nameFeed } from '../storage/records.js';
 import { transact } from '../storage/transaction.js';
 import { traceAuthors } from './passing.js';
 
@@ -67,7 +67,7 @@ export const pull = async (backend, { id: userId, orgId }, query) => {
     throw ruleError('shipment_not_found');
   }
   const [column, value] =
-    scope || shipment ? ['feed', feedOf(orgId, shipment)] : ['orgId', orgId];
+    scope || shipment ? ['feed', nameFeed(orgId, shipment)] : ['orgId', orgId];
   const rows = await db
     .selectFrom('records')
     .select(['type', 'seq', 'data'])

@@ -37,7 +37,7 @@ const matching = (purpose, token, now) => eb =>
     eb('expiresAt', '>', now()),
   ]);
 
-export const holderOf = ({ db, now }, purpose, token) =>
+export const findTokenHolder = ({ db, now }, purpose, token) =>
   db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
@@ -66,7 +66,7 @@ export const endSession = (backend, token) =>
   spendToken(backend, 'session', token);
 
 export const authenticate = async (backend, token) => {
-  const user = await holderOf(backend, 'session', token);
+  const user = await findTokenHolder(backend, 'session', token);
   if (!user) {
     throw ruleError('signed_out');
   }

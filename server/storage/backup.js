@@ -14,7 +14,7 @@ export const FORMAT = 1;
 
 const PAGE = 1000;
 
-async function* pagesOf(db, table) {
+async function* readPages(db, table) {
   const key = tableKeys[table];
   const ordered = key
     .reduce((query, name) => query.orderBy(name), db.selectFrom(table))
@@ -32,7 +32,7 @@ async function* pagesOf(db, table) {
 const dumpTable = async (db, table, folder) => {
   let rows = 0;
   async function* lines() {
-    for await (const page of pagesOf(db, table)) {
+    for await (const page of readPages(db, table)) {
       rows += page.length;
       yield Buffer.from(page.map(row => `${JSON.stringify(row)}\n`).join(''));
     }

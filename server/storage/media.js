@@ -112,14 +112,14 @@ export const openMedia = async (dataDir, onFault = () => {}) => {
   const root = mediaFolder(dataDir);
   await mkdir(join(root, INCOMING), { recursive: true, mode: 0o700 });
   await sweep(join(root, INCOMING));
-  const pathOf = (orgId, key) => locateFile(dataDir, orgId, key);
+  const locate = (orgId, key) => locateFile(dataDir, orgId, key);
 
   // Gives `decide` a flushed temporary file, which is gone unless it is kept.
   const receive = async (orgId, chunks, decide) => {
     const path = join(root, INCOMING, randomUUID());
     try {
       const hash = await writeAndHash(path, chunks);
-      const keepAs = key => moveDurably(path, pathOf(orgId, key));
+      const keepAs = key => moveDurably(path, locate(orgId, key));
       return await decide({ path, hash, keepAs });
     } finally {
       await rm(path, { force: true });
@@ -146,7 +146,7 @@ export const openMedia = async (dataDir, onFault = () => {}) => {
   };
 
   const isSound = (orgId, key) => {
-    const path = pathOf(orgId, key);
+    const path = locate(orgId, key);
     return check(path, () =>
       hashChunks(createReadStream(path, { highWaterMark: MB })),
     );
@@ -154,14 +154,14 @@ export const openMedia = async (dataDir, onFault = () => {}) => {
 
   // Null when the file is missing or damaged.
   const read = async (orgId, key) => {
-    const path = pathOf(orgId, key);
+    const path = locate(orgId, key);
     let bytes;
     const hashFile = async () => hashChunks([(bytes = await readFile(path))]);
     return (await check(path, hashFile)) ? bytes : null;
   };
 
   return {
-    pathOf,
+    locate,
     receive,
     spool,
     requireRoom: () => requireRoom(root),

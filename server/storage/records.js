@@ -4,10 +4,10 @@ import { addSearchCodes } from './searchCodes.js';
 
 // Each way of finding records has one column, which starts with the
 // organisation. No query can leave it out, and no planner can pick badly.
-const keyOf = (orgId, type, id) => `${orgId}/${type}/${id}`;
+const nameRecordKey = (orgId, type, id) => `${orgId}/${type}/${id}`;
 
 // A phone pulls the directory, or the contents of one shipment.
-export const feedOf = (orgId, shipmentId = '') => `${orgId}/${shipmentId}`;
+export const nameFeed = (orgId, shipmentId = '') => `${orgId}/${shipmentId}`;
 
 const lookupFields = {
   shipments: 'number',
@@ -17,10 +17,10 @@ const lookupFields = {
 };
 
 // As JSON, since PostgreSQL cannot store every character.
-const lookupOf = (orgId, type, value) =>
-  keyOf(orgId, type, JSON.stringify(value));
+const nameLookup = (orgId, type, value) =>
+  nameRecordKey(orgId, type, JSON.stringify(value));
 
-const entryOf = ({ type, data, stamps }) => ({
+const parseEntryRow = ({ type, data, stamps }) => ({
   type,
   record: JSON.parse(data),
   stamps: JSON.parse(stamps),
@@ -30,50 +30,50 @@ export const createReader = (db, orgId) => {
   const records = db.selectFrom('records').select(['type', 'data', 'stamps']);
   const entriesBy = async (column, values) =>
     (await inSlices(values, slice => records.where(column, 'in', slice))).map(
-      entryOf,
+      parseEntryRow,
     );
 
   const find = references =>
     entriesBy(
       'key',
-      references.map(({ type, id }) => keyOf(orgId, type, id)),
+      references.map(({ type, id }) => nameRecordKey(orgId, type, id)),
     );
 
   // The records whose field in `lookupFields` has one of the values.
   const lookUp = (type, values) =>
     entriesBy(
       'lookup',
-      values.map(value => lookupOf(orgId, type, value)),
+      values.map(value => nameLookup(orgId, type, value)),
     );
 
   const inFeed = async (shipmentId, types) =>
     (
       await records
-        .where('feed', '=', feedOf(orgId, shipmentId))
+        .where('feed', '=', nameFeed(orgId, shipmentId))
         .where('type', 'in', types)
         .execute()
-    ).map(entryOf);
+    ).map(parseEntryRow);
 
   // The directory's records that hold an id anywhere, and perhaps a few more.
   const mentioning = async (type, id) =>
     (
       await records
-        .where('feed', '=', feedOf(orgId))
+        .where('feed', '=', nameFeed(orgId))
         .where('type', '=', type)
         .where('data', 'like', `%"${id}"%`)
         .execute()
-    ).map(entryOf);
+    ).map(parseEntryRow);
 
   const directoryPage = async (type, since, limit) => {
     const rows = await records
       .select('seq')
-      .where('feed', '=', feedOf(orgId))
+      .where('feed', '=', nameFeed(orgId))
       .where('seq', '>', since)
       .where('type', '=', type)
       .orderBy('seq')
       .limit(limit)
       .execute();
-    return rows.map(row => ({ ...entryOf(row), seq: row.seq }));
+    return rows.map(row => ({ ...parseEntryRow(row), seq: row.seq }));
   };
 
   const history = async ids => {
@@ -134,12 +134,12 @@ export const writeRecords = async (db, orgId, rows) => {
   await putRecords(
     db,
     rows.map(({ type, record, stamps, seq }) => [
-      keyOf(orgId, type, record.id),
+      nameRecordKey(orgId, type, record.id),
       orgId,
       type,
-      feedOf(orgId, isContentType(type) ? record.shipmentId : ''),
+      nameFeed(orgId, isContentType(type) ? record.shipmentId : ''),
       lookupFields[type]
-        ? lookupOf(orgId, type, record[lookupFields[type]])
+        ? nameLookup(orgId, type, record[lookupFields[type]])
         : null,
       JSON.stringify(record),
       JSON.stringify(stamps),
@@ -150,7 +150,7 @@ export const writeRecords = async (db, orgId, rows) => {
     db,
     rows.map(({ type, record }) => ({
       orgId,
-      key: keyOf(orgId, type, record.id),
+      key: nameRecordKey(orgId, type, record.id),
       type,
       record,
     })),

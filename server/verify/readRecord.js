@@ -1,4 +1,4 @@
-import { hashOf } from '../../src/domain/documents/canonical.js';
+import { hashContent } from '../../src/domain/documents/canonical.js';
 import { checkRecord } from '../../src/domain/documents/checkSitting.js';
 import { ruleError } from '../../src/domain/errors/index.js';
 import { readAttachments } from './attachments.js';
@@ -15,6 +15,6 @@ export const readRecord = pdf => {
       sealText: seal.toString(),
       documentText: document.toString(),
     }),
-    fileHash: hashOf(pdf),
+    fileHash: hashContent(pdf),
   };
 };

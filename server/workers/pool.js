@@ -4,7 +4,14 @@ import { ImportError } from '../import/readError.js';
 
 const IDLE_MS = 60 * 1000;
 
-const errorOf = ({ code, message, problem, parameters, problems, reading }) =>
+const rebuildError = ({
+  code,
+  message,
+  problem,
+  parameters,
+  problems,
+  reading,
+}) =>
   problems
     ? Object.assign(new ImportError(code, problems, reading), { message })
     : ruleError(problem, parameters);
@@ -27,14 +34,14 @@ export const createWorkers = ({
       maxThreads: 2,
       idleTimeout: IDLE_MS,
     });
-    const { result, refused } = await pool.run({
+    const { result, rejected } = await pool.run({
       task,
       input,
       storage,
       now: now(),
     });
-    if (refused) {
-      throw errorOf(refused);
+    if (rejected) {
+      throw rebuildError(rejected);
     }
     return result;
   };

@@ -43,7 +43,7 @@ export default async function runTask({ task, input, storage, now }) {
     return { result: await tasks[task](backend, input) };
   } catch (error) {
     if (error instanceof RuleError || error instanceof ImportError) {
-      return { refused: { ...error, message: error.message } };
+      return { rejected: { ...error, message: error.message } };
     }
     throw error;
   } finally {

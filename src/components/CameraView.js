@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { requestCamera } from '../device/permissions';
-import CameraRefused from './CameraRefused';
+import CameraDenied from './CameraDenied';
 import { showError } from './toasts';
 import Viewfinder from './Viewfinder';
 
 // Asks for the camera, then reports each code in each frame. `whenRefused` says
 // what to do without one.
-const CameraView = ({ active, whenRefused, ...viewfinder }) => {
+const CameraView = ({ active, whenDenied, ...viewfinder }) => {
   const [permission, setPermission] = useState('asking');
   const ask = () => requestCamera().then(setPermission, showError);
 
@@ -17,7 +17,7 @@ const CameraView = ({ active, whenRefused, ...viewfinder }) => {
   }, [active]);
 
   return permission === 'denied' || permission === 'unavailable' ? (
-    <CameraRefused reason={permission} instead={whenRefused} onRetry={ask} />
+    <CameraDenied reason={permission} instead={whenDenied} onRetry={ask} />
   ) : (
     <Viewfinder live={active && permission === 'granted'} {...viewfinder} />
   );

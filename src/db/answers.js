@@ -1,5 +1,5 @@
 import { buildRejection, ruleError } from '../domain/errors/index.js';
-import { parentsOf } from '../domain/merge/parents.js';
+import { listParents } from '../domain/merge/parents.js';
 import { recordKey } from '../domain/records/types.js';
 import { isEnquiry } from './dismissRejected.js';
 
@@ -9,7 +9,7 @@ export const WAITING = 424;
 // The results that settle a change, as `{ entry, result }`. A refusal is
 // `absent` if the reply lacks its record. What waits for such a record would
 // wait for ever, so it is refused too, and the two are tried again together.
-export const answersOf = (queue, reply) => {
+export const listAnswers = (queue, reply) => {
   const answers = [];
   const absent = new Map();
   const returned = new Map();
@@ -21,15 +21,15 @@ export const answersOf = (queue, reply) => {
     return returned.get(type).has(recordId);
   };
 
-  const causeOf = ({ type, recordId, fields }) =>
-    [{ type, id: recordId }, ...parentsOf(type, fields)]
+  const findCause = ({ type, recordId, fields }) =>
+    [{ type, id: recordId }, ...listParents(type, fields)]
       .map(needed => recordKey(needed.type, needed.id))
-      .map(key => absent.get(key) ?? queue.refusalOfAbsent(key))
+      .map(key => absent.get(key) ?? queue.findRejectionOfAbsent(key))
       .find(Boolean);
 
-  const refuse = (entry, refusal) => {
+  const reject = (entry, rejection) => {
     const { change } = entry;
-    const result = { ...refusal, absent: !isReturned(change) };
+    const result = { ...rejection, absent: !isReturned(change) };
     if (result.absent) {
       absent.set(recordKey(change.type, change.recordId), result);
     }
@@ -50,12 +50,12 @@ export const answersOf = (queue, reply) => {
         result: { id: result.id, status: 200, absent: isAbsent },
       });
     } else if (result.status !== WAITING) {
-      refuse(entry, result);
+      reject(entry, result);
     } else {
-      const cause = causeOf(entry.change);
+      const cause = findCause(entry.change);
       if (cause) {
         const { unjudged } = cause;
-        refuse(entry, {
+        reject(entry, {
           id: result.id,
           ...buildRejection(ruleError('rests_on_refused')),
           unjudged,

@@ -52,7 +52,7 @@ export const refile = (fromId, toId) => [
   [toId, fromId],
 ];
 
-export const markRefused = result => [
+export const markRejected = result => [
   `UPDATE unaccepted SET state = 'refused', refusal = ? WHERE id = ?`,
   [serializeRejection(result), result.id],
 ];
@@ -60,7 +60,7 @@ export const markRefused = result => [
 export const markDismissed = ids =>
   forIds(`UPDATE unaccepted SET state = 'dismissed' WHERE id IN`, ids);
 
-export const markEveryRefusedUnsent = () => [
+export const markEveryRejectedUnsent = () => [
   `UPDATE unaccepted SET state = 'unsent' WHERE state = 'refused'`,
   [],
 ];

@@ -9,15 +9,15 @@ export const isEnquiry = ({ fields, seen }) =>
 // server's record has replaced it, an enquiry counts as unsent, so the phone
 // never differs unannounced. Signed paperwork cannot be undone, so it stays listed.
 export const dismissRejected = async ({ queue, clock }, transaction) => {
-  const entries = (await queue.refused()).filter(
+  const entries = (await queue.rejected()).filter(
     ({ change }) => change.type !== 'sittings',
   );
   const updatedAt = clock.stamp(transaction, []);
   const asked = new Set();
-  for (const { change, shipmentId, refusal } of entries) {
+  for (const { change, shipmentId, rejection } of entries) {
     const { type, recordId } = change;
     const key = recordKey(type, recordId);
-    if (refusal.unjudged && !asked.has(key)) {
+    if (rejection.unjudged && !asked.has(key)) {
       asked.add(key);
       const enquiry = { id: newId(), type, recordId, updatedAt, fields: {} };
       queue.add(transaction, shipmentId, [enquiry]);
@@ -27,5 +27,5 @@ export const dismissRejected = async ({ queue, clock }, transaction) => {
     transaction,
     entries.map(({ change }) => change.id),
   );
-  transaction.news.edited = asked.size > 0;
+  transaction.written.edited = asked.size > 0;
 };

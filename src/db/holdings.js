@@ -27,14 +27,14 @@ export const openHoldings = async (database, clock) => {
     );
     transaction.add([statement]);
     transaction.afterCommit(() => {
-      transaction.news.holdings ||=
+      transaction.written.holdings ||=
         holdings.get(shipmentId)?.complete !== holding?.complete;
       if (holding) {
         holdings.set(shipmentId, holding);
       } else {
         holdings.delete(shipmentId);
       }
-      transaction.news.shipmentIds.add(shipmentId);
+      transaction.written.shipmentIds.add(shipmentId);
     });
   };
 

@@ -49,7 +49,7 @@ export const openReplica = async ({ database, user, phoneTime }) => {
 
   // A job is all that a rule may read about one shipment: the record set of its
   // `contents`, and that of the organisation's `directory`. All of it is live.
-  const jobOf = (shipmentId, contents) => ({
+  const buildJob = (shipmentId, contents) => ({
     get shipment() {
       return directory.get('shipments', shipmentId);
     },
@@ -61,7 +61,10 @@ export const openReplica = async ({ database, user, phoneTime }) => {
   });
 
   const loadJob = async shipmentId =>
-    jobOf(shipmentId, shipmentId && (await records.loadContents(shipmentId)));
+    buildJob(
+      shipmentId,
+      shipmentId && (await records.loadContents(shipmentId)),
+    );
 
   const loadWholeDirectory = async () => {
     for (const type of ['shipments', 'tagRolls', 'loadLinks']) {
@@ -136,7 +139,7 @@ export const openReplica = async ({ database, user, phoneTime }) => {
       return meta.get('restore')?.noticedAt;
     },
     shipmentIds: spares.shipmentIds,
-    copiesOf: spares.read,
+    readCopies: spares.read,
     resend: (shipmentId, changes) =>
       transact(transaction => {
         queue.add(transaction, shipmentId, changes);
@@ -167,7 +170,7 @@ export const openReplica = async ({ database, user, phoneTime }) => {
 
     loadedJob: shipmentId => {
       const contents = records.loadedContents(shipmentId);
-      return contents ? jobOf(shipmentId, contents) : null;
+      return contents ? buildJob(shipmentId, contents) : null;
     },
     loadJob: shipmentId => transact(() => loadJob(shipmentId)),
     hold: shipment =>
@@ -201,8 +204,8 @@ export const openReplica = async ({ database, user, phoneTime }) => {
       transact(transaction =>
         copies.replace(transaction, { shipmentId, epoch, since: 0 }, []),
       ),
-    retryRefused: () => transact(queue.retryRefused),
-    dismissRefused: () =>
+    retryRejected: () => transact(queue.retryRejected),
+    dismissRejected: () =>
       transact(transaction => dismissRejected(parts, transaction)),
   };
 };

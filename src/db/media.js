@@ -12,7 +12,7 @@ export const openMedia = (database, transact) => {
     if (statements.length > 0) {
       transaction.add(statements);
       transaction.afterCommit(() => {
-        transaction.news.media = true;
+        transaction.written.media = true;
       });
     }
   };

@@ -66,7 +66,9 @@ export const openProofs = database => {
       shipmentId,
       changes.map(change => change.id),
     );
-    transaction.afterCommit(() => transaction.news.shipmentIds.add(shipmentId));
+    transaction.afterCommit(() =>
+      transaction.written.shipmentIds.add(shipmentId),
+    );
   };
 
   return {

@@ -1,11 +1,11 @@
 import { findSignedHandOff } from '../domain/custody/twins.js';
 import { applyChange } from '../domain/merge/applyChange.js';
-import { applyEdit, editsOf } from '../domain/records/edits.js';
+import { applyEdit, splitIntoEdits } from '../domain/records/edits.js';
 import { recordKey, recordTypes } from '../domain/records/types.js';
 import * as changeRows from './changeRows.js';
 import { isEnquiry } from './dismissRejected.js';
 
-const entryOf = row => ({
+const parseEntryRow = row => ({
   change: JSON.parse(row.data),
   shipmentId: row.shipment_id,
   size: row.data.length,
@@ -17,7 +17,7 @@ const isCounterMove = ({ type, fields, authorId }) =>
   !authorId && type === 'tagRolls' && Object.keys(fields).join() === 'nextNo';
 
 // A colleague's change that this phone's merge turned down changes no record.
-const listShownEdits = change => (change.unshown ? [] : editsOf(change));
+const listShownEdits = change => (change.unshown ? [] : splitIntoEdits(change));
 
 // A change that a colleague's phone passed to this one names its author.
 export const findAuthor = ({ authorId }, user) =>
@@ -31,7 +31,7 @@ export const openQueue = async database => {
   const editsByType = new Map(recordTypes.map(type => [type, new Map()]));
   const countByShipment = new Map();
   const absent = new Map();
-  let refusedCount = 0;
+  let rejectedCount = 0;
 
   const count = (shipmentId, step) =>
     countByShipment.set(
@@ -71,31 +71,31 @@ export const openQueue = async database => {
     [unsent, countByShipment, ...editsByType.values()].forEach(map =>
       map.clear(),
     );
-    rows.map(entryOf).forEach(remember);
+    rows.map(parseEntryRow).forEach(remember);
   };
 
-  const refusalsIn = async (...states) =>
+  const listRejections = async (...states) =>
     (await rowsIn(...states)).map(row => ({
-      ...entryOf(row),
-      refusal: JSON.parse(row.refusal),
+      ...parseEntryRow(row),
+      rejection: JSON.parse(row.refusal),
     }));
 
-  const refused = () => refusalsIn('refused');
+  const rejected = () => listRejections('refused');
 
-  const noteRefusal = ({ change, refusal }) => {
-    if (refusal.absent) {
-      absent.set(recordKey(change.type, change.recordId), refusal);
+  const noteRejection = ({ change, rejection }) => {
+    if (rejection.absent) {
+      absent.set(recordKey(change.type, change.recordId), rejection);
     }
   };
 
   rememberOnly(await rowsIn('unsent'));
-  refusedCount = (await refused()).length;
-  (await refusalsIn('refused', 'dismissed')).forEach(noteRefusal);
+  rejectedCount = (await rejected()).length;
+  (await listRejections('refused', 'dismissed')).forEach(noteRejection);
 
   const changed = (transaction, effect) =>
     transaction.afterCommit(() => {
       effect();
-      transaction.news.queue = true;
+      transaction.written.queue = true;
     });
 
   const outdatedBy = changes =>
@@ -128,7 +128,7 @@ export const openQueue = async database => {
   // `answers` are `{ entry, result }`: what the server said of each change.
   const settle = (transaction, answers) => {
     const accepted = answers.filter(({ result }) => result.status === 200);
-    const refusals = answers.filter(({ result }) => result.status !== 200);
+    const rejections = answers.filter(({ result }) => result.status !== 200);
     transaction.add([
       ...changeRows.markAccepted(accepted.map(({ result }) => result.id)),
       ...changeRows.remove(
@@ -142,14 +142,14 @@ export const openQueue = async database => {
         .map(({ entry, result: { updatedAt } }) =>
           changeRows.rewrite({ ...entry.change, updatedAt }),
         ),
-      ...refusals.map(({ result }) => changeRows.markRefused(result)),
+      ...rejections.map(({ result }) => changeRows.markRejected(result)),
     ]);
     if (answers.length > 0) {
       changed(transaction, () => {
         answers.forEach(({ entry }) => forget(entry));
-        refusedCount += refusals.length;
-        refusals.forEach(({ entry: { change }, result }) =>
-          noteRefusal({ change, refusal: result }),
+        rejectedCount += rejections.length;
+        rejections.forEach(({ entry: { change }, result }) =>
+          noteRejection({ change, rejection: result }),
         );
       });
     }
@@ -170,23 +170,23 @@ export const openQueue = async database => {
 
   const resendAccepted = async transaction => {
     const rows = await database.query(changeRows.SELECT_KEPT_AND_UNSENT);
-    const setAside = await refused();
+    const setAside = await rejected();
     transaction.add(changeRows.markEveryKeptUnsent());
     changed(transaction, () => {
       rememberOnly(rows);
-      refusedCount = setAside.filter(
+      rejectedCount = setAside.filter(
         ({ change }) => !unsent.has(change.id),
       ).length;
     });
   };
 
-  const retryRefused = async transaction => {
+  const retryRejected = async transaction => {
     const rows = await rowsIn('unsent', 'refused');
-    const retried = await refused();
-    transaction.add([changeRows.markEveryRefusedUnsent()]);
+    const retried = await rejected();
+    transaction.add([changeRows.markEveryRejectedUnsent()]);
     changed(transaction, () => {
       rememberOnly(rows);
-      refusedCount -= retried.length;
+      rejectedCount -= retried.length;
       retried.forEach(({ change }) =>
         absent.delete(recordKey(change.type, change.recordId)),
       );
@@ -196,7 +196,7 @@ export const openQueue = async database => {
   const dismiss = (transaction, ids) => {
     transaction.add(changeRows.markDismissed(ids));
     changed(transaction, () => {
-      refusedCount -= ids.length;
+      rejectedCount -= ids.length;
     });
   };
 
@@ -225,14 +225,14 @@ export const openQueue = async database => {
     count: () => unsent.size,
     countFor: shipmentId => countByShipment.get(shipmentId) ?? 0,
     touches: (type, id) => editsTo(type, id) !== undefined,
-    refusedCount: () => refusedCount,
-    refused,
-    refusalOfAbsent: key => absent.get(key),
+    rejectedCount: () => rejectedCount,
+    rejected,
+    findRejectionOfAbsent: key => absent.get(key),
     add,
     settle,
     refile,
     resendAccepted,
-    retryRefused,
+    retryRejected,
     dismiss,
     replay,
   };

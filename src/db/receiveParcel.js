@@ -190,7 +190,7 @@ export const receiveParcel = async (parts, transaction, parcel) => {
       holdings.isDownloaded(shipmentId) || (parcel.isWhole && !lacksItems),
   });
   holdings.touch(transaction, shipment, { isWork: true });
-  transaction.news.edited = true;
+  transaction.written.edited = true;
   const turnedDown = changes.filter(({ id }) => statuses.get(id) !== 200);
   return { writes, turnedDown, lacksItems };
 };

@@ -2,14 +2,14 @@ import { nameTwin } from '../domain/custody/twins.js';
 import { laterStatus } from '../domain/orders/statuses.js';
 import { withKnownNotes } from '../domain/orders/withheldNotes.js';
 import { isFetchedUnasked } from '../domain/orders/keeping.js';
-import { recordTypes, shipmentIdOf } from '../domain/records/types.js';
-import { answersOf } from './answers.js';
+import { recordTypes, findShipmentId } from '../domain/records/types.js';
+import { listAnswers } from './answers.js';
 import { withMadeRecords } from './madeRecords.js';
 import { summarised } from './summaries.js';
 
 // A refused new record leaves the lists; its fields stay with the refusal.
 // Signed documents stay whatever the server says.
-const removalsOf = answers =>
+const listRemovals = answers =>
   answers
     .filter(
       ({ result, entry }) =>
@@ -34,19 +34,19 @@ const listOutdatedTwins = writes =>
       shipmentId,
     }));
 
-const ownerOf = ({ type, record, shipmentId }) =>
-  record ? shipmentIdOf(type, record) : shipmentId;
+const findOwnerId = ({ type, record, shipmentId }) =>
+  record ? findShipmentId(type, record) : shipmentId;
 
 // Where unsent work remains, or was just refused, the server's header does not
 // count what the phone shows, so the phone works it out.
 const summariseLocalWork = async (parts, writes, answers) => {
   const { records, queue, holdings } = parts;
-  const owners = new Set(writes.map(ownerOf));
+  const owners = new Set(writes.map(findOwnerId));
   for (const shipmentId of owners) {
     if (!shipmentId || queue.countFor(shipmentId) === 0) {
       continue;
     }
-    const own = writes.filter(write => ownerOf(write) === shipmentId);
+    const own = writes.filter(write => findOwnerId(write) === shipmentId);
     const header = own.find(write => write.type === 'shipments');
     const shipment = header
       ? header.record
@@ -76,7 +76,7 @@ const summariseLocalWork = async (parts, writes, answers) => {
 export const receiveReply = async (parts, transaction, received) => {
   const { records, queue, holdings, media, clock, user } = parts;
   const reply = withMadeRecords(queue, received, user);
-  const answers = answersOf(queue, reply);
+  const answers = listAnswers(queue, reply);
   const except = new Set(answers.map(({ result }) => result.id));
 
   const writes = [];
@@ -108,7 +108,7 @@ export const receiveReply = async (parts, transaction, received) => {
   }
 
   writes.push(...listOutdatedTwins(writes));
-  removalsOf(answers).forEach(removal => writes.push(removal));
+  listRemovals(answers).forEach(removal => writes.push(removal));
   await summariseLocalWork(parts, writes, answers);
 
   // The reply holds all that the push changed, so it need not be pulled back.

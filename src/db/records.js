@@ -4,7 +4,7 @@ import { createRecordSet } from '../domain/records/recordSet.js';
 import {
   contentTypes,
   isContentType,
-  shipmentIdOf,
+  findShipmentId,
 } from '../domain/records/types.js';
 import { forIds, insertRows } from './sql.js';
 
@@ -70,7 +70,7 @@ export const openRecords = async database => {
       [type, afterId],
     ]);
     transaction.afterCommit(() =>
-      Object.assign(transaction.news, { directory: writes, loading: true }),
+      Object.assign(transaction.written, { directory: writes, loading: true }),
     );
     return writes.length === SLICE ? writes[SLICE - 1].id : null;
   };
@@ -95,15 +95,15 @@ export const openRecords = async database => {
     return contentsById.get(shipmentId);
   };
 
-  const remember = ({ type, id, record, shipmentId }, news) => {
-    const owner = record ? shipmentIdOf(type, record) : shipmentId;
+  const remember = ({ type, id, record, shipmentId }, written) => {
+    const owner = record ? findShipmentId(type, record) : shipmentId;
     const set = isContentType(type) ? contentsById.get(owner) : directory;
     if (!isContentType(type)) {
-      news.directory.push({ type, id, record });
+      written.directory.push({ type, id, record });
       // A roll that moves on leaves its old job too.
-      news.shipmentIds.add(directory.get(type, id)?.shipmentId);
+      written.shipmentIds.add(directory.get(type, id)?.shipmentId);
     }
-    news.shipmentIds.add(owner);
+    written.shipmentIds.add(owner);
     if (record) {
       set?.put(type, record);
     } else {
@@ -128,7 +128,7 @@ export const openRecords = async database => {
           .map(({ type, id, record }) => [
             type,
             id,
-            shipmentIdOf(type, record),
+            findShipmentId(type, record),
             JSON.stringify(record),
           ]),
       ),
@@ -143,7 +143,7 @@ export const openRecords = async database => {
     );
     if (writes.length > 0) {
       transaction.afterCommit(() =>
-        writes.forEach(one => remember(one, transaction.news)),
+        writes.forEach(one => remember(one, transaction.written)),
       );
     }
   };

@@ -5,7 +5,7 @@ import { describeSignedFor } from '../domain/merge/signedValues.js';
 import {
   applyEdit,
   changedFields,
-  editsOf,
+  splitIntoEdits,
   withInseparableFields,
 } from '../domain/records/edits.js';
 import { newRecord, shortened } from '../domain/records/newRecord.js';
@@ -47,7 +47,7 @@ export const saveEdits = async (parts, transaction, shipmentId, edits) => {
   const saveSitting = ({ type, id, fields, snapshots }) => {
     const change = { id: newId(), type, recordId: id, updatedAt, fields };
     changes.push(change);
-    for (const edit of editsOf(change)) {
+    for (const edit of splitIntoEdits(change)) {
       const before = current(edit.type, edit.id);
       const after = before
         ? applyEdit(before, edit, author)
@@ -109,5 +109,5 @@ export const saveEdits = async (parts, transaction, shipmentId, edits) => {
   records.write(transaction, writes);
   media.noteMadeHere(transaction, writes);
   queue.add(transaction, shipmentId, changes, made);
-  transaction.news.edited = true;
+  transaction.written.edited = true;
 };

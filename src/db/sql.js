@@ -1,9 +1,9 @@
 const MOST_BOUND_VALUES = 999;
 
-const inChunks = (values, size, statementOf) => {
+const inChunks = (values, size, buildStatement) => {
   const statements = [];
   for (let at = 0; at < values.length; at += size) {
-    statements.push(statementOf(values.slice(at, at + size)));
+    statements.push(buildStatement(values.slice(at, at + size)));
   }
   return statements;
 };

@@ -1,9 +1,9 @@
-import { factsOf, summarise } from '../domain/custody/summary.js';
+import { gatherSummaryFacts, summarise } from '../domain/custody/summary.js';
 import { isLive } from '../domain/records/lists.js';
 import { findUnsignedItems } from '../domain/records/signedDocuments.js';
 
 const factsAfter = (contents, writes) => {
-  const facts = factsOf(contents);
+  const facts = gatherSummaryFacts(contents);
   for (const { type, id, record } of writes) {
     if (type === 'items') {
       facts.itemCount +=

@@ -17,18 +17,18 @@ export const createTransactions = database => {
       }
       const statements = [];
       const effects = [];
-      const news = { directory: [], shipmentIds: new Set() };
+      const written = { directory: [], shipmentIds: new Set() };
       const result = await work({
         add: more => more.forEach(statement => statements.push(statement)),
         afterCommit: effect => effects.push(effect),
-        news,
+        written,
       });
       if (statements.length > 0) {
         await database.batch(statements);
       }
       effects.forEach(effect => effect());
       if (effects.length > 0) {
-        listeners.tell(news);
+        listeners.tell(written);
       }
       return result;
     });

@@ -3,14 +3,14 @@ import { readSetting, writeSetting } from './settings';
 
 // The iOS keychain outlives the app and its settings do not, so a secret with
 // no mark belongs to an earlier install.
-const markOf = key => `secret/${key}`;
+const nameMark = key => `secret/${key}`;
 
 export async function removeSecret(key) {
   await Keychain.resetGenericPassword({ service: key });
 }
 
 export async function readSecret(key) {
-  if (!(await readSetting(markOf(key)))) {
+  if (!(await readSetting(nameMark(key)))) {
     await removeSecret(key);
     return null;
   }
@@ -19,7 +19,7 @@ export async function readSecret(key) {
 }
 
 export async function writeSecret(key, text) {
-  await writeSetting(markOf(key), true);
+  await writeSetting(nameMark(key), true);
   await Keychain.setGenericPassword(key, text, {
     service: key,
     accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,

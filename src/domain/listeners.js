@@ -6,6 +6,6 @@ export const createListeners = () => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    tell: (...news) => listeners.forEach(listener => listener(...news)),
+    tell: (...written) => listeners.forEach(listener => listener(...written)),
   };
 };

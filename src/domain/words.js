@@ -42,10 +42,10 @@ export function fold(text) {
 
 export const splitWords = folded => folded.match(WORD) ?? [];
 
-export const wordsOf = text => splitWords(fold(String(text ?? '')));
+export const listWords = text => splitWords(fold(String(text ?? '')));
 
 /** Folded letters and digits only: "AB-204471-6" gives "ab2044716". */
-export const compact = text => wordsOf(text).join('');
+export const compact = text => listWords(text).join('');
 
 export const wordSet = words => new Set(words.trim().split(/\s+/));
 

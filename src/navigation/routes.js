@@ -27,7 +27,7 @@ import JoinOrdersScreen from '../screens/joining/JoinOrdersScreen';
 import GetWorkScreen from '../screens/passing/GetWorkScreen';
 import PassWorkScreen from '../screens/passing/PassWorkScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
-import RefusedChangesScreen from '../screens/profile/RefusedChangesScreen';
+import RejectedChangesScreen from '../screens/profile/RejectedChangesScreen';
 import RollsScreen from '../screens/profile/RollsScreen';
 import ScanScreen from '../screens/scan/ScanScreen';
 import ShipmentScreen from '../screens/shipment/ShipmentScreen';
@@ -97,7 +97,7 @@ export const stackScreens = [
   { name: 'Keys', component: KeysScreen },
   { name: 'Report', component: ReportScreen },
   { name: 'LinkLoad', component: LinkLoadScreen },
-  { name: 'RefusedChanges', component: RefusedChangesScreen },
+  { name: 'RejectedChanges', component: RejectedChangesScreen },
   { name: 'Rolls', component: RollsScreen },
 ];
 

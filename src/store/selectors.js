@@ -30,7 +30,7 @@ export const selectIsUnsent = ({ replica }, type, id) =>
 
 export const selectQueueCounts = ({ replica: { queue } }) => ({
   changes: queue.count(),
-  refused: queue.refusedCount(),
+  rejected: queue.rejectedCount(),
 });
 
 // `{ running, error, lastSyncedAt }`

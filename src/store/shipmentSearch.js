@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { likelyDuplicates, suspectsOf } from '../domain/orders/duplicates';
+import { likelyDuplicates, listSuspects } from '../domain/orders/duplicates';
 import { createListing } from '../domain/orders/listing';
 import { listResults } from '../domain/search/results';
 import { useToday } from '../utils/useToday';
@@ -67,12 +67,12 @@ export const useIsDirectoryWhole = () =>
   );
 
 // The index narrows the search, once it has every shipment.
-export const duplicatesOf = (workspace, order) => {
+export const findDuplicateOrders = (workspace, order) => {
   const { shipmentSearch } = workspace;
   return likelyDuplicates(
     order,
     shipmentSearch?.isComplete
-      ? suspectsOf(order, shipmentSearch.index)
+      ? listSuspects(order, shipmentSearch.index)
       : workspace.directory.all('shipments'),
   );
 };

@@ -1,4 +1,4 @@
-import { sumOf } from '../domain/collections';
+import { sumBy } from '../domain/collections';
 import { countUnsentFiles, listRejectedChanges } from './actions/unsentWork';
 import {
   selectMediaRevision,
@@ -10,7 +10,7 @@ import { useSelected } from './workspace';
 
 const NONE = [];
 
-const total = rows => sumOf(rows, row => row.count);
+const total = rows => sumBy(rows, row => row.count);
 
 // `[{ shipmentId, kind, state, count }]`
 export const useUnsentFiles = () => {
@@ -30,7 +30,7 @@ export const useUnsentWork = () => {
 };
 
 // `[{ change, shipmentId, refusal: { code, message } }]`
-export const useRefusedChanges = () => {
+export const useRejectedChanges = () => {
   const refreshOn = useSelected(selectQueueRevision);
   return useAsync(listRejectedChanges, [], { refreshOn }).data ?? NONE;
 };

@@ -37,7 +37,7 @@ export const fetchChecked = async (link, file, path) => {
 };
 
 export const downloadFile = async (link, file) => {
-  await fetchChecked(link, file, fileKinds[file.kind].pathOf(file.id));
+  await fetchChecked(link, file, fileKinds[file.kind].locate(file.id));
   await link.replica.media.update({ ...file, state: 'fetched', attempts: 0 });
 };
 

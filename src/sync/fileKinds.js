@@ -7,14 +7,14 @@ export const LONGEST_WAIT = retryWaits[retryWaits.length - 1];
 export const fileKinds = {
   photo: {
     type: 'photos',
-    pathOf: photoPath,
+    locate: photoPath,
     mimeType: 'image/jpeg',
     upload: 'uploadPhoto',
     download: 'downloadPhoto',
   },
   pdf: {
     type: 'documents',
-    pathOf: pdfPath,
+    locate: pdfPath,
     mimeType: 'application/pdf',
     upload: 'uploadPdf',
     download: 'downloadPdf',

@@ -6,7 +6,7 @@ import { uploadFile } from './uploads.js';
 // server has all of it, so the caller may then clear the phone.
 export const handInWork = async link => {
   const { api, replica, folder } = link;
-  await replica.retryRefused();
+  await replica.retryRejected();
   for (const changes of inBatches(replica.queue.entries(), link.gauge)) {
     checkHandInReply(
       await api.handIn(

@@ -159,8 +159,8 @@ export const createSync = parts => {
     subscribe: listeners.subscribe,
 
     start: () => {
-      unsubscribe = replica.subscribe(news => {
-        if (news.edited) {
+      unsubscribe = replica.subscribe(written => {
+        if (written.edited) {
           runIn(syncTiming.afterEdit);
         }
       });

@@ -12,7 +12,7 @@ const editableTypes = ['shipments', ...contentTypes].filter(
 const isSigned = record => record?.signed || record?.state === 'signed';
 
 // A record's fields, in a form that any crew member may send.
-const fieldsOf = (type, record) => {
+const pickSendableFields = (type, record) => {
   const fields = pick(record, Object.keys(writableFields[type]));
   if (type === 'shipments') {
     delete fields.assignedUserIds;
@@ -43,7 +43,7 @@ const lostFields = (type, copy, current, { noticedAt, isQueued }) => {
     return {};
   }
   if (!current) {
-    return fieldsOf(type, copy);
+    return pickSendableFields(type, copy);
   }
   // A stamp later than the restore came from a wrong clock, and proves nothing.
   const isNewer =
@@ -51,7 +51,7 @@ const lostFields = (type, copy, current, { noticedAt, isQueued }) => {
   if (!isNewer || isSigned(current)) {
     return {};
   }
-  const fields = fieldsOf(type, copy);
+  const fields = pickSendableFields(type, copy);
   delete fields.source;
   const names = Object.keys(fields).filter(name =>
     lacksLastEdit(current, copy, name, isQueued),
@@ -71,7 +71,7 @@ const lostRolls = (
     .map(roll => [
       roll,
       {
-        ...fieldsOf('tagRolls', roll),
+        ...pickSendableFields('tagRolls', roll),
         shipmentId: roll.shipmentId === shipmentId ? shipmentId : null,
         holderUserId: null,
       },
@@ -79,7 +79,7 @@ const lostRolls = (
 
 // A sitting is made again from its signed texts and signatures, so the server
 // checks it as it checked the first.
-const sittingOf = async (first, { copies, readSnapshot }) => {
+const rebuildSitting = async (first, { copies, readSnapshot }) => {
   const documents = await Promise.all(
     copies
       .where('documents', 'sittingId', first.sittingId)
@@ -124,7 +124,7 @@ export const lostChanges = async (shipmentId, sources) => {
   for (const first of copies.where('documents', 'position', 0)) {
     if (!onServer('documents', first.id)) {
       const sitting = { id: first.sittingId, updatedAt: first.updatedAt };
-      add('sittings', sitting, await sittingOf(first, sources));
+      add('sittings', sitting, await rebuildSitting(first, sources));
     }
   }
   return changes;

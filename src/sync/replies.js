@@ -8,10 +8,10 @@ const isResult = result =>
   isRecord(result) && typeof result.status === 'number';
 
 // A schema for each of thousands of entries would copy them all.
-const listOf = isEntry =>
+const checkedList = isEntry =>
   v.custom(list => Array.isArray(list) && list.every(isEntry));
 
-const records = v.optional(listOf(isRecord));
+const records = v.optional(checkedList(isRecord));
 
 const common = {
   epoch: v.string(),
@@ -40,12 +40,12 @@ export const checkRecords = checker(v.object(common));
 export const checkPushReply = checker(
   v.object({
     ...common,
-    results: listOf(isResult),
+    results: checkedList(isResult),
   }),
 );
 
 export const checkFoundItems = checker(
-  v.object({ found: listOf(found => isRecord(found?.item)) }),
+  v.object({ found: checkedList(found => isRecord(found?.item)) }),
 );
 
 export const checkHandInReply = checker(v.object({ kept: v.number() }));

@@ -25,7 +25,7 @@ const rescueShipment = async (link, shipmentId, { headers, noticedAt }) => {
     ? await fetchAll(link, { shipment: shipmentId })
     : createRecordSet();
   const changes = await lostChanges(shipmentId, {
-    copies: await replica.restore.copiesOf(shipmentId),
+    copies: await replica.restore.readCopies(shipmentId),
     directory: replica.directory,
     onServer: (type, id) =>
       (isContentType(type) ? contents : headers).get(type, id),

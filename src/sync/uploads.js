@@ -9,8 +9,8 @@ const findCarriedProof = async ({ proofs }, file) => {
 };
 
 export const uploadFile = async ({ api, folder, replica }, file) => {
-  const { pathOf, mimeType, upload } = fileKinds[file.kind];
-  const part = await folder.formPart(pathOf(file.id), mimeType);
+  const { locate, mimeType, upload } = fileKinds[file.kind];
+  const part = await folder.formPart(locate(file.id), mimeType);
   const proof =
     file.kind === 'pdf' ? await findCarriedProof(replica, file) : undefined;
   checkUploadReply(await api[upload](file.id, file.hash, part, proof));

@@ -20,7 +20,7 @@ import {
   accountTerms,
 } from '../../../src/domain/custody/account.js';
 import { checkOffGrid } from '../../../src/domain/custody/grid.js';
-import { damagesOf } from '../../../src/domain/inventory/damages.js';
+import { listDamages } from '../../../src/domain/inventory/damages.js';
 import {
   finish,
   house,
@@ -197,7 +197,7 @@ test('a finding survives another phone’s tap, and goes when removed', () => {
   move.addFinding('B1', { conditionCodes: ['G'] });
   move.check('B1');
   expect(lineOf(move, 'B1').result).toBe('damaged');
-  const before = damagesOf(move.job, 'B1', handOffId);
+  const before = listDamages(move.job, 'B1', handOffId);
   move.save(
     findingEdits(
       move.job,

@@ -1,7 +1,7 @@
 import { ana, ben } from '../../../server/demo/sample/move.js';
 import {
   itemTimeline,
-  missingPieceFacts,
+  describeMissingItem,
 } from '../../../src/domain/custody/index.js';
 import {
   finish,
@@ -44,7 +44,7 @@ test('a missing piece shows its photo, neighbours and last checker', () => {
   move.check('B2');
   move.user = ana;
   finish(move);
-  const facts = missingPieceFacts(move.job, 'B2');
+  const facts = describeMissingItem(move.job, 'B2');
   expect(facts.photos.map(({ id }) => id)).toEqual([photoId]);
   expect(facts.neighbours.map(({ id }) => id)).toEqual(['B1', 'B3', 'B4']);
   expect(facts.lastSeen).toMatchObject({ title: 'Transfer', by: ben.name });

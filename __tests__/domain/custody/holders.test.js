@@ -1,18 +1,21 @@
 import fc from 'fast-check';
 import { ana, ben, createMove } from '../../../server/demo/sample/move.js';
-import { sumOf } from '../../../src/domain/collections.js';
+import { sumBy } from '../../../src/domain/collections.js';
 import { accountTerms } from '../../../src/domain/custody/account.js';
 import { listLinks } from '../../../src/domain/custody/chain.js';
 import { followLinks, listLots } from '../../../src/domain/custody/holders.js';
 import {
   checkItem,
-  checklistOf,
+  buildChecklist,
   itemStatuses,
   markRestPresent,
   summarise,
 } from '../../../src/domain/custody/index.js';
 import { buildPartyKey } from '../../../src/domain/custody/lots.js';
-import { giverOf, receiverOf } from '../../../src/domain/custody/parties.js';
+import {
+  describeGiver,
+  describeReceiver,
+} from '../../../src/domain/custody/parties.js';
 import {
   listEventsFrom,
   listGivers,
@@ -107,7 +110,10 @@ const handOver = (move, plan) => {
     );
   }
   move.save(markRestPresent(job, { handOffId }));
-  const { lines } = checklistOf(job, job.contents.get('handOffs', handOffId));
+  const { lines } = buildChecklist(
+    job,
+    job.contents.get('handOffs', handOffId),
+  );
   const [{ document }] = move.sign({ purpose: 'handOff', handOffId });
   const { handOff } = checkSitting(move.changes[move.changes.length - 1]);
   return { handOff, lines, receipt: move.snapshots[document.contentHash] };
@@ -173,7 +179,7 @@ test('every unit has one holder or is reported missing, in any order of arrival'
           (shares, at) => {
             const counts = Object.values(shares);
             expect(Math.min(...counts)).toBeGreaterThan(0);
-            expect(sumOf(counts, Number)).toBe(QUANTITIES[TAGS[at]]);
+            expect(sumBy(counts, Number)).toBe(QUANTITIES[TAGS[at]]);
           },
         );
       }
@@ -201,14 +207,14 @@ test('phones that sync first never conflict, and each receipt adds up', () => {
       // The units are counted here from what the screens showed at signing.
       const expected = TAGS.map(tag => ({ origin: QUANTITIES[tag] }));
       for (const { handOff, lines, receipt, job } of sittings) {
-        const giver = giverOf(job, handOff);
+        const giver = describeGiver(job, handOff);
         const from = nameShare(
           giver.kind === 'customer' ? 'origin' : 'held',
           giver,
         );
         const to = nameShare(
           handOff.event === 'delivery' ? 'delivered' : 'held',
-          receiverOf(handOff),
+          describeReceiver(handOff),
         );
         for (const {
           item,
@@ -234,7 +240,7 @@ test('phones that sync first never conflict, and each receipt adds up', () => {
           }
         }
         const { counts } = receipt.handOff;
-        expect(sumOf(accountTerms, term => counts[term])).toBe(TAGS.length);
+        expect(sumBy(accountTerms, term => counts[term])).toBe(TAGS.length);
       }
 
       const handOffs = sittings.map(sitting => sitting.handOff);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { ana, ben } from '../../../server/demo/sample/move.js';
 import {
-  checklistOf,
+  buildChecklist,
   currentHandOff,
   describeItemCustody,
   itemStatuses,
@@ -169,7 +169,9 @@ test('an open one keeps its giver and its marks, and can be signed', () => {
     ],
   );
   move.addItem('B5');
-  expect(checklistOf(move.job, currentHandOff(move.job)).lines).toMatchObject([
+  expect(
+    buildChecklist(move.job, currentHandOff(move.job)).lines,
+  ).toMatchObject([
     { result: 'missing' },
     { result: null },
     { result: null },

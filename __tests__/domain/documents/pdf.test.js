@@ -38,7 +38,7 @@ describe('the typesetter', () => {
   test('it measures as pdfkit does without kerning', () => {
     const doc = newDocument().font(fonts.bold, styles.strong.size);
     const text = 'Nguyễn Παππάς Жуков (1)';
-    expect(typesetter.widthOf(text, styles.strong)).toBeCloseTo(
+    expect(typesetter.measureWidth(text, styles.strong)).toBeCloseTo(
       doc.widthOfString(text, { features: { kern: false } }),
     );
   });
@@ -54,9 +54,9 @@ describe('the typesetter', () => {
           const lines = wrap(typesetter, text, styles.body, 60);
           expect(unspaced(lines.join(''))).toBe(unspaced(printable(text)));
           for (const line of lines) {
-            expect(typesetter.widthOf(line, styles.body)).toBeLessThanOrEqual(
-              60.001,
-            );
+            expect(
+              typesetter.measureWidth(line, styles.body),
+            ).toBeLessThanOrEqual(60.001);
           }
         },
       ),
@@ -109,7 +109,7 @@ describe('the pages', () => {
     const outside = runs.filter(
       ({ text, x, y, style }) =>
         x < MARGIN ||
-        x + typesetter.widthOf(text, style) > RIGHT + 0.01 ||
+        x + typesetter.measureWidth(text, style) > RIGHT + 0.01 ||
         y > PAGE.height - 24,
     );
     expect(outside).toEqual([]);

@@ -141,7 +141,7 @@ test('any mix of scripts wraps whole, fits and draws', () => {
       expect(unspaced(lines.join(''))).toBe(unspaced(printable(text)));
       for (const line of lines) {
         // Letters that join can be a little wider together than apart.
-        expect(typesetter.widthOf(line, styles.strong)).toBeLessThan(154);
+        expect(typesetter.measureWidth(line, styles.strong)).toBeLessThan(154);
       }
       typesetter.draw(
         lines.map(line => ({ text: line, x: 0, y: 9, style: styles.strong })),

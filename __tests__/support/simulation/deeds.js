@@ -1,5 +1,5 @@
 // What a crew member may do next. Each takes the workspace, a job and `world`.
-import { orderOf } from '../../../src/domain/orders/orders.js';
+import { pickOrder } from '../../../src/domain/orders/orders.js';
 import { deleteItem } from '../../../src/store/actions/items.js';
 import { changeOrder, deleteOrder } from '../../../src/store/actions/orders.js';
 import { editItem, scratchWith, tagItem, takePhoto } from '../fieldWork.js';
@@ -39,8 +39,8 @@ const remove = (workspace, job, world) => {
 };
 
 const editOrder = (workspace, { shipment }, world) =>
-  changeOrder(workspace, shipment.id, orderOf(shipment), {
-    ...orderOf(shipment),
+  changeOrder(workspace, shipment.id, pickOrder(shipment), {
+    ...pickOrder(shipment),
     notes: world.uniqueText(),
   });
 

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { listLots, findCustody } from '../../../src/domain/custody/holders.js';
 import {
-  checklistOf,
+  buildChecklist,
   listCarryOvers,
   listLateFindings,
   listOpenHandOffs,
@@ -10,7 +10,7 @@ import {
 } from '../../../src/domain/custody/index.js';
 import { countUnits, isWith } from '../../../src/domain/custody/lots.js';
 import { isFinding } from '../../../src/domain/custody/marks.js';
-import { giverOf } from '../../../src/domain/custody/parties.js';
+import { describeGiver } from '../../../src/domain/custody/parties.js';
 import {
   listEventsFrom,
   listGivers,
@@ -59,7 +59,7 @@ const atHandOff = deed => (workspace, job, world) => {
 
 // Everyone marks the same few items, so that they meet.
 const mark = atHandOff((workspace, job, { random }, handOff) => {
-  const entry = random.pick(checklistOf(job, handOff).lines.slice(0, 3));
+  const entry = random.pick(buildChecklist(job, handOff).lines.slice(0, 3));
   const itemId = entry?.item.id;
   const stayReason = random.pick(stayReasons[handOff.event]);
   return random.chance(0.15)
@@ -88,7 +88,8 @@ const rethink = atHandOff((workspace, job, world, handOff) => {
 
 const finish = atHandOff(async (workspace, job, world, handOff) => {
   const { random } = world;
-  for (const { item, words, isDisputed } of checklistOf(job, handOff).lines) {
+  for (const { item, words, isDisputed } of buildChecklist(job, handOff)
+    .lines) {
     if (isDisputed) {
       const markId = random.pick(words).mark.id;
       await actions.settleDisagreement(workspace, handOff, {
@@ -104,7 +105,7 @@ const finish = atHandOff(async (workspace, job, world, handOff) => {
   await signAndPrint(workspace, job, world, {
     purpose: 'handOff',
     handOffId: handOff.id,
-    refusal: random.chance(0.1) ? { reason: 'absent' } : null,
+    rejection: random.chance(0.1) ? { reason: 'absent' } : null,
   });
 });
 
@@ -131,7 +132,7 @@ export const handOffDeeds = [
 const isStillOnOffer = (job, { itemId }, handOff) => {
   const item = job.contents.get('items', itemId);
   const lots = listLots(findCustody(job), item);
-  return item.deleted || lots.some(isWith(giverOf(job, handOff)));
+  return item.deleted || lots.some(isWith(describeGiver(job, handOff)));
 };
 
 // A loss that was marked is on a checklist, a receipt or the list of late
@@ -147,7 +148,7 @@ const lossesShow = job => {
   for (const loss of job.contents.all('checks').filter(isLoss)) {
     const handOff = job.contents.get('handOffs', loss.handOffId);
     const isOnChecklist = () =>
-      checklistOf(job, handOff).lines.some(({ words }) =>
+      buildChecklist(job, handOff).lines.some(({ words }) =>
         words.some(word => word.mark.id === loss.id),
       );
     const moves = movesByItem.get(loss.itemId) ?? [];

@@ -119,7 +119,7 @@ const signaturesStand = async ({ job, workspace, signed, signedFindings }) => {
     return;
   }
   assert.ok(
-    signed.every(({ refusal }) => refusal) ||
+    signed.every(({ rejection }) => rejection) ||
       signed.some(
         ({ shipment }) => shipment.destAddress === job.shipment.destAddress,
       ),

@@ -1,8 +1,8 @@
 // Deeds that tread on a colleague's. Each takes the workspace, a job and `world`.
 import { importShipments } from '../../../server/services/imports.js';
-import { damagesOf } from '../../../src/domain/inventory/damages.js';
+import { listDamages } from '../../../src/domain/inventory/damages.js';
 import { formOfItem } from '../../../src/domain/inventory/itemForm.js';
-import { orderOf } from '../../../src/domain/orders/orders.js';
+import { pickOrder } from '../../../src/domain/orders/orders.js';
 import { assignCrew } from '../../../src/store/actions/admin.js';
 import { saveFindings } from '../../../src/store/actions/handOffs.js';
 import { deleteItem, restoreItems } from '../../../src/store/actions/items.js';
@@ -83,8 +83,8 @@ const deleteBusyItem = onBusyItem(async (workspace, job, world, item) => {
 });
 
 const changeDestination = (workspace, { shipment }, world) =>
-  changeOrder(workspace, shipment.id, orderOf(shipment), {
-    ...orderOf(shipment),
+  changeOrder(workspace, shipment.id, pickOrder(shipment), {
+    ...pickOrder(shipment),
     destAddress: world.uniqueText(),
   });
 
@@ -102,7 +102,7 @@ const noteFinding = onBusyItem((workspace, job, world, item) => {
     .all('handOffs')
     .find(({ state }) => state === 'open');
   if (handOff) {
-    const before = damagesOf(job, item.id, handOff.id);
+    const before = listDamages(job, item.id, handOff.id);
     const [first = scratchWith([]), ...rest] = before;
     return saveFindings(workspace, handOff, {
       itemId: item.id,

@@ -55,9 +55,9 @@ const everySaveArrived = async ({ workspace, state }, onServer, history) => {
   assert.equal(queue.count(), 0, 'A change is still unsent');
   assert.deepEqual(await media.unsentCounts(), [], 'A file is still unsent');
 
-  const refused = await queue.refused();
-  for (const { refusal } of refused) {
-    assert.equal(refusal.code, 'signed', refusal.message);
+  const refused = await queue.rejected();
+  for (const { rejection } of refused) {
+    assert.equal(rejection.code, 'signed', rejection.message);
   }
   const kept = [...history, ...refused.map(({ change }) => change)];
 

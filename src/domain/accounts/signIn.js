@@ -8,7 +8,7 @@ const ORIGIN = /^(https?):\/\/([a-z0-9.-]+|\[[0-9a-f:]+\])(:\d{1,5})?$/;
 const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
 
 // "Moves.Example.com/" and a pasted invite link both give the server's origin.
-const originOf = typed => {
+const parseOrigin = typed => {
   const [, scheme = 'https://', host] = /^(\w+:\/\/)?([^/?#]*)/.exec(typed);
   return `${scheme}${host}`;
 };
@@ -26,7 +26,7 @@ export const signInSchema = ({ allowHttp }) =>
       v.string(),
       v.trim(),
       v.toLowerCase(),
-      v.transform(originOf),
+      v.transform(parseOrigin),
       v.regex(
         ORIGIN,
         english('Enter your carrier’s server, such as moves.example.com'),
@@ -39,7 +39,7 @@ export const signInSchema = ({ allowHttp }) =>
   });
 
 // PKCE's S256 challenge (RFC 7636).
-export const challengeOf = verifier =>
+export const makeChallenge = verifier =>
   globalThis
     .btoa(String.fromCharCode(...sha256.array(verifier)))
     .replace(/\+/g, '-')

@@ -5,7 +5,7 @@ import {
   isSpanishWord,
   readSpanish,
 } from './spanish.js';
-import { isNumber, splitWords, termsOf } from './words.js';
+import { isNumber, splitWords, listTerms } from './words.js';
 
 const MOST_READINGS = 5;
 const MOST_WORDS = 14;
@@ -39,7 +39,9 @@ const translate = (words, segments, english) => {
   return things
     .map(thing => {
       const name = [...say(named), head?.isSmall && 'small', thing];
-      const terms = splitWords(name.filter(Boolean).join(' ')).flatMap(termsOf);
+      const terms = splitWords(name.filter(Boolean).join(' ')).flatMap(
+        listTerms,
+      );
       return {
         text: [...name, ...say(segments.slice(named.length))]
           .filter(Boolean)

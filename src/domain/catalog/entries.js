@@ -33,7 +33,7 @@ const readOptions = text =>
     }),
   );
 
-const slugOf = name =>
+const makeSlug = name =>
   name
     .toLowerCase()
     .replace(/'/g, '')
@@ -49,7 +49,7 @@ const readTable = table => {
     } else {
       const [name, cubicFeet, synonyms, options] = line.split(' | ');
       entries.push({
-        id: slugOf(name),
+        id: makeSlug(name),
         name,
         cubicFeet: Number(cubicFeet),
         synonyms: synonyms.split(', '),

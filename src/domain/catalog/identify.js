@@ -1,4 +1,4 @@
-import { sumOf } from '../collections.js';
+import { sumBy } from '../collections.js';
 import { wordSet } from '../words.js';
 import { describers, nearWords } from './data/wording.js';
 import { commonness } from './rooms.js';
@@ -155,7 +155,7 @@ export const createIdentifier = (vocabulary, entries) => {
       best ||
       (kind ? { entry: kind, said: [head] } : undefined);
     const unsaid = found && terms.filter(term => !found.said.includes(term));
-    return found && { ...found, unsaid: sumOf(unsaid, weigh) };
+    return found && { ...found, unsaid: sumBy(unsaid, weigh) };
   };
 
   const findByRareTerm = term => {

@@ -5,7 +5,7 @@ import {
   joinSpokenNumbers,
   singular,
   splitWords,
-  termsOf,
+  listTerms,
 } from './words.js';
 
 // Only the start of a very long text is read.
@@ -16,7 +16,7 @@ const mostWords = 12;
 const likeness = { near: 0.85, prefix: 0.85, longerWord: 0.5, typo: 0.8 };
 const weights = { describer: 0.35, number: 0.5, screenSize: 0.9, aside: 0.45 };
 
-const weightOf = (term, termBefore = 'none', isScreen) => {
+const weighTerm = (term, termBefore = 'none', isScreen) => {
   if (isNumber(term)) {
     return isScreen ? weights.screenSize : weights.number;
   }
@@ -91,7 +91,7 @@ export const readQuery = (vocabulary, findTypos, text) => {
   const wanted = [];
   let isAside = false;
   const want = (term, matches) => {
-    const weight = weightOf(term, wanted[wanted.length - 1]?.term, isScreen);
+    const weight = weighTerm(term, wanted[wanted.length - 1]?.term, isScreen);
     if (!wanted.some(earlier => earlier.term === term)) {
       wanted.push({
         term,
@@ -117,7 +117,7 @@ export const readQuery = (vocabulary, findTypos, text) => {
     if (fillers.has(word) && unfinished && wanted.length === 0) {
       want(word, wordMatches(vocabulary, word, unfinished));
     }
-    termsOf(word).forEach((term, place) => {
+    listTerms(word).forEach((term, place) => {
       if (isNumber(term) && isNumber(word)) {
         return want(
           term,
@@ -166,7 +166,7 @@ export const readQuery = (vocabulary, findTypos, text) => {
 
   // The piece is named last ("lamp table"), or before a comma in the trade's order ("table, lamp").
   const beforeComma = start.includes(',')
-    ? splitWords(start.split(',')[0]).flatMap(termsOf)
+    ? splitWords(start.split(',')[0]).flatMap(listTerms)
     : [];
   const naming = wanted.filter(
     ({ weight, matches }) => weight === 1 && matches.size > 0,

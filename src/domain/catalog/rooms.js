@@ -34,7 +34,7 @@ export const translateRoom = (name, { isStartEnough } = {}) =>
     (isStartEnough ? start : whole).test(name),
   )?.room;
 
-const profileOf = roomName => {
+const findRoomProfile = roomName => {
   const typed = String(roomName ?? '');
   const name = (translateRoom(fold(typed), { isStartEnough: true }) ?? typed)
     .toLowerCase()
@@ -50,11 +50,11 @@ const usualIds = profile => profile.usual.split(/\s+/);
 
 /** The furniture that a room of this name most often holds, likeliest first. */
 export const usualInRoom = roomName =>
-  usualIds(profileOf(roomName)).map(id => entriesById.get(id));
+  usualIds(findRoomProfile(roomName)).map(id => entriesById.get(id));
 
 /** What cartons from a room of this name most often hold, likeliest first. */
 export const usualContents = roomName =>
-  profileOf(roomName).contents.split(', ');
+  findRoomProfile(roomName).contents.split(', ');
 
 /** From 0 to 1 by entry id: how high an entry stands in any room's list. */
 export const commonness = new Map();

@@ -2,7 +2,7 @@ import { searchInBothLanguages } from './bilingual.js';
 import { createIdentifier } from './identify.js';
 import { readQuery } from './query.js';
 import { createWordChecks } from './spelling.js';
-import { createTypoFinder } from './typos.js';
+import { createMisspeltLookup } from './misspelt.js';
 import { buildVocabulary } from './vocabulary.js';
 
 const mostResults = 30;
@@ -130,7 +130,7 @@ export const createCatalogIndex = entries => {
   const loadLexicon = () => {
     if (!lexicon) {
       const vocabulary = buildVocabulary(entries);
-      const findTypos = createTypoFinder(vocabulary.sortedTerms);
+      const findTypos = createMisspeltLookup(vocabulary.sortedTerms);
       lexicon = {
         entries,
         ...createWordChecks(vocabulary, findTypos),

@@ -5,9 +5,9 @@ import {
   nearWords,
 } from './data/wording.js';
 import { isSpanishWord, listSpanishWords } from './spanish.js';
-import { createTypoFinder } from './typos.js';
+import { createMisspeltLookup } from './misspelt.js';
 import { termsStartingWith } from './vocabulary.js';
-import { singular, termsOf } from './words.js';
+import { singular, listTerms } from './words.js';
 
 const SHORTEST_CORRECTED = 5;
 const ANY_SLIP_FROM = 7;
@@ -80,14 +80,14 @@ export const createWordChecks = (vocabulary, findTypos) => {
     isKnown,
     isTerm: term => vocabulary.postings.has(term),
     isWholeName: word =>
-      termsOf(word).some(term => vocabulary.wholeNames.has(term)),
+      listTerms(word).some(term => vocabulary.wholeNames.has(term)),
     hasPrefix: word => termsStartingWith(vocabulary, word).length > 0,
     findEnglishSpelling,
     findSpanishSpelling: word => {
       if (isSpanishWord(word) || findEnglishSpelling(word)) {
         return undefined;
       }
-      findSpanishTypos ??= createTypoFinder(listSpanishWords());
+      findSpanishTypos ??= createMisspeltLookup(listSpanishWords());
       return correctWith(findSpanishTypos, word);
     },
   };

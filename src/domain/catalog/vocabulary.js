@@ -1,5 +1,5 @@
 import { commonness } from './rooms.js';
-import { isNumber, splitWords, termsOf } from './words.js';
+import { isNumber, splitWords, listTerms } from './words.js';
 
 // "TV, 40 to 59 in" and "TV, up to 39 in" answer to every size in their range.
 const sizeRange = /\b(?:up|(\d+)) to (\d+) in$/;
@@ -27,7 +27,7 @@ export const buildVocabulary = entries => {
     const terms = [];
     for (const word of splitWords(text)) {
       if (!knownWords.has(word)) {
-        knownWords.set(word, termsOf(word));
+        knownWords.set(word, listTerms(word));
       }
       terms.push(...knownWords.get(word));
     }

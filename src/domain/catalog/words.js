@@ -41,7 +41,7 @@ export const splitWords = text => {
 };
 
 /** The terms that a word stands for: none for a filler, several for some abbreviations. */
-export const termsOf = word =>
+export const listTerms = word =>
   (abbreviations.get(word) ?? abbreviations.get(singular(word)) ?? [word])
     .filter(term => !fillers.has(term))
     .map(singular);

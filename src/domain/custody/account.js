@@ -1,4 +1,4 @@
-import { expectationsOf } from './expectations.js';
+import { listExpectations } from './expectations.js';
 import { isOutstanding } from './line.js';
 
 // A receipt accounts for the whole inventory. Each item counts under one term.
@@ -51,7 +51,7 @@ const NOT_HERE = {
 export const accountForInventory = (job, handOff, { lines }) => {
   const checked = new Map(lines.map(entry => [entry.item.id, entry]));
   const totals = Object.fromEntries(accountTerms.map(term => [term, 0]));
-  const entries = expectationsOf(job, handOff).all.map(expectation => {
+  const entries = listExpectations(job, handOff).all.map(expectation => {
     const entry = checked.get(expectation.item.id) ?? {
       ...expectation,
       ...NOT_HERE,

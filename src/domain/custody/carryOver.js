@@ -4,13 +4,13 @@ import { derivedId } from '../ids.js';
 import { deletion } from '../records/edits.js';
 import { isRecorded } from './chain.js';
 import { markWords } from './checks.js';
-import { expectationOf } from './expectations.js';
+import { findExpectation } from './expectations.js';
 import { listMovesSince } from './findings.js';
 import { cancelHandOff, isUnderWay, requireOpen } from './handOffs.js';
 import { findCustody, listLinksSince } from './holders.js';
 import { isSameParty } from './lots.js';
 import { readMarkAuthor } from './marks.js';
-import { giverOf } from './parties.js';
+import { describeGiver } from './parties.js';
 
 // Marks that were made on another hand-off of the same items: one that was
 // cancelled, or that a second phone started with other terms.
@@ -19,9 +19,10 @@ const findLeftovers = (job, handOff, source) => {
   const listOwn = type => job.contents.where(type, 'handOffId', source.id);
   const isOpen = isUnderWay(job, source);
   const isStale =
-    listLinksSince(findCustody(job), source, giverOf(job, source)).length > 0;
+    listLinksSince(findCustody(job), source, describeGiver(job, source))
+      .length > 0;
   const marks = listOwn('checks').filter(mark => {
-    const expectation = expectationOf(job, handOff, mark.itemId);
+    const expectation = findExpectation(job, handOff, mark.itemId);
     return (
       Boolean(expectation) &&
       (expectation.expected || expectation.due === 0 || !isOpen) &&
@@ -41,7 +42,7 @@ export const listCarryOvers = (job, handOff) =>
       other =>
         other.id !== handOff.id &&
         !isRecorded(other) &&
-        isSameParty(giverOf(job, other), giverOf(job, handOff)),
+        isSameParty(describeGiver(job, other), describeGiver(job, handOff)),
     )
     .map(source => findLeftovers(job, handOff, source))
     .filter(({ marks, extras }) => marks.length + extras.length > 0);

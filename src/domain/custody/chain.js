@@ -1,5 +1,5 @@
 import { compareText } from '../strings.js';
-import { readGiver, receiverOf } from './parties.js';
+import { readGiver, describeReceiver } from './parties.js';
 
 // A hand-off moves items once both parties have signed it. It also does when
 // one would not sign and the crew sealed a report, though it then stays open.
@@ -40,7 +40,7 @@ export const listLinks = handOffs => {
       handOff,
       step: steps.get(handOff),
       giver: readGiver(handOff, findHandOff),
-      receiver: receiverOf(handOff),
+      receiver: describeReceiver(handOff),
       at: readTime(handOff),
     }))
     .sort(

@@ -1,6 +1,6 @@
 import { plural, t } from '../language/index.js';
-import { expectationsOf } from './expectations.js';
-import { extrasOf } from './extras.js';
+import { listExpectations } from './expectations.js';
+import { listExtras } from './extras.js';
 import { buildEntry, isFound, isNewlyShort, isOutstanding } from './line.js';
 
 const counters = {
@@ -28,11 +28,11 @@ export const countLines = entries =>
     ]),
   );
 
-export const checklistOf = (job, handOff) => {
-  const lines = expectationsOf(job, handOff).checkable.map(expectation =>
+export const buildChecklist = (job, handOff) => {
+  const lines = listExpectations(job, handOff).checkable.map(expectation =>
     buildEntry(job, handOff, expectation),
   );
-  return { lines, extras: extrasOf(job, handOff), counts: countLines(lines) };
+  return { lines, extras: listExtras(job, handOff), counts: countLines(lines) };
 };
 
 // Why the hand-off cannot be signed yet, or null.

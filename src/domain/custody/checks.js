@@ -4,12 +4,17 @@ import { newId } from '../ids.js';
 import { damageEdits } from '../inventory/damages.js';
 import { deletion } from '../records/edits.js';
 import { without } from '../records/lists.js';
-import { checklistOf } from './checklist.js';
+import { buildChecklist } from './checklist.js';
 import { leaveExtra } from './extraEdits.js';
-import { extrasOf } from './extras.js';
+import { listExtras } from './extras.js';
 import { listFindings } from './findings.js';
 import { requireOpen } from './handOffs.js';
-import { findUsualShortage, isHere, isOutstanding, lineOf } from './line.js';
+import {
+  findUsualShortage,
+  isHere,
+  isOutstanding,
+  buildChecklistLine,
+} from './line.js';
 import { listMarks, readMarkAuthor } from './marks.js';
 import { crewName, translateCrewName } from './parties.js';
 import { normalisePlace } from './places.js';
@@ -42,7 +47,7 @@ const deleteMarks = marks => marks.map(({ id }) => deletion('checks', id));
 const isBy = user => mark => readMarkAuthor(mark) === user.id;
 
 const requireEntry = (job, handOff, itemId) => {
-  const entry = lineOf(job, handOff, itemId);
+  const entry = buildChecklistLine(job, handOff, itemId);
   if (!entry) {
     throw ruleError('item_not_listed');
   }
@@ -199,7 +204,7 @@ export const settleDisagreement = (
 };
 
 const markOutstanding = (job, handOff, { room, fromPlace }, fields) =>
-  checklistOf(job, handOff)
+  buildChecklist(job, handOff)
     .lines.filter(isOutstanding)
     .filter(entry => room === undefined || entry.item.room === room)
     .filter(entry => fromPlace === undefined || entry.fromPlace === fromPlace)
@@ -231,7 +236,7 @@ export const markRestStaying = (job, { handOffId, stayReason }) => {
         stayReason: requireStayReason(handOff.event, stayReason),
       },
     ),
-    ...extrasOf(job, handOff)
+    ...listExtras(job, handOff)
       .filter(
         ({ id, carriedFrom }) => carriedFrom && !job.contents.get('extras', id),
       )

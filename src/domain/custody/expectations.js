@@ -6,7 +6,7 @@ import {
   listLots,
 } from './holders.js';
 import { countUnits, isIn, isWith } from './lots.js';
-import { giverOf, receiverOf } from './parties.js';
+import { describeGiver, describeReceiver } from './parties.js';
 import { nameEveryPlace } from './places.js';
 
 // What a hand-off should find of an item, before anyone checks it. The counts
@@ -22,12 +22,12 @@ import { nameEveryPlace } from './places.js';
 const buildExpectations = (job, handOff) => {
   const custody = findCustody(job, handOff);
   const chosen = handOff.itemIds && new Set(handOff.itemIds);
-  const giver = giverOf(job, handOff);
+  const giver = describeGiver(job, handOff);
   const isGivers = isWith(giver);
   const firstStep = findFirstStep(findCustody(job), handOff);
   const wasKept = lot =>
     lot.state === 'kept' && giver.kind === 'customer' && lot.step < firstStep;
-  const isReceivers = isWith(receiverOf(handOff));
+  const isReceivers = isWith(describeReceiver(handOff));
 
   const reported = new Map(
     (handOff.unsigned ? handOff.checks : []).map(check => [
@@ -72,7 +72,7 @@ const caches = new WeakMap();
 
 // `all` the inventory, and the part that can be `checked` here. Checking an
 // item changes neither items nor hand-offs, so this is reused.
-export const expectationsOf = (job, handOff) => {
+export const listExpectations = (job, handOff) => {
   const { contents } = job;
   const key = [contents.version('items'), contents.version('handOffs')].join();
   if (caches.get(contents.identity)?.key !== key) {
@@ -95,5 +95,5 @@ export const expectationsOf = (job, handOff) => {
   return byHandOff.get(handOff.id);
 };
 
-export const expectationOf = (job, handOff, itemId) =>
-  expectationsOf(job, handOff).byItemId.get(itemId);
+export const findExpectation = (job, handOff, itemId) =>
+  listExpectations(job, handOff).byItemId.get(itemId);

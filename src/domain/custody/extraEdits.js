@@ -1,8 +1,8 @@
 import { ruleError } from '../errors/index.js';
 import { newId } from '../ids.js';
-import { extrasOf } from './extras.js';
+import { listExtras } from './extras.js';
 import { requireOpen } from './handOffs.js';
-import { lineOf } from './line.js';
+import { buildChecklistLine } from './line.js';
 
 const buildExtraEdit = (handOff, { id = newId(), description }, fields) => ({
   type: 'extras',
@@ -22,7 +22,7 @@ export const addExtra = (job, { handOffId, description }) => [
 // An extra that an earlier hand-off logged may have no record of its own yet.
 const changeExtra = (job, { handOffId, extraId }, fields) => {
   const handOff = requireOpen(job, handOffId);
-  const extra = extrasOf(job, handOff).find(({ id }) => id === extraId);
+  const extra = listExtras(job, handOff).find(({ id }) => id === extraId);
   if (!extra) {
     throw ruleError('item_not_listed');
   }
@@ -46,7 +46,11 @@ export const matchExtra = (job, { itemId, count, ...request }) => {
   if (itemId === null) {
     return changeExtra(job, request, { matchedItemId: null });
   }
-  const entry = lineOf(job, requireOpen(job, request.handOffId), itemId);
+  const entry = buildChecklistLine(
+    job,
+    requireOpen(job, request.handOffId),
+    itemId,
+  );
   const unseen = entry ? countUnseen(entry) : 0;
   if (unseen === 0) {
     throw ruleError('not_missing');

@@ -2,7 +2,7 @@ import { derivedId } from '../ids.js';
 import { inCreationOrder } from '../records/lists.js';
 import { findCustody } from './holders.js';
 import { isSameParty } from './lots.js';
-import { giverOf } from './parties.js';
+import { describeGiver } from './parties.js';
 
 // Untagged pieces. One that matches no tag stays with its holder, so their next
 // hand-off lists it with `carriedFrom`, the event that first logged it. There it
@@ -55,12 +55,12 @@ const listAllExtras = (job, handOff) =>
     findCustody(job, handOff)
       .links.filter(link => !link.handOff.twinOf)
       .reduce((held, link) => passOn(job, held, link), [])
-      .filter(isOffered(handOff, giverOf(job, handOff))),
+      .filter(isOffered(handOff, describeGiver(job, handOff))),
   );
 
-export const extrasOf = (job, handOff) =>
+export const listExtras = (job, handOff) =>
   listAllExtras(job, handOff).filter(extra => !extra.deleted);
 
 // The pieces that the giver received as extras and cannot produce.
-export const withheldExtrasOf = (job, handOff) =>
+export const listWithheldExtras = (job, handOff) =>
   listAllExtras(job, handOff).filter(extra => extra.deleted);

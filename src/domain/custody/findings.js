@@ -1,7 +1,7 @@
 import { inCreationOrder } from '../records/lists.js';
 import { findCustody, findFirstStep, listLinksSince } from './holders.js';
 import { isSameParty, isWith } from './lots.js';
-import { giverOf } from './parties.js';
+import { describeGiver } from './parties.js';
 
 // What becomes of damage that was noted at a hand-off. It is on a receipt, or
 // it waits for the giver's next one, or the item left without it and it is late.
@@ -19,7 +19,7 @@ export const listMovesSince = (job, handOff, itemId) => {
   const since = listLinksSince(
     findCustody(job),
     handOff,
-    giverOf(job, handOff),
+    describeGiver(job, handOff),
   );
   return listMoves(job, itemId).filter(move =>
     since.some(link => link.handOff === move.handOff),
@@ -31,7 +31,7 @@ export const listMovesSince = (job, handOff, itemId) => {
 // and a rival may have taken it without the giver.
 export const findPartingLink = (job, handOff, itemId) => {
   const custody = findCustody(job);
-  const giver = giverOf(job, handOff);
+  const giver = describeGiver(job, handOff);
   const moves = listMoves(job, itemId);
   const isStillHeld = custody.lotsByItem.get(itemId)?.some(isWith(giver));
   return (
@@ -55,7 +55,7 @@ const isCarriedTo = (job, handOff, damage) => {
   return (
     Boolean(source) &&
     source.state !== 'open' &&
-    isSameParty(giverOf(job, source), giverOf(job, handOff)) &&
+    isSameParty(describeGiver(job, source), describeGiver(job, handOff)) &&
     !findPartingLink(job, source, damage.itemId)
   );
 };

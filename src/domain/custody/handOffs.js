@@ -2,10 +2,10 @@ import { ruleError } from '../errors/index.js';
 import { english, t } from '../language/index.js';
 import { inCreationOrder } from '../records/lists.js';
 import { isRecorded } from './chain.js';
-import { expectationsOf } from './expectations.js';
+import { listExpectations } from './expectations.js';
 import { findCustody, listLinksSince } from './holders.js';
 import { isFinding } from './marks.js';
-import { giverOf, receiverOf } from './parties.js';
+import { describeGiver, describeReceiver } from './parties.js';
 
 export const eventNames = {
   pickup: english('Pickup'),
@@ -17,8 +17,8 @@ export const handOffName = handOff => t(eventNames[handOff.event]);
 
 // Other hand-offs have since taken all that this one was to hand over.
 const isOvertaken = (job, handOff) =>
-  !expectationsOf(job, handOff).hasWork ||
-  listLinksSince(findCustody(job), handOff, giverOf(job, handOff)).some(
+  !listExpectations(job, handOff).hasWork ||
+  listLinksSince(findCustody(job), handOff, describeGiver(job, handOff)).some(
     link => link.emptiesGiver && !handOff.followUp,
   );
 
@@ -55,7 +55,7 @@ export const requireOpen = (job, handOffId) => {
 
 // Whether the receiver of an unsigned hand-off has since handed items on.
 const isReliedOn = (job, handOff) =>
-  listLinksSince(findCustody(job), handOff, receiverOf(handOff)).some(
+  listLinksSince(findCustody(job), handOff, describeReceiver(handOff)).some(
     link => link.handOff.id !== handOff.id && handOff.event !== 'delivery',
   );
 

@@ -83,7 +83,7 @@ const buildLateStep = ({ id, kind, record, link, watch, by, isSigned }) => ({
 const deletedByItem = new WeakMap();
 
 // The record set indexes only what is live.
-const deletedDamagesOf = ({ contents }, itemId) => {
+const listDeletedDamages = ({ contents }, itemId) => {
   const version = contents.version('damages');
   if (deletedByItem.get(contents.identity)?.version !== version) {
     const deleted = contents
@@ -130,7 +130,7 @@ export const itemTimeline = (
   // What was deleted before signing was a slip; what was deleted later is evidence.
   const damages = inCreationOrder([
     ...job.contents.where('damages', 'itemId', itemId),
-    ...deletedDamagesOf(job, itemId).filter(damage =>
+    ...listDeletedDamages(job, itemId).filter(damage =>
       isAfterSigning(damage.updatedAt, damage.updatedBy),
     ),
   ]).filter(damage => !placedIds.has(damage.id));
@@ -199,7 +199,7 @@ export const lastSighting = timeline =>
     .pop();
 
 // What helps a crew to find a piece.
-export const missingPieceFacts = (job, itemId) => {
+export const describeMissingItem = (job, itemId) => {
   const { contents } = job;
   const item = contents.get('items', itemId);
   const owners = [item, ...contents.where('damages', 'itemId', itemId)];

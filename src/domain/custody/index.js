@@ -1,6 +1,6 @@
 export { listCarryOvers } from './carryOver.js';
 export { signedHandOffs } from './chain.js';
-export { checklistOf, signingBlock } from './checklist.js';
+export { buildChecklist, signingBlock } from './checklist.js';
 export {
   checkItem,
   findingEdits,
@@ -16,12 +16,16 @@ export {
   handOffName,
   listOpenHandOffs,
 } from './handOffs.js';
-export { chainOfCustody, itemTimeline, missingPieceFacts } from './history.js';
+export {
+  chainOfCustody,
+  itemTimeline,
+  describeMissingItem,
+} from './history.js';
 export { listCustodyLabels } from './labels.js';
 export { listLateFindings, listUnsignedLateFindings } from './lateFindings.js';
 export { partyName, receiverKinds } from './parties.js';
 export { openEvents, startHandOff } from './starting.js';
-export { factsOf, itemStatuses, summarise } from './summary.js';
+export { gatherSummaryFacts, itemStatuses, summarise } from './summary.js';
 export {
   describeItemCustody,
   describeWhereabouts,

@@ -1,6 +1,6 @@
 import { inCreationOrder } from '../records/lists.js';
 import { readCheckedId } from './chain.js';
-import { expectationOf } from './expectations.js';
+import { findExpectation } from './expectations.js';
 import {
   findPartingLink,
   findSigningMove,
@@ -9,7 +9,7 @@ import {
 import { isUnderWay } from './handOffs.js';
 import { findCustody, listLinksSince } from './holders.js';
 import { isFinding, listMarks, readMarkAuthor } from './marks.js';
-import { crewName, giverOf } from './parties.js';
+import { crewName, describeGiver } from './parties.js';
 
 // A late finding is a mark, a damage or an extra that a receipt should have had,
 // from a phone that synced after the signing. The receipt cannot change, so it
@@ -89,7 +89,7 @@ const listLateDamage = (job, source, isOpen) =>
   job.contents.where('damages', 'handOffId', source.id).flatMap(damage => {
     const link =
       !findSigningMove(job, damage) &&
-      !(isOpen && expectationOf(job, source, damage.itemId)) &&
+      !(isOpen && findExpectation(job, source, damage.itemId)) &&
       findPartingLink(job, source, damage.itemId);
     return link && !isWithdrawn(job, damage, link)
       ? { kind: 'damage', record: damage, link }
@@ -97,7 +97,11 @@ const listLateDamage = (job, source, isOpen) =>
   });
 
 const listLateExtras = (job, source, isUnknown) => {
-  const since = listLinksSince(findCustody(job), source, giverOf(job, source));
+  const since = listLinksSince(
+    findCustody(job),
+    source,
+    describeGiver(job, source),
+  );
   const own = since.filter(link => readCheckedId(link.handOff) === source.id);
   // A receipt of version 0.2.0 does not list its extras' ids.
   const isListed = extra =>
@@ -122,7 +126,7 @@ const listLateAt = (job, source) => {
   return [
     // An open checklist shows its own marks, except of items that have left.
     ...listLateMarks(job, source, mark =>
-      isOpen ? !expectationOf(job, source, mark.itemId) : isUnknown(mark),
+      isOpen ? !findExpectation(job, source, mark.itemId) : isUnknown(mark),
     ),
     ...listLateDamage(job, source, isOpen),
     ...(isOpen ? [] : listLateExtras(job, source, isUnknown)),

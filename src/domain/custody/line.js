@@ -1,5 +1,5 @@
-import { sumOf } from '../collections.js';
-import { expectationOf } from './expectations.js';
+import { sumBy } from '../collections.js';
+import { findExpectation } from './expectations.js';
 import { listFindings } from './findings.js';
 import { doWordsAgree, listMarks, readMark, weighMarks } from './marks.js';
 
@@ -65,7 +65,7 @@ export const buildEntry = (job, handOff, expectation) => {
   const { item, due, shortBefore, expected } = expectation;
   const words = weighMarks(expectation, listMarks(job, handOff.id, item.id));
   const findings = listFindings(job, handOff, item.id);
-  const matched = sumOf(
+  const matched = sumBy(
     job.contents.where('extras', 'matchedItemId', item.id),
     extra =>
       extra.handOffId === handOff.id
@@ -116,9 +116,9 @@ export const buildEntry = (job, handOff, expectation) => {
   };
 };
 
-// One entry of `checklistOf`, at a cost that does not grow with the shipment.
+// One entry of `buildChecklist`, at a cost that does not grow with the shipment.
 // Undefined for an item that is not on the checklist.
-export const lineOf = (job, handOff, itemId) => {
-  const expectation = expectationOf(job, handOff, itemId);
+export const buildChecklistLine = (job, handOff, itemId) => {
+  const expectation = findExpectation(job, handOff, itemId);
   return expectation && buildEntry(job, handOff, expectation);
 };

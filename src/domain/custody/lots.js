@@ -1,4 +1,4 @@
-import { sumOf } from '../collections.js';
+import { sumBy } from '../collections.js';
 
 // A lot is some units of one item that are in one state with one party:
 //   { state, count, party, handOffId, place, stayReason, isStored, isUnsigned }
@@ -32,7 +32,7 @@ export const isWith = party => {
 export const isIn = state => lot => lot.state === state;
 
 export const countUnits = (lots, isCounted = () => true) =>
-  sumOf(lots, lot => (isCounted(lot) ? lot.count : 0));
+  sumBy(lots, lot => (isCounted(lot) ? lot.count : 0));
 
 // Takes up to `count` units from the lots that pass the first test, then the
 // second, and so on. Within a test, the newest lot gives first.

@@ -23,7 +23,7 @@ export const crewParty = member => ({
   userId: member.id,
 });
 
-export const receiverOf = handOff => ({
+export const describeReceiver = handOff => ({
   kind: handOff.toKind,
   name: handOff.toParty,
   company: handOff.toCompany,
@@ -43,10 +43,10 @@ export const readGiver = (handOff, findHandOff) => {
   }
   return handOff.followUp
     ? readGiver({ ...previous, followUp: false }, findHandOff)
-    : receiverOf(previous);
+    : describeReceiver(previous);
 };
 
-export const giverOf = (job, handOff) =>
+export const describeGiver = (job, handOff) =>
   readGiver(handOff, id => job.contents.get('handOffs', id));
 
 export const partyName = ({ name, company }) =>

@@ -4,7 +4,12 @@ import { isRecorded } from './chain.js';
 import { listOpenHandOffs, requireOpen } from './handOffs.js';
 import { findCustody } from './holders.js';
 import { buildPartyKey, isSameParty } from './lots.js';
-import { chosenReceiver, crewParty, giverOf, receiverOf } from './parties.js';
+import {
+  chosenReceiver,
+  crewParty,
+  describeGiver,
+  describeReceiver,
+} from './parties.js';
 import { listAnswerable, listHolders, listKeepers } from './whereabouts.js';
 
 export const stayReasons = {
@@ -125,8 +130,8 @@ const buildChoiceFields = (giver, { event, itemIds, stayReason, wasKept }) => {
 const describeTerms = (job, handOff) =>
   [
     handOff.event,
-    buildPartyKey(giverOf(job, handOff)),
-    buildPartyKey(receiverOf(handOff)),
+    buildPartyKey(describeGiver(job, handOff)),
+    buildPartyKey(describeReceiver(handOff)),
     handOff.followUp,
     handOff.itemIds ?? '',
   ].join();
@@ -172,7 +177,11 @@ export const changeReceiver = (job, { handOffId, to }, user) => {
   if (isRecorded(handOff)) {
     throw ruleError('hand_off_reported');
   }
-  const terms = { event: handOff.event, giver: giverOf(job, handOff), to };
+  const terms = {
+    event: handOff.event,
+    giver: describeGiver(job, handOff),
+    to,
+  };
   const fields = buildReceiverFields(job, terms, user);
   return [{ type: 'handOffs', id: handOffId, fields }];
 };

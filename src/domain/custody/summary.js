@@ -126,7 +126,7 @@ export const summarise = (
   };
 };
 
-export const factsOf = contents => ({
+export const gatherSummaryFacts = contents => ({
   itemCount: contents.count('items'),
   everHadItems: contents.hasAny('items'),
   documents: contents.all('documents'),

@@ -3,7 +3,7 @@ import { locations } from './codes.js';
 import { alsoEnglish } from './spanish.js';
 import { longestPhrase, meanings, translations, units } from './vocabulary.js';
 
-const pieces =
+const TOKEN =
   /[a-z\u00c0-\u00d6\u00d8-\u1fff]+(?:['’][a-z]+)?|\d+(?:(?:st|nd|rd|th)\b)?|\n|\S/gi;
 const locationsByNumber = new Map(
   locations.map(({ word, number }) => [number, word]),
@@ -32,7 +32,7 @@ const notADirection = new Set([
 ]);
 
 const split = line =>
-  Array.from(line.matchAll(pieces), ({ 0: raw, index: start }) => ({
+  Array.from(line.matchAll(TOKEN), ({ 0: raw, index: start }) => ({
     text: raw.length > 1 || /[à-ÿ]/i.test(raw) ? fold(raw) : raw.toLowerCase(),
     capitals: raw === raw.toUpperCase(),
     start,

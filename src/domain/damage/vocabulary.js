@@ -122,16 +122,17 @@ const numberWords =
   list(`one two three four five six seven eight nine ten eleven twelve thirteen fourteen
   fifteen sixteen seventeen eighteen nineteen`);
 
-const meaningsOf = (text, meaning) => list(text).map(form => [form, meaning]);
+const pairWithMeaning = (text, meaning) =>
+  list(text).map(form => [form, meaning]);
 const allMeanings = (table, toMeaning) =>
   Object.entries(table).flatMap(([key, text]) =>
-    meaningsOf(text, toMeaning(key)),
+    pairWithMeaning(text, toMeaning(key)),
   );
 
 // Slips of the thumb: a letter dropped, doubled or swapped. A changed letter is left alone,
 // since it often makes another word ("rubber", "burner", "stairs").
 const realWords = ['peeing', 'soled'];
-const slipsOf = word =>
+const listSlips = word =>
   [...word.slice(1)]
     .flatMap((letter, at) => {
       const [before, after] = [word.slice(0, at + 1), word.slice(at + 2)];
@@ -150,7 +151,7 @@ const withSlips = table =>
         .slice(0, 3)
         .filter(word => word.length > 5)
         .flatMap(word =>
-          slipsOf(word.replace('*', '')).map(slip =>
+          listSlips(word.replace('*', '')).map(slip =>
             word.endsWith('*') ? `${slip}*` : slip,
           ),
         )
@@ -170,10 +171,14 @@ export const meanings = new Map([
     value,
   })),
   ...allMeanings(grammar, kind => ({ kind })),
-  ...meaningsOf(productNames, { kind: 'other' }),
-  ...meaningsOf(uncodedFaults, { kind: 'condition', noted: true }),
-  ...meaningsOf(uncodedParts, { kind: 'location', noted: true }),
-  ...meaningsOf(hardware, { kind: 'location', value: 'hardware', noted: true }),
+  ...pairWithMeaning(productNames, { kind: 'other' }),
+  ...pairWithMeaning(uncodedFaults, { kind: 'condition', noted: true }),
+  ...pairWithMeaning(uncodedParts, { kind: 'location', noted: true }),
+  ...pairWithMeaning(hardware, {
+    kind: 'location',
+    value: 'hardware',
+    noted: true,
+  }),
   ...conditions.map(({ code }) => [
     code.toLowerCase(),
     { kind: 'letters', value: code },

@@ -6,7 +6,7 @@ import { compareText } from '../strings.js';
 // RFC 8785: one text for one value, whichever program writes it.
 export const canonicalText = value => canonicalize(value);
 
-export const hashOf = textOrBytes => sha256(textOrBytes);
+export const hashContent = textOrBytes => sha256(textOrBytes);
 
 // A character takes at most three bytes, so most texts need no counting.
 export const isTooLarge = text =>
@@ -33,10 +33,10 @@ const signatureOnly = signature => ({
 });
 
 // What the seal covers. The server's own fields on a signature stay out.
-export const sealOf = (contentHash, signatures) => ({
+export const buildSeal = (contentHash, signatures) => ({
   contentHash,
   signatures: signatures.map(signatureOnly).sort(bySide),
 });
 
-export const sealHashOf = (contentHash, signatures) =>
-  hashOf(canonicalText(sealOf(contentHash, signatures)));
+export const hashSeal = (contentHash, signatures) =>
+  hashContent(canonicalText(buildSeal(contentHash, signatures)));

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { hexHash, id } from '../records/fields.js';
 import { parseOrThrow } from '../records/types.js';
 import { ruleError } from '../errors/index.js';
-import { canonicalText, hashOf, isTooLarge } from './canonical.js';
+import { canonicalText, hashContent, isTooLarge } from './canonical.js';
 import { checkHandOff } from './handOff/record.js';
 import { inSignersOrder, sittingFields } from './seal.js';
 import { snapshotSchema } from './snapshotSchema.js';
@@ -57,7 +57,7 @@ const readSnapshot = (text, contentHash) => {
   requireThat(text !== undefined, 'A document came without its snapshot');
   requireThat(!isTooLarge(text), 'A snapshot is too large');
   requireThat(
-    hashOf(text) === contentHash,
+    hashContent(text) === contentHash,
     'A snapshot does not match its content hash',
   );
   const snapshot = parseJson(text);
@@ -182,7 +182,7 @@ export const checkRecord = ({ snapshotText, sealText, documentText }) => {
     'The snapshot is of another document',
   );
   requireThat(
-    hashOf(sealText) === sealHash && documents[0].sealHash === sealHash,
+    hashContent(sealText) === sealHash && documents[0].sealHash === sealHash,
     'The signatures do not match the seal',
   );
   return { document, snapshot, signatures };

@@ -115,14 +115,14 @@ export const writeClaimFile = async (
     }
   }
 
-  const filesOf = ownerId => filesByOwner.get(ownerId)?.join(' ') ?? '';
+  const listFileNames = ownerId => filesByOwner.get(ownerId)?.join(' ') ?? '';
   const isCompared = hasSnapshots(job, snapshots);
   const changes = isCompared
     ? inEnglish(() => changesByItem(job, snapshots))
     : new Map();
   const remarks = listSignedRemarksByItem(job, snapshots);
   const history = await itemHistoryCsv(job, items, {
-    filesOf,
+    listFileNames,
     changes,
     remarks,
     pace,

@@ -1,6 +1,6 @@
 import { groupBy } from '../collections.js';
 import { crewName } from '../custody/parties.js';
-import { lastEditOf, sameValue } from '../records/edits.js';
+import { findLastEdit, sameValue } from '../records/edits.js';
 import {
   areItemsLocked,
   lockingDocuments,
@@ -57,7 +57,7 @@ const listDifferences = (job, item, signed, after) => {
     });
 
   if (!signed) {
-    const addition = lastEditOf(item, ['deleted']);
+    const addition = findLastEdit(item, ['deleted']);
     note('item', '', describeWholeLine(after), addition, listLinePhotos(after));
     return differences;
   }
@@ -65,7 +65,7 @@ const listDifferences = (job, item, signed, after) => {
     const before = describeWholeLine(mergeSignedLines(signed));
     const reason = asReason(item.deletedReason);
     const now = reason ? phrase('deletedItemVoid', { reason }) : '';
-    note('item', before, now, lastEditOf(item, ['deleted']));
+    note('item', before, now, findLastEdit(item, ['deleted']));
     return differences;
   }
   for (const { name, sources, show, whenEmpty } of lineFields) {
@@ -73,7 +73,7 @@ const listDifferences = (job, item, signed, after) => {
       const [was, is] = [signed[signed.length - 1], after].map(line =>
         line[name] === undefined ? whenEmpty : show(line[name]),
       );
-      note(name, was, is, lastEditOf(item, sources));
+      note(name, was, is, findLastEdit(item, sources));
     }
   }
   if (![after, ...signed].some(line => line.damages || line.photos)) {
@@ -87,7 +87,7 @@ const listDifferences = (job, item, signed, after) => {
   )) {
     const [from, to] = [was, is].map(side => (side ? asDamage(side) : ''));
     const damage = find('damages', id);
-    note('damage', from, to, damage && lastEditOf(damage, damageWording));
+    note('damage', from, to, damage && findLastEdit(damage, damageWording));
   }
   for (const [id, was, is] of listDiffering(
     signed.flatMap(listLinePhotos),
@@ -96,7 +96,7 @@ const listDifferences = (job, item, signed, after) => {
   )) {
     const photo = find('photos', id);
     const owner = find('damages', photo?.ownerId);
-    const cause = owner?.deleted ? lastEditOf(owner, ['deleted']) : photo;
+    const cause = owner?.deleted ? findLastEdit(owner, ['deleted']) : photo;
     const [from, to] = [was, is].map(side => (side ? phrase('aPhoto') : ''));
     note('photo', from, to, cause, [is ?? was]);
   }

@@ -11,7 +11,7 @@ export const namePart = text =>
     .join('')
     .replace(/^-|-$/g, '');
 
-const nameOf = (shipment, ...parts) =>
+const joinFileName = (shipment, ...parts) =>
   [
     shipment.source === 'training' ? 'TRAINING' : '',
     shipment.number,
@@ -25,7 +25,7 @@ const nameOf = (shipment, ...parts) =>
 // "AB-204471_Maria-Schmidt_Hand-off-receipt-delivery_7f3a.pdf". The start of
 // the id tells two transfers apart.
 export const documentFileName = (shipment, document, mark = null) =>
-  `${nameOf(shipment, document.title, document.id.slice(0, 4), mark ?? '')}.pdf`;
+  `${joinFileName(shipment, document.title, document.id.slice(0, 4), mark ?? '')}.pdf`;
 
 export const claimFileName = shipment =>
-  `${nameOf(shipment, 'claim file')}.zip`;
+  `${joinFileName(shipment, 'claim file')}.zip`;

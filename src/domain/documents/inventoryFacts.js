@@ -3,7 +3,7 @@ import {
   listStandingInventories,
   lockingDocuments,
 } from '../records/signedDocuments.js';
-import { labelOf, runLabel, sortByTag } from '../tags/labels.js';
+import { formatTag, runLabel, sortByTag } from '../tags/labels.js';
 import { listStandingVoids, rollsOfJob, tallyRoll } from '../tags/tally.js';
 import { disassemblyCodes, packingCodes, proGearCodes } from './lineFields.js';
 import { freezeLine, withoutBlanks } from './lines.js';
@@ -52,8 +52,8 @@ export const freezeInventory = job => ({
     .filter(({ firstNo }) => firstNo !== null)
     .map(({ roll, firstNo, lastNo, used, voided, gaps }) => ({
       name: nameRoll(roll),
-      first: labelOf(roll, firstNo),
-      last: labelOf(roll, lastNo),
+      first: formatTag(roll, firstNo),
+      last: formatTag(roll, lastNo),
       used,
       voided,
       unaccounted: gaps.map(gap => runLabel(roll, gap)).join(', '),

@@ -4,7 +4,7 @@ import { listLateFindings } from '../custody/lateFindings.js';
 import { methodNames } from '../custody/methodNames.js';
 import { crewName, partyName } from '../custody/parties.js';
 import { damageShorthand, describeDamage } from '../damage/describe.js';
-import { lastEditOf } from '../records/edits.js';
+import { findLastEdit } from '../records/edits.js';
 import { inEnglish } from './inEnglish.js';
 
 const columns = {
@@ -39,7 +39,7 @@ const columns = {
 const sayYesOrNo = isSigned =>
   isSigned === undefined ? '' : (isSigned && 'Yes') || 'No';
 
-const rowsOfStep = (step, ownPhotos, filesOf) => {
+const rowsOfStep = (step, ownPhotos, listFileNames) => {
   const shared = {
     ...step,
     from: step.from && partyName(step.from),
@@ -54,7 +54,7 @@ const rowsOfStep = (step, ownPhotos, filesOf) => {
     codes: damageShorthand(damage),
     words: describeDamage(damage),
     note: damage.note,
-    photos: filesOf(damage.id),
+    photos: listFileNames(damage.id),
   }));
   return rows.length === 0 || ownPhotos
     ? [{ ...shared, photos: ownPhotos }, ...rows]
@@ -87,10 +87,14 @@ const listLateExtraRows = job =>
       signedFor: sayYesOrNo(isSigned),
     }));
 
-const listItemRows = (job, item, { filesOf, changes, remarks }) => {
+const listItemRows = (job, item, { listFileNames, changes, remarks }) => {
   const { tagLabel: tag, name, room, quantity, serial } = item;
   const rows = itemTimeline(job, item.id).flatMap(step =>
-    rowsOfStep(step, step.kind === 'listed' ? filesOf(item.id) : '', filesOf),
+    rowsOfStep(
+      step,
+      step.kind === 'listed' ? listFileNames(item.id) : '',
+      listFileNames,
+    ),
   );
   rows.push(...(changes.get(item.id) ?? []).map(rowOfChange));
   for (const { title, signedAt, author, text } of remarks.get(item.id) ?? []) {
@@ -102,7 +106,7 @@ const listItemRows = (job, item, { filesOf, changes, remarks }) => {
     });
   }
   if (item.deleted) {
-    const { updatedAt: at, updatedBy } = lastEditOf(item, ['deleted']);
+    const { updatedAt: at, updatedBy } = findLastEdit(item, ['deleted']);
     rows.push({
       title: 'Deleted after signing',
       at,
@@ -121,7 +125,7 @@ const writeRows = listRows =>
 
 // One row for each step of each item's timeline, for each further damage, and
 // for each of its `changes` and `remarks`.
-// `filesOf(ownerId)` names the photos of an item or a damage.
+// `listFileNames(ownerId)` names the photos of an item or a damage.
 export const itemHistoryCsv = async (job, items, { pace, ...evidence }) => {
   let csv = BYTE_ORDER_MARK + csvRows([Object.values(columns)]);
   for (const item of items) {

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { groupBy, sumOf } from '../collections.js';
+import { groupBy, sumBy } from '../collections.js';
 import { ruleError } from '../errors/index.js';
 import { limits } from '../limits.js';
 import { id, text } from '../records/fields.js';
@@ -104,7 +104,7 @@ export const withRemark = (remarks, remark) => {
   const key = identifyRemark(remark);
   const others = remarks.filter(other => identifyRemark(other) !== key);
   const all = remark.text === '' ? others : [...others, remark];
-  if (sumOf(all, one => one.text.length) > MOST_CHARACTERS) {
+  if (sumBy(all, one => one.text.length) > MOST_CHARACTERS) {
     throw ruleError('remarks_too_long', { count: MOST_CHARACTERS });
   }
   return all;

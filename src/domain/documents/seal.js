@@ -3,7 +3,7 @@ import { derivedId } from '../ids.js';
 import { instant, orNull, wholeNumber } from '../records/fields.js';
 import { parseOrThrow } from '../records/types.js';
 import { ruleError } from '../errors/index.js';
-import { sealHashOf } from './canonical.js';
+import { hashSeal } from './canonical.js';
 import {
   buildSignedHandOff,
   listSignedLateFindings,
@@ -76,7 +76,7 @@ export const sittingFields = (documents, signings) => {
   }
   const shipmentId = first.shipment.id;
   const signedAt = new Date(parsed[parsed.length - 1].signedAt).toISOString();
-  const signaturesOf = ({ documentId, signers }) =>
+  const buildSignatures = ({ documentId, signers }) =>
     signers.map(({ side, role }, index) => ({
       id: derivedId('signature', documentId, side),
       shipmentId,
@@ -94,7 +94,7 @@ export const sittingFields = (documents, signings) => {
       title: snapshot.title,
       state: 'signed',
       contentHash,
-      sealHash: sealHashOf(contentHash, signaturesOf(snapshot)),
+      sealHash: hashSeal(contentHash, buildSignatures(snapshot)),
       sittingId: snapshot.sittingId,
       handOffId: snapshot.handOffId,
       sequence: snapshot.sequence,
@@ -105,7 +105,7 @@ export const sittingFields = (documents, signings) => {
       ...listSignedItems(snapshot),
       ...listSignedLateFindings(snapshot),
     })),
-    signatures: documents.flatMap(({ snapshot }) => signaturesOf(snapshot)),
+    signatures: documents.flatMap(({ snapshot }) => buildSignatures(snapshot)),
     handOff: buildSignedHandOff(
       documents.map(({ snapshot }) => snapshot),
       signedAt,

@@ -13,7 +13,7 @@ export const startingState = {
   languages: {},
   // `{ name, relation }` of whoever stands in for the customer.
   agent: null,
-  news: null,
+  changedParts: null,
 };
 
 // What the Signing screen's parameters ask for. Where they leave it open, the
@@ -41,7 +41,7 @@ export const chooseRequest = (target, earlier, isUnderWay) => {
 };
 
 // Names one party's turn at one frozen text.
-export const turnOf = ({ sitting, signings }) =>
+export const findTurn = ({ sitting, signings }) =>
   `${sitting.id}/${signings.length}`;
 
 export const findSigner = ({ step, sitting, signings }) =>
@@ -72,17 +72,18 @@ const unite = (earlier = [], later = []) => [
 // What has changed under a reader, with what they were told of before:
 // `{ entryIds, tags, voidsSignatures }`. A change of their own to `ownItemId`
 // adds nothing.
-export const describeNews = (state, later, ownItemId) => {
-  const { sitting, news, signings } = state;
+export const describeChangedParts = (state, later, ownItemId) => {
+  const { sitting, changedParts, signings } = state;
   const found =
     sitting && compareReviews(buildReview(sitting), buildReview(later));
   if (ownItemId && found.itemIds.every(itemId => itemId === ownItemId)) {
-    return news;
+    return changedParts;
   }
   return {
-    entryIds: unite(news?.entryIds, found?.entryIds),
-    tags: unite(news?.tags, found?.tags),
-    voidsSignatures: Boolean(news?.voidsSignatures) || signings.length > 0,
+    entryIds: unite(changedParts?.entryIds, found?.entryIds),
+    tags: unite(changedParts?.tags, found?.tags),
+    voidsSignatures:
+      Boolean(changedParts?.voidsSignatures) || signings.length > 0,
   };
 };
 

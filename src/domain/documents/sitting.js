@@ -6,7 +6,7 @@ import { shipmentBarcode } from '../orders/barcode.js';
 import { flag, id, text } from '../records/fields.js';
 import { parseOrThrow } from '../records/types.js';
 import { RuleError, ruleError } from '../errors/index.js';
-import { canonicalText, hashOf, isTooLarge } from './canonical.js';
+import { canonicalText, hashContent, isTooLarge } from './canonical.js';
 import { colleaguesSchema } from './coverage.js';
 import { inEnglish } from './inEnglish.js';
 import { withoutBlanks } from './lines.js';
@@ -68,7 +68,7 @@ const consent = {
   ].map(key => phrase(key)),
 };
 
-const headerOf = ({ shipment, directory }) => {
+const freezeHeader = ({ shipment, directory }) => {
   const carrier = directory.get('organisations', shipment.orgId);
   return {
     carrier: {
@@ -100,7 +100,8 @@ const planInEnglish = (...args) => {
   }
 };
 
-// The documents as they stand, for reading. Nothing is hashed yet.
+// A sitting is the `documents` that its `signers` sign together, each with its
+// `snapshot`. A draft has them as they stand, for reading, with nothing hashed.
 export const draftSitting = (
   job,
   wanted,
@@ -119,7 +120,7 @@ export const draftSitting = (
     sittingId,
     sequence: job.contents.count('documents'),
     preparedAt: now,
-    ...headerOf(job),
+    ...freezeHeader(job),
     signers,
     signedTogether: titles,
     headings,
@@ -160,7 +161,7 @@ export const prepareSitting = (job, request, options) => {
         title: translateTitle(document.title),
       });
     }
-    const contentHash = hashOf(snapshotText);
+    const contentHash = hashContent(snapshotText);
     return { ...document, snapshot, snapshotText, contentHash };
   });
   return { ...sitting, documents };
@@ -168,7 +169,7 @@ export const prepareSitting = (job, request, options) => {
 
 // Whether a draft or prepared sitting no longer says what the job says.
 export const contentChanged = (job, sitting, snapshots) => {
-  const contentOf = ({ documents }) =>
+  const listContent = ({ documents }) =>
     JSON.stringify(
       documents.map(({ snapshot: { wording, ...facts } }) => facts),
     );
@@ -176,7 +177,7 @@ export const contentChanged = (job, sitting, snapshots) => {
     const { id: sittingId, request, user, now } = sitting;
     const options = { id: sittingId, user, now, snapshots };
     return (
-      contentOf(draftSitting(job, request, options)) !== contentOf(sitting)
+      listContent(draftSitting(job, request, options)) !== listContent(sitting)
     );
   } catch (error) {
     if (error instanceof RuleError) {

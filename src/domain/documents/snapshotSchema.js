@@ -150,6 +150,8 @@ const buildSchema = (line, ofVersion) => {
   );
 };
 
+// A snapshot is all that one signed document says: its header, its parties and
+// the facts of its sections. Version 2 adds the wording that was signed.
 export const snapshotSchema = v.variant(
   'version',
   [

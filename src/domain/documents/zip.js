@@ -1,5 +1,5 @@
 import { Zip, ZipDeflate } from 'fflate';
-import { sumOf } from '../collections.js';
+import { sumBy } from '../collections.js';
 import { ruleError } from '../errors/index.js';
 
 const SLICE_BYTES = 256 * 1024;
@@ -10,7 +10,7 @@ const UNIX = 3;
 const READABLE_FILE = 0o100644 * 2 ** 16;
 
 const joined = chunks => {
-  const bytes = new Uint8Array(sumOf(chunks, chunk => chunk.length));
+  const bytes = new Uint8Array(sumBy(chunks, chunk => chunk.length));
   let at = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, at);

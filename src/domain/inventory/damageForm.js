@@ -29,14 +29,14 @@ export const openItemDamage = (itemForm, { openId, conditionCodes } = {}) => {
     : form;
 };
 
-export const openDamageOf = form =>
+export const findOpenDamage = form =>
   form.damages.find(damage => damage.id === form.openId);
 
 const written = form => form.damages.filter(damage => !isBlankDamage(damage));
 
 // The next damage is on the same part until another is chosen.
 export const openAnother = form => {
-  const { part } = openDamageOf(form) ?? {};
+  const { part } = findOpenDamage(form) ?? {};
   const damage = { ...blankDamage(), ...(part && { part }) };
   return { ...form, damages: [...written(form), damage], openId: damage.id };
 };
@@ -55,7 +55,7 @@ const union = (first, second) => [...new Set([...first, ...second])];
 
 // Each spot of the line is on the part that it names, or else on the one before.
 export const readDamageLine = form => {
-  let { part } = openDamageOf(form);
+  let { part } = findOpenDamage(form);
   return parseDamage(form.line).map(spot => {
     const named = findPartNamed(spot, form.parts ?? []);
     part = named ?? part;
@@ -70,7 +70,7 @@ export const confirmLine = form => {
   const spots = readDamageLine(form);
   let next = { ...form, line: '' };
   for (const spot of spots) {
-    if (spot !== spots[0] || saysWhat(openDamageOf(next))) {
+    if (spot !== spots[0] || saysWhat(findOpenDamage(next))) {
       next = openAnother(next);
     }
     next = changeDamage(next, next.openId, damage => ({

@@ -4,7 +4,7 @@ import { changedFields, deletion } from '../records/edits.js';
 import { inCreationOrder, without } from '../records/lists.js';
 import { parseOrThrow } from '../records/types.js';
 import { ruleError } from '../errors/index.js';
-import { photoEdits, photosOf } from './photos.js';
+import { photoEdits, listPhotos } from './photos.js';
 import { damageFields } from '../records/schemas/items.js';
 
 const wording = v.pick(v.object(damageFields), [
@@ -13,7 +13,7 @@ const wording = v.pick(v.object(damageFields), [
   'note',
 ]);
 
-const wordingOf = ({ conditionCodes, locationCodes, note }) => ({
+const pickWording = ({ conditionCodes, locationCodes, note }) => ({
   conditionCodes,
   locationCodes,
   note,
@@ -47,12 +47,12 @@ export const checkDamage = damage => {
 // A stored damage as a damage form holds it.
 export const describeDamageRecord = (job, damage) => ({
   id: damage.id,
-  ...wordingOf(damage),
-  photos: photosOf(job, damage.id),
+  ...pickWording(damage),
+  photos: listPhotos(job, damage.id),
 });
 
 // An item's own damage, or with `handOffId` the findings of that hand-off.
-export const damagesOf = (job, itemId, handOffId = null) =>
+export const listDamages = (job, itemId, handOffId = null) =>
   inCreationOrder(job.contents.where('damages', 'itemId', itemId))
     .filter(damage => (damage.handOffId ?? null) === handOffId)
     .map(damage => describeDamageRecord(job, damage));

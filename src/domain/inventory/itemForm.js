@@ -1,7 +1,7 @@
 import { isDamageFormChanged } from './damageForm.js';
-import { damagesOf } from './damages.js';
+import { listDamages } from './damages.js';
 import { checkPartsKeepDamage, findDamagedPart } from './parts.js';
-import { photosOf } from './photos.js';
+import { listPhotos } from './photos.js';
 import { withName, withVolumeOfName } from './volume.js';
 
 // An item form is plain JSON, so that it can be stored as a draft.
@@ -25,7 +25,7 @@ const kindDefaults = {
 const wholeDefaults = { parts: [], allParts: [] };
 
 // What belongs to one piece alone.
-export const pieceDefaults = {
+export const itemDefaults = {
   serial: '',
   barcode: null,
   notes: '',
@@ -37,7 +37,7 @@ export const pieceDefaults = {
 
 const blankValues = {
   ...kindDefaults,
-  ...pieceDefaults,
+  ...itemDefaults,
   damages: [],
   photos: [],
   parts: [],
@@ -48,7 +48,7 @@ const blankValues = {
 
 export const itemFieldNames = [
   ...Object.keys(kindDefaults),
-  ...Object.keys(pieceDefaults),
+  ...Object.keys(itemDefaults),
   'room',
   'packedBy',
 ];
@@ -86,8 +86,8 @@ const pickFields = (record, names) =>
 export const formOfItem = (job, item) => {
   const values = {
     ...pickFields(item, itemFieldNames),
-    damages: damagesOf(job, item.id),
-    photos: photosOf(job, item.id),
+    damages: listDamages(job, item.id),
+    photos: listPhotos(job, item.id),
   };
   return {
     ...blankForm(),
@@ -151,7 +151,7 @@ export const withCartonSize = (form, size, entryBefore) =>
 
 export const withOwnWords = (form, name, catalog) => {
   const named = withName({ ...form, query: '' }, name, catalog);
-  const entry = catalog.entryOf(named.catalogItemId);
+  const entry = catalog.findEntry(named.catalogItemId);
   return { ...named, carton: form.carton || Boolean(entry?.carton) };
 };
 
@@ -164,7 +164,7 @@ export const withoutKind = form => ({
 // A plain carton that is turned off was nothing else, and anything else gets its
 // own volume back.
 export const withCartonToggled = (form, catalog) => {
-  const entry = catalog.entryOf(form.catalogItemId);
+  const entry = catalog.findEntry(form.catalogItemId);
   if (!form.carton || !entry?.carton) {
     return { ...form, carton: !form.carton };
   }
@@ -172,7 +172,7 @@ export const withCartonToggled = (form, catalog) => {
     return withoutKind(form);
   }
   const loose = withVolumeOfName({ ...form, carton: false }, catalog);
-  return catalog.entryOf(loose.catalogItemId)?.carton
+  return catalog.findEntry(loose.catalogItemId)?.carton
     ? { ...loose, catalogItemId: null, cubicFeet: 0 }
     : loose;
 };

@@ -5,13 +5,13 @@ import {
 } from '../catalog/translate.js';
 import { getLocale } from '../language/index.js';
 import { limits } from '../limits.js';
-import { compact, wordsOf } from '../words.js';
+import { compact, listWords } from '../words.js';
 import { parseTag } from '../tags/labels.js';
 
 // A changed item is a new object, so an entry never goes stale.
 const searchable = new WeakMap();
 
-const searchableOf = item => {
+const buildSearchText = item => {
   const locale = getLocale();
   if (searchable.get(item)?.locale !== locale) {
     const { name, contents, makeModel, room, notes, serial, barcode } = item;
@@ -28,7 +28,7 @@ const searchableOf = item => {
     ]);
     searchable.set(item, {
       locale,
-      words: wordsOf(Array.from(texts).join(' ')).join(' '),
+      words: listWords(Array.from(texts).join(' ')).join(' '),
       codes: `${compact(serial)} ${compact(barcode)}`,
     });
   }
@@ -45,14 +45,14 @@ export const itemMatcher = typed => {
     return () => true;
   }
   const tag = parseTag(query);
-  const words = wordsOf(query);
+  const words = listWords(query);
   const code = words.join('');
   const hasTag = item =>
     item.tagLabel === tag.tagLabel ||
     item.formerTags.includes(tag.tagLabel) ||
     (tag.prefix === '' && item.tagNo === tag.tagNo);
   return item => {
-    const text = searchableOf(item);
+    const text = buildSearchText(item);
     return (
       (tag !== null && hasTag(item)) ||
       (words.length > 0 && words.every(word => text.words.includes(word))) ||

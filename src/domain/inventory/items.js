@@ -1,4 +1,4 @@
-import { pick, sumOf } from '../collections.js';
+import { pick, sumBy } from '../collections.js';
 import { ruleError } from '../errors/index.js';
 import { newId } from '../ids.js';
 import { formatNumber } from '../language/formats.js';
@@ -17,7 +17,7 @@ import { returnTags } from '../tags/returns.js';
 import { currentRoll, markTagUsed, takeTags } from '../tags/rolls.js';
 import { blankDamage, damageEdits } from './damages.js';
 import { readTypedNumber } from './details.js';
-import { itemFieldNames, pieceDefaults, tagsNeeded } from './itemForm.js';
+import { itemFieldNames, itemDefaults, tagsNeeded } from './itemForm.js';
 import {
   checkPartsKeepDamage,
   findDamagedPart,
@@ -94,13 +94,13 @@ const listFormEdits = (job, form, fields, takeTag, firstId) =>
     const { parts } = form;
     const items = (
       parts.length > 0 ? splitIntoParts(fields, form) : [fields]
-    ).map((piece, at) => ({
+    ).map((ownFields, at) => ({
       type: 'items',
       id: line + at === 0 ? firstId : newId(),
       fields: {
         shipmentId: job.shipment.id,
-        ...piece,
-        ...(line + at > 0 && pieceDefaults),
+        ...ownFields,
+        ...(line + at > 0 && itemDefaults),
         ...takeTag(),
       },
     }));
@@ -137,7 +137,7 @@ export const newItemEdits = (job, user, oneOrMore, lastId = newId()) => {
   const forms = [oneOrMore].flat();
   const fields = forms.map(form => withJobsRoom(job, checkedFields(form)));
   const [{ tag, strayTag }] = forms;
-  const count = sumOf(forms, tagsNeeded);
+  const count = sumBy(forms, tagsNeeded);
   checkRoomFor(job, count);
   checkBarcode(job, forms[0]);
   forms.forEach(form => checkPartsKeepDamage(form.damages, form.parts));
@@ -260,7 +260,7 @@ export const restoreItemEdits = (job, user, itemIds) => {
 };
 
 // The saved items on either side in tag order. A new item comes after them all.
-export const neighboursOf = ({ contents }, itemId) => {
+export const findNeighbours = ({ contents }, itemId) => {
   const items = sortByTag(contents.all('items'));
   const at = itemId ? items.findIndex(({ id }) => id === itemId) : items.length;
   return { previous: items[at - 1], next: items[at + 1] };

@@ -65,7 +65,7 @@ const withSaid = (job, form, item) => {
 };
 
 const withNamed = (form, item, catalog) => {
-  const entry = catalog.entryOf(item.catalogItemId);
+  const entry = catalog.findEntry(item.catalogItemId);
   if (entry) {
     return withEntry(form, entry, item.name);
   }

@@ -1,7 +1,7 @@
 import { abbreviations, describers, fillers } from '../catalog/data/wording.js';
 import { fold } from '../words.js';
 
-const partsOf = text => fold(text).match(/[a-z]+|\d+(\.\d+)?/g) ?? [];
+const splitName = text => fold(text).match(/[a-z]+|\d+(\.\d+)?/g) ?? [];
 
 const isMeasure = word => /^(inch|inches|ft|lbs?)$/.test(fold(word));
 
@@ -18,14 +18,14 @@ export const nameWithTypedWords = (
   search,
   { isTranslated } = {},
 ) => {
-  const inName = partsOf(entry.name);
-  const inSynonyms = entry.synonyms.flatMap(partsOf);
+  const inName = splitName(entry.name);
+  const inSynonyms = entry.synonyms.flatMap(splitName);
   const isAmong = (known, part) =>
     known.some(
       word => sameWord(part, word) || abbreviations.get(part)?.includes(word),
     );
   // The last word of "mesa de no" is on its way to "noche".
-  const typedParts = partsOf(typed);
+  const typedParts = splitName(typed);
   const unfinished = typedParts.length > 1 && typedParts[typedParts.length - 1];
   const isSaid = part =>
     isAmong(inName, part) ||
@@ -42,7 +42,9 @@ export const nameWithTypedWords = (
   const kept = typed
     .split(/[\s,]+/)
     .filter(word => /[^\s.!?-]/.test(word))
-    .filter(word => partsOf(word).length === 0 || !partsOf(word).every(isSaid));
+    .filter(
+      word => splitName(word).length === 0 || !splitName(word).every(isSaid),
+    );
   const isSmall = word => fillers.has(fold(word));
   const first = kept.findIndex(word => !isSmall(word));
   let end = kept.length;

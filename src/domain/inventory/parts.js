@@ -1,11 +1,11 @@
 import { describers } from '../catalog/data/wording.js';
 import { spanishNames, translatePart } from '../catalog/translate.js';
-import { sumOf } from '../collections.js';
+import { sumBy } from '../collections.js';
 import { translateDamageWords } from '../damage/index.js';
 import { spanishLocations } from '../damage/spanishNames.js';
 import { ruleError } from '../errors/index.js';
 import { capitalised } from '../strings.js';
-import { wordsOf } from '../words.js';
+import { listWords } from '../words.js';
 
 // An item that comes apart is tagged in parts, named "Bed, queen: headboard".
 
@@ -36,12 +36,12 @@ const weighPart = part =>
 // `allParts`. A part that is left behind takes its share with it.
 export const shareVolume = (cubicFeet, parts, allParts = parts) => {
   const weights = allParts.map(weighPart);
-  const total = sumOf(weights, weight => weight);
+  const total = sumBy(weights, weight => weight);
   const shares = weights.map(
     weight => Math.round((2 * cubicFeet * weight) / total) / 2,
   );
   shares[weights.indexOf(Math.max(...weights))] +=
-    cubicFeet - sumOf(shares, share => share);
+    cubicFeet - sumBy(shares, share => share);
   return parts.map(part => Math.max(0, shares[allParts.indexOf(part)] ?? 0));
 };
 
@@ -50,7 +50,7 @@ const singular = text => text.replace(/(?:ves|f|s)\b/g, '');
 // By the name on its chip. The "red" of a trampoline is its net, or a color.
 const isSaidInSpanish = ({ note, locationCodes }, part) => {
   const readStems = text =>
-    wordsOf(text)
+    listWords(text)
       .filter(word => !/^(del?|la|los|con|y)$/.test(word))
       .map(word => word.replace(/[aeo]?s?$/, ''));
   const name = spanishNames.parts.get(part)?.name;

@@ -7,7 +7,7 @@ export const tooManyPhotos = () =>
   ruleError('photo_limit', { count: limits.photosPerOwner });
 
 // A damage's or an item's photos, as a form holds them.
-export const photosOf = (job, ownerId) =>
+export const listPhotos = (job, ownerId) =>
   inCreationOrder(job.contents.where('photos', 'ownerId', ownerId))
     .sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt))
     .map(({ id, hash, width, height, source, takenAt, createdBy }) => ({

@@ -1,4 +1,4 @@
-import { sumOf } from '../collections.js';
+import { sumBy } from '../collections.js';
 
 // The member's and the spouse's professional gear are totaled apart, as
 // `{ owner, count, pounds, unweighedCount }`. It takes items or frozen lines.
@@ -9,7 +9,7 @@ export const totalProGear = items =>
       return {
         owner,
         count: gear.length,
-        pounds: sumOf(gear, item => item.proGearPounds ?? 0),
+        pounds: sumBy(gear, item => item.proGearPounds ?? 0),
         unweighedCount: gear.filter(item => !item.proGearPounds).length,
       };
     })

@@ -1,4 +1,4 @@
-import { sumOf } from '../collections.js';
+import { sumBy } from '../collections.js';
 import { sortByTag } from '../tags/labels.js';
 import { pickKind } from './itemForm.js';
 import { splitPartName } from './parts.js';
@@ -17,7 +17,7 @@ export const findLastKind = ({ contents }, { last }) => {
     ? {
         ...pickKind(item),
         name: splitPartName(item.name).name,
-        cubicFeet: sumOf(set, part => part.cubicFeet),
+        cubicFeet: sumBy(set, part => part.cubicFeet),
         parts,
         allParts: parts,
       }

@@ -17,7 +17,7 @@ export const withPick = (picks, { catalogItemId: id, carton, room }) =>
 
 // The room's likeliest furniture keeps its place, so that thumbs learn it. Then
 // come the user's latest picks, those made in this room first.
-export const tilesFor = (room, picks, entryOf) => {
+export const tilesFor = (room, picks, findEntry) => {
   const usual = usualInRoom(room).map(entry => entry.id);
   const lately = [...picks.filter(one => one.room === room), ...picks]
     .map(one => one.id)
@@ -27,7 +27,7 @@ export const tilesFor = (room, picks, entryOf) => {
     ...Array.from(new Set(lately)).slice(0, LATELY_SHOWN),
     ...usual,
   ]);
-  return Array.from(ids, entryOf).filter(Boolean);
+  return Array.from(ids, findEntry).filter(Boolean);
 };
 
 export const roomChoices = (job, current) => {

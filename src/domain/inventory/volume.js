@@ -5,7 +5,9 @@ import { readEntryLine } from './spoken.js';
 
 const findEntryNamed = (name, catalog) => {
   const [item, ...others] = readEntryLine(name, catalog);
-  return others.length === 0 ? catalog.entryOf(item?.catalogItemId) : undefined;
+  return others.length === 0
+    ? catalog.findEntry(item?.catalogItemId)
+    : undefined;
 };
 
 export const withVolumeOfName = (form, catalog) => {
@@ -42,7 +44,7 @@ export const withName = (form, name, catalog) => {
   if (form.isPart) {
     return withPartName(form, name, catalog);
   }
-  const entry = catalog.entryOf(form.catalogItemId);
+  const entry = catalog.findEntry(form.catalogItemId);
   const renamed = { ...form, name };
   const named = findEntryNamed(name, catalog);
   const isSameThing =

@@ -53,7 +53,7 @@ const review = (ledger, type, record, findWork) => {
   const deleted = isDeleted && !restored;
   if (deleted !== record.deleted || restored !== Boolean(record.restored)) {
     const { restored: _, ...rest } = record;
-    const stamps = ledger.stampsOf(type, record.id);
+    const stamps = ledger.readStamps(type, record.id);
     ledger.put(type, {
       ...rest,
       deleted,

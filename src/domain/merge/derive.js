@@ -1,7 +1,7 @@
 import { itemStatuses } from '../custody/index.js';
 import { summarise } from '../custody/summary.js';
 import { isLive } from '../records/lists.js';
-import { contentTypes, shipmentIdOf } from '../records/types.js';
+import { contentTypes, findShipmentId } from '../records/types.js';
 import {
   reviewDeletedContents,
   reviewDeletedOrder,
@@ -41,7 +41,7 @@ const effectsOn = (ledger, written) => {
   const effects = new Map();
   for (const { type, record } of written) {
     if (['shipments', 'items', 'documents', 'handOffs'].includes(type)) {
-      const id = shipmentIdOf(type, record);
+      const id = findShipmentId(type, record);
       if (!effects.has(id)) {
         effects.set(id, { gained: 0, newItems: [], hasSitting: false });
       }
@@ -93,7 +93,7 @@ const groupWritten = ledger => {
   const byShipment = new Map();
   for (const { type, record } of ledger.written()) {
     if (shipmentTypes.includes(type)) {
-      const id = shipmentIdOf(type, record);
+      const id = findShipmentId(type, record);
       if (!byShipment.has(id)) {
         byShipment.set(
           id,

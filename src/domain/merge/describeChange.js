@@ -118,11 +118,11 @@ const translators = {
 };
 
 export const describeValue = (directory, name, value) => {
-  const nameOf = id => directory.get('crew', id)?.name;
+  const findCrewName = id => directory.get('crew', id)?.name;
   if (typeof value === 'boolean') {
     return value ? t('yes') : t('no');
   }
-  const describe = crewFields.includes(name) ? nameOf : translators[name];
+  const describe = crewFields.includes(name) ? findCrewName : translators[name];
   const values = [value ?? []].flat();
   return values.map(one => (describe ? describe(one) : one)).join(', ');
 };

@@ -5,7 +5,7 @@ import { deriveFields } from './derive.js';
 import { loadJoinTargets, redirectChange } from './joinedOrders.js';
 import { judgeEdit } from './judgeEdit.js';
 import { judgeSitting } from './judgeSitting.js';
-import { parentsOf } from './parents.js';
+import { listParents } from './parents.js';
 import { changeSchema, changeTypes } from './requests.js';
 
 // Records are fetched before their changes are checked, so nothing in a
@@ -36,7 +36,7 @@ const fetchAffected = async (ledger, changes, named) => {
   const parents = [];
   const addParents = (type, fields) => {
     if (fields) {
-      parents.push(...parentsOf(type, fields));
+      parents.push(...listParents(type, fields));
     }
   };
   changes
@@ -47,7 +47,7 @@ const fetchAffected = async (ledger, changes, named) => {
   await loadJoinTargets(ledger);
 };
 
-const resultOf = (change, outcome) => {
+const buildResult = (change, outcome) => {
   const { status, code, problem, message, parameters, updatedAt } = outcome;
   if (status !== 200) {
     return { id: change.id, status, code, problem, message, parameters };
@@ -154,7 +154,7 @@ export const judgeBatch = async (ledger, reader, batch) => {
   };
 
   const results = changes.map(change =>
-    resultOf(change, findOutcome(change) ?? judge(change)),
+    buildResult(change, findOutcome(change) ?? judge(change)),
   );
   await deriveFields(ledger, reader);
   return { results, history, snapshots, named, made };

@@ -55,7 +55,7 @@ const judgeChanged = (ledger, record, change, user) => {
   // An edit that says what it saw counts even where the record agrees with it.
   const changed = changedFields(record, change);
   const written = change.seen?.versions ? fields : changed;
-  const stamps = ledger.stampsOf(type, record.id);
+  const stamps = ledger.readStamps(type, record.id);
   checkSetsHaveRoom(record, change);
   const after = applyChange(record, change, user, stamps);
   checkEdit(ledger, { type, record, changed, written, after }, user);

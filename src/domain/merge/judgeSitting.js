@@ -2,7 +2,7 @@ import { buildTwinHandOff } from '../custody/twins.js';
 import { checkSitting } from '../documents/index.js';
 import { MINUTE } from '../durations.js';
 import { isOrderLocked } from '../orders/statuses.js';
-import { applyEdit, editsOf } from '../records/edits.js';
+import { applyEdit, splitIntoEdits } from '../records/edits.js';
 import { redirectSitting } from './joinedOrders.js';
 import { makeRecord } from './writes.js';
 import { describeSignedFor } from './signedValues.js';
@@ -49,7 +49,7 @@ export const judgeSitting = (ledger, change, author) => {
     return {};
   }
 
-  const edits = editsOf({ type: 'sittings', fields });
+  const edits = splitIntoEdits({ type: 'sittings', fields });
   for (const { type, id } of edits) {
     const record = ledger.get(type, id);
     if (record && type !== 'handOffs') {

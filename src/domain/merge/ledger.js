@@ -18,10 +18,10 @@ export const createLedger = reader => {
     return slot;
   };
 
-  const slotOf = (type, id) => findSlot(type, id) ?? addSlot(type, id);
+  const findOrAddSlot = (type, id) => findSlot(type, id) ?? addSlot(type, id);
 
   const remember = entry => {
-    const slot = slotOf(entry.type, entry.record.id);
+    const slot = findOrAddSlot(entry.type, entry.record.id);
     if (!slot.entry) {
       slot.entry = entry;
       slot.stored = entry.record;
@@ -43,10 +43,10 @@ export const createLedger = reader => {
 
   const get = (type, id) => findSlot(type, id)?.entry?.record;
 
-  const stampsOf = (type, id) => findSlot(type, id)?.entry?.stamps ?? {};
+  const readStamps = (type, id) => findSlot(type, id)?.entry?.stamps ?? {};
 
-  const put = (type, record, stamps = stampsOf(type, record.id)) => {
-    const slot = slotOf(type, record.id);
+  const put = (type, record, stamps = readStamps(type, record.id)) => {
+    const slot = findOrAddSlot(type, record.id);
     slot.entry = { type, record, stamps };
     writtenSlots.add(slot);
   };
@@ -111,7 +111,7 @@ export const createLedger = reader => {
     contents,
     listKnown,
     get,
-    stampsOf,
+    readStamps,
     put,
     derive,
     settle,

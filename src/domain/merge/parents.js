@@ -44,7 +44,7 @@ const problemsByParent = {
   },
 };
 
-export const parentsOf = (type, fields) => {
+export const listParents = (type, fields) => {
   const types = type === 'photos' ? photoParents(fields) : parentFields[type];
   const parents = [];
   for (const name in types) {
@@ -56,7 +56,7 @@ export const parentsOf = (type, fields) => {
 };
 
 export const checkParents = (ledger, type, fields) => {
-  for (const parent of parentsOf(type, fields)) {
+  for (const parent of listParents(type, fields)) {
     const record = ledger.get(parent.type, parent.id);
     const { absent, foreign } = problemsByParent[parent.type];
     if (!record) {

@@ -37,7 +37,7 @@ const placeItem = (ledger, item, renames) => {
   const versions = listVersions(
     item,
     'room',
-    ledger.stampsOf('items', item.id),
+    ledger.readStamps('items', item.id),
   );
   const written = findWinner(versions);
   const room = followRenames(written.value, renames, written.renames);

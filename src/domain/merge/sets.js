@@ -1,4 +1,4 @@
-import { sumOf } from '../collections.js';
+import { sumBy } from '../collections.js';
 import { ruleError } from '../errors/index.js';
 import { limits } from '../limits.js';
 import { listVersions, setFields } from '../records/versions.js';
@@ -49,7 +49,7 @@ const countEntries = ({ added, removed }) =>
 export const checkSetsHaveRoom = (record, { fields, seen }) => {
   const most = limits.editsPerList;
   const isFull = name =>
-    name in fields && sumOf(record.versions?.[name] ?? [], countEntries) > most;
+    name in fields && sumBy(record.versions?.[name] ?? [], countEntries) > most;
   if (seen && setFields.some(isFull)) {
     throw ruleError('list_edited_too_often', { most });
   }

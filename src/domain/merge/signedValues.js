@@ -62,7 +62,7 @@ const fix = (ledger, type, record, signedAs, names) => {
     { ...(type === 'shipments' ? record : unflagged), signedAs },
     [],
   );
-  const stamps = ledger.stampsOf(type, record.id);
+  const stamps = ledger.readStamps(type, record.id);
   for (const name of names) {
     if (!sameValue(record[name], fixed[name])) {
       fixed.versions = {

@@ -16,7 +16,7 @@ export const mergeEdit = (ledger, edit, { updatedAt, user }) => {
   const record = ledger.get(type, recordId);
   const seen = createSeenDescriber(createRecordSet())(record, record, edit);
   const change = { id: newId(), type, recordId, updatedAt, fields, seen };
-  const stamps = ledger.stampsOf(type, recordId);
+  const stamps = ledger.readStamps(type, recordId);
   ledger.put(type, applyChange(record, change, user, stamps));
 };
 

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { groupBy, sumOf } from '../collections.js';
+import { groupBy, sumBy } from '../collections.js';
 import {
   chainOfCustody,
   describeItemCustody,
@@ -25,7 +25,7 @@ const yesOrNo = value => (value ? 'Yes' : 'No');
 const namePacker = ({ packedBy }) =>
   packedBy === 'owner' ? 'Owner' : 'Carrier';
 const sumCubicFeet = items =>
-  Math.round(sumOf(items, item => item.quantity * item.cubicFeet) * 100) / 100;
+  Math.round(sumBy(items, item => item.quantity * item.cubicFeet) * 100) / 100;
 
 const orderColumns = {
   'Order #': ({ shipment }) => shipment.number,
@@ -69,7 +69,7 @@ const cartons = {
     ...orderColumns,
     Carton: ({ group }) => group[0].name,
     'Packed by': ({ group }) => namePacker(group[0]),
-    Count: ({ group }) => sumOf(group, item => item.quantity),
+    Count: ({ group }) => sumBy(group, item => item.quantity),
     'Cubic feet': ({ group }) => sumCubicFeet(group),
   },
   listRows: ({ shipment, contents }) =>
@@ -130,7 +130,7 @@ const custodians = {
   columns: {
     Custodian: row => row.custodian,
     Shipments: ({ rows }) => new Set(rows.map(row => row.shipment.id)).size,
-    'Items handed over': ({ rows }) => sumOf(rows, row => row.handedCount ?? 0),
+    'Items handed over': ({ rows }) => sumBy(rows, row => row.handedCount ?? 0),
     'Items newly damaged': ({ rows }) => countItems(rows, 'damage'),
     'Items missing or short': ({ rows }) => countItems(rows, 'loss'),
     'Orders with findings': ({ rows }) =>

@@ -4,7 +4,7 @@ import { translateTitle } from '../documents/titles.js';
 import { inLocale, t } from '../language/index.js';
 import { describeChange } from '../merge/describeChange.js';
 import { changeSchema } from '../merge/index.js';
-import { editsOf } from '../records/edits.js';
+import { splitIntoEdits } from '../records/edits.js';
 import { isId } from '../records/fields.js';
 import { recordKey, recordTypes } from '../records/types.js';
 
@@ -14,7 +14,7 @@ const MOST_LISTED = 200;
 const describeAndApply = (job, change) => {
   try {
     const { title, details } = describeChange(job, change);
-    for (const { type, id, fields } of editsOf(change)) {
+    for (const { type, id, fields } of splitIntoEdits(change)) {
       job.contents.put(type, { ...job.contents.get(type, id), ...fields, id });
     }
     return { title, details: details.map(String) };

@@ -1,5 +1,5 @@
 import { t } from '../language/index.js';
-import { citiesOf } from '../orders/addresses.js';
+import { readCities } from '../orders/addresses.js';
 import { lastName } from '../orders/names.js';
 import { statuses } from '../orders/statuses.js';
 import { fold } from '../words.js';
@@ -22,7 +22,7 @@ const remembered = read => {
 };
 
 const readRoute = remembered(shipment => {
-  const { origin, dest } = citiesOf(shipment);
+  const { origin, dest } = readCities(shipment);
   return {
     from: origin || shipment.originAddress,
     to: dest || shipment.destAddress,

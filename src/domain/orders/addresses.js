@@ -24,8 +24,8 @@ const PHONE =
   /(\b(phone|tel|cell)\W{0,3})?\(?\b\d{3}[-.) ]{1,2}\d{3}[-. ]\d{4}\b/gi;
 
 const hasDigit = token => /\d/.test(token.key);
-const keyOf = tokens => tokens.map(token => token.key).join(' ');
-const textOf = tokens => tokens.map(token => token.text).join(' ');
+const joinKeys = tokens => tokens.map(token => token.key).join(' ');
+const joinTexts = tokens => tokens.map(token => token.text).join(' ');
 
 /** Words, each with the number of its line or comma-separated part. */
 function tokenise(address) {
@@ -51,7 +51,7 @@ function tokenise(address) {
 function endingLength(tokens, test) {
   for (let size = Math.min(LONGEST_PLACE, tokens.length); size > 0; size--) {
     const ending = tokens.slice(-size);
-    if (ending[0].line === ending[size - 1].line && test(keyOf(ending))) {
+    if (ending[0].line === ending[size - 1].line && test(joinKeys(ending))) {
       return size;
     }
   }
@@ -88,9 +88,9 @@ function skipUnit(tokens, at) {
 function startsCity(tokens, at) {
   const rest = tokens.slice(at + 1);
   return (
-    KNOWN_CITIES.has(keyOf(tokens.slice(at))) ||
+    KNOWN_CITIES.has(joinKeys(tokens.slice(at))) ||
     (rest.length > 0 &&
-      !KNOWN_CITIES.has(keyOf(rest)) &&
+      !KNOWN_CITIES.has(joinKeys(rest)) &&
       skipUnit(tokens, at + 1) === at + 1 &&
       !COMPASS_WORDS.has(rest[0].key) &&
       !DIRECTIONS.has(rest[0].key))
@@ -152,7 +152,7 @@ function isStreetLine(tokens, isOnlyLine) {
   return (
     tokens.some(hasDigit) ||
     (isOnlyLine &&
-      !KNOWN_CITIES.has(keyOf(tokens)) &&
+      !KNOWN_CITIES.has(joinKeys(tokens)) &&
       tokens.some(
         (t, at) => at > 0 && STREET_WORDS.has(t.key) && t.key !== 'st',
       )) ||
@@ -210,7 +210,7 @@ function withoutRegion(tokens, linesPassed = 0) {
   }
   const size = endingLength(place, key => REGIONS.has(key));
   const rest = dropLast(place, size);
-  const region = keyOf(place.slice(rest.length));
+  const region = joinKeys(place.slice(rest.length));
   // "12 Oak Ct" and "5 Main St NE" end in a street, and "New York" is a city.
   const mayStay =
     REGIONS_THAT_ARE_CITIES.has(region) ||
@@ -218,7 +218,8 @@ function withoutRegion(tokens, linesPassed = 0) {
     DIRECTIONS.has(region);
   const { city } = mayStay ? splitAtCity(rest, linesPassed) : {};
   const stays =
-    mayStay && (!city.length || /^(port|fort|mount|west)$/.test(keyOf(city)));
+    mayStay &&
+    (!city.length || /^(port|fort|mount|west)$/.test(joinKeys(city)));
   return stays ? place : rest;
 }
 
@@ -258,20 +259,20 @@ export function cityOf(address) {
   const { city } = parse(address);
   return city.length > LONGEST_PLACE + 1
     ? ''
-    : tidyCase(textOf(city).replace(/[.!]{1,3}$/, ''));
+    : tidyCase(joinTexts(city).replace(/[.!]{1,3}$/, ''));
 }
 
 /** What comes before the city, on one line. */
-export function streetOf(address) {
+export function readStreet(address) {
   const { street } = parse(address);
   const lines = [...new Set(street.map(token => token.line))];
   return lines
-    .map(line => textOf(street.filter(token => token.line === line)))
+    .map(line => joinTexts(street.filter(token => token.line === line)))
     .join(', ');
 }
 
 /** A city that the user corrected wins over the one read from the address. */
-export const citiesOf = shipment => ({
+export const readCities = shipment => ({
   origin: shipment.originCity?.trim() || cityOf(shipment.originAddress),
   dest: shipment.destCity?.trim() || cityOf(shipment.destAddress),
 });

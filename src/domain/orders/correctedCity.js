@@ -1,12 +1,12 @@
-import { compact, wordsOf } from '../words.js';
-import { cityOf, streetOf } from './addresses.js';
+import { compact, listWords } from '../words.js';
+import { cityOf, readStreet } from './addresses.js';
 
 export const cityFields = {
   originAddress: 'originCity',
   destAddress: 'destCity',
 };
 
-const joinWords = text => ` ${wordsOf(text).join(' ')} `;
+const joinWords = text => ` ${listWords(text).join(' ')} `;
 
 // A ZIP code may be half typed, so any number at the end is left out.
 const readAddress = address => {
@@ -15,7 +15,7 @@ const readAddress = address => {
     words.pop();
   }
   const bare = words.join(' ');
-  return { street: compact(streetOf(bare)), city: compact(cityOf(bare)) };
+  return { street: compact(readStreet(bare)), city: compact(cityOf(bare)) };
 };
 
 /**

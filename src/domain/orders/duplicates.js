@@ -1,24 +1,24 @@
 import { DAY } from '../durations.js';
-import { compact, wordsOf } from '../words.js';
-import { streetOf } from './addresses.js';
+import { compact, listWords } from '../words.js';
+import { readStreet } from './addresses.js';
 import { lastName } from './names.js';
 import { STREET_TYPES } from './places.js';
 
 export const SAME_MOVE_DAYS = 14;
 const PHONE_DIGITS = 10;
 
-const nameKey = name => wordsOf(name).sort().join(' ');
+const nameKey = name => listWords(name).sort().join(' ');
 const surnameKey = name => compact(lastName(name));
 const phoneKey = phone => (phone ?? '').replace(/\D/g, '').slice(-PHONE_DIGITS);
 const streetKey = address =>
-  wordsOf(streetOf(address))
+  listWords(readStreet(address))
     .map(word => STREET_TYPES.get(word) ?? word)
     .join(' ');
 
 /** A test for shipments whose `field` reads the same as the order's. */
-function sameAs(order, field, keyOf) {
-  const key = keyOf(order[field]);
-  return other => key !== '' && key === keyOf(other[field]);
+function sameAs(order, field, findKey) {
+  const key = findKey(order[field]);
+  return other => key !== '' && key === findKey(other[field]);
 }
 
 /**
@@ -54,7 +54,7 @@ export function likelyDuplicates(order, candidates) {
 }
 
 /** The shipments of a search index that have something in common with `order`. */
-export function suspectsOf(order, index) {
+export function listSuspects(order, index) {
   const clues = [
     compact(order.reference),
     nameKey(order.customerName),

@@ -7,7 +7,7 @@ export const noFilters = { everyone: false, source: 'any', when: 'any' };
 const daysAfter = (date, days) =>
   moment(date).add(days, 'days').format('YYYY-MM-DD');
 
-const dateRangeOf = ({ when, date }, today) =>
+const findDateRange = ({ when, date }, today) =>
   ({
     today: [today, today],
     week: [today, daysAfter(today, 6)],
@@ -16,9 +16,9 @@ const dateRangeOf = ({ when, date }, today) =>
   })[when];
 
 // The type and date filters as one test; undefined when they pass everything.
-export const filterOf = (filters, today) => {
+export const buildFilter = (filters, today) => {
   const { source } = filters;
-  const range = dateRangeOf(filters, today);
+  const range = findDateRange(filters, today);
   if (source === 'any' && !range) {
     return undefined;
   }
@@ -28,7 +28,7 @@ export const filterOf = (filters, today) => {
 };
 
 // Today's jobs, jobs under way, jobs to come, jobs never started, then the rest.
-const groupOf = ({ status, moveDate }, today) => {
+const findGroup = ({ status, moveDate }, today) => {
   if (isFinished({ status })) {
     return moveDate === today ? 3 : 5;
   }
@@ -49,7 +49,7 @@ const newestFirst = (a, b) => (a.createdAt < b.createdAt ? 1 : -1);
 const inWorkingOrder = (shipments, today) => {
   const groups = [];
   for (const shipment of shipments) {
-    const days = (groups[groupOf(shipment, today)] ??= new Map());
+    const days = (groups[findGroup(shipment, today)] ??= new Map());
     const day = days.get(shipment.moveDate);
     if (day) {
       day.push(shipment);
@@ -66,9 +66,9 @@ const inWorkingOrder = (shipments, today) => {
 };
 
 // `{ all, draft, inventorying, … }`, each in the order given.
-export const byStatus = (rows, statusOf = row => row.status) => {
+export const byStatus = (rows, readStatus = row => row.status) => {
   const lists = Object.fromEntries(statuses.map(status => [status, []]));
-  rows.forEach(row => lists[statusOf(row)].push(row));
+  rows.forEach(row => lists[readStatus(row)].push(row));
   return { all: rows, ...lists };
 };
 
@@ -77,7 +77,7 @@ export const byStatus = (rows, statusOf = row => row.status) => {
 export const createListing = (directory, userId) => {
   const piles = new Map();
 
-  const pileOf = shipment => {
+  const findPile = shipment => {
     if (!shipment || shipment.deleted) {
       return undefined;
     }
@@ -91,8 +91,8 @@ export const createListing = (directory, userId) => {
   };
 
   const move = (old, shipment) => {
-    const from = pileOf(old);
-    const to = pileOf(shipment);
+    const from = findPile(old);
+    const to = findPile(shipment);
     if (from !== to) {
       from?.byId.delete(old.id);
     }
@@ -108,7 +108,7 @@ export const createListing = (directory, userId) => {
 
   // The first `limit` of one status or of 'all', and how many each has.
   return ({ filters, status, today, limit }) => {
-    const passes = filterOf(filters, today);
+    const passes = buildFilter(filters, today);
     const counts = { all: 0 };
     statuses.forEach(name => (counts[name] = 0));
     const wanted = [];

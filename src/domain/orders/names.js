@@ -46,7 +46,7 @@ function withoutHonorifics(words) {
   return name;
 }
 
-function surnameOf(words) {
+function readSurname(words) {
   const name = withoutHonorifics(words);
   let start = name.length - 1;
   // An initial alone names nobody.
@@ -67,7 +67,7 @@ function surnameOf(words) {
 }
 
 /** "John & Mary Smith" share a surname; "John Smith & Mary Jones" do not. */
-function surnamesOf(text) {
+function readSurnames(text) {
   const people = text.split(/ (?:and|&|\+|\/) /i).map(wordsIn);
   const named = people.filter(
     (words, position) =>
@@ -75,7 +75,7 @@ function surnamesOf(text) {
       withoutHonorifics(words).filter(word => compact(word).length > 1).length >
         1,
   );
-  return [...new Set(named.map(surnameOf))].join(' & ');
+  return [...new Set(named.map(readSurname))].join(' & ');
 }
 
 /** The name that a card shows: a person's surname, or a company's whole name. */
@@ -89,7 +89,7 @@ export function lastName(customerName) {
   }
   if (words.length > 1 && isIn(HOUSEHOLD, words[words.length - 1])) {
     const family = words.slice(0, -1).join(' ');
-    return surnamesOf(family.replace(/^the /i, ''));
+    return readSurnames(family.replace(/^the /i, ''));
   }
   if (/^the /i.test(name)) {
     return name;
@@ -103,5 +103,5 @@ export function lastName(customerName) {
   );
   return surnameComesFirst
     ? withoutHonorifics(wordsIn(first)).join(' ')
-    : surnamesOf(first);
+    : readSurnames(first);
 }

@@ -29,7 +29,7 @@ export const blankOrder = today => ({
   moveDate: today,
 });
 
-export const orderOf = shipment =>
+export const pickOrder = shipment =>
   pick(
     { customerEmail: '', ...shipment },
     Object.keys(orderFormSchema.entries),
@@ -43,7 +43,7 @@ const withCorrectedCities = order => ({
   destCity: order.destCity === cityOf(order.destAddress) ? '' : order.destCity,
 });
 
-const refuseIfSigned = ({ shipment }) => {
+const requireUnsigned = ({ shipment }) => {
   if (isOrderLocked(shipment)) {
     throw ruleError('order_signed');
   }
@@ -63,7 +63,7 @@ export const newOrderEdits = (id, order) => [
 // Only what the user changed since the form opened, so that another phone's
 // edits to other fields stand.
 export const changedOrderEdits = (job, before, order) => {
-  refuseIfSigned(job);
+  requireUnsigned(job);
   const after = withCorrectedCities(order);
   const fields = pick(
     after,
@@ -82,7 +82,7 @@ const setDeleted = ({ shipment }, user, deleted) => {
 };
 
 export const deleteOrderEdits = (job, user) => {
-  refuseIfSigned(job);
+  requireUnsigned(job);
   if (!job.downloaded) {
     throw ruleError('order_not_downloaded');
   }

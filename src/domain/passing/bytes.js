@@ -1,5 +1,5 @@
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
-import { sumOf } from '../collections.js';
+import { sumBy } from '../collections.js';
 import { ruleError } from '../errors/index.js';
 import { passingLimits } from './limits.js';
 
@@ -19,7 +19,7 @@ export const readNumber = (bytes, at = 0) => {
 };
 
 export const joinBytes = parts => {
-  const bytes = new Uint8Array(sumOf(parts, part => part.length));
+  const bytes = new Uint8Array(sumBy(parts, part => part.length));
   let at = 0;
   for (const part of parts) {
     bytes.set(part, at);

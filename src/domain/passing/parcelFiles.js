@@ -1,7 +1,7 @@
 import { ruleError } from '../errors/index.js';
 import { joinBytes, NUMBER_BYTES, readNumber, writeNumber } from './bytes.js';
 import { decrypt, encrypt, ENCRYPTION_OVERHEAD } from './carrierKeys.js';
-import { sumOf } from '../collections.js';
+import { sumBy } from '../collections.js';
 import { passingLimits } from './limits.js';
 import { findKey, LABEL_BYTES, openParcel, sealParcel } from './parcels.js';
 
@@ -16,7 +16,7 @@ const measureAttachment = ({ size }) => size + ENCRYPTION_OVERHEAD;
 
 export const writeParcelFile = async (keys, label, parcel, { read, write }) => {
   const sealed = sealParcel(keys, label, parcel);
-  const size = sealed.length + sumOf(parcel.attachments, measureAttachment);
+  const size = sealed.length + sumBy(parcel.attachments, measureAttachment);
   if (HEADING_BYTES + size > passingLimits.fileBytes) {
     throw ruleError('passing_too_large');
   }

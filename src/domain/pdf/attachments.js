@@ -1,5 +1,5 @@
 import { strToU8, Zlib } from 'fflate';
-import { canonicalText, sealOf } from '../documents/canonical.js';
+import { canonicalText, buildSeal } from '../documents/canonical.js';
 
 export const attachmentNames = {
   snapshot: 'snapshot.json',
@@ -46,7 +46,7 @@ export const attachRecord = async (doc, record, pace) => {
   const { document, snapshotText, signatures, mark } = record;
   const texts = {
     snapshot: snapshotText,
-    seal: canonicalText(sealOf(document.contentHash, signatures)),
+    seal: canonicalText(buildSeal(document.contentHash, signatures)),
     document: describeAttachedDocument(document, mark),
   };
   for (const [part, text] of Object.entries(texts)) {

@@ -1,4 +1,4 @@
-import { inGroupsOf } from '../collections.js';
+import { splitIntoGroups } from '../collections.js';
 import { phrase } from '../documents/phrase.js';
 import { drawBarcode } from './frame.js';
 import { greys, MARGIN, styles, WIDTH } from './styles.js';
@@ -98,7 +98,7 @@ export const createSectionDrawer = (flow, { voice, pace }) => {
         ]),
         rows,
         padding,
-        cellsOf: row => listCells(row).map(set),
+        layOutCells: row => listCells(row).map(set),
       });
     },
 
@@ -106,10 +106,10 @@ export const createSectionDrawer = (flow, { voice, pace }) => {
       flow.table({
         ...sayTitles(title),
         columns: Array(PHOTOS_ACROSS).fill(['', WIDTH / PHOTOS_ACROSS]),
-        rows: inGroupsOf(PHOTOS_ACROSS, rows),
+        rows: splitIntoGroups(PHOTOS_ACROSS, rows),
         padding: 4,
         isRagged: true,
-        cellsOf: group => group.map(row => set(listCells(row)[0])),
+        layOutCells: group => group.map(row => set(listCells(row)[0])),
       }),
 
     grid: async ({ title, rows, listCells, chooseLook }) => {
@@ -119,7 +119,7 @@ export const createSectionDrawer = (flow, { voice, pace }) => {
         const [tag, ...words] = set(listCells(row)[0].filter(Boolean)).map(
           ({ text, style }) => {
             const line = wrap(typesetter, text, style, Infinity).join(' ');
-            widest = Math.max(widest, typesetter.widthOf(line, style));
+            widest = Math.max(widest, typesetter.measureWidth(line, style));
             return line;
           },
         );
@@ -129,7 +129,7 @@ export const createSectionDrawer = (flow, { voice, pace }) => {
         [12, 10, 8, 6].find(count => WIDTH / count >= widest + 6) ?? 1;
       const width = WIDTH / across;
       flow.heading(sayAll(title), 14 + GRID_LINE);
-      for (const group of inGroupsOf(across, cells)) {
+      for (const group of splitIntoGroups(across, cells)) {
         const lines = Math.max(...group.map(({ words }) => words.length));
         const height = 14 + lines * GRID_LINE;
         flow.makeRoom(height);

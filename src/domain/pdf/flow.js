@@ -9,10 +9,10 @@ const SECTION_GAP = 14;
 const KEEP_WITH_HEADING = 40;
 
 // The loops over pieces are indexed: with no JIT, iterators are slow.
-const heightOf = pieces => {
+const measureHeight = blocks => {
   let height = 0;
-  for (let at = 0; at < pieces.length; at += 1) {
-    height += pieces[at].height;
+  for (let at = 0; at < blocks.length; at += 1) {
+    height += blocks[at].height;
   }
   return height;
 };
@@ -36,47 +36,47 @@ export const createFlow = ({ typesetter, pace, frame }) => {
     return fits;
   };
 
-  const piecesOf = (cell, width) => {
-    const pieces = [];
+  const splitCell = (cell, width) => {
+    const blocks = [];
     for (let at = 0; at < cell.length; at += 1) {
       const part = cell[at];
       if (part?.style) {
         const { style } = part;
         const lines = wrap(typesetter, part.text, style, width);
         for (let line = 0; line < lines.length; line += 1) {
-          pieces.push({ text: lines[line], style, height: style.leading });
+          blocks.push({ text: lines[line], style, height: style.leading });
         }
       } else if (part) {
-        pieces.push(part);
+        blocks.push(part);
       }
     }
-    return pieces;
+    return blocks;
   };
 
-  const place = (pieces, x, top, width) => {
+  const place = (blocks, x, top, width) => {
     let y = top;
-    for (let at = 0; at < pieces.length; at += 1) {
-      const piece = pieces[at];
-      if (piece.text) {
-        flow.page.text(piece.text, x, y, piece.style);
-      } else if (piece.photo) {
-        flow.page.photos.push({ ...piece, x, y, width });
-      } else if (piece.ink) {
-        flow.page.inks.push({ ...piece, x, y });
+    for (let at = 0; at < blocks.length; at += 1) {
+      const block = blocks[at];
+      if (block.text) {
+        flow.page.text(block.text, x, y, block.style);
+      } else if (block.photo) {
+        flow.page.photos.push({ ...block, x, y, width });
+      } else if (block.ink) {
+        flow.page.inks.push({ ...block, x, y });
       }
-      y += piece.height;
+      y += block.height;
     }
   };
 
-  const takeFitting = (pieces, room) => {
+  const takeFitting = (blocks, room) => {
     let count = 0;
-    for (let used = 0; count < pieces.length; count += 1) {
-      used += pieces[count].height;
+    for (let used = 0; count < blocks.length; count += 1) {
+      used += blocks[count].height;
       if (used > room) {
         break;
       }
     }
-    return pieces.splice(0, count);
+    return blocks.splice(0, count);
   };
 
   flow.skip = height => {
@@ -84,10 +84,10 @@ export const createFlow = ({ typesetter, pace, frame }) => {
   };
 
   flow.paragraphs = (cell, width = WIDTH) => {
-    for (const piece of piecesOf(cell, width)) {
-      flow.makeRoom(piece.height);
-      place([piece], MARGIN, flow.y, width);
-      flow.y += piece.height;
+    for (const block of splitCell(cell, width)) {
+      flow.makeRoom(block.height);
+      place([block], MARGIN, flow.y, width);
+      flow.y += block.height;
     }
   };
 
@@ -110,7 +110,7 @@ export const createFlow = ({ typesetter, pace, frame }) => {
     laterTitle = title,
     columns,
     rows,
-    cellsOf,
+    layOutCells,
     padding = PAD_Y,
     isRagged,
   }) => {
@@ -118,10 +118,10 @@ export const createFlow = ({ typesetter, pace, frame }) => {
     columns.forEach(([, width], at) => edges.push(edges[at] + width));
     const widths = columns.map(([, width]) => width - 2 * PAD_X);
     const titles = columns.map(([text], at) =>
-      piecesOf([text && { text, style: styles.column }], widths[at] + PAD_X),
+      splitCell([text && { text, style: styles.column }], widths[at] + PAD_X),
     );
     const headerHeight = columns[0][0]
-      ? Math.max(...titles.map(heightOf)) + 6
+      ? Math.max(...titles.map(measureHeight)) + 6
       : 0;
     const tallestRow = frame.bottom - frame.top - headerHeight - 20;
     let top = null;
@@ -157,10 +157,13 @@ export const createFlow = ({ typesetter, pace, frame }) => {
         rule(edges.slice(0, cells.length + 1), flow.y - height);
       }
     };
-    const rowHeight = cells => Math.max(...cells.map(heightOf)) + 2 * padding;
+    const rowHeight = cells =>
+      Math.max(...cells.map(measureHeight)) + 2 * padding;
 
     for (const row of rows) {
-      const cells = cellsOf(row).map((cell, at) => piecesOf(cell, widths[at]));
+      const cells = layOutCells(row).map((cell, at) =>
+        splitCell(cell, widths[at]),
+      );
       const [key] = cells[0];
       let height = rowHeight(cells);
       const needed = height > tallestRow ? KEEP_WITH_HEADING : height;
@@ -176,7 +179,7 @@ export const createFlow = ({ typesetter, pace, frame }) => {
       }
       while (flow.y + height > frame.bottom) {
         const room = frame.bottom - flow.y - 2 * padding;
-        const part = cells.map(pieces => takeFitting(pieces, room));
+        const part = cells.map(blocks => takeFitting(blocks, room));
         drawRow(part, rowHeight(part));
         turnPage();
         // Each page says whose row this is.
@@ -200,7 +203,7 @@ export const createFlow = ({ typesetter, pace, frame }) => {
     flow.table({
       columns: boxes.map(([width]) => ['', width]),
       rows: [boxes],
-      cellsOf: row => row.map(box => box.slice(1)),
+      layOutCells: row => row.map(box => box.slice(1)),
       padding: 4,
       ...options,
     });

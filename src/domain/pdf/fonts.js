@@ -2,7 +2,7 @@
 import { listScriptFonts } from '../documents/characters.js';
 import { scriptFonts } from './scriptFonts.js';
 
-const bytesOf = base64 => {
+const decodeBase64 = base64 => {
   const binary = atob(base64);
   const bytes = new Uint8Array(binary.length);
   for (let at = 0; at < binary.length; at += 1) {
@@ -16,7 +16,7 @@ let loaded;
 // `npm install` writes the generated module from src/assets/fonts.
 export const bundledFonts = async () => {
   const { regular, bold } = await import('./fonts.generated.js');
-  loaded ??= { regular: bytesOf(regular), bold: bytesOf(bold) };
+  loaded ??= { regular: decodeBase64(regular), bold: decodeBase64(bold) };
   return loaded;
 };
 

@@ -1,4 +1,4 @@
-import { sumOf } from '../collections.js';
+import { sumBy } from '../collections.js';
 import { findHeading, nameDotNumber } from '../documents/content/common.js';
 import { nameCapacity } from '../documents/content/signatures.js';
 import { joined, phrase } from '../documents/phrase.js';
@@ -39,14 +39,14 @@ export const createFrame = (typesetter, paper) => {
         style,
       }));
     });
-  const heightOf = (...blocks) =>
-    Math.max(...blocks.map(lines => sumOf(lines, line => line.style.leading)));
+  const measureHeight = (...blocks) =>
+    Math.max(...blocks.map(lines => sumBy(lines, line => line.style.leading)));
   const draw = (page, lines, x, top, alignment = 0) => {
     let y = top;
     for (const { text, style } of lines) {
       page.text(
         text,
-        x - alignment * typesetter.widthOf(text, style),
+        x - alignment * typesetter.measureWidth(text, style),
         y,
         style,
       );
@@ -70,7 +70,7 @@ export const createFrame = (typesetter, paper) => {
     [`${sayAll(findHeading(snapshot))} · ${shipment.number}`, styles.value],
     [shipment.customerName, styles.body],
   );
-  const headBottom = firstTop + heightOf(left, right) + 4;
+  const headBottom = firstTop + measureHeight(left, right) + 4;
 
   const captions = places.map(({ label, name, principal, signature, status }) =>
     block(
@@ -87,8 +87,9 @@ export const createFrame = (typesetter, paper) => {
     say(phrase('identity', { id: document.id, hash: document.contentHash })),
     styles.small,
   ]);
-  const identityTop = FOOT - heightOf(identity);
-  const footTop = identityTop - 4 - Math.max(INK_HEIGHT, heightOf(...captions));
+  const identityTop = FOOT - measureHeight(identity);
+  const footTop =
+    identityTop - 4 - Math.max(INK_HEIGHT, measureHeight(...captions));
 
   const decorate = (page, index, count) => {
     if (banner) {

@@ -1,11 +1,11 @@
 import { printable } from '../documents/characters.js';
 import { createPace } from '../pace.js';
 import { writeLabelCode } from '../tags/codes.js';
-import { labelOf, runLabel } from '../tags/labels.js';
+import { formatTag, runLabel } from '../tags/labels.js';
 import { rollName } from '../tags/rolls.js';
 import { translateColor } from '../tags/translate.js';
 import { bundledFonts, loadScriptFonts } from './fonts.js';
-import { createPage, shapesOf } from './page.js';
+import { createPage, drawShapes } from './page.js';
 import { drawQrCode } from './qrCode.js';
 import { greys } from './styles.js';
 import { createTypesetter } from './typesetter.js';
@@ -29,7 +29,7 @@ const drawLabel = ({ page, typesetter, sheet, roll, look }, tagNo, x, y) => {
   const side = Math.min(height - 2 * margin, width * 0.36);
   const left = x + 2 * margin + side;
   const room = x + width - margin - left;
-  const label = labelOf(roll, tagNo);
+  const label = formatTag(roll, tagNo);
 
   // Text shrinks to fit, so that a long lot never runs on to the next label.
   const write = (text, top, share, grey = greys.ink) => {
@@ -38,12 +38,12 @@ const drawLabel = ({ page, typesetter, sheet, roll, look }, tagNo, x, y) => {
       Math.floor(
         10 *
           wanted.size *
-          Math.min(1, (room - 4) / typesetter.widthOf(text, wanted)),
+          Math.min(1, (room - 4) / typesetter.measureWidth(text, wanted)),
       ) / 10;
     const style = { font: 'bold', size, leading: wanted.size, grey };
     page.text(
       text,
-      left + (room - typesetter.widthOf(text, style)) / 2,
+      left + (room - typesetter.measureWidth(text, style)) / 2,
       top,
       style,
     );
@@ -109,7 +109,7 @@ export const drawLabels = async (
       await pace.rest();
     }
     doc.addPage({ size: sheet.page, margin: 0 });
-    doc.addContent(shapesOf(page));
+    doc.addContent(drawShapes(page));
     typesetter.draw(page.runs);
   }
   doc.end();

@@ -1,4 +1,4 @@
-import { sumOf } from '../collections.js';
+import { sumBy } from '../collections.js';
 import { findFont, isJoiner, spellCode } from '../documents/characters.js';
 import { findLevels, orderSpans, reverseText } from './direction.js';
 import { openFace } from './face.js';
@@ -96,7 +96,7 @@ export const createMixedLines = (doc, latinFaces, scripts = {}) => {
       const spans = orderSpans(splitLine(text)).map(span =>
         setSpan(span, weight),
       );
-      lines.set(key, { spans, width: sumOf(spans, span => span.width) });
+      lines.set(key, { spans, width: sumBy(spans, span => span.width) });
     }
     return lines.get(key);
   };

@@ -35,5 +35,5 @@ export const createPage = () => {
   return page;
 };
 
-export const shapesOf = ({ shapes, hairlines }) =>
+export const drawShapes = ({ shapes, hairlines }) =>
   `q 0 G 0.9 w\n${shapes}${hairlines && `${greys.rule} G 0.4 w\n${hairlines}S\n`}Q`;

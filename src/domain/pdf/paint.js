@@ -1,7 +1,7 @@
-import { sumOf } from '../collections.js';
+import { sumBy } from '../collections.js';
 import { parseStrokes, signatureBox } from '../documents/strokes.js';
 import { toCubic } from './curves.js';
-import { shapesOf } from './page.js';
+import { drawShapes } from './page.js';
 import { choosePrintSize } from './printSizes.js';
 import { greys, PAGE, styles } from './styles.js';
 
@@ -77,7 +77,7 @@ export const paintPages = async (
     new Set(pages.flatMap(page => page.photos.map(({ photo }) => photo.id)))
       .size,
   );
-  const steps = sumOf(pages, page => 1 + page.photos.length);
+  const steps = sumBy(pages, page => 1 + page.photos.length);
   let done = 0;
   const advance = () => {
     done += 1;
@@ -100,7 +100,7 @@ export const paintPages = async (
       }
       await advance();
     }
-    doc.addContent(shapesOf(page));
+    doc.addContent(drawShapes(page));
     page.inks.forEach(paintInk);
     typesetter.draw(page.runs);
     await advance();

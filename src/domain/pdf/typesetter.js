@@ -15,7 +15,7 @@ export const createTypesetter = (doc, fonts) => {
   };
   const mixedLines = createMixedLines(doc, faces, fonts.scripts);
 
-  const widthOf = (text, { font, size }) => {
+  const measureWidth = (text, { font, size }) => {
     const width = faces[font].measure(text);
     return (
       ((width >= 0 ? width : mixedLines.measure(text, font)) * size) / 1000
@@ -55,5 +55,5 @@ export const createTypesetter = (doc, fonts) => {
     doc.addContent(`${content}ET`);
   };
 
-  return { widthOf, draw };
+  return { measureWidth, draw };
 };

@@ -9,11 +9,11 @@ const CLUSTER =
 // that is too long for a line runs on to the next.
 export const wrap = (typesetter, raw, style, width) => {
   const text = printable(raw);
-  const widthOf = part => typesetter.widthOf(part, style);
-  if (!text.includes('\n') && widthOf(text) <= width) {
+  const measureWidth = part => typesetter.measureWidth(part, style);
+  if (!text.includes('\n') && measureWidth(text) <= width) {
     return [text];
   }
-  const space = widthOf(' ');
+  const space = measureWidth(' ');
   const lines = [];
   for (const paragraph of text.split('\n')) {
     let line = '';
@@ -27,13 +27,18 @@ export const wrap = (typesetter, raw, style, width) => {
       line = line === '' ? part : line + separator + part;
     };
     for (const word of paragraph.split(' ')) {
-      const wordWidth = widthOf(word);
+      const wordWidth = measureWidth(word);
       if (wordWidth <= width) {
         add(word, wordWidth, ' ', space);
         continue;
       }
       word.match(CLUSTER).forEach((letter, at) => {
-        add(letter, widthOf(letter), at === 0 ? ' ' : '', at === 0 ? space : 0);
+        add(
+          letter,
+          measureWidth(letter),
+          at === 0 ? ' ' : '',
+          at === 0 ? space : 0,
+        );
       });
     }
     lines.push(line);

@@ -40,7 +40,7 @@ export const withInseparableFields = (record, { type, fields }) =>
     .reduce((all, names) => ({ ...pick(record, names), ...all }), fields);
 
 // A sitting is one change that writes several records; any other writes one.
-export const editsOf = ({ type, recordId, fields }) => {
+export const splitIntoEdits = ({ type, recordId, fields }) => {
   if (type !== 'sittings') {
     return [{ type, id: recordId, fields }];
   }
@@ -69,7 +69,7 @@ const findLastEditor = (record, name) => {
 };
 
 // The `{ updatedAt, updatedBy }` of the last edit to any of the named fields.
-export const lastEditOf = (record, names) =>
+export const findLastEdit = (record, names) =>
   names
     .map(name => findLastEditor(record, name))
     .filter(Boolean)

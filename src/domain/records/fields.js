@@ -99,7 +99,7 @@ export const flag = v.optional(v.boolean(), false);
 
 export const orNull = schema => v.optional(v.nullable(schema), null);
 
-export const listOf = (schema, max) =>
+export const optionalList = (schema, max) =>
   v.optional(
     v.pipe(
       v.array(schema),

@@ -21,7 +21,7 @@ export const createRecordSet = (recordsByType = {}) => {
   const tables = new Map();
   const watchers = createListeners();
 
-  const tableOf = type => {
+  const findTable = type => {
     if (!tables.has(type)) {
       tables.set(type, createTable());
     }
@@ -29,7 +29,7 @@ export const createRecordSet = (recordsByType = {}) => {
   };
 
   const replace = (type, id, record) => {
-    const table = tableOf(type);
+    const table = findTable(type);
     const old = table.records.get(id);
     table.version += 1;
     table.liveCount += Number(isLive(record)) - Number(isLive(old));
@@ -49,13 +49,13 @@ export const createRecordSet = (recordsByType = {}) => {
     watchers.tell(type, old, record);
   };
 
-  const everything = type => Array.from(tableOf(type).records.values());
+  const everything = type => Array.from(findTable(type).records.values());
 
   const all = type => everything(type).filter(isLive);
 
   // The index of a field is built when it is first asked for, then kept.
   const lookUp = (type, field, value) => {
-    const { indexes } = tableOf(type);
+    const { indexes } = findTable(type);
     if (!indexes.has(field)) {
       const index = new Map();
       all(type).forEach(record => addTo(index, record[field], record));
@@ -77,14 +77,14 @@ export const createRecordSet = (recordsByType = {}) => {
   return {
     // A key for caches, which a set shares with the views that screens get of it.
     identity: tables,
-    get: (type, id) => tableOf(type).records.get(id),
+    get: (type, id) => findTable(type).records.get(id),
     everything,
-    hasAny: type => tableOf(type).records.size > 0,
+    hasAny: type => findTable(type).records.size > 0,
     all,
     where,
     has: (type, field, value) => lookUp(type, field, value)?.size > 0,
-    count: type => tableOf(type).liveCount,
-    version: type => tableOf(type).version,
+    count: type => findTable(type).liveCount,
+    version: type => findTable(type).version,
     put: (type, record) => replace(type, record.id, record),
     drop: (type, id) => replace(type, id, undefined),
     // Tells of each write, as `(type, old, record)`.

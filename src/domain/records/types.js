@@ -40,7 +40,7 @@ export const isContentType = type => contentTypes.includes(type);
 
 export const recordKey = (type, id) => `${type}/${id}`;
 
-export const shipmentIdOf = (type, record) =>
+export const findShipmentId = (type, record) =>
   (type === 'shipments' ? record.id : record.shipmentId) ?? null;
 
 // The fields that a phone may write. All others follow from these.

@@ -1,20 +1,20 @@
 import { translateContents } from '../catalog/translate.js';
-import { groupBy, sumOf } from '../collections.js';
+import { groupBy, sumBy } from '../collections.js';
 import { summariseDamage } from '../damage/describe.js';
 import { plural, t } from '../language/index.js';
 import { capitalised } from '../strings.js';
 import { sortByTag } from '../tags/labels.js';
 
-export const cubicFeetOf = items =>
-  Math.round(sumOf(items, item => item.cubicFeet * item.quantity));
+export const sumCubicFeet = items =>
+  Math.round(sumBy(items, item => item.cubicFeet * item.quantity));
 
 // "46 items · 512 cu ft", breaking only at the dot.
-export const sizeOf = items =>
+export const describeSize = items =>
   plural(
     items.length,
     '{count} item · {cubicFeet}\u00a0cu\u00a0ft',
     '{count} items · {cubicFeet}\u00a0cu\u00a0ft',
-    { cubicFeet: cubicFeetOf(items) },
+    { cubicFeet: sumCubicFeet(items) },
   );
 
 // What a total of cubic feet leaves out, if anything.
@@ -36,19 +36,19 @@ export const groupByRoom = items => {
   return Array.from(byRoom, ([room, inRoom]) => ({ room, items: inRoom }));
 };
 
-const damagesOf = ({ contents }, item) =>
+const listAllDamages = ({ contents }, item) =>
   contents.where('damages', 'itemId', item.id);
 
 export const itemFilters = {
   all: () => true,
-  damaged: (job, item) => damagesOf(job, item).length > 0,
+  damaged: (job, item) => listAllDamages(job, item).length > 0,
   highValue: (job, item) => item.highValue,
   missing: (job, item) => item.status === 'missing',
 };
 
 // What a list shows of an item besides its tag and name.
 export const itemSummary = (job, item) => {
-  const damages = damagesOf(job, item);
+  const damages = listAllDamages(job, item);
   const countPhotos = ({ id }) =>
     job.contents.where('photos', 'ownerId', id).length;
   const [first, ...others] = damages;
@@ -64,7 +64,7 @@ export const itemSummary = (job, item) => {
   ];
   return {
     text: capitalised(parts.filter(Boolean).join(' · ')),
-    photoCount: sumOf([item, ...damages], countPhotos),
+    photoCount: sumBy([item, ...damages], countPhotos),
     sharesTag:
       job.contents.where('items', 'tagLabel', item.tagLabel).length > 1,
   };

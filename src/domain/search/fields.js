@@ -1,6 +1,6 @@
 import { PARTICLES } from '../orders/names.js';
 import { STREET_WORDS } from '../orders/places.js';
-import { fold, isUnspaced, splitWords, wordSet, wordsOf } from '../words.js';
+import { fold, isUnspaced, splitWords, wordSet, listWords } from '../words.js';
 
 const LONGEST_TEXT = 500;
 const LONGEST_UNSPACED_WORD = 30;
@@ -70,7 +70,7 @@ export const STREETS = ENDS.map(end => end.street);
 const asText = value => String(value ?? '').slice(0, LONGEST_TEXT);
 
 /** The searchable text of a shipment, in the order of `SOURCES`. */
-export const textsOf = shipment =>
+export const listSearchTexts = shipment =>
   [
     shipment.number,
     shipment.reference,
@@ -86,11 +86,11 @@ export const textsOf = shipment =>
   ].map(asText);
 
 /** What is also matched as one phrase: `[source, words]` for each column. */
-export const phrasesOf = texts => [
-  [FULL_NAME, wordsOf(texts?.[FULL_NAME])],
+export const listPhrases = texts => [
+  [FULL_NAME, listWords(texts?.[FULL_NAME])],
   ...STREETS.map((id, index) => [
     id,
-    wordsOf(
+    listWords(
       HOUSE_AND_STREET.exec(texts?.[FULL_NAME + 1 + index * 2] ?? '')?.[0],
     ),
   ]),

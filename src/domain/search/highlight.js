@@ -1,4 +1,4 @@
-import { SHORTEST_RUN, readingsOf, synonymsOf } from './query.js';
+import { SHORTEST_RUN, listReadings, listSynonyms } from './query.js';
 import { fold, hasDigit, isUnspaced, splitWords } from '../words.js';
 import { createVocabulary } from './vocabulary.js';
 
@@ -62,7 +62,9 @@ function exactRanges({ letters, words, spaced }, term) {
 function nearRanges({ words }, term) {
   const vocabulary = createVocabulary();
   words.forEach(word => vocabulary.add(word.text, word));
-  const synonyms = synonymsOf(term).flatMap(word => vocabulary.get(word) ?? []);
+  const synonyms = listSynonyms(term).flatMap(
+    word => vocabulary.get(word) ?? [],
+  );
   return [...vocabulary.near(term).keys(), ...synonyms]
     .flatMap(entry => entry.postings)
     .map(({ start, text }) => [start, start + text.length]);
@@ -71,7 +73,7 @@ function nearRanges({ words }, term) {
 /** Cuts `text` into `{ text, matched }` segments that join up to it again. */
 export function highlight(value, query) {
   const text = String(value ?? '');
-  const readings = readingsOf(query);
+  const readings = listReadings(query);
   const spelling = spell(readings.length ? text : '');
   const matched = new Uint8Array(text.length);
   const done = new Set();

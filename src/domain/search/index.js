@@ -5,12 +5,12 @@ import {
   NUMBER,
   SOURCES,
   forEachWord,
-  phrasesOf,
-  textsOf,
+  listPhrases,
+  listSearchTexts,
 } from './fields.js';
 import { SOURCE_COUNT, matchTerm } from './matchTerm.js';
 import { slotsNear } from './nearNumbers.js';
-import { foldQuery, readingsOf } from './query.js';
+import { foldQuery, listReadings } from './query.js';
 import { rankReadings } from './rank.js';
 import { createUrgency } from './urgency.js';
 import { createVocabulary } from './vocabulary.js';
@@ -62,7 +62,7 @@ export function createShipmentIndex(shipments = [], { userId } = {}) {
     CODES.forEach(id =>
       columns[id].set(slot, texts ? numberEntry(texts[id]) : ''),
     );
-    phrasesOf(texts).forEach(([id, words]) =>
+    listPhrases(texts).forEach(([id, words]) =>
       columns[id].set(slot, wholeEntry(words)),
     );
     storedTexts[slot] = texts;
@@ -85,7 +85,7 @@ export function createShipmentIndex(shipments = [], { userId } = {}) {
       return;
     }
     const slot = slotsById.get(shipment.id) ?? freeSlots.pop() ?? stored.length;
-    const texts = textsOf(shipment);
+    const texts = listSearchTexts(shipment);
     slotsById.set(shipment.id, slot);
     stored[slot] = shipment;
     urgencies[slot] = urgency(shipment);
@@ -99,7 +99,7 @@ export function createShipmentIndex(shipments = [], { userId } = {}) {
     const contents = { vocabulary, columns, size: stored.length };
     const earlier = recentMatches;
     recentMatches = new Map();
-    return readingsOf(query).flatMap(({ terms, joined, penalty }) => {
+    return listReadings(query).flatMap(({ terms, joined, penalty }) => {
       const matches = [];
       for (const term of new Set(terms)) {
         const key = joined ? ` ${term}` : term;

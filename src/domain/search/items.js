@@ -1,5 +1,5 @@
 import { rollColours } from '../records/schemas/tags.js';
-import { compact, hasDigit, wordSet, wordsOf } from '../words.js';
+import { compact, hasDigit, wordSet, listWords } from '../words.js';
 
 const SHORTEST_CODE = 4;
 const SHORTEST_LOT = 3;
@@ -20,7 +20,7 @@ const readSticker = (tagWord, lotWords) => {
 // The ways in which a query may name one item: as a serial number or barcode,
 // among `codes`, or as a sticker's lot and number in either order.
 export const readItemQuery = query => {
-  const words = wordsOf(query).filter(word => !LABELS.has(word));
+  const words = listWords(query).filter(word => !LABELS.has(word));
   const codes = new Set([compact(query), words.join('')]);
   return {
     codes: Array.from(codes).filter(

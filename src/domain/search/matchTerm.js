@@ -9,7 +9,7 @@ import {
   STREETS,
   SURNAME,
 } from './fields.js';
-import { SHORTEST_RUN, synonymsOf } from './query.js';
+import { SHORTEST_RUN, listSynonyms } from './query.js';
 import { hasDigit } from '../words.js';
 import { canBeMisspelt } from '../spelling/typos.js';
 
@@ -22,8 +22,10 @@ const NAME_IN_ORDER = 66;
 const STREET_IN_ORDER = { whole: 84, start: 82 };
 
 const isName = id => id === SURNAME || id === GIVEN_NAME;
-const marksBy = scoreOf =>
-  SOURCES.map((source, id) => (scoreOf(source, id) || 0) * SOURCE_COUNT + id);
+const marksBy = chooseScore =>
+  SOURCES.map(
+    (source, id) => (chooseScore(source, id) || 0) * SOURCE_COUNT + id,
+  );
 
 const WHOLE = marksBy(source => source.whole);
 const STARTED = marksBy(source => source.start);
@@ -134,7 +136,7 @@ export function matchTerm({ vocabulary, columns, size }, term, joined) {
   if (joined && isNumber) {
     STREETS.forEach(id => markColumn(id, term, STREET_IN_ORDER));
   }
-  for (const word of synonymsOf(term)) {
+  for (const word of listSynonyms(term)) {
     const entry = vocabulary.get(word);
     if (entry) {
       markWord(entry, synonymMarks(wholeMarks, term));

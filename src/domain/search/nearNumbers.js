@@ -1,7 +1,7 @@
 import { END_OF_PART, END_OF_WHOLE, START, entryAt } from './column.js';
-import { SHORTEST_RUN, termsOf } from './query.js';
+import { SHORTEST_RUN, splitQuery } from './query.js';
 import { hasDigit } from '../words.js';
-import { swapsOf } from '../spelling/typos.js';
+import { listSwaps } from '../spelling/typos.js';
 
 const LONGEST_NUMBER = 64;
 const ANY = `[^${START}${END_OF_PART}${END_OF_WHOLE}]`;
@@ -13,7 +13,7 @@ function slipPatterns(number) {
       { length: number.length + 1 - skip },
       (_, at) => number.slice(0, at) + put + number.slice(at + skip),
     );
-  const swapped = swapsOf(number);
+  const swapped = listSwaps(number);
   const mistyped = edits(ANY, 1);
   const leftOut = edits(ANY, 0);
   const added = edits('', 1);
@@ -49,7 +49,7 @@ function findSlips(column, number, doubts) {
 
 /** A Map from each slot whose number is one slip from the query to its doubt. */
 export function slotsNear(column, query) {
-  const terms = termsOf(query);
+  const terms = splitQuery(query);
   const doubts = new Map();
   const numbers = [terms.join(''), terms.filter(hasDigit).join('')];
   for (const number of new Set(numbers)) {

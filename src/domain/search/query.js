@@ -26,7 +26,7 @@ const SYNONYMS = new Map();
 );
 
 /** Other ways to write an address word: "street" and "st", "texas" and "tx". */
-export const synonymsOf = term => SYNONYMS.get(term) ?? [];
+export const listSynonyms = term => SYNONYMS.get(term) ?? [];
 
 export const foldQuery = query =>
   fold(
@@ -59,7 +59,7 @@ const continuesName = (before, term) =>
   (JOINING_WORDS.has(before) && !hasDigit(term)) || SYNONYMS.has(before + term);
 
 /** The query's terms. Punctuation splits words, but never a number. */
-export function termsOf(query) {
+export function splitQuery(query) {
   const terms = foldQuery(query)
     .replace(COUNTRY_CODE, '')
     .split(/[\s,;]+/)
@@ -73,8 +73,8 @@ export function termsOf(query) {
  * The ways to read a query. A shipment matches when it has every term of one
  * reading; `joined` marks the reading of the whole query as one number or name.
  */
-export function readingsOf(query) {
-  const terms = termsOf(query);
+export function listReadings(query) {
+  const terms = splitQuery(query);
   const readings = terms.length ? [{ terms, penalty: 0 }] : [];
   const consider = (other, penalty) => {
     if (other.length && other.length < terms.length) {

@@ -65,7 +65,7 @@ function createBest(limit, accepts) {
     Float64Array.from([...ranks.values()])
       .sort()
       .reverse();
-  const slotOf = rank => Math.floor(rank / SLOT) % SLOTS;
+  const unpackSlot = rank => Math.floor(rank / SLOT) % SLOTS;
   const best = {
     floor: 0,
     offer(slot, rank) {
@@ -74,13 +74,13 @@ function createBest(limit, accepts) {
       }
       if (ranks.size > limit * 2) {
         const dropped = sorted().subarray(limit);
-        dropped.forEach(low => ranks.delete(slotOf(low)));
+        dropped.forEach(low => ranks.delete(unpackSlot(low)));
         best.floor = dropped[0];
       }
     },
     hits: () =>
       Array.from(sorted().subarray(0, limit), rank => ({
-        slot: slotOf(rank),
+        slot: unpackSlot(rank),
         field: SOURCES[rank % SOURCE_COUNT].field,
         near: rank < NO_NEAR_TERMS * CLOSENESS,
       })),

@@ -1,4 +1,4 @@
-import { byStatus, filterOf } from '../orders/listing.js';
+import { byStatus, buildFilter } from '../orders/listing.js';
 import { isOwnShipment } from '../orders/ownership.js';
 
 const MOST_RESULTS = 60;
@@ -13,7 +13,7 @@ export const listResults = (
   index,
   { query, status, filters, today, userId },
 ) => {
-  const fitsFilters = filterOf(filters, today);
+  const fitsFilters = buildFilter(filters, today);
   const passes = shipment =>
     (filters.everyone || isOwnShipment(shipment, userId)) &&
     (!fitsFilters || fitsFilters(shipment));

@@ -1,4 +1,5 @@
-import { append, createSpeller } from '../spelling/index.js';
+import { append } from '../collections.js';
+import { createSpeller } from '../spelling/index.js';
 
 /** The distinct words, each an entry `{ word, postings }`. */
 export function createVocabulary() {

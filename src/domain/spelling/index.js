@@ -1,3 +1,4 @@
+import { append } from '../collections.js';
 import { soundKeys } from './sound.js';
 import { canBeMisspelt, letterSet, misspellings } from './typos.js';
 
@@ -10,15 +11,6 @@ const SOUND_BONUS = 4;
 const SILENT_LETTERS_LEFT_OUT_SCORE = 26;
 
 export const BEST_NEAR_SCORE = 28;
-
-export function append(lists, key, item) {
-  const list = lists.get(key);
-  if (list) {
-    list.push(item);
-  } else {
-    lists.set(key, [item]);
-  }
-}
 
 // "Smidt" only leaves letters out of "Schmidt", but changes some of "Smith".
 function leavesLettersOut(term, word) {

@@ -74,7 +74,7 @@ function candidatesFor(term, entries, allowed) {
 }
 
 /** The term with each pair of neighbouring letters swapped. */
-export const swapsOf = term =>
+export const listSwaps = term =>
   Array.from(
     { length: term.length - 1 },
     (_, at) => term.slice(0, at) + term[at + 1] + term[at] + term.slice(at + 2),
@@ -113,7 +113,7 @@ export function misspellings(term, entries, twoTyposFrom = TWO_TYPOS_FROM) {
     };
   });
   // fuse.js counts two swapped letters as two errors, though they are one slip.
-  const swaps = swapsOf(term);
+  const swaps = listSwaps(term);
   for (const { entry, text } of candidates) {
     if (swaps.includes(text.slice(0, term.length))) {
       found.push({ entry, typos: 1, partial: entry.word.length > term.length });

@@ -1,6 +1,6 @@
 import { ruleError } from '../errors/index.js';
 import { runLength } from './labels.js';
-import { tagOf } from './rolls.js';
+import { buildTag } from './rolls.js';
 
 const MOST_VOIDED_AT_ONCE = 500;
 
@@ -9,6 +9,6 @@ export const tagsOfRun = (roll, run) => {
     throw ruleError('too_many_voids', { count: MOST_VOIDED_AT_ONCE });
   }
   return Array.from({ length: runLength(run) }, (_, at) =>
-    tagOf(roll, run.firstNo + at),
+    buildTag(roll, run.firstNo + at),
   );
 };

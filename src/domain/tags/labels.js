@@ -4,7 +4,7 @@ import { cleanCode } from './codes.js';
 const TAG = /^([A-Z]{0,3})[\s._#-]*0*(\d{1,6})$/;
 const LONGEST_TYPED_TAG = 24;
 
-export const labelOf = (roll, tagNo) => `${roll.prefix}${tagNo}`;
+export const formatTag = (roll, tagNo) => `${roll.prefix}${tagNo}`;
 
 // "b5", "B 005" and "B-5" all give B5. Any other text gives null.
 export const parseTag = text => {
@@ -15,7 +15,7 @@ export const parseTag = text => {
     return null;
   }
   const tag = { prefix: match[1], tagNo: Number(match[2]) };
-  return { ...tag, tagLabel: labelOf(tag, tag.tagNo) };
+  return { ...tag, tagLabel: formatTag(tag, tag.tagNo) };
 };
 
 // By prefix, then by number, so that B9 comes before B10.
@@ -35,7 +35,7 @@ export const sortByTag = records =>
 
 export const runLabel = (roll, { firstNo, lastNo }) =>
   firstNo === lastNo
-    ? labelOf(roll, firstNo)
-    : `${labelOf(roll, firstNo)}–${labelOf(roll, lastNo)}`;
+    ? formatTag(roll, firstNo)
+    : `${formatTag(roll, firstNo)}–${formatTag(roll, lastNo)}`;
 
 export const runLength = ({ firstNo, lastNo }) => lastNo - firstNo + 1;

@@ -1,13 +1,13 @@
 import { translateItemName } from '../catalog/translate.js';
 import { ruleError } from '../errors/index.js';
 import { cleanCode, listSpellings, readLabelCode } from './codes.js';
-import { labelOf, parseTag, sortByTag } from './labels.js';
+import { formatTag, parseTag, sortByTag } from './labels.js';
 import {
-  claimOf,
+  buildClaim,
   currentRoll,
   markTagUsed,
   rollsOnJob,
-  tagOf,
+  buildTag,
 } from './rolls.js';
 import { readStickerCode } from './stickerCodes.js';
 import { rollsOfJob } from './tally.js';
@@ -21,7 +21,7 @@ export const coversNumber = (roll, tagNo) =>
 
 const listClaims = job =>
   rollsOfJob(job)
-    .map(roll => claimOf(job, roll))
+    .map(roll => buildClaim(job, roll))
     .filter(Boolean);
 
 const firstItem = ({ contents }, field, value) =>
@@ -50,11 +50,11 @@ const findTaken = (job, label) => {
 const findFree = (job, { prefix, tagNo }) => {
   const fits = roll => roll.prefix === prefix && coversNumber(roll, tagNo);
   const roll = rollsOnJob(job).find(fits) ?? listClaims(job).find(fits);
-  return roll && { tag: tagOf(roll, tagNo) };
+  return roll && { tag: buildTag(roll, tagNo) };
 };
 
 const findByLabel = (job, tag) =>
-  findTaken(job, labelOf(tag, tag.tagNo)) ?? findFree(job, tag);
+  findTaken(job, formatTag(tag, tag.tagNo)) ?? findFree(job, tag);
 
 // Most stickers show only a number. It means the roll in hand, or else the
 // only roll that it can mean.
@@ -86,7 +86,7 @@ export const readPrintedTag = (job, code) => {
   for (const roll of rollsOfJob(job)) {
     const tagNo = readStickerCode(roll, code);
     if (tagNo !== undefined) {
-      return parseTag(labelOf(roll, tagNo));
+      return parseTag(formatTag(roll, tagNo));
     }
   }
   return undefined;
@@ -134,19 +134,19 @@ export const tagInUse = item =>
 export const tagIsVoid = ({ tagLabel, reason }) =>
   ruleError('tag_void', { tag: tagLabel, reason: translateVoidReason(reason) });
 
-const refuseTaken = ({ item, voided }) => {
+const explainTaken = ({ item, voided }) => {
   if (item || voided) {
     throw item ? tagInUse(item) : tagIsVoid(voided);
   }
 };
 
 export const checkTagIsFree = (job, { tagLabel }) =>
-  refuseTaken(findTaken(job, tagLabel) ?? {});
+  explainTaken(findTaken(job, tagLabel) ?? {});
 
 // The free tag that a code names. Looking moves no roll.
 export const findFreeTag = (job, user, text) => {
   const found = findByCode(job, text, currentRoll(job, user));
-  refuseTaken(found);
+  explainTaken(found);
   if (!found.tag) {
     const label = (found.strayTag ?? parseTag(text))?.tagLabel;
     throw label

@@ -1,7 +1,7 @@
 import { newId } from '../ids.js';
 import { canManageRolls } from '../roles.js';
 import { ruleError } from '../errors/index.js';
-import { labelOf } from './labels.js';
+import { formatTag } from './labels.js';
 import { checkNoOverlap } from './picker.js';
 import { applyReplacements } from './replacedRolls.js';
 import { findNextOnAnotherJob, rollEdit, storedNextNo } from './rolls.js';
@@ -69,7 +69,7 @@ const checkKeepsUsedTags = (roll, after) => {
     after.endNo < lastUsed && 'endNo',
   ].find(Boolean);
   if (field) {
-    throw ruleError('roll_used', { tag: labelOf(roll, lastUsed), field });
+    throw ruleError('roll_used', { tag: formatTag(roll, lastUsed), field });
   }
 };
 

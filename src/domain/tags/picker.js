@@ -3,7 +3,7 @@ import { ruleError } from '../errors/index.js';
 import { coversNumber } from './lookup.js';
 import { applyReplacements } from './replacedRolls.js';
 import {
-  claimOf,
+  buildClaim,
   currentRoll,
   findNextOnAnotherJob,
   rollEdit,
@@ -23,7 +23,7 @@ export const checkNoOverlap = (job, roll, leaving = []) => {
   const clash = rollsOfJob(job)
     .filter(other => other.id !== roll.id && other.prefix === roll.prefix)
     .map(other =>
-      claimOf(
+      buildClaim(
         job,
         other,
         leaving.some(({ id }) => id === other.id),
@@ -106,7 +106,7 @@ export const takeRoll = (job, user, rollId, options) => {
 // Rolls with stickers left: the user's own, then nobody's, then a colleague's.
 export const rollsToTake = (job, user) => {
   const current = currentRoll(job, user);
-  const rankOf = ({ holderUserId }) =>
+  const rankRoll = ({ holderUserId }) =>
     holderUserId ? Number(holderUserId !== user.id) * 2 : 1;
   return applyReplacements(job.directory, job.directory.all('tagRolls'))
     .filter(
@@ -116,6 +116,7 @@ export const rollsToTake = (job, user) => {
         !isBusyElsewhere(job, user, roll),
     )
     .sort(
-      (a, b) => rankOf(a) - rankOf(b) || (a.updatedAt > b.updatedAt ? -1 : 1),
+      (a, b) =>
+        rankRoll(a) - rankRoll(b) || (a.updatedAt > b.updatedAt ? -1 : 1),
     );
 };

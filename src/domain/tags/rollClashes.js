@@ -1,9 +1,9 @@
 import { ruleError } from '../errors/index.js';
 import { derivedId } from '../ids.js';
 import { inCreationOrder } from '../records/lists.js';
-import { labelOf } from './labels.js';
+import { formatTag } from './labels.js';
 import { findReplacement } from './replacedRolls.js';
-import { rollEdit, tagOf } from './rolls.js';
+import { rollEdit, buildTag } from './rolls.js';
 import { duplicateTags, rollsOfJob } from './tally.js';
 
 const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -53,7 +53,7 @@ const relabel = (job, fromRollId, roll) =>
   listTagged(job, fromRollId).map(({ type, record }) => ({
     type,
     id: record.id,
-    fields: tagOf(roll, record.tagNo),
+    fields: buildTag(roll, record.tagNo),
   }));
 
 // Every sticker stays where it is, and keeps its number.
@@ -107,7 +107,9 @@ export const findLateTags = job => {
   });
   return {
     labels: moves.flatMap(({ roll }) =>
-      listTagged(job, roll.id).map(({ record }) => labelOf(roll, record.tagNo)),
+      listTagged(job, roll.id).map(({ record }) =>
+        formatTag(roll, record.tagNo),
+      ),
     ),
     edits: moves.flatMap(({ roll, replacement }) =>
       relabel(job, roll.id, replacement),

@@ -1,15 +1,15 @@
 import { inCreationOrder } from '../records/lists.js';
 import { ruleError } from '../errors/index.js';
 import { t } from '../language/index.js';
-import { labelOf } from './labels.js';
+import { formatTag } from './labels.js';
 import { applyReplacements } from './replacedRolls.js';
 import { listHandedOut, tallyRoll } from './tally.js';
 import { translateColor } from './translate.js';
 
-export const tagOf = (roll, tagNo) => ({
+export const buildTag = (roll, tagNo) => ({
   tagRollId: roll.id,
   tagNo,
-  tagLabel: labelOf(roll, tagNo),
+  tagLabel: formatTag(roll, tagNo),
 });
 
 export const rollEdit = (roll, fields) => ({
@@ -31,7 +31,7 @@ export const rollName = ({ colour, prefix, lotNo }) =>
     .join(' · ');
 
 export const rollRange = roll =>
-  `${labelOf(roll, roll.startNo)}–${labelOf(roll, roll.endNo)}`;
+  `${formatTag(roll, roll.startNo)}–${formatTag(roll, roll.endNo)}`;
 
 export const rollSize = roll => roll.endNo - roll.startNo + 1;
 
@@ -47,7 +47,7 @@ export const findNextOnAnotherJob = roll =>
 export const isNumberTaken = (job, roll, tagNo) =>
   ['items', 'tagVoids'].some(
     type =>
-      job.contents.where(type, 'tagLabel', labelOf(roll, tagNo)).length > 0,
+      job.contents.where(type, 'tagLabel', formatTag(roll, tagNo)).length > 0,
   ) ||
   (tagNo < findNextOnAnotherJob(roll) &&
     listHandedOut(job, roll, ['items']).some(item => item.tagNo === tagNo));
@@ -68,7 +68,7 @@ const nextFreeNo = (job, roll) => {
 
 export const nextTag = (job, roll) => {
   const tagNo = roll ? nextFreeNo(job, roll) : null;
-  return tagNo === null ? null : tagOf(roll, tagNo);
+  return tagNo === null ? null : buildTag(roll, tagNo);
 };
 
 export const tagsLeft = (job, roll) => {
@@ -82,7 +82,7 @@ export const tagsLeft = (job, roll) => {
       : []),
   ]) {
     const isAhead = tagNo >= from && tagNo <= roll.endNo;
-    if (isAhead && tagLabel === labelOf(roll, tagNo)) {
+    if (isAhead && tagLabel === formatTag(roll, tagNo)) {
       takenAhead.add(tagNo);
     }
   }
@@ -99,7 +99,7 @@ export const rollsOnJob = ({ shipment, directory }) =>
 
 // A roll cut to the numbers that it claims on this job: all of them while it
 // stays, and once it has left, those from the first to the last that it gave.
-export const claimOf = (job, roll, isLeaving = false) => {
+export const buildClaim = (job, roll, isLeaving = false) => {
   if (roll.shipmentId === job.shipment.id && !isLeaving) {
     return roll;
   }
@@ -178,7 +178,7 @@ export const listNextTags = (job, user, count, inHand) => {
       tags.length < count &&
       (tagNo = firstFreeFrom(job, roll, tagNo + 1)) <= roll.endNo
     ) {
-      tags.push(tagOf(roll, tagNo));
+      tags.push(buildTag(roll, tagNo));
     }
   }
   return tags;

@@ -1,7 +1,7 @@
 import { ruleError } from '../errors/index.js';
 import { limits } from '../limits.js';
 import { cleanCode, listSpellings } from './codes.js';
-import { labelOf, parseTag } from './labels.js';
+import { formatTag, parseTag } from './labels.js';
 
 // No barcode on a tag roll is standard, but each holds a number that rises with
 // the sticker's, between text that stays the same. A pattern is
@@ -120,7 +120,7 @@ export const addStickerCode = (roll, scanned, typedNumber) => {
   );
   if (twin) {
     throw ruleError('sticker_scanned_before', {
-      tag: labelOf(roll, twin.tagNo),
+      tag: formatTag(roll, twin.tagNo),
     });
   }
   const samples = [...stickerCodes, { code, tagNo }].slice(

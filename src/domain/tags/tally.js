@@ -1,4 +1,4 @@
-import { sumOf } from '../collections.js';
+import { sumBy } from '../collections.js';
 import { compareText } from '../strings.js';
 import { runLength, sortByTag } from './labels.js';
 import { applyReplacements, findReplacement } from './replacedRolls.js';
@@ -120,7 +120,7 @@ export const tallyRoll = (job, roll) => {
     used: used.size,
     voided: voided.length,
     gaps,
-    unaccountedCount: sumOf(gaps, runLength),
+    unaccountedCount: sumBy(gaps, runLength),
   };
 };
 

@@ -19,7 +19,7 @@ import MemberDetailsSheet from './MemberDetailsSheet';
 import MemberSheet from './MemberSheet';
 import SecretSheet from './SecretSheet';
 
-const chipOf = ({ removed, invited }) =>
+const chooseChip = ({ removed, invited }) =>
   removed ? (
     <StatusChip label={t('Removed')} />
   ) : (
@@ -73,7 +73,7 @@ const CrewScreen = ({ navigation }) => {
           <ListRow
             title={item.name}
             subtitle={describeMember(item)}
-            chip={chipOf(item)}
+            chip={chooseChip(item)}
             chevron
             onPress={() =>
               setOpen({

@@ -32,7 +32,7 @@ const describeEmptyList = () => ({
   ),
 });
 
-const noticeOf = ({ accepted, refused }) => {
+const describeOutcome = ({ accepted, refused }) => {
   const reasons = Array.from(new Set(refused.map(describeServerError)));
   return refused.length === 0
     ? {
@@ -87,7 +87,9 @@ const HandInsScreen = ({ navigation }) => {
         source={handIns}
         empty={describeEmptyList()}
         header={
-          outcome && <Notice style={styles.outcome} {...noticeOf(outcome)} />
+          outcome && (
+            <Notice style={styles.outcome} {...describeOutcome(outcome)} />
+          )
         }
         renderItem={({ item }) => (
           <Card>

@@ -15,7 +15,7 @@ import {
   isBlankDamage,
   isDamageFormChanged,
   openAnother,
-  openDamageOf,
+  findOpenDamage,
   removeDamage,
 } from '../../domain/inventory/damageForm';
 import { checkDamage } from '../../domain/inventory/damages';
@@ -52,7 +52,7 @@ const DamageEditor = ({
     onChange(latest.current);
   };
 
-  const open = openDamageOf(value);
+  const open = findOpenDamage(value);
   const others = value.damages.filter(
     damage => damage !== open && !isBlankDamage(damage),
   );

@@ -22,8 +22,8 @@ const CartonChoices = ({ form, catalog, change }) => {
     change(now =>
       withCartonSize(
         now,
-        catalog.entryOf(id),
-        catalog.entryOf(now.catalogItemId),
+        catalog.findEntry(id),
+        catalog.findEntry(now.catalogItemId),
       ),
     );
 

@@ -14,7 +14,7 @@ const EditorNotices = ({ job, item, scanned, editor, state }) => {
   const { form, undone, error, draftError, wasRestored, tagNotice } = state;
   const workspace = useWorkspace();
   const navigation = useNavigation();
-  const [refusal, setRefusal] = useState(null);
+  const [failure, setFailure] = useState(null);
   const shipmentId = job.shipment.id;
   const isNew = !item;
 
@@ -34,14 +34,14 @@ const EditorNotices = ({ job, item, scanned, editor, state }) => {
       () => navigation.setParams({ itemId: undefined }),
       problem => {
         buzz('error');
-        setRefusal(errorMessage(problem));
+        setFailure(errorMessage(problem));
       },
     );
 
   return (
     <>
-      {refusal && <Notice tone="error" message={refusal} />}
-      {item && scanned && !refusal ? (
+      {failure && <Notice tone="error" message={failure} />}
+      {item && scanned && !failure ? (
         <Notice
           tone="neutral"
           icon="barcode-scan"

@@ -31,7 +31,7 @@ const ItemCard = ({
   }
   const { showsAll = false, wantsVolume, wantsPhotos } = unfolded;
   const unfold = parts => setUnfolded(now => ({ ...now, ...parts }));
-  const entry = catalog.entryOf(form.catalogItemId);
+  const entry = catalog.findEntry(form.catalogItemId);
   const asked = [
     ...listAskedDetails(form, entry),
     ...(wantsVolume ? ['cubicFeet'] : []),

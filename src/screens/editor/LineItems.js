@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, IconButton, Row, TagSticker } from '../../components';
 import { translateItemName } from '../../domain/catalog/translate';
-import { sumOf } from '../../domain/collections';
+import { sumBy } from '../../domain/collections';
 import { tagsNeeded } from '../../domain/inventory/itemForm';
 import { listLineForms } from '../../domain/inventory/lineForms';
 import { describeForm, tagRange } from '../../domain/inventory/wording';
@@ -20,7 +20,7 @@ const LineItems = ({ job, form, items, catalog, change, photos, onOpen }) => {
   const shown = forms.slice(0, MOST_SHOWN);
   const tags = form.itemId
     ? [job.contents.get('items', form.itemId)]
-    : listNextTags(job, user, sumOf(shown, tagsNeeded), form.tag);
+    : listNextTags(job, user, sumBy(shown, tagsNeeded), form.tag);
 
   const takePhoto = (itemAt, damageAt) =>
     photos.take({
@@ -34,7 +34,7 @@ const LineItems = ({ job, form, items, catalog, change, photos, onOpen }) => {
     });
 
   const renderItem = (listed, itemAt) => {
-    const first = sumOf(shown.slice(0, itemAt), tagsNeeded);
+    const first = sumBy(shown.slice(0, itemAt), tagsNeeded);
     const own = form.strayTag
       ? []
       : tags.slice(first, first + tagsNeeded(listed));

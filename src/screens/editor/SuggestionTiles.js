@@ -63,7 +63,7 @@ const SuggestionTiles = ({ form, catalog, picks, change, onSameAgain }) => {
   const tiles = [
     SAME_AGAIN,
     carton,
-    ...tilesFor(room, picks, catalog.entryOf),
+    ...tilesFor(room, picks, catalog.findEntry),
   ].filter(Boolean);
   // Those out of sight follow once the screen is up.
   const shown = useDeferredValue(tiles.length, rows * (columns + 1));

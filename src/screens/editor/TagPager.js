@@ -11,7 +11,7 @@ import {
   Touchable,
 } from '../../components';
 import { tagsNeeded } from '../../domain/inventory/itemForm';
-import { barcodeForItem, neighboursOf } from '../../domain/inventory/items';
+import { barcodeForItem, findNeighbours } from '../../domain/inventory/items';
 import { t } from '../../domain/language';
 import { fieldsOfCode } from '../../store/actions/items';
 import { useUser, useWorkspace } from '../../store/workspace';
@@ -40,13 +40,13 @@ const TagPager = ({
   const hasPrevious = useMemo(
     () =>
       item
-        ? Boolean(neighboursOf(job, item.id).previous)
+        ? Boolean(findNeighbours(job, item.id).previous)
         : job.contents.count('items') > 0,
     [job, item],
   );
   const turn = way => {
     const last = !item && job.contents.get('items', form.last?.itemId);
-    onTurn(last && !last.deleted ? last : neighboursOf(job, item?.id)[way]);
+    onTurn(last && !last.deleted ? last : findNeighbours(job, item?.id)[way]);
   };
 
   const takeCode = async code =>

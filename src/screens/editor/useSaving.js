@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { hideToast, useAction } from '../../components';
 import { buzz } from '../../device/haptics';
 import { hasUnsavedWork } from '../../domain/inventory/itemForm';
-import { neighboursOf } from '../../domain/inventory/items';
+import { findNeighbours } from '../../domain/inventory/items';
 import { pause } from '../../domain/pace';
 import { currentRoll, nextTag } from '../../domain/tags/rolls';
 import { useUser, useWorkspace } from '../../store/workspace';
@@ -67,7 +67,7 @@ const useSaving = ({ job, editor, photos, turnTo, onSaved, onNeedsRoll }) => {
     const isEcho = isBlank() && Date.now() - savedAt.current < ECHO_MS;
     if (!isEcho && (await saveBy(editor.save, { keepsKeyboard: wasLine }))) {
       return itemId
-        ? turnTo(neighboursOf(job, itemId).next)
+        ? turnTo(findNeighbours(job, itemId).next)
         : goOn({ wasLine });
     }
   };

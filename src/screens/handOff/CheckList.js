@@ -9,7 +9,7 @@ import { CELL_GAP, CELL_SIDE } from './cellStyles';
 import ExtraRow from './ExtraRow';
 import GridRow from './GridRow';
 import GroupHeading from './GroupHeading';
-import PieceRow from './PieceRow';
+import ItemCheckRow from './ItemCheckRow';
 import RestHeading from './RestHeading';
 import useRows from './useRows';
 
@@ -18,7 +18,7 @@ const MOST_COLUMNS = 10;
 const ROWS = {
   heading: SectionHeading,
   cells: GridRow,
-  piece: PieceRow,
+  piece: ItemCheckRow,
   group: GroupHeading,
   rest: RestHeading,
   extra: ExtraRow,
@@ -29,7 +29,7 @@ const renderRow = (row, onOpen) => {
   return <RowOfType {...row} onOpen={onOpen} />;
 };
 
-const typeOf = row => row.type;
+const findRowType = row => row.type;
 
 const useColumns = () => {
   const { width, fontScale } = useWindowDimensions();
@@ -47,7 +47,7 @@ const CheckList = ({ view, onOpen }) => {
     <List
       data={rows}
       header={<CarryOverOffers handOff={handOff} />}
-      getItemType={typeOf}
+      getItemType={findRowType}
       renderItem={({ item }) => renderRow(item, onOpen)}
       contentContainerStyle={styles.content}
       empty={

@@ -22,7 +22,7 @@ import CheckList from './CheckList';
 import CheckOffWindows from './CheckOffWindows';
 import FindingEditor from './FindingEditor';
 import Keypad from './Keypad';
-import PieceCard from './PieceCard';
+import ItemCheckCard from './ItemCheckCard';
 
 const CheckOff = ({ title }) => {
   const navigation = useNavigation();
@@ -88,7 +88,7 @@ const CheckOff = ({ title }) => {
   };
 
   const stopScanning = () => setScanning(false);
-  const card = <PieceCard onOpen={setShown} onDamage={openDamage} />;
+  const card = <ItemCheckCard onOpen={setShown} onDamage={openDamage} />;
   const listActions = [
     {
       icon: 'barcode-scan',

@@ -6,14 +6,14 @@ import { uncheckItem } from '../../store/actions/handOffs';
 import { useChecked, useCheckOff } from '../../store/handOffs';
 import DisagreementSheet from './DisagreementSheet';
 import ExtraSheet from './ExtraSheet';
-import PieceSheet from './PieceSheet';
+import ItemCheckSheet from './ItemCheckSheet';
 import PlaceSheet from './PlaceSheet';
 import RestDialog from './RestDialog';
 import ShortSheet from './ShortSheet';
 import StaySheet from './StaySheet';
 
 const ITEM_SHEETS = {
-  piece: PieceSheet,
+  piece: ItemCheckSheet,
   short: ShortSheet,
   stay: StaySheet,
   settle: DisagreementSheet,

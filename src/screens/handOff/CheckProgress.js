@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, ProgressBar, Row } from '../../components';
 import {
   exceptionWords,
-  progressOf,
+  describeProgress,
   progressWords,
 } from '../../domain/custody/checkOff/wording';
 import { t } from '../../domain/language';
 import { space } from '../../theme';
 
 const CheckProgress = ({ summary }) => {
-  const progress = progressOf(summary);
+  const progress = describeProgress(summary);
   return (
     <View style={styles.progress}>
       <Row spread wrap gap={0}>

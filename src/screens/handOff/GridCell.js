@@ -1,19 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
 import { translateItemName } from '../../domain/catalog/translate';
-import { stateNames, stateOf } from '../../domain/custody/checkOff/wording';
+import {
+  stateNames,
+  findLineState,
+} from '../../domain/custody/checkOff/wording';
 import { t } from '../../domain/language';
 import { colors, radius } from '../../theme';
 import cellStyles from './cellStyles';
 import { lineLooks } from './looks';
-import usePiece from './usePiece';
+import useShownItem from './useShownItem';
 
 const GridCell = ({ no, itemId, onOpen }) => {
-  const { line, isTouched, ...press } = usePiece(itemId, onOpen);
+  const { line, isTouched, ...press } = useShownItem(itemId, onOpen);
   if (!line) {
     return null;
   }
-  const state = stateOf(line);
+  const state = findLineState(line);
   const { fill, ink, edge = fill, icon } = lineLooks[state];
   const { tagLabel, name } = line.item;
   return (

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText, Row } from '../../components';
 import { buzz } from '../../device/haptics';
 import { lineOfCode } from '../../domain/custody/checkOff/codes';
-import { pieceName } from '../../domain/custody/checkOff/wording';
+import { describeItemName } from '../../domain/custody/checkOff/wording';
 import { isHere } from '../../domain/custody/line';
 import { t } from '../../domain/language';
 import { limits } from '../../domain/limits';
@@ -20,10 +20,10 @@ const MOST_DIGITS = String(limits.tagNumber).length;
 const lookUp = ({ job, handOff }, code) => {
   try {
     const line = lineOfCode(job, handOff, code);
-    const name = pieceName(line.item);
+    const name = describeItemName(line.item);
     return {
       words: isHere(line) ? t('Checked already: {name}', { name }) : name,
-      isPiece: true,
+      isItem: true,
     };
   } catch (error) {
     return { words: error.message };
@@ -34,7 +34,7 @@ const Keypad = ({ rolls, onCode }) => {
   const { height } = useWindowDimensions();
   const [rollAt, setRollAt] = useState(0);
   const [digits, setDigits] = useState('');
-  const [refusal, setRefusal] = useState(null);
+  const [failure, setFailure] = useState(null);
   const code = `${rolls[rollAt]?.prefix ?? ''}${digits}`;
   const found = useChecked(checkOff =>
     digits ? lookUp(checkOff, code) : null,
@@ -47,13 +47,13 @@ const Keypad = ({ rolls, onCode }) => {
       () => buzz('scan'),
       error => {
         buzz('error');
-        setRefusal(error.message);
+        setFailure(error.message);
       },
     );
   };
 
   const press = key => {
-    setRefusal(null);
+    setFailure(null);
     if (key === '=') {
       return digits && enter();
     }
@@ -74,10 +74,10 @@ const Keypad = ({ rolls, onCode }) => {
         <AppText
           aria-live="polite"
           numberOfLines={2}
-          variant={found?.isPiece || refusal ? 'strong' : 'label'}
-          color={refusal ? colors.danger : undefined}
+          variant={found?.isItem || failure ? 'strong' : 'label'}
+          color={failure ? colors.danger : undefined}
         >
-          {refusal || found?.words || t('Type the number on the tag')}
+          {failure || found?.words || t('Type the number on the tag')}
         </AppText>
       </Row>
       {(height < SHORT_WINDOW ? SQUAT : TALL).map(keys => (

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components';
-import { stateOf } from '../../domain/custody/checkOff/wording';
+import { findLineState } from '../../domain/custody/checkOff/wording';
 import { radius } from '../../theme';
 import { lineLooks } from './looks';
 
 const LineMark = ({ line }) => {
-  const { fill, ink, edge = fill, icon } = lineLooks[stateOf(line)];
+  const { fill, ink, edge = fill, icon } = lineLooks[findLineState(line)];
   return (
     <View style={[styles.mark, { backgroundColor: fill, borderColor: edge }]}>
       {icon && <Icon name={icon} size={18} color={ink} />}

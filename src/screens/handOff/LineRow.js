@@ -1,6 +1,9 @@
 import { ListRow, TagSticker } from '../../components';
 import { translateRoomName } from '../../domain/catalog/translate';
-import { lineWords, pieceName } from '../../domain/custody/checkOff/wording';
+import {
+  lineWords,
+  describeItemName,
+} from '../../domain/custody/checkOff/wording';
 import { useChecked } from '../../store/handOffs';
 import LineMark from './LineMark';
 
@@ -11,7 +14,7 @@ const LineRow = ({ line, ...row }) => {
   );
   return (
     <ListRow
-      title={pieceName(item)}
+      title={describeItemName(item)}
       subtitle={`${lineWords(line)} · ${translateRoomName(item.room)}`}
       left={<TagSticker label={item.tagLabel} colour={colour} />}
       right={<LineMark line={line} />}

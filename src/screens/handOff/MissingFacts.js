@@ -3,7 +3,7 @@ import {
   translateContents,
   translateRoomName,
 } from '../../domain/catalog/translate';
-import { missingPieceFacts } from '../../domain/custody';
+import { describeMissingItem } from '../../domain/custody';
 import { translateCrewName } from '../../domain/custody/parties';
 import { t } from '../../domain/language';
 import { useChecked, useCheckOffJob } from '../../store/handOffs';
@@ -13,7 +13,7 @@ import LineRow from './LineRow';
 
 const MissingFacts = ({ itemId }) => {
   const job = useCheckOffJob();
-  const { item, room, photos, neighbours, lastSeen } = missingPieceFacts(
+  const { item, room, photos, neighbours, lastSeen } = describeMissingItem(
     job,
     itemId,
   );

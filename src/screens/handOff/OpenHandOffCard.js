@@ -7,8 +7,8 @@ import {
   Row,
   StatusChip,
 } from '../../components';
-import { checklistOf, handOffName, partyName } from '../../domain/custody';
-import { giverOf, receiverOf } from '../../domain/custody/parties';
+import { buildChecklist, handOffName, partyName } from '../../domain/custody';
+import { describeGiver, describeReceiver } from '../../domain/custody/parties';
 import { t } from '../../domain/language';
 import CarryOverOffers from './CarryOverOffers';
 import CheckProgress from './CheckProgress';
@@ -28,7 +28,7 @@ const describeGap = ({ name, reason }) =>
 // Without `onResume`, the screen's footer has the card's two actions.
 const OpenHandOffCard = ({ job, handOff, onResume, onCancel }) => {
   const [isChanging, setChanging] = useState(false);
-  const { lines, ...summary } = checklistOf(job, handOff);
+  const { lines, ...summary } = buildChecklist(job, handOff);
   const { unsigned } = handOff;
 
   return (
@@ -42,9 +42,12 @@ const OpenHandOffCard = ({ job, handOff, onResume, onCancel }) => {
       <Row top>
         <LabelValue
           label={t('From')}
-          value={partyName(giverOf(job, handOff))}
+          value={partyName(describeGiver(job, handOff))}
         />
-        <LabelValue label={t('To')} value={partyName(receiverOf(handOff))} />
+        <LabelValue
+          label={t('To')}
+          value={partyName(describeReceiver(handOff))}
+        />
       </Row>
       {unsigned ? (
         <AppText>{describeGap(unsigned)}</AppText>

@@ -5,7 +5,7 @@ import {
   startForm,
 } from '../../domain/custody/checkOff/startForm';
 import { buildPartyKey } from '../../domain/custody/lots';
-import { giverOf, receiverOf } from '../../domain/custody/parties';
+import { describeGiver, describeReceiver } from '../../domain/custody/parties';
 import { t } from '../../domain/language';
 import { changeReceiver } from '../../store/actions/handOffs';
 import { useWorkspace } from '../../store/workspace';
@@ -15,8 +15,8 @@ const ReceiverSheet = ({ job, handOff, onClose }) => {
   const workspace = useWorkspace();
   const form = useForm(startForm, {
     event: handOff.event,
-    from: buildPartyKey(giverOf(job, handOff)),
-    ...buildReceiverValues(receiverOf(handOff), handOff.storage),
+    from: buildPartyKey(describeGiver(job, handOff)),
+    ...buildReceiverValues(describeReceiver(handOff), handOff.storage),
   });
   const save = form.submit(async values => {
     const { to } = buildStartRequest(values);

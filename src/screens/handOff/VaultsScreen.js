@@ -17,7 +17,7 @@ import { translateRoomName } from '../../domain/catalog/translate';
 import { listHolders } from '../../domain/custody';
 import { toggleItems } from '../../domain/custody/checkOff/choosing';
 import {
-  pieceName,
+  describeItemName,
   writePullList,
 } from '../../domain/custody/checkOff/wording';
 import { listByPlace, translatePlace } from '../../domain/custody/places';
@@ -80,7 +80,7 @@ const VaultsScreen = ({ job, navigation }) => {
   const renderRow = ({ item: row }) =>
     row.item ? (
       <ListRow
-        title={pieceName({ ...row.item, quantity: row.count })}
+        title={describeItemName({ ...row.item, quantity: row.count })}
         subtitle={translateRoomName(row.item.room)}
         left={
           <TagSticker

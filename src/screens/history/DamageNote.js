@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Row } from '../../components';
 import { damageShorthand, translateDamage } from '../../domain/damage';
-import { photosOf } from '../../domain/inventory/photos';
+import { listPhotos } from '../../domain/inventory/photos';
 import { size } from '../../theme';
 import PhotoStrip from '../damage/PhotoStrip';
 
 // A damage to read, with photos that open.
 const DamageNote = ({ job, damage, caption }) => {
   const words = translateDamage(damage);
-  const photos = photosOf(job, damage.id);
+  const photos = listPhotos(job, damage.id);
   const details = [caption, damageShorthand(damage), words && damage.note]
     .filter(Boolean)
     .join(' · ');

@@ -20,7 +20,7 @@ const LOOKS = {
   short: { icon: 'circle-half-full', tone: 'error' },
 };
 
-const lookOf = ({ kind, result, shortBy }) =>
+const chooseLook = ({ kind, result, shortBy }) =>
   LOOKS[result === 'present' && shortBy > 0 ? 'short' : (result ?? kind)];
 
 const HistoryStep = ({ job, item, step, isLast }) => {
@@ -28,7 +28,7 @@ const HistoryStep = ({ job, item, step, isLast }) => {
   const by = translateCrewName(step.by);
   return (
     <TimelineStep
-      {...lookOf(step)}
+      {...chooseLook(step)}
       title={t(title)}
       time={formatDateTime(at)}
       isLast={isLast}

@@ -8,9 +8,9 @@ import {
   TagSticker,
 } from '../../components';
 import { translateRoomName } from '../../domain/catalog/translate';
-import { pieceName } from '../../domain/custody/checkOff/wording';
+import { describeItemName } from '../../domain/custody/checkOff/wording';
 import { itemTimeline } from '../../domain/custody';
-import { photosOf } from '../../domain/inventory/photos';
+import { listPhotos } from '../../domain/inventory/photos';
 import { t } from '../../domain/language';
 import PhotoStrip from '../damage/PhotoStrip';
 import ItemNotes from '../notices/ItemNotes';
@@ -29,7 +29,7 @@ const ItemHistoryScreen = ({ job, navigation, route, onEdit }) => {
     );
   }
   const steps = itemTimeline(job, item.id);
-  const photos = photosOf(job, item.id);
+  const photos = listPhotos(job, item.id);
   const colour = job.directory.get('tagRolls', item.tagRollId)?.colour;
   const facts = [
     translateRoomName(item.room),
@@ -59,7 +59,7 @@ const ItemHistoryScreen = ({ job, navigation, route, onEdit }) => {
       <Card>
         <ListRow
           plain
-          title={pieceName(item)}
+          title={describeItemName(item)}
           subtitle={facts.filter(Boolean).join(' · ')}
           left={<TagSticker large label={item.tagLabel} colour={colour} />}
         />

@@ -14,10 +14,10 @@ import { t } from '../../domain/language';
 import {
   blankOrder,
   orderFormSchema,
-  orderOf,
+  pickOrder,
 } from '../../domain/orders/orders';
 import { changeOrder, createOrder } from '../../store/actions/orders';
-import { duplicatesOf } from '../../store/shipmentSearch';
+import { findDuplicateOrders } from '../../store/shipmentSearch';
 import { useWorkspace } from '../../store/workspace';
 import { formatDate, todayIso } from '../../utils/dates';
 import useLeaveGuard from '../useLeaveGuard';
@@ -35,7 +35,8 @@ const OrderForm = ({ navigation, shipment, draft }) => {
   const workspace = useWorkspace();
   const [before] = useState(
     () =>
-      draft?.before ?? (shipment ? orderOf(shipment) : blankOrder(todayIso())),
+      draft?.before ??
+      (shipment ? pickOrder(shipment) : blankOrder(todayIso())),
   );
   // Notes that arrive once the form is open are not in it.
   const [lacksNotes] = useState(Boolean(shipment?.notesWithheld));
@@ -54,7 +55,7 @@ const OrderForm = ({ navigation, shipment, draft }) => {
       await changeOrder(workspace, shipmentId, before, order);
       return guard.leave(navigation.goBack);
     }
-    const [twin] = duplicatesOf(workspace, order);
+    const [twin] = findDuplicateOrders(workspace, order);
     return twin ? setDoubt({ order, twin }) : create(order);
   };
 

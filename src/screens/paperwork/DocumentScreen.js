@@ -15,7 +15,7 @@ import { english, t } from '../../domain/language';
 import { sharePdfs, usePdf } from '../../store/paperwork';
 import { useWorkspace } from '../../store/workspace';
 import { colors, space } from '../../theme';
-import { nextStepOf } from './nextStep';
+import { describeNextStep } from './nextStep';
 
 const MARKS = {
   draft: english('Draft. Nobody has signed this.'),
@@ -43,7 +43,11 @@ const DocumentScreen = ({ navigation, route, job }) => {
   const buttons = draft
     ? {
         secondary: share,
-        primary: nextStepOf(navigation.replace, shipmentId, draft.request),
+        primary: describeNextStep(
+          navigation.replace,
+          shipmentId,
+          draft.request,
+        ),
       }
     : { primary: { ...share, icon: 'share-variant' } };
 

@@ -23,7 +23,7 @@ import ClaimFileCard from './ClaimFileCard';
 import CustomerCopyCard from './CustomerCopyCard';
 import DocumentRows from './DocumentRows';
 import ExceptionRecord from './ExceptionRecord';
-import { nextStepOf } from './nextStep';
+import { describeNextStep } from './nextStep';
 
 const NOTHING = { documents: [], drafts: [], changes: [] };
 
@@ -41,7 +41,7 @@ const ShipmentPaperworkScreen = ({ navigation, job }) => {
   const replacement =
     isReady &&
     canReplaceInventory(job) &&
-    nextStepOf(navigation.navigate, shipment.id, { isReplacement: true });
+    describeNextStep(navigation.navigate, shipment.id, { isReplacement: true });
 
   const header = (
     <View style={styles.header}>
@@ -109,7 +109,7 @@ const ShipmentPaperworkScreen = ({ navigation, job }) => {
       footer={
         draft && (
           <PillFooter
-            primary={nextStepOf(
+            primary={describeNextStep(
               navigation.navigate,
               shipment.id,
               draft.request,

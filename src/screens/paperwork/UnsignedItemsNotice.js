@@ -6,7 +6,7 @@ import { t } from '../../domain/language';
 import { isClosed } from '../../domain/orders/statuses';
 import { compareSignedItems } from '../../store/actions/paperwork';
 import { useAsync } from '../../store/useAsync';
-import { nextStepOf } from './nextStep';
+import { describeNextStep } from './nextStep';
 
 // Shown for as long as the signed items and the listed ones differ.
 const UnsignedItemsNotice = ({ job }) => {
@@ -29,7 +29,9 @@ const UnsignedItemsNotice = ({ job }) => {
       icon="file-compare"
       title={t('The list differs from what was signed')}
       message={describeUnsignedItems(difference)}
-      action={!isClosed(shipment) && nextStepOf(navigate, shipment.id, request)}
+      action={
+        !isClosed(shipment) && describeNextStep(navigate, shipment.id, request)
+      }
     />
   );
 };

@@ -13,7 +13,7 @@ const NEXT_STEPS = {
 };
 
 // The button that takes a draft towards its signatures.
-export const nextStepOf = (go, shipmentId, request) => {
+export const describeNextStep = (go, shipmentId, request) => {
   const { purpose, handOffId, isReplacement } = request;
   const [label, screen, params = { handOffId }] =
     NEXT_STEPS[isReplacement ? 'replacement' : purpose];

@@ -80,7 +80,7 @@ const WorkReader = ({ active = true, fileAddress, onBack, onDone }) => {
               square
               active={active}
               caption={t('Point at their moving code')}
-              whenRefused={t(
+              whenDenied={t(
                 'Reading a code needs the camera. You can still open their work as a file.',
               )}
               onCode={reading.onCode}

@@ -29,7 +29,7 @@ const ProfileScreen = ({ navigation }) => {
           <LabelValue label={t('Role')} value={roleName(user.role)} />
         </Row>
       </Card>
-      <SyncCard onShowRefused={() => navigation.navigate('RefusedChanges')} />
+      <SyncCard onShowRejected={() => navigation.navigate('RejectedChanges')} />
       <RollsCard onOpen={() => navigation.navigate('Rolls')} />
       {isAdmin(user) && <AdminMenu onOpen={navigation.navigate} />}
       <LanguageCard />

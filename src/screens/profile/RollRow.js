@@ -1,6 +1,6 @@
 import { ListRow, TagSticker } from '../../components';
 import { t } from '../../domain/language';
-import { labelOf } from '../../domain/tags/labels';
+import { formatTag } from '../../domain/tags/labels';
 import { stickersLeft } from '../../domain/tags/manage';
 import { rollName, rollRange, storedNextNo } from '../../domain/tags/rolls';
 
@@ -23,7 +23,7 @@ const RollRow = ({ roll, directory, user, ...rest }) => {
       subtitle={whereabouts ? `${stock}\n${whereabouts}` : stock}
       left={
         <TagSticker
-          label={labelOf(roll, Math.min(storedNextNo(roll), roll.endNo))}
+          label={formatTag(roll, Math.min(storedNextNo(roll), roll.endNo))}
           colour={roll.colour}
           voided={left === 0}
         />

@@ -6,9 +6,9 @@ import { useUnsentWork } from '../../store/syncStatus';
 
 const SignOut = () => {
   const { signOut } = useSession();
-  const { changes, refused, photos, pdfs } = useUnsentWork();
+  const { changes, rejected, photos, pdfs } = useUnsentWork();
   const [isAsking, setAsking] = useState(false);
-  const edits = changes + refused;
+  const edits = changes + rejected;
   const unsent = [
     edits > 0 && plural(edits, '{count} change', '{count} changes'),
     photos > 0 && plural(photos, '{count} photo', '{count} photos'),

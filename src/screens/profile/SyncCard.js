@@ -16,10 +16,10 @@ import { useSelected, useWorkspace } from '../../store/workspace';
 import { colors } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 
-const SyncCard = ({ onShowRefused }) => {
+const SyncCard = ({ onShowRejected }) => {
   const workspace = useWorkspace();
   const { error, lastSyncedAt } = useSelected(selectSyncStatus);
-  const { changes, refused, photos, pdfs, failedUploads } = useUnsentWork();
+  const { changes, rejected, photos, pdfs, failedUploads } = useUnsentWork();
   const [startSync, isSyncing] = useAction(() => syncNow(workspace));
 
   const counts = [
@@ -66,15 +66,15 @@ const SyncCard = ({ onShowRefused }) => {
           )}
         />
       )}
-      {refused > 0 && (
+      {rejected > 0 && (
         <Notice
           tone="error"
           title={plural(
-            refused,
+            rejected,
             '{count} refused change',
             '{count} refused changes',
           )}
-          action={{ label: t('See why'), onPress: onShowRefused }}
+          action={{ label: t('See why'), onPress: onShowRejected }}
         />
       )}
       {error && (

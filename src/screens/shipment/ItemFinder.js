@@ -13,7 +13,7 @@ const FILTER_NAMES = {
   missing: english('Missing'),
 };
 
-const optionsOf = job => {
+const listOptions = job => {
   const items = job.contents.all('items');
   return Object.entries(itemFilters)
     .map(([value, keeps]) => ({
@@ -26,7 +26,7 @@ const optionsOf = job => {
 
 const ItemFinder = ({ job, value, onChange }) => {
   const [scanning, setScanning] = useState(false);
-  const options = optionsOf(job);
+  const options = listOptions(job);
   // A key shows at once, and the list follows.
   const [shown, setShown] = useState(value);
   const [isFinding, startFinding] = useTransition();

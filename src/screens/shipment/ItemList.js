@@ -5,13 +5,13 @@ import { t } from '../../domain/language';
 import {
   describeUnmeasured,
   groupByRoom,
-  sizeOf,
+  describeSize,
 } from '../../domain/rooms/listing';
 import ItemRow from './ItemRow';
 
-const kindOf = row => (row.group ? 'room' : 'item');
+const findRowKind = row => (row.group ? 'room' : 'item');
 
-const rowsOf = items =>
+const listRows = items =>
   groupByRoom(items).flatMap(group => [
     { id: `room/${group.room}`, group },
     ...group.items,
@@ -20,7 +20,7 @@ const rowsOf = items =>
 // `chosen` is a set of item ids while items are being chosen, or else null.
 const ItemList = ({ ref, job, items, chosen, onChoose, onOpen, ...list }) => {
   const scroller = useRef(null);
-  const rows = useMemo(() => rowsOf(items), [items]);
+  const rows = useMemo(() => listRows(items), [items]);
 
   // A glide past a thousand rows would show only blanks.
   const jumpTo = index =>
@@ -39,7 +39,7 @@ const ItemList = ({ ref, job, items, chosen, onChoose, onOpen, ...list }) => {
     return (
       <SectionHeading
         title={translateRoomName(room)}
-        detail={chosen ? undefined : sizeOf(inRoom)}
+        detail={chosen ? undefined : describeSize(inRoom)}
         action={
           chosen ? (
             <LinkButton
@@ -75,7 +75,7 @@ const ItemList = ({ ref, job, items, chosen, onChoose, onOpen, ...list }) => {
       ref={scroller}
       data={rows}
       extraData={chosen}
-      getItemType={kindOf}
+      getItemType={findRowKind}
       renderItem={({ item: row }) =>
         row.group ? renderRoom(row.group) : renderItem(row)
       }

@@ -10,7 +10,7 @@ import {
 import { translateRoomName } from '../../domain/catalog/translate';
 import { t } from '../../domain/language';
 import { roomsOfJob } from '../../domain/rooms';
-import { sizeOf } from '../../domain/rooms/listing';
+import { describeSize } from '../../domain/rooms/listing';
 import { deleteRoom, saveRoom, saveRoomName } from '../../store/actions/rooms';
 import { useWorkspace } from '../../store/workspace';
 import { space } from '../../theme';
@@ -55,7 +55,7 @@ const RoomsSheet = ({ job, current, onChoose, onShowRoom, onClose }) => {
         key={room}
         plain
         title={translateRoomName(room)}
-        subtitle={sizeOf(items)}
+        subtitle={describeSize(items)}
         selected={room === current || undefined}
         onPress={onChoose || items.length > 0 ? () => pick(room) : undefined}
         action={

@@ -14,17 +14,17 @@ import { describeLinkedLoad } from '../../domain/accounts/loads';
 import { english, plural, t } from '../../domain/language';
 import { describeProGear } from '../../domain/inventory/wording';
 import { translateOrderNotes } from '../../domain/orders/practice';
-import { describeUnmeasured, sizeOf } from '../../domain/rooms/listing';
+import { describeUnmeasured, describeSize } from '../../domain/rooms/listing';
 import { space } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import CustodyLabels from '../handOff/CustodyLabels';
 import OtherOrderNotes from '../notices/OtherOrderNotes';
 
-const totalOf = ({ shipment, contents, downloaded }) => {
+const describeTotal = ({ shipment, contents, downloaded }) => {
   if (!downloaded) {
     return plural(shipment.itemCount, '{count} item', '{count} items');
   }
-  return sizeOf(contents.all('items'));
+  return describeSize(contents.all('items'));
 };
 
 // With items to show, the card keeps to these until it is opened.
@@ -55,7 +55,7 @@ const ShipmentFacts = ({ job }) => {
         ? nameCustodians(job)
         : (shipment.custodianName ?? t('Customer')),
     ],
-    [english('Total'), totalOf(job)],
+    [english('Total'), describeTotal(job)],
     [english('Pro gear'), describeProGear(items)],
     [english('Phone'), shipment.phone],
     [english('E-mail'), shipment.customerEmail],

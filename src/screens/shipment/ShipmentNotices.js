@@ -11,7 +11,7 @@ import UnsettledNotices from '../office/UnsettledNotices';
 const DUPLICATES_SHOWN = 3;
 
 // Offers the item that was saved last.
-const latestOf = items =>
+const findLatest = items =>
   items.reduce((a, b) => (a.createdAt > b.createdAt ? a : b));
 
 const ShipmentNotices = ({ job, onRetag }) => {
@@ -51,9 +51,9 @@ const ShipmentNotices = ({ job, onRetag }) => {
           action={
             !isClosed(job.shipment) && {
               label: t('Retag {name}', {
-                name: translateItemName(latestOf(items).name),
+                name: translateItemName(findLatest(items).name),
               }),
-              onPress: () => onRetag(latestOf(items)),
+              onPress: () => onRetag(findLatest(items)),
             }
           }
         />

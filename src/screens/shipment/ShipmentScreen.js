@@ -23,7 +23,7 @@ import { shipmentTitle } from './shipmentTitle';
 
 const EVERYTHING = { query: '', filter: 'all' };
 
-const itemsOf = (job, { query, filter }) => {
+const listMatchingItems = (job, { query, filter }) => {
   const matches = itemMatcher(query);
   return job.contents
     .all('items')
@@ -42,7 +42,7 @@ const ShipmentScreen = ({ navigation, job }) => {
   const [chosen, setChosen] = useState(null);
   const [over, setOver] = useState(null);
   const items = useMemo(
-    () => itemsOf(job, search ?? EVERYTHING),
+    () => listMatchingItems(job, search ?? EVERYTHING),
     [job, search],
   );
 

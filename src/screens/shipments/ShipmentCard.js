@@ -9,7 +9,7 @@ import {
 } from '../../components';
 import { describeUnsignedItems } from '../../domain/documents/listing';
 import { english, t } from '../../domain/language';
-import { citiesOf } from '../../domain/orders/addresses';
+import { readCities } from '../../domain/orders/addresses';
 import { lastName } from '../../domain/orders/names';
 import { highlight } from '../../domain/search';
 import { colors, space } from '../../theme';
@@ -29,7 +29,7 @@ const FIELD_LABELS = {
   loadNumber: english('Load'),
 };
 
-const syncLookOf = ({ unsent, onPhone }) => {
+const chooseSyncLook = ({ unsent, onPhone }) => {
   if (unsent) {
     return ['cloud-upload-outline', colors.warning, t('Waiting to sync')];
   }
@@ -40,8 +40,8 @@ const syncLookOf = ({ unsent, onPhone }) => {
 
 const ShipmentCard = ({ shipment, query, field, near, onOpen, ...sync }) => {
   const name = lastName(shipment.customerName);
-  const { origin, dest } = citiesOf(shipment);
-  const [icon, color, syncLabel] = syncLookOf(sync);
+  const { origin, dest } = readCities(shipment);
+  const [icon, color, syncLabel] = chooseSyncLook(sync);
   const matchedText = [shipment[field]].flat().join(', ');
   const shown = {
     customerName: name,

@@ -13,7 +13,7 @@ import { listReviewTabs } from '../../domain/documents/review';
 import { colors, space } from '../../theme';
 import Headlines from './Headlines';
 import LanguageSwitch from './LanguageSwitch';
-import NewsNotice from './NewsNotice';
+import ChangedPartsNotice from './ChangedPartsNotice';
 import RemarkLine from './RemarkLine';
 import ReviewEntry from './ReviewEntry';
 
@@ -26,7 +26,7 @@ const classifyEntry = ({ type, row }) =>
 // All that a sitting's documents say. Only the rows in view are mounted.
 const DocumentReader = ({ reading }) => {
   const { state, review, remarks, say, onRemark, onValue } = reading;
-  const tabs = listReviewTabs(review, remarks, state.news?.entryIds);
+  const tabs = listReviewTabs(review, remarks, state.changedParts?.entryIds);
   const [chosen, setChosen] = useState(
     review.lines ? 'lines' : tabs.find(({ name }) => name !== 'changed').name,
   );
@@ -110,10 +110,10 @@ const DocumentReader = ({ reading }) => {
           <ReviewEntry entry={item} reading={reading} />
         )}
       />
-      <NewsNotice
-        news={state.news}
+      <ChangedPartsNotice
+        changedParts={state.changedParts}
         say={say}
-        style={styles.news}
+        style={styles.changedParts}
         onShow={hasChanges ? () => setChosen('changed') : undefined}
       />
     </>
@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
   last: { marginTop: -space.xs, marginBottom: -space.sm },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
   another: { paddingHorizontal: space.md },
-  news: { borderRadius: 0 },
+  changedParts: { borderRadius: 0 },
 });
 
 export default DocumentReader;

@@ -16,12 +16,12 @@ import { listAbsentable } from '../../domain/documents/plans';
 import { refusalSchema } from '../../domain/documents/sitting';
 import { limits } from '../../domain/limits';
 import LanguageSwitch from './LanguageSwitch';
-import NewsNotice from './NewsNotice';
+import ChangedPartsNotice from './ChangedPartsNotice';
 
 const RefusalStep = ({ frame, reading }) => {
   const t = useTranslator();
   const { state, flow, say } = reading;
-  const { sitting, request, news, refusalEntry } = state;
+  const { sitting, request, changedParts, refusalEntry } = state;
   const parties = listAbsentable(sitting.parties, sitting.user);
   const form = useForm(refusalSchema, {
     side: parties[0].side,
@@ -60,7 +60,7 @@ const RefusalStep = ({ frame, reading }) => {
         />
       }
     >
-      <NewsNotice news={news} say={say} />
+      <ChangedPartsNotice changedParts={changedParts} say={say} />
       <Card>
         <ChipGroup
           label={t('Who can’t sign?')}

@@ -19,7 +19,7 @@ import { phrase } from '../../domain/documents/phrase';
 import {
   buildBlankEntry,
   findSigner,
-  turnOf,
+  findTurn,
 } from '../../domain/documents/signingState';
 import { getAppLanguage } from '../../domain/documents/speaker';
 import ConsentCard from './ConsentCard';
@@ -30,7 +30,7 @@ const SignStep = ({ frame, reading, position, onRead }) => {
   const { job, state, flow, review, language, say } = reading;
   const { sitting, signings } = state;
   const signer = findSigner(state);
-  const turn = turnOf(state);
+  const turn = findTurn(state);
   const words = (key, facts) =>
     say(phrase(key, { name: signer.name, ...facts }));
   // The rules of signing check the entry, and name the field at fault.

@@ -3,7 +3,7 @@ import { hideError, Loading, Screen } from '../../components';
 import { GuestLanguageContext, inLanguage } from '../../components/language';
 import {
   chooseReadingLanguage,
-  turnOf,
+  findTurn,
 } from '../../domain/documents/signingState';
 import { t } from '../../domain/language';
 import { useLatestPosition, useSigningFlow } from '../../store/signing';
@@ -89,7 +89,7 @@ const SigningScreen = ({ navigation, route, job }) => {
       )}
       {step === 'sign' && !isReading && (
         <SignStep
-          key={turnOf(state)}
+          key={findTurn(state)}
           frame={frame}
           reading={reading}
           position={position}

@@ -6,7 +6,7 @@ import { createSpeaker } from '../../domain/documents/speaker';
 
 // All that the pages for a signer draw from, or null before there is a sitting.
 const useReading = (job, state, flow, handlers) => {
-  const { sitting, remarks, news } = state;
+  const { sitting, remarks, changedParts } = state;
   // It reads every line, so it must not follow each keystroke.
   const review = useMemo(() => sitting && buildReview(sitting), [sitting]);
   if (!review) {
@@ -24,7 +24,7 @@ const useReading = (job, state, flow, handlers) => {
       utcOffset: 0 - new Date(sitting.now).getTimezoneOffset(),
     }),
     remarks: freezeRemarks(job, remarks, sitting.parties),
-    changedIds: new Set(news?.entryIds),
+    changedIds: new Set(changedParts?.entryIds),
     ...handlers,
   };
 };

@@ -7,7 +7,7 @@ import {
   TagSticker,
 } from '../../components';
 import { t } from '../../domain/language';
-import { labelOf } from '../../domain/tags/labels';
+import { formatTag } from '../../domain/tags/labels';
 import { mayHoldTag, rollsToTake } from '../../domain/tags/picker';
 import { rollName, findNextOnAnotherJob } from '../../domain/tags/rolls';
 
@@ -51,7 +51,7 @@ const RollOffers = ({ job, user, forTag, onTake }) => {
           subtitle={whereabouts(job, user, roll)}
           left={
             <TagSticker
-              label={labelOf(roll, findNextOnAnotherJob(roll))}
+              label={formatTag(roll, findNextOnAnotherJob(roll))}
               colour={roll.colour}
             />
           }

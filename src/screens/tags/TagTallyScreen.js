@@ -32,7 +32,7 @@ import withJob from '../withJob';
 import TallyCard from './TallyCard';
 import VoidReasons from './VoidReasons';
 
-const rowsOf = job =>
+const listRows = job =>
   rollsOfJob(job).flatMap(roll => {
     const tally = tallyRoll(job, roll);
     return [
@@ -52,7 +52,7 @@ const rowsOf = job =>
 const TagTallyScreen = ({ navigation, job }) => {
   const workspace = useWorkspace();
   const [gap, setGap] = useState(null);
-  const rows = useMemo(() => rowsOf(job), [job]);
+  const rows = useMemo(() => listRows(job), [job]);
   const shipmentId = job.shipment.id;
 
   const isOpen = !isClosed(job.shipment);

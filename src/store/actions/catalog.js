@@ -27,18 +27,18 @@ const editionSchema = v.object({
   ),
 });
 
-const editionOf = (updatedAt, entries, index) => {
+const buildEdition = (updatedAt, entries, index) => {
   const byId = new Map(entries.map(entry => [entry.id, entry]));
   return {
     updatedAt,
     ...index,
-    entryOf: id => byId.get(id),
+    findEntry: id => byId.get(id),
     cartonSizes: entries.filter(entry => entry.carton),
   };
 };
 
-// `{ updatedAt, search, loadLexicon, entryOf, cartonSizes }`
-export const bundledCatalog = editionOf(
+// `{ updatedAt, search, loadLexicon, findEntry, cartonSizes }`
+export const bundledCatalog = buildEdition(
   catalogUpdatedAt,
   catalog,
   bundledIndex,
@@ -49,7 +49,11 @@ const adoptIfNewer = (workspace, reply) => {
   const { updatedAt, items } = v.parse(editionSchema, reply);
   const isNewer = items.length > 0 && updatedAt > workspace.catalog.updatedAt;
   if (isNewer) {
-    workspace.catalog = editionOf(updatedAt, items, createCatalogIndex(items));
+    workspace.catalog = buildEdition(
+      updatedAt,
+      items,
+      createCatalogIndex(items),
+    );
     workspace.changes.announce();
   }
   return isNewer;

@@ -37,21 +37,21 @@ export const createChanges = ({ replica, sync, directoryLoaded }) => {
     directoryView = makeView(replica.directory, revisions.all + 1);
   };
 
-  replica.subscribe(news => {
+  replica.subscribe(written => {
     // The rest of a large directory is announced once, when it is all read.
-    if (news.loading) {
+    if (written.loading) {
       return;
     }
-    news.shipmentIds.forEach(id => jobViews.delete(id));
-    if (news.directory.length > 0) {
+    written.shipmentIds.forEach(id => jobViews.delete(id));
+    if (written.directory.length > 0) {
       renewDirectory();
     }
     // Any job may show any crew member or roll.
-    if (news.directory.some(({ type }) => type !== 'shipments')) {
+    if (written.directory.some(({ type }) => type !== 'shipments')) {
       jobViews.clear();
     }
-    revisions.queue += Number(Boolean(news.queue));
-    revisions.media += Number(Boolean(news.media));
+    revisions.queue += Number(Boolean(written.queue));
+    revisions.media += Number(Boolean(written.media));
     announce();
   });
   sync.subscribe(announce);

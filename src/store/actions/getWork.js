@@ -128,13 +128,13 @@ const isVouchedFor = async ({ proofs }, record, hash) =>
 const keepAttachment = async (workspace, job, attachment) => {
   const { replica, folder } = workspace;
   const { kind, id } = attachment;
-  const { type, pathOf } = attachmentKinds[kind];
+  const { type, locate } = attachmentKinds[kind];
   const record = job.contents.get(type, id);
   const hash = await folder.hash(nameIncoming(attachment));
   if (!record || !(await isVouchedFor(replica, record, hash))) {
     return false;
   }
-  await folder.adopt(await folder.uri(nameIncoming(attachment)), pathOf(id));
+  await folder.adopt(await folder.uri(nameIncoming(attachment)), locate(id));
   await replica.media.notePassed({
     kind,
     id,

@@ -18,8 +18,8 @@ import { keepUnrenderedPdfs } from './pdfs.js';
 const FILE_PATH = `passed-work.${PARCEL_FILE_ENDING}`;
 
 export const attachmentKinds = {
-  photo: { type: 'photos', pathOf: photoPath },
-  pdf: { type: 'documents', pathOf: pdfPath },
+  photo: { type: 'photos', locate: photoPath },
+  pdf: { type: 'documents', locate: pdfPath },
 };
 
 export const requireKeys = async ({ sync }) => {
@@ -102,10 +102,10 @@ export const prepareMovingCode = async (workspace, shipmentId) => {
 
 const listAttachments = async ({ folder }, { contents }) => {
   const attachments = [];
-  for (const [kind, { type, pathOf }] of Object.entries(attachmentKinds)) {
+  for (const [kind, { type, locate }] of Object.entries(attachmentKinds)) {
     for (const { id } of contents.everything(type)) {
       const size =
-        (await folder.exists(pathOf(id))) && (await folder.size(pathOf(id)));
+        (await folder.exists(locate(id))) && (await folder.size(locate(id)));
       if (size && size <= passingLimits.attachmentBytes) {
         attachments.push({ kind, id, size });
       }
@@ -142,7 +142,7 @@ export const makeWorkFile = async (workspace, shipmentId, onProgress) => {
     { ...parcel, attachments },
     {
       read: ({ kind, id }) =>
-        folder.readBytes(attachmentKinds[kind].pathOf(id)),
+        folder.readBytes(attachmentKinds[kind].locate(id)),
       write: async bytes => {
         await folder.appendBytes(FILE_PATH, bytes);
         onProgress?.((done += 1) / (attachments.length + 1));

@@ -1,5 +1,8 @@
 import { carryMarksOver } from '../../domain/custody/carryOver.js';
-import { checklistOf, signingBlock } from '../../domain/custody/checklist.js';
+import {
+  buildChecklist,
+  signingBlock,
+} from '../../domain/custody/checklist.js';
 import { lineOfCode } from '../../domain/custody/checkOff/codes.js';
 import * as checks from '../../domain/custody/checks.js';
 import * as extras from '../../domain/custody/extraEdits.js';
@@ -74,5 +77,5 @@ export const saveFindings = (workspace, handOff, fields) =>
 export const whyUnsignable = async (workspace, { id, shipmentId }) => {
   const job = await workspace.loadJob(shipmentId);
   const handOff = handOffs.requireOpen(job, id);
-  return signingBlock(handOff, checklistOf(job, handOff).counts);
+  return signingBlock(handOff, buildChecklist(job, handOff).counts);
 };

@@ -19,7 +19,7 @@ import {
   undoItems,
 } from './items.js';
 
-const idsOf = batch => batch.items.map(item => item.id);
+const listItemIds = batch => batch.items.map(item => item.id);
 
 // The item in hand. Saves and draft writes take turns, and a change made while
 // a save runs applies to the form that follows it, so no fast tap is lost and
@@ -184,7 +184,12 @@ export const createItemEditor = (workspace, shipmentId) => {
   const undo = () =>
     exclusively(async () => {
       const undone = state.saved[state.saved.length - 1];
-      await undoItems(workspace, shipmentId, idsOf(undone), undone.rollPlaces);
+      await undoItems(
+        workspace,
+        shipmentId,
+        listItemIds(undone),
+        undone.rollPlaces,
+      );
       set({
         saved: state.saved.slice(0, -1),
         undone,
@@ -197,7 +202,7 @@ export const createItemEditor = (workspace, shipmentId) => {
   const redo = () =>
     exclusively(async () => {
       const { undone, saved } = state;
-      await restoreItems(workspace, shipmentId, idsOf(undone));
+      await restoreItems(workspace, shipmentId, listItemIds(undone));
       const form = { ...state.form, last: undone.lastAfter, tag: null };
       set({ saved: [...saved, undone], undone: null, form });
       keepDraft();
@@ -209,7 +214,11 @@ export const createItemEditor = (workspace, shipmentId) => {
       await deleteItem(workspace, shipmentId, itemId, reason);
       show(
         { ...state.form, ...startedWith },
-        { saved: state.saved.filter(batch => !idsOf(batch).includes(itemId)) },
+        {
+          saved: state.saved.filter(
+            batch => !listItemIds(batch).includes(itemId),
+          ),
+        },
       );
       await freePhotos();
     });

@@ -1,5 +1,5 @@
 import { renderLabels } from '../../domain/pdf/index.js';
-import { labelOf } from '../../domain/tags/labels.js';
+import { formatTag } from '../../domain/tags/labels.js';
 import { checkLabelRun } from '../../domain/tags/labelSheets.js';
 import { createPdfLoaders } from './pdfAssets.js';
 
@@ -16,6 +16,6 @@ export const makeLabels = async (
   const bytes = await renderLabels({ roll, run, sheet, look, loadFont });
   await workspace.folder.remove(PATH);
   await workspace.folder.writeBytes(PATH, bytes);
-  const fileName = `Stickers ${labelOf(roll, run.firstNo)}-${labelOf(roll, run.lastNo)}.pdf`;
+  const fileName = `Stickers ${formatTag(roll, run.firstNo)}-${formatTag(roll, run.lastNo)}.pdf`;
   return { path: PATH, fileName };
 };

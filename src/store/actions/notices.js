@@ -1,5 +1,5 @@
 import { dismissEdits } from '../../domain/notices/dismissals.js';
-import { orderOf } from '../../domain/orders/orders.js';
+import { pickOrder } from '../../domain/orders/orders.js';
 import { changeOrder } from './orders.js';
 
 export const dismissNotice = (workspace, shipmentId, key) =>
@@ -10,6 +10,6 @@ export const saveOfferedEdits = (workspace, shipmentId, edits) =>
   workspace.save(shipmentId, () => edits);
 
 export const changeOrderNotes = (workspace, shipment, notes) => {
-  const before = orderOf(shipment);
+  const before = pickOrder(shipment);
   return changeOrder(workspace, shipment.id, before, { ...before, notes });
 };

@@ -26,7 +26,7 @@ import {
 import { readKeptSitting } from './sittingInProgress.js';
 import { loadSnapshots } from './snapshots.js';
 
-const unsignedOf = (job, changes) => {
+const listUnsigned = (job, changes) => {
   const withLateFindings = new Set(
     listUnsignedLateFindings(job).map(({ link }) => link.handOff),
   );
@@ -64,7 +64,7 @@ export const listPaperwork = async (workspace, job) => {
   }
   const changes = exceptionRecords(job, await loadSnapshots(workspace, job));
   const drafts = [];
-  for (const draft of unsignedOf(job, changes)) {
+  for (const draft of listUnsigned(job, changes)) {
     const kept = await readKeptSitting(
       workspace,
       job.shipment.id,

@@ -78,8 +78,8 @@ export const keepSearchIndex = workspace => {
     timer ??= setTimeout(work, 0);
   };
 
-  const unsubscribe = replica.subscribe(news => {
-    for (const { type, id, record } of news.directory) {
+  const unsubscribe = replica.subscribe(written => {
+    for (const { type, id, record } of written.directory) {
       if (type === 'shipments') {
         (!record || isCurrent(record) ? urgent : backlog).add(id);
         schedule();

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { createApi } from '../../api/index.js';
-import { challengeOf } from '../../domain/accounts/signIn.js';
+import { makeChallenge } from '../../domain/accounts/signIn.js';
 import { randomCode } from '../../domain/ids.js';
 import { getLocale, t } from '../../domain/language/index.js';
 import { findLanguage } from '../../domain/language/locales.js';
@@ -59,7 +59,7 @@ export const beginSignIn = async (
       redirectUri,
       state,
       language: findLanguage(getLocale()),
-      codeChallenge: challengeOf(verifier),
+      codeChallenge: makeChallenge(verifier),
     })
     .catch(error => {
       // Some other website has no such page.

@@ -99,7 +99,7 @@ export const freezeSitting = async (workspace, shipmentId, reviewed, added) => {
 
 // One party's act of signing, from `{ signerName, consent, strokes }`, and
 // perhaps the `language` that they read and an agent's `relation`.
-export const signingOf = (workspace, entry, gps = null) =>
+export const buildSigning = (workspace, entry, gps = null) =>
   parseSigning({
     ...entry,
     gps,

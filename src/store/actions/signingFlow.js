@@ -4,10 +4,10 @@ import { withAuthor, withRemark } from '../../domain/documents/remarks.js';
 import {
   chooseReadingLanguage,
   chooseRequest,
-  describeNews,
+  describeChangedParts,
   findReader,
   startingState,
-  turnOf,
+  findTurn,
 } from '../../domain/documents/signingState.js';
 import { RuleError } from '../../domain/errors/index.js';
 import { isSurelyAlone } from '../../domain/passing/crewOnJob.js';
@@ -19,7 +19,7 @@ import {
   freezeSitting,
   requireUnchanged,
   signable,
-  signingOf,
+  buildSigning,
   startSitting,
 } from './signing.js';
 import { holdSigningLock, releaseSigningLock } from './signingLock.js';
@@ -114,23 +114,28 @@ export const createSigningFlow = (workspace, target) => {
     });
 
   // Reads the paperwork afresh. `findNews` says what is different about it.
-  const startOver = (findNews = () => null) =>
+  const startOver = (findChangedParts = () => null) =>
     haltOnRule(async () => {
       const sitting = await startSitting(workspace, shipmentId, {
         ...state.request,
         colleagues: state.sitting?.request.colleagues,
         refusal: recordsRefusal ? SOME_REFUSAL : null,
       });
-      const news = findNews(sitting);
+      const changedParts = findChangedParts(sitting);
       const isRefusing =
-        state.step === 'refusal' || (news && state.sitting?.request.refusal);
+        state.step === 'refusal' ||
+        (changedParts && state.sitting?.request.refusal);
       return recordsRefusal || isRefusing
-        ? showSitting(sitting, { step: 'refusal', stepBefore: 'review', news })
-        : review(sitting, { news });
+        ? showSitting(sitting, {
+            step: 'refusal',
+            stepBefore: 'review',
+            changedParts,
+          })
+        : review(sitting, { changedParts });
     });
 
   const startOverChanged = () =>
-    startOver(sitting => describeNews(state, sitting));
+    startOver(sitting => describeChangedParts(state, sitting));
 
   const orStartOver = async task => {
     try {
@@ -154,7 +159,13 @@ export const createSigningFlow = (workspace, target) => {
         state.sitting,
         { remarks, ...added },
       );
-      await keep({ ...UNSIGNED, step: 'sign', sitting, remarks, news: null });
+      await keep({
+        ...UNSIGNED,
+        step: 'sign',
+        sitting,
+        remarks,
+        changedParts: null,
+      });
     });
 
   const open = () =>
@@ -240,18 +251,18 @@ export const createSigningFlow = (workspace, target) => {
       const edits = buildDeclarationEdits(itemId, typed);
       await check();
       await workspace.save(shipmentId, () => edits);
-      await startOver(sitting => describeNews(state, sitting, itemId));
+      await startOver(sitting => describeChangedParts(state, sitting, itemId));
     },
 
     noteEntry: async (turn, entry) => {
-      if (state.step === 'sign' && turn === turnOf(state)) {
+      if (state.step === 'sign' && turn === findTurn(state)) {
         await keep({ entry });
       }
     },
 
     accept: (turn, { isAgent, relation, ...entry }, gps) =>
       orStartOver(async () => {
-        if (state.step !== 'sign' || turn !== turnOf(state)) {
+        if (state.step !== 'sign' || turn !== findTurn(state)) {
           return;
         }
         const { sitting } = state;
@@ -262,7 +273,7 @@ export const createSigningFlow = (workspace, target) => {
         };
         const signings = [
           ...state.signings,
-          signingOf(workspace, signing, gps),
+          buildSigning(workspace, signing, gps),
         ];
         if (signings.length < sitting.signers.length) {
           await keep({ signings, entry: null });

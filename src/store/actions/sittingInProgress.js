@@ -25,7 +25,7 @@ export const PROGRESS = [
   'isLocked',
 ];
 
-const hashesOf = ({ documents }) =>
+const listHashes = ({ documents }) =>
   documents.map(document => document.contentHash ?? '').join('');
 
 export const keepSitting = (workspace, shipmentId, state) => {
@@ -34,7 +34,7 @@ export const keepSitting = (workspace, shipmentId, state) => {
     ...pick(state, PROGRESS),
     basis: { id, user, now },
     request: { ...request, remarks: undefined },
-    hashes: hashesOf(state.sitting),
+    hashes: listHashes(state.sitting),
   });
 };
 
@@ -83,7 +83,7 @@ export const refreezeSitting = async (workspace, shipmentId, kept) => {
       { ...kept.request, remarks: kept.remarks },
       { ...options, ...kept.basis },
     );
-    return hashesOf(sitting) === kept.hashes ? sitting : null;
+    return listHashes(sitting) === kept.hashes ? sitting : null;
   } catch (error) {
     if (error instanceof RuleError) {
       return null;

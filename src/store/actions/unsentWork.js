@@ -4,14 +4,15 @@ export const syncNow = ({ sync }) => sync.now();
 export const countUnsentFiles = ({ replica }) => replica.media.unsentCounts();
 
 // `[{ change, shipmentId, refusal: { code, message } }]`
-export const listRejectedChanges = ({ replica }) => replica.queue.refused();
+export const listRejectedChanges = ({ replica }) => replica.queue.rejected();
 
 export const retryRejectedChanges = async ({ replica, sync }) => {
-  await replica.retryRefused();
+  await replica.retryRejected();
   sync.soon();
 };
 
-export const dismissRejectedChanges = ({ replica }) => replica.dismissRefused();
+export const dismissRejectedChanges = ({ replica }) =>
+  replica.dismissRejected();
 
 // Whether a sync is under way, or one now would have anything to send.
 export const hasWorkToSend = async ({ replica, sync }) =>

@@ -7,7 +7,7 @@ import { bundledCatalog } from './catalog.js';
 import { createChanges } from './changes.js';
 
 // Each server, organisation and user has its own database and media folder.
-export const storageNameOf = ({ serverUrl, user }) =>
+export const nameStorage = ({ serverUrl, user }) =>
   `crew-${sha256(`${serverUrl} ${user.orgId} ${user.id}`).slice(0, 24)}`;
 
 // All that one signed-in user works with. Once it is closed, a reply that is
@@ -19,7 +19,7 @@ export const openWorkspace = async ({
   adapter,
   phoneTime = Date.now,
 }) => {
-  const name = storageNameOf(session);
+  const name = nameStorage(session);
   const api = createApi({
     serverUrl: session.serverUrl,
     getToken: () => session.token,

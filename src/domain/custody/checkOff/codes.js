@@ -1,5 +1,5 @@
 import { t } from '../../language/index.js';
-import { isHere, lineOf } from '../line.js';
+import { isHere, buildChecklistLine } from '../line.js';
 import { describeItemCustody, describeLot } from '../whereabouts.js';
 import { ruleError } from '../../errors/index.js';
 import { parseTag } from '../../tags/labels.js';
@@ -34,7 +34,7 @@ export const lineOfCode = (job, handOff, text) => {
       ? job.contents.where('items', 'tagLabel', item.tagLabel)
       : searchEverything(job, code)
   )
-    .map(({ id }) => lineOf(job, handOff, id))
+    .map(({ id }) => buildChecklistLine(job, handOff, id))
     .filter(Boolean);
   const labels = [...new Set(lines.map(line => line.item.tagLabel))];
   if (labels.length === 0 && item) {

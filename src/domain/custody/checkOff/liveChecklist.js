@@ -1,6 +1,6 @@
-import { checklistOf, countLines } from '../checklist.js';
-import { extrasOf } from '../extras.js';
-import { isOutstanding, lineOf } from '../line.js';
+import { buildChecklist, countLines } from '../checklist.js';
+import { listExtras } from '../extras.js';
+import { isOutstanding, buildChecklistLine } from '../line.js';
 
 const LISTING_TYPES = ['items', 'handOffs', 'tagVoids'];
 // The field by which each kind of mark names its piece.
@@ -10,7 +10,7 @@ const PIECE_FIELDS = {
   extras: 'matchedItemId',
 };
 
-const versionsOf = ({ contents }) =>
+const readVersions = ({ contents }) =>
   [...LISTING_TYPES, ...Object.keys(PIECE_FIELDS)]
     .map(type => contents.version(type))
     .join();
@@ -27,7 +27,7 @@ const recount = (counts, oldLine, newLine) => {
   );
 };
 
-// `checklistOf`, kept up to date one line at a time. While `watch` runs,
+// `buildChecklist`, kept up to date one line at a time. While `watch` runs,
 // `refresh` takes in what was written since the last call and says whether
 // there was anything. What did not change keeps its identity.
 export const followChecklist = (job, handOff) => {
@@ -52,7 +52,7 @@ export const followChecklist = (job, handOff) => {
   };
 
   const rebuild = () => {
-    const { lines: all, extras, counts } = checklistOf(job, handOff);
+    const { lines: all, extras, counts } = buildChecklist(job, handOff);
     lines.clear();
     outstanding.clear();
     all.forEach(put);
@@ -62,7 +62,7 @@ export const followChecklist = (job, handOff) => {
       listing: all.map(line => line.item),
       hasPlaces: all.some(line => line.fromPlace),
     };
-    builtFrom = versionsOf(job);
+    builtFrom = readVersions(job);
   };
 
   const update = marks => {
@@ -73,14 +73,14 @@ export const followChecklist = (job, handOff) => {
     for (const itemId of new Set(itemIds)) {
       const old = lines.get(itemId);
       if (old) {
-        const line = lineOf(job, handOff, itemId);
+        const line = buildChecklistLine(job, handOff, itemId);
         counts = recount(counts, old, line);
         tally(old, -1);
         put(line);
       }
     }
     if (marks.some(({ type }) => type === 'extras')) {
-      extras = extrasOf(job, handOff);
+      extras = listExtras(job, handOff);
     }
     summary = { ...summary, counts, extras };
   };
@@ -96,7 +96,7 @@ export const followChecklist = (job, handOff) => {
     whole: () => ({ ...summary, lines: Array.from(lines.values()) }),
 
     watch: () => {
-      if (builtFrom !== versionsOf(job)) {
+      if (builtFrom !== readVersions(job)) {
         writes.push({ type: 'items' });
       }
       return job.contents.watch((type, ...versions) =>

@@ -9,22 +9,22 @@ import { checkOffGrid } from '../grid.js';
 import { isOutstanding } from '../line.js';
 import { comparePlaces, translatePlace } from '../places.js';
 import { readTagPrefix } from '../tagRuns.js';
-import { stateOf } from './wording.js';
+import { findLineState } from './wording.js';
 
 // The rows of each view of a checklist. They name pieces by id and hold no
 // marks, so checking a piece leaves them as they are.
 
-const pieceRow = item => ({ id: item.id, type: 'piece', itemId: item.id });
+const itemRow = item => ({ id: item.id, type: 'piece', itemId: item.id });
 
 const section = (title, rows, type = 'heading') =>
   rows.length === 0
     ? []
     : [{ id: title, type, title, detail: rows.length }, ...rows];
 
-const pieceSection = (title, lines, headingType) =>
+const itemSection = (title, lines, headingType) =>
   section(
     title,
-    lines.map(line => pieceRow(line.item)),
+    lines.map(line => itemRow(line.item)),
     headingType,
   );
 
@@ -38,13 +38,13 @@ const isUnchosen = line => line.due > 0 && !line.expected;
 
 const listedApart = ({ lines, extras }) => [
   ...extrasSection(extras),
-  ...pieceSection(
+  ...itemSection(
     t('Missing before this hand-off'),
     lines.filter(line => line.due === 0),
   ),
 ];
 
-const cellOf = ({ no, line, voided }) => ({
+const buildCell = ({ no, line, voided }) => ({
   no,
   itemId: line?.item.id,
   voided: Boolean(voided),
@@ -66,7 +66,7 @@ const rollRows = ({ rollId, roll, cells }, columns, heading) => [
     id: `cells/${rollId}/${heading}/${row}`,
     type: 'cells',
     columns,
-    cells: cells.slice(row * columns, (row + 1) * columns).map(cellOf),
+    cells: cells.slice(row * columns, (row + 1) * columns).map(buildCell),
   })),
 ];
 
@@ -96,7 +96,7 @@ const groupRows = (title, where, items) => [
     where,
     total: items.length,
   },
-  ...items.map(pieceRow),
+  ...items.map(itemRow),
 ];
 
 const listExpected = ({ lines }) => lines.filter(line => line.expected);
@@ -127,19 +127,21 @@ const EXCEPTIONS = ['missing', 'short', 'damaged'];
 export const outstandingRows = checklist => {
   const { lines } = checklist;
   return [
-    ...pieceSection(
+    ...itemSection(
       t('Disagreements to settle'),
       lines.filter(line => line.isDisputed),
     ),
-    ...pieceSection(t('Not checked'), lines.filter(isOutstanding), 'rest'),
-    ...pieceSection(
+    ...itemSection(t('Not checked'), lines.filter(isOutstanding), 'rest'),
+    ...itemSection(
       t('Missing, short or damaged'),
-      lines.filter(line => line.due > 0 && EXCEPTIONS.includes(stateOf(line))),
+      lines.filter(
+        line => line.due > 0 && EXCEPTIONS.includes(findLineState(line)),
+      ),
     ),
-    ...pieceSection(
+    ...itemSection(
       t('Staying'),
       listExpected(checklist).filter(line =>
-        ['staying', 'kept', 'part'].includes(stateOf(line)),
+        ['staying', 'kept', 'part'].includes(findLineState(line)),
       ),
     ),
     ...listedApart(checklist),

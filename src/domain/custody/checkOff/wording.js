@@ -8,15 +8,15 @@ import { readMarkAuthor } from '../marks.js';
 import { methodNames } from '../methodNames.js';
 import {
   crewName,
-  giverOf,
+  describeGiver,
   partyName,
-  receiverOf,
+  describeReceiver,
   translateCrewName,
 } from '../parties.js';
 import { translatePlace } from '../places.js';
 
 // The one thing that a cell or a row shows of its line.
-export const stateOf = line => {
+export const findLineState = line => {
   if (line.isDisputed) {
     return 'disputed';
   }
@@ -65,10 +65,10 @@ const describeStaying = (count, reason) =>
     kept: t('{count} kept by the customer', { count }),
   })[reason];
 
-export const pieceName = ({ name, quantity }) =>
+export const describeItemName = ({ name, quantity }) =>
   translateItemName(name) + (quantity > 1 ? ` ×${quantity}` : '');
 
-export const nameWithTag = item => `${item.tagLabel} ${pieceName(item)}`;
+export const nameWithTag = item => `${item.tagLabel} ${describeItemName(item)}`;
 
 const describeMissing = count => plural(count, '1 missing', '{count} missing');
 
@@ -114,7 +114,7 @@ const describeUnits = line => {
 
 // "New damage: gouged: top edge · 3 of 4 here · Vault 14"
 export const lineWords = line => {
-  const state = stateOf(line);
+  const state = findLineState(line);
   let name = t(stateNames[state]);
   if (state === 'staying') {
     name = t(stayReasonNames[line.stayReason]);
@@ -172,7 +172,7 @@ export const earlierDamage = (job, { item, findings }, handOff) =>
 export const earlierDamageWords = steps =>
   steps.map(step => `${step.label}: ${damageWords(step.damages)}`).join(' · ');
 
-export const progressOf = ({ counts, listing }) =>
+export const describeProgress = ({ counts, listing }) =>
   counts.listed > 0
     ? { done: counts.checked, total: counts.listed }
     : { done: counts.found, total: listing.length, isSearch: true };
@@ -275,7 +275,7 @@ export const writePullList = ({ shipment }, groups, itemIds) => {
         .filter(isWanted)
         .map(
           ({ item, count }) =>
-            `${item.tagLabel}  ${pieceName({ ...item, quantity: count })}`,
+            `${item.tagLabel}  ${describeItemName({ ...item, quantity: count })}`,
         );
       return rows.length > 0
         ? ['', translatePlace(place) || t('No vault'), ...rows]
@@ -302,6 +302,6 @@ export const describeCarryOver = ({ marks, extras }) => {
 // "Maria Schmidt to Ben Okafor"
 export const describeParties = (job, handOff) =>
   t('{from} to {to}', {
-    from: partyName(giverOf(job, handOff)),
-    to: partyName(receiverOf(handOff)),
+    from: partyName(describeGiver(job, handOff)),
+    to: partyName(describeReceiver(handOff)),
   });

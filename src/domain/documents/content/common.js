@@ -1,4 +1,4 @@
-import { inGroupsOf } from '../../collections.js';
+import { splitIntoGroups } from '../../collections.js';
 import { asDate, asItemName, joined, phrase, withAside } from '../phrase.js';
 import {
   body,
@@ -124,7 +124,7 @@ export const describeRemarks = ({ remarks }) => ({
 
 export const describeLegend = ({ conditions, locations, other }) => {
   const spread = (heading, codes, widths) =>
-    inGroupsOf(Math.ceil(codes.length / widths.length) || 1, codes).map(
+    splitIntoGroups(Math.ceil(codes.length / widths.length) || 1, codes).map(
       (group, at) => [
         widths[at],
         at === 0 ? label(phrase(heading)) : gap(9),

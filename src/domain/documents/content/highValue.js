@@ -1,4 +1,4 @@
-import { sumOf } from '../../collections.js';
+import { sumBy } from '../../collections.js';
 import { lineFields, printFields } from '../lineFields.js';
 import { asDollars, ifAny, phrase } from '../phrase.js';
 import { identifyLine, nameLine } from './lineNames.js';
@@ -20,7 +20,7 @@ export const describeHighValue = ({ inventory, version, signers }) => {
   const hasValues = version > 1;
   const isDeclared =
     hasValues && signers.some(({ role }) => role === 'customer');
-  const sum = sumOf(lines, line => line.declaredValue ?? 0);
+  const sum = sumBy(lines, line => line.declaredValue ?? 0);
   const statement = phrase(
     lines.length > 0 ? 'statement.highValue' : 'statement.noHighValue',
   );

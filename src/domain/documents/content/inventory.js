@@ -97,7 +97,7 @@ const describeLines = ({ snapshot }, photos) => {
       photos: mentioned,
     };
   const remarks = groupBy(snapshot.remarks, remark => remark.itemId);
-  const describeArticle = line => {
+  const describeLineName = line => {
     const paragraphs = printColumn('article', line);
     paragraphs.push(mention(line.photos));
     return paragraphs;
@@ -149,7 +149,7 @@ const describeLines = ({ snapshot }, photos) => {
         : [
             printColumn('tag', line),
             printColumn('room', line),
-            describeArticle(line),
+            describeLineName(line),
             line.quantity ? printColumn('quantity', line) : ONE,
             printColumn('packedBy', line),
             describeCondition(line),

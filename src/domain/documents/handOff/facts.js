@@ -1,11 +1,11 @@
 import { pick } from '../../collections.js';
 import { accountTerms } from '../../custody/account.js';
-import { withheldExtrasOf } from '../../custody/extras.js';
+import { listWithheldExtras } from '../../custody/extras.js';
 import { checkOffGrid } from '../../custody/grid.js';
 import { chainOfCustody } from '../../custody/history.js';
 import { findCustody } from '../../custody/holders.js';
 import { isFound, isHere, isNewlyShort } from '../../custody/line.js';
-import { giverOf, partyName } from '../../custody/parties.js';
+import { describeGiver, partyName } from '../../custody/parties.js';
 import { withoutBlanks } from '../lines.js';
 import { asDamage, ifAny, joined, phrase, withAside } from '../phrase.js';
 import { nameRoll } from '../titles.js';
@@ -112,7 +112,7 @@ const describeExtra = ({ description, carriedFrom, deleted }) => {
 export const freezeExtras = (job, handOff, extras) =>
   [
     ...extras.filter(extra => !extra.staying),
-    ...withheldExtrasOf(job, handOff),
+    ...listWithheldExtras(job, handOff),
   ].map(extra => {
     const matchedItemId = !extra.deleted && extra.matchedItemId;
     return withoutBlanks({
@@ -146,7 +146,7 @@ const findStep = (job, handOff) =>
   handOff.step ?? (findCustody(job).links.slice(-1)[0]?.step ?? 0) + 1;
 
 export const freezeHandOff = (job, handOff, { entries, totals, extras }) => {
-  const giver = giverOf(job, handOff);
+  const giver = describeGiver(job, handOff);
   const count = passes => entries.filter(passes).length;
   return {
     id: handOff.id,

@@ -1,6 +1,6 @@
 import { itemTimeline, lastSighting } from '../../custody/history.js';
 import { isIn, isSameParty } from '../../custody/lots.js';
-import { giverOf, partyName } from '../../custody/parties.js';
+import { describeGiver, partyName } from '../../custody/parties.js';
 import { freezeDamage, freezeLine, withoutBlanks } from '../lines.js';
 import { joined, phrase } from '../phrase.js';
 import {
@@ -24,7 +24,7 @@ const couldSeeLoss = ({ to }, answerable) =>
 
 // The origin condition is the signed one, not what the item says today.
 export const freezeFindings = (job, handOff, account, signedLines) => {
-  const giver = giverOf(job, handOff);
+  const giver = describeGiver(job, handOff);
   const nameStep = ({ handOffId }) =>
     handOffId
       ? nameHandOff(job.contents.get('handOffs', handOffId))

@@ -1,13 +1,13 @@
 import { accountForInventory } from '../../custody/account.js';
 import {
-  checklistOf,
+  buildChecklist,
   countLines,
   signingBlock,
 } from '../../custody/checklist.js';
 import { listOpenHandOffs, requireOpen } from '../../custody/handOffs.js';
 import { listUnsignedLateFindings } from '../../custody/lateFindings.js';
 import { isOutstanding } from '../../custody/line.js';
-import { giverOf, receiverOf } from '../../custody/parties.js';
+import { describeGiver, describeReceiver } from '../../custody/parties.js';
 import { startHandOff } from '../../custody/starting.js';
 import { ruleError } from '../../errors/index.js';
 import { buildSigners } from '../signers.js';
@@ -41,7 +41,7 @@ const withInventoryAsCheck = checklist => {
 };
 
 const listParties = (job, handOff) =>
-  buildSigners(receiverOf(handOff), giverOf(job, handOff));
+  buildSigners(describeReceiver(handOff), describeGiver(job, handOff));
 
 const planReceipt = (job, handOff, checklist, signedLines) => {
   const account = {
@@ -89,12 +89,12 @@ export const planHandOff = (job, request, { user, signedLines }) => {
   }
   if (purpose === 'handOff') {
     const handOff = requireOpen(job, handOffId);
-    return planReceipt(job, handOff, checklistOf(job, handOff), signedLines);
+    return planReceipt(job, handOff, buildChecklist(job, handOff), signedLines);
   }
   if (purpose !== 'inventoryAndPickup') {
     return null;
   }
   const pickup = findPickup(job, user);
-  const checklist = withInventoryAsCheck(checklistOf(job, pickup));
+  const checklist = withInventoryAsCheck(buildChecklist(job, pickup));
   return planReceipt(job, pickup, checklist, signedLines);
 };

@@ -1,6 +1,6 @@
 import { describesNext, isAdjectiveFault } from './faultWords.js';
 import { findDamageStart, isSmallWord, reportsDamage } from './damageStart.js';
-import { isMentioned, isPackedFull, isPartOf } from './things.js';
+import { isMentioned, isPackedFull, belongsTo } from './things.js';
 import {
   cartonTerms,
   containerTerms,
@@ -32,8 +32,8 @@ const findNameEnd = (words, first) => {
     const isDamagedPart =
       thing &&
       thing !== owner &&
-      isPartOf(thing, owner.entry) &&
-      !isPartOf(owner, thing.entry) &&
+      belongsTo(thing, owner.entry) &&
+      !belongsTo(owner, thing.entry) &&
       reportsDamage(words.slice(at, at + 5));
     if (
       isDamagedPart ||

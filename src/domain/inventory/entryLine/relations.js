@@ -1,7 +1,7 @@
 import { isAdjectiveFault } from './faultWords.js';
 import { isSmallWord, reportsDamage } from './damageStart.js';
 import { findOwner, holdsContents, isCarton } from './mentions.js';
-import { findThing, isPartOf } from './things.js';
+import { findThing, belongsTo } from './things.js';
 import { contentsLeads, everyWords } from './vocabulary.js';
 import { isDescriber, isFault, isPlace } from './words.js';
 
@@ -132,7 +132,7 @@ export const startsItem = (clause, mention) => {
     return listsUnknownThing(clause, mention);
   }
   return (
-    !isPartOf(thing, findOwner(mention)?.entry) ||
+    !belongsTo(thing, findOwner(mention)?.entry) ||
     listsPart(clause, thing, mention)
   );
 };

@@ -1,6 +1,6 @@
 import { isSmallWord, reportsDamage } from './damageStart.js';
 import { readSubsetCount } from './subsets.js';
-import { findThing, isMentioned, isPackedFull, isPartOf } from './things.js';
+import { findThing, isMentioned, isPackedFull, belongsTo } from './things.js';
 import { contentsLeads } from './vocabulary.js';
 import { isDescriber, isFault, isPlace } from './words.js';
 
@@ -59,7 +59,7 @@ const followsItem = (word, before, { thing: last, holds, isInList }) => {
     holds ||
     last.entry.carton ||
     thing.entry.carton ||
-    isPartOf(last, thing.entry)
+    belongsTo(last, thing.entry)
   ) {
     return false;
   }
@@ -76,7 +76,7 @@ const followsItem = (word, before, { thing: last, holds, isInList }) => {
 
 // Where the item of the thing at `at` starts, if it is a new item.
 const findItemStart = (words, at, seen) => {
-  const isPart = isPartOf(words[at].thing, seen.thing?.entry ?? ANY_OWNER);
+  const isPart = belongsTo(words[at].thing, seen.thing?.entry ?? ANY_OWNER);
   const count = findCountStart(words, at);
   if (count !== undefined) {
     const isOwned =
@@ -135,7 +135,7 @@ const startsSubset = (
   );
 };
 
-const isSpokenOf = (words, at) => {
+const isTalkedAbout = (words, at) => {
   const after = words
     .slice(at, at + REACH)
     .find(word => word.thing !== words[at].thing);
@@ -148,10 +148,10 @@ const isSpokenOf = (words, at) => {
 const followsPlace = (words, at, { thing, hasFault }) =>
   Boolean(thing && hasFault) &&
   isPlace(words[at - 1]) &&
-  !isPartOf(words[at].thing, thing.entry) &&
+  !belongsTo(words[at].thing, thing.entry) &&
   words[at].thing.head !== thing.head &&
   !isPlace(words[at]) &&
-  isSpokenOf(words, at);
+  isTalkedAbout(words, at);
 
 export const splitRunOn = ({ opener, words, facts }, next) => {
   const starts = [0];

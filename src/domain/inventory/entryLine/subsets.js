@@ -1,7 +1,7 @@
 import { isAdjectiveFault } from './faultWords.js';
 import { reportsDamage } from './damageStart.js';
 import { findOwner, holdsContents } from './mentions.js';
-import { findThing, isPartOf } from './things.js';
+import { findThing, belongsTo } from './things.js';
 import { sizeTerms, subsetWords } from './vocabulary.js';
 import { isDescriber } from './words.js';
 
@@ -59,7 +59,7 @@ export const readSubset = ({ words }, next, mention) => {
   }
   const rest = words.slice(from);
   const thing = findThing(rest);
-  const namesAnother = thing && !isPartOf(thing, findOwner(mention)?.entry);
+  const namesAnother = thing && !belongsTo(thing, findOwner(mention)?.entry);
   return !namesAnother && reportsDamage(rest) && isAboutItems(words, rest)
     ? { count, which, rest }
     : undefined;
@@ -84,7 +84,7 @@ export const splitOff = (mention, { count, which, rest }) => {
   };
 };
 
-const isOf = word => /^(of|de)$/.test(word.text) && !word.isCounting;
+const isPartitive = word => /^(of|de)$/.test(word.text) && !word.isCounting;
 const isOnes = word => /^ones?$/.test(word.text) && !word.isCounting;
 
 // "two large boxes | and three small", "| and one of toys"
@@ -98,7 +98,7 @@ const findThingBefore = ({ words }, mention) => {
   ) {
     return undefined;
   }
-  const of = words.findIndex(isOf);
+  const of = words.findIndex(isPartitive);
   const leavesOut =
     (second.terms.some(term => sizeTerms.has(term)) ||
       (of === 1 && holdsContents(mention))) &&
@@ -134,7 +134,7 @@ export const fillInThing = (clause, next, mention, lexicon) => {
     entry: lexicon.findPhrase(terms) ?? owner.entry,
   };
   const words = clause.words.filter(one => !isOnes(one));
-  const of = words.findIndex(isOf);
+  const of = words.findIndex(isPartitive);
   return of < 0
     ? [...words, word]
     : [...words.slice(0, of), word, ...words.slice(of)];

@@ -163,7 +163,7 @@ const PART_KINDS =
   /^(glass|marble|stone|granite|ice|keyboard|lamp|bed|side|seat|table|foot|water)$/;
 
 /** Whether a thing is more likely a part of `owner`, an entry, than an item. */
-export const isPartOf = (thing, owner = { name: '' }) => {
+export const belongsTo = (thing, owner = { name: '' }) => {
   const { first, terms, head } = thing;
   const ownerName = owner.name.toLowerCase();
   if (first.english && isPlace(first)) {

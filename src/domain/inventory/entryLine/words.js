@@ -1,6 +1,6 @@
 import { abbreviations, describers } from '../../catalog/data/wording.js';
 import { isSpanishWord, readSpanish } from '../../catalog/spanish.js';
-import { singular, splitWords, termsOf } from '../../catalog/words.js';
+import { singular, splitWords, listTerms } from '../../catalog/words.js';
 import { readDamageWords } from '../../damage/index.js';
 import { fold } from '../../words.js';
 import { separators } from './vocabulary.js';
@@ -66,7 +66,7 @@ export const quote = (line, words) =>
     ? line.slice(words[0].start, words.at(-1).end).replace(/\s+/g, ' ')
     : '';
 
-export const readTerms = text => splitWords(text).flatMap(termsOf);
+export const readTerms = text => splitWords(text).flatMap(listTerms);
 
 /** Adds what the damage parser makes of each word, as `damage`. */
 export const markDamageWords = (line, words, isSpanish) => {

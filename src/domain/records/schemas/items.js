@@ -6,7 +6,7 @@ import {
   hexHash,
   id,
   instant,
-  listOf,
+  optionalList,
   optionalText,
   orNull,
   requiredText,
@@ -21,7 +21,7 @@ const VOLUME = english('Cubic feet must be a number from 0 to 9999');
 export const itemFields = {
   shipmentId: id,
   ...tagFields,
-  formerTags: listOf(text(12), 50),
+  formerTags: optionalList(text(12), 50),
   catalogItemId: orNull(text()),
   name: requiredText(english('Pick or name the item')),
   room: requiredText(english('Choose a room'), limits.code),
@@ -59,8 +59,8 @@ export const itemFields = {
 export const damageFields = {
   shipmentId: id,
   itemId: id,
-  locationCodes: listOf(text(20), 30),
-  conditionCodes: listOf(text(20), 30),
+  locationCodes: optionalList(text(20), 30),
+  conditionCodes: optionalList(text(20), 30),
   note: optionalText(limits.note),
   phase: v.optional(v.picklist(['origin', 'transfer', 'delivery']), 'origin'),
   // Set for a finding of a hand-off; null for the item's own description.

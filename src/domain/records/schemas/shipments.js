@@ -5,7 +5,7 @@ import {
   calendarDate,
   flag,
   id,
-  listOf,
+  optionalList,
   optionalEmail,
   optionalText,
   orNull,
@@ -39,8 +39,8 @@ export const shipmentFields = {
   ...orderFields,
   number: requiredText(english('A shipment needs a number'), limits.code),
   source: v.picklist(['assigned', 'local', 'training']),
-  assignedUserIds: listOf(id, 200),
-  rooms: listOf(roomName, 200),
+  assignedUserIds: optionalList(id, 200),
+  rooms: optionalList(roomName, 200),
   // The latest rename. Its versions are all the renames, which late items follow.
   renamedRoom: orNull(
     v.strictObject({
@@ -51,5 +51,5 @@ export const shipmentFields = {
   ),
   deleted: flag,
   // The items that the deleter saw, for a deletion that has no `seen`.
-  seenItemIds: listOf(id, limits.itemsPerShipment * 2),
+  seenItemIds: optionalList(id, limits.itemsPerShipment * 2),
 };

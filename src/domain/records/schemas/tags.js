@@ -4,7 +4,7 @@ import { limits } from '../../limits.js';
 import {
   flag,
   id,
-  listOf,
+  optionalList,
   optionalText,
   orNull,
   requiredText,
@@ -37,7 +37,7 @@ export const rollFields = {
   highestNo: orNull(tagNumber(english('The highest number'))),
   lotNo: optionalText(limits.code),
   // Scanned stickers, from which the barcodes of the rest are worked out.
-  stickerCodes: listOf(
+  stickerCodes: optionalList(
     v.object({
       code: requiredText(
         english('A sticker’s code cannot be empty'),

@@ -17,7 +17,7 @@ import LineMark from './LineMark';
 const FIVE_CHIPS = 350;
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
-const captionOf = (job, handOff, line) => {
+const describeCaption = (job, handOff, line) => {
   if (line.isDisputed) {
     return t('Marks disagree · Tap to settle');
   }
@@ -36,11 +36,11 @@ const captionOf = (job, handOff, line) => {
 
 // The piece touched last. The card keeps its size and its buttons their places,
 // so nothing new ever appears under a finger.
-const PieceCard = ({ onOpen, onDamage }) => {
+const ItemCheckCard = ({ onOpen, onDamage }) => {
   const { workspace, handOff } = useCheckOff();
   const line = useChecked(checkOff => checkOff.line(checkOff.touchedId()));
   const caption = useChecked(
-    ({ job }) => line && captionOf(job, handOff, line),
+    ({ job }) => line && describeCaption(job, handOff, line),
   );
   const item = line?.item;
   const isMissing = line?.result === 'missing';
@@ -171,4 +171,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default PieceCard;
+export default ItemCheckCard;

@@ -12,14 +12,14 @@ import {
   dismissRejectedChanges,
   retryRejectedChanges,
 } from '../../store/actions/unsentWork';
-import { useRefusedChanges, useUnsentWork } from '../../store/syncStatus';
+import { useRejectedChanges, useUnsentWork } from '../../store/syncStatus';
 import { useWorkspace } from '../../store/workspace';
-import RefusedChange from './RefusedChange';
+import RejectedChange from './RejectedChange';
 
-const RefusedChangesScreen = ({ navigation }) => {
+const RejectedChangesScreen = ({ navigation }) => {
   const workspace = useWorkspace();
-  const entries = useRefusedChanges();
-  const { refused } = useUnsentWork();
+  const entries = useRejectedChanges();
+  const { rejected } = useUnsentWork();
   const dismissible = entries.filter(
     ({ change }) => change.type !== 'sittings',
   );
@@ -37,7 +37,7 @@ const RefusedChangesScreen = ({ navigation }) => {
       onBack={navigation.goBack}
       scroll={false}
       footer={
-        refused > 0 && (
+        rejected > 0 && (
           <PillFooter
             secondary={
               dismissible.length > 0 && {
@@ -54,9 +54,9 @@ const RefusedChangesScreen = ({ navigation }) => {
         spaced
         data={entries}
         keyExtractor={({ change }) => change.id}
-        renderItem={({ item }) => <RefusedChange {...item} />}
+        renderItem={({ item }) => <RejectedChange {...item} />}
         empty={
-          refused > 0 ? (
+          rejected > 0 ? (
             <Loading />
           ) : (
             <EmptyState icon="check" title={t('No refused changes')} />
@@ -83,4 +83,4 @@ const RefusedChangesScreen = ({ navigation }) => {
   );
 };
 
-export default RefusedChangesScreen;
+export default RejectedChangesScreen;

@@ -23,7 +23,7 @@ const WORDS = {
   },
 };
 
-const CameraRefused = ({ reason, instead, onRetry }) => (
+const CameraDenied = ({ reason, instead, onRetry }) => (
   <ScrollView
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.fill}
@@ -51,4 +51,4 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
 });
 
-export default CameraRefused;
+export default CameraDenied;

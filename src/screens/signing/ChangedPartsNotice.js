@@ -4,11 +4,11 @@ import { joined, phrase } from '../../domain/documents/phrase';
 const MOST_TAGS = 8;
 
 // What changed under the reader.
-const NewsNotice = ({ news, say, onShow, style }) => {
-  if (!news) {
+const ChangedPartsNotice = ({ changedParts, say, onShow, style }) => {
+  if (!changedParts) {
     return null;
   }
-  const { tags, voidsSignatures } = news;
+  const { tags, voidsSignatures } = changedParts;
   const named =
     tags.length > MOST_TAGS ? [...tags.slice(0, MOST_TAGS), '…'] : tags;
   return (
@@ -29,4 +29,4 @@ const NewsNotice = ({ news, say, onShow, style }) => {
   );
 };
 
-export default NewsNotice;
+export default ChangedPartsNotice;

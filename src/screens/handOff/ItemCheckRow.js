@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme';
 import LineRow from './LineRow';
-import usePiece from './usePiece';
+import useShownItem from './useShownItem';
 
-const PieceRow = ({ itemId, onOpen }) => {
-  const { line, isTouched, ...press } = usePiece(itemId, onOpen);
+const ItemCheckRow = ({ itemId, onOpen }) => {
+  const { line, isTouched, ...press } = useShownItem(itemId, onOpen);
   return line ? (
     <LineRow
       testID="piece-row"
@@ -19,4 +19,4 @@ const styles = StyleSheet.create({
   touched: { backgroundColor: colors.field },
 });
 
-export default PieceRow;
+export default ItemCheckRow;

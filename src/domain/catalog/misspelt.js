@@ -21,7 +21,7 @@ const likeness = score =>
   leastLikeness + ((bestLikeness - leastLikeness) * score) / BEST_NEAR_SCORE;
 
 /** Returns a function from a misspelt word to the [term, likeness] pairs that it may mean. */
-export const createTypoFinder = terms => {
+export const createMisspeltLookup = terms => {
   const remembered = new Map();
   let finder;
 

@@ -5,7 +5,7 @@ import { useChecked, useCheckOff } from '../../store/handOffs';
 
 // One item in a list. A tap checks it, or only brings it to the card if it has
 // a mark already, so a double tap undoes nothing.
-const usePiece = (itemId, onOpen) => {
+const useShownItem = (itemId, onOpen) => {
   const { workspace, handOff, touch, place } = useCheckOff();
   const line = useChecked(checkOff => checkOff.line(itemId));
   const isTouched = useChecked(checkOff => checkOff.touchedId() === itemId);
@@ -27,4 +27,4 @@ const usePiece = (itemId, onOpen) => {
   };
 };
 
-export default usePiece;
+export default useShownItem;

@@ -10,7 +10,7 @@ import EarlierDamage from './EarlierDamage';
 import LineMark from './LineMark';
 import MissingFacts from './MissingFacts';
 
-const PieceSheet = ({ itemId, onClose }) => {
+const ItemCheckSheet = ({ itemId, onClose }) => {
   const navigation = useNavigation();
   const { workspace, handOff, place } = useCheckOff();
   const job = useCheckOffJob();
@@ -65,4 +65,4 @@ const PieceSheet = ({ itemId, onClose }) => {
   );
 };
 
-export default PieceSheet;
+export default ItemCheckSheet;

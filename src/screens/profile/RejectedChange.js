@@ -5,7 +5,7 @@ import { useJob } from '../../store/job';
 import { useDirectory } from '../../store/workspace';
 import { formatDateTime } from '../../utils/dates';
 
-const RefusedChange = ({ change, shipmentId, refusal }) => {
+const RejectedChange = ({ change, shipmentId, rejection }) => {
   const directory = useDirectory();
   const job = useJob(shipmentId);
   const { title, details } = describeChange(job ?? { directory }, change);
@@ -22,10 +22,10 @@ const RefusedChange = ({ change, shipmentId, refusal }) => {
           .filter(Boolean)
           .join(' · ')}
       </AppText>
-      <Notice tone="warning" message={describeServerError(refusal)} />
+      <Notice tone="warning" message={describeServerError(rejection)} />
       {details.length > 0 && <AppText selectable>{details.join('\n')}</AppText>}
     </Card>
   );
 };
 
-export default RefusedChange;
+export default RejectedChange;
