@@ -113,6 +113,29 @@ test('a loss is late if another receipt says that the customer kept the item', a
   ]);
 });
 
+test('a loss is late if its giver turns out never to have had the item', async () => {
+  const pickup = await start(ana);
+  await scene.syncBoth();
+  const staying = { result: 'staying', stayReason: 'nextTruck' };
+  const rug = await tagItem(ana, scene.shipmentId, { name: 'Rug' });
+  await checkItem(ana, pickup, { itemId: rug, ...staying });
+  await finish(ana, pickup);
+  await finish(ben, pickup);
+  const bed = await tagItem(ben, scene.shipmentId, { prefix: 'R' });
+  const delivery = await start(ben, {
+    event: 'delivery',
+    to: { kind: 'customer' },
+  });
+  await checkItem(ben, delivery, { itemId: bed, result: 'missing' });
+  await scene.syncBoth();
+  expect(listLateFindings(await scene.loadJob(scene.ana))).toContainEqual(
+    expect.objectContaining({
+      kind: 'missing',
+      item: expect.objectContaining({ id: bed }),
+    }),
+  );
+});
+
 test('a signed hand-off stays signed beside a passed copy that cancels it', async () => {
   const handOff = await start(ana);
   await scene.syncBoth();

@@ -1,13 +1,10 @@
-import { inCreationOrder } from '../records/lists.js';
+import { inCreationOrder, isLive } from '../records/lists.js';
 import { readCheckedId } from './chain.js';
 import { findExpectation } from './expectations.js';
-import {
-  findPartingLink,
-  findSigningMove,
-  listMovesSince,
-} from './findings.js';
+import { findPartingLink, findSigningMove } from './findings.js';
 import { isUnderWay } from './handOffs.js';
-import { findCustody, listLinksSince } from './holders.js';
+import { findCustody, listLinksSince, listLots } from './holders.js';
+import { isWith } from './lots.js';
 import { isFinding, listMarks, readMarkAuthor } from './marks.js';
 import { crewName, describeGiver } from './parties.js';
 
@@ -46,7 +43,17 @@ const doesReceiptAgree = (mark, { check, stay }) => {
   return hasSameShortage && (mark.staying ?? 0) === (stay?.count ?? 0);
 };
 
-const isKept = ({ stay }) => stay?.reason === 'kept';
+// No checklist can offer a mark on an item that its giver turns out not to have,
+// as when the customer kept it. This gives the last receipt that bears on it.
+const findLinkBeyondGiver = (job, source, itemId) => {
+  const custody = findCustody(job);
+  const item = job.contents.get('items', itemId);
+  return (
+    isLive(item) &&
+    !listLots(custody, item).some(isWith(describeGiver(job, source))) &&
+    (custody.movesByItem.get(itemId) ?? custody.links).slice(-1)[0]
+  );
+};
 
 // The signed hand-off whose receipt says otherwise than a mark, if any.
 const findDifferingLink = (job, source, mark) => {
@@ -59,8 +66,8 @@ const findDifferingLink = (job, source, mark) => {
   const link =
     isFinding(mark) &&
     (findPartingLink(job, source, mark.itemId) ??
-      listMovesSince(job, source, mark.itemId).find(isKept) ??
-      links.find(isOwn));
+      links.find(isOwn) ??
+      findLinkBeyondGiver(job, source, mark.itemId));
   return link && !doesReceiptAgree(mark, link) && link;
 };
 
