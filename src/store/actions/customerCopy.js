@@ -6,7 +6,7 @@ import {
 } from '../../domain/documents/customerCopy.js';
 
 export const buildLinkUrl = ({ serverUrl }, link) =>
-  serverUrl.replace(/\/+$/, '') + buildLinkPath(link);
+  serverUrl.replace(/\/$/, '') + buildLinkPath(link);
 
 // Does nothing where the shipment has a link that works.
 export const makeCustomerLink = (workspace, shipmentId) =>
