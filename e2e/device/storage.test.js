@@ -96,9 +96,11 @@ test('a full disk is named, and loses nothing', async t => {
   const { page, context, goOffline } = await openPhone({ t, url });
   await goOffline();
   const devtools = await context.newCDPSession(page);
+  // The app's own files and fonts are saved by now.
+  const { usage } = await page.evaluate(() => navigator.storage.estimate());
   await devtools.send('Storage.overrideQuotaForOrigin', {
     origin: new URL(url).origin,
-    quotaSize: 20e6,
+    quotaSize: usage + 15e6,
   });
   await countRows(page);
   const results = await page.evaluate(async () => {

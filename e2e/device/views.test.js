@@ -14,6 +14,7 @@ import {
   openPhone,
   screenshot,
 } from '../support/browser.js';
+import { buildPreviewLabels } from '../../src/device/previewLabels.js';
 import { servePage } from './servePage.js';
 
 const { url, scratch } = await servePage();
@@ -43,7 +44,11 @@ for (const [bcid, text] of [
     await goOffline();
     assert.equal(await page.evaluate(() => twins.requestCamera()), 'granted');
     await page.evaluate(() =>
-      twins.show('BarcodeCamera', { onCode: twins.record, torch: true }),
+      twins.show('BarcodeCamera', {
+        onCode: twins.record,
+        frame: { width: 280, height: 180 },
+        torch: true,
+      }),
     );
     assert.equal(await firstEvent(page), text);
 
@@ -198,6 +203,7 @@ test("the phones' preview page shows the same PDF, fetching nothing", async t =>
       base64,
       position,
       size: file.length,
+      labels: buildPreviewLabels(),
     });
   });
   await page.evaluate(() => {
