@@ -31,7 +31,7 @@ function findOldSqlite() {
   return program;
 }
 
-function logStatements(log) {
+function runSuites(log) {
   run(
     process.execPath,
     [
@@ -44,6 +44,13 @@ function logStatements(log) {
     ],
     { env: { ...process.env, SQL_LOG: log }, stdio: 'inherit' },
   );
+}
+
+// `SQL_LOG` may name the log that a run of all the tests has just written.
+function logStatements(log) {
+  if (!existsSync(log)) {
+    runSuites(log);
+  }
   return [...new Set(readFileSync(log, 'utf8').trim().split('\n'))]
     .map(line => JSON.parse(line))
     .filter(sql => !ENDS_OR_STARTS_TRANSACTION.test(sql));
@@ -68,7 +75,7 @@ assert.match(failureOf('SELECT (1, 2) = (1, 2)'), /syntax error/);
 const schema = migrations.flat();
 const statements = [
   ...schema,
-  ...logStatements(join(scratch, 'sql.log')).filter(
+  ...logStatements(process.env.SQL_LOG ?? join(scratch, 'sql.log')).filter(
     sql => !schema.includes(sql),
   ),
 ];

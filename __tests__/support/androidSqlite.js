@@ -7,8 +7,14 @@ const BINDS_TYPED_VALUES = /^\s*(insert|update|delete)\s/i;
 
 const logged = new Set();
 
+// Other suites send SQL that is wrong on purpose, or for an older schema.
+const isLoggedSuite = () =>
+  /__tests__\/(db\/database|sync\/|formats\/)/.test(
+    globalThis.expect?.getState().testPath,
+  );
+
 function log(sql) {
-  if (process.env.SQL_LOG && !logged.has(sql)) {
+  if (process.env.SQL_LOG && !logged.has(sql) && isLoggedSuite()) {
     logged.add(sql);
     appendFileSync(process.env.SQL_LOG, `${JSON.stringify(sql)}\n`);
   }
