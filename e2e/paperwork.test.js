@@ -185,12 +185,22 @@ test('a colleague’s change is marked, and the reader keeps her place', async t
   await startReview(phone);
   await page.mouse.move(200, 500);
   const row = button(page, 'I disagree: B40');
-  while (!((await row.isVisible()) && (await row.boundingBox()).y < 400)) {
+  // The list recycles its rows, so one is measured only once it has come to rest.
+  const findRestingTop = async () => {
+    let top;
+    for (let before = null; top !== before;) {
+      before = top;
+      await page.waitForTimeout(150);
+      top = await row.evaluateAll(
+        rows => rows[0]?.getBoundingClientRect().y ?? Infinity,
+      );
+    }
+    return top;
+  };
+  let y;
+  while ((y = await findRestingTop()) >= 400) {
     await page.mouse.wheel(0, 200);
-    await page.waitForTimeout(100);
   }
-  await page.waitForTimeout(500);
-  const { y } = await row.boundingBox();
 
   move.edit('items', 'B41', { name: 'Barrel' });
   move.addItem('B4', { name: 'Hat stand' });
