@@ -13,13 +13,16 @@ export const workTypes = {
   tagRolls: [],
 };
 
-// An edit by a person that leaves something to see.
+// The server also edits these by itself, when a member is removed.
+const crewFields = ['assignedUserIds', 'holderUserId'];
+
+// An edit by a person or the office's import that leaves something to see.
 export const listEdits = record =>
   Object.entries(record.versions ?? {}).flatMap(([name, versions]) =>
     versions
       .filter(
         version =>
-          version.by &&
+          (version.by || !crewFields.includes(name)) &&
           !(isFirstVersion(version) || version.blind || version.follows) &&
           !(name === 'deleted' && version.value),
       )
