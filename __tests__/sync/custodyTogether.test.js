@@ -13,7 +13,8 @@ import {
 import { withColleagues } from '../support/colleagues.js';
 import { sign, tagItem } from '../support/fieldWork.js';
 import { passByCode } from '../support/passing.js';
-import { noAnswer, passThrough } from '../support/twoPhones.js';
+import { readBodyText } from '../support/requestBody.js';
+import { answerWith, noAnswer, passThrough } from '../support/twoPhones.js';
 
 const scene = withColleagues();
 const mesa = { kind: 'outside', name: 'Lee Park', company: 'Mesa Storage' };
@@ -168,4 +169,31 @@ test('a passed sitting whose hand-off came in a reply is not counted twice', asy
   }
   await passByCode(ana, ben, scene.shipmentId);
   expect((await scene.contentsOn(scene.ben)).all('handOffs')).toHaveLength(2);
+});
+
+test('a second sitting that is pulled before its push is answered stays on the phone', async () => {
+  await finish(ana, await start(ana));
+  await finish(ben, await start(ben));
+  await ana.sync.run();
+  scene.ben.controls.network = async (request, send) => {
+    const response = await send();
+    const hasHandOff =
+      request.route === 'post /sync' &&
+      /"(sittings|handOffs)"/.test(readBodyText(request));
+    return hasHandOff ? answerWith(request, 500) : response;
+  };
+  await expect(ben.sync.run()).rejects.toThrow('could not be sent');
+  scene.ben.controls.network = passThrough;
+  await ben.sync.now();
+  await scene.syncBoth();
+
+  const listSittingIds = async phone =>
+    (await scene.contentsOn(phone))
+      .all('handOffs')
+      .map(({ sittingId }) => sittingId)
+      .sort();
+  expect(new Set(await listSittingIds(scene.ana)).size).toBe(2);
+  expect(await listSittingIds(scene.ben)).toEqual(
+    await listSittingIds(scene.ana),
+  );
 });

@@ -22,11 +22,17 @@ const listRemovals = answers =>
     }));
 
 // Of two sittings of one hand-off, the server may have got the other first.
-const listOutdatedTwins = writes =>
+// Only its word counts: a sitting that is replayed here may be the twin there.
+const listOutdatedTwins = (writes, { handOffs = [] }) =>
   writes
     .filter(
-      ({ type, record }) =>
-        type === 'handOffs' && record.sittingId && !record.twinOf,
+      ({ type, id, record }) =>
+        type === 'handOffs' &&
+        record.sittingId &&
+        !record.twinOf &&
+        handOffs.some(
+          sent => sent.id === id && sent.sittingId === record.sittingId,
+        ),
     )
     .map(({ type, id, record: { sittingId, shipmentId } }) => ({
       type,
@@ -107,7 +113,7 @@ export const receiveReply = async (parts, transaction, received) => {
     }
   }
 
-  writes.push(...listOutdatedTwins(writes));
+  writes.push(...listOutdatedTwins(writes, reply));
   listRemovals(answers).forEach(removal => writes.push(removal));
   await summariseLocalWork(parts, writes, answers);
 
