@@ -5,6 +5,7 @@ import { timeouts } from '../../../src/config/index.js';
 import { pdfPath, photoPath, snapshotPath } from '../../../src/db/paths.js';
 import { openPdf } from '../../../src/store/actions/pdfs.js';
 import { findPhotoUri } from '../../../src/store/actions/photoFiles.js';
+import { listBlankFields } from '../../../src/domain/records/newRecord.js';
 import {
   contentTypes,
   directoryTypes,
@@ -50,6 +51,13 @@ const withLastCounters = saved => {
   });
 };
 
+// A new item is sent without its blanks. The history fills them in, unless a
+// restored server has had the item from a copy first.
+const readWholeFields = ({ type, fields }) =>
+  type === 'items' && fields.shipmentId
+    ? { ...listBlankFields(type), ...fields }
+    : fields;
+
 const everySaveArrived = async ({ workspace, state }, onServer, history) => {
   const { queue, media } = workspace.replica;
   assert.equal(queue.count(), 0, 'A change is still unsent');
@@ -71,7 +79,7 @@ const everySaveArrived = async ({ workspace, state }, onServer, history) => {
     }
     const versions = [
       onServer[type].find(record => record.id === id) ?? {},
-      ...kept.filter(one => one.recordId === id).map(one => one.fields),
+      ...kept.filter(one => one.recordId === id).map(readWholeFields),
     ];
     for (const [name, value] of Object.entries(fields)) {
       assert.ok(
