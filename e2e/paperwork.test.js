@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { furnish } from '../__tests__/support/smallHouse.js';
 import { openApp, openShipment, startCarrier } from './support/app.js';
 import { button, drawSignature, look, seeText } from './support/browser.js';
+import { scrollToRow } from './support/scrolling.js';
 import { readPdfText, shareFiles } from './support/sharedFiles.js';
 import {
   documentRow,
@@ -185,22 +186,7 @@ test('a colleague’s change is marked, and the reader keeps her place', async t
   await startReview(phone);
   await page.mouse.move(200, 500);
   const row = button(page, 'I disagree: B40');
-  // The list recycles its rows, so one is measured only once it has come to rest.
-  const findRestingTop = async () => {
-    let top;
-    for (let before = null; top !== before;) {
-      before = top;
-      await page.waitForTimeout(150);
-      top = await row.evaluateAll(
-        rows => rows[0]?.getBoundingClientRect().y ?? Infinity,
-      );
-    }
-    return top;
-  };
-  let y;
-  while ((y = await findRestingTop()) >= 400) {
-    await page.mouse.wheel(0, 200);
-  }
+  const y = await scrollToRow(page, row);
 
   move.edit('items', 'B41', { name: 'Barrel' });
   move.addItem('B4', { name: 'Hat stand' });

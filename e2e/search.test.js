@@ -7,6 +7,7 @@ import {
   openPhone,
   screenshot,
 } from './support/browser.js';
+import { scrollToRow } from './support/scrolling.js';
 
 const SEARCH = 'Number, customer or city';
 
@@ -69,9 +70,8 @@ test('a driver finds shipments offline, and keeps their place', async t => {
   await phone.tap('Clear search');
 
   await card('Schmidt').hover();
-  await page.mouse.wheel(0, 1500);
   const far = card('CD-8820');
-  await far.scrollIntoViewIfNeeded();
+  await scrollToRow(page, far);
   await phone.tap(far);
   await phone.tap('Back');
   const { y } = await far.boundingBox();
