@@ -258,6 +258,7 @@ test('two phones settle a disagreement, and sign for what came late', async t =>
   await ben.tap(ben.page.getByTestId('piece-row'));
   await look(ben, 'disagreement');
   await tapMatching(ben, /^3 here, 1 missing/);
+  await ben.page.getByText(/^1 to settle/).waitFor({ state: 'hidden' });
   await signHandOff(ben);
   await uploadedPdfs(carrier, 2);
 

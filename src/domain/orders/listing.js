@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { isFinished, statuses } from './statuses.js';
+import { compareText } from '../strings.js';
 import { isOwnShipment } from './ownership.js';
 
 export const noFilters = { everyone: false, source: 'any', when: 'any' };
@@ -42,10 +43,13 @@ const findGroup = ({ status, moveDate }, today) => {
 };
 
 const UPCOMING = 2;
-const newestFirst = (a, b) => (a.createdAt < b.createdAt ? 1 : -1);
+// Shipments arrive in no set order, and a list must not shuffle between starts.
+const byNumber = (a, b) => compareText(a.number, b.number);
+const newestFirst = (a, b) =>
+  compareText(b.createdAt, a.createdAt) || byNumber(a, b);
 
-// Orders shipments, or piles of them. Only the days are sorted, and the jobs
-// of today or under way within their day.
+// Orders shipments, or piles of them, by group and day. Within a day, the jobs
+// of today or under way come newest first.
 const inWorkingOrder = (shipments, today) => {
   const groups = [];
   for (const shipment of shipments) {
@@ -60,7 +64,7 @@ const inWorkingOrder = (shipments, today) => {
   return groups.flatMap((days, group) => {
     const dates = Array.from(days.keys()).sort();
     return (group === UPCOMING ? dates : dates.reverse()).flatMap(date =>
-      group <= 1 ? days.get(date).sort(newestFirst) : days.get(date),
+      days.get(date).sort(group <= 1 ? newestFirst : byNumber),
     );
   });
 };
